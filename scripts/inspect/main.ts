@@ -1,0 +1,17 @@
+// Runs the app's own services without a screen. docs/architecture.md describes both commands.
+const USAGE = 'usage: inspect parse | inspect day BACKUP.json --now TIME [--now TIME …] [--busy FILE] [--ring off]';
+
+const COMMANDS: Record<string, () => Promise<{ run: (args: string[]) => Promise<void> }>> = {
+  parse: () => import('./parse'),
+};
+
+async function main([name = '', ...args]: string[]): Promise<void> {
+  const command = Object.hasOwn(COMMANDS, name) ? COMMANDS[name] : undefined;
+  if (!command) throw new Error(USAGE);
+  await (await command()).run(args);
+}
+
+main(process.argv.slice(2)).catch((error: unknown) => {
+  console.error((error instanceof Error ? error.message : String(error)).replace(/\s*\n\s*/g, ' '));
+  process.exitCode = 1;
+});

@@ -1,0 +1,19 @@
+export const ZONES = [
+  'Asia/Riyadh',
+  'Africa/Cairo',
+  'Asia/Beirut',
+  'Europe/London',
+  'America/Los_Angeles',
+  'Pacific/Auckland',
+];
+
+/** Every test starts in Riyadh. */
+export const moveTo = (zone: string): void => globalThis.setTimeZone(zone);
+
+/** The instant of a wall time such as `2027-01-06T10:00` in the current zone. */
+export const at = (wallTime: string): number => new Date(wallTime).getTime();
+
+export const WEDNESDAY_10AM = '2027-01-06T10:00';
+
+/** Options that make a fast-check property seeded and quick. */
+export const SEEDED = { seed: 20270106, numRuns: 60 };
