@@ -1,0 +1,41 @@
+import { text as readAll } from 'node:stream/consumers';
+import { z } from 'zod';
+import { indexPeople, parsePromise } from '@/domain/capture';
+import { LIMITS } from '@/domain/limits';
+import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { readWallTime } from './wallTime';
+
+const request = z.object({
+  text: z.string().max(LIMITS.capturedTextLength),
+  now: z.string(),
+  locale: z.string().default('en-GB'),
+  people: z.array(z.string()).default([]),
+});
+
+function answer(line: string): string {
+  const checked = request.safeParse(JSON.parse(line));
+  if (!checked.success) {
+    throw new Error(checked.error.issues.map(({ path, message }) => [...path, message].join(': ')).join('; '));
+  }
+  const { text, now, locale, people } = checked.data;
+  const { title, person, direction, day, time, urgency } = parsePromise(text, {
+    now: readWallTime(now, 'now'),
+    locale,
+    week: DEFAULT_SETTINGS,
+    people: indexPeople(people.map((name, position) => ({ id: String(position), name }))),
+  });
+  return `${JSON.stringify({ title, person: person?.name ?? null, direction, due: day, time, urgency })}\n`;
+}
+
+/** Answers every line of standard input, or none if one of them is bad. */
+export async function run(args: string[]): Promise<void> {
+  if (args.length > 0) throw new Error(`parse reads standard input and takes no arguments, but got ${args.join(' ')}`);
+  const answers = (await readAll(process.stdin)).split('\n').map((line, index) => {
+    try {
+      return line.trim() && answer(line);
+    } catch (error) {
+      throw new Error(`line ${index + 1}: ${error instanceof Error ? error.message : String(error)}`);
+    }
+  });
+  process.stdout.write(answers.join(''));
+}
