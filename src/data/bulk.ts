@@ -1,0 +1,31 @@
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { Db } from './database';
+
+// Lists travel as one JSON parameter. SQLite caps the number of parameters, and binding each one is slow.
+
+const ROWS_PER_STATEMENT = 2000;
+
+export const among = (column: SQLiteColumn, values: readonly string[]): SQL =>
+  sql`${column} IN (SELECT value FROM json_each(${JSON.stringify(values)}))`;
+
+/** Inserts any number of whole rows, replacing those with the same key. */
+export async function upsertRows<T extends SQLiteTable>(
+  db: Db,
+  table: T,
+  rows: readonly T['$inferSelect'][],
+): Promise<void> {
+  const columns = Object.entries<SQLiteColumn>(getTableColumns(table));
+  const names = sql.raw(columns.map(([, { name }]) => `"${name}"`).join());
+  const cells = sql.raw(columns.map((_, index) => `value ->> ${index}`).join());
+  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+    const batch = rows
+      .slice(start, start + ROWS_PER_STATEMENT)
+      .map((row: Record<string, unknown>) =>
+        columns.map(([key, column]) => (row[key] === null ? null : column.mapToDriverValue(row[key]))),
+      );
+    await db.run(
+      sql`INSERT OR REPLACE INTO ${table} (${names}) SELECT ${cells} FROM json_each(${JSON.stringify(batch)})`,
+    );
+  }
+}

@@ -1,0 +1,10 @@
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { ItemEvent } from '@/domain/webhooks';
+
+export const webhooks = sqliteTable('webhooks', {
+  id: text('id').primaryKey(),
+  url: text('url').notNull(),
+  events: text('events', { mode: 'json' }).$type<ItemEvent[]>().notNull(),
+  enabled: integer('enabled', { mode: 'boolean' }).notNull(),
+  lastStatus: integer('last_status'),
+});

@@ -1,0 +1,14 @@
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { NUDGE_KINDS, NUDGE_STATES } from '@/domain/nudges/records';
+
+export const nudges = sqliteTable('nudges', {
+  id: text('id').primaryKey(),
+  itemId: text('item_id').notNull(),
+  fireAt: integer('fire_at').notNull(),
+  kind: text('kind', { enum: NUDGE_KINDS }).notNull(),
+  state: text('state', { enum: NUDGE_STATES }).notNull(),
+  osNotificationId: text('os_notification_id'),
+  dueAt: text('due_at').notNull(),
+  inGap: integer('in_gap', { mode: 'boolean' }).notNull(),
+  silent: integer('silent', { mode: 'boolean' }).notNull(),
+});

@@ -1,0 +1,18 @@
+import type { Instant } from '../days';
+import type { Due } from '../due';
+
+export const NUDGE_KINDS = ['pre_due', 'last_call', 'late_chase'] as const;
+export const NUDGE_STATES = ['scheduled', 'fired', 'acted', 'cancelled'] as const;
+
+export interface Nudge {
+  id: string;
+  itemId: string;
+  fireAt: Instant;
+  kind: (typeof NUDGE_KINDS)[number];
+  state: (typeof NUDGE_STATES)[number];
+  osNotificationId: string | null;
+  /** The due date that it was planned for. */
+  dueAt: Due;
+  inGap: boolean;
+  silent: boolean;
+}

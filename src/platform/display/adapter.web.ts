@@ -1,0 +1,18 @@
+import type { Language } from '@/domain/records';
+
+const USUAL_FONT_SIZE = 16;
+
+/** Follows the browser's font size setting. */
+export const FONT_MULTIPLIER: number =
+  parseFloat(getComputedStyle(document.documentElement).fontSize) / USUAL_FONT_SIZE;
+
+export const useTextScale = (): number => FONT_MULTIPLIER;
+
+export const startAlignment = (rightToLeft: boolean): 'left' | 'right' => (rightToLeft ? 'right' : 'left');
+
+export function applyLanguage(language: Language): void {
+  document.documentElement.lang = language;
+  document.documentElement.dir = language === 'ar' ? 'rtl' : 'ltr';
+}
+
+export const restartApp = (): void => location.reload();

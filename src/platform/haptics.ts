@@ -1,0 +1,5 @@
+import * as Haptics from 'expo-haptics';
+
+export const feelTick = (): void => void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
+
+export const feelSuccess = (): void => void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);

@@ -1,0 +1,2 @@
+/** A browser lets only one tab hold the database. */
+export class OpenElsewhereError extends Error {}

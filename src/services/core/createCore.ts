@@ -1,0 +1,93 @@
+import { createStore } from 'zustand/vanilla';
+import { openDatabase, type Database } from '@/data/database';
+import { createWriter } from '@/data/writer';
+import { dayOf } from '@/domain/days';
+import { DEFAULT_DEVICE_SETTINGS, DEFAULT_SETTINGS } from '@/domain/settings';
+import { createNewsroom } from './newsroom';
+import { fillOutboxes } from './outboxes';
+import { loadThisDevice, saveDeviceSettings } from './thisDevice';
+import type { Core, CorePlatform, CoreState } from './types';
+import { applyEdits, loadWorkingSet } from './workingSet';
+
+export function createCore(platform: CorePlatform): Core {
+  const newsroom = createNewsroom(platform.reportFailure);
+  const readClock = (): Pick<CoreState, 'now' | 'today'> => ({ now: platform.now(), today: dayOf(platform.now()) });
+  const dayAndZone = (): string => `${dayOf(platform.now())} ${new Date(platform.now()).getTimezoneOffset()}`;
+
+  const state = createStore<CoreState>(() => ({
+    ...readClock(),
+    open: [],
+    done: [],
+    people: new Map(),
+    settings: DEFAULT_SETTINGS,
+    device: DEFAULT_DEVICE_SETTINGS,
+    deviceId: '',
+    locale: platform.locale(),
+  }));
+
+  let loadedFor = '';
+  async function load({ db }: Database): Promise<void> {
+    const [clock, loadingFor] = [readClock(), dayAndZone()];
+    state.setState({ ...clock, ...(await loadWorkingSet(db, clock.today)) });
+    loadedFor = loadingFor;
+  }
+
+  async function open(): Promise<Database> {
+    const [database] = await Promise.all([
+      platform.openSqlite().then(openDatabase),
+      loadThisDevice(platform).then(state.setState),
+    ]);
+    await load(database);
+    return database;
+  }
+
+  // A failed start stays failed: nothing may be written over data that could not be read.
+  let opening: Promise<Database> | undefined;
+  let lastTurn: Promise<unknown> = Promise.resolve();
+  function inTurn<T>(work: (database: Database) => Promise<T>): Promise<T> {
+    const turn = lastTurn.then(() => (opening ??= open())).then(work);
+    lastTurn = turn.catch(() => undefined);
+    return turn;
+  }
+
+  return {
+    ...newsroom,
+    state,
+    secrets: platform.secrets,
+    now: platform.now,
+    newId: platform.newId,
+    start: async () => void (await (opening ??= open())),
+    read: (query) => inTurn(({ db }) => query(db)),
+
+    write: (origin, work) =>
+      inTurn(async ({ db, transaction }) => {
+        const writer = createWriter(db, platform.now(), state.getState().deviceId);
+        const result = await transaction(async () => {
+          const value = await work(writer);
+          if (writer.edits.length) await fillOutboxes(writer, origin, state.getState());
+          return value;
+        });
+        if (writer.edits.length) {
+          state.setState((current) => applyEdits(current, writer.edits, current.today));
+          newsroom.announce({ type: 'records', origin, edits: writer.edits });
+        }
+        return result;
+      }),
+
+    setDevice: (changed) =>
+      inTurn(async () => {
+        const device = { ...state.getState().device, ...changed };
+        await saveDeviceSettings(platform, device);
+        state.setState({ device });
+        newsroom.announce({ type: 'device', changed });
+      }),
+
+    wake: (reason) =>
+      inTurn(async (database) => {
+        const turnedOver = loadedFor !== dayAndZone();
+        if (turnedOver) await load(database);
+        state.setState({ ...readClock(), locale: platform.locale() });
+        if (reason || turnedOver) newsroom.announce({ type: 'wake', reason: reason ?? 'clock' });
+      }),
+  };
+}

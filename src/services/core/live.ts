@@ -1,0 +1,16 @@
+import { deviceLocale, newId } from '@/platform/device';
+import { openSqlite } from '@/platform/sqlite/adapter';
+import { preferences } from '@/platform/storage/preferences';
+import { secrets } from '@/platform/storage/secrets';
+import { createCore } from './createCore';
+import type { Core } from './types';
+
+export const core: Core = createCore({
+  openSqlite: () => openSqlite('promises.db'),
+  preferences,
+  secrets,
+  newId,
+  now: () => Date.now(),
+  locale: deviceLocale,
+  reportFailure: (error) => console.error(error),
+});

@@ -1,0 +1,27 @@
+import { findHistory, findPostponements } from '@/data/items';
+import { findRecords } from '@/data/records';
+import type { Item, Postponement } from '@/domain/records';
+import { searchPeople, searchTerms } from '@/domain/search';
+import type { Core } from '../core/types';
+
+export const HISTORY_PAGE_SIZE = 50;
+
+export const readItems = (core: Core, ids: readonly string[]): Promise<Item[]> =>
+  core.read((db) => findRecords(db, 'item', ids));
+
+export const readPostponements = (core: Core, itemId: string): Promise<Postponement[]> =>
+  core.read((db) => findPostponements(db, [itemId]));
+
+export interface HistoryFilter {
+  search?: string;
+  personId?: string;
+}
+
+export function readHistoryPage(core: Core, { search = '', personId }: HistoryFilter, after?: Item): Promise<Item[]> {
+  const { people } = core.state.getState();
+  const terms = searchTerms(search).map((text) => ({
+    text,
+    personIds: searchPeople(people.values(), text).map(({ id }) => id),
+  }));
+  return core.read((db) => findHistory(db, { terms, personId, after, limit: HISTORY_PAGE_SIZE }));
+}
