@@ -1,1 +1,1 @@
-export {};
+export { captureRoutes } from './routes';

@@ -1,0 +1,82 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+import type { RecordKind, Records } from '../../src/domain/recordKinds';
+import type { Language } from '../../src/domain/records';
+import type { DeviceSettings, Settings } from '../../src/domain/settings';
+import { wordsFor, type StringKey } from '../../src/i18n/words';
+
+export interface Start {
+  /** A route's path, such as `ledger` or `item/42`. */
+  path?: string;
+  /** Wall time in Riyadh. The clock runs on from there. */
+  time?: string;
+  language?: Language;
+  records?: { [K in RecordKind]?: Records[K][] };
+  settings?: Partial<Settings>;
+  device?: Partial<DeviceSettings>;
+  /** 2 is twice the usual text size. */
+  textScale?: number;
+}
+
+/** What every browser test needs. Each screen's own page object builds on it. */
+export class AppPage {
+  language: Language = 'en';
+
+  constructor(
+    readonly page: Page,
+    readonly origin: string,
+  ) {}
+
+  /** A fresh install, which opens on Welcome. */
+  async install({ time = '2027-01-06T10:00', textScale }: Start = {}) {
+    await this.page.clock.install({ time: new Date(`${time}+03:00`) });
+    if (textScale) {
+      const browser = await this.page.context().newCDPSession(this.page);
+      await browser.send('Page.enable');
+      await browser.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
+    }
+    await this.page.goto(this.origin);
+    await this.ready();
+  }
+
+  /** Past Welcome, with the given data stored, opened on `path`. */
+  async start(start: Start = {}) {
+    const { path = 'today', language = 'en', records = {}, settings, device } = start;
+    this.language = language;
+    await this.install(start);
+    await this.page.evaluate((seed) => window.standIns.seed(seed), {
+      records,
+      settings: { uiLanguage: language, ...settings },
+      device: { welcomed: true, ...device },
+    });
+    await this.open(path);
+  }
+
+  /** Starts the app again, on `path`. */
+  async open(path: string) {
+    await this.page.goto(`${this.origin}/?/${path}`);
+    await this.ready();
+  }
+
+  ready = () => expect(this.page.getByRole('heading', { level: 1 }).first()).toBeVisible();
+
+  t = (key: StringKey, values?: Record<string, string | number>) => wordsFor(this.language).t(key, values);
+
+  button = (name: string | RegExp) => this.page.getByRole('button', { name, exact: true });
+
+  field = (name: string) => this.page.getByRole('textbox', { name, exact: true });
+
+  /** Screens behind the front one stay in the page, so this looks only at what is visible. */
+  text = (text: string | RegExp) => this.page.getByText(text).filter({ visible: true });
+
+  tab = (name: 'Today' | 'Ledger' | 'People' | 'Notes' | 'Settings') =>
+    this.page.getByRole('tab', { name: this.t(`common.tabs.${name}`) }).click();
+
+  async expectAccessible() {
+    const { violations } = await new AxeBuilder({ page: this.page }).analyze();
+    const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+    expect(serious.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 200)).join('\n')}`)).toEqual(
+      [],
+    );
+  }
+}

@@ -1,0 +1,27 @@
+const { existsSync } = require('node:fs');
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+const SOURCE_FOLDER = path.join(__dirname, 'src');
+const STOCK_I18N_MANAGER = /react-native-web[\\/]dist[\\/]exports[\\/]I18nManager[\\/]index\.js$/;
+
+config.resolver.assetExts.push('wasm');
+
+/** The test build takes `x.standin.ts` in place of `x.ts` wherever there is one. No other build can reach one. */
+function standInFor(file, importer) {
+  if (!process.env.STAND_INS || !file.startsWith(SOURCE_FOLDER)) return null;
+  const standIn = file.replace(/(\.web)?\.ts$/, '.standin.ts');
+  return standIn !== file && standIn !== importer && existsSync(standIn) ? standIn : null;
+}
+
+config.resolver.resolveRequest = (context, name, platform) => {
+  const found = context.resolveRequest(context, name, platform);
+  if (found.type !== 'sourceFile') return found;
+  const filePath = STOCK_I18N_MANAGER.test(found.filePath)
+    ? path.join(SOURCE_FOLDER, 'platform', 'display', 'webI18nManager.ts')
+    : (standInFor(found.filePath, context.originModulePath) ?? found.filePath);
+  return { ...found, filePath };
+};
+
+module.exports = config;

@@ -1,0 +1,39 @@
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { ThemeProvider } from 'react-native-paper';
+import { wordsFor, type Words } from '@/i18n/words';
+import { useTextScale } from '@/platform/display/adapter';
+import { DARK, LIGHT, type ColorRoles } from '@/theme/colors';
+import { LARGE_TEXT } from '@/theme/metrics';
+import { PAPER_THEMES } from '@/theme/paperTheme';
+
+const WordsContext = createContext(wordsFor('en'));
+const ColorsContext = createContext(LIGHT);
+
+export const useWords = (): Words => use(WordsContext);
+
+export const useColors = (): ColorRoles => use(ColorsContext);
+
+export const useLargeText = (): boolean => useTextScale() > LARGE_TEXT;
+
+interface Props {
+  words: Words;
+  scheme: 'light' | 'dark';
+  children: ReactNode;
+}
+
+/** Sets the language, direction and colours of all that is inside it. */
+export function Appearance({ words, scheme, children }: Props): ReactElement {
+  const colors = scheme === 'dark' ? DARK : LIGHT;
+  return (
+    <WordsContext value={words}>
+      <ColorsContext value={colors}>
+        <ThemeProvider theme={PAPER_THEMES[scheme]}>
+          <View {...{ dir: words.rightToLeft ? 'rtl' : 'ltr' }} style={{ flex: 1, backgroundColor: colors.page }}>
+            {children}
+          </View>
+        </ThemeProvider>
+      </ColorsContext>
+    </WordsContext>
+  );
+}

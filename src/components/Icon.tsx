@@ -1,0 +1,28 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '@/theme/colors';
+import { useColors, useWords } from './Appearance';
+
+export type Glyph = LucideIcon;
+
+interface Props {
+  /** Import each one alone, from `lucide-react-native/icons/…`. */
+  glyph: Glyph;
+  size?: number;
+  tone?: Tone;
+  /** It points along the line of text, so Arabic mirrors it. */
+  directional?: boolean;
+}
+
+export function Icon({ glyph: Drawing, size = 20, tone = 'muted', directional }: Props): ReactElement {
+  const color = useColors()[tone];
+  const { rightToLeft } = useWords();
+  return (
+    <View aria-hidden style={directional && rightToLeft && styles.mirrored}>
+      <Drawing size={size} color={color} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });

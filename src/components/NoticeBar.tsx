@@ -1,0 +1,75 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { COLUMN_WIDTH, radius, space } from '@/theme/metrics';
+import { useColors, useWords } from './Appearance';
+import { showNotice, useNotices } from './notices';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const SHOWN_MS = 7000;
+
+/** Floats over the bottom of whatever holds it. */
+export function NoticeBar(): ReactElement | null {
+  const notice = useNotices(({ current }) => current);
+  const colors = useColors();
+  const { t } = useWords();
+
+  useEffect(() => {
+    if (!notice) return;
+    AccessibilityInfo.announceForAccessibility(notice.message);
+    if (notice.failure) return;
+    const timer = setTimeout(() => showNotice(null), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [notice]);
+
+  if (!notice) return null;
+  const action = notice.action ?? (notice.failure ? { label: t('common.close'), onPress: undefined } : undefined);
+  return (
+    <View style={styles.anchor}>
+      <View
+        role={notice.failure ? 'alert' : 'status'}
+        onLayout={({ nativeEvent }) => useNotices.setState({ height: nativeEvent.layout.height })}
+        style={[styles.bar, { backgroundColor: colors.notice }]}
+      >
+        <Text variant="caption" tone="onNotice" style={styles.message}>
+          {notice.message}
+        </Text>
+        {action && (
+          <Touchable
+            label={action.label}
+            onPress={() => {
+              showNotice(null);
+              action.onPress?.();
+            }}
+          >
+            <Text variant="label" tone="noticeAction" centered>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  anchor: {
+    position: 'absolute',
+    start: space.lg,
+    end: space.lg,
+    bottom: space.md,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.field,
+  },
+  message: { flex: 1, paddingVertical: space.md },
+});

@@ -1,0 +1,58 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import type { Hue } from '@/theme/colors';
+import { radius, space } from '@/theme/metrics';
+import { useColors, useWords } from './Appearance';
+import { Button } from './Button';
+import { Icon, type Glyph } from './Icon';
+import { Text } from './Text';
+
+interface Props {
+  glyph: Glyph;
+  title: string;
+  hint?: string;
+  hue?: Hue;
+  /** What to do next. */
+  children?: ReactNode;
+}
+
+/** Stands where content would be. */
+export function Blank({ glyph, title, hint, hue = 'accent', children }: Props): ReactElement {
+  return (
+    <View style={styles.blank}>
+      <View style={[styles.disc, { backgroundColor: useColors()[`${hue}Soft`] }]}>
+        <Icon glyph={glyph} size={30} tone={hue} />
+      </View>
+      <Text variant="heading" centered>
+        {title}
+      </Text>
+      {!!hint && (
+        <Text tone="muted" centered>
+          {hint}
+        </Text>
+      )}
+      {children}
+    </View>
+  );
+}
+
+export function Waiting(): ReactElement {
+  return <ActivityIndicator aria-label={useWords().t('common.loading')} style={styles.blank} />;
+}
+
+/** A failed read must never look like an empty list. */
+export function ReadFailure({ onRetry }: { onRetry: () => void }): ReactElement {
+  const { t } = useWords();
+  return (
+    <Blank glyph={TriangleAlert} hue="late" title={t('common.readFailed')}>
+      <Button look="soft" label={t('common.tryAgain')} onPress={onRetry} />
+    </Blank>
+  );
+}
+
+const styles = StyleSheet.create({
+  blank: { alignItems: 'center', gap: space.md, paddingHorizontal: space.lg, paddingVertical: 48 },
+  disc: { padding: 20, borderRadius: radius.pill },
+});

@@ -1,0 +1,105 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Hue } from '@/theme/colors';
+import { radius, space } from '@/theme/metrics';
+import { useColors, useWords } from './Appearance';
+import { Button } from './Button';
+import { NoticeBar } from './NoticeBar';
+import { useNotices } from './notices';
+import { RoundButton } from './RoundButton';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  /** Pinned under the content. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+const countSheet = (change: number): void =>
+  useNotices.setState(({ openSheets }) => ({ openSheets: openSheets + change }));
+
+/** A panel over the screen, open for as long as it is rendered. */
+export function Sheet({ title, onClose, footer, children }: Props): ReactElement {
+  const colors = useColors();
+  const { t } = useWords();
+  const { top, bottom } = useSafeAreaInsets();
+  const failed = useNotices(({ current }) => current?.failure);
+
+  useEffect(() => {
+    countSheet(1);
+    return () => countSheet(-1);
+  }, []);
+
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { backgroundColor: colors.scrim }]}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={[styles.outside, { minHeight: top + space.xl }]}
+        />
+        <View style={[styles.panel, { backgroundColor: colors.page, paddingBottom: bottom }]}>
+          <View style={styles.header}>
+            <Text role="heading" aria-level={2} variant="title" style={styles.title}>
+              {title}
+            </Text>
+            <RoundButton label={t('common.close')} glyph={X} onPress={onClose} />
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {!!footer && <View style={styles.content}>{footer}</View>}
+          {failed && <NoticeBar />}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+interface ConfirmProps extends Pick<Props, 'title' | 'onClose'> {
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  hue?: Hue;
+  onConfirm: () => void;
+}
+
+/** Asks before something that cannot be undone. */
+export function ConfirmSheet({
+  message,
+  confirmLabel,
+  cancelLabel,
+  hue = 'late',
+  onConfirm,
+  ...sheet
+}: ConfirmProps): ReactElement {
+  const { t } = useWords();
+  return (
+    <Sheet {...sheet}>
+      {!!message && <Text tone="muted">{message}</Text>}
+      <Button label={confirmLabel} hue={hue} onPress={onConfirm} />
+      <Button label={cancelLabel ?? t('common.cancel')} look="plain" onPress={sheet.onClose} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1 },
+  outside: { flexGrow: 1 },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 520,
+    alignSelf: 'center',
+    borderTopLeftRadius: radius.headline,
+    borderTopRightRadius: radius.headline,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.lg },
+  title: { flex: 1, paddingStart: space.xs },
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
+});

@@ -1,0 +1,10 @@
+import type { Route } from '@/components/routes';
+import type { Source } from '@/domain/records';
+
+declare module '@/components/routes' {
+  interface RouteParams {
+    Capture: { text?: string; source?: Source; pendingId?: string } | undefined;
+  }
+}
+
+export const captureRoutes: Route[] = [];

@@ -1,0 +1,45 @@
+import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import { Fragment, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { Span, Text } from '@/components/Text';
+import type { Item } from '@/domain/records';
+import { DOT } from '@/i18n/wording/dates';
+import { useTextScale } from '@/platform/display/adapter';
+import { DIRECTION_HUE } from '@/theme/colors';
+import { space } from '@/theme/metrics';
+import type { Phrase } from '../hooks/useItemSummary';
+
+const ARROWS = { i_owe: ArrowUpRight, owed_to_me: ArrowDownLeft };
+const ARROW_SIZE = 14;
+
+/** An item's title over its summary. */
+export function ItemLines({ item, summary }: { item: Item; summary: Phrase[] }): ReactElement {
+  const scale = useTextScale();
+  return (
+    <>
+      <Text variant="strong" tone={item.status === 'open' ? 'text' : 'muted'} typed numberOfLines={3}>
+        {item.title}
+      </Text>
+      <View style={styles.summary}>
+        <View style={{ paddingTop: space.xs * scale }}>
+          <Icon glyph={ARROWS[item.direction]} size={ARROW_SIZE * scale} tone={DIRECTION_HUE[item.direction]} />
+        </View>
+        <Text variant="caption" tone="muted" style={styles.phrases}>
+          {summary.map(({ text, tone }, index) => (
+            <Fragment key={index}>
+              {index > 0 && DOT}
+              <Span tone={tone}>{text}</Span>
+            </Fragment>
+          ))}
+        </Text>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', gap: space.xs },
+  phrases: { flex: 1 },
+});

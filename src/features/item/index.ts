@@ -1,0 +1,6 @@
+export { CheckCircle } from './components/CheckCircle';
+export { ItemLines } from './components/ItemLines';
+export { ItemRow } from './components/ItemRow';
+export { useItemActions } from './hooks/useItemActions';
+export { useItemSummary } from './hooks/useItemSummary';
+export { itemRoutes } from './routes';

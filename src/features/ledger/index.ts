@@ -1,0 +1,2 @@
+export { ledgerRoutes } from './routes';
+export { LedgerScreen } from './screens/LedgerScreen';

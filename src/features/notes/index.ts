@@ -1,0 +1,2 @@
+export { noteRoutes } from './routes';
+export { NotesScreen } from './screens/NotesScreen';

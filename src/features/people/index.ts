@@ -1,0 +1,2 @@
+export { peopleRoutes } from './routes';
+export { PeopleScreen } from './screens/PeopleScreen';

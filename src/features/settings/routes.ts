@@ -1,0 +1,3 @@
+import type { Route } from '@/components/routes';
+
+export const settingsRoutes: Route[] = [];

@@ -1,0 +1,2 @@
+export { todayRoutes } from './routes';
+export { TodayScreen } from './screens/TodayScreen';

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { useWords } from '@/components/Appearance';
+import { Screen } from '@/components/Screen';
+
+export function TodayScreen(): ReactElement {
+  return (
+    <Screen kind="tab" title={useWords().t('common.tabs.Today')}>
+      {null}
+    </Screen>
+  );
+}

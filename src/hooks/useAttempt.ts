@@ -1,0 +1,41 @@
+import { useRef, useState } from 'react';
+import { showNotice } from '@/components/notices';
+import { core } from '@/services/core/live';
+import type { Undo } from '@/services/core/types';
+import { wordsIn } from '@/services/core/words';
+
+/** Runs a change, and tells the user if it fails. Resolves to whether it worked. */
+export async function attempt(change: () => Promise<unknown>, failureMessage?: string): Promise<boolean> {
+  try {
+    await change();
+    return true;
+  } catch (error) {
+    console.warn(error);
+    showNotice({ message: failureMessage ?? wordsIn(core.state.getState()).t('common.saveFailed'), failure: true });
+    return false;
+  }
+}
+
+/** The same, and then offers Undo beside `message`. */
+export const attemptUndoably = (change: () => Promise<Undo | null>, message: string): Promise<boolean> =>
+  attempt(async () => {
+    const undo = await change();
+    const label = wordsIn(core.state.getState()).t('common.undo');
+    if (undo) showNotice({ message, action: { label, onPress: () => void attempt(undo) } });
+  });
+
+/** `attempt` for a button: a second tap is ignored while the first is still running. */
+export function useAttempt(): { busy: boolean; run: typeof attempt } {
+  const running = useRef(false);
+  const [busy, setBusy] = useState(false);
+  const run: typeof attempt = async (change, failureMessage) => {
+    if (running.current) return false;
+    running.current = true;
+    setBusy(true);
+    const worked = await attempt(change, failureMessage);
+    running.current = false;
+    setBusy(false);
+    return worked;
+  };
+  return { busy, run };
+}

@@ -1,0 +1,18 @@
+const weekdays = 'الأحد الاثنين الثلاثاء الأربعاء الخميس الجمعة السبت';
+const months = 'يناير فبراير مارس أبريل مايو يونيو يوليو أغسطس سبتمبر أكتوبر نوفمبر ديسمبر';
+
+export const calendar = {
+  weekdays,
+  shortWeekdays: weekdays,
+  weekdayLetters: 'ح ن ث ر خ ج س',
+  months,
+  shortMonths: months,
+  today: 'اليوم',
+  tomorrow: 'غدًا',
+  yesterday: 'أمس',
+  nextWeek: 'الأسبوع القادم',
+  previousMonth: 'الشهر السابق',
+  nextMonth: 'الشهر التالي',
+  time: 'الوقت',
+  timeFault: 'اكتب وقتًا مثل 09:30.',
+};

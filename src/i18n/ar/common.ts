@@ -1,0 +1,25 @@
+import { forms } from './forms';
+
+export const common = {
+  appName: 'وعود',
+  tabs: { Today: 'اليوم', Ledger: 'السجل', People: 'الأشخاص', Notes: 'الدفاتر', Settings: 'الإعدادات' },
+  back: 'رجوع',
+  close: 'إغلاق',
+  save: 'حفظ',
+  cancel: 'إلغاء',
+  delete: 'حذف',
+  edit: 'تعديل',
+  undo: 'تراجع',
+  search: 'بحث',
+  tryAgain: 'حاول مجددًا',
+  loading: 'جارٍ التحميل',
+  discard: 'تجاهل',
+  keepEditing: 'متابعة التعديل',
+  discardTitle: 'هل تتجاهل ما كتبته؟',
+  saveFailed: 'تعذّر الحفظ، ولم يتغير شيء. تأكد من وجود مساحة تخزين ثم حاول مجددًا.',
+  readFailed: 'تعذّرت القراءة، ولم يتغير شيء.',
+  ...forms('days', 'يوم واحد', 'يومان', '{{count}} أيام', '{{count}} يومًا', '{{count}} يوم'),
+  ...forms('daysAgo', 'منذ يوم واحد', 'منذ يومين', 'منذ {{count}} أيام', 'منذ {{count}} يومًا', 'منذ {{count}} يوم'),
+  and: '{{first}} و{{last}}',
+  comma: '، ',
+};

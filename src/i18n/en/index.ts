@@ -1,0 +1,45 @@
+import { ai } from './ai';
+import { assistant } from './assistant';
+import { backup } from './backup';
+import { calendar } from './calendar';
+import { capture } from './capture';
+import { common } from './common';
+import { followUp } from './followUp';
+import { integrations } from './integrations';
+import { item } from './item';
+import { ledger } from './ledger';
+import { notes } from './notes';
+import { nudges } from './nudges';
+import { outside } from './outside';
+import { people } from './people';
+import { pro } from './pro';
+import { review } from './review';
+import { scan } from './scan';
+import { settings } from './settings';
+import { sync } from './sync';
+import { today } from './today';
+import { widgets } from './widgets';
+
+export const en = {
+  ai,
+  assistant,
+  backup,
+  calendar,
+  capture,
+  common,
+  followUp,
+  integrations,
+  item,
+  ledger,
+  notes,
+  nudges,
+  outside,
+  people,
+  pro,
+  review,
+  scan,
+  settings,
+  sync,
+  today,
+  widgets,
+};

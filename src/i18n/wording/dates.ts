@@ -1,0 +1,42 @@
+import { clockTimeOf, dayOf, daysBetween, weekdayOf, type Day, type Instant } from '@/domain/days';
+import { dueDay, dueTime, type Due } from '@/domain/due';
+import type { Words } from '../words';
+
+export const DOT = ' · ';
+
+const NEAR_DAYS = new Map([
+  [-1, 'calendar.yesterday'],
+  [0, 'calendar.today'],
+  [1, 'calendar.tomorrow'],
+] as const);
+
+function nearDay(words: Words, day: Day, today: Day): string | undefined {
+  const key = NEAR_DAYS.get(daysBetween(today, day) as -1 | 0 | 1);
+  return key && words.t(key);
+}
+
+const isOtherYear = (day: Day, today: Day): boolean => day.slice(0, 4) !== today.slice(0, 4);
+
+/** "Tomorrow", "Saturday" or "14 Jan". */
+export function shortDay(words: Words, day: Day, today: Day): string {
+  const ahead = daysBetween(today, day);
+  if (ahead > 1 && ahead < 7) return words.weekday(weekdayOf(day));
+  return nearDay(words, day, today) ?? words.date(day, { year: isOtherYear(day, today) });
+}
+
+/** The same, for the middle of a sentence: "tomorrow", but "Saturday". */
+export const dayInSentence = (words: Words, day: Day, today: Day): string =>
+  nearDay(words, day, today)?.toLowerCase() ?? shortDay(words, day, today);
+
+/** "Tomorrow, Thu 7 Jan · 15:00". */
+export function fullDue(words: Words, due: Due, today: Day): string {
+  const day = dueDay(due);
+  const time = dueTime(due);
+  const date = words.date(day, { weekday: 'short', year: isOtherYear(day, today) });
+  const dayText = [nearDay(words, day, today), date].filter(Boolean).join(words.t('common.comma'));
+  return time ? dayText + DOT + words.digits(time) : dayText;
+}
+
+/** "Tomorrow · 15:00". */
+export const shortMoment = (words: Words, instant: Instant, today: Day): string =>
+  shortDay(words, dayOf(instant), today) + DOT + words.digits(clockTimeOf(instant));

@@ -1,0 +1,21 @@
+import { daysBetween, type Day } from '@/domain/days';
+import { dueDay, dueTime, type Due } from '@/domain/due';
+import type { Direction } from '@/domain/records';
+import type { Words } from '../words';
+import { DOT, shortDay } from './dates';
+
+/** "To Dana" or "From Ahmed"; with no person, the ledger's name. */
+export const partyText = (words: Words, direction: Direction, name: string | undefined): string =>
+  name ? words.t(`item.party.${direction}`, { name: words.quote(name) }) : words.t(`item.direction.${direction}`);
+
+/** For a row: "2 days late", "15:00" or "Tomorrow · 15:00". Empty for no date, or for today with no time. */
+export function rowDueText(words: Words, due: Due | null, today: Day): string {
+  if (!due) return '';
+  const day = dueDay(due);
+  if (day < today) return words.t('item.late', { count: daysBetween(day, today) });
+  const time = dueTime(due);
+  return [day !== today && shortDay(words, day, today), time && words.digits(time)].filter(Boolean).join(DOT);
+}
+
+export const movedText = (words: Words, count: number): string =>
+  count === 2 ? words.t('item.movedTwice') : words.t('item.moved', { count });

@@ -1,0 +1,114 @@
+import './pluralRules';
+import { createInstance } from 'i18next';
+import { weekdayOf, type Day } from '@/domain/days';
+import type { Language } from '@/domain/records';
+import { isolate, toArabicDigits } from '@/domain/text';
+import { ar } from './ar';
+import { en } from './en';
+
+type KeysOf<T> = {
+  [K in keyof T & string]: T[K] extends string
+    ? K extends `${infer Base}_${'zero' | 'one' | 'other'}`
+      ? Base
+      : K
+    : `${K}.${KeysOf<T[K]>}`;
+}[keyof T & string];
+
+export type StringKey = KeysOf<typeof en>;
+
+interface DateStyle {
+  weekday?: 'long' | 'short';
+  month?: 'long' | 'short';
+  year?: boolean;
+}
+
+/** All that turns data into text, for one language and digit script. Screens and background work share it. */
+export interface Words {
+  language: Language;
+  rightToLeft: boolean;
+  arabicDigits: boolean;
+  /** `count` picks the plural form. Numbers take the digit script; strings are inserted untouched. */
+  t(key: StringKey, values?: Record<string, string | number>): string;
+  /** A number, or a clock time such as `09:30`, in the digit script. Never for users' text. */
+  digits(value: number | string): string;
+  /** Users' text, made safe to place inside a sentence of this language. */
+  quote(text: string): string;
+  /** "A, B and C". */
+  list(parts: readonly string[]): string;
+  /** 0 is Sunday. */
+  weekday(weekday: number, style?: 'long' | 'short' | 'letter'): string;
+  /** 1 is January. */
+  month(month: number, style?: 'long' | 'short'): string;
+  /** "7 Jan" unless `style` asks for more. */
+  date(day: Day, style?: DateStyle): string;
+}
+
+const i18next = createInstance();
+void i18next.init({
+  resources: { en: { translation: en }, ar: { translation: ar } },
+  initAsync: false,
+  lng: 'en',
+  interpolation: { escapeValue: false },
+});
+
+const WEEKDAY_KEYS = { long: 'weekdays', short: 'shortWeekdays', letter: 'weekdayLetters' } as const;
+const MONTH_KEYS = { long: 'months', short: 'shortMonths' } as const;
+
+function createWords(language: Language, arabicDigits: boolean): Words {
+  const translate = i18next.getFixedT(language);
+  const { calendar, common } = { en, ar }[language];
+  const rightToLeft = language === 'ar';
+  const digits: Words['digits'] = (value) => (arabicDigits ? toArabicDigits(String(value)) : String(value));
+  const weekday: Words['weekday'] = (index, style = 'long') => calendar[WEEKDAY_KEYS[style]].split(' ')[index] ?? '';
+  const month: Words['month'] = (index, style = 'long') => calendar[MONTH_KEYS[style]].split(' ')[index - 1] ?? '';
+
+  // i18next picks the string. Values go in afterwards, in one pass, so that braces in users' text stay text.
+  const templates = new Map<string, string>();
+  const t: Words['t'] = (key, values = {}) => {
+    const count = typeof values.count === 'number' ? values.count : undefined;
+    const template = templates.get(`${key} ${count}`) ?? translate(key, { count, skipInterpolation: true });
+    templates.set(`${key} ${count}`, template);
+    return template.replace(/\{\{(\w+)\}\}/g, (_, name: string) => {
+      const value = values[name] ?? '';
+      return typeof value === 'number' ? digits(value) : value;
+    });
+  };
+
+  return {
+    language,
+    rightToLeft,
+    arabicDigits,
+    t,
+    digits,
+    weekday,
+    month,
+    quote: (text) => isolate(text, rightToLeft ? 'rtl' : 'ltr'),
+    list(parts) {
+      const [first, last = ''] = [
+        parts.slice(0, -1).join(rightToLeft ? `${common.comma}و` : common.comma),
+        parts.at(-1),
+      ];
+      return first ? t('common.and', { first, last }) : last;
+    },
+    date: (day, style = {}) =>
+      [
+        style.weekday && weekday(weekdayOf(day), style.weekday),
+        digits(Number(day.slice(8))),
+        month(Number(day.slice(5, 7)), style.month ?? 'short'),
+        style.year && digits(day.slice(0, 4)),
+      ]
+        .filter(Boolean)
+        .join(' '),
+  };
+}
+
+const made = new Map<string, Words>();
+
+/** Arabic-Indic digits apply to Arabic only. */
+export function wordsFor(language: Language, wantsArabicDigits = false): Words {
+  const arabicDigits = wantsArabicDigits && language === 'ar';
+  const key = `${language} ${arabicDigits}`;
+  const words = made.get(key) ?? createWords(language, arabicDigits);
+  made.set(key, words);
+  return words;
+}

@@ -1,0 +1,58 @@
+import {
+  createNavigationContainerRef,
+  DefaultTheme,
+  getActionFromState,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { useColors, useWords } from '@/components/Appearance';
+import { wantedLink } from '@/services/links';
+import { linking } from './linking';
+import { STACK_ROUTES } from './stackRoutes';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator();
+const container = createNavigationContainerRef();
+
+function follow(path: string): void {
+  wantedLink.setState({ path: null });
+  const state = linking.getStateFromPath(path, linking.config);
+  const action = state && getActionFromState(state, linking.config);
+  if (action) container.dispatch(action);
+}
+
+export function Navigation(): ReactElement {
+  const { t, rightToLeft } = useWords();
+  const { page } = useColors();
+  const [ready, setReady] = useState(false);
+  const path = useStore(wantedLink, (link) => link.path);
+
+  useEffect(() => {
+    if (ready && path !== null) follow(path);
+  }, [ready, path]);
+
+  return (
+    <NavigationContainer
+      ref={container}
+      linking={linking}
+      direction={rightToLeft ? 'rtl' : 'ltr'}
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}
+      documentTitle={{ formatter: () => t('common.appName') }}
+      onReady={() => setReady(true)}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {STACK_ROUTES.map(({ name, screen, form }) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={screen}
+            options={form ? { animation: 'slide_from_bottom' } : {}}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,50 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Settings from 'lucide-react-native/icons/settings';
+import Sun from 'lucide-react-native/icons/sun';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useColors, useWords } from '@/components/Appearance';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { COLUMN_WIDTH, space } from '@/theme/metrics';
+
+const GLYPHS = { Today: Sun, Ledger: ListChecks, People: Users, Notes: NotebookPen, Settings };
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useWords();
+  return (
+    <View role="navigation" style={{ backgroundColor: useColors().card, paddingBottom: insets.bottom }}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof typeof GLYPHS;
+          const label = t(`common.tabs.${name}`);
+          const tone = index === state.index ? 'accent' : 'muted';
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              label={label}
+              aria-selected={index === state.index}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              <Icon glyph={GLYPHS[name]} size={23} tone={tone} />
+              <Text variant="tab" tone={tone} centered numberOfLines={1}>
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 10, paddingBottom: space.sm },
+});

@@ -1,0 +1,22 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { LedgerScreen } from '@/features/ledger';
+import { NotesScreen } from '@/features/notes';
+import { PeopleScreen } from '@/features/people';
+import { SettingsScreen } from '@/features/settings';
+import { TodayScreen } from '@/features/today';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator();
+
+export function Tabs(): ReactElement {
+  return (
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="Ledger" component={LedgerScreen} />
+      <Tab.Screen name="People" component={PeopleScreen} />
+      <Tab.Screen name="Notes" component={NotesScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,22 @@
+import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { STACK_ROUTES } from './stackRoutes';
+
+/** On the web a screen's path sits in the query, as in `/?/item/42`, so that any static server can serve it. */
+const WEB_PREFIX = '/?';
+
+type Params = ReactNavigation.RootParamList;
+
+export const linking: Required<
+  Pick<LinkingOptions<Params>, 'prefixes' | 'config' | 'getStateFromPath' | 'getPathFromState'>
+> = {
+  prefixes: ['promises://'],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: { screens: { Today: 'today', Ledger: 'ledger', People: 'people', Notes: 'notes', Settings: 'settings' } },
+      ...Object.fromEntries(STACK_ROUTES.map(({ name, path }) => [name, path])),
+    },
+  },
+  getStateFromPath: (path, config) => getStateFromPath(path.replace(/^\/\?/, ''), config),
+  getPathFromState: (state, config) => WEB_PREFIX + getPathFromState(state, config),
+};

@@ -1,0 +1,42 @@
+import type { Route } from '@/components/routes';
+import { aiRoutes } from '@/features/ai';
+import { assistantRoutes } from '@/features/assistant';
+import { backupRoutes } from '@/features/backup';
+import { captureRoutes } from '@/features/capture';
+import { followUpRoutes } from '@/features/follow-up';
+import { integrationRoutes } from '@/features/integrations';
+import { itemRoutes } from '@/features/item';
+import { ledgerRoutes } from '@/features/ledger';
+import { noteRoutes } from '@/features/notes';
+import { nudgeRoutes } from '@/features/nudges';
+import { outsideRoutes } from '@/features/outside';
+import { peopleRoutes } from '@/features/people';
+import { proRoutes } from '@/features/pro';
+import { reviewRoutes } from '@/features/review';
+import { scanRoutes } from '@/features/scan';
+import { settingsRoutes } from '@/features/settings';
+import { syncRoutes } from '@/features/sync';
+import { todayRoutes } from '@/features/today';
+import { widgetRoutes } from '@/features/widgets';
+
+export const STACK_ROUTES: Route[] = [
+  aiRoutes,
+  assistantRoutes,
+  backupRoutes,
+  captureRoutes,
+  followUpRoutes,
+  integrationRoutes,
+  itemRoutes,
+  ledgerRoutes,
+  noteRoutes,
+  nudgeRoutes,
+  outsideRoutes,
+  peopleRoutes,
+  proRoutes,
+  reviewRoutes,
+  scanRoutes,
+  settingsRoutes,
+  syncRoutes,
+  todayRoutes,
+  widgetRoutes,
+].flat();
