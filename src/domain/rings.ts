@@ -1,0 +1,43 @@
+import { dayOf, type Day } from './days';
+import { dueDay } from './due';
+import type { Item } from './records';
+
+export const RING_NAMES = ['dueToday', 'iOwe', 'owedToMe'] as const;
+
+export type RingName = (typeof RING_NAMES)[number];
+
+export interface Ring {
+  done: number;
+  total: number;
+}
+
+export type Rings = Record<RingName, Ring>;
+
+const RING_OF_LEDGER = { i_owe: 'iOwe', owed_to_me: 'owedToMe' } as const;
+
+/** The rings that count an item on `day`. It fills them if it is done. */
+export function ringsCounting({ status, direction, dueAt, completedAt }: Item, day: Day): RingName[] {
+  if (status === 'cancelled') return [];
+  const due = dueAt && dueDay(dueAt);
+  const names: RingName[] = due === day ? ['dueToday'] : [];
+  const inItsLedger =
+    status === 'open' ? due !== null && due <= day : completedAt !== null && dayOf(completedAt) === day;
+  if (inItsLedger) names.push(RING_OF_LEDGER[direction]);
+  return names;
+}
+
+export const isInRing = (item: Item, ring: RingName, day: Day): boolean => ringsCounting(item, day).includes(ring);
+
+export function ringsFor(open: readonly Item[], done: readonly Item[], day: Day): Rings {
+  const rings = { dueToday: { done: 0, total: 0 }, iOwe: { done: 0, total: 0 }, owedToMe: { done: 0, total: 0 } };
+  for (const item of [...open, ...done]) {
+    for (const name of ringsCounting(item, day)) {
+      rings[name].total += 1;
+      if (item.status === 'done') rings[name].done += 1;
+    }
+  }
+  return rings;
+}
+
+/** From 0 to 1. Nothing of nothing is an empty ring, never a full one. */
+export const ringShare = ({ done, total }: Ring): number => (total ? done / total : 0);
