@@ -1,6 +1,7 @@
 import { MINUTE } from '@/domain/days';
 import { onResume } from '@/platform/device';
 import { core } from './core/live';
+import { startPro } from './pro/live';
 
 function tickEachMinute(): void {
   setTimeout(() => void core.wake().finally(tickEachMinute), MINUTE - (core.now() % MINUTE));
@@ -10,5 +11,6 @@ function tickEachMinute(): void {
 export async function startFollowing(): Promise<void> {
   onResume(() => void core.wake('resume'));
   tickEachMinute();
+  startPro();
   await core.wake('launch');
 }

@@ -1,1 +1,8 @@
+import { lazyView } from '@/components/lazyView';
+
+export { ProGate } from './components/ProGate';
+export { ProLock } from './components/ProLock';
+export { usePro } from './hooks/usePro';
 export { proRoutes } from './routes';
+
+export const ProSettings = lazyView(() => import('./components/ProSettings').then((m) => m.ProSettings));

@@ -1,3 +1,4 @@
+import { lazyView } from '@/components/lazyView';
 import type { Route } from '@/components/routes';
 
 declare module '@/components/routes' {
@@ -6,4 +7,6 @@ declare module '@/components/routes' {
   }
 }
 
-export const proRoutes: Route[] = [];
+export const Unlock = lazyView(() => import('./screens/UnlockScreen').then((m) => m.UnlockScreen));
+
+export const proRoutes: Route[] = [{ name: 'Unlock', path: 'unlock', screen: Unlock, form: true }];

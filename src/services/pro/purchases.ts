@@ -1,0 +1,55 @@
+import type { Billing, PurchaseOutcome } from '@/platform/billing/types';
+import type { Core } from '../core/types';
+
+export type StoreOutcome = PurchaseOutcome | 'restored' | 'nothingToRestore' | 'unreachable';
+
+export interface Purchases {
+  buy(): Promise<StoreOutcome>;
+  restore(): Promise<StoreOutcome>;
+  /** Keeps `proUnlocked` in step with the store from now on. */
+  follow(): void;
+}
+
+/** Only a clear answer from the store changes Pro. With none, the last state stands. */
+export function createPurchases(core: Core, billing: Billing): Purchases {
+  let grants = 0;
+  let following = false;
+
+  async function record(proUnlocked: boolean): Promise<void> {
+    if (core.state.getState().device.proUnlocked !== proUnlocked) await core.setDevice({ proUnlocked });
+  }
+
+  function grant(): Promise<void> {
+    grants += 1;
+    return record(true);
+  }
+
+  async function refresh(): Promise<void> {
+    const grantsBefore = grants;
+    const owned = await billing.isPro().catch(() => null);
+    // Leaving the store's sheet resumes the app, so this question can be older than a purchase.
+    if (owned !== null && grants === grantsBefore) await record(owned);
+  }
+
+  return {
+    async buy() {
+      const outcome = await billing.purchasePro().catch(() => 'unreachable' as const);
+      if (outcome === 'purchased') await grant();
+      return outcome;
+    },
+
+    async restore() {
+      const owned = await billing.restore().catch(() => null);
+      if (owned === null) return 'unreachable';
+      await (owned ? grant() : record(false));
+      return owned ? 'restored' : 'nothingToRestore';
+    },
+
+    follow() {
+      if (following) return;
+      following = true;
+      billing.onChange(() => void refresh());
+      core.follow((news) => news.type === 'wake' && (news.reason === 'launch' || news.reason === 'resume'), refresh);
+    },
+  };
+}
