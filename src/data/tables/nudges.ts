@@ -12,3 +12,12 @@ export const nudges = sqliteTable('nudges', {
   inGap: integer('in_gap', { mode: 'boolean' }).notNull(),
   silent: integer('silent', { mode: 'boolean' }).notNull(),
 });
+
+/** Taps on notifications and widgets that were applied, so that a repeat changes nothing. */
+export const taps = sqliteTable('taps', {
+  key: text('key').primaryKey(),
+  itemId: text('item_id').notNull(),
+  appliedAt: integer('applied_at').notNull(),
+  /** The completion time that it gave its item, if it finished it. */
+  completedAt: integer('completed_at'),
+});

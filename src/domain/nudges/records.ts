@@ -4,11 +4,13 @@ import type { Due } from '../due';
 export const NUDGE_KINDS = ['pre_due', 'last_call', 'late_chase'] as const;
 export const NUDGE_STATES = ['scheduled', 'fired', 'acted', 'cancelled'] as const;
 
+export type NudgeKind = (typeof NUDGE_KINDS)[number];
+
 export interface Nudge {
   id: string;
   itemId: string;
   fireAt: Instant;
-  kind: (typeof NUDGE_KINDS)[number];
+  kind: NudgeKind;
   state: (typeof NUDGE_STATES)[number];
   osNotificationId: string | null;
   /** The due date that it was planned for. */

@@ -1,0 +1,3 @@
+import { createPlanStore } from './planStore';
+
+export const plan = createPlanStore();
