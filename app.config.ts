@@ -1,37 +1,87 @@
+// Lets this file and the plugins import the project's TypeScript.
+import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
+import { withAndroidBackup } from './plugins/androidBackup';
+import { withAndroidPermissions } from './plugins/androidPermissions';
+import { withAndroidShortcuts } from './plugins/androidShortcuts';
+import { APP_ID, ICLOUD_CONTAINER, SCHEME } from './plugins/identifiers';
+import { withIosApp } from './plugins/iosApp';
+import { withMessagingApps } from './plugins/messagingApps';
+import { SYSTEM_TEXT } from './plugins/systemText';
+import { APP_GROUP } from './src/domain/widgets/snapshotFormat';
+import { DARK, LIGHT } from './src/theme/colors';
 
-const APP_ID = 'app.promises.tracker';
+const { CFBundleDisplayName: name, ...permissionReasons } = SYSTEM_TEXT.en.ios;
 
 const config: ExpoConfig = {
-  name: 'Promises',
+  name,
   slug: 'promises',
-  scheme: 'promises',
+  scheme: SCHEME,
   version: '1.0.0',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  locales: SYSTEM_TEXT,
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber: '1',
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    // Buttons in widgets need iOS 17.
+    deploymentTarget: '17.0',
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { ...permissionReasons, CFBundleAllowMixedLocalizations: true },
+    entitlements: {
+      'com.apple.security.application-groups': [APP_GROUP],
+      'com.apple.developer.icloud-services': ['CloudDocuments'],
+      'com.apple.developer.icloud-container-identifiers': [ICLOUD_CONTAINER],
+      'com.apple.developer.ubiquity-container-identifiers': [ICLOUD_CONTAINER],
+    },
+    privacyManifests: { NSPrivacyTracking: false, NSPrivacyTrackingDomains: [], NSPrivacyCollectedDataTypes: [] },
+  },
   android: {
     package: APP_ID,
+    versionCode: 1,
     adaptiveIcon: {
       foregroundImage: './assets/icon-foreground.png',
       monochromeImage: './assets/icon-monochrome.png',
-      backgroundColor: '#5A3CEB',
+      backgroundColor: LIGHT.accent,
     },
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
-  experiments: { reactCompiler: true },
+  experiments: {
+    reactCompiler: true,
+    // Siri finds only intents that are compiled into the app's own target.
+    inlineModules: { watchedDirectories: ['targets/app'] },
+  },
   plugins: [
     [
       'expo-splash-screen',
       {
         image: './assets/splash.png',
         imageWidth: 120,
-        backgroundColor: '#F3F3F8',
-        dark: { backgroundColor: '#0B0B0E' },
+        backgroundColor: LIGHT.page,
+        dark: { backgroundColor: DARK.page },
       },
     ],
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    ['expo-localization', { supportedLocales: Object.keys(SYSTEM_TEXT) }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: LIGHT.accent }],
+    'expo-background-task',
+    'expo-speech-recognition',
+    [
+      'expo-sharing',
+      {
+        ios: { enabled: true, appGroupId: APP_GROUP, extensionBundleIdentifier: `${APP_ID}.share` },
+        android: { enabled: true, singleShareMimeTypes: ['text/plain'] },
+      },
+    ],
+    '@config-plugins/react-native-blob-util',
+    '@config-plugins/react-native-pdf',
+    '@bacons/apple-targets',
   ],
 };
 
-export default config;
+// Mods run in reverse order, so these have the last word on what the libraries' plugins add.
+const OWN_PLUGINS = [withIosApp, withMessagingApps, withAndroidPermissions, withAndroidBackup, withAndroidShortcuts];
+
+export default OWN_PLUGINS.reduce((changed, plugin) => plugin(changed), config);

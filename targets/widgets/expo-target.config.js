@@ -1,0 +1,10 @@
+/** @type {import('@bacons/apple-targets/app.plugin').ConfigFunction} */
+module.exports = (app) => ({
+  type: 'widget',
+  name: 'PromisesWidgets',
+  displayName: app.name,
+  bundleIdentifier: '.widgets',
+  deploymentTarget: app.ios.deploymentTarget,
+  // Left empty, these take the app's App Group and nothing else.
+  entitlements: {},
+});
