@@ -1,7 +1,9 @@
 import { lazyView } from '@/components/lazyView';
 
+export { CodeField } from './components/CodeField';
 export { ProGate } from './components/ProGate';
 export { ProLock } from './components/ProLock';
+export { Unread } from './components/Unread';
 export { usePro } from './hooks/usePro';
 export { proRoutes } from './routes';
 

@@ -3,7 +3,14 @@ import { usePro } from '../hooks/usePro';
 import { Unlock } from '../routes';
 import { ProLock } from './ProLock';
 
+interface Props {
+  title: string;
+  /** What the user set up with Pro stays readable without it. */
+  holdsData?: boolean;
+  children: ReactNode;
+}
+
 /** Wraps a whole Pro-only screen. Without Pro, the offer stands in its place, under the same title. */
-export function ProGate({ title, children }: { title: string; children: ReactNode }): ReactElement {
-  return usePro().unlocked ? <ProLock title={title}>{children}</ProLock> : <Unlock inPlaceOf={title} />;
+export function ProGate({ title, holdsData, children }: Props): ReactElement {
+  return usePro().unlocked || holdsData ? <ProLock title={title}>{children}</ProLock> : <Unlock inPlaceOf={title} />;
 }

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useWords } from '@/components/Appearance';
+import { ProGate, Unread } from '@/features/pro';
+import { useStored } from '@/hooks/useStored';
+import { cloudAi } from '@/services/ai/live';
+import { AiFormView } from '../components/AiFormView';
+import { AI_SETUP_KEY, useAiForm } from '../hooks/useAiForm';
+
+export function AiScreen(): ReactElement {
+  const title = useWords().t('ai.title');
+  const setup = useStored(AI_SETUP_KEY, cloudAi.readSetup);
+  // Held outside the gate, so that the lock shutting while the user fetches a key loses nothing.
+  const model = useAiForm(setup.data ?? null);
+  if (setup.data === undefined) return <Unread title={title} query={setup} />;
+  return (
+    <ProGate title={title} holdsData={model.isSetUp}>
+      <AiFormView model={model} />
+    </ProGate>
+  );
+}

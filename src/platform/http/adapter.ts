@@ -1,0 +1,6 @@
+// React Native's own fetch follows every redirect. Expo's can be told not to, and in a browser it is the page's.
+import { fetch } from 'expo/fetch';
+import { createHttp } from './client';
+import type { Http } from './types';
+
+export const http: Http = createHttp(fetch);
