@@ -1,0 +1,204 @@
+import { phrases, startsAt } from '../grammar/phrases';
+import { ahead, maybe, oneOf, rule, token, when, type Term } from '../grammar/terms';
+import type { Token } from '../grammar/tokens';
+import { mention } from '../people/mentions';
+import { party, subject, toParty, type Party } from '../people/party';
+import * as say from '../vocabulary/ar/cues';
+import { arabicVerbs, verbalNounClass } from '../words/arabicVerbs';
+import { hasConjunction, isContent, isPause, opensClause } from '../words/wordClasses';
+import { mine, theirs, thing, type Cue } from './cue';
+
+type Verb = NonNullable<Cue['verb']>;
+
+const opening = when((word) => opensClause(word) || hasConjunction(word));
+const that = maybe(phrases(say.THAT));
+const anyVerb: Term<Verb> = (word) =>
+  arabicVerbs(word).map((reading) => ({ value: { word, reading }, next: word.next }));
+
+/** A word that only looks like a verb needs a clear future prefix: سي، ست، سأ، هي، هت، بي، بت. */
+const isSure = ({ word, reading }: Verb): boolean =>
+  reading.known ||
+  (reading.future &&
+    (reading.firstPerson
+      ? /^و?سأ/.test(word.raw) || (/^و?سا/.test(word.key) && opensClause(word))
+      : !word.key.endsWith('ه')));
+
+const toMe = oneOf(
+  phrases(say.ME),
+  rule`${token(({ key, next, raw }) => key === 'علي' && !raw.includes('ى') && !isContent(next))}`(() => true),
+);
+
+/** A verb with any future particle before it. After a particle, any word of the right shape is a verb. */
+const verb: Term<Verb> = oneOf(
+  rule`${anyVerb}`((value) => isSure(value) && value),
+  rule`${phrases(say.WILL)} ${anyVerb}`((_, { word, reading }) => ({ word, reading: { ...reading, future: true } })),
+);
+const myVerb = (term: Term<Verb>): Term<Verb> =>
+  oneOf(rule`${term}`((value, { next }) => value.reading.firstPerson && !startsAt(TO_ME, next) && value));
+const theirVerb = (term: Term<Verb>): Term<Verb> =>
+  oneOf(
+    rule`${term}`((value) => !value.reading.firstPerson && value),
+    rule`${term} ${toMe}`(
+      ({ word, reading }) =>
+        (!reading.firstPerson || word.next.key === 'لي') && { word, reading: { ...reading, toMe: true } },
+    ),
+  );
+const TO_ME = phrases('لي|ليا');
+const governed = oneOf(verb, anyVerb);
+const [iDo, theyDo] = [myVerb(verb), theirVerb(verb)];
+const [iShallDo, theyShallDo] = [myVerb(governed), theirVerb(governed)];
+
+const weightOf = ({ reading }: Verb): Cue['weight'] =>
+  reading.verbClass === 'background' && !reading.toMe ? 'hint' : 'plain';
+
+/** A subject after its verb: سيرسل لي أحمد. An unknown word there is likelier the object unless one follows it. */
+const lateSubject = maybe(
+  rule`${party}`(
+    (who, { next }) => (who.mention?.kind !== 'unknown' || /^(ال|ب)/.test(next.key) || isPause(next)) && who,
+  ),
+);
+
+/** A party that opens its clause. Later on, an unknown word is likelier to be a noun. */
+const topic = oneOf(rule`${opening} ${subject}`((_, who) => who));
+
+const must = phrases(say.MUST);
+const iWant = phrases(say.I_WANT);
+const theyWant = phrases(say.THEY_WANT);
+const fromMe = phrases(say.FROM_ME);
+
+/** Cues in which the person of the verb gives the direction. */
+const byVerb: Term<Cue> = oneOf(
+  rule`${subject} (-|:|,)? (هو|هي)? (اللي|من|الذي)? ${maybe(oneOf(must, theyWant))} ${that} ${theyDo}`(
+    (who, modal, _, action) => {
+      const isThing = who.mention?.kind === 'unknown' && !action.reading.future && !action.reading.toMe && !modal;
+      return theirs(isThing ? 'hint' : weightOf(action), { party: who, verb: action });
+    },
+  ),
+  rule`${subject} ${oneOf(must, theyWant)} ${that} ${theyShallDo}`((who, _, __, action) =>
+    theirs('plain', { party: who, verb: action }),
+  ),
+  rule`أنا? (اللي|من)? ${iDo}`((action, { first }) => {
+    const isBare = !action.reading.future && first === action.word;
+    return mine(
+      isBare && !opensClause(first) && action.word.previous.kind !== 'arabic'
+        ? 'hint'
+        : isBare || first.key === 'انا'
+          ? 'plain'
+          : weightOf(action),
+      { verb: action },
+    );
+  }),
+  rule`أنا? ${oneOf(must, iWant, phrases(say.REMIND_ME))} ${that} ${iShallDo}`((_, __, action) =>
+    mine('plain', { verb: action }),
+  ),
+  rule`${that} ${theyDo} ${lateSubject}`((_, action, who, { first }) => {
+    const { future, toMe: isToMe, stem } = action.reading;
+    if (stem === 'تم') return mine('hint', { verb: action });
+    const isStated = future || isToMe || (who !== undefined && opensClause(first));
+    return isStated && theirs(weightOf(action), { party: who, verb: action });
+  }),
+  rule`${must} ${that} ${theyShallDo} ${lateSubject}`((_, __, action, who) =>
+    theirs('plain', { party: who, verb: action }),
+  ),
+  rule`${oneOf(must, iWant, phrases('على'))} من? ${that} ${subject} ${that} ${theyShallDo}`(
+    (_, __, who, ___, action, { first }) =>
+      (first.key !== 'علي' || opensClause(first)) && theirs('plain', { party: who, verb: action }),
+  ),
+);
+
+const iPromised = phrases(say.I_OR_SHE_PROMISED);
+const promisedMe = phrases(say.PROMISED_ME);
+const hePromised = phrases(say.HE_PROMISED);
+const addressee = maybe(oneOf(toParty, party));
+const spoken = (who: Party | undefined, action?: Verb): Partial<Cue> => ({ party: who, verb: action, spoken: true });
+
+const bySpeech: Term<Cue> = oneOf(
+  rule`${subject} كان? كانت? ${oneOf(promisedMe, hePromised, iPromised)} ${that} ${maybe(theyShallDo)}`(
+    (who, _, __, action, { first }) =>
+      !/^(اتفقت|اتفقنا)$/.test(first.next.key) && theirs('explicit', spoken(who, action)),
+  ),
+  rule`${promisedMe} ${maybe(party)} ${that} ${maybe(theyShallDo)}`((_, who, __, action) =>
+    theirs('explicit', spoken(who, action)),
+  ),
+  rule`${hePromised} ${party} ${that} ${maybe(theyShallDo)}`((_, who, __, action) =>
+    theirs('explicit', spoken(who, action)),
+  ),
+  rule`وعد من ${party}`((who) => theirs('explicit', spoken(who))),
+  rule`وعد ${toParty}`((who) => mine('explicit', spoken(who))),
+  rule`${oneOf(iPromised, phrases('وعدنا'))} ${addressee} على? ${that} ${iShallDo}`((_, who, __, action) =>
+    mine('explicit', spoken(who, action)),
+  ),
+  rule`${oneOf(iPromised, phrases(say.I_SAID))} ${oneOf(toParty, party)} على? ${that} ${theyDo}`((_, who, __, action) =>
+    theirs('explicit', spoken(who, action)),
+  ),
+  rule`${iPromised} ${addressee} ${that}`((_, who) => mine('explicit', spoken(who))),
+  rule`${maybe(topic)} ${phrases(say.I_PROMISED_THEM)} ${that} ${maybe(iShallDo)}`((who, _, __, action) =>
+    mine('explicit', spoken(who, action)),
+  ),
+  rule`${phrases(say.I_SAID)} ${addressee} ${that}`((_, who) => mine('hint', spoken(who))),
+  rule`${subject} ${phrases(say.THEY_SAID)} ${that}`((who) => theirs('hint', spoken(who))),
+  rule`${opening} ${phrases(say.THEY_SAID)} ${maybe(party)} ${that}`(
+    (_, __, who, ___, { first }) => !/^و?رد$/.test(first.key) && theirs('hint', spoken(who)),
+  ),
+  rule`${maybe(subject)} ${phrases(say.THEY_HAVE_NOT)}`((who) => theirs('hint', { party: who })),
+);
+
+const iAsked = phrases(say.I_ASKED);
+const theyAsked = phrases(say.THEY_ASKED);
+const iWait = phrases(say.I_WAIT);
+const theyWait = phrases(say.THEY_WAIT);
+const source = rule`من عند? ${party}`((who) => who);
+
+const byRequest: Term<Cue> = oneOf(
+  rule`${subject} ${oneOf(theyAsked, theyWant, theyWait)} ${fromMe} ${that} ${maybe(iDo)}`((who, _, __, ___, action) =>
+    mine('explicit', spoken(who, action)),
+  ),
+  rule`${subject} ${oneOf(theyAsked, theyWant, theyWait)} ${thing} ${fromMe}`((who, _, kept) =>
+    mine('explicit', { party: who, kept }),
+  ),
+  rule`${topic} ${oneOf(theyAsked, theyWant, theyWait)}`((who) => mine('plain', { party: who })),
+  rule`${oneOf(theyAsked, theyWant, theyWait)} ${maybe(party)} ${fromMe} ${maybe(party)} ${that} ${maybe(iDo)}`(
+    (_, before, __, after, ___, action) => mine('explicit', spoken(before ?? after, action)),
+  ),
+  rule`${maybe(subject)} ${oneOf(phrases(say.THEY_TASKED_ME), phrases(say.THEY_WANT_ME))} ${maybe(party)} ${that} ${maybe(iDo)}`(
+    (before, _, after, __, action) => mine('explicit', spoken(before ?? after, action)),
+  ),
+  rule`${oneOf(iAsked, iWant, iWait, phrases('مطلوب|المطلوب'))} ${oneOf(
+    source,
+    rule`منه|منها|منهم`((): Party => ({})),
+  )} ${that} ${maybe(theyDo)}`((_, who, __, action) => theirs('explicit', spoken(who, action))),
+  rule`${oneOf(iAsked, iWant, iWait)} ${thing} ${source}`(
+    (_, kept, who, { first }) =>
+      !arabicVerbs(kept.first).some(({ firstPerson }) => firstPerson) &&
+      first.key !== 'طالب' &&
+      theirs('explicit', { party: who, kept }),
+  ),
+  rule`${phrases(say.I_TASKED)} ${party} (عن|على)? ${that} ${maybe(theyDo)}`((_, who, __, action) =>
+    theirs('explicit', spoken(who, action)),
+  ),
+  rule`${iWait} ${that}`(() => theirs('explicit')),
+  rule`${iWait} ${that} ${subject} ${that} ${theyDo}`((_, __, who, ___, action) =>
+    theirs('explicit', { party: who, verb: action }),
+  ),
+  rule`${iWait} ${party}`((_, who) => who.mention?.kind !== 'unknown' && theirs('explicit', { party: who })),
+  rule`${phrases(say.REMIND_ME)}`((_, { first }) => first.key !== 'تذكير' && mine('hint')),
+  rule`${opening} ${oneOf(must, iWant)}`((_, __, { first }) => !/^(علي|ابي|ممكن)$/.test(first.key) && mine('hint')),
+);
+
+const byDebt: Term<Cue> = oneOf(
+  rule`${phrases(say.I_HAVE_DUE)} ${party}`(
+    (_, who, { first }) => opensClause(first) && theirs('explicit', { party: who }),
+  ),
+  rule`${subject} ${phrases(say.THEY_OWE_ME)}`((who) => theirs('explicit', { party: who })),
+  rule`${opening} ${subject} عليه|عليها`((_, who) => theirs('plain', { party: who })),
+  rule`${opening} ${phrases(say.I_OWE)} ${toParty}`((_, __, who) => mine('explicit', { party: who })),
+  rule`${opening} ${oneOf(toParty, subject)} ${phrases(say.WITH_ME)}`((_, who) => mine('explicit', { party: who })),
+  rule`${opening} ${token(({ key }: Token) => verbalNounClass(key) !== undefined && !/^(رد|عرض|طلب|عقد|تصميم|تقييم|ترجمه|تاكيد)$/.test(key))}`(
+    (_, __, place) => mine('hint', { kept: place }),
+  ),
+  rule`من ${ahead(mention)}`(
+    ({ kind }, place) => kind !== 'unknown' && kind !== 'organisation' && theirs('hint', { kept: place }),
+  ),
+);
+
+export const arabicCue: Term<Cue> = oneOf(bySpeech, byRequest, byVerb, byDebt);

@@ -1,0 +1,47 @@
+import type { Direction } from '../../records';
+import { NO_MATCH, type Match } from '../grammar/phrases';
+import type { Found, Term } from '../grammar/terms';
+import type { Span, Token } from '../grammar/tokens';
+import type { Party } from '../people/party';
+import type { ArabicVerb } from '../words/arabicVerbs';
+import { isPause } from '../words/wordClasses';
+
+/** Words that say who owes whom. They leave the title. */
+export interface Cue {
+  direction: Direction;
+  /**
+   * `explicit` names the obligation ("promised", "owes"). `plain` says who will act. `hint` only suggests, and
+   * gives way to any other cue.
+   */
+  weight: 'explicit' | 'plain' | 'hint';
+  party?: Party;
+  /** It reports something said, so a date beside it may tell when. */
+  spoken?: boolean;
+  /** Words inside the cue that stay in the title. */
+  kept?: Span;
+  /** An Arabic verb that carries the cue. The title rewords it. */
+  verb?: { word: Token; reading: ArabicVerb };
+}
+
+export type FoundCue = Found<Cue>;
+
+type Details = Omit<Cue, 'direction' | 'weight'>;
+
+export const mine = (weight: Cue['weight'], details?: Details): Cue => ({ direction: 'i_owe', weight, ...details });
+
+export const theirs = (weight: Cue['weight'], details?: Details): Cue => ({
+  direction: 'owed_to_me',
+  weight,
+  ...details,
+});
+
+const LONGEST_THING = 9;
+
+/** What is promised, where it stands inside a cue: "need *the schedule* from Vikram". */
+export const thing: Term<Span> = (first) => {
+  const matches: Match<Span>[] = [];
+  for (let last = first; !isPause(last) && matches.length < LONGEST_THING; last = last.next) {
+    matches.push({ value: { first, next: last.next }, next: last.next });
+  }
+  return matches.length > 0 ? matches : NO_MATCH;
+};

@@ -1,0 +1,127 @@
+import type { Setting } from '../types';
+import { NO_MATCH, phrases, type Match } from './phrases';
+import type { Span, Token } from './tokens';
+
+/** A part of the grammar: it returns every reading that starts at a token. */
+export type Term<Value> = (at: Token, setting: Setting) => readonly Match<Value>[];
+
+export interface Found<Value> extends Span {
+  value: Value;
+}
+
+/** Where a rule matched, for the checks and sums that it makes. */
+export interface Place extends Span {
+  setting: Setting;
+}
+
+type ValuesOf<Terms> = { [Position in keyof Terms]: Terms[Position] extends Term<infer Value> ? Value : never };
+type Refusal = null | undefined | false;
+
+interface Step {
+  term: Term<unknown>;
+  captured: boolean;
+}
+
+/**
+ * A sequence of fixed words (see `meanings`) and terms. `read` gets each term's value and then the place, and
+ * returns the meaning, or null, undefined or false to refuse the match:
+ *
+ *     rule`${dayNumber} of? ${month}`((day, month, { setting }) => …)
+ */
+export function rule<Terms extends Term<unknown>[]>(patterns: TemplateStringsArray, ...terms: Terms) {
+  const steps = patterns.flatMap((pattern, position): Step[] => {
+    const term = terms[position];
+    return [
+      ...(pattern.trim() ? [{ term: phrases(pattern), captured: false }] : []),
+      ...(term ? [{ term, captured: true }] : []),
+    ];
+  });
+  return <Value>(read: (...args: [...ValuesOf<Terms>, Place]) => Value | Refusal): Term<Value> => {
+    const values: unknown[] = [];
+    function walk(position: number, first: Token, at: Token, setting: Setting): readonly Match<Value>[] {
+      const step = steps[position];
+      if (!step) {
+        const value = read(...(values as ValuesOf<Terms>), { first, next: at, setting });
+        return value === null || value === undefined || value === false ? NO_MATCH : [{ value, next: at }];
+      }
+      let matches: readonly Match<Value>[] = NO_MATCH;
+      for (const { value, next } of step.term(at, setting)) {
+        if (step.captured) values.push(value);
+        matches = joined(matches, walk(position + 1, first, next, setting));
+        if (step.captured) values.pop();
+      }
+      return matches;
+    }
+    return (at, setting) => walk(0, at, at, setting);
+  };
+}
+
+const joined = <Item>(a: readonly Item[], b: readonly Item[]): readonly Item[] =>
+  a.length === 0 ? b : b.length === 0 ? a : [...a, ...b];
+
+let memoSlots = 0;
+
+/** Works something out once per token. */
+export function cached<Value, Rest extends unknown[]>(
+  compute: (at: Token, ...rest: Rest) => Value,
+): (at: Token, ...rest: Rest) => Value {
+  const slot = memoSlots++;
+  return (at, ...rest) => (at.memo[slot] ??= compute(at, ...rest)) as Value;
+}
+
+/** Of two readings of the same length, the one listed first wins. */
+export const oneOf = <Value>(...terms: Term<Value>[]): Term<Value> =>
+  cached((at, setting: Setting) =>
+    terms.reduce<readonly Match<Value>[]>((matches, term) => joined(matches, term(at, setting)), NO_MATCH),
+  );
+
+export const maybe =
+  <Value>(term: Term<Value>): Term<Value | undefined> =>
+  (at, setting) => [...term(at, setting), { value: undefined, next: at }];
+
+/** Matches without taking any token. */
+export const ahead =
+  <Value>(term: Term<Value>): Term<Value> =>
+  (at, setting) =>
+    term(at, setting).map(({ value }) => ({ value, next: at }));
+
+/** Matches, without taking it, a token that passes the test. */
+export const when =
+  (test: (at: Token) => boolean): Term<true> =>
+  (at) =>
+    test(at) ? [{ value: true, next: at }] : NO_MATCH;
+
+/** Takes one token that passes the test. */
+export const token =
+  (test: (at: Token) => boolean): Term<Token> =>
+  (at) =>
+    test(at) ? [{ value: at, next: at.next }] : NO_MATCH;
+
+export function longest<Value>(matches: readonly Match<Value>[]): Match<Value> | undefined {
+  let best = matches[0];
+  for (const match of matches) if (best && match.next.start > best.next.start) best = match;
+  return best;
+}
+
+/** Reads from left to right, taking the longest match at each token. Matches never overlap. */
+export function scan<Value>(term: Term<Value>, span: Span, setting: Setting): Found<Value>[] {
+  const found: Found<Value>[] = [];
+  for (let at = span.first; at.start < span.next.start;) {
+    const match = longest(term(at, setting));
+    const taken = match && match.next !== at;
+    if (taken) found.push({ value: match.value, first: at, next: match.next });
+    at = taken ? match.next : at.next;
+  }
+  return found;
+}
+
+/** The item with the highest score above zero; the earliest on a tie. */
+export function best<Item>(items: readonly Item[], scoreOf: (item: Item) => number): Item | undefined {
+  let winner: Item | undefined;
+  let top = 0;
+  for (const item of items) {
+    const score = scoreOf(item);
+    if (score > top) [winner, top] = [item, score];
+  }
+  return winner;
+}

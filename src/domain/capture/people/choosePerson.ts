@@ -1,0 +1,121 @@
+import { phraseBefore, startsAt, wordSet } from '../grammar/phrases';
+import { best, oneOf, rule, scan, type Term } from '../grammar/terms';
+import type { Span, Token } from '../grammar/tokens';
+import type { Setting } from '../types';
+import { links } from '../vocabulary';
+import { PARTICLES } from '../vocabulary/en/verbs';
+import { verbClassOf } from '../words/verbs';
+import { isCapitalised, isContent, isEverydayWord, isPause } from '../words/wordClasses';
+import { mention, type Mention } from './mentions';
+import { isProductOrPlace } from './names';
+import { party, toParty } from './party';
+
+/** Where a mention stands, and how strongly that makes it the other party. */
+const POSITIONS = {
+  addressed: 4,
+  heading: 3.5,
+  recipient: 3,
+  object: 2.5,
+  beneficiary: 2.5,
+  owner: 1,
+  loose: 0.5,
+  topic: 0.2,
+};
+type Position = keyof typeof POSITIONS;
+
+const isParticle = wordSet(PARTICLES);
+const verbBefore = ({ previous }: Token): Token => (isParticle(previous) ? previous.previous : previous);
+
+function positionOf({ first, next, preposition }: Mention): Position {
+  const verbClass = verbClassOf(verbBefore(first));
+  if (phraseBefore(links.about, first)) return 'topic';
+  if (next.key === "'s") return 'owner';
+  const takesPerson =
+    verbClass === 'contact' ||
+    (verbClass === 'giving' && (preposition === 'ل' || startsAt(links.determiner, next) || isContent(next)));
+  const followsContactVerb =
+    startsAt(links.towards, first.previous) && verbClassOf(verbBefore(first.previous)) === 'contact';
+  if (takesPerson || followsContactVerb) return 'addressed';
+  if (preposition || startsAt(links.towards, first.previous)) return 'recipient';
+  if (startsAt(links.onBehalf, first.previous)) return 'beneficiary';
+  if (verbClass) return 'object';
+  return isPause(first.previous) && isPause(next) ? 'heading' : 'loose';
+}
+
+const isPlace = ({ first }: Span): boolean => phraseBefore(links.placeLead, first) !== undefined;
+const isSending = wordSet('إرسال send email submit forward reply');
+
+/** Whether a word that no list has stands where only a person would. */
+function isUnknownAPerson(found: Mention, position: Position): boolean {
+  const { first, next } = found;
+  if (isProductOrPlace(first) || startsAt(links.determiner, first.previous)) return false;
+  const beforeNoun = isContent(next) && isEverydayWord(next.key);
+  if (isCapitalised(first)) {
+    if (position === 'owner') return true;
+    return (
+      !isPlace(found) &&
+      (position === 'addressed' ||
+        (POSITIONS[position] >= POSITIONS.beneficiary && !beforeNoun && !isPause(first.previous)))
+    );
+  }
+  if (/^[A-Z]{2,5}$/.test(first.raw)) return false;
+  const verbClass = verbClassOf(verbBefore(first));
+  if (first.kind === 'arabic')
+    return position === 'addressed'
+      ? verbClass !== 'giving' || found.preposition === 'ل'
+      : found.preposition === 'ل' && isPause(next);
+  if (position === 'addressed') return verbClass === 'giving' ? startsAt(links.determiner, next) : !beforeNoun;
+  return position === 'recipient' && !isContent(next) && !isPlace(found);
+}
+
+/** How sure it is that the words name a party at all. Zero when they do not. */
+function certaintyOf(found: Mention, position: Position): number {
+  const { first, kind, fits } = found;
+  const isPlaced = POSITIONS[position] >= POSITIONS.beneficiary;
+  const known = fits.length > 0 ? 0.5 : 0;
+  switch (kind) {
+    case 'name':
+      return 3 + known;
+    case 'relation':
+      return 2.8 + known;
+    case 'wordlike': {
+      if (startsAt(links.determiner, first.previous) || (isPlace(found) && position !== 'owner')) return 0;
+      const isMarked = isCapitalised(first) && !isPause(first.previous);
+      const isInPlace =
+        first.kind === 'arabic'
+          ? position !== 'object' && isPlaced
+          : isPlaced && (position === 'addressed' || !isContent(found.next));
+      return isMarked || isInPlace || position === 'owner' || (known && first.kind === 'arabic') ? 2.2 + known : 0;
+    }
+    case 'role':
+      return isPlaced || position === 'owner' || known ? 1.5 + known : 0;
+    case 'team':
+      return isPlaced && position !== 'object' && !startsAt(links.determiner, first.previous) ? 1.5 + known : 0;
+    case 'organisation': {
+      const verb = verbBefore(first);
+      const isAddressed =
+        position === 'addressed' &&
+        !/^(visit|drive|walk|join)$/.test(verb.key) &&
+        (verbClassOf(verb) !== 'giving' || found.preposition === 'ل' || isSending(verb));
+      return isAddressed || known ? 1 + known : 0;
+    }
+    case 'unknown':
+      return isUnknownAPerson(found, position) ? 1 : 0;
+  }
+}
+
+const candidate: Term<Mention> = oneOf(
+  mention,
+  rule`${oneOf(toParty, party)}`((value) => value.mention),
+);
+
+export const findMentions = (sentence: Span, setting: Setting): Mention[] =>
+  scan(candidate, sentence, setting).map(({ value }) => value);
+
+/** The likeliest other party, when no cue names one. */
+export const likeliestParty = (mentions: Mention[]): Mention | undefined =>
+  best(mentions, (found) => {
+    const position = positionOf(found);
+    const certainty = certaintyOf(found, position);
+    return certainty && certainty + POSITIONS[position];
+  });

@@ -1,0 +1,132 @@
+import { NO_MATCH, startsAt, type Match } from '../grammar/phrases';
+import { cached, longest, type Term } from '../grammar/terms';
+import { isWord, textOf, tokensOf, withoutPrefix, type Span, type Token } from '../grammar/tokens';
+import type { Setting, StoredPerson } from '../types';
+import { parties } from '../vocabulary';
+import { knownArabicVerb } from '../words/arabicVerbs';
+import { isBaseVerb } from '../words/englishVerbs';
+import { isCapitalised, isEverydayWord, isFunctionWord, isGivenName, isWordlikeName } from '../words/wordClasses';
+import { afterKunya, isListedName, isPrepositionLookalike, isUnknownWord, storedAt, withFamilyNames } from './names';
+import { role, type RoleKind } from './roles';
+
+/** Words that may name a party. */
+export interface Mention extends Span {
+  /** `wordlike` is a name that is also a word; `unknown` is a word that no list has. */
+  kind: 'name' | 'wordlike' | 'unknown' | RoleKind;
+  /** As typed, without an attached preposition. */
+  name: string;
+  /** The stored people who fit, those with exactly this name first. */
+  fits: StoredPerson[];
+  /** The one of them that it means, if that is clear. */
+  stored?: StoredPerson;
+  /** The attached preposition: ل، ب or ع. */
+  preposition: string;
+}
+
+type Reading = Pick<Mention, 'kind' | 'next'> & Partial<Pick<Mention, 'first' | 'fits' | 'stored'>>;
+
+function storedReading(first: Token, { people }: Setting): Reading | undefined {
+  const match = storedAt(first, people);
+  if (!match || isPrepositionLookalike(first)) return undefined;
+  const isOneWord = match.next === first.next;
+  const isAlsoWord =
+    isWordlikeName(first.key) || isFunctionWord(first) || isBaseVerb(first) || isEverydayWord(first.key);
+  if (
+    isAlsoWord &&
+    !isOneWord &&
+    isFunctionWord(first) &&
+    !isWordlikeName(first.key) &&
+    first.key !== 'ام' &&
+    !startsAt(parties.article, first)
+  )
+    return undefined;
+  const { value: fits, exact, next } = match;
+  const isTeam = isOneWord && (first.key === 'it' || startsAt(parties.team, first));
+  const kind = isTeam ? 'team' : isOneWord && isAlsoWord && !isGivenName(first.key) ? 'wordlike' : 'name';
+  if (first.key === 'it' && first.raw !== 'IT') return undefined;
+  return { kind, next, fits, stored: exact === 1 || fits.length === 1 ? fits[0] : undefined };
+}
+
+/** A personal name, stored or not. A stored "Sara" is not the "Sara Qasim" of the text. */
+function nameReading(first: Token, setting: Setting): Reading | undefined {
+  const stored = storedReading(first, setting);
+  const kunyaEnd = afterKunya(first);
+  const isName = kunyaEnd !== undefined || isListedName(first);
+  if (!isName && !(isCapitalised(first) && isUnknownWord(first))) return stored;
+  const start = kunyaEnd ?? first.next;
+  const next =
+    isWordlikeName(first.key) && isFunctionWord(first) && first.kind === 'latin' ? start : withFamilyNames(start);
+  if (stored && stored.next.start >= next.start) return stored;
+  const isPlainName = kunyaEnd !== undefined || isGivenName(first.key) || (isName && next !== start);
+  return { kind: isPlainName ? 'name' : isName ? 'wordlike' : 'unknown', next };
+}
+
+function titledReading(first: Token, setting: Setting): Reading | undefined {
+  const name = longest(parties.honorific(first))?.next;
+  if (!name) return undefined;
+  const isAbbreviated = /^(dr|mr|mrs|ms|prof|eng|[اده])$/.test(first.key) || name.previous.key === '.';
+  const isLikelyName = isAbbreviated
+    ? isWord(name) && !isFunctionWord(name)
+    : isUnknownWord(name) &&
+      !name.key.startsWith('ال') &&
+      (name.kind === 'arabic' ? !/^[لبو]/.test(name.key) : isCapitalised(name));
+  const reading = nameReading(name, setting) ?? (isLikelyName ? { next: withFamilyNames(name.next) } : undefined);
+  return reading && { ...reading, kind: 'name' };
+}
+
+function roleReading(first: Token, setting: Setting): Reading | undefined {
+  const match = longest(role(first, setting));
+  if (!match) return undefined;
+  // In "my brother Sam" the name is the better handle.
+  const named = match.value === 'relation' || match.value === 'role' ? nameReading(match.next, setting) : undefined;
+  if (named?.kind === 'name' && named.next.key !== "'s") return { ...named, first: match.next };
+  const stored = storedReading(longest(parties.article(first))?.next ?? first, setting);
+  return { ...(stored?.next === match.next ? stored : {}), kind: match.value, next: match.next };
+}
+
+function readingAt(first: Token, setting: Setting): Reading | undefined {
+  const readings = [nameReading(first, setting), titledReading(first, setting), roleReading(first, setting)];
+  return readings.reduce((chosen, reading) => {
+    if (!chosen || !reading) return chosen ?? reading;
+    const gain = reading.next.start - chosen.next.start;
+    return gain > 0 || (reading.next === chosen.next && (chosen.kind === 'unknown' || chosen.kind === 'wordlike'))
+      ? reading
+      : chosen;
+  });
+}
+
+export function mentionOf(at: Token, bare: Token, reading: Reading, preposition = ''): Match<Mention> {
+  const { kind, next, fits = [], stored } = reading;
+  const name = textOf(tokensOf({ first: reading.first ?? bare, next }));
+  return { value: { kind, name, fits, stored, preposition, first: at, next }, next };
+}
+
+/** The word itself, then the word without each conjunction and preposition that may be attached to it. */
+export function* bareWords(at: Token): Generator<{ bare: Token; preposition: string }> {
+  yield { bare: at, preposition: '' };
+  const [, conjunction = '', preposition = ''] = /^(و?)(ل|ب|ع(?=ال))?../.exec(at.key) ?? [];
+  if (conjunction) yield { bare: withoutPrefix(at, 1), preposition: '' };
+  if (!preposition) return;
+  const bare = withoutPrefix(at, conjunction.length + 1);
+  yield { bare, preposition };
+  // لل is ل with the article.
+  if (preposition === 'ل' && bare.key.startsWith('ل'))
+    yield { bare: { ...bare, key: `ا${bare.key}`, raw: `ا${bare.raw}`, forms: [`ا${bare.key}`] }, preposition };
+}
+
+/** The party named at a token, if the lists, the stored people or a capital letter show one. */
+export const mention: Term<Mention> = cached((at, setting: Setting) => {
+  if (!isWord(at)) return NO_MATCH;
+  const isAnotherWord = isFunctionWord(at) || knownArabicVerb(at) !== undefined;
+  for (const { bare, preposition } of bareWords(at)) {
+    if (bare !== at && isAnotherWord) break;
+    // The automaton would read للمدير as المدير and keep the preposition in the name.
+    const reading = readingAt(
+      bare === at && at.forms.length > 1 ? { ...at, forms: [at.key], memo: [] } : bare,
+      setting,
+    );
+    const isLookalike = bare !== at && reading?.kind === 'wordlike' && isEverydayWord(at.key);
+    if (reading && !isLookalike) return [mentionOf(at, bare, reading, preposition)];
+  }
+  return NO_MATCH;
+});

@@ -1,0 +1,69 @@
+import { startsAt } from '../grammar/phrases';
+import { maybe, oneOf, rule, token, type Term } from '../grammar/terms';
+import { withoutPrefix, type Span, type Token } from '../grammar/tokens';
+import { parties } from '../vocabulary';
+import { isBaNoun } from '../words/arabicVerbs';
+import { isContent, isGivenName } from '../words/wordClasses';
+import { mention, mentionOf, type Mention } from './mentions';
+import { isListedName, isUnknownWord } from './names';
+import { role } from './roles';
+
+/** Who fills a place in a cue. A pronoun fills it without naming anyone. */
+export interface Party {
+  mention?: Mention;
+}
+
+const guess = ({ first, next }: Span): Party => ({ mention: mentionOf(first, first, { kind: 'unknown', next }).value });
+const unknown = token((word) => isUnknownWord(word) && !isBaNoun(word.key));
+const latin = (test: (word: Token) => boolean): Term<Token> => token((word) => word.kind === 'latin' && test(word));
+
+const listed = oneOf(rule`${mention}`((value) => !value.preposition && { mention: value }));
+const pronoun = rule`${parties.pronoun}`((): Party => ({}));
+
+/** A party with nothing after it to confirm it: "I owe Tariq", وعدني ياسر. */
+export const party: Term<Party> = oneOf(
+  listed,
+  pronoun,
+  rule`${unknown}`(
+    (word, place) =>
+      !/^(ال|لل|ل?ل?بال)/.test(word.key) && !(word.kind === 'latin' && /[^aeiou]s$/.test(word.key)) && guess(place),
+  ),
+);
+
+const surname = latin((word) => isUnknownWord(word) || isListedName(word));
+
+/**
+ * A party that the words after it confirm: "the roofer will", الحداد بيركب. Letter case plays no part in
+ * whether it matches, so it plays none in the direction.
+ */
+export const subject: Term<Party> = oneOf(
+  listed,
+  pronoun,
+  rule`${unknown}`((_, place) => guess(place)),
+  rule`${listed} ${latin(isUnknownWord)}`((_, word, place) => !isGivenName(word.key) && guess(place)),
+  rule`${latin(isListedName)} ${surname}`((_, __, place) => guess(place)),
+  rule`${latin(isUnknownWord)} ${latin((word) => isUnknownWord(word) && !isGivenName(word.key))}`((_, __, place) =>
+    guess(place),
+  ),
+  rule`${parties.article} ${maybe(latin(isContent))} ${latin(isUnknownWord)}`(
+    (_, __, word, place) => !isGivenName(word.key) && guess(place),
+  ),
+  rule`${listed} 's ${role}`((owner, _, place) => (owner.mention.stored ? owner : guess(place))),
+  rule`${listed} ${parties.affiliation} ${token(isContent)} ${maybe(token((word) => startsAt(parties.role, word) || startsAt(parties.organisation, word)))}`(
+    (value) => value.mention.kind === 'name' && value,
+  ),
+  rule`${listed} and|&|و ${listed}`((value) => value),
+);
+
+/** A party after the preposition ل, attached or not. */
+export const toParty: Term<Party> = oneOf(
+  rule`${mention}`((value) => value.preposition === 'ل' && { mention: value }),
+  rule`ل|إلى ${party}`((value) => value),
+  rule`${unknown}`((word, { next }) => {
+    const bare = withoutPrefix(word, 1);
+    return (
+      /^ل[^ل]/.test(word.key) &&
+      isUnknownWord(bare) && { mention: mentionOf(word, bare, { kind: 'unknown', next }, 'ل').value }
+    );
+  }),
+);

@@ -1,0 +1,49 @@
+import { startsAt, wordsIn } from '../grammar/phrases';
+import { maybe, oneOf, rule, token, type Term } from '../grammar/terms';
+import { isWord, type Token } from '../grammar/tokens';
+import { parties } from '../vocabulary';
+import { ORGANISATION_HEADS, PARTY_HEADS } from '../vocabulary/ar/parties';
+import { isBaseVerb } from '../words/englishVerbs';
+import { isContent, isEverydayWord, isGivenName } from '../words/wordClasses';
+
+export type RoleKind = 'relation' | 'role' | 'team' | 'organisation';
+
+const HEADS = new Set(wordsIn(PARTY_HEADS));
+const ORGANISATIONS = new Set(wordsIn(ORGANISATION_HEADS));
+
+export const isPartyHead = (key: string): boolean => HEADS.has(key) || ORGANISATIONS.has(key);
+
+const article = maybe(parties.article);
+const modifier = token(
+  (word) => word.kind === 'latin' && isContent(word) && !isGivenName(word.key) && word.previous.kind === 'latin',
+);
+const definite = token(
+  ({ key, kind }) => kind === 'latin' || (key.startsWith('ال') && key.length > 3 && key !== 'اللي'),
+);
+
+/** In "the client meeting" or "sales figures" the role only describes the noun after it. */
+const describesNext = (next: Token): boolean => next.kind === 'latin' && isWord(next) && isEverydayWord(next.key);
+
+/** A party named by what they are: "Mum", "the landlord", "HR", فريق المبيعات. */
+export const role: Term<RoleKind> = oneOf<RoleKind>(
+  rule`${article} ${parties.relation}`(() => 'relation' as const),
+  rule`${article} ${parties.role}`((_, __, { next }) => !describesNext(next) && 'role'),
+  rule`${parties.article} ${modifier} ${maybe(modifier)} ${parties.role}`(
+    (_, __, ___, ____, { next }) => !describesNext(next) && 'role',
+  ),
+  rule`${modifier} ${parties.role}`(
+    (word, _, { next }) => !isBaseVerb(word) && startsAt(parties.team, word) && !describesNext(next) && 'role',
+  ),
+  rule`${oneOf(
+    parties.team,
+    rule`it`((place) => place.first.raw === 'IT'),
+  )} (team|dept|department)?`((_, { next }) => !describesNext(next) && 'team'),
+  rule`${article} ${parties.organisation}`((_, __, { next }) => !describesNext(next) && 'organisation'),
+  rule`${parties.article} ${modifier} ${parties.organisation}`(
+    (_, __, ___, { next }) => !describesNext(next) && 'organisation',
+  ),
+  rule`${token(({ key }) => isPartyHead(key))} ${oneOf(
+    parties.team,
+    rule`ال? ${definite}`(() => true),
+  )}`(({ key }) => (HEADS.has(key) ? 'role' : 'organisation')),
+);

@@ -1,0 +1,58 @@
+import type { Urgency } from '../records';
+import type { FoundCue } from './cues/cue';
+import { findCues, mainCue, partyOfCues } from './cues/mainCue';
+import { chain, covers, tokensOf, type Span } from './grammar/tokens';
+import { findMentions, likeliestParty } from './people/choosePerson';
+import type { Mention } from './people/mentions';
+import { buildTitle } from './title/buildTitle';
+import { chooseUrgency, findFillers, findUrgencies } from './tone';
+import type { Setting } from './types';
+import { chooseDue } from './when/chooseDue';
+import { findWhenPhrases } from './when/phrases';
+import type { DueMoment } from './when/resolve';
+
+export interface SentenceReading extends DueMoment {
+  title: string;
+  person: Mention | undefined;
+  cue: FoundCue['value'] | undefined;
+  urgency: Urgency;
+}
+
+/** Recognises each kind of span, then decides what each one means for the promise. */
+export function readSentence(sentence: Span, setting: Setting): SentenceReading {
+  const tokens = tokensOf(sentence);
+  const urgencies = findUrgencies(sentence, setting);
+  const whens = findWhenPhrases(sentence, setting);
+  const fillers = findFillers(sentence, setting).filter(
+    ({ first }) => !whens.some((phrase) => covers(phrase, first) && first !== sentence.first),
+  );
+
+  // Cues and people are read with these out of the way: "Sam promised (yesterday) to send it".
+  const asides = [...urgencies, ...fillers, ...whens];
+  const core = chain(tokens.filter((token) => !asides.some((span) => covers(span, token))));
+  const cues = findCues(core, setting);
+  const main = mainCue(cues);
+  const person =
+    partyOfCues(cues, main) ??
+    likeliestParty(findMentions(core, setting)) ??
+    cues.map(({ value }) => value.party?.mention).find(Boolean);
+
+  const { day, time, spans } = chooseDue(whens, { cues, main, setting });
+  const isAboutThePromise = ({ value, first }: FoundCue): boolean => {
+    const named = value.party?.mention;
+    const leadsUp =
+      main !== undefined &&
+      first.start <= main.first.start &&
+      (value.spoken || (value.weight === 'hint' && !value.verb));
+    return (
+      (value.direction === main?.value.direction || Boolean(leadsUp)) &&
+      (!named || named.name === person?.name || Boolean(leadsUp))
+    );
+  };
+  const title = buildTitle(tokens, {
+    cues: cues.filter(isAboutThePromise),
+    dropped: [...urgencies, ...fillers, ...spans],
+    person,
+  });
+  return { title, person, cue: main?.value, day, time, urgency: chooseUrgency(urgencies) };
+}

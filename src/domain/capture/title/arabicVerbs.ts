@@ -1,0 +1,45 @@
+import type { Cue } from '../cues/cue';
+import { startsAt } from '../grammar/phrases';
+import { withoutPrefix, type Token } from '../grammar/tokens';
+import { links } from '../vocabulary';
+import { knownArabicVerb } from '../words/arabicVerbs';
+import { isContent, isPause } from '../words/wordClasses';
+
+type Verb = NonNullable<Cue['verb']>;
+
+const conjunctionOf = ({ word, reading }: Verb): string =>
+  /^[وف]/.test(word.key) && word.key.indexOf(reading.stem.charAt(0), 1) > 0 ? word.key.charAt(0) : '';
+
+/** The verb without its future prefix: هبعت becomes أبعت. */
+function presentOf(verb: Verb): string {
+  const conjunction = conjunctionOf(verb);
+  const bare = withoutPrefix(verb.word, conjunction.length);
+  if (!/^[سهحب]/.test(bare.key)) return verb.word.raw;
+  const { key, raw } = withoutPrefix(bare, 1);
+  const lostItsAlif = key.startsWith(verb.reading.stem.slice(0, 2)) && !key.startsWith('ا') && verb.reading.known;
+  return conjunction + (lostItsAlif ? (verb.reading.firstPerson ? 'أ' : 'ي') : '') + raw;
+}
+
+function nounOf({ reading: { noun, object } }: Verb, next: Token | undefined): string {
+  if (noun.startsWith('ال')) return noun;
+  const hasObject = next !== undefined && (isContent(next) || next.key === 'ال') && !/^(لل|بال|عال)/.test(next.key);
+  if (hasObject) return noun;
+  return /^(ه|ها|هم)$/.test(object) ? noun.replace(/ة$/, 'ت') + object : `ال${noun}`;
+}
+
+/**
+ * How a title words a verb. One that carries the cue becomes its verbal noun (سأرسل العقد gives إرسال العقد), unless
+ * a clause or another verb depends on it. A verb with no tense, as in لازم اكلم ماما, already reads as a task.
+ */
+export function rewordVerb(verb: Verb, rest: Token[], leadsTitle: boolean): string {
+  const { word, reading } = verb;
+  const [next] = rest;
+  const isFormal = word.previous.key === 'ان' || word.previous.key === 'بان';
+  const hasObject = next !== undefined && isContent(next);
+  const staysVerb =
+    !reading.future && (!hasObject || Boolean(reading.object && !reading.toMe) || (reading.firstPerson && !isFormal));
+  const clause = rest.slice(0, Math.max(0, rest.findIndex(isPause)) || undefined);
+  const governs =
+    (next && (startsAt(links.subordinator, next) || startsAt(links.complement, next))) || clause.some(knownArabicVerb);
+  return leadsTitle && reading.noun && !staysVerb && !governs ? nounOf(verb, next) : presentOf(verb);
+}

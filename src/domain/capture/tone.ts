@@ -1,0 +1,58 @@
+import type { Urgency } from '../records';
+import { startsAt } from './grammar/phrases';
+import { maybe, oneOf, rule, scan, token, when, type Found } from './grammar/terms';
+import type { Span, Token } from './grammar/tokens';
+import { isUnknownWord } from './people/names';
+import type { Setting } from './types';
+import { links, tone } from './vocabulary';
+import { isContent, isGivenName, isPause, opensClause } from './words/wordClasses';
+
+const isApart = ({ first, next }: Span): boolean => (opensClause(first) && !isContent(next)) || isPause(next);
+const isNamePart = ({ next }: Span): boolean =>
+  /^(urgent|critical)$/.test(next.previous.key) && startsAt(tone.urgentCompound, next);
+const itIs = maybe(tone.itIs);
+const very = maybe(tone.very);
+const after = maybe(tone.veryAfter);
+
+const urgency = oneOf<Urgency>(
+  rule`${itIs} ${tone.not} ${very} ${very} ${oneOf(tone.urgent, tone.urgentAside)} ${after}`(() => 'low' as const),
+  rule`${itIs} ${tone.relaxed}`(() => 'low' as const),
+  rule`${tone.relaxedAside}`(
+    (_, place) => isApart(place) && !/^(i|he|she|they|we|you|the|it)$/.test(place.next.key) && 'low',
+  ),
+  rule`${itIs} ${very} ${tone.urgent} ${after}`((_, __, ___, ____, place) => !isNamePart(place) && 'high'),
+  rule`${itIs} ${very} ${tone.urgentAside} ${after}`((subject, degree, _, degreeAfter, place) => {
+    const isStressed = subject ?? degree ?? degreeAfter;
+    return (
+      isApart(place) && (Boolean(isStressed) || (opensClause(place.first) && place.first.key !== 'مهمه')) && 'high'
+    );
+  }),
+  rule`${token(({ key }) => key === '!!' || key === '🚨')}`(() => 'high' as const),
+  rule`! ! !? !? !?`(() => 'high' as const),
+);
+
+export const findUrgencies = (sentence: Span, setting: Setting): Found<Urgency>[] => scan(urgency, sentence, setting);
+
+/** "No rush!!" is low: words outrank marks, and a denial outranks the word that it denies. */
+export function chooseUrgency(found: Found<Urgency>[]): Urgency {
+  if (found.some(({ value }) => value === 'low')) return 'low';
+  return found.length > 0 ? 'high' : 'normal';
+}
+
+const filler = oneOf(
+  tone.fillers,
+  rule`umm`(({ next }) => !isGivenName(next.key) && !isUnknownWord(next)),
+  rule`${tone.closers} ${when((next) => isPause(next) || startsAt(links.conjunction, next))}`(
+    (_, __, { first }) => first.previous.kind !== 'edge' && !/^(say|send|for|a)$/.test(first.previous.key),
+  ),
+);
+
+/** Finds words that say nothing about the promise: "um", "please", "إن شاء الله", and greetings that open it. */
+export function findFillers(sentence: Span, setting: Setting): Span[] {
+  const fillers = scan(filler, sentence, setting);
+  const skip = (at: Token): Token => {
+    const opener = tone.openers(at).at(-1) ?? fillers.find(({ first }) => first === at);
+    return opener ? skip(opener.next) : at.kind === 'mark' && /[,.:!-]/.test(at.key) ? skip(at.next) : at;
+  };
+  return [{ first: sentence.first, next: skip(sentence.first) }, ...fillers];
+}

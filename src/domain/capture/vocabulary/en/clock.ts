@@ -1,0 +1,71 @@
+/** The words for times of day and lengths of time, and those that stand around a due date. */
+// prettier-ignore
+export const CLOCK = {
+  partsOfDay: {
+    dawn: '(at|by|before) (dawn|sunrise)|fajr',
+    morning: '(in the|the)? (early|late|mid -?)? (morning|morn)|in the am',
+    noon: 'noon|midday|mid - day|lunch time|lunchtime|dhuhr|zuhr',
+    afternoon: '(in the|the)? (early|late|mid -?)? (afternoon|arvo)',
+    asr: 'asr',
+    evening: '(in the|the)? (early|late)? evening|maghrib|(at|by|before) sunset',
+    night: '(at|in the) night|(after|before) isha',
+    midnight: 'midnight',
+    workStart: 'first thing|(start|beginning) of the? (day|business)',
+    workEnd: `eod|cob|eob|eop|e . o . d|close of (business|play|day)
+      the? end of the? (work|working|business)? (day|workday|business|play)`,
+  },
+  /** Parts of a day only just after the day. */
+  partsAfterDay: { morning: 'am', afternoon: 'pm', evening: 'eve', night: 'night|nite|late night' },
+  /** Parts of a day only just before the day. */
+  partsBeforeDay: { night: 'the night of', workEnd: 'the? end of' },
+  partsOfToday: {
+    morning: 'this (morning|am)', afternoon: 'this (afternoon|arvo|pm)', evening: 'this (evening|eve)',
+    night: 'tonight|tonite|2 nite|this night',
+  },
+  lastNight: 'last night',
+  halves: { am: 'am|a . m .?', pm: 'pm|p . m .?' },
+  /** A number after these is an hour, whatever follows. */
+  hourWord: '',
+  /** A number after these is an hour, unless it counts something. */
+  atHour: '(at|@|by|before|around|until|till) (about|around|like)?',
+  oClock: "o'clock|oclock|o clock|-? ish|sharp|hrs|h",
+  minuteWord: 'minutes|minute|mins|min',
+  fractions: { 15: 'a? quarter', 30: 'half' },
+  past: 'past|after',
+  to: 'to|before|till',
+  less: '',
+  units: {
+    minute: 'minute|minutes|min|mins', hour: 'hour|hours|hr|hrs|h', day: 'calendar? (day|days)|d',
+    workingDay: '(working|business|work) (day|days)|workday|workdays|weekdays', week: 'week|weeks|wk|wks|w',
+    fortnight: 'fortnight|fortnights', month: 'month|months|mths', year: 'year|years|yr|yrs',
+  },
+  /** One or two of a unit, said without a number. */
+  oneUnit: {},
+  twoUnits: {},
+  amounts: { 0.25: 'a? quarter of an', 0.5: 'half (a|an)?|a half', 1: 'a|an|another', 2: 'a? couple of?' },
+  andAHalf: 'and a half',
+  within: '(in|within|inside|after|over) (the next|the coming|next|about|around|like|under|less than|another)?',
+  fromNow: "later|from now|hence|('s|')? time",
+  ago: 'ago|earlier',
+  since: '',
+  afterDay: 'from|after',
+  beforeDay: 'before',
+  /** Leads into a date or time, and leaves the title with it. */
+  lead: `((is|was|were|are|it 's|its|it is|it was|that 's)? (due|expected)|(the? deadline|eta|due date) (is|was|:)?)?
+    (sometime|some time|later|early|latest|first thing)?
+    (on|by|at|@|before|until|till|for|no later than|not later than|on or before|after|over|during|around|in time for)?
+    (like|about|around|maybe|say)?`.replace(/\n/g, ''),
+  tail: 'at the latest|latest|or so|-? ish|sharp|max|tops|at most|instead|if possible',
+  deadline: 'by|before|due|deadline|until|till|within|eta|latest',
+  or: 'or|/',
+  /** The weekday or date that follows has passed. */
+  overdue: `(was|were) (due|supposed|meant|expected|to)|should (have|'ve)|deadline was|overdue|had to|expected it`,
+  /** A date after these describes something, and is not when it is due. */
+  describes: `from|of|about|re|regarding|since|dated|every|each|black|good|cyber|easter|palm|ash|all|a|an|my|our|your
+    their|the|that|last|one|per`,
+  /** A date after these is more likely the event's than the promise's. */
+  events: `for|to|meeting|party|wedding|trip|flight|exam|event|conference|match|game|launch|birthday|workshop`,
+  records: '',
+  ruledOut: 'not|instead of|rather than|never',
+  corrected: 'no wait|wait no|actually|i mean|sorry|make (it|that)|now|(moved|pushed|changed|postponed) it? to',
+};

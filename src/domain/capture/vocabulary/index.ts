@@ -1,0 +1,42 @@
+import { meanings, phrases, type Phrases } from '../grammar/phrases';
+import { CALENDAR as arabicCalendar } from './ar/calendar';
+import { CLOCK as arabicClock } from './ar/clock';
+import { LINKS as arabicLinks } from './ar/links';
+import { NUMBERS as arabicNumbers } from './ar/numbers';
+import { PARTIES as arabicParties } from './ar/parties';
+import { TONE as arabicTone } from './ar/tone';
+import { CALENDAR } from './en/calendar';
+import { CLOCK } from './en/clock';
+import { LINKS } from './en/links';
+import { NUMBERS } from './en/numbers';
+import { PARTIES } from './en/parties';
+import { TONE } from './en/tone';
+
+const ENGLISH = { calendar: CALENDAR, clock: CLOCK, links: LINKS, numbers: NUMBERS, parties: PARTIES, tone: TONE };
+type English = typeof ENGLISH;
+
+/** Every language fills the same classes: a pattern each, or a pattern for each meaning. */
+export type Vocabulary<Topic extends keyof English> = {
+  [Class in keyof English[Topic]]: English[Topic][Class] extends string ? string : Record<string, string>;
+};
+
+type Compiled<Classes> = { [Class in keyof Classes]: Phrases<Classes[Class] extends string ? true : string> };
+
+/** Both languages share one automaton per class, so a sentence can mix them freely. */
+function compile<Classes extends Record<string, string | Record<string, string>>>(
+  ...languages: Classes[]
+): Compiled<Classes> {
+  const classes = Object.keys(languages[0] ?? {}).map((name) => {
+    const entries = languages.map((language) => language[name] ?? '').filter(Boolean);
+    const isPlain = entries.every((entry) => typeof entry === 'string');
+    return [name, isPlain ? phrases(entries.join('|')) : meanings(entries.flatMap((entry) => Object.entries(entry)))];
+  });
+  return Object.fromEntries(classes) as Compiled<Classes>;
+}
+
+export const calendar = compile<Vocabulary<'calendar'>>(ENGLISH.calendar, arabicCalendar);
+export const clock = compile<Vocabulary<'clock'>>(ENGLISH.clock, arabicClock);
+export const links = compile<Vocabulary<'links'>>(ENGLISH.links, arabicLinks);
+export const numbers = compile<Vocabulary<'numbers'>>(ENGLISH.numbers, arabicNumbers);
+export const parties = compile<Vocabulary<'parties'>>(ENGLISH.parties, arabicParties);
+export const tone = compile<Vocabulary<'tone'>>(ENGLISH.tone, arabicTone);

@@ -1,0 +1,90 @@
+import { addDays, weekdayOf, type Day } from '../../days';
+import { startsAt } from '../grammar/phrases';
+import { maybe, oneOf, rule, type Term } from '../grammar/terms';
+import type { Setting } from '../types';
+import { calendar, links } from '../vocabulary';
+import { runsOn } from './boundary';
+import { calendarDate, dayOfMonth, shortNumericDate } from './calendarDates';
+import { number, numeric, ordinalNumber } from './numbers';
+import { period, weekdayFrom, weekOffset, weekStart } from './periods';
+import type { DayReading } from './reading';
+
+const weekday = oneOf(
+  numeric(calendar.weekdays),
+  rule`${numeric(calendar.looseWeekdays)}`((value, place) => {
+    const { previous } = place.first;
+    const isWord = /^(the|i|we|he|she|they|to|and)$/.test(previous.key) || place.next.key === 'down';
+    return !isWord && !runsOn(place) && value;
+  }),
+);
+
+const coming = ({ today }: Setting, day: number): Day => weekdayFrom(addDays(today, 1), day);
+const latest = ({ today }: Setting, day: number): Day => weekdayFrom(addDays(today, -7), day);
+const inWeek = (setting: Setting, offset: number, day: number): DayReading => ({
+  day: weekdayFrom(weekStart(setting, offset), day),
+});
+const todayOrComing = (setting: Setting, day: number): DayReading => ({
+  day: weekdayFrom(setting.today, day),
+  earlier: latest(setting, day),
+});
+
+const byWeekday: Term<DayReading> = oneOf(
+  rule`${weekday}`((day, { first, setting }) =>
+    first.key.startsWith('هال')
+      ? todayOrComing(setting, day)
+      : { day: coming(setting, day), earlier: latest(setting, day) },
+  ),
+  rule`${calendar.thisBefore} ${weekday}`((_, day, { setting }) => todayOrComing(setting, day)),
+  rule`${weekday} ${calendar.thisAfter}`(
+    (day, _, { next, setting }) => !startsAt(calendar.theWeek, next) && todayOrComing(setting, day),
+  ),
+  rule`${calendar.nextBefore} ${weekday}`((_, day, { setting }) => inWeek(setting, 1, day)),
+  rule`${calendar.comingBefore} ${weekday}`((_, day, { setting }) => ({ day: coming(setting, day) })),
+  rule`${weekday} ${calendar.comingAfter}`((day, _, { setting }) => ({ day: coming(setting, day) })),
+  rule`${calendar.lastBefore} ${weekday}`((_, day, { setting }) => ({ day: latest(setting, day) })),
+  rule`${weekday} ${calendar.lastAfter}`((day, _, { setting }) => ({ day: latest(setting, day) })),
+  rule`the? ${weekday} ${calendar.weekAfter}`((day, _, { setting }) => ({ day: addDays(coming(setting, day), 7) })),
+  rule`${maybe(calendar.thisBefore)} ${weekday} ${maybe(calendar.of)} ${weekOffset}`(
+    (_, day, __, offset, { setting }) => inWeek(setting, offset, day),
+  ),
+  rule`${weekOffset} (,? (on|by)|-|,|في? *يوم)? ${weekday}`((offset, day, { setting }) => inWeek(setting, offset, day)),
+  rule`${number} ${oneOf(weekday, numeric(calendar.countedWeekdays))} from now|later`((count, day, { setting }) => ({
+    day: addDays(coming(setting, day), 7 * (count - 1)),
+  })),
+);
+
+const relativeDay: Term<DayReading> = oneOf(
+  rule`${numeric(calendar.relativeDays)}`((offset, { first, next, setting }) => {
+    // اليوم is also "the day", as in اليوم الوطني and اليوم الأول.
+    const isTheDay = first.key === 'اليوم' && /^ال(وطني|عالمي|مفتوح|اول|ثاني|ثالث|اخير|دراسي|رياضي)$/.test(next.key);
+    return !isTheDay && { day: addDays(setting.today, offset) };
+  }),
+  rule`${numeric(calendar.looseRelativeDays)}`(
+    (offset, place) =>
+      !runsOn(place) && !startsAt(links.determiner, place.next) && { day: addDays(place.setting.today, offset) },
+  ),
+);
+
+const falls = (date: DayReading | null, day: number): DayReading | false =>
+  date !== null && weekdayOf(date.day) === day && date;
+const namedWeekday =
+  rule`${maybe(oneOf(calendar.thisBefore, calendar.nextBefore))} ${weekday} ${maybe(calendar.comingAfter)}`(
+    (_, day) => day,
+  );
+
+/** A phrase that names one day. Where a weekday comes with a date, the date decides. */
+export const day: Term<DayReading> = oneOf(
+  relativeDay,
+  byWeekday,
+  calendarDate,
+  rule`${period}`((value) => ({ day: value })),
+  rule`next ${calendarDate}`((date) => date),
+  rule`${namedWeekday} (,|-|الموافق)? ${calendarDate}`((_, date) => date),
+  rule`${namedWeekday} ,? the? ${ordinalNumber}`((_, date, place) => !runsOn(place) && dayOfMonth(date, place.setting)),
+  rule`${namedWeekday} ${number}`(
+    (value, date, place) => !runsOn(place) && falls(dayOfMonth(date, place.setting), value),
+  ),
+  rule`${namedWeekday} ${shortNumericDate}`((value, { date }) => falls(date, value)),
+  rule`${relativeDay} (,|*يوم)? ${weekday}`(falls),
+  rule`${weekday} ${relativeDay}`((value, date) => falls(date, value)),
+);

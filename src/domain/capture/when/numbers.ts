@@ -1,0 +1,51 @@
+import { phraseBefore } from '../grammar/phrases';
+import { maybe, oneOf, rule, token, when, type Term } from '../grammar/terms';
+import type { Token } from '../grammar/tokens';
+import { numbers } from '../vocabulary';
+import { hasConjunction } from '../words/wordClasses';
+
+export const numeric =
+  (term: Term<string>): Term<number> =>
+  (at, setting) =>
+    term(at, setting).map(({ value, next }) => ({ value: Number(value), next }));
+
+/** Digits, with their count limited so that an order number is never read as part of a date. */
+export const digits = (fewest: number, most: number): Term<number> =>
+  rule`${token(({ kind, key }) => kind === 'number' && key.length >= fewest && key.length <= most)}`(({ key }) =>
+    Number(key),
+  );
+
+/** "And", as a word of its own or attached to the next one. */
+export const and = oneOf(
+  rule`and|و`(() => true),
+  when(hasConjunction),
+);
+
+const cardinal = numeric(numbers.cardinals);
+const ordinal = numeric(numbers.ordinals);
+const sum = (tens: number, units: number): number | null =>
+  tens >= 20 && tens % 10 === 0 && units < 10 ? tens + units : null;
+
+export const spelledNumber = oneOf(
+  cardinal,
+  rule`${cardinal} -? ${cardinal}`(sum),
+  rule`${cardinal} ${and} ${cardinal}`((units, _, tens) => sum(tens, units)),
+);
+
+export const number = oneOf(digits(1, 3), spelledNumber);
+
+export const ordinalNumber = oneOf(
+  ordinal,
+  rule`${digits(1, 2)} st|nd|rd|th`((value) => value),
+  rule`${cardinal} -? ${ordinal}`(sum),
+  rule`${oneOf(ordinal, numeric(numbers.hourOrdinals))} ${and} ${ordinal}`((units, _, tens) => sum(tens, units)),
+);
+
+export const year = oneOf(
+  rule`${digits(4, 4)}`((value) => value >= 1990 && value <= 2100 && value),
+  rule`${numbers.twoThousand} ${maybe(and)} ${spelledNumber}`((_, __, value) => value >= 10 && 2000 + value),
+);
+
+/** "Room 5", "الفصل ٤". */
+export const isLabelled = (at: Token): boolean =>
+  at.kind === 'number' && phraseBefore(numbers.labels, at) !== undefined;

@@ -1,0 +1,23 @@
+import type { ClockTime, Day } from '../../days';
+
+export interface DayReading {
+  day: Day;
+  /** The same words read backwards, for "was due Sunday". Only when they do not say which way they look. */
+  earlier?: Day;
+}
+
+export interface ClockReading {
+  hour: number;
+  minute: number;
+  /** The hour is on the 24-hour clock. Otherwise it may be morning or evening. */
+  exact: boolean;
+}
+
+/** What a date or time phrase says. */
+export interface When {
+  date?: DayReading;
+  clock?: ClockReading;
+  partOfDay?: ClockTime;
+  /** It counts only beside a phrase that stands by itself: the "10" of "tomorrow 10". */
+  leansOn?: 'previous' | 'next' | 'either';
+}

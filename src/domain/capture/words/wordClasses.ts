@@ -1,0 +1,53 @@
+import { startsAt, wordSet, wordsIn } from '../grammar/phrases';
+import { isWord, type Token } from '../grammar/tokens';
+import { links } from '../vocabulary';
+import { FUNCTION_WORDS as ARABIC_FUNCTION_WORDS } from '../vocabulary/ar/links';
+import { GIVEN_NAMES as ARABIC_NAMES, WORDLIKE_NAMES as ARABIC_WORDLIKE_NAMES } from '../vocabulary/ar/names';
+import { EVERYDAY_WORDS as ARABIC_WORDS } from '../vocabulary/ar/things';
+import { FUNCTION_WORDS } from '../vocabulary/en/links';
+import { GIVEN_NAMES, WORDLIKE_NAMES } from '../vocabulary/en/names';
+import { EVERYDAY_WORDS, WORD_ENDINGS } from '../vocabulary/en/things';
+
+const NAMES = new Set(wordsIn(GIVEN_NAMES, ARABIC_NAMES));
+const WORDLIKE = new Set(wordsIn(WORDLIKE_NAMES, ARABIC_WORDLIKE_NAMES));
+const EVERYDAY = new Set(wordsIn(EVERYDAY_WORDS, ARABIC_WORDS));
+const isListedFunctionWord = wordSet(FUNCTION_WORDS, ARABIC_FUNCTION_WORDS);
+
+export const isGivenName = (key: string): boolean => NAMES.has(key);
+
+export const isWordlikeName = (key: string): boolean => WORDLIKE.has(key);
+
+/** A name such as وليد or فهد is not a conjunction before a function word. */
+export const isFunctionWord = (token: Token): boolean =>
+  isListedFunctionWord(token) && (token.forms.length === 1 || !(isGivenName(token.key) || isEverydayWord(token.key)));
+
+/** Allows for the English plural, and for the Arabic article, sound plural and possessive endings. */
+export function isEverydayWord(key: string): boolean {
+  if (EVERYDAY.has(key)) return true;
+  if (key < '\u0600') {
+    return (
+      EVERYDAY.has(key.replace(/s$/, '')) ||
+      EVERYDAY.has(key.replace(/ies$/, 'y').replace(/es$/, '')) ||
+      WORD_ENDINGS.test(key)
+    );
+  }
+  const bare = key.replace(/^ال/, '');
+  const stem = bare.replace(/(...)(ات|ين|ها|هم|نا|ي|ه|ك)$/, '$1');
+  return [bare, stem, stem.replace(/ت$/, 'ه'), `${stem}ه`].some((word) => EVERYDAY.has(word));
+}
+
+/** A noun, verb, adjective, name or number: something that a title must keep. */
+export const isContent = (token: Token): boolean =>
+  token.kind === 'number' || token.kind === 'address' || (isWord(token) && !isFunctionWord(token));
+
+export const isCapitalised = ({ raw }: Token): boolean => /^[A-Z\u00c0-\u00de][^A-Z]/.test(raw);
+
+/** Punctuation that parts clauses, unlike the hyphen in "follow-up" or the stop in "v2.1". */
+export const isPause = (token: Token): boolean =>
+  token.kind === 'edge' ||
+  (token.kind === 'mark' &&
+    (/[,;!?()]/.test(token.key) || !(token.glued && token.next.glued && token.next.kind !== 'mark')));
+
+export const hasConjunction = ({ key, forms }: Token): boolean => /^[وف]/.test(key) && forms[1] === key.slice(1);
+
+export const opensClause = ({ previous }: Token): boolean => isPause(previous) || startsAt(links.conjunction, previous);
