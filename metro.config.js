@@ -1,6 +1,9 @@
 const { existsSync } = require('node:fs');
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const writeVendorFiles = require('./scripts/vendor-files');
+
+writeVendorFiles();
 
 const config = getDefaultConfig(__dirname);
 const SOURCE_FOLDER = path.join(__dirname, 'src');

@@ -1,1 +1,22 @@
-export const scan = {};
+export const scan = {
+  scan: 'Scan',
+  scanHint: 'Pick a screenshot or photo with English or Arabic text. It is read on this device.',
+  choosePicture: 'Choose a picture',
+  takePhoto: 'Take a photo',
+  picture: 'The picture that you chose',
+  reading: 'Reading…',
+  openSettings: 'Open settings',
+  pictureProblems: {
+    nothingRead: 'No text was found in this picture. Try one that is closer, straighter or better lit.',
+    failed: 'This picture could not be read. Try again, or choose a JPEG or PNG.',
+    cameraDenied: 'Promises may not use the camera. Allow it in settings, or choose a picture.',
+  },
+  handwrite: 'Handwrite',
+  handwriteHint: 'Write the promise in large, clear letters. It is read on this device.',
+  pad_one: 'Writing pad, {{count}} stroke',
+  pad_other: 'Writing pad, {{count}} strokes',
+  read: 'Read it',
+  clear: 'Clear',
+  writingUnread: 'No words could be made out. Your writing is still here: try clearer, straighter letters.',
+  writingFailed: 'The reader could not start. Your writing is still here, so try again.',
+};

@@ -1,0 +1,2 @@
+export { InkCanvas } from './InkCanvas';
+export { photographWriting } from './photographWriting';

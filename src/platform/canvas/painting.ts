@@ -1,0 +1,39 @@
+import type { SkCanvas, SkPicture } from '@shopify/react-native-skia';
+import { PAGE_WIDTH, type Pen } from '@/domain/notes/page';
+import type { Frame, Placement } from '@/domain/notes/viewport';
+import { ClipOp, PaintStyle, Skia, StrokeCap, StrokeJoin } from './skia';
+
+// Skia's objects are not collected on the web, so each is disposed of by hand.
+
+export function drawPaths(canvas: SkCanvas, svgPaths: readonly string[], pen: Pen): void {
+  const paint = Skia.Paint();
+  paint.setAntiAlias(true);
+  paint.setStyle(PaintStyle.Stroke);
+  paint.setStrokeCap(StrokeCap.Round);
+  paint.setStrokeJoin(StrokeJoin.Round);
+  paint.setStrokeWidth(pen.width);
+  paint.setColor(Skia.Color(pen.color));
+  for (const svgPath of svgPaths) {
+    const path = Skia.Path.MakeFromSVGString(svgPath);
+    if (path) canvas.drawPath(path, paint);
+    path?.dispose();
+  }
+  paint.dispose();
+}
+
+export function record(width: number, height: number, draw: (canvas: SkCanvas) => void): SkPicture {
+  const recorder = Skia.PictureRecorder();
+  draw(recorder.beginRecording({ x: 0, y: 0, width, height }));
+  const picture = recorder.finishRecordingAsPicture();
+  recorder.dispose();
+  return picture;
+}
+
+/** Shows pictures that are in page units where the page is in its frame. */
+export const placed = (pictures: readonly SkPicture[], frame: Frame, { x, y, scale }: Placement): SkPicture =>
+  record(frame.width, frame.height, (canvas) => {
+    canvas.translate(x, y);
+    canvas.scale(scale, scale);
+    canvas.clipRect({ x: 0, y: 0, width: PAGE_WIDTH, height: frame.pageHeight }, ClipOp.Intersect, false);
+    for (const picture of pictures) canvas.drawPicture(picture);
+  });

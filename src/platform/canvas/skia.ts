@@ -1,0 +1,1 @@
+export { ClipOp, PaintStyle, Skia, SkiaPictureView, StrokeCap, StrokeJoin } from '@shopify/react-native-skia';

@@ -1,0 +1,2 @@
+/** Skia is built into the phone apps. */
+export const startSkia = (): Promise<void> => Promise.resolve();

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import type { Pen } from '@/domain/notes/page';
+import type { Paper } from '@/domain/notes/records';
+import type { Stroke, StrokeChange } from '@/domain/notes/strokes';
+import type { Tool } from '@/domain/notes/touches';
+
+export interface InkCanvasProps {
+  /** What a screen reader says. */
+  label: string;
+  pageHeight: number;
+  strokes: readonly Stroke[];
+  tool: Tool;
+  pen: Pen;
+  paper?: Paper | null;
+  /** Fills the page, under the ink. */
+  backdrop?: ReactNode;
+  /** Called when the pen or eraser is lifted. */
+  onChange(change: StrokeChange): void;
+}
