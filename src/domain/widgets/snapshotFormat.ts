@@ -1,21 +1,21 @@
 import type { Day, Instant } from '../days';
 import type { Direction, Language } from '../records';
+import type { RingName, Rings } from '../rings';
 
 // All that native code shows or does while the app is closed. Only the app writes it; `view.ts`, `answers.ts` and
 // `alerts.ts` are the reference readers. Instants are whole milliseconds since 1970. No key is ever left out.
 
 export const APP_GROUP = 'group.app.promises.tracker';
-/** In the App Group's folder. It is replaced in one step, so a reader never sees half of it. */
+/** In the App Group's folder. */
 export const SNAPSHOT_FILE = 'snapshot.json';
+/** Written in full, then moved over the snapshot. A reader that finds no snapshot, mid-move, takes this one. */
+export const NEXT_SNAPSHOT_FILE = 'snapshot.next';
 /** A reader treats any other version as no snapshot at all. */
 export const SNAPSHOT_VERSION = 1;
 
 /** What one widget shows. A single ledger is shown as if the other one were empty. */
 export const SCOPES = ['both', 'i_owe', 'owed_to_me'] as const;
 export type Scope = (typeof SCOPES)[number];
-
-export const RING_NAMES = ['dueToday', 'iOwe', 'owedToMe'] as const;
-export type RingName = (typeof RING_NAMES)[number];
 
 export interface Snapshot {
   version: number;
@@ -25,7 +25,6 @@ export interface Snapshot {
   digits: string;
   /** How long a ticked row stays in place with Undo. */
   undoMilliseconds: number;
-  colors: { light: Palette; dark: Palette };
   labels: Labels;
   links: { today: string; capture: string };
   /** Today and the next 13 days. On any other day, show `labels.outOfDate`. */
@@ -34,18 +33,12 @@ export interface Snapshot {
   items: Record<string, SnapshotItem>;
   /** The notifications that the app left pending. */
   alerts: SnapshotAlert[];
-  /** By item id, for each item with a notification of its own. */
+  /** By item id, for each item whose notification may offer Snooze. */
   snoozes: Record<string, SnoozePlan>;
   voice: Voice;
   /** Inbox actions that this snapshot already reflects. Ignore them if their files are still there. */
   appliedActionIds: string[];
 }
-
-/** Each is `#RRGGBB`. A `…Soft` colour is the ground of a chip or the track of a ring. */
-export type Palette = Record<
-  'card' | 'text' | 'muted' | 'onHue' | `${'accent' | 'iOwe' | 'owedToMe' | 'late'}${'' | 'Soft'}`,
-  string
->;
 
 /**
  * The plural forms of one text, in rising order of `from`. For a count under 200, take the last form whose `from` is
@@ -89,15 +82,15 @@ export interface SnapshotDay {
 }
 
 /** Rows are shown in this order: the first of `late`, all of `today`, the rest of `late`, then `later`. */
-export interface Page {
+export interface Page<Row = SnapshotRow> {
   openCount: number;
   todayCount: number;
   lateCount: number;
-  rings: Record<RingName, { done: number; total: number }>;
-  late: SnapshotRow[];
-  today: SnapshotRow[];
+  rings: Rings;
+  late: Row[];
+  today: Row[];
   /** Upcoming items, then undated ones. */
-  later: SnapshotRow[];
+  later: Row[];
 }
 
 export interface SnapshotRow {
