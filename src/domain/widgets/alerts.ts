@@ -10,9 +10,8 @@ import type { Snapshot, SnapshotAlert } from './snapshotFormat';
 export function alertsAfter(snapshot: Snapshot, now: Instant, actions: readonly InboxAction[]): SnapshotAlert[] {
   const outcomes = outcomesOf(snapshot, actions);
   const kept = snapshot.alerts.filter(({ itemIds }) => !itemIds.length || itemIds.some((id) => !outcomes.has(id)));
-  const replacements = [...outcomes].flatMap(([id, { doneAt, snooze }]) => {
-    const content = snapshot.snoozes[id]?.content;
-    return content && snooze && doneAt === null ? [{ content, fireAt: snooze.fireAt, itemIds: [id] }] : [];
-  });
+  const replacements = [...outcomes].flatMap(([id, { doneAt, snooze }]) =>
+    snooze && doneAt === null ? [{ content: snooze.content, fireAt: snooze.fireAt, itemIds: [id] }] : [],
+  );
   return [...kept, ...replacements].filter(({ fireAt }) => fireAt > now);
 }

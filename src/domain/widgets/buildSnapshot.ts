@@ -1,4 +1,4 @@
-import { daysFrom, type ClockTime, type Day } from '../days';
+import { daysFrom, type ClockTime, type Day, type Instant } from '../days';
 import { dueDay, type Due } from '../due';
 import type { Item } from '../records';
 import { pagesFrom, SNAPSHOT_DAYS } from './pages';
@@ -29,7 +29,7 @@ export interface SnapshotNotifications {
   /** Each with every item that it lists. */
   pending: readonly SnapshotAlert[];
   /** The alert that rings on the day to which an item was snoozed. */
-  afterSnooze(item: Item): AlertContent;
+  afterSnooze(item: Item, moved: Due, fireAt: Instant): AlertContent;
   workStart: ClockTime;
 }
 
@@ -38,6 +38,7 @@ export interface SnapshotSource {
   /** In ledger order. */
   open: readonly Item[];
   done: readonly Item[];
+  colors: Snapshot['colors'];
   /** Left out where this device does not ring, or only widgets will read the snapshot. */
   notifications?: SnapshotNotifications;
   appliedActionIds?: string[];
@@ -64,7 +65,7 @@ const idsIn = ({ late, today, later }: Page): string[] => [...late, ...today, ..
 
 /** Its size depends on the rows kept and the notifications pending, never on how many items there are. */
 export function buildSnapshot(source: SnapshotSource, wording: SnapshotWording): Snapshot {
-  const { open, notifications, appliedActionIds = [] } = source;
+  const { open, colors, notifications, appliedActionIds = [] } = source;
   const days = buildDays(source, wording);
   const pending = notifications?.pending ?? [];
 
@@ -80,6 +81,7 @@ export function buildSnapshot(source: SnapshotSource, wording: SnapshotWording):
   return {
     version: SNAPSHOT_VERSION,
     ...wording.fixed,
+    colors,
     undoMilliseconds: UNDO_MILLISECONDS,
     links: { today: `${LINK}today`, capture: `${LINK}capture` },
     days,
@@ -99,8 +101,11 @@ export function buildSnapshot(source: SnapshotSource, wording: SnapshotWording):
     snoozes: Object.fromEntries(
       items.flatMap((item) => {
         if (!notifications || !item.dueAt || !snoozable.has(item.id)) return [];
-        const choices = snoozeChoices(item.dueAt, dates, notifications.workStart);
-        return [[item.id, { content: notifications.afterSnooze(item), choices }]];
+        const choices = snoozeChoices(item.dueAt, dates, notifications.workStart).map(({ moved, ...choice }) => ({
+          ...choice,
+          content: notifications.afterSnooze(item, moved, choice.fireAt),
+        }));
+        return [[item.id, { choices }]];
       }),
     ),
     appliedActionIds,

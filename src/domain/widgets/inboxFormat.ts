@@ -12,8 +12,8 @@ export const INBOX_VERSION = 1;
 interface Stamp {
   version: typeof INBOX_VERSION;
   /**
-   * An action is applied once per id. A widget or voice action takes a new UUID. A notification's button takes the key
-   * that the app itself gives that tap, since both may hear of it.
+   * An action is applied once per id. A widget or voice action takes a new UUID. A notification's button takes
+   * `<notification id>:<kind>`, the key that the app itself gives that tap, since both may hear of it.
    */
   id: string;
   /** When the user acted, in whole milliseconds since 1970. */

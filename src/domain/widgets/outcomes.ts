@@ -1,12 +1,12 @@
 import { dayOf, type Instant } from '../days';
 import type { InboxAction } from './inboxFormat';
-import type { Snapshot, SnapshotItem, SnoozePlan } from './snapshotFormat';
+import type { Snapshot, SnapshotItem, SnoozeChoice } from './snapshotFormat';
 
 /** What the actions in the inbox will have done to one item, once the app applies them. */
 export interface Outcome {
   item: SnapshotItem;
   doneAt: Instant | null;
-  snooze: SnoozePlan['choices'][number] | null;
+  snooze: SnoozeChoice | null;
 }
 
 export const inActionOrder = <Action extends Pick<InboxAction, 'at' | 'id'>>(actions: readonly Action[]): Action[] =>

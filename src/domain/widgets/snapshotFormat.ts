@@ -6,10 +6,8 @@ import type { RingName, Rings } from '../rings';
 // `alerts.ts` are the reference readers. Instants are whole milliseconds since 1970. No key is ever left out.
 
 export const APP_GROUP = 'group.app.promises.tracker';
-/** In the App Group's folder. */
+/** In the App Group's folder. It is replaced in one step, so a reader never sees half of it. */
 export const SNAPSHOT_FILE = 'snapshot.json';
-/** Written in full, then moved over the snapshot. A reader that finds no snapshot, mid-move, takes this one. */
-export const NEXT_SNAPSHOT_FILE = 'snapshot.next';
 /** A reader treats any other version as no snapshot at all. */
 export const SNAPSHOT_VERSION = 1;
 
@@ -25,6 +23,7 @@ export interface Snapshot {
   digits: string;
   /** How long a ticked row stays in place with Undo. */
   undoMilliseconds: number;
+  colors: { light: Palette; dark: Palette };
   labels: Labels;
   links: { today: string; capture: string };
   /** Today and the next 13 days. On any other day, show `labels.outOfDate`. */
@@ -39,6 +38,12 @@ export interface Snapshot {
   /** Inbox actions that this snapshot already reflects. Ignore them if their files are still there. */
   appliedActionIds: string[];
 }
+
+/** Each is `#RRGGBB`. A `…Soft` colour is the ground of a chip or the track of a ring. */
+export type Palette = Record<
+  'card' | 'text' | 'muted' | 'onHue' | `${'accent' | 'iOwe' | 'owedToMe' | 'late'}${'' | 'Soft'}`,
+  string
+>;
 
 /**
  * The plural forms of one text, in rising order of `from`. For a count under 200, take the last form whose `from` is
@@ -131,10 +136,17 @@ export interface SnapshotAlert {
   itemIds: string[];
 }
 
-export interface SnoozePlan {
+export interface SnoozeChoice {
+  lastTapDay: Day;
+  dueDay: Day;
+  fireAt: Instant;
+  /** Each has an identifier of its own, so that snoozing the replacement counts as a new tap. */
   content: AlertContent;
+}
+
+export interface SnoozePlan {
   /** Take the first whose `lastTapDay` is not before the day of the tap. With none, there is no replacement. */
-  choices: { lastTapDay: Day; dueDay: Day; fireAt: Instant }[];
+  choices: SnoozeChoice[];
 }
 
 /** An answer is `intro`, then up to `mostSpoken` items and any `more`, joined by `separator`. */

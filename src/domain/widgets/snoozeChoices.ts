@@ -1,7 +1,9 @@
 import { instantAt, MINUTE, startOfDay, type ClockTime, type Day } from '../days';
 import { deadlineOf, dueDay, hasTime, type Due } from '../due';
 import { snoozedDue } from '../moving';
-import type { SnoozePlan } from './snapshotFormat';
+import type { SnoozeChoice } from './snapshotFormat';
+
+type Move = Omit<SnoozeChoice, 'content'> & { moved: Due };
 
 const LAST_CALL_LEAD = 15 * MINUTE;
 
@@ -9,7 +11,7 @@ const LAST_CALL_LEAD = 15 * MINUTE;
  * Where Snooze moves an item on each of `days`, and when its one replacement alert rings: on the new due day, at the
  * start of work or just before its time. The app plans its nudges in full when it next runs.
  */
-export function snoozeChoices(due: Due, days: readonly Day[], workStart: ClockTime): SnoozePlan['choices'] {
+export function snoozeChoices(due: Due, days: readonly Day[], workStart: ClockTime): Move[] {
   // Every tap up to the due day has the same result.
   const firstDistinct = dueDay(due);
   return days
@@ -20,6 +22,6 @@ export function snoozeChoices(due: Due, days: readonly Day[], workStart: ClockTi
       const fireAt = hasTime(moved)
         ? Math.max(deadlineOf(moved) - LAST_CALL_LEAD, startOfDay(day))
         : instantAt(day, workStart);
-      return { lastTapDay, dueDay: day, fireAt };
+      return { lastTapDay, moved, dueDay: day, fireAt };
     });
 }

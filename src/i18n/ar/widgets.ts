@@ -27,6 +27,7 @@ export const widgets = {
   openForMore: 'افتح «وعود» لرؤية المزيد',
   outOfDate: 'افتح «وعود» للتحديث',
   hiddenTitle: 'وعد',
+  snoozed: { untimed: 'موعده اليوم', timed: 'موعده اليوم عند {{time}}' },
   voice: {
     nothingOwed: 'لا شيء عليك اليوم.',
     ...counted('owed', (promises) => `عليك اليوم ${promises}: `),

@@ -15,6 +15,7 @@ export const widgets = {
   openForMore: 'Open Promises to see more',
   outOfDate: 'Open Promises to update',
   hiddenTitle: 'A promise',
+  snoozed: { untimed: 'Due today', timed: 'Due today at {{time}}' },
   voice: {
     nothingOwed: 'You owe nothing today.',
     owed_one: 'You owe one thing today: ',

@@ -1,3 +1,4 @@
+import { dueTime, type Due } from '@/domain/due';
 import { LIMITS } from '@/domain/limits';
 import type { Person } from '@/domain/records';
 import type { RingName } from '@/domain/rings';
@@ -5,6 +6,7 @@ import type { SnapshotWording } from '@/domain/widgets/buildSnapshot';
 import { PLURAL_STEPS } from '@/domain/widgets/countText';
 import type { CountText, Labels, Voice } from '@/domain/widgets/snapshotFormat';
 import type { StringKey, Words } from '../words';
+import { DOT } from './dates';
 import { partyText, rowDueText } from './item';
 import { tooLongText } from './outside';
 
@@ -67,4 +69,13 @@ export function snapshotWording(words: Words, people: ReadonlyMap<string, Person
       };
     },
   };
+}
+
+/** What the alert says that rings on the day to which an item was snoozed. */
+export function snoozedText(words: Words, party: string, moved: Due): string {
+  const time = dueTime(moved);
+  const when = time
+    ? words.t('widgets.snoozed.timed', { time: words.digits(time) })
+    : words.t('widgets.snoozed.untimed');
+  return party + DOT + when;
 }

@@ -3,6 +3,8 @@ import { buildSnapshot, type SnapshotSource } from '@/domain/widgets/buildSnapsh
 import type { Snapshot } from '@/domain/widgets/snapshotFormat';
 import { viewOf } from '@/domain/widgets/view';
 import { snapshotWording } from '@/i18n/wording/widgets';
+// eslint-disable-next-line import/no-restricted-paths -- plain values, which reach Swift through the snapshot
+import { DARK, LIGHT } from '@/theme/colors';
 import type { CoreState } from '../core/types';
 import { wordsIn } from '../core/words';
 
@@ -10,7 +12,7 @@ const NEXT_COUNT = 3;
 
 export const snapshotOf = (state: CoreState, extras: Partial<SnapshotSource> = {}): Snapshot =>
   buildSnapshot(
-    { today: state.today, open: state.open, done: state.done, ...extras },
+    { today: state.today, open: state.open, done: state.done, colors: { light: LIGHT, dark: DARK }, ...extras },
     snapshotWording(wordsIn(state), state.people, state.device.hideInWidgets),
   );
 

@@ -1,0 +1,37 @@
+import type { SnapshotNotifications } from '@/domain/widgets/buildSnapshot';
+import type { AlertContent } from '@/domain/widgets/snapshotFormat';
+import { snapshotWording, snoozedText } from '@/i18n/wording/widgets';
+import { ITEM_CATEGORY, type Alert } from '@/platform/scheduler/types';
+import type { CoreState } from '../core/types';
+import { wordsIn } from '../core/words';
+
+const contentOf = ({ id, title, body, category, silent, data }: Omit<Alert, 'fireAt'>): AlertContent => ({
+  id,
+  title,
+  body,
+  categoryId: category ?? '',
+  silent,
+  dataJson: JSON.stringify(data),
+});
+
+/** The snapshot's part on notifications, given the alerts that the plan holds. */
+export function notificationsOf(state: CoreState, alerts: readonly Alert[]): SnapshotNotifications | undefined {
+  if (!state.device.ringEnabled) return undefined;
+  const words = wordsIn(state);
+  const wording = snapshotWording(words, state.people, state.device.hideInAlerts);
+  return {
+    workStart: state.settings.workStart,
+    pending: alerts.map((alert) => ({ content: contentOf(alert), fireAt: alert.fireAt, itemIds: alert.data.itemIds })),
+    afterSnooze(item, moved, fireAt) {
+      const { title, party } = wording.item(item);
+      return contentOf({
+        id: `snoozed-${item.id}-${fireAt}`,
+        title,
+        body: snoozedText(words, party, moved),
+        silent: false,
+        category: ITEM_CATEGORY,
+        data: { kind: 'single', itemIds: [item.id], fireAt, dueAt: moved },
+      });
+    },
+  };
+}
