@@ -1,5 +1,5 @@
 import type { Urgency } from '../records';
-import type { FoundCue } from './cues/cue';
+import { isCueWording, type FoundCue } from './cues/cue';
 import { findCues, mainCue, partyOfCues } from './cues/mainCue';
 import { chain, covers, tokensOf, type Span } from './grammar/tokens';
 import { findMentions, likeliestParty } from './people/choosePerson';
@@ -10,6 +10,7 @@ import type { Setting } from './types';
 import { chooseDue } from './when/chooseDue';
 import { findWhenPhrases } from './when/phrases';
 import type { DueMoment } from './when/resolve';
+import { opensClause } from './words/wordClasses';
 
 export interface SentenceReading extends DueMoment {
   title: string;
@@ -34,19 +35,18 @@ export function readSentence(sentence: Span, setting: Setting): SentenceReading 
   const main = mainCue(cues);
   const person =
     partyOfCues(cues, main) ??
-    likeliestParty(findMentions(core, setting)) ??
+    likeliestParty(findMentions(core, setting).filter(({ first }) => !cues.some((cue) => isCueWording(first, cue)))) ??
     cues.map(({ value }) => value.party?.mention).find(Boolean);
 
   const { day, time, spans } = chooseDue(whens, { cues, main, setting });
   const isAboutThePromise = ({ value, first }: FoundCue): boolean => {
     const named = value.party?.mention;
-    const leadsUp =
-      main !== undefined &&
-      first.start <= main.first.start &&
-      (value.spoken || (value.weight === 'hint' && !value.verb));
+    const leadsUp = Boolean(value.spoken) && main !== undefined && first.start <= main.first.start;
     return (
-      (value.direction === main?.value.direction || Boolean(leadsUp)) &&
-      (!named || named.name === person?.name || Boolean(leadsUp))
+      (value.direction === main?.value.direction ||
+        leadsUp ||
+        (value.weight === 'hint' && !named && opensClause(first))) &&
+      (!named || named.name === person?.name || leadsUp)
     );
   };
   const title = buildTitle(tokens, {

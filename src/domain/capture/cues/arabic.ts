@@ -1,9 +1,9 @@
-import { phrases, startsAt } from '../grammar/phrases';
+import { phrases, startsAt, wordSet } from '../grammar/phrases';
 import { ahead, maybe, oneOf, rule, token, when, type Term } from '../grammar/terms';
-import type { Token } from '../grammar/tokens';
-import { mention } from '../people/mentions';
-import { party, subject, toParty, type Party } from '../people/party';
+import { isCueWord } from '../people/names';
+import { party, source, subject, toParty, type Party } from '../people/party';
 import * as say from '../vocabulary/ar/cues';
+import { OWNED_NOUNS } from '../vocabulary/ar/parties';
 import { arabicVerbs, verbalNounClass } from '../words/arabicVerbs';
 import { hasConjunction, isContent, isPause, opensClause } from '../words/wordClasses';
 import { mine, theirs, thing, type Cue } from './cue';
@@ -40,10 +40,10 @@ const theirVerb = (term: Term<Verb>): Term<Verb> =>
     rule`${term}`((value) => !value.reading.firstPerson && value),
     rule`${term} ${toMe}`(
       ({ word, reading }) =>
-        (!reading.firstPerson || word.next.key === 'لي') && { word, reading: { ...reading, toMe: true } },
+        (!reading.firstPerson || startsAt(TO_ME, word.next)) && { word, reading: { ...reading, toMe: true } },
     ),
   );
-const TO_ME = phrases('لي|ليا');
+const TO_ME = phrases('لي|ليا|بي|بيا|فيني');
 const governed = oneOf(verb, anyVerb);
 const [iDo, theyDo] = [myVerb(verb), theirVerb(verb)];
 const [iShallDo, theyShallDo] = [myVerb(governed), theirVerb(governed)];
@@ -68,10 +68,19 @@ const fromMe = phrases(say.FROM_ME);
 
 /** Cues in which the person of the verb gives the direction. */
 const byVerb: Term<Cue> = oneOf(
+  rule`${topic} ${phrases(say.ON_THE_WAY)}`((who) => theirs('plain', { party: who })),
+  rule`أنا ${phrases(say.ON_THE_WAY)}`(() => mine('plain')),
   rule`${subject} (-|:|,)? (هو|هي)? (اللي|من|الذي)? ${maybe(oneOf(must, theyWant))} ${that} ${theyDo}`(
-    (who, modal, _, action) => {
-      const isThing = who.mention?.kind === 'unknown' && !action.reading.future && !action.reading.toMe && !modal;
-      return theirs(isThing ? 'hint' : weightOf(action), { party: who, verb: action });
+    (who, modal, _, action, { first }) => {
+      const isGuess = who.mention?.kind === 'unknown';
+      // An unknown word after another noun is part of that noun's phrase, and a conjunction starts a new clause.
+      if (
+        hasConjunction(action.word) ||
+        (isGuess && isContent(first.previous) && !isCueWord(first.previous) && !hasConjunction(first))
+      )
+        return null;
+      const isBare = !action.reading.future && !action.reading.toMe && !modal;
+      return theirs(isGuess && isBare ? 'hint' : weightOf(action), { party: who, verb: action });
     },
   ),
   rule`${subject} ${oneOf(must, theyWant)} ${that} ${theyShallDo}`((who, _, __, action) =>
@@ -94,10 +103,12 @@ const byVerb: Term<Cue> = oneOf(
   rule`${that} ${theyDo} ${lateSubject}`((_, action, who, { first }) => {
     const { future, toMe: isToMe, stem } = action.reading;
     if (stem === 'تم') return mine('hint', { verb: action });
+    // بتصل and هتكلم are also "I will", which is likelier with no subject in sight.
+    if (!isToMe && arabicVerbs(action.word).some(({ firstPerson }) => firstPerson)) return null;
     const isStated = future || isToMe || (who !== undefined && opensClause(first));
     return isStated && theirs(weightOf(action), { party: who, verb: action });
   }),
-  rule`${must} ${that} ${theyShallDo} ${lateSubject}`((_, __, action, who) =>
+  rule`${oneOf(must, phrases('بده|بدو|بدها|بدهم'))} ${that} ${theyShallDo} ${lateSubject}`((_, __, action, who) =>
     theirs('plain', { party: who, verb: action }),
   ),
   rule`${oneOf(must, iWant, phrases('على'))} من? ${that} ${subject} ${that} ${theyShallDo}`(
@@ -140,14 +151,18 @@ const bySpeech: Term<Cue> = oneOf(
   rule`${opening} ${phrases(say.THEY_SAID)} ${maybe(party)} ${that}`(
     (_, __, who, ___, { first }) => !/^و?رد$/.test(first.key) && theirs('hint', spoken(who)),
   ),
+  rule`${topic} (لسه|لسا|للحين|بعده|بعدها)? (ما|لم) ${token(({ key }) => /..(لي|ني)$/.test(key))}`((who) =>
+    theirs('hint', { party: who }),
+  ),
   rule`${maybe(subject)} ${phrases(say.THEY_HAVE_NOT)}`((who) => theirs('hint', { party: who })),
 );
 
+const isOwned = wordSet(OWNED_NOUNS);
 const iAsked = phrases(say.I_ASKED);
 const theyAsked = phrases(say.THEY_ASKED);
 const iWait = phrases(say.I_WAIT);
 const theyWait = phrases(say.THEY_WAIT);
-const source = rule`من عند? ${party}`((who) => who);
+const fromParty = rule`من عند? ${party}`((who) => who);
 
 const byRequest: Term<Cue> = oneOf(
   rule`${subject} ${oneOf(theyAsked, theyWant, theyWait)} ${fromMe} ${that} ${maybe(iDo)}`((who, _, __, ___, action) =>
@@ -164,10 +179,10 @@ const byRequest: Term<Cue> = oneOf(
     (before, _, after, __, action) => mine('explicit', spoken(before ?? after, action)),
   ),
   rule`${oneOf(iAsked, iWant, iWait, phrases('مطلوب|المطلوب'))} ${oneOf(
-    source,
+    fromParty,
     rule`منه|منها|منهم`((): Party => ({})),
   )} ${that} ${maybe(theyDo)}`((_, who, __, action) => theirs('explicit', spoken(who, action))),
-  rule`${oneOf(iAsked, iWant, iWait)} ${thing} ${source}`(
+  rule`${oneOf(iAsked, iWant, iWait)} ${thing} ${fromParty}`(
     (_, kept, who, { first }) =>
       !arabicVerbs(kept.first).some(({ firstPerson }) => firstPerson) &&
       first.key !== 'طالب' &&
@@ -175,6 +190,9 @@ const byRequest: Term<Cue> = oneOf(
   ),
   rule`${phrases(say.I_TASKED)} ${party} (عن|على)? ${that} ${maybe(theyDo)}`((_, who, __, action) =>
     theirs('explicit', spoken(who, action)),
+  ),
+  rule`${iWant} ${token(isOwned)} ${ahead(source)}`((_, word) =>
+    theirs('plain', { kept: { first: word, next: word.next } }),
   ),
   rule`${iWait} ${that}`(() => theirs('explicit')),
   rule`${iWait} ${that} ${subject} ${that} ${theyDo}`((_, __, who, ___, action) =>
@@ -185,6 +203,11 @@ const byRequest: Term<Cue> = oneOf(
   rule`${opening} ${oneOf(must, iWant)}`((_, __, { first }) => !/^(علي|ابي|ممكن)$/.test(first.key) && mine('hint')),
 );
 
+const isThing = wordSet(say.NOUNS_THAT_ARE_THINGS);
+const isFetching = wordSet(say.FETCHING_NOUNS);
+/** A verbal noun that opens a sentence is a task: تجديد الجواز. */
+const task = token((word) => verbalNounClass(word.key) !== undefined && !isThing(word));
+
 const byDebt: Term<Cue> = oneOf(
   rule`${phrases(say.I_HAVE_DUE)} ${party}`(
     (_, who, { first }) => opensClause(first) && theirs('explicit', { party: who }),
@@ -193,12 +216,11 @@ const byDebt: Term<Cue> = oneOf(
   rule`${opening} ${subject} عليه|عليها`((_, who) => theirs('plain', { party: who })),
   rule`${opening} ${phrases(say.I_OWE)} ${toParty}`((_, __, who) => mine('explicit', { party: who })),
   rule`${opening} ${oneOf(toParty, subject)} ${phrases(say.WITH_ME)}`((_, who) => mine('explicit', { party: who })),
-  rule`${opening} ${token(({ key }: Token) => verbalNounClass(key) !== undefined && !/^(رد|عرض|طلب|عقد|تصميم|تقييم|ترجمه|تاكيد)$/.test(key))}`(
-    (_, __, place) => mine('hint', { kept: place }),
+  rule`${opening} (علي|عليا|علينا)? ${task}`((_, word) => mine('plain', { kept: { first: word, next: word.next } })),
+  rule`${opening} (سيتم|يتم|هيتم|بيتم)? ${ahead(task)} ${thing} من قبل? ${source}`(
+    (_, word, kept, who) => !isFetching(word) && who.mention !== undefined && theirs('plain', { party: who, kept }),
   ),
-  rule`من ${ahead(mention)}`(
-    ({ kind }, place) => kind !== 'unknown' && kind !== 'organisation' && theirs('hint', { kept: place }),
-  ),
+  rule`من ${ahead(source)}`((_, place) => theirs('hint', { kept: place })),
 );
 
 export const arabicCue: Term<Cue> = oneOf(bySpeech, byRequest, byVerb, byDebt);

@@ -1,7 +1,7 @@
 import type { Direction } from '../../records';
 import { NO_MATCH, type Match } from '../grammar/phrases';
 import type { Found, Term } from '../grammar/terms';
-import type { Span, Token } from '../grammar/tokens';
+import { covers, type Span, type Token } from '../grammar/tokens';
 import type { Party } from '../people/party';
 import type { ArabicVerb } from '../words/arabicVerbs';
 import { isPause } from '../words/wordClasses';
@@ -24,6 +24,12 @@ export interface Cue {
 }
 
 export type FoundCue = Found<Cue>;
+
+/** The token is the cue's own wording, rather than part of what is promised. */
+export const isCueWording = (token: Token, cue: FoundCue): boolean =>
+  covers(cue, token) &&
+  cue.value.verb?.word.start !== token.start &&
+  !(cue.value.kept && covers(cue.value.kept, token));
 
 type Details = Omit<Cue, 'direction' | 'weight'>;
 

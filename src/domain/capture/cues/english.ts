@@ -1,14 +1,16 @@
-import { phrases, startsAt } from '../grammar/phrases';
+import { phrases, startsAt, wordSet } from '../grammar/phrases';
 import { ahead, maybe, oneOf, rule, token, when, type Term } from '../grammar/terms';
 import { isWord, type Token } from '../grammar/tokens';
 import { mention } from '../people/mentions';
-import { party, subject } from '../people/party';
+import { party, source, subject } from '../people/party';
 import { links } from '../vocabulary';
 import * as say from '../vocabulary/en/cues';
+import { VERBS_THAT_ARE_NOUNS } from '../vocabulary/en/verbs';
 import { englishVerb, isBaseVerb, isPastVerb, type EnglishVerb } from '../words/englishVerbs';
-import { isContent, isFunctionWord, opensClause } from '../words/wordClasses';
+import { isContent, isFunctionWord, isWordlikeName, opensClause } from '../words/wordClasses';
 import { mine, theirs, thing, type Cue } from './cue';
 
+const isAlsoNoun = wordSet(VERBS_THAT_ARE_NOUNS);
 const opening = when(opensClause);
 const verb = when((word) => isBaseVerb(word));
 const inflected = (form: EnglishVerb['form']): Term<EnglishVerb> =>
@@ -21,15 +23,21 @@ const weightOf = (action: Token): Cue['weight'] => {
   return isScene ? 'hint' : 'plain';
 };
 
+const namesMe = phrases(say.I);
 /** The user as subject, said or left out: "I need to", "need to". */
-const me = oneOf(phrases(say.I), opening);
+const me = oneOf(namesMe, opening);
 const them = oneOf(rule`${subject} (-|:|,)? ${phrases(say.ADVERBS)}`((value) => value));
 const toMe = phrases('me|us');
 
 const byMe: Term<Cue> = oneOf(
-  rule`${me} ${phrases(say.I_WILL)}`(
-    (_, __, { first, next }) => (first.next !== next || isBaseVerb(next) || isFunctionWord(next)) && mine('plain'),
-  ),
+  rule`${me} ${phrases(say.I_WILL)}`((_, __, { first, next }) => {
+    // After a clause with a subject of its own, "will do" may be about that subject.
+    const isBare = !startsAt(namesMe, first) && first.previous.kind !== 'edge';
+    return (
+      (first.next !== next || isBaseVerb(next) || isFunctionWord(next)) &&
+      mine(isBare && /^(will|would|should|can)$/.test(first.key) ? 'hint' : 'plain')
+    );
+  }),
   rule`${phrases(say.I_WILL_UNPUNCTUATED)} ${verb}`(() => mine('plain')),
   rule`${phrases(say.I_AM)} ${inflected('ing')}`((_, { verbClass }) =>
     mine(verbClass === 'background' ? 'hint' : 'plain'),
@@ -54,7 +62,7 @@ const byMe: Term<Cue> = oneOf(
       startsAt(links.determiner, next) ||
       mention(next, setting).length > 0 ||
       /^(up|back|out|off|him|them|it|to|with)$/.test(next.key);
-    const isVerbOnly = /^(get|collect|pick|take|send|bring|buy|fetch|grab|borrow|ask|remove|move)$/.test(word.key);
+    const isVerbOnly = !isAlsoNoun(word) && isWord(next) && !isWordlikeName(word.key);
     return (hasObject || isVerbOnly) && mine('plain', { kept: place });
   }),
 );
@@ -70,7 +78,9 @@ const byThem: Term<Cue> = oneOf(
     return (hasObject || (verbClass !== 'other' && !next.key.endsWith('s'))) && theirs(weightOf(next), { party: who });
   }),
   rule`${opening} ${subject} to ${when(isWord)}`((_, who, __, { first, next }) => {
-    const isNamed = who.mention?.kind !== 'unknown' || !first.key.endsWith('s');
+    const isNamed =
+      who.mention?.stored !== undefined ||
+      !(first.key === 'hope' || (who.mention?.kind === 'unknown' && first.key.endsWith('s')));
     return (
       isNamed &&
       (isBaseVerb(next) || (who.mention?.kind === 'name' && isContent(next))) &&
@@ -85,7 +95,7 @@ const byThem: Term<Cue> = oneOf(
   rule`(promised|promises) ${toMe} (that|to)?`(() => theirs('explicit', { spoken: true })),
   rule`${them} ${phrases(say.THEY_SAID)}`((who) => theirs('hint', { party: who, spoken: true })),
   rule`${them} ${phrases(say.THEY_HAVE_NOT)}`((who) => theirs('hint', { party: who })),
-  rule`${them} ${ahead(phrases(say.THEY_HOLD))}`((who) => theirs('hint', { party: who })),
+  rule`${them} ${phrases(say.THEY_HOLD)} ${ahead(links.determiner)}`((who) => theirs('hint', { party: who })),
   rule`${me} ${phrases(say.I_ASKED)} ${subject} ${phrases(say.ASKED_FOR)}`((_, __, who) =>
     theirs('explicit', { party: who, spoken: true }),
   ),
@@ -104,6 +114,8 @@ const byThem: Term<Cue> = oneOf(
   rule`${me} ${oneOf(phrases(say.I_WAIT), phrases(say.I_EXPECT))} ${thing} from ${party}`(
     (_, __, kept, who) => kept.first.key !== 'to' && theirs('explicit', { party: who, kept }),
   ),
+  rule`${me} need|want ${party} 's ${ahead(phrases(say.RESPONSES))}`((_, who) => theirs('plain', { party: who })),
+  rule`(got|have|had)? a? promise from ${party} (that|to)?`((who) => theirs('explicit', { party: who, spoken: true })),
   rule`(is|was|to be)? (owed|promised|due|expected|coming|pending) (to me)? (by|from) ${party}`((who) =>
     theirs('explicit', { party: who }),
   ),
@@ -114,9 +126,7 @@ const byThem: Term<Cue> = oneOf(
   rule`(will|'ll|should|is going to) ${verb}`(
     (_, { first, next }) => !opensClause(first) && next.key !== 'be' && next.key !== 'need' && theirs('hint'),
   ),
-  rule`from ${ahead(mention)}`(
-    ({ kind }, place) => kind !== 'unknown' && kind !== 'organisation' && theirs('hint', { kept: place }),
-  ),
+  rule`from ${ahead(source)}`((_, place) => theirs('hint', { kept: place })),
 );
 
 /** On a tie the other party wins: "Will will send" and "Bill to sign" name who acts. */

@@ -3,9 +3,11 @@ import { best, oneOf, rule, scan, type Term } from '../grammar/terms';
 import type { Span, Token } from '../grammar/tokens';
 import type { Setting } from '../types';
 import { links } from '../vocabulary';
+import { OWNED_NOUNS } from '../vocabulary/ar/parties';
 import { PARTICLES } from '../vocabulary/en/verbs';
+import { knownArabicVerb } from '../words/arabicVerbs';
 import { verbClassOf } from '../words/verbs';
-import { isCapitalised, isContent, isEverydayWord, isPause } from '../words/wordClasses';
+import { isCapitalised, isContent, isEverydayWord, isPause, opensClause } from '../words/wordClasses';
 import { mention, type Mention } from './mentions';
 import { isProductOrPlace } from './names';
 import { party, toParty } from './party';
@@ -23,13 +25,21 @@ const POSITIONS = {
 };
 type Position = keyof typeof POSITIONS;
 
+const isOwned = wordSet(OWNED_NOUNS);
 const isParticle = wordSet(PARTICLES);
 const verbBefore = ({ previous }: Token): Token => (isParticle(previous) ? previous.previous : previous);
 
 function positionOf({ first, next, preposition }: Mention): Position {
   const verbClass = verbClassOf(verbBefore(first));
   if (phraseBefore(links.about, first)) return 'topic';
-  if (next.key === "'s") return 'owner';
+  if (
+    next.key === "'s" ||
+    (!preposition &&
+      isOwned(first.previous) &&
+      verbClassOf(first.previous) !== 'giving' &&
+      !opensClause(first.previous))
+  )
+    return 'owner';
   const takesPerson =
     verbClass === 'contact' ||
     (verbClass === 'giving' && (preposition === 'ل' || startsAt(links.determiner, next) || isContent(next)));
@@ -43,7 +53,23 @@ function positionOf({ first, next, preposition }: Mention): Position {
 }
 
 const isPlace = ({ first }: Span): boolean => phraseBefore(links.placeLead, first) !== undefined;
-const isSending = wordSet('إرسال send email submit forward reply');
+const isGoing = wordSet('visit drive walk join');
+const isSending = wordSet(
+  'إرسال تقديم الرد الاتصال التواصل send email submit forward reply respond write talk speak check confirm follow',
+);
+
+/** The bank is a party to what is sent or said to it, and only a place for what is taken there. */
+function isSentTo(first: Token): boolean {
+  let word = first.previous;
+  while (
+    !isPause(word) &&
+    !isSending(word) &&
+    !(word.key === 'get' && word.next.key === 'back') &&
+    !/^(إرسال|تقديم|الرد|الاتصال|التواصل)$/.test(knownArabicVerb(word)?.noun ?? '')
+  )
+    word = word.previous;
+  return !isPause(word);
+}
 
 /** Whether a word that no list has stands where only a person would. */
 function isUnknownAPerson(found: Mention, position: Position): boolean {
@@ -92,12 +118,14 @@ function certaintyOf(found: Mention, position: Position): number {
     case 'team':
       return isPlaced && position !== 'object' && !startsAt(links.determiner, first.previous) ? 1.5 + known : 0;
     case 'organisation': {
-      const verb = verbBefore(first);
-      const isAddressed =
-        position === 'addressed' &&
-        !/^(visit|drive|walk|join)$/.test(verb.key) &&
-        (verbClassOf(verb) !== 'giving' || found.preposition === 'ل' || isSending(verb));
-      return isAddressed || known ? 1 + known : 0;
+      const isSpokenTo =
+        position === 'addressed' && !isGoing(verbBefore(first)) && verbClassOf(verbBefore(first)) === 'contact';
+      return isSpokenTo ||
+        known ||
+        position === 'owner' ||
+        (POSITIONS[position] >= POSITIONS.recipient && isSentTo(first))
+        ? 1 + known
+        : 0;
     }
     case 'unknown':
       return isUnknownAPerson(found, position) ? 1 : 0;

@@ -111,7 +111,10 @@ export function* bareWords(at: Token): Generator<{ bare: Token; preposition: str
   yield { bare, preposition };
   // لل is ل with the article.
   if (preposition === 'ل' && bare.key.startsWith('ل'))
-    yield { bare: { ...bare, key: `ا${bare.key}`, raw: `ا${bare.raw}`, forms: [`ا${bare.key}`] }, preposition };
+    yield {
+      bare: { ...bare, key: `ا${bare.key}`, raw: `ا${bare.raw}`, forms: [`ا${bare.key}`], memo: [] },
+      preposition,
+    };
 }
 
 /** The party named at a token, if the lists, the stored people or a capital letter show one. */

@@ -23,7 +23,7 @@ const LONGEST_NAME = 7;
 
 export const isProductOrPlace = wordSet(PRODUCTS_AND_PLACES);
 
-const isCueWord = wordSet(
+export const isCueWord = wordSet(
   [...Object.values(ENGLISH_CUES), ...Object.values(ARABIC_CUES)].join(' ').replace(/[()|?]/g, ' '),
 );
 
@@ -36,7 +36,9 @@ export const isUnknownWord = (word: Token): boolean =>
   !isCueWord(word) &&
   !word.forms.some(isEverydayWord) &&
   (word.kind === 'arabic'
-    ? !looksLikeVerbalNoun(word.key) && !arabicVerbs(word).some(({ known, future }) => known || future)
+    ? !looksLikeVerbalNoun(word.key) &&
+      !isEverydayWord(word.key.replace(/ا$/, '')) &&
+      !arabicVerbs(word).some(({ known, future }) => known || future)
     : !englishVerb(word) && !isPastVerb(word));
 
 /** Folding makes علي (Ali) the same as على (on), and منى (Mona) the same as مني (from me). */
@@ -45,7 +47,11 @@ export function isPrepositionLookalike(word: Token): boolean {
   if (word.key === 'مني') return !endsInAlif && !isPause(word.previous);
   if (word.key === 'عليا') return !word.raw.includes('ء') && !isPause(word.previous);
   const { next, previous } = word;
-  return word.key === 'علي' && (endsInAlif || takesAla(previous) || next.key === 'ان' || next.key === 'ال');
+  return (
+    word.key === 'علي' &&
+    previous.next === word &&
+    (endsInAlif || takesAla(previous) || next.key === 'ان' || next.key === 'ال')
+  );
 }
 
 export const isListedName = (word: Token): boolean =>

@@ -5,7 +5,7 @@ import { parties } from '../vocabulary';
 import { isBaNoun } from '../words/arabicVerbs';
 import { isContent, isGivenName } from '../words/wordClasses';
 import { mention, mentionOf, type Mention } from './mentions';
-import { isListedName, isUnknownWord } from './names';
+import { isListedName, isProductOrPlace, isUnknownWord } from './names';
 import { role } from './roles';
 
 /** Who fills a place in a cue. A pronoun fills it without naming anyone. */
@@ -14,7 +14,11 @@ export interface Party {
 }
 
 const guess = ({ first, next }: Span): Party => ({ mention: mentionOf(first, first, { kind: 'unknown', next }).value });
-const unknown = token((word) => isUnknownWord(word) && !isBaNoun(word.key));
+const unknown = oneOf(
+  rule`${token(isUnknownWord)}`(
+    (word, { setting }) => !isBaNoun(word.key) && !mention(word, setting)[0]?.value.preposition && word,
+  ),
+);
 const latin = (test: (word: Token) => boolean): Term<Token> => token((word) => word.kind === 'latin' && test(word));
 
 const listed = oneOf(rule`${mention}`((value) => !value.preposition && { mention: value }));
@@ -50,7 +54,7 @@ export const subject: Term<Party> = oneOf(
   ),
   rule`${listed} 's ${role}`((owner, _, place) => (owner.mention.stored ? owner : guess(place))),
   rule`${listed} ${parties.affiliation} ${token(isContent)} ${maybe(token((word) => startsAt(parties.role, word) || startsAt(parties.organisation, word)))}`(
-    (value) => value.mention.kind === 'name' && value,
+    (value) => value.mention.kind !== 'organisation' && value,
   ),
   rule`${listed} and|&|و ${listed}`((value) => value),
 );
@@ -67,3 +71,9 @@ export const toParty: Term<Party> = oneOf(
     );
   }),
 );
+
+/** Who something comes from, with nothing else to say so. A place or a product will not do. */
+export const source: Term<Party> = rule`${party}`((who, { first, next }) => {
+  const kind = who.mention?.kind;
+  return kind !== 'organisation' && !isProductOrPlace(first) && (kind !== 'unknown' || !isContent(next)) && who;
+});

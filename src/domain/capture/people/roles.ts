@@ -18,7 +18,7 @@ const modifier = token(
   (word) => word.kind === 'latin' && isContent(word) && !isGivenName(word.key) && word.previous.kind === 'latin',
 );
 const definite = token(
-  ({ key, kind }) => kind === 'latin' || (key.startsWith('ال') && key.length > 3 && key !== 'اللي'),
+  ({ key, kind }) => kind === 'latin' || (key.startsWith('ال') && key.length > 3 && key !== 'اللي') || isGivenName(key),
 );
 
 /** In "the client meeting" or "sales figures" the role only describes the noun after it. */

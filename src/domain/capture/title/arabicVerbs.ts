@@ -7,6 +7,8 @@ import { isContent, isPause } from '../words/wordClasses';
 
 type Verb = NonNullable<Cue['verb']>;
 
+const PREPOSITIONS = [links.towards, links.onBehalf, links.about, links.placeLead];
+
 const conjunctionOf = ({ word, reading }: Verb): string =>
   /^[وف]/.test(word.key) && word.key.indexOf(reading.stem.charAt(0), 1) > 0 ? word.key.charAt(0) : '';
 
@@ -22,7 +24,11 @@ function presentOf(verb: Verb): string {
 
 function nounOf({ reading: { noun, object } }: Verb, next: Token | undefined): string {
   if (noun.startsWith('ال')) return noun;
-  const hasObject = next !== undefined && (isContent(next) || next.key === 'ال') && !/^(لل|بال|عال)/.test(next.key);
+  const hasObject =
+    next !== undefined &&
+    !isPause(next) &&
+    !PREPOSITIONS.some((list) => startsAt(list, next)) &&
+    !/^(لل|بال|عال)/.test(next.key);
   if (hasObject) return noun;
   return /^(ه|ها|هم)$/.test(object) ? noun.replace(/ة$/, 'ت') + object : `ال${noun}`;
 }

@@ -1,4 +1,4 @@
-import type { FoundCue } from '../cues/cue';
+import { isCueWording, type FoundCue } from '../cues/cue';
 import { startsAt } from '../grammar/phrases';
 import { covers, isWord, textOf, withoutPrefix, type Span, type Token } from '../grammar/tokens';
 import type { Mention } from '../people/mentions';
@@ -16,11 +16,6 @@ interface TitleParts {
   person: Mention | undefined;
 }
 
-const isInCue = (token: Token, cue: FoundCue): boolean =>
-  covers(cue, token) &&
-  cue.value.verb?.word.start !== token.start &&
-  !(cue.value.kept && covers(cue.value.kept, token));
-
 const isSeparator = (token: Token): boolean => /^([,;:.!?-]|\.\.\.|[•*>])$/.test(token.key) && isPause(token);
 const isLoose = (token: Token): boolean => isSeparator(token) || startsAt(links.dangling, token);
 
@@ -36,7 +31,7 @@ function withoutEmptyClauses(tokens: Token[], person: Mention | undefined): Toke
   const says = (token: Token): boolean =>
     (isContent(token) || token.key > '\u2000') && !(person && covers(person, token));
   const isJoinedName = (clause: Token[]): boolean => clause[0]?.key === 'and' && clause.some(isContent);
-  return clauses.filter((clause) => clause.some(says) || isJoinedName(clause)).flat();
+  return tokens.some(says) ? clauses.filter((clause) => clause.some(says) || isJoinedName(clause)).flat() : tokens;
 }
 
 function trimmed(tokens: Token[]): Token[] {
@@ -45,31 +40,22 @@ function trimmed(tokens: Token[]): Token[] {
       !(token.key === '(' && tokens[at + 1]?.key === ')') && !(token.key === ')' && tokens[at - 1]?.key === '('),
   );
   const opensWith = (token: Token): boolean =>
-    isLoose(token) || /^(the|a|an|to|for|about|re|on|'s|me|us|لي|لنا|له|لها)$/.test(token.key);
+    isLoose(token) || /^(the|a|an|to|for|about|re|on|'s|'m|me|us|لي|لنا|له|لها)$/.test(token.key);
   const start = words.findIndex((token) => !opensWith(token));
   const fromEnd = [...words].reverse().findIndex((token) => !isLoose(token));
   return start < 0 ? [] : words.slice(start, words.length - fromEnd);
 }
 
 /** "Is sending me the file" reads "Send the file". */
-function rewordEnglish([first, ...rest]: [Token, ...Token[]], cues: FoundCue[]): Token[] {
-  const verb = cues.some(
-    ({ next, value }) =>
-      next.start === first.start &&
-      (value.party ?? /^(i|im|we)$/.test(next.previous.previous.key)) &&
-      value.weight !== 'explicit' &&
-      /^(is|'s|are|'re|'m|am|im|be)$/.test(next.previous.key),
-  )
-    ? englishVerb(first)
-    : undefined;
+function rewordEnglish(tokens: Token[], cues: FoundCue[]): Token[] {
+  const [first, ...rest] = tokens[0]?.key === 'be' && tokens[1]?.key.endsWith('ing') ? tokens.slice(1) : tokens;
+  const verb = first && englishVerb(first);
+  if (!first || !verb) return tokens;
+  const followsBe = /^(is|'s|are|'re|'m|am|im|be)$/.test(first.previous.key) && cues.length > 0;
   const [second, third] = rest;
-  const isToMe =
-    second &&
-    third &&
-    /^(me|us)$/.test(second.key) &&
-    startsAt(links.determiner, third) &&
-    englishVerb(first)?.verbClass === 'giving';
-  return [verb?.form === 'ing' ? { ...first, raw: verb.base } : first, ...rest.slice(isToMe ? 1 : 0)];
+  const isToMe = second && third && /^(me|us)$/.test(second.key) && startsAt(links.determiner, third);
+  const dropsMe = isToMe && /^(send|give|bring|email|forward)$/.test(verb.base);
+  return [verb.form === 'ing' && followsBe ? { ...first, raw: verb.base } : first, ...rest.slice(dropsMe ? 1 : 0)];
 }
 
 function rewordArabic(tokens: Token[], { cues, person }: TitleParts): Token[] {
@@ -80,7 +66,9 @@ function rewordArabic(tokens: Token[], { cues, person }: TitleParts): Token[] {
   const leading = verbAt(first)?.reading;
   // سأقوم بإرسال and بيجي يصلح: the second word is the action.
   const onlyIntroduces =
-    second && (leading?.verbClass === 'light' || (leading?.verbClass === 'background' && knownArabicVerb(second)));
+    second &&
+    (leading?.verbClass === 'light' ||
+      (leading?.verbClass === 'background' && (knownArabicVerb(second) ?? (leading.stem === 'صل' && leading.toMe))));
   if (onlyIntroduces) return rewordArabic(tokens.slice(1), { cues, person, dropped: [] });
   const followsCue = cues.some(
     ({ next, value }) => next.start === first.start && (value.weight === 'explicit' || value.verb),
@@ -99,7 +87,14 @@ function rewordArabic(tokens: Token[], { cues, person }: TitleParts): Token[] {
 function withoutEarlyRecipient(tokens: Token[], { cues, person }: TitleParts): Token[] {
   const [first, second] = tokens;
   const reading = cues.find(({ value }) => value.verb?.word.start === first?.start)?.value.verb?.reading;
-  if (!first || !second || !reading?.noun || reading.noun.startsWith('ال')) return tokens;
+  if (
+    !first ||
+    !second ||
+    !reading?.noun ||
+    reading.noun.startsWith('ال') ||
+    (reading.firstPerson && !reading.future && first.previous.key !== 'ان')
+  )
+    return tokens;
   const isRecipient = (token: Token): boolean =>
     /^(له|لها|لهم|لك)$/.test(token.key) ||
     (person !== undefined &&
@@ -116,7 +111,7 @@ function withoutEarlyRecipient(tokens: Token[], { cues, person }: TitleParts): T
 export function buildTitle(tokens: Token[], parts: TitleParts): string {
   const { cues, dropped, person } = parts;
   const left = tokens.filter(
-    (token) => !dropped.some((span) => covers(span, token)) && !cues.some((cue) => isInCue(token, cue)),
+    (token) => !dropped.some((span) => covers(span, token)) && !cues.some((cue) => isCueWording(token, cue)),
   );
   const [first, ...rest] = trimmed(withoutEmptyClauses(left, person));
   if (!first) return '';

@@ -1,6 +1,6 @@
 import { startsAt } from '../grammar/phrases';
 import type { Span, Token } from '../grammar/tokens';
-import { calendar, clock, tone } from '../vocabulary';
+import { calendar, clock, numbers, tone } from '../vocabulary';
 import { knownArabicVerb } from '../words/arabicVerbs';
 import { isBaseVerb } from '../words/englishVerbs';
 import { isContent, isGivenName, opensClause } from '../words/wordClasses';
@@ -13,7 +13,9 @@ const FOLLOWERS = [
   clock.partsOfDay,
   clock.partsOfToday,
   clock.partsAfterDay,
+  clock.partsBeforeDay,
   clock.hourWord,
+  numbers.cardinals,
   clock.tail,
   tone.urgent,
   tone.relaxed,

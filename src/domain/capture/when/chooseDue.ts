@@ -44,14 +44,14 @@ function clauseUpTo({ first, next }: Span, limit?: Token): Span {
 const looksBack = (phrase: WhenPhrase): boolean => holds(clauseUpTo(phrase), clock.overdue);
 
 /** "Tomorrow's standup", "the Monday meeting", "notes from Sunday", "the photos we took yesterday". */
-function describesSomething({ first, next, value }: WhenPhrase, isPast: boolean): boolean {
+function describesSomething({ first, next, value }: WhenPhrase, isHistory: boolean): boolean {
   const { previous } = first;
   const isBare = !clock.lead(first).some((lead) => lead.next !== first) || startsAt(calendar.dayWord, first);
   const beforeNoun =
     next.kind === 'latin' && isEverydayWord(next.key) && (first.key === 'the' || first.next.key === 'the');
   const ofARecord = startsAt(clock.records, previous.previous) && startsAt(clock.events, previous);
   const ofThePast =
-    isPast && (isPastVerb(previous) || startsAt(clock.events, previous) || startsAt(clock.records, previous));
+    isHistory && (isPastVerb(previous) || startsAt(clock.events, previous) || startsAt(clock.records, previous));
   return (
     next.key === "'s" ||
     beforeNoun ||
@@ -80,15 +80,15 @@ function roleOf(phrase: WhenPhrase, sentence: Sentence): Role {
   const isDeadline = holds(phrase, clock.deadline);
   if (phraseBefore(clock.ruledOut, first)) return 'ruledOut';
   if (looksBack(phrase) && next.key !== "'s") return 'past';
-  if (describesSomething(phrase, isPast))
+  // Inside a promise, a day gone by is often part of what is promised.
+  const isHistory = isPast && main !== undefined;
+  if (describesSomething(phrase, isHistory))
     return !isPast && (isDeadline || /^(for|at)$/.test(first.key)) ? 'landmark' : 'topic';
   const made = isDeadline ? undefined : madeRole(phrase, isPast, sentence);
   if (made) return made;
-  if (isPast)
-    return holds(phrase, calendar.weekdays) ||
-      !(holds(phrase, calendar.weeks) || holds(phrase, calendar.relativeMonths))
-      ? 'past'
-      : 'topic';
+  const isPeriod =
+    !holds(phrase, calendar.weekdays) && (holds(phrase, calendar.weeks) || holds(phrase, calendar.relativeMonths));
+  if (isPast) return isPeriod && !isDeadline ? 'topic' : 'past';
   if (phraseBefore(clock.corrected, first)) return 'corrected';
   const clause = { first: clauseUpTo(phrase, main?.first).first, next: first };
   const isBeforeMain = main !== undefined && first.start < main.first.start;

@@ -1,6 +1,7 @@
 import { startsAt } from '../grammar/phrases';
 import { ahead, maybe, oneOf, rule, scan, type Found } from '../grammar/terms';
 import type { Span, Token } from '../grammar/tokens';
+import { isListedName } from '../people/names';
 import type { Setting } from '../types';
 import { clock } from '../vocabulary';
 import { knownArabicVerb } from '../words/arabicVerbs';
@@ -14,16 +15,19 @@ import { time } from './times';
 
 export type WhenPhrase = Found<When>;
 
+/** اكلم علي بكرة: Ali, not the preposition. */
+const startsWithName = ({ first }: Span): boolean => first.key === 'علي' && isListedName(first);
+
 const atom = oneOf<When>(
   rule`${oneOf(
     offset,
     rule`${day}`((date) => ({ date })),
     time,
-  )}`((value, place) => !cutsCode(place) && !isLabelled(place.first) && value),
+  )}`((value, place) => !cutsCode(place) && !isLabelled(place.first) && !startsWithName(place) && value),
 );
 
 const piece = oneOf(
-  rule`${clock.lead} ${atom} ${maybe(clock.tail)}`((_, value) => value),
+  rule`${clock.lead} ${atom} ${maybe(clock.tail)}`((_, value, __, place) => !startsWithName(place) && value),
   // Of "Monday or Tuesday", the later is the deadline.
   rule`${clock.lead} ${ahead(day)} ${atom} ${clock.or} ${clock.lead} ${atom}`(
     (_, __, ___, ____, _____, value) => value.date && value,

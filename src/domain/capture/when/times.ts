@@ -1,6 +1,6 @@
 import { addDays, type ClockTime } from '../../days';
 import { startsAt } from '../grammar/phrases';
-import { maybe, oneOf, rule, token, type Place, type Term } from '../grammar/terms';
+import { maybe, oneOf, rule, token, when, type Place, type Term } from '../grammar/terms';
 import type { Setting } from '../types';
 import { clock, links, numbers } from '../vocabulary';
 import { runsOn } from './boundary';
@@ -96,6 +96,10 @@ const clockTime: Term<ClockReading> = oneOf(
   rule`between|from? ${face} -|to|and ${face} ${half}`((from, _, said) => inHalf(from, said)),
   rule`${face} ${clock.oClock}`((time, _, { next }) => !/^(h|hrs)$/.test(next.previous.key) && time),
   rule`at|by|@ ${compact} hrs?`((time, place) => time.minute % 15 === 0 && time.hour >= 7 && !runsOn(place) && time),
+  rule`between|بين ${maybe(clock.hourWord)} ${face} ${and} ${face}`(
+    (_, from, __, ___, place) => !runsOn(place) && from,
+  ),
+  rule`${when(({ key }) => key.startsWith('عال'))} ${face}`((_, time) => time),
   rule`${clock.hourWord} ${face} ${maybe(clock.oClock)}`((_, time) => time),
   rule`${clock.atHour} ${face}`((_, time, place) => {
     // Past twelve, a bare number after "by" or في is a day of the month.
@@ -135,7 +139,7 @@ export const time: Term<When> = oneOf<When>(
     (part, place): When | false =>
       !isPartAWord(place) && { partOfDay: timeOfPart(part, place.setting), leansOn: 'next' },
   ),
-  rule`${face} ${clock.partsOfDay}`(
+  rule`${face} ${oneOf(clock.partsOfDay, clock.partsAfterDay)}`(
     (value, part, { first, setting }) =>
       (first.next.kind === 'arabic' ||
         first.next.key === 'in' ||

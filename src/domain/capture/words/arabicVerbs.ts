@@ -99,7 +99,10 @@ function guessedReading(word: string): ArabicVerb[] {
 function isAnotherWord(token: Token, word: string): boolean {
   // Only the hamza tells سأمر (I will pass by) from سامر (Samer).
   if (/^[وف]?س\W?[أآ]/.test(token.raw) && !/^سال(ت|ني|تني|ته|تها)?$/.test(word)) return false;
-  const isName = (isGivenName(word) || isWordlikeName(word)) && token.next.key !== 'علي';
+  // هدي and بدور are names, except before an object: هدي لسامي، بدور على.
+  const { next } = token;
+  const hasObject = next.raw === 'على' || (next.key.startsWith('ل') && isGivenName(next.key.slice(1)));
+  const isName = (isGivenName(word) || isWordlikeName(word)) && !hasObject;
   return isName || /ة[\u064b-\u0652]*$/.test(token.raw) || isFunctionWord(token) || /^ب?ال(?!غي)/.test(word);
 }
 
@@ -131,3 +134,6 @@ export const isBaNoun = (key: string): boolean =>
 const ALA_STEMS = new Set(wordsIn(VERBS.VERBS_WITH_ALA));
 
 export const takesAla = (token: Token): boolean => arabicVerbs(token).some(({ stem }) => ALA_STEMS.has(stem));
+
+/** A command such as كلم or رجّع is the bare stem. */
+export const commandClass = ({ key }: Token): VerbClass | undefined => STEMS.get(key)?.verbClass;

@@ -1,11 +1,11 @@
 import type { Token } from '../grammar/tokens';
-import { knownArabicVerb, verbalNounClass } from './arabicVerbs';
+import { commandClass, knownArabicVerb, verbalNounClass } from './arabicVerbs';
 import { englishVerb, type VerbClass } from './englishVerbs';
+import { opensClause } from './wordClasses';
 
 /** What kind of action a word names, in either language. */
-export const verbClassOf = (token: Token): VerbClass | undefined =>
-  token.kind === 'arabic'
-    ? (knownArabicVerb(token)?.verbClass ??
-      verbalNounClass(token.key) ??
-      verbalNounClass(token.key.replace(/^[بلو]/, '')))
-    : englishVerb(token)?.verbClass;
+export function verbClassOf(token: Token): VerbClass | undefined {
+  if (token.kind !== 'arabic') return englishVerb(token)?.verbClass;
+  const asNoun = verbalNounClass(token.key) ?? verbalNounClass(token.key.replace(/^[بلو]/, ''));
+  return knownArabicVerb(token)?.verbClass ?? asNoun ?? (opensClause(token) ? commandClass(token) : undefined);
+}

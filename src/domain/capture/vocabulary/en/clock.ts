@@ -27,7 +27,7 @@ export const CLOCK = {
   /** A number after these is an hour, whatever follows. */
   hourWord: '',
   /** A number after these is an hour, unless it counts something. */
-  atHour: '(at|@|by|before|around|until|till) (about|around|like)?',
+  atHour: '(at|@|by|before|b 4|around|until|till) (about|around|like)?',
   oClock: "o'clock|oclock|o clock|-? ish|sharp|hrs|h",
   minuteWord: 'minutes|minute|mins|min',
   fractions: { 15: 'a? quarter', 30: 'half' },
@@ -52,8 +52,8 @@ export const CLOCK = {
   beforeDay: 'before',
   /** Leads into a date or time, and leaves the title with it. */
   lead: `((is|was|were|are|it 's|its|it is|it was|that 's)? (due|expected)|(the? deadline|eta|due date) (is|was|:)?)?
-    (sometime|some time|later|early|latest|first thing)?
-    (on|by|at|@|before|until|till|for|no later than|not later than|on or before|after|over|during|around|in time for)?
+    (sometime|some time|later|early|latest)?
+    (on|by|at|@|before|b 4|until|till|for|no later than|not later than|on or before|after|over|during|around|in time for)?
     (like|about|around|maybe|say)?`.replace(/\n/g, ''),
   tail: 'at the latest|latest|or so|-? ish|sharp|max|tops|at most|instead|if possible',
   deadline: 'by|before|due|deadline|until|till|within|eta|latest',

@@ -36,3 +36,10 @@ export const IRREGULAR_PAST = `
 
 /** May stand between a verb and its object: "pick up Sam". */
 export const PARTICLES = 'up back off out over in round around';
+
+/** At the start of a sentence these may be the thing promised rather than a command: "quote from the plumber". */
+export const VERBS_THAT_ARE_NOUNS = `
+  address answer audit backup book brief call check code comment copy cover demo deposit design document draft drive email
+  estimate export file fix help interview invite invoice issue list loan lock log mail message offer order paint pitch plan
+  post present print proof purchase quote record refund release rent repair reply report request research review scan
+  schedule service sketch study supply test text transfer update visit water whatsapp work`;
