@@ -4,7 +4,7 @@ import { isCueWord } from '../people/names';
 import { party, source, subject, toParty, type Party } from '../people/party';
 import * as say from '../vocabulary/ar/cues';
 import { OWNED_NOUNS } from '../vocabulary/ar/parties';
-import { arabicVerbs, verbalNounClass } from '../words/arabicVerbs';
+import { arabicVerbs, bareStemVerbs, verbalNounClass } from '../words/arabicVerbs';
 import { hasConjunction, isContent, isPause, opensClause } from '../words/wordClasses';
 import { mine, theirs, thing, type Cue } from './cue';
 
@@ -14,6 +14,12 @@ const opening = when((word) => opensClause(word) || hasConjunction(word));
 const that = maybe(phrases(say.THAT));
 const anyVerb: Term<Verb> = (word) =>
   arabicVerbs(word).map((reading) => ({ value: { word, reading }, next: word.next }));
+
+const bareStem: Term<Verb> = (word) =>
+  (arabicVerbs(word).some(({ known }) => known) ? [] : bareStemVerbs(word)).map((reading) => ({
+    value: { word, reading },
+    next: word.next,
+  }));
 
 /** A word that only looks like a verb needs a clear future prefix: سي، ست، سأ، هي، هت، بي، بت. */
 const isSure = ({ word, reading }: Verb): boolean =>
@@ -31,7 +37,10 @@ const toMe = oneOf(
 /** A verb with any future particle before it. After a particle, any word of the right shape is a verb. */
 const verb: Term<Verb> = oneOf(
   rule`${anyVerb}`((value) => isSure(value) && value),
-  rule`${phrases(say.WILL)} ${anyVerb}`((_, { word, reading }) => ({ word, reading: { ...reading, future: true } })),
+  rule`${phrases(say.WILL)} ${oneOf(bareStem, anyVerb)}`((_, { word, reading }) => ({
+    word,
+    reading: { ...reading, future: true },
+  })),
 );
 const myVerb = (term: Term<Verb>): Term<Verb> =>
   oneOf(rule`${term}`((value, { next }) => value.reading.firstPerson && !startsAt(TO_ME, next) && value));

@@ -7,10 +7,12 @@ import { links } from '../vocabulary';
 import * as say from '../vocabulary/en/cues';
 import { VERBS_THAT_ARE_NOUNS } from '../vocabulary/en/verbs';
 import { englishVerb, isBaseVerb, isPastVerb, type EnglishVerb } from '../words/englishVerbs';
-import { isContent, isFunctionWord, isWordlikeName, opensClause } from '../words/wordClasses';
+import { isContent, isFunctionWord, isPause, isWordlikeName, opensClause } from '../words/wordClasses';
 import { mine, theirs, thing, type Cue } from './cue';
 
 const isAlsoNoun = wordSet(VERBS_THAT_ARE_NOUNS);
+/** Chasing someone is the user's task, unless the sentence goes on to say what they owe. */
+const isChasing = wordSet('chase nudge remind');
 const opening = when(opensClause);
 const verb = when((word) => isBaseVerb(word));
 const inflected = (form: EnglishVerb['form']): Term<EnglishVerb> =>
@@ -62,8 +64,8 @@ const byMe: Term<Cue> = oneOf(
       startsAt(links.determiner, next) ||
       mention(next, setting).length > 0 ||
       /^(up|back|out|off|him|them|it|to|with)$/.test(next.key);
-    const isVerbOnly = !isAlsoNoun(word) && isWord(next) && !isWordlikeName(word.key);
-    return (hasObject || isVerbOnly) && mine('plain', { kept: place });
+    const isVerbOnly = !isAlsoNoun(word) && !isPause(next) && !isWordlikeName(word.key);
+    return (hasObject || isVerbOnly) && mine(isChasing(word) ? 'hint' : 'plain', { kept: place });
   }),
 );
 

@@ -98,7 +98,13 @@ export function withFamilyNames(next: Token): Token {
 
 /** The end of a name that starts with a kunya, such as أبو فهد, أم عبد الله or "Abdul Rahman". */
 export function afterKunya(first: Token): Token | undefined {
-  const name = longest(parties.kunya(first))?.next;
+  // Inside a sentence, أبو declines. At its start, أبي is "my father" or "I want".
+  const isDeclined =
+    /^اب[يا]$/.test(first.key) &&
+    !isPause(first.previous) &&
+    isGivenName(first.next.key) &&
+    !arabicVerbs(first.next.next).length;
+  const name = isDeclined ? first.next : longest(parties.kunya(first))?.next;
   if (!name || name.key === 'ظبي' || name.key === 'dhabi') return /^عبدال../.test(first.key) ? first.next : undefined;
   return afterKunya(name) ?? (isListedName(name) || isUnknownWord(name) || first.key === 'عبد' ? name.next : undefined);
 }

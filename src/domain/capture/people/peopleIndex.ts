@@ -7,7 +7,7 @@ import { isEverydayWord } from '../words/wordClasses';
 import { isPartyHead } from './roles';
 
 /** A name's key has no spaces or marks, so عبد الله finds عبدالله and "Dr Patel" finds "Dr. Patel". */
-export const namePart = ({ kind, key }: Token): string => (kind === 'mark' ? '' : key);
+export const namePart = ({ kind, key }: Token): string => (kind === 'mark' ? '' : key.replace(/^(ابي|ابا|بو)$/, 'ابو'));
 
 function keysOf(name: string): { exact: string; partial: string[] } {
   const whole = chain(splitIntoTokens(name));

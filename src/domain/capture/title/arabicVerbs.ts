@@ -16,7 +16,7 @@ const conjunctionOf = ({ word, reading }: Verb): string =>
 function presentOf(verb: Verb): string {
   const conjunction = conjunctionOf(verb);
   const bare = withoutPrefix(verb.word, conjunction.length);
-  if (!/^[سهحب]/.test(bare.key)) return verb.word.raw;
+  if (!/^[سهحب]/.test(bare.key) || bare.key.startsWith(verb.reading.stem)) return verb.word.raw;
   const { key, raw } = withoutPrefix(bare, 1);
   const lostItsAlif = key.startsWith(verb.reading.stem.slice(0, 2)) && !key.startsWith('ا') && verb.reading.known;
   return conjunction + (lostItsAlif ? (verb.reading.firstPerson ? 'أ' : 'ي') : '') + raw;

@@ -17,6 +17,8 @@ interface TitleParts {
 }
 
 const isSeparator = (token: Token): boolean => /^([,;:.!?-]|\.\.\.|[•*>])$/.test(token.key) && isPause(token);
+const isInCompound = (token: Token): boolean =>
+  isWord(token) && [token.previous, token.next].some((mark) => mark.key === '-' && !isPause(mark));
 const isLoose = (token: Token): boolean => isSeparator(token) || startsAt(links.dangling, token);
 
 /** Drops each clause that has nothing left but small words and the person's name. */
@@ -41,8 +43,8 @@ function trimmed(tokens: Token[]): Token[] {
   );
   const opensWith = (token: Token): boolean =>
     isLoose(token) || /^(the|a|an|to|for|about|re|on|'s|'m|me|us|لي|لنا|له|لها)$/.test(token.key);
-  const start = words.findIndex((token) => !opensWith(token));
-  const fromEnd = [...words].reverse().findIndex((token) => !isLoose(token));
+  const start = words.findIndex((token) => !opensWith(token) || isInCompound(token));
+  const fromEnd = [...words].reverse().findIndex((token) => !isLoose(token) || isInCompound(token));
   return start < 0 ? [] : words.slice(start, words.length - fromEnd);
 }
 

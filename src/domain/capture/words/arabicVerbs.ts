@@ -135,5 +135,9 @@ const ALA_STEMS = new Set(wordsIn(VERBS.VERBS_WITH_ALA));
 
 export const takesAla = (token: Token): boolean => arabicVerbs(token).some(({ stem }) => ALA_STEMS.has(stem));
 
+/** After رح or بدي, the Levant drops the first person's alif: رح سلّم. */
+export const bareStemVerbs = ({ key, raw }: Token): ArabicVerb[] =>
+  raw.endsWith('ة') || isGivenName(key) ? [] : readingsOf(key, true, false);
+
 /** A command such as كلم or رجّع is the bare stem. */
 export const commandClass = ({ key }: Token): VerbClass | undefined => STEMS.get(key)?.verbClass;

@@ -7,5 +7,9 @@ import { opensClause } from './wordClasses';
 export function verbClassOf(token: Token): VerbClass | undefined {
   if (token.kind !== 'arabic') return englishVerb(token)?.verbClass;
   const asNoun = verbalNounClass(token.key) ?? verbalNounClass(token.key.replace(/^[بلو]/, ''));
-  return knownArabicVerb(token)?.verbClass ?? asNoun ?? (opensClause(token) ? commandClass(token) : undefined);
+  return (
+    knownArabicVerb(token)?.verbClass ??
+    asNoun ??
+    (opensClause(token) || /^(رح|بدي|لازم)$/.test(token.previous.key) ? commandClass(token) : undefined)
+  );
 }
