@@ -145,7 +145,7 @@ const bySpeech: Term<Cue> = oneOf(
   ),
   rule`وعد من ${party}`((who) => theirs('explicit', spoken(who))),
   rule`وعد ${toParty}`((who) => mine('explicit', spoken(who))),
-  rule`${oneOf(iPromised, phrases('وعدنا'))} ${addressee} على? ${that} ${iShallDo}`((_, who, __, action) =>
+  rule`${oneOf(iPromised, phrases('وعدنا|واعد|واعدة'))} ${addressee} على? ${that} ${iShallDo}`((_, who, __, action) =>
     mine('explicit', spoken(who, action)),
   ),
   rule`${oneOf(iPromised, phrases(say.I_SAID))} ${oneOf(toParty, party)} على? ${that} ${theyDo}`((_, who, __, action) =>

@@ -2,19 +2,24 @@ import { phrases, startsAt, wordSet } from '../grammar/phrases';
 import { ahead, maybe, oneOf, rule, token, when, type Term } from '../grammar/terms';
 import { isWord, type Token } from '../grammar/tokens';
 import { mention } from '../people/mentions';
+import { isUnknownWord } from '../people/names';
 import { party, source, subject } from '../people/party';
 import { links } from '../vocabulary';
 import * as say from '../vocabulary/en/cues';
 import { VERBS_THAT_ARE_NOUNS } from '../vocabulary/en/verbs';
 import { englishVerb, isBaseVerb, isPastVerb, type EnglishVerb } from '../words/englishVerbs';
-import { isContent, isFunctionWord, isPause, isWordlikeName, opensClause } from '../words/wordClasses';
+import { isContent, isFunctionWord, isGivenName, isPause, isWordlikeName, opensClause } from '../words/wordClasses';
 import { mine, theirs, thing, type Cue } from './cue';
 
 const isAlsoNoun = wordSet(VERBS_THAT_ARE_NOUNS);
 /** Chasing someone is the user's task, unless the sentence goes on to say what they owe. */
 const isChasing = wordSet('chase nudge remind');
 const opening = when(opensClause);
-const verb = when((word) => isBaseVerb(word));
+/** A word that no list has is a verb before a determiner: "lodge the appeal". */
+const isCommand = (word: Token): boolean =>
+  isBaseVerb(word) ||
+  (word.kind === 'latin' && isUnknownWord(word) && !isGivenName(word.key) && startsAt(links.determiner, word.next));
+const verb = when(isCommand);
 const inflected = (form: EnglishVerb['form']): Term<EnglishVerb> =>
   ahead(rule`${token(isWord)}`((word) => englishVerb(word)?.form === form && englishVerb(word)));
 
@@ -36,7 +41,7 @@ const byMe: Term<Cue> = oneOf(
     // After a clause with a subject of its own, "will do" may be about that subject.
     const isBare = !startsAt(namesMe, first) && first.previous.kind !== 'edge';
     return (
-      (first.next !== next || isBaseVerb(next) || isFunctionWord(next)) &&
+      (first.next !== next || isBaseVerb(next) || isFunctionWord(next) || isUnknownWord(next)) &&
       mine(isBare && /^(will|would|should|can)$/.test(first.key) ? 'hint' : 'plain')
     );
   }),
@@ -57,11 +62,12 @@ const byMe: Term<Cue> = oneOf(
   ),
   rule`${them} ${phrases(say.WANTS)} ${thing} from ${toMe}`((who, _, kept) => mine('explicit', { party: who, kept })),
   rule`(owed|promised|due) to ${party}`((who) => mine('explicit', { party: who })),
-  rule`${opening} ${token(isBaseVerb)}`((_, word, place) => {
+  rule`${opening} ${token(isCommand)}`((_, word, place) => {
     // "Draft the memo" is a task, but "draft from Sam" is a thing.
     const { next, setting } = place;
     const hasObject =
       startsAt(links.determiner, next) ||
+      next.kind === 'number' ||
       mention(next, setting).length > 0 ||
       /^(up|back|out|off|him|them|it|to|with)$/.test(next.key);
     const isVerbOnly = !isAlsoNoun(word) && !isPause(next) && !isWordlikeName(word.key);

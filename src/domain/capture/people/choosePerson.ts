@@ -1,15 +1,15 @@
 import { phraseBefore, startsAt, wordSet } from '../grammar/phrases';
-import { best, oneOf, rule, scan, type Term } from '../grammar/terms';
+import { best, maybe, oneOf, rule, scan, token, type Term } from '../grammar/terms';
 import type { Span, Token } from '../grammar/tokens';
 import type { Setting } from '../types';
-import { links } from '../vocabulary';
+import { links, parties } from '../vocabulary';
 import { OWNED_NOUNS } from '../vocabulary/ar/parties';
 import { PARTICLES } from '../vocabulary/en/verbs';
 import { knownArabicVerb } from '../words/arabicVerbs';
 import { verbClassOf } from '../words/verbs';
 import { isCapitalised, isContent, isEverydayWord, isPause, opensClause } from '../words/wordClasses';
-import { mention, type Mention } from './mentions';
-import { isProductOrPlace } from './names';
+import { mention, mentionOf, type Mention } from './mentions';
+import { isProductOrPlace, isUnknownWord } from './names';
 import { party, toParty } from './party';
 
 /** Where a mention stands, and how strongly that makes it the other party. */
@@ -53,28 +53,36 @@ function positionOf({ first, next, preposition }: Mention): Position {
 }
 
 const isPlace = ({ first }: Span): boolean => phraseBefore(links.placeLead, first) !== undefined;
+const isBuying = wordSet('buy order download rent hire');
 const isGoing = wordSet('visit drive walk join');
 const isSending = wordSet(
   'إرسال تقديم الرد الاتصال التواصل send email submit forward reply respond write talk speak check confirm follow',
 );
 
-/** The bank is a party to what is sent or said to it, and only a place for what is taken there. */
-function isSentTo(first: Token): boolean {
+function followsInClause(first: Token, test: (word: Token) => boolean): boolean {
   let word = first.previous;
-  while (
-    !isPause(word) &&
-    !isSending(word) &&
-    !(word.key === 'get' && word.next.key === 'back') &&
-    !/^(إرسال|تقديم|الرد|الاتصال|التواصل)$/.test(knownArabicVerb(word)?.noun ?? '')
-  )
-    word = word.previous;
+  while (!isPause(word) && !test(word)) word = word.previous;
   return !isPause(word);
 }
+
+/** The bank is a party to what is sent or said to it, and only a place for what is taken there. */
+const isSentTo = (first: Token): boolean =>
+  first.previous.key === 'with' ||
+  followsInClause(
+    first,
+    (word) =>
+      isSending(word) ||
+      /^(إرسال|تقديم|الرد|الاتصال|التواصل)$/.test(knownArabicVerb(word)?.noun ?? '') ||
+      (word.key === 'get' && word.next.key === 'back'),
+  );
+
+const isShopping = (first: Token): boolean => first.previous.key === 'from' && followsInClause(first, isBuying);
 
 /** Whether a word that no list has stands where only a person would. */
 function isUnknownAPerson(found: Mention, position: Position): boolean {
   const { first, next } = found;
   if (isProductOrPlace(first) || startsAt(links.determiner, first.previous)) return false;
+  if (isShopping(first) || (first.previous.key === 'to' && startsAt(links.determiner, next))) return false;
   const beforeNoun = isContent(next) && isEverydayWord(next.key);
   if (isCapitalised(first)) {
     if (position === 'owner') return true;
@@ -86,10 +94,11 @@ function isUnknownAPerson(found: Mention, position: Position): boolean {
   }
   if (/^[A-Z]{2,5}$/.test(first.raw)) return false;
   const verbClass = verbClassOf(verbBefore(first));
-  if (first.kind === 'arabic')
-    return position === 'addressed'
-      ? verbClass !== 'giving' || found.preposition === 'ل'
-      : found.preposition === 'ل' && isPause(next);
+  if (first.kind === 'arabic') {
+    if (found.preposition === 'ل') return verbClass !== undefined || isPause(next);
+    const takesTwoObjects = knownArabicVerb(first.previous)?.noun === 'إعطاء' && next.key.startsWith('ال');
+    return position === 'addressed' && (verbClass !== 'giving' || takesTwoObjects);
+  }
   if (position === 'addressed') return verbClass === 'giving' ? startsAt(links.determiner, next) : !beforeNoun;
   return position === 'recipient' && !isContent(next) && !isPlace(found);
 }
@@ -132,8 +141,17 @@ function certaintyOf(found: Mention, position: Position): number {
   }
 }
 
+/** "The wholesaler", الفران: a trade that no list has counts only where an organisation would. */
+const trade = rule`${maybe(parties.article)} ${token(isUnknownWord)}`((article, word, { first, next }) => {
+  const isTrade = article
+    ? /(er|or|ist|ian|ant|man)s?$/.test(word.key) && !isContent(next)
+    : word.key.startsWith('ال') && verbClassOf(word.previous) === 'contact';
+  return isTrade && mentionOf(first, first, { kind: 'organisation', next }).value;
+});
+
 const candidate: Term<Mention> = oneOf(
   mention,
+  trade,
   rule`${oneOf(toParty, party)}`((value) => value.mention),
 );
 

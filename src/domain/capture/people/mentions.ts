@@ -54,8 +54,7 @@ function nameReading(first: Token, setting: Setting): Reading | undefined {
   const isName = kunyaEnd !== undefined || isListedName(first);
   if (!isName && !(isCapitalised(first) && isUnknownWord(first))) return stored;
   const start = kunyaEnd ?? first.next;
-  const next =
-    isWordlikeName(first.key) && isFunctionWord(first) && first.kind === 'latin' ? start : withFamilyNames(start);
+  const next = first.kind === 'latin' && (isFunctionWord(first) || isBaseVerb(first)) ? start : withFamilyNames(start);
   if (stored && stored.next.start >= next.start) return stored;
   const isPlainName = kunyaEnd !== undefined || isGivenName(first.key) || (isName && next !== start);
   return { kind: isPlainName ? 'name' : isName ? 'wordlike' : 'unknown', next };

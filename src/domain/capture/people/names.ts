@@ -82,6 +82,8 @@ function afterFamilyName(word: Token): Token | undefined {
       ? word.next
       : undefined;
   }
+  if (isGivenName(word.key) && !isContent(word.next) && word.next.key !== "'s" && word.previous.kind === 'latin')
+    return word.next;
   // In "send Sam Omar's number" and "send Sam Figma links" the second word starts what is sent.
   const isSurname =
     isCapitalised(word) && isCapitalised(word.previous) && isUnknownWord(word) && !isProductOrPlace(word);

@@ -67,6 +67,7 @@ export const toParty: Term<Party> = oneOf(
     const bare = withoutPrefix(word, 1);
     return (
       /^ل[^ل]/.test(word.key) &&
+      !isGivenName(word.key) &&
       isUnknownWord(bare) && { mention: mentionOf(word, bare, { kind: 'unknown', next }, 'ل').value }
     );
   }),

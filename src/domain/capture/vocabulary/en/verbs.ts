@@ -1,8 +1,9 @@
 /** Verbs whose object is usually a person. */
 export const CONTACT_VERBS = `
-  accompany advise answer ask assist brief call chase coach congratulate contact dm drive email facetime greet help inform
-  interview introduce invite join let meet mentor message msg notify nudge onboard phone ping reimburse remind repay ring
-  see teach tell text thank train treat tutor update visit walk warn whatsapp wish`;
+  accompany advise alert answer ask assist brief call chase coach congratulate consult contact debrief dial dm drive
+  email facetime greet help inform interview introduce invite join let meet mentor message msg notify nudge onboard
+  phone ping query reimburse remind repay ring see teach telephone tell text thank train treat tutor update visit
+  walk warn whatsapp wish`;
 
 /** Verbs that hand something over. The person may come first: "send Sam the file". */
 export const GIVING_VERBS = `
@@ -14,21 +15,31 @@ export const BACKGROUND_VERBS = `
   arrive be come depart expire fly go land leave move need retire start stay travel turn want wonder`;
 
 export const OTHER_VERBS = `
-  accept activate add address adjust amend analyse analyze announce apologise apologize apply approve archive arrange
-  assemble assess assign attach attend audit babysit backup bill block book borrow build calculate cancel carry catch
-  change charge check choose circle circulate clarify clean clear close code collect comment compare compile complete
-  configure confirm connect convert coordinate copy correct countersign cover create cut debug decide decorate delete demo
-  deploy deposit design develop dig discuss dispatch distribute do document donate download draft draw edit enrol enroll
-  enter escalate estimate evaluate explain export extend feed fetch figure file fill finalise finalize finish fit fix follow
-  format frame gather generate grab grade handle hang have hem hire hold host implement import inspect install investigate
-  invoice iron keep label laminate launch learn list load lock log look loop mark measure mend merge migrate mount mow
-  negotiate nominate open organise organize pack paint patch photocopy pick pitch place plan plant polish pop practice
-  practise prep prepare process produce proof proofread provide publish pull purchase push put raise reach read rebook
-  recommend reconcile record redo refer refill refund register release remove renew rent repaint repair replace report
-  reprint request reschedule research resend reserve reset resolve restock resubmit revert review revise rework rewrite
-  rsvp run scan schedule service set settle sew sign sketch sort speak stamp stop study summarise summarize supply swap
-  swing switch sync talk test tidy touch track transcribe transfer translate trim try type unblock unlock upgrade upload
-  validate verify vacuum wash watch water wipe wire work wrap`;
+  accept acknowledge activate add address adjust advertise alter amend analyse analyze annotate announce apologise
+  apologize appeal apply approve archive arrange assemble assess assign attach attend attest audit authorise
+  authorize babysit backup benchmark bill bind block book borrow brainstorm build bump bundle calculate calibrate
+  cancel carry catch cater certify change charge check choose chop circle circulate clarify classify clean clear
+  close code collate collect comment commit compare compile complete compress compute configure confirm connect
+  consolidate convene convert coordinate copy correct count countersign cover create crop cut debug decide declutter
+  decorate dedupe defrost delete demo deploy deposit describe design develop diagnose dig digitise discuss dismantle
+  dispatch dispose distribute do document donate double download draft drain draw dry dub dust eat edit empty enable
+  engrave enrol enroll enter erect escalate estimate evaluate examine exchange expedite explain export extend feed
+  fertilise fetch figure file fill film finalise finalize finish fit fix flag fold follow format frame gather
+  generate glue grab grade groom handle hang haul have hem hire hold hoover host identify illustrate implement
+  import improve index inspect install insure integrate investigate invoice iron itemise keep knit label laminate
+  launch lay learn list load lock lodge log look loop maintain map mark match measure mend merge migrate mix
+  moderate modify mop mount mow narrate negotiate nominate notarise notarize obtain open organise organize overhaul
+  pack paint patch photocopy pick pin pitch place plan plant plaster plug polish pop pot practice practise prep
+  prepare prioritise prioritize process produce proof proofread provide provision prune publish pull purchase push
+  put raise reach read rebook recommend reconcile reconnect record recruit recycle redesign redo refactor refer
+  refill refresh refund register regrade release remit remove render renew rent reorder repaint repair rephrase
+  replace replant report reprint request rerun reschedule research resend reserve reset resize resolve restock
+  restore resubmit retouch retrieve revert review revise rewire rework rewrite roll rotate rsvp run sand scan
+  schedule scope seal secure select serve service set settle sew shoot shorten shred sign simplify sketch sort
+  source speak stack stamp stitch stop straighten study subscribe summarise summarize supply swap sweep swing switch
+  sync tag talk test tidy touch tow trace track transcribe transfer translate triage trim try tune tweak type
+  unblock undo unload unlock unpack unsubscribe upgrade upload vacuum validate verify wake wash watch water weigh
+  weld whip wipe wire withdraw work wrap`;
 
 export const IRREGULAR_PAST = `
   bought brought built came chose done drew drove forgot found gave given gone got heard held kept left lent lost made met
