@@ -1,6 +1,7 @@
 import { MINUTE } from '@/domain/days';
 import { onResume } from '@/platform/device';
 import { core } from './core/live';
+import { startIntegrations } from './integrations/live';
 import { startPro } from './pro/live';
 
 function tickEachMinute(): void {
@@ -12,5 +13,6 @@ export async function startFollowing(): Promise<void> {
   onResume(() => void core.wake('resume'));
   tickEachMinute();
   startPro();
+  startIntegrations();
   await core.wake('launch');
 }

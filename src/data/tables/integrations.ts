@@ -8,3 +8,14 @@ export const webhooks = sqliteTable('webhooks', {
   enabled: integer('enabled', { mode: 'boolean' }).notNull(),
   lastStatus: integer('last_status'),
 });
+
+export const deliveries = sqliteTable('deliveries', {
+  id: text('id').primaryKey(),
+  webhookId: text('webhook_id'),
+  event: text('event').$type<ItemEvent>(),
+  label: text('label').notNull(),
+  body: text('body').notNull(),
+  attempts: integer('attempts').notNull(),
+  nextAt: integer('next_at'),
+  lastStatus: integer('last_status'),
+});

@@ -1,6 +1,6 @@
-import type { Day } from '../days';
+import type { Ledgers } from '../assistant/question';
 import { dueDay, dueTime } from '../due';
-import type { Item, Language, Person } from '../records';
+import type { Language } from '../records';
 
 /** All that is sent, and so all that the consent sheet shows. */
 export interface Prompt {
@@ -25,12 +25,6 @@ export const rewritePrompt = ({ text, tone, language }: Draft): Prompt => ({
     'Keep every name, date and fact, and add none. Reply with the message only.',
   text,
 });
-
-interface Ledgers {
-  open: readonly Item[];
-  people: ReadonlyMap<string, Person>;
-  today: Day;
-}
 
 /** Titles, names and dates only: no notes, phone numbers or addresses. */
 export function questionPrompt(question: string, { open, people, today }: Ledgers): Prompt {

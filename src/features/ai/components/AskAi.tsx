@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useWords } from '@/components/Appearance';
-import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { questionPrompt } from '@/domain/ai/prompts';
 import { core } from '@/services/core/live';
@@ -19,13 +18,13 @@ export function AskAi({ question }: { question: string }): ReactElement {
     );
   }
   return (
-    <Card>
+    <>
       <Text typed selectable>
         {answer}
       </Text>
       <Text variant="caption" tone="muted">
         {t('ai.mayBeWrong')}
       </Text>
-    </Card>
+    </>
   );
 }

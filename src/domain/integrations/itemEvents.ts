@@ -1,0 +1,58 @@
+import type { Day, Instant } from '../days';
+import { dueDay, hasTime } from '../due';
+import { isLate } from '../ledger';
+import type { Edit } from '../recordKinds';
+import type { Item } from '../records';
+import type { ItemEvent } from '../webhooks';
+
+export interface Happening {
+  event: ItemEvent;
+  item: Item;
+}
+
+/**
+ * `sweptTo` is the day up to which the daily sweep has reported late items. An edit that puts an item behind that day
+ * reports it here, and any other is left to the sweep, so each is reported once.
+ */
+export function happeningsIn(edits: readonly Edit<'item'>[], sweptTo: Day): Happening[] {
+  const overall = new Map<string, Edit<'item'>>();
+  for (const edit of edits) overall.set(edit.id, { ...(overall.get(edit.id) ?? edit), after: edit.after });
+
+  return [...overall.values()].flatMap(({ before, after: item }) => {
+    if (!item || before === undefined) return [];
+    const events: (ItemEvent | false)[] = [
+      !before && 'item.created',
+      item.status === 'done' && before?.status !== 'done' && 'item.done',
+      item.status === 'open' && isLate(item, sweptTo) && !(before && isLate(before, sweptTo)) && 'item.late',
+    ];
+    return events.flatMap((event) => (event ? { event, item } : []));
+  });
+}
+
+export const turnedLate = (open: readonly Item[], sweptTo: Day, today: Day): Happening[] =>
+  open.filter((item) => isLate(item, today) && !isLate(item, sweptTo)).map((item) => ({ event: 'item.late', item }));
+
+const iso = (instant: Instant): string => new Date(instant).toISOString();
+
+/** Leaves out the note, and the person's phone and email. */
+export const payloadOf = ({ event, item }: Happening, personName: string | undefined, now: Instant): string =>
+  JSON.stringify({
+    type: event,
+    timestamp: iso(now),
+    data: {
+      id: item.id,
+      title: item.title,
+      direction: item.direction,
+      person: personName === undefined ? null : { id: item.personId, name: personName },
+      dueAt: item.dueAt,
+      dueDay: item.dueAt && dueDay(item.dueAt),
+      hasTime: item.dueAt !== null && hasTime(item.dueAt),
+      urgency: item.urgency,
+      status: item.status,
+      createdAt: iso(item.createdAt),
+      completedAt: item.completedAt === null ? null : iso(item.completedAt),
+      postponeCount: item.postponeCount,
+      source: item.source,
+      language: item.language,
+    },
+  });

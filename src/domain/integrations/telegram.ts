@@ -1,0 +1,52 @@
+import { HOUR, MINUTE, type Instant } from '../days';
+import type { BotLink } from './botLink';
+import { listAt, textAt, valueAt, withoutUnseen } from './web';
+
+export interface BotMessage {
+  updateId: number;
+  /** Null unless it came from a private chat. */
+  chatId: string | null;
+  chatName: string;
+  text: string;
+}
+
+export const MOST_MESSAGE_LENGTH = 4096;
+export const UPDATES_PER_POLL = 100;
+export const CODE_BYTES = 8;
+
+/** 32 signs, none of which can be mistaken for another. */
+const CODE_SIGNS = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
+const CODE_LIFE = 15 * MINUTE;
+/** Telegram drops updates after a day, and after an idle week it numbers them afresh, perhaps lower. */
+const OFFSET_LIFE = 48 * HOUR;
+
+/** Also finds it inside BotFather's whole message. */
+export const tokenIn = (text: string): string | null => /\d{5,16}:[\w-]{30,64}/.exec(withoutUnseen(text))?.[0] ?? null;
+
+export const methodUrl = (token: string, method: string): string => `https://api.telegram.org/bot${token}/${method}`;
+
+export const pairingFrom = (randomBytes: Uint8Array, now: Instant): BotLink['pairing'] => ({
+  code: Array.from(randomBytes, (byte) => CODE_SIGNS[byte % CODE_SIGNS.length]).join(''),
+  expiresAt: now + CODE_LIFE,
+});
+
+export const offsetOf = ({ lastUpdateId, lastUpdateAt }: BotLink, now: Instant): number =>
+  now - lastUpdateAt < OFFSET_LIFE ? lastUpdateId + 1 : 0;
+
+export const retryAfterIn = (json: unknown): number => Number(valueAt(json, 'parameters', 'retry_after')) || 0;
+
+export const messagesIn = (json: unknown): BotMessage[] =>
+  listAt(json, 'result').flatMap((update) => {
+    const [updateId, message] = [valueAt(update, 'update_id'), valueAt(update, 'message')];
+    if (typeof updateId !== 'number') return [];
+    return {
+      updateId,
+      chatId: textAt(message, 'chat', 'type') === 'private' ? String(valueAt(message, 'chat', 'id')) : null,
+      chatName: textAt(message, 'chat', 'first_name'),
+      text: (textAt(message, 'text') || textAt(message, 'caption')).slice(0, MOST_MESSAGE_LENGTH).trim(),
+    };
+  });
+
+/** With no parse mode, so that titles stay plain text, and no preview, so that Telegram visits no link in them. */
+export const replyBody = (chatId: string, text: string): string =>
+  JSON.stringify({ chat_id: chatId, text, link_preview_options: { is_disabled: true } });

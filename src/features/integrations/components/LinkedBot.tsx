@@ -1,0 +1,59 @@
+import BotGlyph from 'lucide-react-native/icons/bot';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactElement } from 'react';
+import { useWords } from '@/components/Appearance';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { RowGroup } from '@/components/Card';
+import { Row } from '@/components/Row';
+import { ConfirmSheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import type { BotReport } from '@/services/integrations/bot';
+import type { BotToken } from '../hooks/useBotToken';
+import { useIntegrationChanges } from '../hooks/useIntegrations';
+import { Backlog } from './Backlog';
+import { BotTokenForm } from './BotTokenForm';
+import { Pairing } from './Pairing';
+
+export function LinkedBot({ link, token }: { link: BotReport; token: BotToken }): ReactElement {
+  const { t, quote } = useWords();
+  const { edit, clear } = useIntegrationChanges();
+  const [disconnecting, setDisconnecting] = useState(false);
+  const pairAgain = (): void => edit(({ bot }) => bot.pairAgain());
+
+  return (
+    <>
+      {link.problem && <Banner glyph={TriangleAlert} message={t(`integrations.bot.fault.${link.problem}`)} />}
+      {link.problem === 'rejected' && <BotTokenForm {...token} />}
+      {link.chatId === null ? (
+        <Pairing link={link} onNewCode={pairAgain} />
+      ) : (
+        <>
+          <RowGroup>
+            <Row
+              typed
+              glyph={BotGlyph}
+              title={`@${link.username}`}
+              hint={t('integrations.bot.paired', { name: quote(link.chatName) })}
+            />
+          </RowGroup>
+          <Text variant="caption" tone="muted">
+            {t('integrations.bot.whenItReads')}
+          </Text>
+          <Backlog lane={null} {...link.backlog} />
+          <Button look="soft" label={t('integrations.bot.pairAgain')} onPress={pairAgain} />
+        </>
+      )}
+      <Button look="plain" hue="late" label={t('integrations.bot.disconnect')} onPress={() => setDisconnecting(true)} />
+      {disconnecting && (
+        <ConfirmSheet
+          title={t('integrations.bot.disconnect')}
+          message={t('integrations.bot.disconnectHint')}
+          confirmLabel={t('common.delete')}
+          onClose={() => setDisconnecting(false)}
+          onConfirm={() => clear(({ bot }) => bot.disconnect())}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import WebhookGlyph from 'lucide-react-native/icons/webhook';
+import { Fragment, type ReactElement } from 'react';
+import { useWords } from '@/components/Appearance';
+import { Button } from '@/components/Button';
+import { RowGroup } from '@/components/Card';
+import { Blank } from '@/components/Placeholders';
+import { Row } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { ProGate, Unread } from '@/features/pro';
+import { statusText } from '@/i18n/wording/deliveries';
+import { Backlog } from '../components/Backlog';
+import { WebhookSheet } from '../components/WebhookSheet';
+import { useIntegrationReport } from '../hooks/useIntegrations';
+import { useWebhookEditor } from '../hooks/useWebhookEditor';
+
+export function WebhooksScreen(): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const title = t('integrations.webhooks.title');
+  const report = useIntegrationReport('webhooks', ({ webhooks }) => webhooks.list());
+  const editor = useWebhookEditor(report.data ?? []);
+  if (!report.data) return <Unread title={title} query={report} />;
+
+  return (
+    <ProGate title={title} holdsData={report.data.length > 0}>
+      <Screen title={title} footer={<Button label={t('integrations.webhooks.add')} onPress={() => editor.open()} />}>
+        {report.data.length === 0 && (
+          <Blank
+            glyph={WebhookGlyph}
+            title={t('integrations.webhooks.empty')}
+            hint={t('integrations.webhooks.about')}
+          />
+        )}
+        {report.data.map((webhook) => (
+          <Fragment key={webhook.id}>
+            <RowGroup>
+              <Row
+                typed
+                glyph={WebhookGlyph}
+                title={webhook.url.replace(/^https:\/\//, '')}
+                hint={webhook.enabled ? statusText(words, webhook.lastStatus) : t('integrations.webhooks.off')}
+                onPress={() => editor.open(webhook)}
+              />
+            </RowGroup>
+            <Backlog lane={webhook.id} {...webhook.backlog} />
+          </Fragment>
+        ))}
+        {editor.form && <WebhookSheet form={editor.form} editor={editor} />}
+      </Screen>
+    </ProGate>
+  );
+}

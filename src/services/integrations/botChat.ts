@@ -1,0 +1,61 @@
+import { botLink, queueCalls } from '@/data/integrations';
+import type { Writer } from '@/data/writer';
+import { readMessage } from '@/domain/assistant/question';
+import { dayOf } from '@/domain/days';
+import { openCode, type BotLink } from '@/domain/integrations/botLink';
+import { replyBody, type BotMessage } from '@/domain/integrations/telegram';
+import { directionOf, languageOf, toWesternDigits } from '@/domain/text';
+import { answerMessage } from '@/i18n/wording/integrations';
+import { wordsFor, type StringKey } from '@/i18n/words';
+import type { Core } from '../core/types';
+import { wordsIn } from '../core/words';
+import { addPendingCapture } from '../outside/pendingCaptures';
+
+const COMMANDS = new Map<string, StringKey>([
+  ['today', 'assistant.examples.today'],
+  ['late', 'assistant.examples.late'],
+  ['owed', 'assistant.examples.owed'],
+]);
+
+/** Acts on a message from the paired chat, and gives the reply, in the message's own language. */
+async function replyTo(core: Core, writer: Writer, id: string, text: string): Promise<string> {
+  const state = core.state.getState();
+  const command = /^\/(\w+)/.exec(text)?.[1]?.toLowerCase();
+  const words =
+    command || !directionOf(text) ? wordsIn(state) : wordsFor(languageOf(text), state.settings.arabicDigits);
+  const question = command && COMMANDS.get(command);
+  if (!text || (command && !question)) return words.t('integrations.bot.says.help');
+
+  const ledgers = { ...state, today: dayOf(writer.now) };
+  const meaning = readMessage(question ? words.t(question) : text, ledgers);
+  if (meaning === 'unclear') return words.t('assistant.unclear');
+  if (meaning !== 'promise') return answerMessage(words, meaning, ledgers);
+  await addPendingCapture(writer, { id, text, source: 'bot' });
+  return words.t('integrations.bot.says.captured');
+}
+
+/** One transaction takes the messages and moves `lastUpdateId` past them, so that none is lost or taken twice. */
+export async function takeMessages(core: Core, writer: Writer, stored: BotLink, messages: BotMessage[]): Promise<void> {
+  const { db, now } = writer;
+  const link = { ...stored };
+  for (const { updateId, chatId, chatName, text } of messages) {
+    Object.assign(link, { lastUpdateId: updateId, lastUpdateAt: now });
+    const code = openCode(link, now);
+    const pairs =
+      code !== null &&
+      toWesternDigits(text)
+        .replace(/^\/start\s+/, '')
+        .toUpperCase() === code;
+    if (chatId === null || !(pairs || chatId === link.chatId)) continue;
+
+    if (pairs) Object.assign(link, { chatId, chatName, pairing: null });
+    const id = `bot-${link.username}-${updateId}`;
+    const { t } = wordsIn(core.state.getState());
+    const reply = pairs
+      ? `${t('integrations.bot.says.paired')} ${t('integrations.bot.says.help')}`
+      : await replyTo(core, writer, id, text);
+    const [label = ''] = reply.split('\n');
+    await queueCalls(db, [{ id, webhookId: null, event: null, label, body: replyBody(chatId, reply) }], now);
+  }
+  await botLink.write(db, link);
+}

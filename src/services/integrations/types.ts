@@ -1,0 +1,14 @@
+import type { Delivery } from '@/domain/integrations/deliveries';
+import type { Http, HttpReply } from '@/platform/http/types';
+import type { Core } from '../core/types';
+
+export interface IntegrationNeeds {
+  core: Core;
+  http: Http;
+  randomBytes(count: number): Uint8Array;
+  /** Told when what the screens show may have changed. */
+  onChange(): void;
+}
+
+/** Makes one call to a webhook or the bot. */
+export type Receiver = (delivery: Delivery) => Promise<HttpReply | null>;
