@@ -11,6 +11,7 @@ export const nudges = sqliteTable('nudges', {
   dueAt: text('due_at').notNull(),
   inGap: integer('in_gap', { mode: 'boolean' }).notNull(),
   silent: integer('silent', { mode: 'boolean' }).notNull(),
+  hours: text('hours'),
 });
 
 /** Taps on notifications and widgets that were applied, so that a repeat changes nothing. */

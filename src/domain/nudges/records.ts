@@ -17,4 +17,8 @@ export interface Nudge {
   dueAt: Due;
   inGap: boolean;
   silent: boolean;
+  /** The working hours and time zone that placed it, for a pre-due nudge that no gap placed. */
+  hours: string | null;
 }
+
+export const byTime = (a: { fireAt: Instant }, b: { fireAt: Instant }): number => a.fireAt - b.fireAt;

@@ -1,0 +1,45 @@
+import { dayOf } from '../days';
+import { groupBy } from './groupBy';
+import { singleOrGroup, type PlannedNotification } from './notifications';
+import { startOfMinute } from './outlook';
+
+/** iOS holds 64. The rest is room for what a Snooze schedules while the app is closed. */
+export const MOST_PENDING = 60;
+
+interface Saving {
+  applies(notification: PlannedNotification): boolean;
+  /** Notifications with the same key become one. */
+  keyOf(notification: PlannedNotification): string | number;
+}
+
+/** Ways to hold fewer notifications, from the mildest on. */
+const SAVINGS: Saving[] = [
+  { applies: ({ kind, silent }) => kind === 'single' && !silent, keyOf: ({ fireAt }) => startOfMinute(fireAt) },
+  { applies: ({ silent }) => !silent, keyOf: ({ fireAt }) => dayOf(fireAt) },
+  { applies: ({ silent }) => silent, keyOf: ({ fireAt }) => dayOf(fireAt) },
+];
+
+function absorb(earliest: PlannedNotification, rest: PlannedNotification[]): PlannedNotification {
+  const all = [earliest, ...rest];
+  const itemIds = [...new Set(all.flatMap((each) => each.itemIds))];
+  const merged = { ...earliest, itemIds, nudges: all.flatMap(({ nudges }) => nudges) };
+  return earliest.kind === 'brief' ? merged : singleOrGroup(merged);
+}
+
+/** Merges notifications, which are by time, from the farthest back until few enough are left. */
+export function fitBudget(notifications: PlannedNotification[]): PlannedNotification[] {
+  let pending = notifications;
+  for (const { applies, keyOf } of SAVINGS) {
+    let excess = pending.length - MOST_PENDING;
+    if (excess <= 0) break;
+    const replacements = new Map<PlannedNotification, PlannedNotification[]>();
+    for (const [earliest, ...rest] of [...groupBy(pending.filter(applies), keyOf).values()].reverse()) {
+      if (excess <= 0 || !earliest || rest.length === 0) continue;
+      replacements.set(earliest, [absorb(earliest, rest)]);
+      for (const absorbed of rest) replacements.set(absorbed, []);
+      excess -= rest.length;
+    }
+    pending = pending.flatMap((notification) => replacements.get(notification) ?? notification);
+  }
+  return pending;
+}
