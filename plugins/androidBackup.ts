@@ -3,17 +3,13 @@ import { withAndroidXml } from './androidXml';
 
 // Only what is included is copied. Secrets and the device id sit in shared preferences, and the device's own settings
 // in `databases/`, so neither leaves the phone.
-const filesUnder = (path: string) => ({ include: [{ $: { domain: 'file', path } }] });
-
-// Android drops the whole cloud backup past 25 MB, so imported PDFs travel only from phone to phone.
-const DATABASE = filesUnder('SQLite');
-const ALL_FILES = filesUnder('.');
+const DATABASE = { include: [{ $: { domain: 'file', path: 'SQLite' } }] };
 
 export const withAndroidBackup: ConfigPlugin = (config) => {
   config = withAndroidXml(config, { file: 'xml/backup_rules.xml', xml: { 'full-backup-content': DATABASE } });
   config = withAndroidXml(config, {
     file: 'xml/data_extraction_rules.xml',
-    xml: { 'data-extraction-rules': { 'cloud-backup': DATABASE, 'device-transfer': ALL_FILES } },
+    xml: { 'data-extraction-rules': { 'cloud-backup': DATABASE, 'device-transfer': DATABASE } },
   });
   return withAndroidManifest(config, (mod) => {
     Object.assign(AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults).$, {
