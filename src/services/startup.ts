@@ -2,7 +2,9 @@ import { MINUTE } from '@/domain/days';
 import { onResume } from '@/platform/device';
 import { core } from './core/live';
 import { startIntegrations } from './integrations/live';
+import { startOutside } from './outside/live';
 import { startPro } from './pro/live';
+import { startWidgets } from './widgets/live';
 
 function tickEachMinute(): void {
   setTimeout(() => void core.wake().finally(tickEachMinute), MINUTE - (core.now() % MINUTE));
@@ -14,5 +16,7 @@ export async function startFollowing(): Promise<void> {
   tickEachMinute();
   startPro();
   startIntegrations();
+  startWidgets();
+  startOutside();
   await core.wake('launch');
 }

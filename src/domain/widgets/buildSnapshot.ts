@@ -38,15 +38,19 @@ export interface SnapshotSource {
   /** In ledger order. */
   open: readonly Item[];
   done: readonly Item[];
-  colors: Snapshot['colors'];
   /** Left out where this device does not ring, or only widgets will read the snapshot. */
   notifications?: SnapshotNotifications;
   appliedActionIds?: string[];
+  /** Fewer, for a reader that is drawn anew each day. */
+  dayCount?: number;
 }
 
-function buildDays({ open, done, today }: SnapshotSource, wording: SnapshotWording): SnapshotDay[] {
+function buildDays(
+  { open, done, today, dayCount = SNAPSHOT_DAYS }: SnapshotSource,
+  wording: SnapshotWording,
+): SnapshotDay[] {
   const pageOf = pagesFrom(open, done, today);
-  return daysFrom(today, SNAPSHOT_DAYS).map((date) => {
+  return daysFrom(today, dayCount).map((date) => {
     const dueTexts = new Map<Due | null, string>();
     const rowOf = ({ id, dueAt }: Item): SnapshotRow => {
       const due = dueTexts.get(dueAt) ?? wording.due(dueAt, date);
@@ -65,7 +69,7 @@ const idsIn = ({ late, today, later }: Page): string[] => [...late, ...today, ..
 
 /** Its size depends on the rows kept and the notifications pending, never on how many items there are. */
 export function buildSnapshot(source: SnapshotSource, wording: SnapshotWording): Snapshot {
-  const { open, colors, notifications, appliedActionIds = [] } = source;
+  const { open, notifications, appliedActionIds = [] } = source;
   const days = buildDays(source, wording);
   const pending = notifications?.pending ?? [];
 
@@ -81,7 +85,6 @@ export function buildSnapshot(source: SnapshotSource, wording: SnapshotWording):
   return {
     version: SNAPSHOT_VERSION,
     ...wording.fixed,
-    colors,
     undoMilliseconds: UNDO_MILLISECONDS,
     links: { today: `${LINK}today`, capture: `${LINK}capture` },
     days,

@@ -23,7 +23,6 @@ export interface Snapshot {
   digits: string;
   /** How long a ticked row stays in place with Undo. */
   undoMilliseconds: number;
-  colors: { light: Palette; dark: Palette };
   labels: Labels;
   links: { today: string; capture: string };
   /** Today and the next 13 days. On any other day, show `labels.outOfDate`. */
@@ -38,12 +37,6 @@ export interface Snapshot {
   /** Inbox actions that this snapshot already reflects. Ignore them if their files are still there. */
   appliedActionIds: string[];
 }
-
-/** Each is `#RRGGBB`. A `…Soft` colour is the ground of a chip or the track of a ring. */
-export type Palette = Record<
-  'card' | 'text' | 'muted' | 'onHue' | `${'accent' | 'iOwe' | 'owedToMe' | 'late'}${'' | 'Soft'}`,
-  string
->;
 
 /**
  * The plural forms of one text, in rising order of `from`. For a count under 200, take the last form whose `from` is

@@ -12,7 +12,7 @@ export const outside = {
   ),
   from: { share: 'من المشاركة', assistant: 'من المساعد الصوتي', bot: 'من بوت المحادثة' },
   review: 'مراجعة',
-  showAll: 'عرض الكل',
+  showMore: 'عرض المزيد',
   discarded: 'تم التجاهل',
   dictate: 'إملاء',
   stop: 'إيقاف الاستماع',

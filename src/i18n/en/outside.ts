@@ -4,7 +4,7 @@ export const outside = {
   waiting_other: '{{count}} captures to confirm',
   from: { share: 'Shared', assistant: 'From the voice assistant', bot: 'From the chat bot' },
   review: 'Review',
-  showAll: 'Show all',
+  showMore: 'Show more',
   discarded: 'Capture discarded',
   dictate: 'Dictate',
   stop: 'Stop listening',

@@ -4,6 +4,7 @@ import { localValue } from '@/data/localValues';
 import type { Writer } from '@/data/writer';
 import type { Instant } from '@/domain/days';
 import { LIMITS } from '@/domain/limits';
+import type { Core, Undo } from '../core/types';
 
 /** Text that came from outside the app. It becomes an item only when the user confirms it in Capture. */
 export interface PendingCapture {
@@ -37,14 +38,12 @@ const announce = (): void => pendingRevision.setState((revision) => revision + 1
 export const readPendingCapture = (db: Db, id: string): Promise<PendingCapture | null> => stored(id).read(db);
 
 /** Newest first. */
-export async function listPendingCaptures(db: Db, most: number): Promise<{ total: number; first: PendingCapture[] }> {
-  const ids = await waitingIds.read(db);
-  const captures = await Promise.all(ids.slice(0, most).map((id) => readPendingCapture(db, id)));
-  return { total: ids.length, first: captures.filter((capture) => capture !== null) };
+export async function listPendingCaptures(db: Db): Promise<PendingCapture[]> {
+  const captures = await Promise.all((await waitingIds.read(db)).map((id) => readPendingCapture(db, id)));
+  return captures.filter((capture) => capture !== null).sort((a, b) => b.at - a.at);
 }
 
-/** Also takes back a discard. */
-export async function keepPendingCapture({ db }: Writer, capture: PendingCapture): Promise<void> {
+async function keepPendingCapture({ db }: Writer, capture: PendingCapture): Promise<void> {
   await stored(capture.id).write(db, capture);
   await waitingIds.write(db, [...new Set([capture.id, ...(await waitingIds.read(db))])]);
   announce();
@@ -65,4 +64,9 @@ export async function removePendingCapture({ db }: Writer, id: string): Promise<
   await waitingIds.write(db, remaining);
   await settledIds.write(db, [id, ...(await settledIds.read(db))].slice(0, REMEMBERED));
   announce();
+}
+
+export async function discardPendingCapture(core: Core, capture: PendingCapture): Promise<Undo> {
+  await core.write('app', (writer) => removePendingCapture(writer, capture.id));
+  return () => core.write('undo', (writer) => keepPendingCapture(writer, capture));
 }

@@ -3,8 +3,6 @@ import { buildSnapshot, type SnapshotSource } from '@/domain/widgets/buildSnapsh
 import type { Snapshot } from '@/domain/widgets/snapshotFormat';
 import { viewOf } from '@/domain/widgets/view';
 import { snapshotWording } from '@/i18n/wording/widgets';
-// eslint-disable-next-line import/no-restricted-paths -- plain values, which reach Swift through the snapshot
-import { DARK, LIGHT } from '@/theme/colors';
 import type { CoreState } from '../core/types';
 import { wordsIn } from '../core/words';
 
@@ -12,7 +10,7 @@ const NEXT_COUNT = 3;
 
 export const snapshotOf = (state: CoreState, extras: Partial<SnapshotSource> = {}): Snapshot =>
   buildSnapshot(
-    { today: state.today, open: state.open, done: state.done, colors: { light: LIGHT, dark: DARK }, ...extras },
+    { today: state.today, open: state.open, done: state.done, ...extras },
     snapshotWording(wordsIn(state), state.people, state.device.hideInWidgets),
   );
 

@@ -1,0 +1,3 @@
+import type { WidgetHost } from './types';
+
+export const widgetHost: WidgetHost | null = null;
