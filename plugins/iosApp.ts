@@ -2,7 +2,6 @@ import {
   CodeGenerator,
   withAppDelegate,
   withEntitlementsPlist,
-  withPlugins,
   withXcodeProject,
   type ConfigPlugin,
 } from 'expo/config-plugins';
@@ -47,4 +46,4 @@ const withShareSheetName: ConfigPlugin = (config) =>
   });
 
 export const withIosApp: ConfigPlugin = (config) =>
-  withPlugins(config, [withoutPush, withAlertButtons, withKnownLanguages, withShareSheetName]);
+  withShareSheetName(withKnownLanguages(withAlertButtons(withoutPush(config))));
