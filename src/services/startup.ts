@@ -2,6 +2,7 @@ import { MINUTE } from '@/domain/days';
 import { onResume } from '@/platform/device';
 import { core } from './core/live';
 import { startIntegrations } from './integrations/live';
+import { startNudges } from './nudges/live';
 import { startOutside } from './outside/live';
 import { startPro } from './pro/live';
 import { startWidgets } from './widgets/live';
@@ -18,5 +19,6 @@ export async function startFollowing(): Promise<void> {
   startIntegrations();
   startWidgets();
   startOutside();
+  await startNudges();
   await core.wake('launch');
 }

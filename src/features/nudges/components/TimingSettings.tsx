@@ -1,0 +1,55 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Clock from 'lucide-react-native/icons/clock';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import type { ReactElement } from 'react';
+import { useWords } from '@/components/Appearance';
+import { RowGroup, SectionTitle } from '@/components/Card';
+import { Row, SwitchRow } from '@/components/Row';
+import { TimeRow } from '@/components/TimeRow';
+import { useSettings } from '@/hooks/useSettings';
+import { useNudger, usePlan } from '../hooks/usePlan';
+
+export function TimingSettings(): ReactElement {
+  const { t } = useWords();
+  const [settings, change] = useSettings();
+  const calendar = usePlan(({ access }) => access?.calendar);
+  const ask = useNudger();
+
+  return (
+    <>
+      <SectionTitle>{t('nudges.settings.timing')}</SectionTitle>
+      <RowGroup>
+        <Row
+          glyph={CalendarClock}
+          title={t('nudges.settings.calendar')}
+          hint={t('nudges.calendarOffer')}
+          value={calendar && t(`nudges.settings.calendarState.${calendar}`)}
+          onPress={calendar && calendar !== 'unavailable' ? () => ask((nudger) => nudger.allowCalendar()) : undefined}
+        />
+        <SwitchRow
+          glyph={BellOff}
+          title={t('nudges.settings.early')}
+          hint={t('nudges.settings.earlyHint')}
+          on={settings.earlyNudges}
+          onChange={(earlyNudges) => change({ earlyNudges })}
+        />
+        <SwitchRow
+          glyph={Sunrise}
+          title={t('nudges.settings.brief')}
+          hint={t('nudges.settings.briefHint')}
+          on={settings.morningBriefEnabled}
+          onChange={(morningBriefEnabled) => change({ morningBriefEnabled })}
+        />
+        {settings.morningBriefEnabled && (
+          <TimeRow
+            glyph={Clock}
+            title={t('nudges.settings.briefAt')}
+            value={settings.morningBriefAt}
+            onChange={(morningBriefAt) => change({ morningBriefAt })}
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,14 @@
+import { useStore } from 'zustand';
+import { useWords } from '@/components/Appearance';
+import { attempt } from '@/hooks/useAttempt';
+import { plan, startNudges } from '@/services/nudges/live';
+import type { Nudger } from '@/services/nudges/nudger';
+import type { Plan } from '@/services/nudges/planStore';
+
+export const usePlan = <T>(select: (current: Plan) => T): T => useStore(plan, select);
+
+/** Asks something of the system, and tells the user if it fails. */
+export function useNudger(): (request: (nudger: Nudger) => Promise<unknown>) => void {
+  const { t } = useWords();
+  return (request) => void attempt(() => startNudges().then(request), t('nudges.banner.actionFailed'));
+}

@@ -1,0 +1,51 @@
+import {
+  EntityTypes,
+  getCalendarPermissions,
+  getCalendars,
+  listEvents,
+  requestCalendarPermissions,
+  type ExpoCalendar,
+  type ExpoCalendarEvent,
+} from 'expo-calendar';
+import { Linking } from 'react-native';
+import type { CalendarEvent } from '@/domain/nudges/gaps';
+import { permissionIn } from '../scheduler/permission';
+import type { Calendar } from './types';
+
+/** iOS marks the user among the attendees. On Android the user is the owner of the event's calendar. */
+async function isDeclined(event: ExpoCalendarEvent, calendars: ExpoCalendar[]): Promise<boolean> {
+  const owner = calendars.find(({ id }) => id === event.calendarId)?.ownerAccount?.toLowerCase();
+  const attendees = await event.getAttendees().catch(() => []);
+  return attendees.some(
+    ({ status, isCurrentUser, email }) =>
+      status === 'declined' && (isCurrentUser || (!!owner && email?.toLowerCase() === owner)),
+  );
+}
+
+async function timesOf(event: ExpoCalendarEvent, calendars: ExpoCalendar[]): Promise<CalendarEvent> {
+  const free = event.availability === 'free';
+  return {
+    start: new Date(event.startDate).getTime(),
+    end: new Date(event.endDate).getTime(),
+    allDay: event.allDay,
+    free,
+    cancelled: event.status === 'canceled',
+    declined: !event.allDay && !free && (await isDeclined(event, calendars)),
+  };
+}
+
+export const calendar: Calendar = {
+  permission: async () => permissionIn(await getCalendarPermissions()),
+
+  async requestPermission() {
+    if ((await calendar.permission()) === 'unasked') await requestCalendarPermissions();
+    else await Linking.openSettings();
+  },
+
+  // Both systems list every occurrence that overlaps the range.
+  async read({ start, end }) {
+    const calendars = await getCalendars(EntityTypes.EVENT);
+    const events = await listEvents(calendars, new Date(start), new Date(end));
+    return Promise.all(events.map((event) => timesOf(event, calendars)));
+  },
+};
