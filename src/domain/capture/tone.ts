@@ -1,8 +1,8 @@
 import type { Urgency } from '../records';
 import { startsAt } from './grammar/phrases';
 import { maybe, oneOf, rule, scan, token, when, type Found } from './grammar/terms';
-import type { Span, Token } from './grammar/tokens';
-import { isUnknownWord } from './people/names';
+import { isWord, type Span, type Token } from './grammar/tokens';
+import { isUnknownWord, storedAt } from './people/names';
 import type { Setting } from './types';
 import { links, tone } from './vocabulary';
 import { isContent, isGivenName, isPause, opensClause } from './words/wordClasses';
@@ -17,6 +17,9 @@ const after = maybe(tone.veryAfter);
 const urgency = oneOf<Urgency>(
   rule`${itIs} ${tone.not} ${very} ${very} ${oneOf(tone.urgent, tone.urgentAside)} ${after}`(() => 'low' as const),
   rule`${itIs} ${tone.relaxed}`(() => 'low' as const),
+  rule`${tone.whenever} ${token(isWord)}`(
+    (_, __, { next }) => (!isContent(next) || startsAt(tone.relaxed, next)) && 'low',
+  ),
   rule`${tone.relaxedAside}`(
     (_, place) => isApart(place) && !/^(i|he|she|they|we|you|the|it)$/.test(place.next.key) && 'low',
   ),
@@ -40,7 +43,10 @@ export function chooseUrgency(found: Found<Urgency>[]): Urgency {
 }
 
 const filler = oneOf(
-  tone.fillers,
+  // هلا is "now" at the end of a clause, and Hala elsewhere. A stored name is never a filler.
+  rule`${tone.fillers}`(
+    (_, { first, next, setting }) => (first.raw !== 'هلا' || isPause(next)) && !storedAt(first, setting.people),
+  ),
   rule`umm`(({ next }) => !isGivenName(next.key) && !isUnknownWord(next)),
   rule`${tone.closers} ${when((next) => isPause(next) || startsAt(links.conjunction, next))}`(
     (_, __, { first }) => first.previous.kind !== 'edge' && !/^(say|send|for|a)$/.test(first.previous.key),

@@ -1,16 +1,19 @@
-import { phrases, startsAt, wordSet } from '../grammar/phrases';
+import { phraseBefore, phrases, startsAt, wordSet } from '../grammar/phrases';
 import { ahead, maybe, oneOf, rule, token, when, type Term } from '../grammar/terms';
+import type { Token } from '../grammar/tokens';
 import { isCueWord } from '../people/names';
 import { party, source, subject, toParty, type Party } from '../people/party';
+import { links } from '../vocabulary';
 import * as say from '../vocabulary/ar/cues';
 import { OWNED_NOUNS } from '../vocabulary/ar/parties';
 import { arabicVerbs, bareStemVerbs, verbalNounClass } from '../words/arabicVerbs';
-import { hasConjunction, isContent, isPause, opensClause } from '../words/wordClasses';
+import { hasConjunction, isContent, isEverydayWord, isPause, opensClause } from '../words/wordClasses';
 import { mine, theirs, thing, type Cue } from './cue';
 
 type Verb = NonNullable<Cue['verb']>;
 
 const opening = when((word) => opensClause(word) || hasConjunction(word));
+const theySaid = phrases(say.THEY_SAID);
 const that = maybe(phrases(say.THAT));
 const anyVerb: Term<Verb> = (word) =>
   arabicVerbs(word).map((reading) => ({ value: { word, reading }, next: word.next }));
@@ -53,7 +56,13 @@ const theirVerb = (term: Term<Verb>): Term<Verb> =>
     ),
   );
 const TO_ME = phrases('لي|ليا|بي|بيا|فيني');
-const governed = oneOf(verb, anyVerb);
+const governed = oneOf(
+  verb,
+  anyVerb,
+  rule`${bareStem}`(
+    (value) => /^(بدي|بدنا|لازم)$/.test(value.word.previous.key) && !isEverydayWord(value.word.key) && value,
+  ),
+);
 const [iDo, theyDo] = [myVerb(verb), theirVerb(verb)];
 const [iShallDo, theyShallDo] = [myVerb(governed), theirVerb(governed)];
 
@@ -66,6 +75,13 @@ const lateSubject = maybe(
     (who, { next }) => (who.mention?.kind !== 'unknown' || /^(ال|ب)/.test(next.key) || isPause(next)) && who,
   ),
 );
+
+/** In خالد قال بيكلم المحامي the subject came earlier, so the lawyer is the object. */
+const hasEarlierSubject = (first: Token): boolean =>
+  phraseBefore(theySaid, first) !== undefined ||
+  startsAt(links.complement, first.previous) ||
+  startsAt(links.complement, first) ||
+  hasConjunction(first);
 
 /** A party that opens its clause. Later on, an unknown word is likelier to be a noun. */
 const topic = oneOf(rule`${opening} ${subject}`((_, who) => who));
@@ -111,6 +127,7 @@ const byVerb: Term<Cue> = oneOf(
   ),
   rule`${that} ${theyDo} ${lateSubject}`((_, action, who, { first }) => {
     const { future, toMe: isToMe, stem } = action.reading;
+    if (who && !isToMe && hasEarlierSubject(first)) return null;
     if (stem === 'تم') return mine('hint', { verb: action });
     // بتصل and هتكلم are also "I will", which is likelier with no subject in sight.
     if (!isToMe && arabicVerbs(action.word).some(({ firstPerson }) => firstPerson)) return null;
@@ -120,7 +137,7 @@ const byVerb: Term<Cue> = oneOf(
   rule`${oneOf(must, phrases('بده|بدو|بدها|بدهم'))} ${that} ${theyShallDo} ${lateSubject}`((_, __, action, who) =>
     theirs('plain', { party: who, verb: action }),
   ),
-  rule`${oneOf(must, iWant, phrases('على'))} من? ${that} ${subject} ${that} ${theyShallDo}`(
+  rule`${oneOf(must, iWant, phrases('على|خل|خلي|خليت'))} من? ${that} ${subject} ${that} ${theyShallDo}`(
     (_, __, who, ___, action, { first }) =>
       (first.key !== 'علي' || opensClause(first)) && theirs('plain', { party: who, verb: action }),
   ),
@@ -143,6 +160,9 @@ const bySpeech: Term<Cue> = oneOf(
   rule`${hePromised} ${party} ${that} ${maybe(theyShallDo)}`((_, who, __, action) =>
     theirs('explicit', spoken(who, action)),
   ),
+  rule`عطيت|أعطيت|اديت ${addressee} كلمة|كلمتي|وعد|وعدا ${that} ${maybe(iDo)}`((who, _, action) =>
+    mine('explicit', spoken(who, action)),
+  ),
   rule`وعد من ${party}`((who) => theirs('explicit', spoken(who))),
   rule`وعد ${toParty}`((who) => mine('explicit', spoken(who))),
   rule`${oneOf(iPromised, phrases('وعدنا|واعد|واعدة'))} ${addressee} على? ${that} ${iShallDo}`((_, who, __, action) =>
@@ -156,13 +176,18 @@ const bySpeech: Term<Cue> = oneOf(
     mine('explicit', spoken(who, action)),
   ),
   rule`${phrases(say.I_SAID)} ${addressee} ${that}`((_, who) => mine('hint', spoken(who))),
-  rule`${subject} ${phrases(say.THEY_SAID)} ${that}`((who) => theirs('hint', spoken(who))),
-  rule`${opening} ${phrases(say.THEY_SAID)} ${maybe(party)} ${that}`(
+  // Reported speech keeps its own "I": قال برسل لك الملف.
+  rule`${maybe(subject)} ${theySaid} ${verb}`(
+    (who, _, action) => action.reading.future && action.reading.firstPerson && theirs('plain', spoken(who, action)),
+  ),
+  rule`${subject} ${theySaid} ${that}`((who) => theirs('hint', spoken(who))),
+  rule`${opening} ${theySaid} ${maybe(party)} ${that}`(
     (_, __, who, ___, { first }) => !/^و?رد$/.test(first.key) && theirs('hint', spoken(who)),
   ),
   rule`${topic} (لسه|لسا|للحين|بعده|بعدها)? (ما|لم) ${token(({ key }) => /..(لي|ني)$/.test(key))}`((who) =>
     theirs('hint', { party: who }),
   ),
+  rule`${topic} لسه? ${token(({ key }) => /^م..+(لي|ني)ش$/.test(key))}`((who) => theirs('hint', { party: who })),
   rule`${maybe(subject)} ${phrases(say.THEY_HAVE_NOT)}`((who) => theirs('hint', { party: who })),
 );
 
@@ -203,6 +228,7 @@ const byRequest: Term<Cue> = oneOf(
   rule`${iWant} ${token(isOwned)} ${ahead(source)}`((_, word) =>
     theirs('plain', { kept: { first: word, next: word.next } }),
   ),
+  rule`${opening} ينتظر|تنتظر|يريد|تريد|يحتاج|تحتاج ${source}`((_, who) => mine('plain', { party: who })),
   rule`${iWait} ${that}`(() => theirs('explicit')),
   rule`${iWait} ${that} ${subject} ${that} ${theyDo}`((_, __, who, ___, action) =>
     theirs('explicit', { party: who, verb: action }),
@@ -218,10 +244,13 @@ const isFetching = wordSet(say.FETCHING_NOUNS);
 const task = token((word) => verbalNounClass(word.key) !== undefined && !isThing(word));
 
 const byDebt: Term<Cue> = oneOf(
+  rule`${opening} ${maybe(must)} على ${subject} ${ahead(task)}`((_, __, who) => theirs('plain', { party: who })),
   rule`${phrases(say.I_HAVE_DUE)} ${party}`(
     (_, who, { first }) => opensClause(first) && theirs('explicit', { party: who }),
   ),
-  rule`${subject} ${phrases(say.THEY_OWE_ME)}`((who) => theirs('explicit', { party: who })),
+  rule`(ما زال|ما زالت|لا يزال|لا تزال)? ${subject} ${phrases(say.THEY_OWE_ME)}`((who) =>
+    theirs('explicit', { party: who }),
+  ),
   rule`${opening} ${subject} عليه|عليها`((_, who) => theirs('plain', { party: who })),
   rule`${opening} ${phrases(say.I_OWE)} ${toParty}`((_, __, who) => mine('explicit', { party: who })),
   rule`${opening} ${oneOf(toParty, subject)} ${phrases(say.WITH_ME)}`((_, who) => mine('explicit', { party: who })),

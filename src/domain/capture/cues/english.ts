@@ -45,6 +45,7 @@ const byMe: Term<Cue> = oneOf(
       mine(isBare && /^(will|would|should|can)$/.test(first.key) ? 'hint' : 'plain')
     );
   }),
+  rule`${me} (need|have|got|want|going|promised) 2 ${verb}`(() => mine('plain')),
   rule`${phrases(say.I_WILL_UNPUNCTUATED)} ${verb}`(() => mine('plain')),
   rule`${phrases(say.I_AM)} ${inflected('ing')}`((_, { verbClass }) =>
     mine(verbClass === 'background' ? 'hint' : 'plain'),
@@ -61,6 +62,9 @@ const byMe: Term<Cue> = oneOf(
     (who, _, { next }) => next.key !== 'to' && mine(isBaseVerb(next.previous) ? 'hint' : 'plain', { party: who }),
   ),
   rule`${them} ${phrases(say.WANTS)} ${thing} from ${toMe}`((who, _, kept) => mine('explicit', { party: who, kept })),
+  rule`${when((word) => word.previous.kind !== 'edge' && (opensClause(word) || isPastVerb(word.previous)))} wants|needs|is? asking for`(
+    (_, { next }) => next.key !== 'to' && mine('plain'),
+  ),
   rule`(owed|promised|due) to ${party}`((who) => mine('explicit', { party: who })),
   rule`${opening} ${token(isCommand)}`((_, word, place) => {
     // "Draft the memo" is a task, but "draft from Sam" is a thing.

@@ -46,7 +46,7 @@ function positionOf({ first, next, preposition }: Mention): Position {
   const followsContactVerb =
     startsAt(links.towards, first.previous) && verbClassOf(verbBefore(first.previous)) === 'contact';
   if (takesPerson || followsContactVerb) return 'addressed';
-  if (preposition || startsAt(links.towards, first.previous)) return 'recipient';
+  if (preposition || phraseBefore(links.towards, first)) return 'recipient';
   if (startsAt(links.onBehalf, first.previous)) return 'beneficiary';
   if (verbClass) return 'object';
   return isPause(first.previous) && isPause(next) ? 'heading' : 'loose';
@@ -125,7 +125,11 @@ function certaintyOf(found: Mention, position: Position): number {
     case 'role':
       return isPlaced || position === 'owner' || known ? 1.5 + known : 0;
     case 'team':
-      return isPlaced && position !== 'object' && !startsAt(links.determiner, first.previous) ? 1.5 + known : 0;
+      return (isPlaced || position === 'owner') &&
+        position !== 'object' &&
+        (first.previous.key === 'ال' || !startsAt(links.determiner, first.previous))
+        ? 1.5 + known
+        : 0;
     case 'organisation': {
       const isSpokenTo =
         position === 'addressed' && !isGoing(verbBefore(first)) && verbClassOf(verbBefore(first)) === 'contact';

@@ -6,7 +6,7 @@ import { parties } from '../vocabulary';
 import * as ARABIC_CUES from '../vocabulary/ar/cues';
 import * as ENGLISH_CUES from '../vocabulary/en/cues';
 import { PRODUCTS_AND_PLACES } from '../vocabulary/en/names';
-import { arabicVerbs, looksLikeVerbalNoun, takesAla } from '../words/arabicVerbs';
+import { arabicVerbs, knownArabicVerb, looksLikeVerbalNoun, takesAla } from '../words/arabicVerbs';
 import { englishVerb, isPastVerb } from '../words/englishVerbs';
 import {
   isCapitalised,
@@ -55,7 +55,7 @@ export function isPrepositionLookalike(word: Token): boolean {
 }
 
 export const isListedName = (word: Token): boolean =>
-  (isGivenName(word.key) || isWordlikeName(word.key)) && !isPrepositionLookalike(word);
+  (isGivenName(word.key) || isWordlikeName(word.key)) && !isPrepositionLookalike(word) && !knownArabicVerb(word);
 
 /** The longest stored name that starts here. */
 export function storedAt(first: Token, people: PeopleIndex): (Match<StoredPerson[]> & { exact: number }) | undefined {
@@ -77,7 +77,7 @@ function afterFamilyName(word: Token): Token | undefined {
   if (word.key === '-' && word.glued && word.next.glued && isWord(word.next) && !isFunctionWord(word.next))
     return word.next.next;
   if (word.kind === 'arabic') {
-    const isNisba = /^ال...*ي$/.test(word.key) && isUnknownWord(word) && !startsAt(parties.role, word);
+    const isNisba = /^ال(?!.وا.ي$)...*ي$/.test(word.key) && isUnknownWord(word) && !startsAt(parties.role, word);
     return isNisba || word.key === 'الدين' || isGivenName(word.key) || /^(حسن|صالح|سعيد|عادل)$/.test(word.key)
       ? word.next
       : undefined;

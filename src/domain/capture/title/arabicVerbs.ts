@@ -30,7 +30,7 @@ function nounOf({ reading: { noun, object } }: Verb, next: Token | undefined): s
     !PREPOSITIONS.some((list) => startsAt(list, next)) &&
     !/^(لل|بال|عال)/.test(next.key);
   if (hasObject) return noun;
-  return /^(ه|ها|هم)$/.test(object) ? noun.replace(/ة$/, 'ت') + object : `ال${noun}`;
+  return /^(ه|ها|هم)$/.test(object) ? noun.replace(/ة$/, 'ت').replace(/ء$/, 'ؤ') + object : `ال${noun}`;
 }
 
 /**
@@ -47,5 +47,7 @@ export function rewordVerb(verb: Verb, rest: Token[], leadsTitle: boolean): stri
   const clause = rest.slice(0, Math.max(0, rest.findIndex(isPause)) || undefined);
   const governs =
     (next && (startsAt(links.subordinator, next) || startsAt(links.complement, next))) || clause.some(knownArabicVerb);
-  return leadsTitle && reading.noun && !staysVerb && !governs ? nounOf(verb, next) : presentOf(verb);
+  // الرد takes no direct object, as هيرد الكورة does.
+  const fits = !reading.noun.startsWith('ال') || !next?.key.startsWith('ال') || next.key === 'الي';
+  return leadsTitle && reading.noun && fits && !staysVerb && !governs ? nounOf(verb, next) : presentOf(verb);
 }

@@ -42,7 +42,9 @@ function trimmed(tokens: Token[]): Token[] {
       !(token.key === '(' && tokens[at + 1]?.key === ')') && !(token.key === ')' && tokens[at - 1]?.key === '('),
   );
   const opensWith = (token: Token): boolean =>
-    isLoose(token) || /^(the|a|an|to|for|about|re|on|'s|'m|me|us|لي|لنا|له|لها)$/.test(token.key);
+    isLoose(token) ||
+    token.raw === 'على' ||
+    /^(the|a|an|to|for|about|re|on|'s|'m|me|us|الي|لي|لنا|له|لها)$/.test(token.key);
   const start = words.findIndex((token) => !opensWith(token) || isInCompound(token));
   const fromEnd = [...words].reverse().findIndex((token) => !isLoose(token) || isInCompound(token));
   return start < 0 ? [] : words.slice(start, words.length - fromEnd);
@@ -53,11 +55,12 @@ function rewordEnglish(tokens: Token[], cues: FoundCue[]): Token[] {
   const [first, ...rest] = tokens[0]?.key === 'be' && tokens[1]?.key.endsWith('ing') ? tokens.slice(1) : tokens;
   const verb = first && englishVerb(first);
   if (!first || !verb) return tokens;
-  const followsBe = /^(is|'s|are|'re|'m|am|im|be)$/.test(first.previous.key) && cues.length > 0;
+  const auxiliary = verb.form === 'ing' ? /^(is|'s|are|'re|'m|am|im|be)$/ : /^(have|'ve)$/;
+  const lostItsAuxiliary = auxiliary.test(first.previous.key) && cues.length > 0;
   const [second, third] = rest;
   const isToMe = second && third && /^(me|us)$/.test(second.key) && startsAt(links.determiner, third);
   const dropsMe = isToMe && /^(send|give|bring|email|forward)$/.test(verb.base);
-  return [verb.form === 'ing' && followsBe ? { ...first, raw: verb.base } : first, ...rest.slice(dropsMe ? 1 : 0)];
+  return [lostItsAuxiliary ? { ...first, raw: verb.base } : first, ...rest.slice(dropsMe ? 1 : 0)];
 }
 
 function rewordArabic(tokens: Token[], { cues, person }: TitleParts): Token[] {

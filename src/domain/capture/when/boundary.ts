@@ -10,6 +10,8 @@ const FOLLOWERS = [
   calendar.weekdays,
   calendar.looseWeekdays,
   calendar.weeks,
+  calendar.comingAfter,
+  calendar.lastAfter,
   clock.partsOfDay,
   clock.partsOfToday,
   clock.partsAfterDay,

@@ -79,7 +79,11 @@ function roleOf(phrase: WhenPhrase, sentence: Sentence): Role {
   const isPast = (value.date?.day ?? setting.today) < setting.today;
   const isDeadline = holds(phrase, clock.deadline);
   if (phraseBefore(clock.ruledOut, first)) return 'ruledOut';
-  if (looksBack(phrase) && next.key !== "'s") return 'past';
+  if (
+    (looksBack(phrase) || (isPast && first.previous.key === 'من' && holds(clauseUpTo(phrase), clock.owing))) &&
+    next.key !== "'s"
+  )
+    return 'past';
   // Inside a promise, a day gone by is often part of what is promised.
   const isHistory = isPast && main !== undefined;
   if (describesSomething(phrase, isHistory))

@@ -47,6 +47,7 @@ const byWeekday: Term<DayReading> = oneOf(
   rule`${maybe(calendar.thisBefore)} ${weekday} ${maybe(calendar.of)} ${weekOffset}`(
     (_, day, __, offset, { setting }) => inWeek(setting, offset, day),
   ),
+  rule`${numeric(calendar.countedWeekdays)} ${weekOffset}`((day, offset, { setting }) => inWeek(setting, offset, day)),
   rule`${weekOffset} (,? (on|by)|-|,|في? *يوم)? ${weekday}`((offset, day, { setting }) => inWeek(setting, offset, day)),
   rule`${number} ${oneOf(weekday, numeric(calendar.countedWeekdays))} from now|later`((count, day, { setting }) => ({
     day: addDays(coming(setting, day), 7 * (count - 1)),

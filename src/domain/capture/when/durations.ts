@@ -98,5 +98,7 @@ export const offset: Term<When> = oneOf(
     shift(from.day, amounts, 1, setting),
   ),
   rule`${duration} ${clock.beforeDay} ${day}`((amounts, _, from, { setting }) => shift(from.day, amounts, -1, setting)),
-  rule`a week on? ${day}`((from, { setting }) => shift(from.day, [{ count: 1, unit: 'week' }], 1, setting)),
+  rule`in? ${count} (week|weeks) on? ${day}`((weeks, from, { setting }) =>
+    shift(from.day, [{ count: weeks, unit: 'week' }], 1, setting),
+  ),
 );

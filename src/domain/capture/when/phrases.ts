@@ -29,7 +29,7 @@ const atom = oneOf<When>(
 const piece = oneOf(
   rule`${clock.lead} ${atom} ${maybe(clock.tail)}`((_, value, __, place) => !startsWithName(place) && value),
   // Of "Monday or Tuesday", the later is the deadline.
-  rule`${clock.lead} ${ahead(day)} ${atom} ${clock.or} ${clock.lead} ${atom}`(
+  rule`${clock.lead} ${ahead(day)} ${atom} ${clock.or} ${clock.lead} ${atom} ${maybe(clock.tail)}`(
     (_, __, ___, ____, _____, value) => value.date && value,
   ),
 );

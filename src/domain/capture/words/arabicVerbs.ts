@@ -3,7 +3,7 @@ import { cached } from '../grammar/terms';
 import type { Token } from '../grammar/tokens';
 import * as VERBS from '../vocabulary/ar/verbs';
 import type { VerbClass } from './englishVerbs';
-import { isEverydayWord, isFunctionWord, isGivenName, isWordlikeName } from './wordClasses';
+import { isEverydayWord, isFunctionWord, isGivenName, isListedWord, isWordlikeName, opensClause } from './wordClasses';
 
 interface Entry {
   /** The verbal noun, spelled for a title. Empty where none reads well. */
@@ -101,7 +101,10 @@ function isAnotherWord(token: Token, word: string): boolean {
   if (/^[وف]?س\W?[أآ]/.test(token.raw) && !/^سال(ت|ني|تني|ته|تها)?$/.test(word)) return false;
   // هدي and بدور are names, except before an object: هدي لسامي، بدور على.
   const { next } = token;
-  const hasObject = next.raw === 'على' || (next.key.startsWith('ل') && isGivenName(next.key.slice(1)));
+  const hasObject =
+    next.raw === 'على' ||
+    (next.key.startsWith('ل') && isGivenName(next.key.slice(1))) ||
+    (word.endsWith('ي') && !token.raw.includes('ى') && opensClause(token) && isGivenName(next.key));
   const isName = (isGivenName(word) || isWordlikeName(word)) && !hasObject;
   return isName || /ة[\u064b-\u0652]*$/.test(token.raw) || isFunctionWord(token) || /^ب?ال(?!غي)/.test(word);
 }
@@ -111,7 +114,9 @@ export const arabicVerbs = cached((token: Token): ArabicVerb[] => {
   if (token.kind !== 'arabic') return [];
   const words = token.forms.filter((word) => token.key.endsWith(word));
   if (words.some((word) => isAnotherWord(token, word))) return [];
-  const known = words.flatMap(knownReadings).filter(({ object }) => !object || !words.some(isEverydayWord));
+  const known = words
+    .flatMap(knownReadings)
+    .filter(({ object, future }) => !words.some(object ? isEverydayWord : (word) => future && isListedWord(word)));
   if (known.length > 0) return known;
   const isNoun = words.some((word) => isEverydayWord(word) || verbalNounClass(word) || isBaNoun(word));
   return isNoun ? [] : words.flatMap(guessedReading);

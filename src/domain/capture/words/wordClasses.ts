@@ -21,6 +21,8 @@ export const isWordlikeName = (key: string): boolean => WORDLIKE.has(key);
 export const isFunctionWord = (token: Token): boolean =>
   isListedFunctionWord(token) && (token.forms.length === 1 || !(isGivenName(token.key) || isEverydayWord(token.key)));
 
+export const isListedWord = (key: string): boolean => EVERYDAY.has(key);
+
 /** Allows for the English plural, and for the Arabic article, sound plural and possessive endings. */
 export function isEverydayWord(key: string): boolean {
   if (EVERYDAY.has(key)) return true;

@@ -59,7 +59,9 @@ export const CLOCK = {
   deadline: 'by|before|due|deadline|until|till|within|eta|latest',
   or: 'or|/',
   /** The weekday or date that follows has passed. */
-  overdue: `(was|were) (due|supposed|meant|expected|to)|should (have|'ve)|deadline was|overdue|had to|expected it`,
+  overdue: `(was|were) (due|supposed|meant|expected|going to|gonna|to)|should (have|'ve)|deadline was|overdue|had to|expected it`,
+  /** After these, "since yesterday" is when it was due. */
+  owing: '',
   /** A date after these describes something, and is not when it is due. */
   describes: `from|of|about|re|regarding|since|dated|every|each|black|good|cyber|easter|palm|ash|all|a|an|my|our|your
     their|the|that|last|one|per`,

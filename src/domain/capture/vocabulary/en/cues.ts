@@ -16,7 +16,8 @@ export const I_WILL_UNPUNCTUATED = `(ill|id|imma|i ll) ${ADVERBS}`;
 
 export const PROMISED = `(has|have|had|'s|'ve|'d)? ${ADVERBS} (promised|promises|promise|swore|committed|agreed|offered|volunteered|pledged|undertook|guaranteed) with?
   (gave|given|'ve given) (me|us)? (my|his|her|their|our) word to?`;
-export const I_SAID = "('ve|have|had)? (said to?|told|assured|mentioned to?|confirmed (to|with)?)";
+export const I_SAID =
+  "('ve|have|had)? (said to?|told|(spoke|talked|chatted) (to|with)|met with?|called|rang|saw|assured|mentioned to?|confirmed (to|with)?)";
 export const I_WAS_ASKED = "(i|we)? (was|were|got|'ve been|have been|been) (asked|told) (to|for)";
 export const REMIND_ME = `(remind me|remember|reminder|(don't|dont|do not|mustn't|must not|can't) (let me)? forget|make sure i?) (to|that|about)?
   (can|could|would|will) (you|u)`;
@@ -29,7 +30,7 @@ export const ASKS_ME = `(has|had|'s|is|keeps)? ${ADVERBS} (asked|asks|asking|wan
 export const WANTS = `needs|wants|need|want|expects|would like|(has|had|'s|is|keeps)? (asked for|asking for|requested)
   (is|'s|are|'re) ${ADVERBS} (waiting (for|on) my?|expecting|after|owed)`;
 
-export const THEY_WILL = `(${MODAL}|shud|wil) ${ADVERBS} ((have|need|try|be able) to)?
+export const THEY_WILL = `(${MODAL}|should (have|'ve)|wil) ${ADVERBS} ((have|need|try|be able) to)?
   (is|'s|are|'re|was|were)? ${ADVERBS} (${BOUND} to|gonna|on the hook (for|to)|responsible for|in charge of)
   (is|'s|are|was) (to|yet to)|(needs|need|has|have|has got|'s got|has yet|had|plans|intends|aims|ought) to`;
 export const THEY_WILL_UNPUNCTUATED = `(hell|shell|theyll|hed|shed|theyd|(hes|shes|theyre) (gonna|going to)) ${ADVERBS}`;

@@ -29,7 +29,8 @@ export const PARTIES = {
   team: `hr|human resources|legal|finance|accounts (payable|receivable)?|accounting|payroll|marketing|sales|procurement
     purchasing|operations|ops|admin|compliance|security|support|(customer|tech|it) (support|service|services)|helpdesk
     help desk|engineering|design|product|qa|devops|facilities|maintenance|logistics|reception|management|comms|pr|audit
-    treasury|admissions|recruitment|billing|head office|hq|pmo|r & d`,
+    treasury|admissions|recruitment|billing|head office|hq|pmo|r & d
+    dispatch|transport|stores|planning|quality|claims|estates|housing|membership|editorial|production|tax|risk`,
   /** A party when it speaks or is spoken to; otherwise a place. */
   organisation: `bank|garage|school|nursery|university|college|clinic|hospital|pharmacy|lab|embassy|consulate|ministry
     council|municipality|agency|company|firm|office|shop|store|hotel|airline|insurer|insurance|dealer|dealership|workshop

@@ -14,6 +14,8 @@ export const TONE = {
     (when|whenever|if) (i|he|she|they|you|we) (can|get (a|the) chance|gets (a|the) chance|(have|has|get|gets) (the? time|a (sec|minute|moment)))
     (when|whenever) (i|he|she|they|you|we) (('m|'s|'re|am|is|are) free|(get|gets) (round|around) to it)
     (when|whenever) (convenient|possible|free)|whenever (suits|works|is fine)`,
+  /** Relaxed with one more word: "whenever he likes". */
+  whenever: "whenever (i|he|she|they|you|we|it) ('s|is|'m|am|'re|are|feel|feels)?",
   relaxedAside: 'whenever|anytime|any time',
   not: "not|no|non -?|nothing|isn't|isnt|aren't|wasn't|never|no longer|hardly|not in",
   itIs: "(it|this|that) ('s|is)?|its|there ('s|is)",

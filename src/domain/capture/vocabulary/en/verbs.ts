@@ -41,9 +41,12 @@ export const OTHER_VERBS = `
   unblock undo unload unlock unpack unsubscribe upgrade upload vacuum validate verify wake wash watch water weigh
   weld whip wipe wire withdraw work wrap`;
 
+/** Each past form, then its verb. */
 export const IRREGULAR_PAST = `
-  bought brought built came chose done drew drove forgot found gave given gone got heard held kept left lent lost made met
-  paid ran said sang saw sent shot sold spoke taken taught thought told took went won wrote written`;
+  bought buy brought bring built build came come chose choose done do drawn draw drew draw drove drive found find gave give
+  given give gone go got get held hold kept keep left leave lent lend made make met meet paid pay ran run saw see sent send
+  shot shoot shown show sold sell spoke speak spoken speak taken take taught teach told tell took take went go written write
+  wrote write`;
 
 /** May stand between a verb and its object: "pick up Sam". */
 export const PARTICLES = 'up back off out over in round around';
