@@ -18,7 +18,7 @@ const urgency = oneOf<Urgency>(
   rule`${itIs} ${tone.not} ${very} ${very} ${oneOf(tone.urgent, tone.urgentAside)} ${after}`(() => 'low' as const),
   rule`${itIs} ${tone.relaxed}`(() => 'low' as const),
   rule`${tone.whenever} ${token(isWord)}`(
-    (_, __, { next }) => (!isContent(next) || startsAt(tone.relaxed, next)) && 'low',
+    (_, __, { next }) => (!isContent(next) || startsAt(tone.relaxed, next) || startsAt(tone.not, next)) && 'low',
   ),
   rule`${tone.relaxedAside}`(
     (_, place) => isApart(place) && !/^(i|he|she|they|we|you|the|it)$/.test(place.next.key) && 'low',

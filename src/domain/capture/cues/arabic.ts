@@ -1,12 +1,13 @@
 import { phraseBefore, phrases, startsAt, wordSet } from '../grammar/phrases';
 import { ahead, maybe, oneOf, rule, token, when, type Term } from '../grammar/terms';
-import type { Token } from '../grammar/tokens';
+import { isWord, type Token } from '../grammar/tokens';
+import { mention } from '../people/mentions';
 import { isCueWord } from '../people/names';
 import { party, source, subject, toParty, type Party } from '../people/party';
 import { links } from '../vocabulary';
 import * as say from '../vocabulary/ar/cues';
 import { OWNED_NOUNS } from '../vocabulary/ar/parties';
-import { arabicVerbs, bareStemVerbs, verbalNounClass } from '../words/arabicVerbs';
+import { arabicVerbs, bareStemVerbs, guessedDialectVerb, verbalNounClass } from '../words/arabicVerbs';
 import { hasConjunction, isContent, isEverydayWord, isPause, opensClause } from '../words/wordClasses';
 import { mine, theirs, thing, type Cue } from './cue';
 
@@ -93,6 +94,22 @@ const fromMe = phrases(say.FROM_ME);
 
 /** Cues in which the person of the verb gives the direction. */
 const byVerb: Term<Cue> = oneOf(
+  rule`${opening} أنا? ${token(isWord)}`((_, word, { next, setting }) => {
+    const reading = guessedDialectVerb(word);
+    const hasObject =
+      /^(ال|ل|علي$|مع$|ع$|في$)/.test(next.key) ||
+      next.kind !== 'arabic' ||
+      isEverydayWord(next.key) ||
+      party(next, setting).length > 0;
+    return (
+      reading &&
+      hasObject &&
+      !isPause(next) &&
+      !isCueWord(word) &&
+      mention(word, setting).length === 0 &&
+      mine('hint', { verb: { word, reading } })
+    );
+  }),
   rule`${topic} ${phrases(say.ON_THE_WAY)}`((who) => theirs('plain', { party: who })),
   rule`أنا ${phrases(say.ON_THE_WAY)}`(() => mine('plain')),
   rule`${subject} (-|:|,)? (هو|هي)? (اللي|من|الذي)? ${maybe(oneOf(must, theyWant))} ${that} ${theyDo}`(
@@ -168,8 +185,8 @@ const bySpeech: Term<Cue> = oneOf(
   rule`${oneOf(iPromised, phrases('وعدنا|واعد|واعدة'))} ${addressee} على? ${that} ${iShallDo}`((_, who, __, action) =>
     mine('explicit', spoken(who, action)),
   ),
-  rule`${oneOf(iPromised, phrases(say.I_SAID))} ${oneOf(toParty, party)} على? ${that} ${theyDo}`((_, who, __, action) =>
-    theirs('explicit', spoken(who, action)),
+  rule`${oneOf(iPromised, phrases(say.I_SAID))} ${oneOf(toParty, party)} على? ${that} ${theyShallDo}`(
+    (_, who, __, action) => theirs('explicit', spoken(who, action)),
   ),
   rule`${iPromised} ${addressee} ${that}`((_, who) => mine('explicit', spoken(who))),
   rule`${maybe(topic)} ${phrases(say.I_PROMISED_THEM)} ${that} ${maybe(iShallDo)}`((who, _, __, action) =>
@@ -230,10 +247,12 @@ const byRequest: Term<Cue> = oneOf(
   ),
   rule`${opening} ينتظر|تنتظر|يريد|تريد|يحتاج|تحتاج ${source}`((_, who) => mine('plain', { party: who })),
   rule`${iWait} ${that}`(() => theirs('explicit')),
-  rule`${iWait} ${that} ${subject} ${that} ${theyDo}`((_, __, who, ___, action) =>
+  rule`${iWait} ${that} ${subject} ${that} ${theyShallDo}`((_, __, who, ___, action) =>
     theirs('explicit', { party: who, verb: action }),
   ),
   rule`${iWait} ${party}`((_, who) => who.mention?.kind !== 'unknown' && theirs('explicit', { party: who })),
+  rule`لازم|يجب أن?|بدي`(() => mine('hint')),
+  rule`${opening} عندي|عندنا`(() => mine('hint')),
   rule`${phrases(say.REMIND_ME)}`((_, { first }) => first.key !== 'تذكير' && mine('hint')),
   rule`${opening} ${oneOf(must, iWant)}`((_, __, { first }) => !/^(علي|ابي|ممكن)$/.test(first.key) && mine('hint')),
 );
@@ -244,6 +263,10 @@ const isFetching = wordSet(say.FETCHING_NOUNS);
 const task = token((word) => verbalNounClass(word.key) !== undefined && !isThing(word));
 
 const byDebt: Term<Cue> = oneOf(
+  // In the Gulf, أطلب فلان with an amount is "he owes me".
+  rule`${opening} أطلب ${party} ${when(({ kind }) => kind === 'number')}`((_, who) =>
+    theirs('explicit', { party: who }),
+  ),
   rule`${opening} ${maybe(must)} على ${subject} ${ahead(task)}`((_, __, who) => theirs('plain', { party: who })),
   rule`${phrases(say.I_HAVE_DUE)} ${party}`(
     (_, who, { first }) => opensClause(first) && theirs('explicit', { party: who }),

@@ -55,6 +55,7 @@ const byMe: Term<Cue> = oneOf(
     mine('explicit', { party: who, spoken: true }),
   ),
   rule`${me} ${phrases(say.I_SAID)} ${maybe(party)} that?`((_, __, who) => mine('hint', { party: who, spoken: true })),
+  rule`${me} ${phrases(say.I_MET)} ${party}`((_, __, who) => mine('hint', { party: who, spoken: true })),
   rule`${phrases(say.I_WAS_ASKED)}`(() => mine('explicit')),
   rule`${phrases(say.REMIND_ME)}`((_, { next }) => mine(next.previous.key === 'to' ? 'plain' : 'hint')),
   rule`${them} ${phrases(say.ASKS_ME)}`((who) => mine('explicit', { party: who, spoken: true })),

@@ -7,7 +7,7 @@ export interface Token {
   raw: string;
   /** Folded for matching. */
   key: string;
-  /** The key, then the key without an attached conjunction, or preposition before the article. */
+  /** The key, then its other spellings: without an attached conjunction, or a preposition before the article. */
   forms: readonly string[];
   /** Offset in the text. It also identifies a token across chains. */
   start: number;
@@ -51,7 +51,9 @@ function keyOf(raw: string, kind: Token['kind']): string {
 function arabicForms(key: string): string[] {
   const forms = /^[وف]../.test(key) && !key.startsWith('واحد') ? [key, key.slice(1)] : [key];
   const definite = /^[وف]?(?:[بعه]ال|لل)(..+)/.exec(key);
-  return definite ? [...forms, `ال${definite[1]}`] : forms;
+  if (definite) forms.push(`ال${definite[1]}`);
+  // Dialects spell a final a-sound with ا, ى or ة alike.
+  return /....ا$/.test(key) ? [...forms, `${key.slice(0, -1)}ي`, `${key.slice(0, -1)}ه`] : forms;
 }
 
 export function splitIntoTokens(text: string): Unlinked[] {

@@ -77,7 +77,10 @@ function afterFamilyName(word: Token): Token | undefined {
   if (word.key === '-' && word.glued && word.next.glued && isWord(word.next) && !isFunctionWord(word.next))
     return word.next.next;
   if (word.kind === 'arabic') {
-    const isNisba = /^ال(?!.وا.ي$)...*ي$/.test(word.key) && isUnknownWord(word) && !startsAt(parties.role, word);
+    // In احول لهادي السعي the verb still needs its object.
+    const isObject = knownArabicVerb(word.previous.previous)?.verbClass === 'giving' && !isContent(word.next);
+    const isNisba =
+      !isObject && /^ال(?!.وا.ي$)...*ي$/.test(word.key) && isUnknownWord(word) && !startsAt(parties.role, word);
     return isNisba || word.key === 'الدين' || isGivenName(word.key) || /^(حسن|صالح|سعيد|عادل)$/.test(word.key)
       ? word.next
       : undefined;

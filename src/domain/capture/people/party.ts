@@ -2,8 +2,8 @@ import { startsAt } from '../grammar/phrases';
 import { maybe, oneOf, rule, token, type Term } from '../grammar/terms';
 import { withoutPrefix, type Span, type Token } from '../grammar/tokens';
 import { parties } from '../vocabulary';
-import { isBaNoun } from '../words/arabicVerbs';
-import { isContent, isGivenName } from '../words/wordClasses';
+import { arabicVerbs, isBaNoun } from '../words/arabicVerbs';
+import { isContent, isGivenName, opensClause } from '../words/wordClasses';
 import { mention, mentionOf, type Mention } from './mentions';
 import { isListedName, isProductOrPlace, isUnknownWord } from './names';
 import { role } from './roles';
@@ -52,6 +52,13 @@ export const subject: Term<Party> = oneOf(
   rule`${parties.article} ${maybe(latin(isContent))} ${latin(isUnknownWord)}`(
     (_, __, word, place) => !isGivenName(word.key) && guess(place),
   ),
+  // A name that reads as "I will…" is still the subject of a "he will…" right after it: بودي هيجيب.
+  rule`${token((word) => opensClause(word) && arabicVerbs(word).some(({ future, object }) => future && !object))}`(
+    (_, place) =>
+      arabicVerbs(place.next).some(({ future, firstPerson, known }) => known && future && !firstPerson) &&
+      arabicVerbs(place.first).every(({ firstPerson }) => firstPerson) &&
+      guess(place),
+  ),
   rule`${listed} 's ${role}`((owner, _, place) => (owner.mention.stored ? owner : guess(place))),
   rule`${listed} ${parties.affiliation} ${token(isContent)} ${maybe(token((word) => startsAt(parties.role, word) || startsAt(parties.organisation, word)))}`(
     (value) => value.mention.kind !== 'organisation' && value,
@@ -62,7 +69,7 @@ export const subject: Term<Party> = oneOf(
 /** A party after the preposition ل, attached or not. */
 export const toParty: Term<Party> = oneOf(
   rule`${mention}`((value) => value.preposition === 'ل' && { mention: value }),
-  rule`ل|إلى ${party}`((value) => value),
+  rule`ل|إلى|حق ${party}`((value) => value),
   rule`${unknown}`((word, { next }) => {
     const bare = withoutPrefix(word, 1);
     return (

@@ -18,7 +18,10 @@ function presentOf(verb: Verb): string {
   const bare = withoutPrefix(verb.word, conjunction.length);
   if (!/^[سهحب]/.test(bare.key) || bare.key.startsWith(verb.reading.stem)) return verb.word.raw;
   const { key, raw } = withoutPrefix(bare, 1);
-  const lostItsAlif = key.startsWith(verb.reading.stem.slice(0, 2)) && !key.startsWith('ا') && verb.reading.known;
+  const lostItsAlif =
+    key.startsWith(verb.reading.stem.slice(0, 2)) &&
+    !key.startsWith('ا') &&
+    (verb.reading.known || verb.reading.stem === key);
   return conjunction + (lostItsAlif ? (verb.reading.firstPerson ? 'أ' : 'ي') : '') + raw;
 }
 

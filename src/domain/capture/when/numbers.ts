@@ -1,7 +1,7 @@
-import { phraseBefore } from '../grammar/phrases';
+import { phraseBefore, startsAt } from '../grammar/phrases';
 import { maybe, oneOf, rule, token, when, type Term } from '../grammar/terms';
 import type { Token } from '../grammar/tokens';
-import { numbers } from '../vocabulary';
+import { calendar, numbers } from '../vocabulary';
 import { hasConjunction } from '../words/wordClasses';
 
 export const numeric =
@@ -48,4 +48,4 @@ export const year = oneOf(
 
 /** "Room 5", "الفصل ٤". */
 export const isLabelled = (at: Token): boolean =>
-  at.kind === 'number' && phraseBefore(numbers.labels, at) !== undefined;
+  at.kind === 'number' && !startsAt(calendar.months, at.next) && phraseBefore(numbers.labels, at) !== undefined;

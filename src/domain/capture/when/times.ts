@@ -3,6 +3,9 @@ import { startsAt } from '../grammar/phrases';
 import { maybe, oneOf, rule, token, when, type Place, type Term } from '../grammar/terms';
 import type { Setting } from '../types';
 import { clock, links, numbers } from '../vocabulary';
+import { knownArabicVerb } from '../words/arabicVerbs';
+import { verbClassOf } from '../words/verbs';
+import { isWordlikeName } from '../words/wordClasses';
 import { runsOn } from './boundary';
 import { and, digits, number, numeric, spelledNumber } from './numbers';
 import type { ClockReading, When } from './reading';
@@ -113,7 +116,13 @@ const clockTime: Term<ClockReading> = oneOf(
   }),
 );
 
-const isPartAWord = ({ first }: Place): boolean => startsAt(links.towards, first.previous) && first.key === 'صباح';
+/** صباح and فجر are names where a person is expected. */
+const isPartAName = ({ first }: Place): boolean =>
+  isWordlikeName(first.key) &&
+  (startsAt(links.towards, first.previous) ||
+    startsAt(links.onBehalf, first.previous) ||
+    /^(وعدت|وعدتني|قالت|كلمت)$/.test(first.previous.key) ||
+    (verbClassOf(first.previous) === 'contact' && !knownArabicVerb(first.previous)?.object));
 
 /** A time on the clock or a part of the day. */
 export const time: Term<When> = oneOf<When>(
@@ -137,7 +146,7 @@ export const time: Term<When> = oneOf<When>(
   })),
   rule`${clock.partsBeforeDay}`(
     (part, place): When | false =>
-      !isPartAWord(place) && { partOfDay: timeOfPart(part, place.setting), leansOn: 'next' },
+      !isPartAName(place) && { partOfDay: timeOfPart(part, place.setting), leansOn: 'next' },
   ),
   rule`${face} ${oneOf(clock.partsOfDay, clock.partsAfterDay)}`(
     (value, part, { first, setting }) =>

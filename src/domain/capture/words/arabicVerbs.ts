@@ -50,6 +50,7 @@ const PERSON_PREFIXES = 'انيت';
 // A plural ending, then an object pronoun, then "to" with its pronoun.
 const ENDINGS = /^(?:ون|وا|و)?(ني|نا|ها|هم|هو|كم|ه|ك)?(ل(?:ي|يا|نا|ه|و|ها|هم|هن|ك|كم))?$/;
 const SHORTEST_STEM = 2;
+const UNLISTED = { noun: '', verbClass: 'other', object: '', known: false } as const;
 
 function readingsOf(rest: string, firstPerson: boolean, future: boolean): ArabicVerb[] {
   const readings: ArabicVerb[] = [];
@@ -93,7 +94,7 @@ function guessedReading(word: string): ArabicVerb[] {
   if (!stem || /(ات|يه)$/.test(stem)) return [];
   const firstPerson = 'ان'.includes(person);
   const toMe = !firstPerson && /..(ني|لي|لنا)$/.test(stem);
-  return [{ noun: '', verbClass: 'other', firstPerson, future: Boolean(future), stem, object: '', toMe, known: false }];
+  return [{ ...UNLISTED, firstPerson, future: Boolean(future), stem, toMe }];
 }
 
 function isAnotherWord(token: Token, word: string): boolean {
@@ -143,6 +144,14 @@ export const takesAla = (token: Token): boolean => arabicVerbs(token).some(({ st
 /** After رح or بدي, the Levant drops the first person's alif: رح سلّم. */
 export const bareStemVerbs = ({ key, raw }: Token): ArabicVerb[] =>
   raw.endsWith('ة') || isGivenName(key) ? [] : readingsOf(key, true, false);
+
+/** An unlisted verb with the dialects' "I will": بحاسب، هفرج. Only its place in the sentence can confirm it. */
+export function guessedDialectVerb(token: Token): ArabicVerb | undefined {
+  const { key } = token;
+  const isNoun = isEverydayWord(key) || isBaNoun(key) || verbalNounClass(key) !== undefined;
+  if (!/^[بهح].{3,7}$/.test(key) || isNoun || isAnotherWord(token, key)) return undefined;
+  return { ...UNLISTED, firstPerson: true, future: true, stem: key.slice(1), toMe: false };
+}
 
 /** A command such as كلم or رجّع is the bare stem. */
 export const commandClass = ({ key }: Token): VerbClass | undefined => STEMS.get(key)?.verbClass;

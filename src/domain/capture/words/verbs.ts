@@ -1,5 +1,5 @@
 import type { Token } from '../grammar/tokens';
-import { commandClass, knownArabicVerb, verbalNounClass } from './arabicVerbs';
+import { commandClass, guessedDialectVerb, knownArabicVerb, verbalNounClass } from './arabicVerbs';
 import { englishVerb, type VerbClass } from './englishVerbs';
 import { isContent, opensClause } from './wordClasses';
 

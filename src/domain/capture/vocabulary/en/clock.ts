@@ -23,7 +23,7 @@ export const CLOCK = {
     night: 'tonight|tonite|2 nite|this night',
   },
   lastNight: 'last night',
-  halves: { am: 'am|a . m .?', pm: 'pm|p . m .?' },
+  halves: { am: 'am|a . m .?|a m', pm: 'pm|p . m .?|p m' },
   /** A number after these is an hour, whatever follows. */
   hourWord: '',
   /** A number after these is an hour, unless it counts something. */

@@ -16,8 +16,7 @@ export const I_WILL_UNPUNCTUATED = `(ill|id|imma|i ll) ${ADVERBS}`;
 
 export const PROMISED = `(has|have|had|'s|'ve|'d)? ${ADVERBS} (promised|promises|promise|swore|committed|agreed|offered|volunteered|pledged|undertook|guaranteed) with?
   (gave|given|'ve given) (me|us)? (my|his|her|their|our) word to?`;
-export const I_SAID =
-  "('ve|have|had)? (said to?|told|(spoke|talked|chatted) (to|with)|met with?|called|rang|saw|assured|mentioned to?|confirmed (to|with)?)";
+export const I_SAID = "('ve|have|had)? (said to?|told|assured|mentioned to?|confirmed (to|with)?)";
 export const I_WAS_ASKED = "(i|we)? (was|were|got|'ve been|have been|been) (asked|told) (to|for)";
 export const REMIND_ME = `(remind me|remember|reminder|(don't|dont|do not|mustn't|must not|can't) (let me)? forget|make sure i?) (to|that|about)?
   (can|could|would|will) (you|u)`;
@@ -48,3 +47,4 @@ export const I_WAIT = `${BE}? ${ADVERBS} ((waiting|wait|waitin) (on|for|to (hear
 export const I_EXPECT = `need|want|requested|asked for|ordered|(should|will|'ll) (receive|hear back?|be getting)|should (get|have)|${BE}? (getting|owed|missing)`;
 export const RESPONSES =
   'signature|sign -? off|approval|ok|answer|reply|response|feedback|comments|input|decision|confirmation|edits|review';
+export const I_MET = '(spoke|talked|chatted) (to|with)|met with?|called|rang|saw|emailed|texted|messaged|checked with';
