@@ -12,6 +12,7 @@ import { nudgeRoutes } from '@/features/nudges';
 import { outsideRoutes } from '@/features/outside';
 import { peopleRoutes } from '@/features/people';
 import { proRoutes } from '@/features/pro';
+import { reminderRoutes } from '@/features/reminders';
 import { reviewRoutes } from '@/features/review';
 import { scanRoutes } from '@/features/scan';
 import { settingsRoutes } from '@/features/settings';
@@ -33,6 +34,7 @@ export const STACK_ROUTES: Route[] = [
   outsideRoutes,
   peopleRoutes,
   proRoutes,
+  reminderRoutes,
   reviewRoutes,
   scanRoutes,
   settingsRoutes,

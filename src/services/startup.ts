@@ -5,6 +5,7 @@ import { startIntegrations } from './integrations/live';
 import { startNudges } from './nudges/live';
 import { startOutside } from './outside/live';
 import { startPro } from './pro/live';
+import { startReminders } from './reminders/live';
 import { startWidgets } from './widgets/live';
 
 function tickEachMinute(): void {
@@ -16,6 +17,7 @@ export async function startFollowing(): Promise<void> {
   onResume(() => void core.wake('resume'));
   tickEachMinute();
   startPro();
+  startReminders();
   startIntegrations();
   startWidgets();
   startOutside();

@@ -13,6 +13,7 @@ import { nudges } from './nudges';
 import { outside } from './outside';
 import { people } from './people';
 import { pro } from './pro';
+import { reminders } from './reminders';
 import { review } from './review';
 import { scan } from './scan';
 import { settings } from './settings';
@@ -36,6 +37,7 @@ export const en = {
   outside,
   people,
   pro,
+  reminders,
   review,
   scan,
   settings,

@@ -1,0 +1,47 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
+import { useStore } from 'zustand';
+import { useWords } from '@/components/Appearance';
+import { Banner } from '@/components/Banner';
+import { RowGroup } from '@/components/Card';
+import { SwitchRow } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { ProGate, usePro } from '@/features/pro';
+import { useAttempt } from '@/hooks/useAttempt';
+import type { RemindersSync } from '@/services/reminders/remindersSync';
+
+export function RemindersSettings({ sync }: { sync: RemindersSync }): ReactElement {
+  const { t } = useWords();
+  const { on, trouble } = useStore(sync.status);
+  const { unlocked } = usePro();
+  const { busy, run } = useAttempt();
+  const remedies = {
+    noAccess: { label: t('reminders.openSettings'), onPress: () => void Linking.openSettings() },
+    failed: { label: t('common.tryAgain'), onPress: () => void run(sync.run) },
+  };
+
+  return (
+    <ProGate title={t('reminders.title')} holdsData={on}>
+      <Screen title={t('reminders.title')}>
+        {!unlocked && <Banner glyph={TriangleAlert} message={t('reminders.needsPro')} />}
+        {trouble && <Banner glyph={TriangleAlert} message={t(`reminders.${trouble}`)} actions={[remedies[trouble]]} />}
+        <RowGroup>
+          <SwitchRow
+            glyph={ListChecks}
+            title={t('reminders.sync')}
+            hint={t('reminders.syncHint')}
+            on={on}
+            disabled={busy}
+            onChange={(next) => void run(() => sync.turn(next))}
+          />
+        </RowGroup>
+        <Text variant="caption" tone="muted">
+          {t('reminders.about')}
+        </Text>
+      </Screen>
+    </ProGate>
+  );
+}
