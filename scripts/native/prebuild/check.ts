@@ -1,0 +1,2 @@
+import './android';
+import './ios';
