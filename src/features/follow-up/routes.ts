@@ -1,3 +1,4 @@
+import { lazyView } from '@/components/lazyView';
 import type { Route } from '@/components/routes';
 
 declare module '@/components/routes' {
@@ -6,4 +7,11 @@ declare module '@/components/routes' {
   }
 }
 
-export const followUpRoutes: Route[] = [];
+export const followUpRoutes: Route[] = [
+  {
+    name: 'FollowUp',
+    path: 'follow-up/:id',
+    screen: lazyView(() => import('./screens/FollowUpScreen').then((m) => m.FollowUpScreen)),
+    form: true,
+  },
+];

@@ -1,2 +1,6 @@
+import { lazyView } from '@/components/lazyView';
+
+export { ContactRow } from './components/ContactRow';
 export { peopleRoutes } from './routes';
-export { PeopleScreen } from './screens/PeopleScreen';
+
+export const PeopleScreen = lazyView(() => import('./screens').then((m) => m.PeopleScreen));

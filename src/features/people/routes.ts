@@ -1,9 +1,26 @@
+import { lazyView } from '@/components/lazyView';
 import type { Route } from '@/components/routes';
 
 declare module '@/components/routes' {
   interface RouteParams {
     Person: { id: string };
+    EditPerson: { id: string };
+    MergePerson: { id: string };
   }
 }
 
-export const peopleRoutes: Route[] = [];
+export const peopleRoutes: Route[] = [
+  { name: 'Person', path: 'person/:id', screen: lazyView(() => import('./screens').then((m) => m.PersonScreen)) },
+  {
+    name: 'EditPerson',
+    path: 'person/:id/edit',
+    screen: lazyView(() => import('./screens').then((m) => m.EditPersonScreen)),
+    form: true,
+  },
+  {
+    name: 'MergePerson',
+    path: 'person/:id/merge',
+    screen: lazyView(() => import('./screens').then((m) => m.MergePersonScreen)),
+    form: true,
+  },
+];

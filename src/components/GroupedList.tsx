@@ -1,0 +1,60 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/theme/metrics';
+import { ListCell, SectionTitle } from './Card';
+
+interface Props<T> {
+  /** Empty groups are left out. */
+  groups: { title?: string; rows: readonly T[] }[];
+  renderRow: (row: T) => ReactElement;
+  header?: ReactNode;
+  footer?: ReactElement | null;
+  onEndReached?: () => void;
+}
+
+type Line<T> = { title: string } | { row: T; first: boolean; last: boolean };
+
+/** Any number of rows on titled cards, for a `Screen` that does not scroll by itself. */
+export function GroupedList<T extends { id: string }>({
+  groups,
+  renderRow,
+  header,
+  footer,
+  onEndReached,
+}: Props<T>): ReactElement {
+  const lines = groups.flatMap(({ title, rows }): Line<T>[] => [
+    ...(title && rows.length ? [{ title }] : []),
+    ...rows.map((row, index) => ({ row, first: index === 0, last: index === rows.length - 1 })),
+  ]);
+  return (
+    <FlashList
+      data={lines}
+      keyExtractor={(line) => ('row' in line ? line.row.id : line.title)}
+      getItemType={(line) => ('row' in line ? 'row' : 'title')}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.list}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListFooterComponent={footer}
+      onEndReached={onEndReached}
+      renderItem={({ item: line }) =>
+        'row' in line ? (
+          <ListCell first={line.first} last={line.last}>
+            {renderRow(line.row)}
+          </ListCell>
+        ) : (
+          <View style={styles.title}>
+            <SectionTitle>{line.title}</SectionTitle>
+          </View>
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: space.lg, paddingBottom: space.xl },
+  header: { gap: space.md },
+  title: { paddingVertical: space.md },
+});

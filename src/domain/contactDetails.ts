@@ -1,0 +1,42 @@
+import { LIMITS } from './limits';
+import type { Person } from './records';
+import { toWesternDigits } from './text';
+
+export type PersonFields = Record<'name' | 'phone' | 'email', string>;
+export type PersonFault = 'nameMissing' | 'nameTooLong' | 'phoneInvalid' | 'emailInvalid';
+
+const LONGEST_EMAIL = 254;
+
+/** Phones wrap a copied number in invisible direction marks. */
+const cleaned = (text: string): string => text.replace(/\p{Cf}/gu, '').trim();
+
+/** Only the digits and a leading plus. Null when the text is not a phone number. */
+export function dialled(phone: string): string | null {
+  const number = toWesternDigits(cleaned(phone))
+    .replace(/^(\+[\d ]{1,4})\(0\)/, '$1')
+    .replace(/[\s().\-\u2010-\u2015]/g, '');
+  return /^\+?\d{3,17}$/.test(number) ? number : null;
+}
+
+/** The digits from the country code on. Null for a number that is written without one. */
+export const international = (phone: string): string | null =>
+  /^(?:\+|00)([1-9]\d{6,14})$/.exec(dialled(phone) ?? '')?.[1] ?? null;
+
+export const isEmail = (text: string): boolean =>
+  text.length <= LONGEST_EMAIL && /^[^\s@,;]+@[^\s@,;.]+(\.[^\s@,;.]+)+$/.test(text);
+
+export const personFrom = ({ name, phone, email }: PersonFields): Pick<Person, keyof PersonFields> => ({
+  name: name.trim(),
+  phone: toWesternDigits(cleaned(phone)) || null,
+  email: cleaned(email) || null,
+});
+
+export function personFaults(fields: PersonFields): Partial<Record<keyof PersonFields, PersonFault>> {
+  const { name, phone, email } = personFrom(fields);
+  return {
+    ...(!name && { name: 'nameMissing' }),
+    ...(name.length > LIMITS.nameLength && { name: 'nameTooLong' }),
+    ...(phone && !dialled(phone) && { phone: 'phoneInvalid' }),
+    ...(email && !isEmail(email) && { email: 'emailInvalid' }),
+  };
+}

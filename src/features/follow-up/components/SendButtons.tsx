@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import Copy from 'lucide-react-native/icons/copy';
+import Mail from 'lucide-react-native/icons/mail';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLargeText, useWords } from '@/components/Appearance';
+import { Button } from '@/components/Button';
+import { RowGroup } from '@/components/Card';
+import { showNotice } from '@/components/notices';
+import { Row } from '@/components/Row';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { messageLink, type Channel, type Message } from '@/domain/messageLinks';
+import type { Person } from '@/domain/records';
+import { attempt } from '@/hooks/useAttempt';
+import { messaging } from '@/platform/messaging/adapter';
+import { space } from '@/theme/metrics';
+
+interface Props {
+  message: Message;
+  person: Person | undefined;
+  onSent: () => void;
+}
+
+export function SendButtons({ message, person, onSent }: Props): ReactElement {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  const [choosingChat, setChoosingChat] = useState(false);
+  const [unaddressed, setUnaddressed] = useState<Channel | null>(null);
+  const missing = unaddressed && messageLink(unaddressed, message, person).missing;
+
+  const handOver = async (action: () => Promise<void>, failure: string): Promise<void> => {
+    if (await attempt(action, failure)) onSent();
+  };
+  const copy = (): Promise<void> =>
+    messaging.copy(message.body).then(() => showNotice({ message: t('followUp.copied') }));
+  const share = (): Promise<void> => messaging.share(message.body);
+  const open = (channel: Channel): void => {
+    setUnaddressed(null);
+    void handOver(() => messaging.open(messageLink(channel, message, person).url), t(`followUp.noApp.${channel}`));
+  };
+  const send = (channel: Channel): void => {
+    setChoosingChat(false);
+    if (messageLink(channel, message, person).missing) setUnaddressed(channel);
+    else open(channel);
+  };
+  const editContact = (id: string): void => {
+    setUnaddressed(null);
+    navigation.navigate('EditPerson', { id });
+  };
+
+  const button = { disabled: !message.body.trim(), style: useLargeText() ? styles.whole : styles.half };
+  return (
+    <View style={styles.buttons}>
+      <Button {...button} label={t('followUp.chatApp')} glyph={MessageCircle} onPress={() => setChoosingChat(true)} />
+      <Button {...button} look="soft" label={t('followUp.channels.mail')} glyph={Mail} onPress={() => send('mail')} />
+      <Button
+        {...button}
+        look="soft"
+        label={t('followUp.copy')}
+        glyph={Copy}
+        onPress={() => handOver(copy, t('followUp.copyFailed'))}
+      />
+      <Button
+        {...button}
+        look="soft"
+        label={t('followUp.share')}
+        glyph={Share}
+        onPress={() => handOver(share, t('followUp.shareFailed'))}
+      />
+      {/* One sheet for both steps: iOS cannot present a second while the first is closing. */}
+      {missing ? (
+        <Sheet title={t(`followUp.channels.${unaddressed}`)} onClose={() => setUnaddressed(null)}>
+          <Text>{t(`followUp.missing.${missing}`)}</Text>
+          {person && <Button label={t('followUp.editContact')} onPress={() => editContact(person.id)} />}
+          <Button look="soft" label={t('followUp.chooseThere')} onPress={() => open(unaddressed)} />
+        </Sheet>
+      ) : (
+        choosingChat && (
+          <Sheet title={t('followUp.chatApp')} onClose={() => setChoosingChat(false)}>
+            <RowGroup>
+              <Row title={t('followUp.channels.whatsApp')} glyph={MessageCircle} onPress={() => send('whatsApp')} />
+              <Row title={t('followUp.channels.sms')} glyph={MessageSquareText} onPress={() => send('sms')} />
+            </RowGroup>
+          </Sheet>
+        )
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  half: { flexGrow: 1, flexBasis: '40%' },
+  whole: { flexBasis: '100%' },
+});

@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useWords } from '@/components/Appearance';
+import { Avatar } from '@/components/Avatar';
+import { Row } from '@/components/Row';
+import type { Person } from '@/domain/records';
+
+/** A person's phone and email, which a press edits. */
+export function ContactRow({ person: { id, name, phone, email } }: { person: Person }): ReactElement {
+  const { t, quote } = useWords();
+  const navigation = useNavigation();
+  // A number has no letter to give it a direction, so it is isolated as left-to-right.
+  const details = [phone && `\u2066${phone}\u2069`, email && quote(email)].filter(Boolean).join('\n');
+  return (
+    <Row
+      title={name}
+      typed
+      hint={details || t('people.addContact')}
+      leading={<Avatar name={name} />}
+      onPress={() => navigation.navigate('EditPerson', { id })}
+    />
+  );
+}

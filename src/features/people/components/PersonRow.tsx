@@ -1,0 +1,73 @@
+import { Fragment, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLargeText, useWords } from '@/components/Appearance';
+import { Avatar } from '@/components/Avatar';
+import { Span, Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import type { Balance } from '@/domain/personRecord';
+import { DIRECTIONS, type Person } from '@/domain/records';
+import { DOT } from '@/i18n/wording/dates';
+import { percentText } from '@/i18n/wording/people';
+import { DIRECTION_HUE } from '@/theme/colors';
+import { space } from '@/theme/metrics';
+import { usePersonRecord } from '../hooks/usePersonRecord';
+
+interface Props {
+  person: Person;
+  balance: Balance;
+  onPress: (person: Person) => void;
+}
+
+export function PersonRow({ person, balance, onPress }: Props): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const stacked = useLargeText();
+  const { data, isError } = usePersonRecord(person.id);
+  const percent = data?.overall.onTimePercent;
+  const rate = percent === undefined ? (isError ? '!' : ' ') : percentText(words, percent);
+  const spokenRate = isError
+    ? t('common.readFailed')
+    : percent === null
+      ? t('people.noRecord')
+      : `${t('people.onTime')} ${rate}`;
+  const counts = DIRECTIONS.map((ledger) => ({
+    text: t(`people.balance.${ledger}`, { open: balance[ledger] }),
+    tone: balance[ledger] ? DIRECTION_HUE[ledger] : undefined,
+  }));
+
+  return (
+    <Touchable
+      label={[person.name, ...counts.map(({ text }) => text), spokenRate].join(t('common.comma'))}
+      onPress={() => onPress(person)}
+      style={[styles.row, !stacked && styles.across]}
+    >
+      {!stacked && <Avatar name={person.name} />}
+      <View style={!stacked && styles.fill}>
+        <Text variant="strong" typed>
+          {person.name}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {counts.map(({ text, tone }, index) => (
+            <Fragment key={index}>
+              {index > 0 && DOT}
+              <Span tone={tone}>{text}</Span>
+            </Fragment>
+          ))}
+        </Text>
+      </View>
+      <View style={stacked ? styles.across : styles.rate}>
+        <Text variant="strong">{rate}</Text>
+        <Text variant="caption" tone="muted">
+          {t('people.onTime')}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  across: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: space.md },
+  fill: { flex: 1 },
+  rate: { alignItems: 'flex-end' },
+});

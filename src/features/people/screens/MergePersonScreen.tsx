@@ -1,0 +1,46 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useWords } from '@/components/Appearance';
+import { Screen } from '@/components/Screen';
+import { ConfirmSheet } from '@/components/Sheet';
+import type { Person } from '@/domain/records';
+import { attemptUndoably } from '@/hooks/useAttempt';
+import { core } from '@/services/core/live';
+import { mergePeople } from '@/services/people';
+import { PeopleList } from '../components/PeopleList';
+import { WithPerson } from '../components/WithPerson';
+
+function MergePerson({ person }: { person: Person }): ReactElement {
+  const { t, quote } = useWords();
+  const navigation = useNavigation();
+  const [kept, setKept] = useState<Person | null>(null);
+
+  async function mergeInto({ id, name }: Person): Promise<void> {
+    setKept(null);
+    const merged = await attemptUndoably(
+      () => mergePeople(core, person.id, id),
+      t('people.merged', { name: quote(name) }),
+    );
+    if (merged) navigation.dispatch(StackActions.popTo('Person', { id }));
+  }
+
+  return (
+    <Screen kind="form" title={t('people.mergeTitle', { name: quote(person.name) })} scrolls={false}>
+      <PeopleList exceptId={person.id} onPress={setKept} />
+      {kept && (
+        <ConfirmSheet
+          title={t('people.mergeQuestion', { merged: quote(person.name), kept: quote(kept.name) })}
+          message={t('people.mergeEffect', { kept: quote(kept.name) })}
+          confirmLabel={t('people.merge')}
+          hue="accent"
+          onConfirm={() => mergeInto(kept)}
+          onClose={() => setKept(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export const MergePersonScreen = (): ReactElement => (
+  <WithPerson>{(person) => <MergePerson person={person} />}</WithPerson>
+);

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useWords } from '@/components/Appearance';
+import { RowGroup } from '@/components/Card';
+import { GroupedList } from '@/components/GroupedList';
+import { Screen } from '@/components/Screen';
+import { balancesByPerson, NO_BALANCE } from '@/domain/personRecord';
+import type { Person } from '@/domain/records';
+import { ItemRow } from '@/features/item';
+import { useCore } from '@/hooks/useCore';
+import { ContactRow } from '../components/ContactRow';
+import { PersonActions } from '../components/PersonActions';
+import { RecordCard } from '../components/RecordCard';
+import { WithPerson } from '../components/WithPerson';
+
+function PersonDetail({ person }: { person: Person }): ReactElement {
+  const { t } = useWords();
+  const today = useCore((state) => state.today);
+  const open = useCore((state) => state.open).filter(({ personId }) => personId === person.id);
+  const balance = balancesByPerson(open, today).get(person.id) ?? NO_BALANCE;
+  return (
+    <Screen title={person.name} typed scrolls={false}>
+      <GroupedList
+        header={
+          <>
+            <RecordCard personId={person.id} balance={balance} />
+            <RowGroup>
+              <ContactRow person={person} />
+            </RowGroup>
+            <PersonActions person={person} />
+          </>
+        }
+        groups={[{ title: t('people.open'), rows: open }]}
+        renderRow={(item) => <ItemRow item={item} />}
+      />
+    </Screen>
+  );
+}
+
+export const PersonScreen = (): ReactElement => <WithPerson>{(person) => <PersonDetail person={person} />}</WithPerson>;

@@ -1,0 +1,7 @@
+/** Hands text to other apps. Each call rejects when the device cannot do it. */
+export interface Messaging {
+  copy(text: string): Promise<void>;
+  /** Opens the app that owns the link's scheme. A browser cannot tell when there is none. */
+  open(url: string): Promise<void>;
+  share(text: string): Promise<void>;
+}
