@@ -13,7 +13,7 @@ interface Props<T> {
   onEndReached?: () => void;
 }
 
-type Line<T> = { title: string } | { row: T; first: boolean; last: boolean };
+type Line<T> = { key: string } & ({ title: string } | { row: T; first: boolean; last: boolean });
 
 /** Any number of rows on titled cards, for a `Screen` that does not scroll by itself. */
 export function GroupedList<T extends { id: string }>({
@@ -23,14 +23,19 @@ export function GroupedList<T extends { id: string }>({
   footer,
   onEndReached,
 }: Props<T>): ReactElement {
-  const lines = groups.flatMap(({ title, rows }): Line<T>[] => [
-    ...(title && rows.length ? [{ title }] : []),
-    ...rows.map((row, index) => ({ row, first: index === 0, last: index === rows.length - 1 })),
+  const lines = groups.flatMap(({ title, rows }, group): Line<T>[] => [
+    ...(title && rows.length ? [{ key: `${group}`, title }] : []),
+    ...rows.map((row, index) => ({
+      key: `${group} ${row.id}`,
+      row,
+      first: index === 0,
+      last: index === rows.length - 1,
+    })),
   ]);
   return (
     <FlashList
       data={lines}
-      keyExtractor={(line) => ('row' in line ? line.row.id : line.title)}
+      keyExtractor={({ key }) => key}
       getItemType={(line) => ('row' in line ? 'row' : 'title')}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}

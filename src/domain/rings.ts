@@ -41,3 +41,7 @@ export function ringsFor(open: readonly Item[], done: readonly Item[], day: Day)
 
 /** From 0 to 1. Nothing of nothing is an empty ring, never a full one. */
 export const ringShare = ({ done, total }: Ring): number => (total ? done / total : 0);
+
+/** Rings closed by finishing something. Moving the last open item away does not count. */
+export const ringsClosedSince = (before: Rings, after: Rings): RingName[] =>
+  RING_NAMES.filter((name) => ringShare(after[name]) === 1 && after[name].done > before[name].done);

@@ -1,3 +1,23 @@
+import { lazyView } from '@/components/lazyView';
 import type { Route } from '@/components/routes';
+import type { RingName } from '@/domain/rings';
 
-export const todayRoutes: Route[] = [];
+declare module '@/components/routes' {
+  interface RouteParams {
+    Ring: { name: RingName };
+    CatchUp: undefined;
+  }
+}
+
+export const todayRoutes: Route[] = [
+  {
+    name: 'Ring',
+    path: 'ring/:name',
+    screen: lazyView(() => import('./screens/RingScreen').then((m) => m.RingScreen)),
+  },
+  {
+    name: 'CatchUp',
+    path: 'catch-up',
+    screen: lazyView(() => import('./screens/CatchUpScreen').then((m) => m.CatchUpScreen)),
+  },
+];

@@ -1,1 +1,12 @@
-export const review = {};
+export const review = {
+  title: 'المراجعة الأسبوعية',
+  thisWeek: 'هذا الأسبوع',
+  range: '{{first}} – {{last}}',
+  earlier: 'الأسبوع السابق',
+  later: 'الأسبوع التالي',
+  slipped: 'فات موعده',
+  chart: 'المُنجز في آخر ثمانية أسابيع',
+  bar: 'أسبوع {{day}}: {{closed}}',
+  mostPostponed: 'الأكثر تأجيلًا',
+  longestWaits: 'أطول انتظار',
+};

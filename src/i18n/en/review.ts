@@ -1,1 +1,12 @@
-export const review = {};
+export const review = {
+  title: 'Weekly Review',
+  thisWeek: 'This week',
+  range: '{{first}} – {{last}}',
+  earlier: 'The week before',
+  later: 'The week after',
+  slipped: 'Slipped',
+  chart: 'Closed in the last eight weeks',
+  bar: 'Week of {{day}}: {{closed}}',
+  mostPostponed: 'Most postponed',
+  longestWaits: 'Longest waits',
+};

@@ -1,6 +1,9 @@
-import type { Brief } from '@/domain/brief';
-import { clockTimeOf, type Instant } from '@/domain/days';
+import type { Brief, Wait } from '@/domain/brief';
+import { clockTimeOf, type Day, type Instant } from '@/domain/days';
+import type { DayMood, DaysAhead } from '@/domain/dayView';
+import type { Interval } from '@/domain/nudges/gaps';
 import type { Words } from '../words';
+import { dayInSentence } from './dates';
 
 const BRIEF_PARTS = ['toDeliver', 'toCollect', 'late'] as const;
 
@@ -15,3 +18,34 @@ export function briefSentence(words: Words, { counts }: Pick<Brief, 'counts'>): 
 /** "Your next free gap is at 12:00." It is for a gap on the brief's own day. */
 export const gapSentence = (words: Words, start: Instant): string =>
   words.t('today.brief.gap', { time: words.digits(clockTimeOf(start)) });
+
+interface DayFacts {
+  brief: Brief;
+  mood: DayMood;
+  next: DaysAhead['next'];
+  gap: Interval | null;
+  now: Instant;
+  today: Day;
+}
+
+/** How the day stands, and then what comes next. The second part may be empty. */
+export function daySentences(words: Words, { brief, mood, next, gap, now, today }: DayFacts): [string, string] {
+  const { t } = words;
+  const standing = briefSentence(words, brief);
+  if (mood === 'busy') {
+    if (!gap) return [standing, ''];
+    const freeUntil = t('today.brief.freeUntil', { time: words.digits(clockTimeOf(gap.end)) });
+    return [standing, gap.start > now ? gapSentence(words, gap.start) : freeUntil];
+  }
+  const opening = mood === 'empty' ? standing : t(`today.brief.${mood}`);
+  if (brief.late.length) return [opening, standing];
+  if (!next) return [opening, t('today.brief.nothingNext')];
+  return [opening, t('today.brief.next', { count: next.count, day: dayInSentence(words, next.day, today) })];
+}
+
+export const waitText = ({ t }: Words, { days }: Wait): string =>
+  days ? t('common.days', { count: days }) : t('today.sinceToday');
+
+/** "Late · 3". */
+export const countedTitle = ({ t }: Words, title: string, total: number): string =>
+  t('today.counted', { title, total });

@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useWords } from '@/components/Appearance';
+import { Avatar } from '@/components/Avatar';
+import { Row } from '@/components/Row';
+import type { Wait } from '@/domain/brief';
+import { useCore } from '@/hooks/useCore';
+import { waitText } from '@/i18n/wording/today';
+
+export function WaitRow({ wait }: { wait: Wait }): ReactElement {
+  const words = useWords();
+  const navigation = useNavigation();
+  const name = useCore(({ people }) => people.get(wait.personId)?.name ?? '');
+  return (
+    <Row
+      title={name}
+      typed
+      value={waitText(words, wait)}
+      leading={<Avatar name={name} />}
+      onPress={() => navigation.navigate('Person', { id: wait.personId })}
+    />
+  );
+}

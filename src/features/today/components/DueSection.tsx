@@ -1,0 +1,38 @@
+import { useState, type ReactElement } from 'react';
+import { useWords } from '@/components/Appearance';
+import { Button } from '@/components/Button';
+import { RowGroup, SectionTitle } from '@/components/Card';
+import type { Item } from '@/domain/records';
+import { countedTitle } from '@/i18n/wording/today';
+import { BriefRow } from './BriefRow';
+
+const ROWS_PER_PRESS = 20;
+
+interface Props {
+  title: string;
+  items: Item[];
+  /** How many rows show before the user asks for more. */
+  firstRows: number;
+}
+
+export function DueSection({ title, items, firstRows }: Props): ReactElement | null {
+  const words = useWords();
+  const [limit, setLimit] = useState(firstRows);
+  // A last row takes no more room than the button that would hide it.
+  const shown = items.length > limit + 1 ? items.slice(0, limit) : items;
+  const more = Math.min(items.length - shown.length, ROWS_PER_PRESS);
+  if (!items.length) return null;
+  return (
+    <>
+      <SectionTitle>{countedTitle(words, title, items.length)}</SectionTitle>
+      <RowGroup>
+        {shown.map((item) => (
+          <BriefRow key={item.id} item={item} />
+        ))}
+        {more > 0 && (
+          <Button look="plain" label={words.t('today.showMore', { more })} onPress={() => setLimit(limit + more)} />
+        )}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import type { ReactElement } from 'react';
+import { useWords } from '@/components/Appearance';
+import { RowGroup, SectionTitle } from '@/components/Card';
+import { Row } from '@/components/Row';
+import { lateThatMatterMost } from '@/domain/dayView';
+import type { Item } from '@/domain/records';
+import { countedTitle } from '@/i18n/wording/today';
+import { BriefRow } from './BriefRow';
+
+export function LateSection({ late }: { late: Item[] }): ReactElement | null {
+  const words = useWords();
+  const { t } = words;
+  const navigation = useNavigation();
+  const shown = lateThatMatterMost(late);
+  if (!late.length) return null;
+  return (
+    <>
+      <SectionTitle tone="late">{countedTitle(words, t('item.section.late'), late.length)}</SectionTitle>
+      <RowGroup>
+        {shown.map((item) => (
+          <BriefRow key={item.id} item={item} late />
+        ))}
+        {shown.length < late.length && (
+          <Row
+            title={t('today.catchUp.invitation', { total: late.length })}
+            hint={t('today.catchUp.hint')}
+            glyph={ListChecks}
+            tone="accent"
+            onPress={() => navigation.navigate('CatchUp')}
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useWords } from '@/components/Appearance';
+import { Avatar } from '@/components/Avatar';
+import { RowGroup, SectionTitle } from '@/components/Card';
+import { Chip } from '@/components/Chip';
+import { Row } from '@/components/Row';
+import { isAwaited, oldestAwaited, type Wait } from '@/domain/brief';
+import { useCore } from '@/hooks/useCore';
+import { DOT } from '@/i18n/wording/dates';
+import { waitText } from '@/i18n/wording/today';
+
+export function LongestWait({ wait }: { wait: Wait }): ReactElement | null {
+  const words = useWords();
+  const { t } = words;
+  const navigation = useNavigation();
+  const person = useCore(({ people }) => people.get(wait.personId));
+  const awaited = useCore(({ open }) => open).filter((item) => isAwaited(item) && item.personId === wait.personId);
+  const oldest = oldestAwaited(awaited);
+  if (!person || !oldest) return null;
+  return (
+    <>
+      <SectionTitle>{t('today.waitingLongest')}</SectionTitle>
+      <RowGroup>
+        <Row
+          title={person.name}
+          typed
+          hint={waitText(words, wait) + DOT + t('today.open', { count: awaited.length })}
+          leading={<Avatar name={person.name} />}
+          onPress={() => navigation.navigate('Person', { id: person.id })}
+          trailing={
+            <Chip
+              label={t('item.followUp')}
+              spokenLabel={t('item.actionOn', { action: t('item.followUp'), title: person.name })}
+              hue="accent"
+              onPress={() => navigation.navigate('FollowUp', { id: oldest.id })}
+            />
+          }
+        />
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useWords } from '@/components/Appearance';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import type { Ring, RingName } from '@/domain/rings';
+import { space } from '@/theme/metrics';
+import { RING_HUES } from '../ringHues';
+
+interface Props extends Ring {
+  name: RingName;
+  /** A remark beside the count. */
+  note?: string;
+}
+
+export function RingLabel({ name, done, total, note }: Props): ReactElement {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      label={[t(`today.ringSpoken.${name}`, { done, total }), note].filter(Boolean).join(' ')}
+      onPress={() => navigation.navigate('Ring', { name })}
+    >
+      <Text variant="caption" tone="muted">
+        {t(`today.ring.${name}`)}
+      </Text>
+      <View style={styles.count}>
+        <Text variant="figure" tone={total ? RING_HUES[name] : 'muted'}>
+          {t('today.share', { done, total })}
+        </Text>
+        {!!note && (
+          <Text variant="label" tone="warning">
+            {note}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  count: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm, marginTop: -space.xs },
+});

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { useLargeText, useWords } from '@/components/Appearance';
+import { Card } from '@/components/Card';
+import { RING_NAMES } from '@/domain/rings';
+import { radius, space } from '@/theme/metrics';
+import { useMovedCount, type TodayModel } from '../hooks/useToday';
+import { BriefOpening } from './BriefOpening';
+import { RingLabel } from './RingLabel';
+import { RingStack } from './RingStack';
+import { WeekStrip } from './WeekStrip';
+
+const NARROW = 360;
+
+export function RingsCard({ model }: { model: TodayModel }): ReactElement {
+  const { t } = useWords();
+  const { today, rings, mood, pastWeek } = model;
+  const moved = useMovedCount(today);
+  const stacked = useLargeText();
+  const narrow = useWindowDimensions().width < NARROW && !stacked;
+  return (
+    <Card style={styles.card}>
+      <View style={[styles.top, !stacked && styles.across, narrow && styles.tight]}>
+        <RingStack key={today} rings={rings} size={narrow ? 112 : 148} finished={mood === 'finished' && !moved} />
+        <View style={stacked ? styles.whole : styles.fill}>
+          {RING_NAMES.map((name) => (
+            <RingLabel
+              key={name}
+              name={name}
+              {...rings[name]}
+              note={name === 'dueToday' && moved ? t('today.moved', { count: moved }) : undefined}
+            />
+          ))}
+        </View>
+      </View>
+      <BriefOpening model={model} />
+      <Divider style={styles.line} />
+      <WeekStrip days={pastWeek} today={today} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: space.lg + 2, paddingBottom: space.md, borderRadius: radius.headline },
+  top: { alignItems: 'center', columnGap: space.xl, rowGap: space.md },
+  across: { flexDirection: 'row' },
+  tight: { columnGap: space.md },
+  fill: { flex: 1 },
+  whole: { alignSelf: 'stretch' },
+  line: { height: 1 },
+});

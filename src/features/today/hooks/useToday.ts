@@ -1,0 +1,49 @@
+import { briefFor, type Brief } from '@/domain/brief';
+import type { Day } from '@/domain/days';
+import {
+  countMovedOff,
+  daysAhead,
+  moodOf,
+  pastWeekRings,
+  type DayMood,
+  type DayRing,
+  type DaysAhead,
+} from '@/domain/dayView';
+import { ringsFor, type Rings } from '@/domain/rings';
+import { useCore } from '@/hooks/useCore';
+import { useStored } from '@/hooks/useStored';
+import { core } from '@/services/core/live';
+import { readMovesSince } from '@/services/periods';
+
+export interface TodayModel {
+  today: Day;
+  rings: Rings;
+  brief: Brief;
+  mood: DayMood;
+  pastWeek: DayRing[];
+  ahead: DaysAhead;
+}
+
+/** All from memory, so a tick shows as soon as it is saved. */
+export function useToday(): TodayModel {
+  const today = useCore((state) => state.today);
+  const open = useCore((state) => state.open);
+  const done = useCore((state) => state.done);
+  const settings = useCore((state) => state.settings);
+  const brief = briefFor(open, today);
+  const rings = ringsFor([...brief.late, ...brief.today], done, today);
+  return {
+    today,
+    rings,
+    brief,
+    mood: moodOf(brief, rings, today, settings),
+    pastWeek: pastWeekRings(open, done, today),
+    ahead: daysAhead(open, brief, today, settings),
+  };
+}
+
+export function useMovedCount(today: Day): number {
+  const open = useCore((state) => state.open);
+  const { data: moves } = useStored(['moves', today], () => readMovesSince(core, today));
+  return moves ? countMovedOff(open, moves, today) : 0;
+}

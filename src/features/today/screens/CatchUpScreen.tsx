@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useWords } from '@/components/Appearance';
+import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+import { GroupedList } from '@/components/GroupedList';
+import { Blank } from '@/components/Placeholders';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { space } from '@/theme/metrics';
+import { CatchUpActions } from '../components/CatchUpActions';
+import { ChoiceRow } from '../components/ChoiceRow';
+import { useCatchUp } from '../hooks/useCatchUp';
+
+export function CatchUpScreen(): ReactElement {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  const { late, chosen, toggle, toggleAll, apply } = useCatchUp();
+  if (!late.length) {
+    return (
+      <Screen title={t('today.catchUp.title')}>
+        <Blank glyph={CheckCheck} hue="owedToMe" title={t('today.catchUp.caughtUp')}>
+          <Button look="soft" label={t('today.catchUp.backToToday')} onPress={navigation.goBack} />
+        </Blank>
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={t('today.catchUp.title')} scrolls={false} footer={<CatchUpActions chosen={chosen} apply={apply} />}>
+      <GroupedList
+        header={
+          <View style={styles.choice}>
+            <Text tone="muted" aria-live="polite">
+              {t('today.catchUp.selected', { chosen: chosen.size, total: late.length })}
+            </Text>
+            <Chip
+              label={t('today.catchUp.selectAll')}
+              glyph={CheckCheck}
+              selected={chosen.size === late.length}
+              onPress={toggleAll}
+            />
+          </View>
+        }
+        groups={[{ rows: late }]}
+        renderRow={(item) => <ChoiceRow item={item} chosen={chosen.has(item.id)} onToggle={toggle} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  choice: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingStart: space.xs,
+    paddingBottom: space.sm,
+  },
+});

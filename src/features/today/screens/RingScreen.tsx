@@ -1,0 +1,41 @@
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import type { ReactElement } from 'react';
+import { useWords } from '@/components/Appearance';
+import { GroupedList } from '@/components/GroupedList';
+import { Blank } from '@/components/Placeholders';
+import { useParams } from '@/components/routes';
+import { Screen } from '@/components/Screen';
+import { inLedgerOrder } from '@/domain/ledger';
+import { isInRing, RING_NAMES } from '@/domain/rings';
+import { ItemRow } from '@/features/item';
+import { useCore } from '@/hooks/useCore';
+import { countedTitle } from '@/i18n/wording/today';
+import { BriefRow } from '../components/BriefRow';
+import { RING_HUES } from '../ringHues';
+
+/** The items behind one ring's numbers. */
+export function RingScreen(): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const params = useParams<'Ring'>();
+  // A link can hold any name.
+  const name = RING_NAMES.find((each) => each === params.name) ?? 'dueToday';
+  const today = useCore((state) => state.today);
+  const open = useCore((state) => state.open).filter((item) => isInRing(item, name, today));
+  const done = inLedgerOrder(useCore((state) => state.done).filter((item) => isInRing(item, name, today)));
+  const total = open.length + done.length;
+  return (
+    <Screen title={t(`today.ring.${name}`)} overline={t('today.share', { done: done.length, total })} scrolls={false}>
+      <GroupedList
+        groups={[
+          { title: countedTitle(words, t('today.stillOpen'), open.length), rows: open },
+          { title: countedTitle(words, t('today.done'), done.length), rows: done },
+        ]}
+        renderRow={(item) =>
+          item.status === 'open' ? <BriefRow key={item.id} item={item} /> : <ItemRow item={item} />
+        }
+        footer={total ? null : <Blank glyph={CircleDashed} hue={RING_HUES[name]} title={t('today.ringEmpty')} />}
+      />
+    </Screen>
+  );
+}
