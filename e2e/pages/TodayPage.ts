@@ -69,7 +69,8 @@ export class TodayPage {
     await expect(this.ring('owedToMe', ...owedToMe)).toBeVisible();
   }
 
-  section = (title: string) => this.app.page.getByRole('heading', { name: title, exact: true });
+  section = (title: string, total: number) =>
+    this.app.page.getByRole('heading', { name: this.app.t('today.counted', { title, total }), exact: true });
 
   finish = (title: string) =>
     this.app.button(this.app.t('item.actionOn', { action: this.app.t('item.done'), title })).click();

@@ -48,7 +48,8 @@ export const today = {
   done: 'المُنجز',
   ...forms('moved', 'أُجّل وعد', 'أُجّل وعدان', 'أُجّلت {{count}} وعود', 'أُجّل {{count}} وعدًا', 'أُجّل {{count}} وعد'),
   pastWeek: 'آخر سبعة أيام: {{days}}',
-  counted: '{{title}} · {{total}}',
+  // A dot beside an Arabic-Indic digit reads as a zero.
+  counted: '{{title}} ({{total}})',
   showMore: 'عرض المزيد ({{more}})',
   more: 'المزيد',
   waitingLongest: 'أطول انتظار',

@@ -15,9 +15,11 @@ export function briefSentence(words: Words, { counts }: Pick<Brief, 'counts'>): 
   return parts.length ? `${words.list(parts)}.` : words.t('today.brief.nothing');
 }
 
-/** "Your next free gap is at 12:00." It is for a gap on the brief's own day. */
-export const gapSentence = (words: Words, start: Instant): string =>
-  words.t('today.brief.gap', { time: words.digits(clockTimeOf(start)) });
+function gapSentence({ t, digits }: Words, { start, end }: Interval, now: Instant): string {
+  return start > now
+    ? t('today.brief.gap', { time: digits(clockTimeOf(start)) })
+    : t('today.brief.freeUntil', { time: digits(clockTimeOf(end)) });
+}
 
 interface DayFacts {
   brief: Brief;
@@ -32,11 +34,7 @@ interface DayFacts {
 export function daySentences(words: Words, { brief, mood, next, gap, now, today }: DayFacts): [string, string] {
   const { t } = words;
   const standing = briefSentence(words, brief);
-  if (mood === 'busy') {
-    if (!gap) return [standing, ''];
-    const freeUntil = t('today.brief.freeUntil', { time: words.digits(clockTimeOf(gap.end)) });
-    return [standing, gap.start > now ? gapSentence(words, gap.start) : freeUntil];
-  }
+  if (mood === 'busy') return [standing, gap ? gapSentence(words, gap, now) : ''];
   const opening = mood === 'empty' ? standing : t(`today.brief.${mood}`);
   if (brief.late.length) return [opening, standing];
   if (!next) return [opening, t('today.brief.nothingNext')];

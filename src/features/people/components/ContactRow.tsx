@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
+import { useLargeText, useWords } from '@/components/Appearance';
 import { Avatar } from '@/components/Avatar';
 import { Row } from '@/components/Row';
 import type { Person } from '@/domain/records';
@@ -9,6 +9,7 @@ import type { Person } from '@/domain/records';
 export function ContactRow({ person: { id, name, phone, email } }: { person: Person }): ReactElement {
   const { t, quote } = useWords();
   const navigation = useNavigation();
+  const largeText = useLargeText();
   // A number has no letter to give it a direction, so it is isolated as left-to-right.
   const details = [phone && `\u2066${phone}\u2069`, email && quote(email)].filter(Boolean).join('\n');
   return (
@@ -16,7 +17,7 @@ export function ContactRow({ person: { id, name, phone, email } }: { person: Per
       title={name}
       typed
       hint={details || t('people.addContact')}
-      leading={<Avatar name={name} />}
+      leading={largeText ? undefined : <Avatar name={name} />}
       onPress={() => navigation.navigate('EditPerson', { id })}
     />
   );

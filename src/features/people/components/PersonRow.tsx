@@ -6,7 +6,6 @@ import { Span, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { Balance } from '@/domain/personRecord';
 import { DIRECTIONS, type Person } from '@/domain/records';
-import { DOT } from '@/i18n/wording/dates';
 import { percentText } from '@/i18n/wording/people';
 import { DIRECTION_HUE } from '@/theme/colors';
 import { space } from '@/theme/metrics';
@@ -49,7 +48,7 @@ export function PersonRow({ person, balance, onPress }: Props): ReactElement {
         <Text variant="caption" tone="muted">
           {counts.map(({ text, tone }, index) => (
             <Fragment key={index}>
-              {index > 0 && DOT}
+              {index > 0 && t('common.comma')}
               <Span tone={tone}>{text}</Span>
             </Fragment>
           ))}

@@ -7,7 +7,6 @@ import { Chip } from '@/components/Chip';
 import { Row } from '@/components/Row';
 import { isAwaited, oldestAwaited, type Wait } from '@/domain/brief';
 import { useCore } from '@/hooks/useCore';
-import { DOT } from '@/i18n/wording/dates';
 import { waitText } from '@/i18n/wording/today';
 
 export function LongestWait({ wait }: { wait: Wait }): ReactElement | null {
@@ -25,7 +24,7 @@ export function LongestWait({ wait }: { wait: Wait }): ReactElement | null {
         <Row
           title={person.name}
           typed
-          hint={waitText(words, wait) + DOT + t('today.open', { count: awaited.length })}
+          hint={waitText(words, wait) + t('common.comma') + t('today.open', { count: awaited.length })}
           leading={<Avatar name={person.name} />}
           onPress={() => navigation.navigate('Person', { id: person.id })}
           trailing={

@@ -52,14 +52,18 @@ export function TodayScreen(): ReactElement {
   const part = useCore(({ now }) => partOfDay(new Date(now).getHours()));
   const largeText = useLargeText();
   const twoColumns = useWindowDimensions().width >= TWO_COLUMNS_FROM && !largeText;
+  // The header does not scroll, so with large text it keeps to what fits on two lines.
+  const dateStyle = largeText ? 'short' : 'long';
   return (
     <Screen
       kind="tab"
       wide={twoColumns}
-      overline={date(today, { weekday: 'long', month: 'long' })}
+      overline={date(today, { weekday: dateStyle, month: dateStyle })}
       title={t(`today.greeting.${part}`)}
       actions={
-        <RoundButton label={t('review.title')} glyph={ChartColumn} onPress={() => navigation.navigate('Review')} />
+        !largeText && (
+          <RoundButton label={t('review.title')} glyph={ChartColumn} onPress={() => navigation.navigate('Review')} />
+        )
       }
       floating={<AddButton label={t('item.add')} onPress={() => navigation.navigate('Capture')} />}
     >

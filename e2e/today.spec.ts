@@ -1,0 +1,125 @@
+import { addDays } from '../src/domain/days';
+import { doneAt, inRiyadh, TodayPage, typicalDay } from './pages/TodayPage';
+import { anItem, expect, test } from './support/fixtures';
+
+/** Sixty late, thirty due today and sixty ahead. */
+const crowdedDay = () => ({
+  item: Array.from({ length: 150 }, (_, index) =>
+    anItem({
+      title: `Task ${index}`,
+      direction: index % 2 ? 'i_owe' : 'owed_to_me',
+      dueAt: addDays('2027-01-04', Math.floor(index / 30)),
+    }),
+  ),
+});
+
+for (const language of ['en', 'ar'] as const) {
+  test.describe(language, () => {
+    test('an empty day is calm and says what to do', async ({ app }) => {
+      await app.start({ language });
+      await new TodayPage(app).expectRings([0, 0], [0, 0], [0, 0]);
+      await expect(app.text(app.t('today.brief.nothingNext'))).toBeVisible();
+      await app.expectAccessible();
+    });
+
+    test('a typical day has its rings, its brief and the longest wait', async ({ app }) => {
+      await app.start({ language, records: typicalDay(language) });
+      const today = new TodayPage(app);
+      await today.expectRings([2, 4], [1, 2], [1, 3]);
+      await expect(
+        app.text({ en: '1 to deliver, 1 to collect and 1 late.', ar: 'وعد عليك، ووعد لك ووعد متأخر.' }[language]),
+      ).toBeVisible();
+      await expect(app.button({ en: /^Priya, 12 days/, ar: /^نورة, 12 يومًا/ }[language])).toBeVisible();
+      await expect(today.section(app.t('calendar.tomorrow'), 1)).toBeVisible();
+      await app.expectAccessible();
+    });
+
+    test('a finished day says so, and what comes next', async ({ app }) => {
+      const item = [anItem({ dueAt: '2027-01-06', ...doneAt('2027-01-06T09:00') }), anItem({ dueAt: '2027-01-10' })];
+      await app.start({ language, records: { item } });
+      await new TodayPage(app).expectRings([1, 1], [1, 1], [0, 0]);
+      const next = app.t('today.brief.next', { count: 1, day: { en: 'Sunday', ar: 'الأحد' }[language] });
+      await expect(app.text(`${app.t('today.brief.finished')} ${next}`)).toBeVisible();
+      await app.expectAccessible();
+    });
+
+    test('a day off shows what falls before work starts again', async ({ app }) => {
+      await app.start({ language, time: '2027-01-08T18:00', records: { item: [anItem({ dueAt: '2027-01-09' })] } });
+      await expect(app.text(app.t('today.greeting.evening'))).toBeVisible();
+      await expect(app.text(app.t('today.brief.dayOff'))).toBeVisible();
+      await expect(new TodayPage(app).section(app.t('today.daysOff'), 1)).toBeVisible();
+      await app.expectAccessible();
+    });
+
+    test('a day of 150 items folds, and catches up with one Undo', async ({ app, page }) => {
+      await app.start({ language, records: crowdedDay() });
+      const today = new TodayPage(app);
+      await today.expectRings([0, 30], [0, 45], [0, 45]);
+      await expect(app.text(/^Task \d+$/)).toHaveCount(13);
+      await app.expectAccessible();
+
+      await page.getByRole('button', { name: app.t('today.catchUp.invitation', { total: 60 }) }).click();
+      await page.getByRole('checkbox', { name: app.t('today.catchUp.selectAll') }).click();
+      await app.expectAccessible();
+      await app.button(app.t('today.catchUp.move')).click();
+      await page
+        .getByRole('dialog')
+        .getByRole('button', { name: app.t('calendar.tomorrow') })
+        .click();
+      await app.button(app.t('today.catchUp.backToToday')).click();
+      await expect(app.text(app.t('today.moved', { count: 60 })).first()).toBeVisible();
+      await today.expectRings([0, 30], [0, 15], [0, 15]);
+      await app.button(app.t('common.undo')).click();
+      await today.expectRings([0, 30], [0, 45], [0, 45]);
+    });
+  });
+}
+
+test('finishing fills and closes a ring, while a snooze is only noted', async ({ app, page }) => {
+  await app.start({ records: typicalDay('en') });
+  const today = new TodayPage(app);
+  await today.snooze('Site photos');
+  await expect(app.text('1 moved')).toBeVisible();
+  await expect(page.getByTestId('spark')).toHaveCount(0);
+
+  await today.finish('Send the board deck');
+  await today.expectRings([3, 3], [2, 2], [1, 2]);
+  await expect(page.getByTestId('spark').first()).toBeAttached();
+  await app.button('Undo').click();
+
+  await today.ring('iOwe', 1, 2).click();
+  await expect(today.section('Still open', 1)).toBeVisible();
+  await expect(app.button('Reopen: Book the meeting room')).toBeVisible();
+});
+
+test('the brief names the next free gap, and turns over at midnight', async ({ app, page }) => {
+  await app.start({ records: typicalDay('en') });
+  const meeting = { start: inRiyadh('2027-01-06T09:00'), end: inRiyadh('2027-01-06T12:00') };
+  await page.waitForFunction(() => window.standIns.calendar);
+  await page.evaluate((event) => {
+    Object.assign(window.standIns.calendar.system, { permission: 'granted', events: [event] });
+    return window.standIns.core.wake('resume');
+  }, meeting);
+  await expect(app.text('Your next free gap is at 12:00.')).toBeVisible();
+
+  await page.clock.fastForward('14:01:00');
+  await expect(app.text('Thursday 7 January')).toBeVisible();
+  await new TodayPage(app).expectRings([0, 1], [0, 2], [0, 2]);
+});
+
+test('Today fits 320 points at twice the text size, and takes two columns on a tablet', async ({ app, page }) => {
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await app.start({ records: typicalDay('en') });
+  const today = new TodayPage(app);
+  const [ring, late] = [await today.ring('dueToday', 2, 4).boundingBox(), await today.section('Late', 1).boundingBox()];
+  expect(late.x).toBeGreaterThan(ring.x + ring.width);
+
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.install({ textScale: 2 });
+  await today.snooze('Site photos');
+  const edges = await page
+    .getByRole('main')
+    .getByRole('button')
+    .evaluateAll((all) => all.map((each) => each.getBoundingClientRect().right));
+  expect(Math.max(...edges)).toBeLessThanOrEqual(320);
+});

@@ -1,0 +1,51 @@
+import fc from 'fast-check';
+import { SEEDED } from '@/testing/clock';
+import { personFaults } from './contactDetails';
+import { messageLink } from './messageLinks';
+
+const message = { subject: 'A\nB', body: 'x & y\n?' };
+const link = (channel, phone, email = null) => messageLink(channel, message, { phone, email });
+
+test.each(['+966 50 123-4567', '00966501234567', '\u202a+٩٦٦ (0)٥٠١٢٣٤٥٦٧\u202c'])(
+  'WhatsApp gets bare digits from %s',
+  (phone) => {
+    expect(link('whatsApp', phone)).toEqual({
+      url: 'whatsapp://send?phone=966501234567&text=x%20%26%20y%0A%3F',
+      missing: null,
+    });
+  },
+);
+
+test('a link with no usable recipient says what is missing', () => {
+  expect(link('whatsApp', '050 123 4567').missing).toBe('countryCode');
+  expect(link('sms', '050 123 4567').url).toMatch(/^sms:0501234567\?/);
+  expect(link('sms', '1&body=other')).toEqual({ url: 'sms:?&body=x%20%26%20y%0A%3F', missing: 'phone' });
+  expect(messageLink('mail', message, undefined).missing).toBe('email');
+});
+
+test('an address or subject cannot add a mail header', () => {
+  expect(link('mail', null, 'sam?bcc=x@example.com').url).toBe(
+    'mailto:sam%3Fbcc%3Dx@example.com?subject=A%20B&body=x%20%26%20y%0D%0A%3F',
+  );
+});
+
+test('any text arrives as it was written', () => {
+  fc.assert(
+    fc.property(fc.string({ unit: 'grapheme' }), (body) => {
+      const { url } = messageLink('whatsApp', { subject: '', body }, undefined);
+      expect([...new URL(url).searchParams]).toEqual([['text', body]]);
+    }),
+    SEEDED,
+  );
+  expect(messageLink('sms', { subject: '', body: '😀\ud83d' }, undefined).url).toBe('sms:?&body=%F0%9F%98%80%EF%BF%BD');
+});
+
+test('a person needs a name, and any phone or email must be usable', () => {
+  expect(personFaults({ name: 'Sam', phone: ' ', email: ' sam@example.com ' })).toEqual({});
+  expect(personFaults({ name: ' ', phone: 'call me', email: 'a@b.c, d@e.f' })).toEqual({
+    name: 'nameMissing',
+    phone: 'phoneInvalid',
+    email: 'emailInvalid',
+  });
+  expect(personFaults({ name: 'x'.repeat(81), phone: '', email: '' })).toEqual({ name: 'nameTooLong' });
+});
