@@ -86,7 +86,12 @@ function actionsIn(folder: string): InboxAction[] {
 export function play(stories: Story[]): (Story & Played)[] {
   const prepared = stories.map((story) => ({ story, folder: prepare(story) }));
   const input = prepared.map(({ story: { steps, moments }, folder }) => ({ folder, steps, moments, counts: COUNTS }));
-  const output = execFileSync(program, { input: JSON.stringify(input), encoding: 'utf8', maxBuffer: 2 ** 28 });
+  const output = execFileSync(program, {
+    input: JSON.stringify(input),
+    encoding: 'utf8',
+    maxBuffer: 2 ** 28,
+    timeout: 120_000,
+  });
   const results = JSON.parse(output) as Played[];
   return prepared.map(({ story, folder }, index) => ({
     ...story,
