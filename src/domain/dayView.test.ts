@@ -17,7 +17,12 @@ test.each([
   ['dayOff', FRIDAY, [dueOn(WEDNESDAY)], []],
   ['busy', FRIDAY, [dueOn(FRIDAY)], []],
 ])('the mood is %s on %s', (mood, day, open, done) => {
-  expect(moodOf(briefFor(open, day), ringsFor(open, done, day), day, DEFAULT_SETTINGS)).toBe(mood);
+  expect(moodOf(briefFor(open, day), ringsFor(open, done, day), 0, day, DEFAULT_SETTINGS)).toBe(mood);
+});
+
+test('a day whose last items were moved away is not called finished', () => {
+  const rings = ringsFor([], [doneOn(WEDNESDAY)], WEDNESDAY);
+  expect(moodOf(briefFor([], WEDNESDAY), rings, 1, WEDNESDAY, DEFAULT_SETTINGS)).toBe('putOff');
 });
 
 test('the greeting follows the hour', () => {

@@ -11,10 +11,11 @@ const WEEK_DAYS = 7;
 const MOST_LATE_SHOWN = 4;
 const LATE_SHOWN_WHEN_FOLDED = 3;
 
-export type DayMood = 'busy' | 'finished' | 'dayOff' | 'empty';
+export type DayMood = 'busy' | 'finished' | 'putOff' | 'dayOff' | 'empty';
 
-export function moodOf({ late, today }: Brief, rings: Rings, day: Day, week: WorkingWeek): DayMood {
+export function moodOf({ late, today }: Brief, rings: Rings, moved: number, day: Day, week: WorkingWeek): DayMood {
   if (today.length) return 'busy';
+  if (!late.length && moved) return 'putOff';
   if (!late.length && RING_NAMES.some((name) => rings[name].done > 0)) return 'finished';
   if (!isWorkingDay(day, week)) return 'dayOff';
   return late.length ? 'busy' : 'empty';

@@ -24,6 +24,7 @@ export const today = {
     gap: 'أقرب وقت فراغ عند {{time}}.',
     freeUntil: 'وقتك متاح حتى {{time}}.',
     finished: 'أنجزت كل وعود اليوم.',
+    putOff: 'لم يبقَ شيء لليوم.',
     dayOff: 'اليوم عطلتك.',
     ...forms(
       'next',

@@ -10,6 +10,7 @@ export const today = {
     gap: 'Your next free gap is at {{time}}.',
     freeUntil: 'You are free until {{time}}.',
     finished: 'All done for today.',
+    putOff: 'Nothing is left for today.',
     dayOff: 'It’s your day off.',
     next_one: 'Next up: one promise, due {{day}}.',
     next_other: 'Next up: {{count}} promises, due {{day}}.',

@@ -21,11 +21,11 @@ function Burst({ closed, reach }: { closed: RingName[]; reach: number }): ReactE
     void glide(progress, 1, BURST_MS);
   }, [closed, navigation, progress]);
 
-  const opacity = progress.interpolate({ inputRange: [0, 0.5, 0.9, 1], outputRange: [0, 1, 1, 0] });
+  const opacity = progress.interpolate({ inputRange: [0, 0.4, 0.95, 1], outputRange: [0, 1, 1, 0] });
   return Array.from({ length: SPARKS }, (_, index) => {
     const distance = progress.interpolate({
       inputRange: [0, 1],
-      outputRange: [reach * 0.6, reach + (index % 2 ? 7 : 13)],
+      outputRange: [reach, reach + (index % 2 ? 8 : 14)],
     });
     const backgroundColor = colors[RING_HUES[closed[index % closed.length] ?? 'dueToday']];
     const transform = [{ rotate: `${(360 * index) / SPARKS}deg` }, { translateY: distance }];

@@ -5,7 +5,7 @@ import { useLargeText, useWords } from '@/components/Appearance';
 import { Card } from '@/components/Card';
 import { RING_NAMES } from '@/domain/rings';
 import { radius, space } from '@/theme/metrics';
-import { useMovedCount, type TodayModel } from '../hooks/useToday';
+import type { TodayModel } from '../hooks/useToday';
 import { BriefOpening } from './BriefOpening';
 import { RingLabel } from './RingLabel';
 import { RingStack } from './RingStack';
@@ -15,14 +15,13 @@ const NARROW = 360;
 
 export function RingsCard({ model }: { model: TodayModel }): ReactElement {
   const { t } = useWords();
-  const { today, rings, mood, pastWeek } = model;
-  const moved = useMovedCount(today);
+  const { today, rings, moved, mood, pastWeek } = model;
   const stacked = useLargeText();
   const narrow = useWindowDimensions().width < NARROW && !stacked;
   return (
     <Card style={styles.card}>
       <View style={[styles.top, !stacked && styles.across, narrow && styles.tight]}>
-        <RingStack key={today} rings={rings} size={narrow ? 112 : 148} finished={mood === 'finished' && !moved} />
+        <RingStack key={today} rings={rings} size={narrow ? 112 : 148} finished={mood === 'finished'} />
         <View style={stacked ? styles.whole : styles.fill}>
           {RING_NAMES.map((name) => (
             <RingLabel

@@ -19,31 +19,30 @@ export interface TodayModel {
   today: Day;
   rings: Rings;
   brief: Brief;
+  /** How many items were put off from today. */
+  moved: number;
   mood: DayMood;
   pastWeek: DayRing[];
   ahead: DaysAhead;
 }
 
-/** All from memory, so a tick shows as soon as it is saved. */
+/** The rings and the brief come from memory, so a tick shows as soon as it is saved. */
 export function useToday(): TodayModel {
   const today = useCore((state) => state.today);
   const open = useCore((state) => state.open);
   const done = useCore((state) => state.done);
   const settings = useCore((state) => state.settings);
+  const { data: moves } = useStored(['moves', today], () => readMovesSince(core, today));
+  const moved = moves ? countMovedOff(open, moves, today) : 0;
   const brief = briefFor(open, today);
   const rings = ringsFor([...brief.late, ...brief.today], done, today);
   return {
     today,
     rings,
     brief,
-    mood: moodOf(brief, rings, today, settings),
+    moved,
+    mood: moodOf(brief, rings, moved, today, settings),
     pastWeek: pastWeekRings(open, done, today),
     ahead: daysAhead(open, brief, today, settings),
   };
-}
-
-export function useMovedCount(today: Day): number {
-  const open = useCore((state) => state.open);
-  const { data: moves } = useStored(['moves', today], () => readMovesSince(core, today));
-  return moves ? countMovedOff(open, moves, today) : 0;
 }
