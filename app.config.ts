@@ -13,6 +13,9 @@ import { DARK, LIGHT } from './src/theme/colors';
 
 const { CFBundleDisplayName: name, ...permissionReasons } = SYSTEM_TEXT.en.ios;
 
+// The iOS widgets' plugin warns of a missing Apple team, which a browser does not need.
+const forWeb = process.argv.includes('--web') || process.argv.includes('web');
+
 const config: ExpoConfig = {
   name,
   slug: 'promises',
@@ -77,7 +80,7 @@ const config: ExpoConfig = {
     ],
     '@config-plugins/react-native-blob-util',
     '@config-plugins/react-native-pdf',
-    '@bacons/apple-targets',
+    ...(forWeb ? [] : ['@bacons/apple-targets']),
   ],
 };
 
