@@ -1,5 +1,5 @@
 import { findCues, mainCue } from './cues/mainCue';
-import { chain, isWord, splitIntoTokens, tokensOf, type Span, type Token } from './grammar/tokens';
+import { chain, isWord, tokenise, tokensOf, type Span, type Token } from './grammar/tokens';
 import { startsAt } from './grammar/phrases';
 import { readSentence, type SentenceReading } from './readSentence';
 import type { Setting } from './types';
@@ -61,7 +61,7 @@ function readMessage(sentences: Token[][], setting: Setting): SentenceReading {
 
 /** Reads a short text whole, and a long one by its promise sentence. */
 export function readText(text: string, setting: Setting): SentenceReading & { isExcerpt: boolean } {
-  const whole = chain(splitIntoTokens(text));
+  const whole = tokenise(text);
   const tokens = tokensOf(whole);
   if (tokens.length <= LONGEST_SENTENCE && tokens.filter(isWord).length <= LONGEST_PROMISE) {
     return { ...readSentence(whole, setting), isExcerpt: false };

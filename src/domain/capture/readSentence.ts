@@ -1,6 +1,6 @@
 import type { Urgency } from '../records';
-import { isCueWording, type FoundCue } from './cues/cue';
-import { findCues, mainCue, partyOfCues } from './cues/mainCue';
+import { isCueWording, type Cue } from './cues/cue';
+import { cuesOfPromise, findCues, mainCue, partyOfCues } from './cues/mainCue';
 import { chain, covers, tokensOf, type Span } from './grammar/tokens';
 import { findMentions, likeliestParty } from './people/choosePerson';
 import type { Mention } from './people/mentions';
@@ -10,12 +10,11 @@ import type { Setting } from './types';
 import { chooseDue } from './when/chooseDue';
 import { findWhenPhrases } from './when/phrases';
 import type { DueMoment } from './when/resolve';
-import { opensClause } from './words/wordClasses';
 
 export interface SentenceReading extends DueMoment {
   title: string;
   person: Mention | undefined;
-  cue: FoundCue['value'] | undefined;
+  cue: Cue | undefined;
   urgency: Urgency;
 }
 
@@ -39,18 +38,8 @@ export function readSentence(sentence: Span, setting: Setting): SentenceReading 
     cues.map(({ value }) => value.party?.mention).find(Boolean);
 
   const { day, time, spans } = chooseDue(whens, { cues, main, setting });
-  const isAboutThePromise = ({ value, first }: FoundCue): boolean => {
-    const named = value.party?.mention;
-    const leadsUp = Boolean(value.spoken) && main !== undefined && first.start <= main.first.start;
-    return (
-      (value.direction === main?.value.direction ||
-        leadsUp ||
-        (value.weight === 'hint' && !named && opensClause(first))) &&
-      (!named || named.name === person?.name || leadsUp)
-    );
-  };
   const title = buildTitle(tokens, {
-    cues: cues.filter(isAboutThePromise),
+    cues: cuesOfPromise(cues, main, person),
     dropped: [...urgencies, ...fillers, ...spans],
     person,
   });

@@ -1,10 +1,15 @@
 import type { Direction } from '../../records';
-import { NO_MATCH, type Match } from '../grammar/phrases';
+import type { Match } from '../grammar/phrases';
 import type { Found, Term } from '../grammar/terms';
 import { covers, type Span, type Token } from '../grammar/tokens';
 import type { Party } from '../people/party';
 import type { ArabicVerb } from '../words/arabicVerbs';
 import { isPause } from '../words/wordClasses';
+
+export interface CueVerb {
+  word: Token;
+  reading: ArabicVerb;
+}
 
 /** Words that say who owes whom. They leave the title. */
 export interface Cue {
@@ -20,7 +25,7 @@ export interface Cue {
   /** Words inside the cue that stay in the title. */
   kept?: Span;
   /** An Arabic verb that carries the cue. The title rewords it. */
-  verb?: { word: Token; reading: ArabicVerb };
+  verb?: CueVerb;
 }
 
 export type FoundCue = Found<Cue>;
@@ -41,6 +46,8 @@ export const theirs = (weight: Cue['weight'], details?: Details): Cue => ({
   ...details,
 });
 
+export const only = (word: Token): Span => ({ first: word, next: word.next });
+
 const LONGEST_THING = 9;
 
 /** What is promised, where it stands inside a cue: "need *the schedule* from Vikram". */
@@ -49,5 +56,5 @@ export const thing: Term<Span> = (first) => {
   for (let last = first; !isPause(last) && matches.length < LONGEST_THING; last = last.next) {
     matches.push({ value: { first, next: last.next }, next: last.next });
   }
-  return matches.length > 0 ? matches : NO_MATCH;
+  return matches;
 };

@@ -4,11 +4,19 @@ import type { Span } from '../grammar/tokens';
 import type { Mention } from '../people/mentions';
 import type { Setting } from '../types';
 import { links } from '../vocabulary';
-import { arabicCue } from './arabic';
+import { hasConjunction, opensClause } from '../words/wordClasses';
+import { actionCue } from './arabic/actions';
+import { debtCue } from './arabic/debts';
+import { requestCue } from './arabic/requests';
+import { speechCue } from './arabic/speech';
 import type { FoundCue } from './cue';
-import { englishCue } from './english';
+import { myCue } from './english/mine';
+import { theirCue } from './english/theirs';
 
-const cue = oneOf(englishCue, arabicCue);
+const english = oneOf(theirCue, myCue);
+const arabic = oneOf(speechCue, requestCue, actionCue, debtCue);
+// The order settles ties: "Bill to sign" names who acts.
+const cue = oneOf(english, arabic);
 
 /** Finds the cues, leaving out those of a condition or reason: "…if he will not answer". */
 export const findCues = (sentence: Span, setting: Setting): FoundCue[] =>
@@ -37,4 +45,17 @@ export function partyOfCues(cues: FoundCue[], main: FoundCue | undefined): Menti
     other.value.direction === main.value.direction ||
     (Boolean(other.value.spoken) && other.first.start < main.first.start);
   return namedBy(main) ?? cues.filter(leadsUp).map(namedBy).find(Boolean);
+}
+
+/** The cues that leave the title: the main one, and those that only repeat it or lead up to it. */
+export function cuesOfPromise(cues: FoundCue[], main: FoundCue | undefined, person: Mention | undefined): FoundCue[] {
+  return cues.filter((other) => {
+    const { value, first } = other;
+    if (!main || other === main || (value.spoken && first.start < main.first.start)) return true;
+    // A guess at a second verb would clip a noun that only looks like one.
+    if (value.verb && !value.verb.reading.known && value.verb.word === first && !hasConjunction(first)) return false;
+    const named = namedBy(other);
+    if (value.direction === main.value.direction) return !named || named.name === person?.name;
+    return value.weight === 'hint' && !named && opensClause(first);
+  });
 }

@@ -56,7 +56,7 @@ function arabicForms(key: string): string[] {
   return /....ا$/.test(key) ? [...forms, `${key.slice(0, -1)}ي`, `${key.slice(0, -1)}ه`] : forms;
 }
 
-export function splitIntoTokens(text: string): Unlinked[] {
+function splitIntoTokens(text: string): Unlinked[] {
   const tokens: Unlinked[] = [];
   let end = -1;
   for (const match of text.matchAll(TOKEN)) {
@@ -90,6 +90,8 @@ export function chain(tokens: readonly Unlinked[]): Span {
   const next = link(edge(Infinity), last);
   return { first: head.next, next };
 }
+
+export const tokenise = (text: string): Span => chain(splitIntoTokens(text));
 
 export function tokensOf({ first, next }: Span): Token[] {
   const tokens: Token[] = [];

@@ -1,24 +1,28 @@
 import { NO_MATCH, startsAt, type Match } from '../grammar/phrases';
 import { cached, longest, type Term } from '../grammar/terms';
 import { isWord, textOf, tokensOf, withoutPrefix, type Span, type Token } from '../grammar/tokens';
-import type { Setting, StoredPerson } from '../types';
+import type { Setting } from '../types';
 import { parties } from '../vocabulary';
 import { knownArabicVerb } from '../words/arabicVerbs';
 import { isBaseVerb } from '../words/englishVerbs';
 import { isCapitalised, isEverydayWord, isFunctionWord, isGivenName, isWordlikeName } from '../words/wordClasses';
-import { afterKunya, isListedName, isPrepositionLookalike, isUnknownWord, storedAt, withFamilyNames } from './names';
+import {
+  afterKunya,
+  isListedName,
+  isPrepositionLookalike,
+  isUnknownWord,
+  storedAt,
+  withFamilyNames,
+  type StoredMatch,
+} from './names';
 import { role, type RoleKind } from './roles';
 
 /** Words that may name a party. */
-export interface Mention extends Span {
+export interface Mention extends Span, StoredMatch {
   /** `wordlike` is a name that is also a word; `unknown` is a word that no list has. */
   kind: 'name' | 'wordlike' | 'unknown' | RoleKind;
   /** As typed, without an attached preposition. */
   name: string;
-  /** The stored people who fit, those with exactly this name first. */
-  fits: StoredPerson[];
-  /** The one of them that it means, if that is clear. */
-  stored?: StoredPerson;
   /** The attached preposition: ل، ب or ع. */
   preposition: string;
 }
@@ -27,24 +31,17 @@ type Reading = Pick<Mention, 'kind' | 'next'> & Partial<Pick<Mention, 'first' | 
 
 function storedReading(first: Token, { people }: Setting): Reading | undefined {
   const match = storedAt(first, people);
-  if (!match || isPrepositionLookalike(first)) return undefined;
-  const isOneWord = match.next === first.next;
+  if (!match || isPrepositionLookalike(first) || (first.key === 'it' && first.raw !== 'IT')) return undefined;
+  const { value, next } = match;
+  if (next !== first.next) {
+    // Keys have no spaces, so "to M" must not find Tom.
+    const startsName = isWordlikeName(first.key) || startsAt(parties.kunya, first) || startsAt(parties.article, first);
+    return startsName || !isFunctionWord(first) ? { ...value, kind: 'name', next } : undefined;
+  }
+  if (first.key === 'it' || startsAt(parties.team, first)) return { ...value, kind: 'team', next };
   const isAlsoWord =
     isWordlikeName(first.key) || isFunctionWord(first) || isBaseVerb(first) || isEverydayWord(first.key);
-  if (
-    isAlsoWord &&
-    !isOneWord &&
-    isFunctionWord(first) &&
-    !isWordlikeName(first.key) &&
-    first.key !== 'ام' &&
-    !startsAt(parties.article, first)
-  )
-    return undefined;
-  const { value: fits, exact, next } = match;
-  const isTeam = isOneWord && (first.key === 'it' || startsAt(parties.team, first));
-  const kind = isTeam ? 'team' : isOneWord && isAlsoWord && !isGivenName(first.key) ? 'wordlike' : 'name';
-  if (first.key === 'it' && first.raw !== 'IT') return undefined;
-  return { kind, next, fits, stored: exact === 1 || fits.length === 1 ? fits[0] : undefined };
+  return { ...value, kind: isAlsoWord && !isGivenName(first.key) ? 'wordlike' : 'name', next };
 }
 
 /** A personal name, stored or not. A stored "Sara" is not the "Sara Qasim" of the text. */

@@ -57,15 +57,27 @@ export function isPrepositionLookalike(word: Token): boolean {
 export const isListedName = (word: Token): boolean =>
   (isGivenName(word.key) || isWordlikeName(word.key)) && !isPrepositionLookalike(word) && !knownArabicVerb(word);
 
+export interface StoredMatch {
+  /** The stored people who fit, those with exactly this name first. */
+  fits: StoredPerson[];
+  /** The one of them that the name means, if that is clear. */
+  stored?: StoredPerson;
+}
+
 /** The longest stored name that starts here. */
-export function storedAt(first: Token, people: PeopleIndex): (Match<StoredPerson[]> & { exact: number }) | undefined {
-  let found: (Match<StoredPerson[]> & { exact: number }) | undefined;
+export function storedAt(first: Token, people: PeopleIndex): Match<StoredMatch> | undefined {
+  let found: Match<StoredMatch> | undefined;
   let key = '';
   for (let word = first, count = 0; word.kind !== 'edge' && count < LONGEST_NAME; word = word.next, count++) {
     if (word.kind === 'mark' && !/[.'-]/.test(word.key)) break;
     key += namePart(word);
     const entry = word.kind === 'mark' ? undefined : people.get(key);
-    if (entry) found = { value: [...entry.exact, ...entry.partial], exact: entry.exact.length, next: word.next };
+    if (!entry) continue;
+    const fits = [...entry.exact, ...entry.partial];
+    found = {
+      value: { fits, stored: entry.exact.length === 1 || fits.length === 1 ? fits[0] : undefined },
+      next: word.next,
+    };
   }
   return found;
 }

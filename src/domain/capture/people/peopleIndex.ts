@@ -1,5 +1,5 @@
 import { longest } from '../grammar/terms';
-import { chain, splitIntoTokens, tokensOf, type Token } from '../grammar/tokens';
+import { tokenise, tokensOf, type Token } from '../grammar/tokens';
 import { startsAt } from '../grammar/phrases';
 import type { PeopleIndex, StoredPerson } from '../types';
 import { parties } from '../vocabulary';
@@ -10,7 +10,7 @@ import { isPartyHead } from './roles';
 export const namePart = ({ kind, key }: Token): string => (kind === 'mark' ? '' : key.replace(/^(ابي|ابا|بو)$/, 'ابو'));
 
 function keysOf(name: string): { exact: string; partial: string[] } {
-  const whole = chain(splitIntoTokens(name));
+  const whole = tokenise(name);
   const exact = tokensOf(whole).map(namePart).join('');
   const title = longest([...parties.honorific(whole.first), ...parties.article(whole.first)]);
   const first = title && title.next.kind !== 'edge' ? title.next : whole.first;

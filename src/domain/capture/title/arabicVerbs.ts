@@ -1,19 +1,17 @@
-import type { Cue } from '../cues/cue';
+import type { CueVerb } from '../cues/cue';
 import { startsAt } from '../grammar/phrases';
 import { withoutPrefix, type Token } from '../grammar/tokens';
 import { links } from '../vocabulary';
 import { knownArabicVerb } from '../words/arabicVerbs';
 import { isContent, isPause } from '../words/wordClasses';
 
-type Verb = NonNullable<Cue['verb']>;
-
 const PREPOSITIONS = [links.towards, links.onBehalf, links.about, links.placeLead];
 
-const conjunctionOf = ({ word, reading }: Verb): string =>
+const conjunctionOf = ({ word, reading }: CueVerb): string =>
   /^[وف]/.test(word.key) && word.key.indexOf(reading.stem.charAt(0), 1) > 0 ? word.key.charAt(0) : '';
 
 /** The verb without its future prefix: هبعت becomes أبعت. */
-function presentOf(verb: Verb): string {
+function presentOf(verb: CueVerb): string {
   const conjunction = conjunctionOf(verb);
   const bare = withoutPrefix(verb.word, conjunction.length);
   if (!/^[سهحب]/.test(bare.key) || bare.key.startsWith(verb.reading.stem)) return verb.word.raw;
@@ -25,7 +23,7 @@ function presentOf(verb: Verb): string {
   return conjunction + (lostItsAlif ? (verb.reading.firstPerson ? 'أ' : 'ي') : '') + raw;
 }
 
-function nounOf({ reading: { noun, object } }: Verb, next: Token | undefined): string {
+function nounOf({ reading: { noun, object } }: CueVerb, next: Token | undefined): string {
   if (noun.startsWith('ال')) return noun;
   const hasObject =
     next !== undefined &&
@@ -40,7 +38,7 @@ function nounOf({ reading: { noun, object } }: Verb, next: Token | undefined): s
  * How a title words a verb. One that carries the cue becomes its verbal noun (سأرسل العقد gives إرسال العقد), unless
  * a clause or another verb depends on it. A verb with no tense, as in لازم اكلم ماما, already reads as a task.
  */
-export function rewordVerb(verb: Verb, rest: Token[], leadsTitle: boolean): string {
+export function rewordVerb(verb: CueVerb, rest: Token[], leadsTitle: boolean): string {
   const { word, reading } = verb;
   const [next] = rest;
   const isFormal = word.previous.key === 'ان' || word.previous.key === 'بان';

@@ -49,6 +49,8 @@ const FUTURE_PREFIXES = 'سهحب';
 const PERSON_PREFIXES = 'انيت';
 // A plural ending, then an object pronoun, then "to" with its pronoun.
 const ENDINGS = /^(?:ون|وا|و)?(ني|نا|ها|هم|هو|كم|ه|ك)?(ل(?:ي|يا|نا|ه|و|ها|هم|هن|ك|كم))?$/;
+// The stems فعل، فعلل، فاعل and فعي, which few nouns share: not حقوق or بنود.
+const DIALECT_FUTURE = /^[بهح][^اوي](ا?[^اوي]{2}|[^اوي]{3}|ا?[^اوي]ي)(ل(ه|ها|هم|ك))?$/;
 const SHORTEST_STEM = 2;
 const UNLISTED = { noun: '', verbClass: 'other', object: '', known: false } as const;
 
@@ -149,7 +151,7 @@ export const bareStemVerbs = ({ key, raw }: Token): ArabicVerb[] =>
 export function guessedDialectVerb(token: Token): ArabicVerb | undefined {
   const { key } = token;
   const isNoun = isEverydayWord(key) || isBaNoun(key) || verbalNounClass(key) !== undefined;
-  if (!/^[بهح].{3,7}$/.test(key) || isNoun || isAnotherWord(token, key)) return undefined;
+  if (!DIALECT_FUTURE.test(key) || knownArabicVerb(token) || isNoun || isAnotherWord(token, key)) return undefined;
   return { ...UNLISTED, firstPerson: true, future: true, stem: key.slice(1), toMe: false };
 }
 

@@ -1,4 +1,4 @@
-/** The wording of the cues that say who owes whom. cues/english.ts puts the parties around them. */
+/** The wording of the cues that say who owes whom. The rules in cues/english put the parties around them. */
 
 export const ADVERBS =
   '(still|also|really|just|definitely|already|now|actually|finally|then|probably|apparently|totally|kindly)?';
@@ -48,3 +48,4 @@ export const I_EXPECT = `need|want|requested|asked for|ordered|(should|will|'ll)
 export const RESPONSES =
   'signature|sign -? off|approval|ok|answer|reply|response|feedback|comments|input|decision|confirmation|edits|review';
 export const I_MET = '(spoke|talked|chatted) (to|with)|met with?|called|rang|saw|emailed|texted|messaged|checked with';
+export const I_AM_OWED = "(i was|was|i 've been) (promised|owed)|(i 'm|im|i am) owed|owed to me";

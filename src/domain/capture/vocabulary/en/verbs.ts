@@ -57,3 +57,9 @@ export const VERBS_THAT_ARE_NOUNS = `
   estimate export file fix help interview invite invoice issue list loan lock log mail message offer order paint pitch plan
   post present print proof purchase quote record refund release rent repair reply report request research review scan
   schedule service sketch study supply test text transfer update visit water whatsapp work`;
+
+/** Before these, such a word is a command all the same. */
+export const AFTER_COMMAND = 'up back out off him them it to with';
+
+/** Chasing someone is the user's task, unless the sentence goes on to say what they owe. */
+export const CHASING_VERBS = 'chase nudge remind';

@@ -1,0 +1,64 @@
+import { phrases, wordSet } from '../../grammar/phrases';
+import { ahead, maybe, oneOf, rule, token, type Term } from '../../grammar/terms';
+import { party, source, subject, type Party } from '../../people/party';
+import * as say from '../../vocabulary/ar/cues';
+import { OWNED_NOUNS } from '../../vocabulary/ar/parties';
+import { arabicVerbs } from '../../words/arabicVerbs';
+import { mine, only, theirs, thing, type Cue } from '../cue';
+import { iWant, must, opening, remindMe, spoken, that, theyWant, topic } from './parts';
+import { iDo, theyDo, theyShallDo } from './verbs';
+
+const iWait = phrases(say.I_WAIT);
+const iSeek = oneOf(phrases(say.I_ASKED), iWant, iWait);
+const theySeek = oneOf(phrases(say.THEY_ASKED), theyWant, phrases(say.THEY_WAIT));
+const theyTaskMe = oneOf(phrases(say.THEY_TASKED_ME), phrases(say.THEY_WANT_ME));
+const fromMe = phrases(say.FROM_ME);
+const fromParty = oneOf(
+  rule`من عند? ${party}`((who) => who),
+  rule`منه|منها|منهم`((): Party => ({})),
+);
+const someone = maybe(party);
+const myPart = maybe(iDo);
+
+/** Cues in which one side asks, wants or waits, and so the other side owes. */
+export const requestCue: Term<Cue> = oneOf(
+  // ريم تبي مني، ريم تبي الملخص مني، المدير يبغى التقرير
+  rule`${subject} ${theySeek} ${fromMe} ${that} ${myPart}`((who, _, __, ___, action) =>
+    mine('explicit', spoken(who, action)),
+  ),
+  rule`${subject} ${theySeek} ${thing} ${fromMe}`((who, _, kept) => mine('explicit', { party: who, kept })),
+  rule`${topic} ${theySeek}`((who) => mine('plain', { party: who })),
+  // طلب مني ماجد، كلفني المدير، ينتظر المدير التقرير
+  rule`${theySeek} ${someone} ${fromMe} ${someone} ${that} ${myPart}`((_, before, __, after, ___, action) =>
+    mine('explicit', spoken(before ?? after, action)),
+  ),
+  rule`${maybe(subject)} ${theyTaskMe} ${someone} ${that} ${myPart}`((before, _, after, __, action) =>
+    mine('explicit', spoken(before ?? after, action)),
+  ),
+  rule`${opening} ينتظر|تنتظر|يريد|تريد|يحتاج|تحتاج ${source}`((_, who) => mine('plain', { party: who })),
+  // طلبت من عمر، مستني رد من هاني، كلفت ياسر
+  rule`${oneOf(iSeek, phrases('مطلوب|المطلوب'))} ${fromParty} ${that} ${maybe(theyDo)}`((_, who, __, action) =>
+    theirs('explicit', spoken(who, action)),
+  ),
+  rule`${iSeek} ${thing} ${fromParty}`((_, kept, who, { first }) => {
+    // بدي اخذ المفتاح من خالد is the user's own errand.
+    const isErrand = arabicVerbs(kept.first).some(({ firstPerson, known }) => firstPerson && known);
+    return !isErrand && first.key !== 'طالب' && theirs('explicit', { party: who, kept });
+  }),
+  rule`${phrases(say.I_TASKED)} ${party} (عن|على)? ${that} ${maybe(theyDo)}`((_, who, __, action) =>
+    theirs('explicit', spoken(who, action)),
+  ),
+  // محتاج توقيع المدير
+  rule`${iWant} ${token(wordSet(OWNED_NOUNS))} ${ahead(source)}`((_, word) => theirs('plain', { kept: only(word) })),
+  // بانتظار رد منى، ناطرة لارا تبعتلي
+  rule`${iWait} ${that}`(() => theirs('explicit')),
+  rule`${iWait} ${that} ${subject} ${that} ${theyShallDo}`((_, __, who, ___, verb) =>
+    theirs('explicit', { party: who, verb }),
+  ),
+  rule`${iWait} ${party}`((_, who) => who.mention?.kind !== 'unknown' && theirs('explicit', { party: who })),
+  // With no verb after them, these only leave the title. علي and أبي may be people.
+  rule`لازم|يجب أن?|بدي`(() => mine('hint')),
+  rule`${opening} عندي|عندنا`(() => mine('hint')),
+  rule`${remindMe}`((_, { first }) => first.key !== 'تذكير' && mine('hint')),
+  rule`${opening} ${oneOf(must, iWant)}`((_, __, { first }) => !/^(علي|ابي|ممكن)$/.test(first.key) && mine('hint')),
+);

@@ -1,0 +1,62 @@
+import { phrases } from '../../grammar/phrases';
+import { maybe, oneOf, rule, token, type Term } from '../../grammar/terms';
+import { party, subject, toParty } from '../../people/party';
+import * as say from '../../vocabulary/ar/cues';
+import { mine, theirs, type Cue } from '../cue';
+import { opening, spoken, that, theySaid, topic } from './parts';
+import { iDo, iShallDo, theyShallDo, verb } from './verbs';
+
+const iPromised = phrases(say.I_OR_SHE_PROMISED);
+const promisedMe = phrases(say.PROMISED_ME);
+const hePromised = phrases(say.HE_PROMISED);
+const iSaid = phrases(say.I_SAID);
+const addressee = oneOf(toParty, party);
+const theirPart = maybe(theyShallDo);
+
+/** Cues that report a promise or something said. */
+export const speechCue: Term<Cue> = oneOf(
+  // نورة وعدتني تجيب، ليلى وعدت بإرسال
+  rule`${subject} (كان|كانت)? ${oneOf(promisedMe, hePromised, iPromised)} ${that} ${theirPart}`(
+    (who, _, __, action, { first }) => !first.next.key.startsWith('اتفق') && theirs('explicit', spoken(who, action)),
+  ),
+  // وعدني ياسر، تعهد سامر
+  rule`${promisedMe} ${maybe(party)} ${that} ${theirPart}`((_, who, __, action) =>
+    theirs('explicit', spoken(who, action)),
+  ),
+  rule`${hePromised} ${party} ${that} ${theirPart}`((_, who, __, action) => theirs('explicit', spoken(who, action))),
+  rule`وعد من ${party}`((who) => theirs('explicit', spoken(who))),
+  rule`وعد ${toParty}`((who) => mine('explicit', spoken(who))),
+  rule`عطيت|أعطيت|اديت ${maybe(addressee)} كلمة|كلمتي|وعد|وعدا ${that} ${maybe(iDo)}`((who, _, action) =>
+    mine('explicit', spoken(who, action)),
+  ),
+  // Where the promiser is unclear, the next verb tells: اتفقت مع سعد اجيب، اتفقت مع سعد يجيب
+  rule`${oneOf(iPromised, phrases('وعدنا|واعد|واعدة'))} ${maybe(addressee)} على? ${that} ${iShallDo}`(
+    (_, who, __, action) => mine('explicit', spoken(who, action)),
+  ),
+  rule`${oneOf(iPromised, iSaid)} ${addressee} على? ${that} ${theyShallDo}`((_, who, __, action) =>
+    theirs('explicit', spoken(who, action)),
+  ),
+  // وعدت ليلى بمراجعة، خالد وعدته
+  rule`${iPromised} ${maybe(addressee)} ${that}`((_, who) => mine('explicit', spoken(who))),
+  rule`${maybe(topic)} ${phrases(say.I_PROMISED_THEM)} ${that} ${maybe(iShallDo)}`((who, _, __, action) =>
+    mine('explicit', spoken(who, action)),
+  ),
+  // Reported speech keeps its own "I": قال برسل لك الملف
+  rule`${maybe(subject)} ${theySaid} ${verb}`(
+    (who, _, action) => action.reading.future && action.reading.firstPerson && theirs('plain', spoken(who, action)),
+  ),
+  // These name the party, and leave the direction to what was said: قلت لكريم إني، قال حسام إنه
+  rule`${iSaid} ${maybe(addressee)} ${that}`((_, who) => mine('hint', spoken(who))),
+  rule`${subject} ${theySaid} ${that}`((who) => theirs('hint', spoken(who))),
+  rule`${opening} ${theySaid} ${maybe(party)} ${that}`(
+    (_, __, who, ___, { first }) => !/^و?رد$/.test(first.key) && theirs('hint', spoken(who)),
+  ),
+  // معتز لسا ما رجعلي، محمود مبعتليش
+  rule`${topic} ${maybe(phrases(say.YET))} ما|لم ${token(({ key }) => /..(لي|ني)$/.test(key))}`((who) =>
+    theirs('hint', { party: who }),
+  ),
+  rule`${topic} ${maybe(phrases(say.YET))} ${token(({ key }) => /^م..+(لي|ني)ش$/.test(key))}`((who) =>
+    theirs('hint', { party: who }),
+  ),
+  rule`${maybe(subject)} ${phrases(say.THEY_HAVE_NOT)}`((who) => theirs('hint', { party: who })),
+);

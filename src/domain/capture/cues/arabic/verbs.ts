@@ -1,0 +1,64 @@
+import { phrases, startsAt, wordSet } from '../../grammar/phrases';
+import { oneOf, rule, token, type Term } from '../../grammar/terms';
+import type { Token } from '../../grammar/tokens';
+import * as say from '../../vocabulary/ar/cues';
+import { arabicVerbs, bareStemVerbs, knownArabicVerb, type ArabicVerb } from '../../words/arabicVerbs';
+import { isContent, isEverydayWord, opensClause } from '../../words/wordClasses';
+import type { CueVerb } from '../cue';
+
+const readAs =
+  (readings: (word: Token) => ArabicVerb[]): Term<CueVerb> =>
+  (word) =>
+    readings(word).map((reading) => ({ value: { word, reading }, next: word.next }));
+
+const anyVerb = readAs(arabicVerbs);
+const bareStem = readAs((word) => (knownArabicVerb(word) ? [] : bareStemVerbs(word)));
+
+/** A word that only looks like a verb needs a clear future prefix: سأ، سي، ست، هي، هت، بي، بت. */
+function isSure({ word, reading }: CueVerb): boolean {
+  if (reading.known || !reading.future) return reading.known;
+  if (!reading.firstPerson) return !word.key.endsWith('ه');
+  return /^و?سأ/.test(word.raw) || (/^و?سا/.test(word.key) && opensClause(word));
+}
+
+/** A verb with any future particle before it. After a particle, any word of the right shape is a verb. */
+export const verb: Term<CueVerb> = oneOf(
+  rule`${anyVerb}`((value) => isSure(value) && value),
+  rule`${phrases(say.WILL)} ${oneOf(bareStem, anyVerb)}`((_, { word, reading }) => ({
+    word,
+    reading: { ...reading, future: true },
+  })),
+);
+
+const takesBareStem = wordSet(say.BEFORE_BARE_STEM);
+const governed = oneOf(
+  verb,
+  anyVerb,
+  rule`${bareStem}`((value) => takesBareStem(value.word.previous) && !isEverydayWord(value.word.key) && value),
+);
+
+/** No one sends to themselves, so these make a verb someone else's whatever its prefix. */
+const onlyMe = phrases(say.ONLY_ME);
+const me = oneOf<unknown>(
+  phrases(say.ME),
+  token(({ key, next, raw }) => key === 'علي' && !raw.includes('ى') && !isContent(next)),
+);
+
+const myVerb = (term: Term<CueVerb>): Term<CueVerb> =>
+  oneOf(rule`${term}`((value, { next }) => value.reading.firstPerson && !startsAt(onlyMe, next) && value));
+
+const theirVerb = (term: Term<CueVerb>): Term<CueVerb> =>
+  oneOf(
+    rule`${term}`((value) => !value.reading.firstPerson && value),
+    rule`${term} ${me}`(
+      ({ word, reading }) =>
+        (!reading.firstPerson || startsAt(onlyMe, word.next)) && { word, reading: { ...reading, toMe: true } },
+    ),
+  );
+
+export const iDo = myVerb(verb);
+export const theyDo = theirVerb(verb);
+
+/** The same after a word that calls for a verb, such as لازم or وعدني, where its shape alone is enough. */
+export const iShallDo = myVerb(governed);
+export const theyShallDo = theirVerb(governed);

@@ -1,0 +1,69 @@
+import { phrases, startsAt, wordSet } from '../../grammar/phrases';
+import { maybe, oneOf, rule, token, when, type Place, type Term } from '../../grammar/terms';
+import type { Token } from '../../grammar/tokens';
+import { mention } from '../../people/mentions';
+import { isUnknownWord } from '../../people/names';
+import { party } from '../../people/party';
+import { links } from '../../vocabulary';
+import * as say from '../../vocabulary/en/cues';
+import { AFTER_COMMAND, CHASING_VERBS, VERBS_THAT_ARE_NOUNS } from '../../vocabulary/en/verbs';
+import { isBaseVerb, isPastVerb } from '../../words/englishVerbs';
+import { isFunctionWord, isPause, isWordlikeName, opensClause } from '../../words/wordClasses';
+import { mine, thing, type Cue } from '../cue';
+import { beforeForm, beforeVerb, isCommand, me, namesMe, opening, promised, them, toMe } from './parts';
+
+const isAlsoNoun = wordSet(VERBS_THAT_ARE_NOUNS);
+const isChasing = wordSet(CHASING_VERBS);
+const followsCommand = wordSet(AFTER_COMMAND);
+
+function willDo(_: unknown, __: unknown, { first, next }: Place): Cue | false {
+  const hasAction = first.next !== next || isBaseVerb(next) || isFunctionWord(next) || isUnknownWord(next);
+  // After a clause with a subject of its own, "will do" may be about that subject.
+  const mayBeTheirs =
+    !startsAt(namesMe, first) && first.previous.kind !== 'edge' && /^(will|would|should|can)$/.test(first.key);
+  return hasAction && mine(mayBeTheirs ? 'hint' : 'plain');
+}
+
+/** "Draft the memo" is a task, but "draft from Sam" is a thing. */
+function command(_: unknown, word: Token, place: Place): Cue | false {
+  const { next, setting } = place;
+  const hasObject =
+    startsAt(links.determiner, next) ||
+    next.kind === 'number' ||
+    followsCommand(next) ||
+    mention(next, setting).length > 0;
+  const isVerbOnly = !isAlsoNoun(word) && !isPause(next) && !isWordlikeName(word.key);
+  return (hasObject || isVerbOnly) && mine(isChasing(word) ? 'hint' : 'plain', { kept: place });
+}
+
+const wants = phrases(say.WANTS);
+const laterClause = when((word) => word.previous.kind !== 'edge' && (opensClause(word) || isPastVerb(word.previous)));
+
+/** Cues that put the promise on the user. */
+export const myCue: Term<Cue> = oneOf(
+  // I'll, need to, need 2, ill, I'm sending
+  rule`${me} ${phrases(say.I_WILL)}`(willDo),
+  rule`${me} (need|have|got|want|going|promised) 2 ${beforeVerb}`(() => mine('plain')),
+  rule`${phrases(say.I_WILL_UNPUNCTUATED)} ${beforeVerb}`(() => mine('plain')),
+  rule`${phrases(say.I_AM)} ${beforeForm('ing')}`((_, { verbClass }) =>
+    mine(verbClass === 'background' ? 'hint' : 'plain'),
+  ),
+  // I owe Tariq, promised Layla, owed to Sam
+  rule`${me} owe|owed ${maybe(party)}`((_, who) => mine('explicit', { party: who })),
+  rule`${me} ${promised} ${maybe(party)} (that|to)?`((_, __, who) => mine('explicit', { party: who, spoken: true })),
+  rule`(owed|promised|due) to ${party}`((who) => mine('explicit', { party: who })),
+  // These name the party, and leave the direction to what follows: told Priya, spoke to Ann
+  rule`${me} ${phrases(say.I_SAID)} ${maybe(party)} that?`((_, __, who) => mine('hint', { party: who, spoken: true })),
+  rule`${me} ${phrases(say.I_MET)} ${party}`((_, __, who) => mine('hint', { party: who, spoken: true })),
+  // remind me to, was asked to, Dana asked me for
+  rule`${phrases(say.REMIND_ME)}`((_, { next }) => mine(next.previous.key === 'to' ? 'plain' : 'hint')),
+  rule`${phrases(say.I_WAS_ASKED)}`(() => mine('explicit')),
+  rule`${them} ${phrases(say.ASKS_ME)}`((who) => mine('explicit', { party: who, spoken: true })),
+  // Bilal needs the results (from me); Raj called, wants the slides
+  rule`${them} ${wants}`(
+    (who, _, { next }) => next.key !== 'to' && mine(isBaseVerb(next.previous) ? 'hint' : 'plain', { party: who }),
+  ),
+  rule`${them} ${wants} ${thing} from ${toMe}`((who, _, kept) => mine('explicit', { party: who, kept })),
+  rule`${laterClause} wants|needs|is? asking for`((_, { next }) => next.key !== 'to' && mine('plain')),
+  rule`${opening} ${token(isCommand)}`(command),
+);

@@ -1,0 +1,79 @@
+import { phrases, startsAt } from '../../grammar/phrases';
+import { ahead, maybe, oneOf, rule, token, type Place, type Term } from '../../grammar/terms';
+import type { Token } from '../../grammar/tokens';
+import { party, source, subject, type Party } from '../../people/party';
+import { links } from '../../vocabulary';
+import * as say from '../../vocabulary/en/cues';
+import { englishVerb, isBaseVerb, isPastVerb } from '../../words/englishVerbs';
+import { isContent, opensClause } from '../../words/wordClasses';
+import { only, theirs, thing, type Cue } from '../cue';
+import { beforeForm, beforeVerb, me, opening, promised, them, toMe } from './parts';
+
+/** "Sam will be away" sets the scene; "Sam will send it" promises. */
+function weightOf(action: Token): Cue['weight'] {
+  const isProgressive = action.key === 'be' && englishVerb(action.next)?.form === 'ing';
+  const isScene = englishVerb(isProgressive ? action.next : action)?.verbClass === 'background' || action.key === 'not';
+  return isScene ? 'hint' : 'plain';
+}
+
+/** "Majed to send", as in minutes; but not "hope to send" or "mockups to review". */
+function actionItem(_: unknown, who: Party, { first, next }: Place): Cue | false {
+  const { kind, stored } = who.mention ?? {};
+  const isWord = !stored && (first.key === 'hope' || (kind === 'unknown' && first.key.endsWith('s')));
+  return !isWord && (isBaseVerb(next) || (kind === 'name' && isContent(next))) && theirs('plain', { party: who });
+}
+
+const iWait = phrases(say.I_WAIT);
+
+/** Cues that put the promise on someone else. */
+export const theirCue: Term<Cue> = oneOf(
+  // Omar will, Farah is sending, Farah sends the, Majed to send
+  rule`${them} ${phrases(say.THEY_WILL)}`((who, _, { next }) => theirs(weightOf(next), { party: who })),
+  rule`${phrases(say.THEY_WILL_UNPUNCTUATED)} ${beforeVerb}`(() => theirs('plain')),
+  rule`${them} ${phrases(say.THEY_ARE)} ${beforeForm('ing')}`((who, _, __, { next }) =>
+    theirs(weightOf(next), { party: who }),
+  ),
+  rule`${opening} ${them} ${oneOf(beforeForm('ing'), beforeForm('s'))}`((_, who, { verbClass }, { next }) => {
+    const hasObject = startsAt(links.determiner, next.next) || startsAt(toMe, next.next);
+    return (hasObject || (verbClass !== 'other' && !next.key.endsWith('s'))) && theirs(weightOf(next), { party: who });
+  }),
+  rule`${opening} ${subject} to`(actionItem),
+  // Tom owes me, Rashid promised, promised by Rashid
+  rule`${them} owes|owe|owed ${maybe(toMe)}`((who) => theirs('explicit', { party: who })),
+  rule`${opening} owes|owe ${toMe}`(() => theirs('explicit')),
+  rule`${them} ${promised} ${maybe(toMe)} (that|to)?`((who) => theirs('explicit', { party: who, spoken: true })),
+  rule`promised|promises ${toMe} (that|to)?`(() => theirs('explicit', { spoken: true })),
+  rule`(got|have|had)? a? promise from ${party} (that|to)?`((who) => theirs('explicit', { party: who, spoken: true })),
+  rule`(is|was|to be)? (owed|promised|due|expected|coming|pending) (to me)? (by|from) ${party}`((who) =>
+    theirs('explicit', { party: who }),
+  ),
+  rule`${phrases(say.I_AM_OWED)}`(() => theirs('explicit')),
+  rule`(will|to) be ${token(isPastVerb)} (to me)? by ${party}`((word, who) =>
+    theirs('plain', { party: who, kept: only(word) }),
+  ),
+  // asked Meera to, need Sam's signature
+  rule`${me} ${phrases(say.I_ASKED)} ${subject} ${phrases(say.ASKED_FOR)}`((_, __, who) =>
+    theirs('explicit', { party: who, spoken: true }),
+  ),
+  rule`${me} asked|chased|reminded ${party}`((_, who) => theirs('plain', { party: who, spoken: true })),
+  rule`${me} need|want ${party} 's ${ahead(phrases(say.RESPONSES))}`((_, who) => theirs('plain', { party: who })),
+  // waiting on Charlotte for, need the schedule from Vikram
+  rule`${me} ${iWait}`((_, __, { next }) => !/^(rooms?|list)$/.test(next.key) && theirs('explicit')),
+  rule`${me} ${iWait} from? ${subject} for|to|on|about|re|'s|-|:`((_, __, who) => theirs('explicit', { party: who })),
+  rule`${me} ${iWait} from? ${party}`(
+    (_, __, who, { next }) =>
+      (who.mention?.kind !== 'unknown' || !isContent(next)) && theirs('explicit', { party: who }),
+  ),
+  rule`${me} ${oneOf(iWait, phrases(say.I_EXPECT))} ${thing} from ${party}`(
+    (_, __, kept, who) => kept.first.key !== 'to' && theirs('explicit', { party: who, kept }),
+  ),
+  // Hints: Sam said, Sam hasn't sent, Sam has my drill, lent Sam, the parcel will arrive, quote from Sam
+  rule`${them} ${phrases(say.THEY_SAID)}`((who) => theirs('hint', { party: who, spoken: true })),
+  rule`${them} ${phrases(say.THEY_HAVE_NOT)}`((who) => theirs('hint', { party: who })),
+  rule`${them} ${phrases(say.THEY_HOLD)} ${ahead(links.determiner)}`((who) => theirs('hint', { party: who })),
+  rule`${me} lent|loaned`((_, { next }) => theirs('hint', { kept: only(next.previous) })),
+  rule`will|'ll|should|is going to ${beforeVerb}`(
+    (_, { first, next }) => !opensClause(first) && !/^(be|need)$/.test(next.key) && theirs('hint'),
+  ),
+  rule`from ${ahead(source)}`((_, place) => theirs('hint', { kept: place })),
+);

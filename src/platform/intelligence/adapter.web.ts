@@ -1,0 +1,3 @@
+import type { OnDeviceModel } from './types';
+
+export const onDeviceModel: OnDeviceModel | null = null;
