@@ -1,4 +1,4 @@
-import { daysFrom, type ClockTime, type Day, type Instant } from '../days';
+import { daysFrom, type ClockTime, type Day } from '../days';
 import { dueDay, type Due } from '../due';
 import type { Item } from '../records';
 import { pagesFrom, SNAPSHOT_DAYS } from './pages';
@@ -12,8 +12,9 @@ import {
   type SnapshotDay,
   type SnapshotItem,
   type SnapshotRow,
+  type SnoozeChoice,
 } from './snapshotFormat';
-import { snoozeChoices } from './snoozeChoices';
+import { snoozeMoves, type SnoozeMove } from './snoozeMoves';
 
 export const UNDO_MILLISECONDS = 5000;
 
@@ -28,8 +29,8 @@ export interface SnapshotWording {
 export interface SnapshotNotifications {
   /** Each with every item that it lists. */
   pending: readonly SnapshotAlert[];
-  /** The alert that rings on the day to which an item was snoozed. */
-  afterSnooze(item: Item, moved: Due, fireAt: Instant): AlertContent;
+  /** Words the alert that rings on the day to which an item was snoozed. */
+  afterSnooze(item: Item): (move: SnoozeMove) => AlertContent;
   workStart: ClockTime;
 }
 
@@ -65,6 +66,29 @@ function buildDays(
   });
 }
 
+function buildSnoozes(
+  items: readonly Item[],
+  days: readonly SnapshotDay[],
+  { afterSnooze, workStart }: SnapshotNotifications,
+): Snapshot['snoozes'] {
+  const movesOf = snoozeMoves(
+    days.map(({ date }) => date),
+    workStart,
+  );
+  const choicesOf = (item: Item, due: Due): SnoozeChoice[] => {
+    const contentOf = afterSnooze(item);
+    return movesOf(due).map(([lastTapDay, move]) => ({
+      lastTapDay,
+      dueDay: move.dueDay,
+      fireAt: move.fireAt,
+      content: contentOf(move),
+    }));
+  };
+  return Object.fromEntries(
+    items.flatMap((item) => (item.dueAt ? [[item.id, { choices: choicesOf(item, item.dueAt) }]] : [])),
+  );
+}
+
 const idsIn = ({ late, today, later }: Page): string[] => [...late, ...today, ...later].map(({ id }) => id);
 
 /** Its size depends on the rows kept and the notifications pending, never on how many items there are. */
@@ -80,7 +104,6 @@ export function buildSnapshot(source: SnapshotSource, wording: SnapshotWording):
   ]);
   const known = new Set([...snoozable, ...days.flatMap(({ scopes }) => Object.values(scopes).flatMap(idsIn))]);
   const items = open.filter(({ id }) => known.has(id));
-  const dates = days.map(({ date }) => date);
 
   return {
     version: SNAPSHOT_VERSION,
@@ -99,18 +122,15 @@ export function buildSnapshot(source: SnapshotSource, wording: SnapshotWording):
         },
       ]),
     ),
-    // Native code can never empty an alert that lists an item unknown to it, so that list need not be kept.
-    alerts: pending.map((alert) => (alert.itemIds.every((id) => known.has(id)) ? alert : { ...alert, itemIds: [] })),
-    snoozes: Object.fromEntries(
-      items.flatMap((item) => {
-        if (!notifications || !item.dueAt || !snoozable.has(item.id)) return [];
-        const choices = snoozeChoices(item.dueAt, dates, notifications.workStart).map(({ moved, ...choice }) => ({
-          ...choice,
-          content: notifications.afterSnooze(item, moved, choice.fireAt),
-        }));
-        return [[item.id, { choices }]];
-      }),
-    ),
+    // Native code can never empty an alert that lists an item unknown to it, so that alert need not be here.
+    alerts: pending.filter(({ itemIds }) => itemIds.every((id) => known.has(id))),
+    snoozes: notifications
+      ? buildSnoozes(
+          items.filter(({ id }) => snoozable.has(id)),
+          days,
+          notifications,
+        )
+      : {},
     appliedActionIds,
   };
 }

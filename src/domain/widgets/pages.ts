@@ -1,4 +1,5 @@
-import { startOfDay, type Day } from '../days';
+import { dueBetween } from '../brief';
+import { addDays, startOfDay, type Day } from '../days';
 import { dueDay } from '../due';
 import type { Item } from '../records';
 import { ringsFor } from '../rings';
@@ -9,38 +10,37 @@ export const SNAPSHOT_DAYS = 14;
 /** Of each list: what the largest widget shows, and as many again to take the place of ticked rows. */
 export const ROWS_KEPT = 16;
 
-/** An item whose `dueAt` is cut down to its day, so that 14 days of comparing never read a time again. */
-type DayItem = Item & { whole: Item };
+const dueBefore = (open: readonly Item[], day: Day): Item[] => dueBetween(open, '', addDays(day, -1));
 
-function countWhile(open: readonly DayItem[], holds: (due: Day) => boolean): number {
-  const end = open.findIndex(({ dueAt }) => dueAt === null || !holds(dueAt));
-  return end < 0 ? open.length : end;
-}
-
-function mostRecentFirst(late: readonly DayItem[]): DayItem[] {
-  const rows: DayItem[] = [];
-  for (let end = late.length; end > 0 && rows.length < ROWS_KEPT;) {
-    let start = end - 1;
-    while (start > 0 && late[start - 1]?.dueAt === late[end - 1]?.dueAt) start -= 1;
-    rows.push(...late.slice(start, Math.min(end, start + ROWS_KEPT)));
-    end = start;
+/** Latest due day first, and in ledger order within a day. */
+function mostRecentFirst(late: readonly Item[]): Item[] {
+  let rows: Item[] = [];
+  while (rows.length < ROWS_KEPT) {
+    const due = late.at(-1 - rows.length)?.dueAt;
+    if (!due) break;
+    rows = rows.concat(dueBetween(late, dueDay(due), dueDay(due)));
   }
-  return rows;
+  return rows.slice(0, ROWS_KEPT);
 }
 
-function pageOf(open: readonly DayItem[], done: readonly Item[], day: Day): Page<Item> {
-  const lateCount = countWhile(open, (due) => due < day);
-  const dueCount = countWhile(open, (due) => due <= day);
-  const [late, today] = [open.slice(0, lateCount), open.slice(lateCount, dueCount)];
-  const kept = (items: readonly DayItem[]): Item[] => items.slice(0, ROWS_KEPT).map(({ whole }) => whole);
+function pageOf(open: readonly Item[], done: readonly Item[], day: Day): Page<Item> {
+  const [late, today] = [dueBefore(open, day), dueBetween(open, day, day)];
+  const dueCount = late.length + today.length;
+
+  // Late items only add to their own ledger's ring, so they are counted without reading their dates again.
+  const rings = ringsFor(today, done, day);
+  const lateOwed = late.reduce((count, { direction }) => (direction === 'i_owe' ? count + 1 : count), 0);
+  rings.iOwe.total += lateOwed;
+  rings.owedToMe.total += late.length - lateOwed;
+
   return {
     openCount: open.length,
     todayCount: today.length,
-    lateCount,
-    rings: ringsFor(open.slice(0, dueCount), done, day),
-    late: kept(mostRecentFirst(late)),
-    today: kept(today),
-    later: kept(open.slice(dueCount, dueCount + ROWS_KEPT)),
+    lateCount: late.length,
+    rings,
+    late: mostRecentFirst(late),
+    today: today.slice(0, ROWS_KEPT),
+    later: open.slice(dueCount, dueCount + ROWS_KEPT),
   };
 }
 
@@ -50,11 +50,10 @@ export function pagesFrom(
   done: readonly Item[],
   firstDay: Day,
 ): (scope: Scope, day: Day) => Page<Item> {
-  const byDay = (whole: Item): DayItem => ({ ...whole, dueAt: whole.dueAt && dueDay(whole.dueAt), whole });
   const start = startOfDay(firstDay);
   const stillCounts = ({ dueAt, completedAt }: Item): boolean =>
-    (dueAt ?? '') >= firstDay || (completedAt ?? 0) >= start;
-  const both = { open: open.map(byDay), done: done.map(byDay).filter(stillCounts) };
+    (completedAt ?? 0) >= start || (dueAt !== null && dueDay(dueAt) >= firstDay);
+  const both = { open, done: done.filter(stillCounts) };
   const only = (scope: Scope): typeof both => ({
     open: both.open.filter(({ direction }) => direction === scope),
     done: both.done.filter(({ direction }) => direction === scope),

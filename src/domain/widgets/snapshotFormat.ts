@@ -29,7 +29,7 @@ export interface Snapshot {
   days: SnapshotDay[];
   /** By id: each open item that has a row or a notification of its own. Actions on any other id are ignored. */
   items: Record<string, SnapshotItem>;
-  /** The notifications that the app left pending. */
+  /** The pending notifications, but for those that no action could cancel. Leave any other one alone. */
   alerts: SnapshotAlert[];
   /** By item id, for each item whose notification may offer Snooze. */
   snoozes: Record<string, SnoozePlan>;

@@ -19,7 +19,6 @@ export const widgets = {
   lateCount_zero: 'لا متأخرات',
   today: 'اليوم',
   late: 'متأخر',
-  rings: { dueToday: 'مستحق اليوم', iOwe: 'عليّ، تم الوفاء', owedToMe: 'لي، تم الاستلام' },
   ring: '{{name}}: {done} من {total}',
   allClear: 'لا شيء مستحق',
   nextPrefix: 'التالي: ',
@@ -61,5 +60,4 @@ export const widgets = {
     phoneOnly: 'الأدوات المصغّرة جزء من تطبيقَي آيفون وأندرويد، وليست متاحة في المتصفح.',
   },
   choice: { title: 'ماذا تعرض هذه الأداة؟', both: 'السجلان معًا' },
-  gallery: 'معرض الأدوات',
 };

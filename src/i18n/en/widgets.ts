@@ -7,7 +7,6 @@ export const widgets = {
   lateCount_other: '{{count}} late',
   today: 'today',
   late: 'late',
-  rings: { dueToday: 'Due today', iOwe: 'I owe, cleared', owedToMe: 'Owed to me, received' },
   ring: '{{name}}: {done} of {total}',
   allClear: 'All clear',
   nextPrefix: 'Next: ',
@@ -52,5 +51,4 @@ export const widgets = {
     phoneOnly: 'Widgets are part of the iPhone and Android apps. A browser has none.',
   },
   choice: { title: 'What should this widget show?', both: 'Both ledgers' },
-  gallery: 'Widget gallery',
 };

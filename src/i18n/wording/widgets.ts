@@ -1,4 +1,4 @@
-import { dueTime, type Due } from '@/domain/due';
+import type { ClockTime } from '@/domain/days';
 import { LIMITS } from '@/domain/limits';
 import type { Person } from '@/domain/records';
 import type { RingName } from '@/domain/rings';
@@ -17,7 +17,7 @@ const formsOf = (words: Words, key: StringKey): CountText =>
 
 function labelsIn(words: Words): Labels {
   const { t } = words;
-  const ring = (name: RingName): string => t('widgets.ring', { name: t(`widgets.rings.${name}`) });
+  const ring = (name: RingName): string => t('widgets.ring', { name: t(`today.ring.${name}`) });
   return {
     todayCount: formsOf(words, 'widgets.todayCount'),
     dueTodayCount: formsOf(words, 'widgets.dueTodayCount'),
@@ -72,8 +72,7 @@ export function snapshotWording(words: Words, people: ReadonlyMap<string, Person
 }
 
 /** What the alert says that rings on the day to which an item was snoozed. */
-export function snoozedText(words: Words, party: string, moved: Due): string {
-  const time = dueTime(moved);
+export function snoozedText(words: Words, party: string, time: ClockTime | null): string {
   const when = time
     ? words.t('widgets.snoozed.timed', { time: words.digits(time) })
     : words.t('widgets.snoozed.untimed');

@@ -22,16 +22,17 @@ export function notificationsOf(state: CoreState, alerts: readonly Alert[]): Sna
   return {
     workStart: state.settings.workStart,
     pending: alerts.map((alert) => ({ content: contentOf(alert), fireAt: alert.fireAt, itemIds: alert.data.itemIds })),
-    afterSnooze(item, moved, fireAt) {
+    afterSnooze(item) {
       const { title, party } = wording.item(item);
-      return contentOf({
-        id: `snoozed-${item.id}-${fireAt}`,
-        title,
-        body: snoozedText(words, party, moved),
-        silent: false,
-        category: ITEM_CATEGORY,
-        data: { kind: 'single', itemIds: [item.id], fireAt, dueAt: moved },
-      });
+      return ({ due, time, fireAt }) =>
+        contentOf({
+          id: `snoozed-${item.id}-${fireAt}`,
+          title,
+          body: snoozedText(words, party, time),
+          silent: false,
+          category: ITEM_CATEGORY,
+          data: { kind: 'single', itemIds: [item.id], fireAt, dueAt: due },
+        });
     },
   };
 }

@@ -10,11 +10,9 @@ import { snapshotOf } from './snapshot';
 export const snapshotJson = (snapshot: Snapshot): string =>
   JSON.stringify(snapshot).replace(/\\\\|\\ud[89a-f]../g, (escape) => (escape === '\\\\' ? escape : '\ufffd'));
 
-/** Changes to items arrive as a new plan, so that rows and alerts always agree. */
+/** Changes to items, people and settings arrive as a new plan, so that rows and alerts always agree. */
 const changesSnapshot = (news: News): boolean =>
-  news.type === 'plan' ||
-  (news.type === 'device' && 'hideInWidgets' in news.changed) ||
-  (news.type === 'records' && news.edits.some(({ kind }) => kind === 'person' || kind === 'setting'));
+  news.type === 'plan' || (news.type === 'device' && 'hideInWidgets' in news.changed);
 
 /** The order of the three steps means that stopping between any two loses nothing and repeats nothing. */
 async function publish(core: Core, plan: PlanStore, folder: SharedFolder): Promise<void> {
