@@ -4,6 +4,7 @@ import type { ExpoConfig } from 'expo/config';
 import { withAndroidBackup } from './plugins/androidBackup';
 import { withAndroidPermissions } from './plugins/androidPermissions';
 import { withAndroidShortcuts } from './plugins/androidShortcuts';
+import { androidWidgets } from './plugins/androidWidgets';
 import { APP_ID, ICLOUD_CONTAINER, SCHEME } from './plugins/identifiers';
 import { withIosApp } from './plugins/iosApp';
 import { withMessagingApps } from './plugins/messagingApps';
@@ -81,6 +82,7 @@ const config: ExpoConfig = {
     '@config-plugins/react-native-blob-util',
     '@config-plugins/react-native-pdf',
     ...(forWeb ? [] : ['@bacons/apple-targets']),
+    ['react-native-android-widget', androidWidgets],
   ],
 };
 

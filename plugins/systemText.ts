@@ -29,6 +29,9 @@ const en = {
     shortcut_add: 'New promise',
     shortcut_today: 'Due today',
     shortcut_owed: 'Who owes me',
+    widget_counts: 'Promise counts',
+    widget_promiselist_description: 'What is next, each with a done button',
+    widget_promisecounts_description: 'Late and due today, with no titles or names',
   },
 };
 
@@ -53,6 +56,9 @@ const ar: typeof en = {
     shortcut_add: 'وعد جديد',
     shortcut_today: 'مستحق اليوم',
     shortcut_owed: 'من وعدني',
+    widget_counts: 'أعداد الوعود',
+    widget_promiselist_description: 'وعودك التالية، ولكل منها زر إنجاز',
+    widget_promisecounts_description: 'المتأخر والمستحق اليوم، بلا عناوين أو أسماء',
   },
 };
 

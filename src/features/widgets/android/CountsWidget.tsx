@@ -1,0 +1,22 @@
+'use no memo';
+
+import type { ReactElement } from 'react';
+import { DOT } from '@/i18n/wording/dates';
+import { space } from '@/theme/metrics';
+import { countLines, opensToday, type Showing } from './headings';
+import { forHeading } from './look';
+import { Surface, Words } from './parts';
+
+/** Never a title or a name, so it is safe on a lock screen. */
+export function CountsWidget(showing: Showing): ReactElement {
+  const { view, captions } = showing;
+  const look = forHeading(showing.look);
+  const { late, dueToday } = countLines(look.snapshot, view);
+  return (
+    <Surface look={look} {...opensToday(showing)} style={{ justifyContent: 'center', paddingHorizontal: space.lg }}>
+      <Words look={look} text={late} size={16} tone={view.lateCount ? 'late' : 'text'} strong />
+      <Words look={look} text={dueToday} size={13} />
+      <Words look={look} text={captions.join(DOT)} size={11} tone="muted" />
+    </Surface>
+  );
+}

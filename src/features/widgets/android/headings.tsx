@@ -1,0 +1,102 @@
+'use no memo';
+
+import type { ReactElement } from 'react';
+import { FlexWidget, type ClickActionProps } from 'react-native-android-widget';
+import { RING_NAMES } from '@/domain/rings';
+import { countText, figure } from '@/domain/widgets/countText';
+import type { Snapshot } from '@/domain/widgets/snapshotFormat';
+import type { WidgetView } from '@/domain/widgets/view';
+import { DOT } from '@/i18n/wording/dates';
+import { space, TOUCH } from '@/theme/metrics';
+import type { Look, Size } from './look';
+import { Across, Down, FILL, Gap, opens, Picture, Pill, Shrinking, trimmed, Words } from './parts';
+import { plusCircle, ringsPicture } from './pictures';
+
+const ROOMY_HEADING = 92;
+
+export interface Showing {
+  look: Look;
+  view: WidgetView;
+  /** The day, after the ledger's name if it shows only one. */
+  captions: string[];
+}
+
+export const isAllClear = ({ todayCount, lateCount }: WidgetView): boolean => todayCount + lateCount === 0;
+
+export const countLines = (snapshot: Snapshot, view: WidgetView): { late: string; dueToday: string } => ({
+  late: countText(snapshot, snapshot.labels.lateCount, view.lateCount),
+  dueToday: countText(snapshot, snapshot.labels.dueTodayCount, view.todayCount),
+});
+
+/** A screen reader hears the counts and each ring. */
+export function opensToday({ look: { snapshot }, view, captions }: Showing): ClickActionProps {
+  const { late, dueToday } = countLines(snapshot, view);
+  const rings = RING_NAMES.map((name) =>
+    snapshot.labels.rings[name]
+      .replace('{done}', figure(snapshot, view.rings[name].done))
+      .replace('{total}', figure(snapshot, view.rings[name].total)),
+  );
+  return opens(snapshot.links.today, [...captions, dueToday, late, ...rings].join(DOT));
+}
+
+export function WideHeading(showing: Showing): ReactElement {
+  const { look, view, captions } = showing;
+  const { colors, snapshot } = look;
+  const { labels } = snapshot;
+  const title = isAllClear(view) ? labels.allClear : countText(snapshot, labels.todayCount, view.todayCount);
+  const square = { width: TOUCH, height: TOUCH, alignItems: 'center', justifyContent: 'center' } as const;
+  return (
+    <Across look={look} style={{ width: 'match_parent', height: TOUCH, paddingHorizontal: space.xs }}>
+      <Across look={look} {...opensToday(showing)} style={{ ...FILL, height: TOUCH }}>
+        <FlexWidget style={square}>
+          <Picture svg={ringsPicture(view.rings, colors)} size={28} />
+        </FlexWidget>
+        <Across look={look} style={FILL}>
+          <Across look={look}>
+            <Shrinking look={look} text={title} size={16} strong />
+            <Gap size={space.sm} />
+            {view.lateCount > 0 && <Pill look={look} text={countLines(snapshot, view).late} hue="late" />}
+          </Across>
+        </Across>
+        <Down look={look} style={{ alignItems: 'center' }}>
+          {captions.map((text) => (
+            <Words key={text} look={{ ...look, textScale: 1 }} text={text} size={11} tone="muted" />
+          ))}
+        </Down>
+      </Across>
+      <FlexWidget {...opens(snapshot.links.capture, labels.add)} style={{ ...square, borderRadius: TOUCH / 2 }}>
+        <Picture svg={plusCircle(colors.accent)} size={24} />
+      </FlexWidget>
+    </Across>
+  );
+}
+
+export function NarrowHeading({ width, height, ...showing }: Showing & Size): ReactElement {
+  const { look, view, captions } = showing;
+  const { colors, snapshot } = look;
+  const roomy = height >= ROOMY_HEADING;
+  const figureSize = roomy ? 24 : 16;
+  return (
+    <Across
+      look={look}
+      {...opensToday(showing)}
+      style={{ width: 'match_parent', height, paddingHorizontal: space.md, paddingTop: space.sm }}
+    >
+      <Picture svg={ringsPicture(view.rings, colors)} size={Math.min(width - 100, height - space.md, 72)} />
+      <Gap size={space.sm} />
+      <Down look={look} style={FILL}>
+        <Across look={look} style={trimmed(look, figureSize)}>
+          <Words look={look} text={figure(snapshot, view.todayCount)} size={figureSize} strong inRow />
+          <Gap size={space.xs} />
+          <Shrinking look={look} text={snapshot.labels.today} size={12} tone="muted" />
+        </Across>
+        {view.lateCount > 0 && (
+          <Words look={look} text={countLines(snapshot, view).late} size={12} tone="late" strong />
+        )}
+        {captions.slice(roomy ? 0 : -1).map((text) => (
+          <Words key={text} look={{ ...look, textScale: 1 }} text={text} size={11} tone="muted" />
+        ))}
+      </Down>
+    </Across>
+  );
+}

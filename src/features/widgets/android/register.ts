@@ -1,0 +1,2 @@
+// Only Android has anything to register: see register.android.ts.
+export {};

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Lock from 'lucide-react-native/icons/lock';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactElement } from 'react';
+import { useWords } from '@/components/Appearance';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { RowGroup, SectionTitle } from '@/components/Card';
+import { showNotice } from '@/components/notices';
+import { Row, SwitchRow } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { attempt } from '@/hooks/useAttempt';
+import { useDeviceSettings } from '@/hooks/useSettings';
+import { widgetHost } from '@/platform/widgets/adapter';
+import type { WidgetHost } from '@/platform/widgets/types';
+
+const STEPS = [
+  ['home', LayoutGrid],
+  ['lock', Lock],
+  ['ledger', ArrowLeftRight],
+] as const;
+
+function HowToAdd({ system, pin }: WidgetHost): ReactElement {
+  const { t } = useWords();
+  const message = t('widgets.settings.cannotAdd');
+  const add = pin && (async () => (await pin()) || showNotice({ message }));
+  return (
+    <>
+      <SectionTitle>{t('widgets.settings.howTo')}</SectionTitle>
+      <RowGroup>
+        {STEPS.map(([step, glyph]) => (
+          <Row
+            key={step}
+            glyph={glyph}
+            title={t(`widgets.settings.steps.${step}`)}
+            hint={t(`widgets.settings.${system}.${step}`)}
+          />
+        ))}
+      </RowGroup>
+      {add && <Button label={t('widgets.settings.add')} onPress={() => void attempt(add, message)} />}
+    </>
+  );
+}
+
+export function WidgetsScreen(): ReactElement {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  const [{ hideInWidgets }, change] = useDeviceSettings();
+  return (
+    <Screen title={t('widgets.settings.title')}>
+      <Text tone="muted">{t('widgets.settings.intro')}</Text>
+      <RowGroup>
+        <SwitchRow
+          glyph={EyeOff}
+          title={t('widgets.settings.hide')}
+          hint={t('widgets.settings.hideDetail')}
+          on={hideInWidgets}
+          onChange={(on) => void change({ hideInWidgets: on })}
+        />
+        {__DEV__ && <Row title="Widget gallery" onPress={() => navigation.navigate('WidgetGallery')} />}
+      </RowGroup>
+      {widgetHost ? (
+        <HowToAdd {...widgetHost} />
+      ) : (
+        <Banner glyph={Smartphone} hue="accent" message={t('widgets.settings.phoneOnly')} />
+      )}
+    </Screen>
+  );
+}
