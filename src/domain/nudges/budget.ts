@@ -20,9 +20,8 @@ const SAVINGS: Saving[] = [
 ];
 
 function absorb(earliest: PlannedNotification, rest: PlannedNotification[]): PlannedNotification {
-  const all = [earliest, ...rest];
-  const itemIds = [...new Set(all.flatMap((each) => each.itemIds))];
-  const merged = { ...earliest, itemIds, nudges: all.flatMap(({ nudges }) => nudges) };
+  const itemIds = [...new Set(earliest.itemIds.concat(...rest.map((each) => each.itemIds)))];
+  const merged = { ...earliest, itemIds, nudges: earliest.nudges.concat(...rest.map(({ nudges }) => nudges)) };
   return earliest.kind === 'brief' ? merged : singleOrGroup(merged);
 }
 

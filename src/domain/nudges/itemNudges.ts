@@ -9,6 +9,8 @@ const BEDTIME = '22:00';
 
 /** One item and due date, with the nudges stored for them. */
 interface Subject {
+  itemId: string;
+  dueAt: Due;
   times: DueTimes;
   fired: Nudge[];
   waiting: Nudge[];
@@ -81,22 +83,24 @@ function chasesLeft({ times, fired }: Subject, { now }: Outlook): DueTimes['chas
   return fresh.slice(Math.max(0, fresh.length + given.length - CHASES));
 }
 
+/** `reason` tells an item's nudges apart, so each keeps its id from one plan to the next. */
+function scheduled({ itemId, dueAt }: Subject, kind: NudgeKind, reason: string, placement: Placement): Nudge {
+  const { fireAt, inGap = false, silent = false, hours = null } = placement;
+  const id = `${itemId} ${dueAt} ${reason}`;
+  return { id, itemId, fireAt, kind, state: 'scheduled', osNotificationId: null, dueAt, inGap, silent, hours };
+}
+
 /** The nudges still to come for one item, however far off. `stored` holds those planned for this due date. */
 export function nudgesAhead(itemId: string, dueAt: Due, stored: readonly Nudge[], outlook: Outlook): Nudge[] {
-  const subject: Subject = { times: outlook.timesOf(dueAt), fired: [], waiting: [] };
+  const subject: Subject = { itemId, dueAt, times: outlook.timesOf(dueAt), fired: [], waiting: [] };
   for (const nudge of stored) (hasFired(nudge, outlook.now) ? subject.fired : subject.waiting).push(nudge);
 
+  const [early, ringing] = [earlyNudge(subject, outlook), ringingNudge(subject, outlook)];
+  const last = lastCall(subject, Boolean(early ?? ringing), outlook);
   const ahead: Nudge[] = [];
-  const add = (kind: NudgeKind, reason: string, placement: Placement | undefined): void => {
-    if (!placement) return;
-    const { fireAt, inGap = false, silent = false, hours = null } = placement;
-    const id = `${itemId} ${dueAt} ${reason}`;
-    ahead.push({ id, itemId, fireAt, kind, state: 'scheduled', osNotificationId: null, dueAt, inGap, silent, hours });
-  };
-
-  add('pre_due', 'early', earlyNudge(subject, outlook));
-  add('pre_due', 'ringing', ringingNudge(subject, outlook));
-  add('last_call', 'last', lastCall(subject, ahead.length > 0, outlook));
-  for (const chase of chasesLeft(subject, outlook)) add('late_chase', chase.day, chase);
+  if (early) ahead.push(scheduled(subject, 'pre_due', 'early', early));
+  if (ringing) ahead.push(scheduled(subject, 'pre_due', 'ringing', ringing));
+  if (last) ahead.push(scheduled(subject, 'last_call', 'last', last));
+  for (const chase of chasesLeft(subject, outlook)) ahead.push(scheduled(subject, 'late_chase', chase.day, chase));
   return ahead;
 }

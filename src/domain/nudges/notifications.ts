@@ -1,5 +1,5 @@
-import { briefFor } from '../brief';
-import { addDays, daysFrom, instantAt, type Instant } from '../days';
+import { dueBetween } from '../brief';
+import { addDays, daysFrom, instantAt, type Day, type Instant } from '../days';
 import type { Item } from '../records';
 import { isWorkingDay } from '../workingTime';
 import { groupBy } from './groupBy';
@@ -37,14 +37,17 @@ export function covering(nudges: Nudge[]): PlannedNotification {
   return singleOrGroup({ fireAt, silent, nudges, itemIds: [...new Set(nudges.map(({ itemId }) => itemId))] });
 }
 
+/** The items that are late or due on `day`: the start of `open`, which is in ledger order. */
+export const dueBy = (open: readonly Item[], day: Day): Item[] => dueBetween(open, '', day);
+
 function briefs(open: readonly Item[], { today, now, settings }: Outlook): PlannedNotification[] {
   if (!settings.morningBriefEnabled) return [];
+  const ids = open.map(({ id }) => id);
   return daysFrom(today, PLAN_DAYS).flatMap((day) => {
     const fireAt = instantAt(day, settings.morningBriefAt);
-    const { late, today: due } = briefFor(open, day);
-    const hasNews = due.length > 0 || (late.length > 0 && isWorkingDay(day, settings));
+    const itemIds = ids.slice(0, dueBy(open, day).length);
+    const hasNews = isWorkingDay(day, settings) ? itemIds.length > 0 : dueBetween(open, day, day).length > 0;
     if (fireAt <= now || !hasNews) return [];
-    const itemIds = late.concat(due).map(({ id }) => id);
     return { id: `brief-${day}`, fireAt, kind: 'brief', itemIds, silent: false, nudges: [] };
   });
 }

@@ -3,7 +3,7 @@ import { clockTimeOf, dayOf, daysBetween, HOUR, MINUTE, type Day, type Instant }
 import { dueDay, hasTime, type Due } from '@/domain/due';
 import { stretchAt, type Interval } from '@/domain/nudges/gaps';
 import { groupBy } from '@/domain/nudges/groupBy';
-import type { PlannedNotification } from '@/domain/nudges/notifications';
+import { dueBy, type PlannedNotification } from '@/domain/nudges/notifications';
 import type { Nudge } from '@/domain/nudges/records';
 import type { Item, Person } from '@/domain/records';
 import type { Words } from '../words';
@@ -119,7 +119,8 @@ function groupText(notification: PlannedNotification, facts: AlertFacts): AlertT
 
 function briefText({ fireAt, itemIds, nudges }: PlannedNotification, facts: AlertFacts): AlertText {
   const { words, open } = facts;
-  const brief = briefFor(open, dayOf(fireAt));
+  const day = dayOf(fireAt);
+  const brief = briefFor(dueBy(open, day), day);
   const pressing = (brief.today.length ? brief.today : brief.late).map(({ id }) => id);
   // The brief's own items come first. Any others are there because it absorbed their nudges.
   const absorbedIds = itemIds.slice(brief.late.length + brief.today.length);

@@ -26,7 +26,7 @@ function changesThePlan(news: News): boolean {
 
 /** Imports and taps write nudges too. */
 const outdatesStored = (news: News): boolean =>
-  news.type === 'wake' || (news.type === 'records' && (news.origin === 'import' || news.origin === 'notification'));
+  news.type === 'records' && (news.origin === 'import' || news.origin === 'notification');
 
 async function readCalendar(calendar: Calendar, range: Interval): Promise<[Permission, Interval[] | null]> {
   const permission = await calendar.permission().catch((): Permission => 'unavailable');

@@ -1,0 +1,31 @@
+import { listEvents } from 'expo-calendar';
+import { busyTimes } from '@/domain/nudges/gaps';
+import { calendar } from './adapter';
+
+jest.mock('expo-calendar', () => ({
+  EntityTypes: { EVENT: 'event' },
+  getCalendars: async () => [{ id: 'work', ownerAccount: 'Me@example.com' }],
+  listEvents: jest.fn(),
+}));
+
+const eventAt = (hour, { attendees = [], ...fields } = {}) => ({
+  calendarId: 'work',
+  startDate: `2027-01-06T${hour}:00:00.000Z`,
+  endDate: `2027-01-06T${hour}:30:00.000Z`,
+  getAttendees: async () => attendees,
+  ...fields,
+});
+
+test('all-day, free, cancelled and declined events are not busy', async () => {
+  listEvents.mockResolvedValue([
+    eventAt(10),
+    eventAt(11, { allDay: true }),
+    eventAt(12, { availability: 'free' }),
+    eventAt(13, { status: 'canceled' }),
+    eventAt(14, { attendees: [{ status: 'declined', isCurrentUser: true }] }),
+    eventAt(15, { attendees: [{ status: 'declined', email: 'me@example.com' }] }),
+    eventAt(16, { attendees: [{ status: 'declined', email: 'sam@example.com' }] }),
+  ]);
+  const busy = busyTimes(await calendar.read({ start: 0, end: 1 }));
+  expect(busy.map(({ start }) => new Date(start).getUTCHours())).toEqual([10, 16]);
+});
