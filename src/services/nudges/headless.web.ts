@@ -1,0 +1,2 @@
+// A browser runs nothing once the page is closed.
+export {};
