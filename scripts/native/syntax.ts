@@ -2,15 +2,15 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { Language, Parser, type Node } from 'web-tree-sitter';
+import Parser, { type SyntaxNode } from 'web-tree-sitter';
 import { projectFiles } from './sources';
 
 const GRAMMARS = [
-  { files: '*.swift', wasm: '@repomix/tree-sitter-wasms/out/tree-sitter-swift.wasm', broken: 'func f( {' },
-  { files: '*.kt', wasm: '@tree-sitter-grammars/tree-sitter-kotlin/tree-sitter-kotlin.wasm', broken: 'fun f( {' },
+  { files: '*.swift', wasm: 'tree-sitter-wasms/out/tree-sitter-swift.wasm', broken: 'func f( {' },
+  { files: '*.kt', wasm: 'tree-sitter-wasms/out/tree-sitter-kotlin.wasm', broken: 'fun f( {' },
 ];
 
-function lineOfError(node: Node): number {
+function lineOfError(node: SyntaxNode): number {
   const child = node.children.find(({ hasError }) => hasError);
   return child ? lineOfError(child) : node.startPosition.row + 1;
 }
@@ -18,14 +18,14 @@ function lineOfError(node: Node): number {
 for (const { files, wasm, broken } of GRAMMARS) {
   test(`every ${files} file parses`, async (context) => {
     await Parser.init();
-    const parser = new Parser().setLanguage(await Language.load(require.resolve(wasm)));
-    assert.ok(parser.parse(broken)?.rootNode.hasError, 'The grammar lets broken code through.');
+    const parser = new Parser();
+    parser.setLanguage(await Parser.Language.load(require.resolve(wasm)));
+    assert.ok(parser.parse(broken).rootNode.hasError, 'The grammar lets broken code through.');
 
     const sources = projectFiles(files);
     assert.notEqual(sources.length, 0);
     const errors = sources.flatMap((file) => {
-      const root = parser.parse(readFileSync(file, 'utf8'))?.rootNode;
-      assert.ok(root);
+      const root = parser.parse(readFileSync(file, 'utf8')).rootNode;
       return root.hasError ? `${file}:${lineOfError(root)}` : [];
     });
     assert.deepEqual(errors, []);

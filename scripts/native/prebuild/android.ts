@@ -3,7 +3,8 @@ import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, test } from 'node:test';
-import { ARABIC, assertSameSet, generated, matches } from './generated';
+import { WIDGET_NAMES } from '@/platform/widgets/types';
+import { ARABIC, assertSameSet, generated, generatedPath, matches } from './generated';
 
 const MAIN = 'android/app/src/main';
 const manifest = generated(`${MAIN}/AndroidManifest.xml`);
@@ -44,6 +45,28 @@ describe('the Android project', () => {
     assert.match(manifest, /dataExtractionRules="@xml\/data_extraction_rules"/);
     const included = matches(resource('xml/backup_rules') + resource('xml/data_extraction_rules'), /<include (.*)\/>/g);
     assert.deepEqual(included, Array(3).fill('domain="file" path="SQLite"'));
+  });
+
+  test('has a receiver for each widget', () => {
+    const receivers = matches(manifest, /<receiver android:name="\.widget\.(\w+)"/g);
+    assert.deepEqual(receivers, Object.values(WIDGET_NAMES));
+    for (const name of receivers) {
+      assert.ok(existsSync(generatedPath(`${MAIN}/java/app/promises/tracker/widget/${name}.java`)));
+      assert.match(
+        resource('values-b+ar/strings'),
+        new RegExp(`widget_${name.toLowerCase()}_description">.*${ARABIC.source}`),
+      );
+      assert.match(resource(`xml/widgetprovider_${name.toLowerCase()}`), /updatePeriodMillis="1800000"/);
+    }
+  });
+
+  test('defines each string once, and marks none that it translates as untranslatable', () => {
+    for (const name of matches(resource('values/strings'), /name="(\w+)" translatable="false"/g))
+      assert.ok(!resource('values-b+ar/strings').includes(`"${name}"`), name);
+    for (const folder of ['values', 'values-b+ar']) {
+      const names = matches(resource(`${folder}/strings`), /<string name="(\w+)"/g);
+      assert.deepEqual(names, [...new Set(names)]);
+    }
   });
 
   test('offers three shortcuts, named in both languages', () => {
