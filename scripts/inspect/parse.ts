@@ -27,15 +27,19 @@ function answer(line: string): string {
   return `${JSON.stringify({ title, person: person?.name ?? null, direction, due: day, time, urgency })}\n`;
 }
 
-/** Answers every line of standard input, or none if one of them is bad. */
-export async function run(args: string[]): Promise<void> {
-  if (args.length > 0) throw new Error(`parse reads standard input and takes no arguments, but got ${args.join(' ')}`);
-  const answers = (await readAll(process.stdin)).split('\n').map((line, index) => {
+/** Answers every line, or none if one of them is bad. */
+export function answersTo(input: string): string {
+  const answers = input.split('\n').map((line, index) => {
     try {
       return line.trim() && answer(line);
     } catch (error) {
       throw new Error(`line ${index + 1}: ${error instanceof Error ? error.message : String(error)}`);
     }
   });
-  process.stdout.write(answers.join(''));
+  return answers.join('');
+}
+
+export async function run(args: string[]): Promise<void> {
+  if (args.length > 0) throw new Error(`parse reads standard input and takes no arguments, but got ${args.join(' ')}`);
+  process.stdout.write(answersTo(await readAll(process.stdin)));
 }

@@ -1,15 +1,15 @@
-import { findCues, mainCue } from './cues/mainCue';
+import { findCues } from './cues/mainCue';
 import { chain, isWord, tokenise, tokensOf, type Span, type Token } from './grammar/tokens';
 import { startsAt } from './grammar/phrases';
 import { readSentence, type SentenceReading } from './readSentence';
 import type { Setting } from './types';
 import { calendar, parties } from './vocabulary';
+import { findWhenPhrases } from './when/phrases';
 
 /** A text of more words than this is a message that holds a promise, rather than the promise itself. */
 const LONGEST_PROMISE = 26;
 /** A longer run of tokens is cut, which keeps the work in step with the text's length. */
 const LONGEST_SENTENCE = 70;
-const LONGEST_AFTERTHOUGHT = 9;
 
 function endsSentence(token: Token, text: string): boolean {
   const { next, previous } = token;
@@ -33,30 +33,33 @@ function sentencesOf(tokens: Token[], text: string): Token[][] {
   return sentences;
 }
 
-const CUE_SCORES = { explicit: 3, plain: 3, hint: 1 };
-const TOP_SCORE = 5;
+const FIRM_CUE = 3;
+const DATED = 2;
 
 function scoreOf({ cue, day, title }: SentenceReading): number {
-  // "Let me know" and "see you" are imperatives too, but rarely the promise of a message.
-  const cueScore = cue ? CUE_SCORES[cue.kept && !cue.party ? 'hint' : cue.weight] : 0;
-  return title ? cueScore + (day ? 2 : 0) + 0.1 : 0;
+  if (!title) return 0;
+  // "Note that" and "see you" are commands too, but rarely the promise of a message.
+  const isFirm = cue && cue.weight !== 'hint' && (!cue.kept || cue.party);
+  return (isFirm ? FIRM_CUE : cue ? 1 : 0.5) + (day ? DATED : 0);
 }
 
-const hasCue = (sentence: Span, setting: Setting): boolean => mainCue(findCues(sentence, setting)) !== undefined;
+/** The cheapest test that a sentence must pass to beat the score so far. */
+const mayBeat = (score: number, sentence: Span, setting: Setting): boolean =>
+  (score >= FIRM_CUE ? findWhenPhrases(sentence, setting) : findCues(sentence, setting)).length > 0;
 
 function readMessage(sentences: Token[][], setting: Setting): SentenceReading {
-  let chosen = { at: 0, reading: readSentence(chain(sentences[0] ?? []), setting) };
-  for (let at = 1; at < sentences.length && scoreOf(chosen.reading) < TOP_SCORE; at++) {
-    const sentence = chain(sentences[at] ?? []);
-    const reading = hasCue(sentence, setting) ? readSentence(sentence, setting) : undefined;
-    if (reading && scoreOf(reading) > scoreOf(chosen.reading)) chosen = { at, reading };
+  const read = (at: number): SentenceReading => readSentence(chain(sentences[at] ?? []), setting);
+  let [chosenAt, chosen] = [0, read(0)];
+  for (let at = 1; at < sentences.length && scoreOf(chosen) < FIRM_CUE + DATED; at++) {
+    const reading = mayBeat(scoreOf(chosen), chain(sentences[at] ?? []), setting) ? read(at) : chosen;
+    if (scoreOf(reading) > scoreOf(chosen)) [chosenAt, chosen] = [at, reading];
   }
-  // "It's due Friday." or "Urgent!" may follow as a sentence of its own.
-  const { at, reading } = chosen;
-  const following = sentences[at + 1] ?? [];
-  const afterthought = readSentence(chain(following.length <= LONGEST_AFTERTHOUGHT ? following : []), setting);
-  const { day, time } = reading.day || afterthought.title ? reading : afterthought;
-  return { ...reading, day, time, urgency: reading.urgency === 'normal' ? afterthought.urgency : reading.urgency };
+  // "It's due Friday." or "Urgent!" may follow as a sentence of its own, and "he" was named in the one before.
+  const following = read(chosenAt + 1);
+  const afterthought = following.title ? chosen : following;
+  const { day, time } = chosen.day ? chosen : afterthought;
+  const urgency = chosen.urgency === 'normal' ? afterthought.urgency : chosen.urgency;
+  return { ...chosen, day, time, urgency, person: chosen.person ?? read(chosenAt - 1).person };
 }
 
 /** Reads a short text whole, and a long one by its promise sentence. */

@@ -30,8 +30,7 @@ const urgency = oneOf<Urgency>(
       isApart(place) && (Boolean(isStressed) || (opensClause(place.first) && place.first.key !== 'مهمه')) && 'high'
     );
   }),
-  rule`${token(({ key }) => key === '!!' || key === '🚨')}`(() => 'high' as const),
-  rule`! ! !? !? !?`(() => 'high' as const),
+  rule`! ! !? !? !?|!!|🚨`(() => 'high' as const),
 );
 
 export const findUrgencies = (sentence: Span, setting: Setting): Found<Urgency>[] => scan(urgency, sentence, setting);

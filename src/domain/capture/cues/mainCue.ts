@@ -1,6 +1,6 @@
 import { phraseBefore } from '../grammar/phrases';
 import { oneOf, scan } from '../grammar/terms';
-import type { Span } from '../grammar/tokens';
+import { tokensOf, type Span } from '../grammar/tokens';
 import type { Mention } from '../people/mentions';
 import type { Setting } from '../types';
 import { links } from '../vocabulary';
@@ -13,14 +13,17 @@ import type { FoundCue } from './cue';
 import { myCue } from './english/mine';
 import { theirCue } from './english/theirs';
 
+// The order settles ties: "Bill to sign" names who acts.
 const english = oneOf(theirCue, myCue);
 const arabic = oneOf(speechCue, requestCue, actionCue, debtCue);
-// The order settles ties: "Bill to sign" names who acts.
-const cue = oneOf(english, arabic);
+const mixed = oneOf(english, arabic);
 
 /** Finds the cues, leaving out those of a condition or reason: "…if he will not answer". */
-export const findCues = (sentence: Span, setting: Setting): FoundCue[] =>
-  scan(cue, sentence, setting).filter(({ first }) => !phraseBefore(links.subordinator, first));
+export function findCues(sentence: Span, setting: Setting): FoundCue[] {
+  const scripts = new Set(tokensOf(sentence).map(({ kind }) => kind));
+  const cue = scripts.has('arabic') ? (scripts.has('latin') ? mixed : arabic) : english;
+  return scan(cue, sentence, setting).filter(({ first }) => !phraseBefore(links.subordinator, first));
+}
 
 /**
  * The first cue that is more than a hint decides. But what someone else will do can be mere background to a

@@ -1,4 +1,5 @@
 import { fold } from '../../text';
+import { canStart, type Starts } from './starts';
 import type { Token } from './tokens';
 
 export interface Match<Value> {
@@ -8,7 +9,7 @@ export interface Match<Value> {
 }
 
 /** Finds every listed phrase that starts at a token. */
-export type Phrases<Value> = (at: Token) => readonly Match<Value>[];
+export type Phrases<Value> = ((at: Token) => readonly Match<Value>[]) & { starts: Starts };
 
 export const NO_MATCH: readonly Match<never>[] = [];
 
@@ -22,7 +23,7 @@ function addWord<Value>(from: State<Value>[], word: string): State<Value> {
   const spellings = word.startsWith('*') ? ['', 'ب', 'ل'].map((prefix) => prefix + word.slice(1)) : [word];
   for (const state of from) {
     state.after ??= new Map();
-    for (const spelling of spellings) state.after.set(spelling, [...(state.after.get(spelling) ?? []), to]);
+    for (const spelling of spellings) state.after.set(spelling, state.after.get(spelling)?.concat(to) ?? [to]);
   }
   return to;
 }
@@ -63,7 +64,8 @@ export function meanings<Value>(entries: Iterable<readonly [Value, string]>): Ph
     const symbols = fold(pattern.trim().replace(/\n/g, '|')).match(/[()|?]|[^\s()|?]+/g) ?? [];
     for (const end of addChoice(symbols.reverse(), [start])) end.value ??= value;
   }
-  return (at) => follow(start, at, NO_MATCH);
+  const starts = { words: new Set(start.after?.keys()), mayBeEmpty: start.value !== undefined };
+  return Object.assign((at: Token) => (canStart(starts, at) ? follow(start, at, NO_MATCH) : NO_MATCH), { starts });
 }
 
 export const phrases = (pattern: string): Phrases<true> => meanings([[true, pattern]]);

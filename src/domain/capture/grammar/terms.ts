@@ -1,9 +1,16 @@
 import type { Setting } from '../types';
 import { NO_MATCH, phrases, type Match } from './phrases';
+import { canStart, EMPTY, startsOfChoice, startsOfSequence, type Starts } from './starts';
 import type { Span, Token } from './tokens';
 
 /** A part of the grammar: it returns every reading that starts at a token. */
-export type Term<Value> = (at: Token, setting: Setting) => readonly Match<Value>[];
+export interface Term<Value> {
+  (at: Token, setting: Setting): readonly Match<Value>[];
+  starts?: Starts;
+}
+
+const startingWith = <Value>(starts: Starts | undefined, term: Term<Value>): Term<Value> =>
+  Object.assign(term, { starts });
 
 export interface Found<Value> extends Span {
   value: Value;
@@ -36,6 +43,7 @@ export function rule<Terms extends Term<unknown>[]>(patterns: TemplateStringsArr
       ...(term ? [{ term, captured: true }] : []),
     ];
   });
+  const starts = startsOfSequence(steps.map(({ term }) => term.starts));
   return <Value>(read: (...args: [...ValuesOf<Terms>, Place]) => Value | Refusal): Term<Value> => {
     const values: unknown[] = [];
     function walk(position: number, first: Token, at: Token, setting: Setting): readonly Match<Value>[] {
@@ -44,15 +52,17 @@ export function rule<Terms extends Term<unknown>[]>(patterns: TemplateStringsArr
         const value = read(...(values as ValuesOf<Terms>), { first, next: at, setting });
         return value === null || value === undefined || value === false ? NO_MATCH : [{ value, next: at }];
       }
+      const readings = step.term(at, setting);
       let matches: readonly Match<Value>[] = NO_MATCH;
-      for (const { value, next } of step.term(at, setting)) {
+      if (readings.length === 0) return matches;
+      for (const { value, next } of readings) {
         if (step.captured) values.push(value);
         matches = joined(matches, walk(position + 1, first, next, setting));
         if (step.captured) values.pop();
       }
       return matches;
     }
-    return (at, setting) => walk(0, at, at, setting);
+    return startingWith(starts, (at, setting) => (canStart(starts, at) ? walk(0, at, at, setting) : NO_MATCH));
   };
 }
 
@@ -70,26 +80,26 @@ export function cached<Value, Rest extends unknown[]>(
 }
 
 /** Of two readings of the same length, the one listed first wins. */
-export const oneOf = <Value>(...terms: Term<Value>[]): Term<Value> =>
-  cached((at, setting: Setting) =>
+export function oneOf<Value>(...terms: Term<Value>[]): Term<Value> {
+  const starts = startsOfChoice(terms.map((term) => term.starts));
+  const read = cached((at, setting: Setting) =>
     terms.reduce<readonly Match<Value>[]>((matches, term) => joined(matches, term(at, setting)), NO_MATCH),
   );
+  return startingWith(starts, (at, setting) => (canStart(starts, at) ? read(at, setting) : NO_MATCH));
+}
 
-export const maybe =
-  <Value>(term: Term<Value>): Term<Value | undefined> =>
-  (at, setting) => [...term(at, setting), { value: undefined, next: at }];
+export const maybe = <Value>(term: Term<Value>): Term<Value | undefined> =>
+  startingWith(startsOfChoice([term.starts, EMPTY]), (at, setting) =>
+    joined<Match<Value | undefined>>(term(at, setting), [{ value: undefined, next: at }]),
+  );
 
 /** Matches without taking any token. */
-export const ahead =
-  <Value>(term: Term<Value>): Term<Value> =>
-  (at, setting) =>
-    term(at, setting).map(({ value }) => ({ value, next: at }));
+export const ahead = <Value>(term: Term<Value>): Term<Value> =>
+  startingWith(term.starts, (at, setting) => term(at, setting).map(({ value }) => ({ value, next: at })));
 
 /** Matches, without taking it, a token that passes the test. */
-export const when =
-  (test: (at: Token) => boolean): Term<true> =>
-  (at) =>
-    test(at) ? [{ value: true, next: at }] : NO_MATCH;
+export const when = (test: (at: Token) => boolean): Term<true> =>
+  startingWith(EMPTY, (at) => (test(at) ? [{ value: true, next: at }] : NO_MATCH));
 
 /** Takes one token that passes the test. */
 export const token =

@@ -25,6 +25,9 @@ export interface Span {
   next: Token;
 }
 
+/** In a pattern, this matches any run of digits. */
+export const ANY_DIGITS = '<digits>';
+
 type Unlinked = Omit<Token, 'previous' | 'next' | 'memo'>;
 
 // Ranges, not \p{…} classes, which take milliseconds to compile.
@@ -66,7 +69,14 @@ function splitIntoTokens(text: string): Unlinked[] {
     const glued = match.index === end;
     const last = tokens[tokens.length - 1];
     if (key)
-      tokens.push({ kind, raw, key, forms: kind === 'arabic' ? arabicForms(key) : [key], start: match.index, glued });
+      tokens.push({
+        kind,
+        raw,
+        key,
+        forms: kind === 'arabic' ? arabicForms(key) : kind === 'number' ? [key, ANY_DIGITS] : [key],
+        start: match.index,
+        glued,
+      });
     else if (glued && last) last.raw += raw;
     if (key || glued) end = match.index + raw.length;
   }

@@ -1,4 +1,4 @@
-import { startsAt } from '../grammar/phrases';
+import { phrases, startsAt } from '../grammar/phrases';
 import { maybe, oneOf, rule, token, type Term } from '../grammar/terms';
 import { withoutPrefix, type Span, type Token } from '../grammar/tokens';
 import { parties } from '../vocabulary';
@@ -34,6 +34,7 @@ export const party: Term<Party> = oneOf(
   ),
 );
 
+const aboutAThing = phrases("needs|has|is|'s|was|should|must|can|would|(will|'ll) (be|take|need)");
 const surname = latin((word) => isUnknownWord(word) || isListedName(word));
 
 /**
@@ -44,6 +45,8 @@ export const subject: Term<Party> = oneOf(
   listed,
   pronoun,
   rule`${unknown}`((_, place) => guess(place)),
+  // The IT team in lower case, unless it reads as "it needs to be done".
+  rule`it`(({ next }): Party | false => (!startsAt(aboutAThing, next) || next.next.key.endsWith('ing')) && {}),
   rule`${listed} ${latin(isUnknownWord)}`((_, word, place) => !isGivenName(word.key) && guess(place)),
   rule`${latin(isListedName)} ${surname}`((_, __, place) => guess(place)),
   rule`${latin(isUnknownWord)} ${latin((word) => isUnknownWord(word) && !isGivenName(word.key))}`((_, __, place) =>

@@ -3,7 +3,7 @@ import { tokenise, tokensOf, type Token } from '../grammar/tokens';
 import { startsAt } from '../grammar/phrases';
 import type { PeopleIndex, StoredPerson } from '../types';
 import { parties } from '../vocabulary';
-import { isEverydayWord } from '../words/wordClasses';
+import { isEverydayWord, isGivenName, isWordlikeName } from '../words/wordClasses';
 import { isPartyHead } from './roles';
 
 /** A name's key has no spaces or marks, so عبد الله finds عبدالله and "Dr Patel" finds "Dr. Patel". */
@@ -16,7 +16,8 @@ function keysOf(name: string): { exact: string; partial: string[] } {
   const first = title && title.next.kind !== 'edge' ? title.next : whole.first;
   const partial: string[] = [];
   // "Sales" alone does not name "Sales Team", nor "Abu" "Abu Fahad".
-  const hasFirstName = !isEverydayWord(first.key) && !isPartyHead(first.key);
+  const hasFirstName =
+    isGivenName(first.key) || isWordlikeName(first.key) || !(isEverydayWord(first.key) || isPartyHead(first.key));
   let key = '';
   for (const token of tokensOf({ first, next: whole.next })) {
     key += namePart(token);

@@ -1,7 +1,7 @@
 import { addDays, addMonths, clockTimeOf, dayOf, instantAt, MINUTE, type Day } from '../../days';
 import { nextWorkingDay, previousWorkingDay } from '../../workingTime';
 import { startsAt } from '../grammar/phrases';
-import { maybe, oneOf, rule, token, type Place, type Term } from '../grammar/terms';
+import { maybe, oneOf, rule, type Place, type Term } from '../grammar/terms';
 import type { Setting } from '../types';
 import { clock } from '../vocabulary';
 import { runsOn } from './boundary';
@@ -88,9 +88,7 @@ export const offset: Term<When> = oneOf(
   rule`${clock.within} ${duration} ${maybe(clock.fromNow)}`(
     (_, amounts, __, place) => !isNotFromNow(place) && fromToday(amounts, 1, place),
   ),
-  rule`within the ${token(({ key }) => key === 'hour')}`((_, place) =>
-    fromToday([{ count: 1, unit: 'hour' }], 1, place),
-  ),
+  rule`within the hour`((place) => fromToday([{ count: 1, unit: 'hour' }], 1, place)),
   rule`${duration} ${clock.fromNow}`((amounts, _, place) => fromToday(amounts, 1, place)),
   rule`${duration} ${clock.ago}`((amounts, _, place) => fromToday(amounts, -1, place)),
   rule`${clock.since} ${duration}`((_, amounts, place) => !isNotFromNow(place) && fromToday(amounts, -1, place)),

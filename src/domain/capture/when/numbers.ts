@@ -1,19 +1,16 @@
-import { phraseBefore, startsAt } from '../grammar/phrases';
-import { maybe, oneOf, rule, token, when, type Term } from '../grammar/terms';
-import type { Token } from '../grammar/tokens';
+import { phraseBefore, phrases, startsAt } from '../grammar/phrases';
+import { maybe, oneOf, rule, when, type Term } from '../grammar/terms';
+import { ANY_DIGITS, type Token } from '../grammar/tokens';
 import { calendar, numbers } from '../vocabulary';
 import { hasConjunction } from '../words/wordClasses';
 
-export const numeric =
-  (term: Term<string>): Term<number> =>
-  (at, setting) =>
-    term(at, setting).map(({ value, next }) => ({ value: Number(value), next }));
+export const numeric = (term: Term<string>): Term<number> => rule`${term}`((value) => Number(value));
+
+const anyDigits = phrases(ANY_DIGITS);
 
 /** Digits, with their count limited so that an order number is never read as part of a date. */
 export const digits = (fewest: number, most: number): Term<number> =>
-  rule`${token(({ kind, key }) => kind === 'number' && key.length >= fewest && key.length <= most)}`(({ key }) =>
-    Number(key),
-  );
+  rule`${anyDigits}`((_, { first: { key } }) => key.length >= fewest && key.length <= most && Number(key));
 
 /** "And", as a word of its own or attached to the next one. */
 export const and = oneOf(

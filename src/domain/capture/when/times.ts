@@ -1,6 +1,6 @@
 import { addDays, type ClockTime } from '../../days';
 import { startsAt } from '../grammar/phrases';
-import { maybe, oneOf, rule, token, when, type Place, type Term } from '../grammar/terms';
+import { maybe, oneOf, rule, token, type Place, type Term } from '../grammar/terms';
 import type { Setting } from '../types';
 import { clock, links, numbers } from '../vocabulary';
 import { knownArabicVerb } from '../words/arabicVerbs';
@@ -102,7 +102,7 @@ const clockTime: Term<ClockReading> = oneOf(
   rule`between|بين ${maybe(clock.hourWord)} ${face} ${and} ${face}`(
     (_, from, __, ___, place) => !runsOn(place) && from,
   ),
-  rule`${when(({ key }) => key.startsWith('عال'))} ${face}`((_, time) => time),
+  rule`${face}`((time, { first }) => first.key.startsWith('عال') && time),
   rule`${clock.hourWord} ${face} ${maybe(clock.oClock)}`((_, time) => time),
   rule`${clock.atHour} ${face}`((_, time, place) => {
     // Past twelve, a bare number after "by" or في is a day of the month.

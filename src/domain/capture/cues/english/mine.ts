@@ -21,7 +21,7 @@ function willDo(_: unknown, __: unknown, { first, next }: Place): Cue | false {
   // After a clause with a subject of its own, "will do" may be about that subject.
   const mayBeTheirs =
     !startsAt(namesMe, first) && first.previous.kind !== 'edge' && /^(will|would|should|can)$/.test(first.key);
-  return hasAction && mine(mayBeTheirs ? 'hint' : 'plain');
+  return hasAction && next.key !== 'know' && mine(mayBeTheirs ? 'hint' : 'plain');
 }
 
 /** "Draft the memo" is a task, but "draft from Sam" is a thing. */
@@ -56,7 +56,7 @@ export const myCue: Term<Cue> = oneOf(
   rule`${me} ${phrases(say.I_SAID)} ${maybe(party)} that?`((_, __, who) => mine('hint', { party: who, spoken: true })),
   rule`${me} ${phrases(say.I_MET)} ${party}`((_, __, who) => mine('hint', { party: who, spoken: true })),
   // remind me to, was asked to, Dana asked me for
-  rule`${phrases(say.REMIND_ME)}`((_, { next }) => mine(next.previous.key === 'to' ? 'plain' : 'hint')),
+  rule`${phrases(say.REMIND_ME)}`((_, { next }) => mine(isBaseVerb(next) ? 'plain' : 'hint')),
   rule`${phrases(say.I_WAS_ASKED)}`(() => mine('explicit')),
   rule`${them} ${phrases(say.ASKS_ME)}`((who) => mine('explicit', { party: who, spoken: true })),
   // Bilal needs the results (from me); Raj called, wants the slides

@@ -69,5 +69,5 @@ export const CLOCK = {
   events: `for|to|meeting|party|wedding|trip|flight|exam|event|conference|match|game|launch|birthday|workshop`,
   records: '',
   ruledOut: 'not|instead of|rather than|never',
-  corrected: 'no wait|wait no|actually|i mean|sorry|make (it|that)|now|(moved|pushed|changed|postponed) it? to',
+  corrected: '(no ,? wait|wait ,? no|actually|i mean|sorry) ,?|make (it|that)|now|(moved|pushed|changed|postponed) it? to',
 };

@@ -42,7 +42,7 @@ export const THEY_HOLD = "has|has got|'s got|borrowed|took|(is|'s) (late|behind)
 export const I_ASKED =
   "('ve|have|had)? (asked|told|reminded|got|need|want|expect|requested|instructed|assigned|tasked|chased|emailed|texted|messaged|paid|hired)";
 export const ASKED_FOR = 'to|for (the|a|an)|(if|whether) (he|she|they) (can|could|would|will)';
-export const I_WAIT = `${BE}? ${ADVERBS} ((waiting|wait|waitin) (on|for|to (hear|get|receive) back?)?|awaiting|expecting|expect|pending|w / f|counting on|chasing)
+export const I_WAIT = `${BE}? ${ADVERBS} ((waiting|waitin) (on|for|to (hear|get|receive) back?)?|wait (on|for)|awaiting|expecting|expect|pending|w / f|counting on|chasing)
   (${BE}? (supposed|meant|due|hoping|expecting) to|should|will|'ll) hear back?`;
 export const I_EXPECT = `need|want|requested|asked for|ordered|(should|will|'ll) (receive|hear back?|be getting)|should (get|have)|${BE}? (getting|owed|missing)`;
 export const RESPONSES =
