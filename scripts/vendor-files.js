@@ -45,7 +45,12 @@ ${compile('worker.ts')}</script>
 
 module.exports = function writeVendorFiles() {
   const sources = readdirSync(READER_SOURCE).map((file) => path.join(READER_SOURCE, file));
-  const inputs = [...sources, module.filename, path.join(ROOT, 'package-lock.json')];
+  const inputs = [
+    ...sources,
+    path.join(ROOT, 'src/domain/scan/lines.ts'),
+    module.filename,
+    path.join(ROOT, 'package-lock.json'),
+  ];
   const writtenAt = existsSync(READER_PAGE) ? statSync(READER_PAGE).mtimeMs : 0;
   if (inputs.every((file) => statSync(file).mtimeMs < writtenAt)) return;
 

@@ -1,23 +1,48 @@
 const WORD_LEVEL = '5';
 /** Out of 100. Below this, a line is usually an icon, an edge or a scribble. */
-const LEAST_CONFIDENCE = 40;
+const LEAST_CONFIDENCE = 45;
+const NEARLY_SURE = 80;
+const SURE = 90;
 
-/** The believable lines in Tesseract's table of words. */
-export function linesFromTsv(tsv: string): string[] {
-  const lines = new Map<string, { words: string[]; confidence: number }>();
-  for (const row of tsv.split('\n')) {
+interface Word {
+  line: string;
+  text: string;
+  confidence: number;
+}
+
+/** From Tesseract's table of all that it found. */
+const wordsIn = (tsv: string): Word[] =>
+  tsv.split('\n').flatMap((row) => {
     const cells = row.split('\t');
-    const [confidence, word] = cells.slice(10);
-    if (cells[0] !== WORD_LEVEL || !word?.trim()) continue;
-    const place = cells.slice(1, 5).join();
-    const line = lines.get(place) ?? { words: [], confidence: 0 };
-    line.words.push(word);
-    line.confidence += Number(confidence);
-    lines.set(place, line);
-  }
+    const [confidence, text] = cells.slice(10);
+    return cells[0] === WORD_LEVEL && text?.trim()
+      ? { line: cells.slice(1, 5).join(), text, confidence: Number(confidence) }
+      : [];
+  });
+
+const confidenceOf = (words: readonly Word[]): number =>
+  words.reduce((sum, { confidence }) => sum + confidence, 0) / words.length;
+
+/** With both languages on, Tesseract takes some Arabic words for short or doubtful English ones. */
+export function hasStrayEnglish(tsv: string): boolean {
+  const words = wordsIn(tsv);
+  const english = words.filter(({ text }) => /[a-z]/i.test(text));
+  const arabic = words.filter(({ text }) => /[\u0621-\u064a]/.test(text));
+  const isReal = ({ text, confidence }: Word): boolean => confidence >= SURE && /[a-z]{3}|[A-Z]{2}/.test(text);
+  if (confidenceOf(words) < LEAST_CONFIDENCE) return false;
+  return english.length > 0 && arabic.length > english.length && !english.some(isReal);
+}
+
+/** The lines that can be believed. */
+export function linesFromTsv(tsv: string): string[] {
+  const words = wordsIn(tsv);
+  const lines = new Map<string, Word[]>();
+  for (const word of words) lines.set(word.line, [...(lines.get(word.line) ?? []), word]);
+  // A texture such as gravel yields so many guesses that a few look likely.
+  const least = confidenceOf(words) < LEAST_CONFIDENCE ? NEARLY_SURE : LEAST_CONFIDENCE;
   return [...lines.values()]
-    .filter(({ words, confidence }) => confidence / words.length >= LEAST_CONFIDENCE)
-    .map(({ words }) => words.join(' '));
+    .filter((line) => confidenceOf(line) >= least)
+    .map((line) => line.map(({ text }) => text).join(' '));
 }
 
 /** Mends sentences that wrapped. Empty when there is not a word among the lines. */
@@ -27,7 +52,8 @@ export function textFromLines(lines: readonly string[]): string {
     .filter((line) => /[\p{L}\p{N}]/u.test(line))
     .map((line) => line + (/[.!?؟]$/.test(line) ? '\n' : ' '))
     .join('')
-    // A sans-serif I is read as a bar.
+    // A sans-serif I, and the alif of ال, are read as a bar.
+    .replace(/(^|\s)\| ?(?=ل)/g, '$1ا')
     .replace(/(^|\s)\|(?=['’]\p{L}| [a-z])/gu, '$1I')
     .trim();
   return /\p{L}{2}/u.test(text) ? text : '';

@@ -4,7 +4,7 @@ import { InkLayer } from './InkLayer';
 const MOST_RECENT_STROKES = 64;
 
 /** Older strokes lie on a layer of their own, so that a full page takes a new stroke as quickly as an empty one. */
-export function Ink({ strokes, growing, paper, frame, placement, pen }: ComponentProps<typeof InkLayer>): ReactElement {
+export function Ink({ strokes, growing, paper, frame, zoom, pen }: ComponentProps<typeof InkLayer>): ReactElement {
   const [settled, setSettled] = useState(strokes);
   const recent = strokes.slice(settled.length);
   const isIntact = settled.every((stroke, index) => stroke === strokes[index]);
@@ -12,8 +12,8 @@ export function Ink({ strokes, growing, paper, frame, placement, pen }: Componen
 
   return (
     <>
-      <InkLayer frame={frame} placement={placement} pen={pen} paper={paper} strokes={settled} />
-      <InkLayer frame={frame} placement={placement} pen={pen} strokes={recent} growing={growing} />
+      <InkLayer frame={frame} zoom={zoom} pen={pen} paper={paper} strokes={settled} />
+      <InkLayer frame={frame} zoom={zoom} pen={pen} strokes={recent} growing={growing} />
     </>
   );
 }

@@ -6,8 +6,8 @@ import { Ink } from './Ink';
 import type { InkCanvasProps } from './types';
 import { useTouches } from './useTouches';
 
-/** The backdrop is drawn once, with its longer side this many pixels long, and is then only scaled. */
-const BACKDROP_PIXELS = 2600;
+/** The backdrop is drawn once, with its longer side this long in points, and is then only scaled. */
+const BACKDROP_LENGTH = Math.min(1200, 2600 / PixelRatio.get());
 
 /** A page to draw on, which fills the room that it is given. */
 export function InkCanvas(props: InkCanvasProps): ReactElement {
@@ -35,7 +35,6 @@ function Page({
 }: InkCanvasProps & { frame: Frame }): ReactElement {
   const [wantedZoom, setZoom] = useState(WHOLE_PAGE);
   const zoom = confine(frame, wantedZoom);
-  const placement = placePage(frame, zoom);
   const { handlers, underWay } = useTouches({ frame, zoom, tool, strokes }, setZoom, onChange);
   const erased = tool === 'eraser' ? underWay?.removed : undefined;
   const shown = erased?.length ? strokes.filter((stroke) => !erased.includes(stroke)) : strokes;
@@ -44,7 +43,7 @@ function Page({
     <>
       <View style={[StyleSheet.absoluteFill, styles.layers]}>
         <View style={[styles.paper, paperLayout(frame, zoom)]}>{backdrop}</View>
-        <Ink frame={frame} placement={placement} pen={pen} paper={paper} strokes={shown} growing={underWay?.added[0]} />
+        <Ink frame={frame} zoom={zoom} pen={pen} paper={paper} strokes={shown} growing={underWay?.added[0]} />
       </View>
       <View accessible role="img" aria-label={label} style={[StyleSheet.absoluteFill, OWN_TOUCHES]} {...handlers} />
     </>
@@ -52,7 +51,7 @@ function Page({
 }
 
 function paperLayout(frame: Frame, zoom: Zoom): ViewStyle {
-  const unit = BACKDROP_PIXELS / PixelRatio.get() / Math.max(PAGE_WIDTH, frame.pageHeight);
+  const unit = BACKDROP_LENGTH / Math.max(PAGE_WIDTH, frame.pageHeight);
   return {
     width: PAGE_WIDTH * unit,
     height: frame.pageHeight * unit,

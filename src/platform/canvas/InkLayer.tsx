@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native';
 import { PAGE_WIDTH, paperMarks, type Pen } from '@/domain/notes/page';
 import type { Paper } from '@/domain/notes/records';
 import { pathOf, type Stroke } from '@/domain/notes/strokes';
-import type { Frame, Placement } from '@/domain/notes/viewport';
+import { placePage, type Frame, type Zoom } from '@/domain/notes/viewport';
 import { drawPaths, placed, record } from './painting';
 import { SkiaPictureView } from './skia';
 
 interface Props {
   frame: Frame;
-  placement: Placement;
+  zoom: Zoom;
   pen: Pen;
   paper?: Paper | null;
   strokes: readonly Stroke[];
@@ -47,12 +47,16 @@ function useInk(strokes: readonly Stroke[], pen: Pen, pageHeight: number, paper:
 }
 
 /** A see-through sheet of ink, which is drawn again only when its props change. */
-export function InkLayer({ frame, placement, pen, paper, strokes, growing }: Props): ReactElement {
+export function InkLayer({ frame, zoom, pen, paper, strokes, growing }: Props): ReactElement {
   'use no memo';
   const growingStrokes = useMemo(() => (growing ? [growing] : []), [growing]);
   const dry = useInk(strokes, pen, frame.pageHeight, paper);
   const wet = useInk(growingStrokes, pen, frame.pageHeight);
-  const picture = useMemo(() => placed([dry, wet], frame, placement), [dry, wet, frame, placement]);
+  const { factor, x, y } = zoom;
+  const picture = useMemo(
+    () => placed([dry, wet], frame, placePage(frame, { factor, x, y })),
+    [dry, wet, frame, factor, x, y],
+  );
   useDisposal(picture);
   return <SkiaPictureView picture={picture} style={StyleSheet.absoluteFill} />;
 }

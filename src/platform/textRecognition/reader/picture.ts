@@ -1,8 +1,10 @@
+import { removeGround } from './ground';
+
 /** Past this, more pixels only cost time. Smaller pictures are enlarged towards it, by up to half again. */
-const LONGEST_SIDE = 2400;
+const LONGEST_SIDE = 2000;
 const MOST_ENLARGEMENT = 1.5;
 
-/** Any picture that the browser can show, upright and in grey, as a PGM file. */
+/** Any picture that the browser can show, upright and as dark ink on white, as a PGM file. */
 export async function greyPicture(file: Blob): Promise<Uint8Array> {
   const bitmap = await createImageBitmap(file);
   const scale = Math.min(MOST_ENLARGEMENT, LONGEST_SIDE / Math.max(bitmap.width, bitmap.height));
@@ -22,5 +24,6 @@ export async function greyPicture(file: Blob): Promise<Uint8Array> {
   for (let pixel = 0; pixel < grey.length; pixel++) {
     grey[pixel] = 0.3 * (data[pixel * 4] ?? 0) + 0.59 * (data[pixel * 4 + 1] ?? 0) + 0.11 * (data[pixel * 4 + 2] ?? 0);
   }
+  removeGround(grey, width, height);
   return pgm;
 }

@@ -1,0 +1,18 @@
+import type { Folder, Note } from '@/domain/notes/records';
+
+const version = { updatedAt: Date.parse('2027-01-01T09:00Z'), updatedBy: 'test' };
+
+export const aFolder = (id: string, parentId: string | null = null): Folder => ({ id, name: id, parentId, ...version });
+
+export const aNotebook = (fields: Partial<Note> = {}): Note => ({
+  id: 'notebook',
+  folderId: null,
+  kind: 'notebook',
+  paper: 'ruled',
+  title: 'Site visit',
+  pageCount: 1,
+  strokesJson: ['[]'],
+  pdfPath: null,
+  ...version,
+  ...fields,
+});
