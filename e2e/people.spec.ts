@@ -1,5 +1,5 @@
 import { typicalDay } from './pages/TodayPage';
-import { expect, test } from './support/fixtures';
+import { anItem, aPerson, expect, test } from './support/fixtures';
 
 test('People shows balances and records, and a person can be found and edited', async ({ app, page }) => {
   await app.start({ path: 'people', records: typicalDay('en') });
@@ -41,4 +41,16 @@ test('people can be merged, and a deletion undone', async ({ app, page }) => {
   await expect(app.button(/^Signed contract, Owed to me/)).toBeVisible();
   await app.button('Undo').click();
   await expect(app.button(/^Signed contract, From Omar/)).toBeVisible();
+});
+
+test('a long history is read as it is scrolled', async ({ app, page }) => {
+  const item = Array.from({ length: 120 }, (_, index) =>
+    anItem({ title: `Task ${index}`, personId: 'sam', status: 'done', completedAt: Date.parse('2026-06-01') + index }),
+  );
+  await app.start({ path: 'person/sam', records: { person: [aPerson({ id: 'sam' })], item } });
+  await app.button('Reopen: Task 119').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(app.button('Reopen: Task 0')).toBeVisible({ timeout: 300 });
+  }).toPass();
 });

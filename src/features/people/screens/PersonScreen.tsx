@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useWords } from '@/components/Appearance';
 import { RowGroup } from '@/components/Card';
 import { GroupedList } from '@/components/GroupedList';
+import { ReadFailure } from '@/components/Placeholders';
 import { Screen } from '@/components/Screen';
 import { balancesByPerson, NO_BALANCE } from '@/domain/personRecord';
 import type { Person } from '@/domain/records';
@@ -11,11 +12,13 @@ import { ContactRow } from '../components/ContactRow';
 import { PersonActions } from '../components/PersonActions';
 import { RecordCard } from '../components/RecordCard';
 import { WithPerson } from '../components/WithPerson';
+import { usePersonHistory } from '../hooks/usePersonHistory';
 
 function PersonDetail({ person }: { person: Person }): ReactElement {
   const { t } = useWords();
   const today = useCore((state) => state.today);
   const open = useCore((state) => state.open).filter(({ personId }) => personId === person.id);
+  const history = usePersonHistory(person.id);
   const balance = balancesByPerson(open, today).get(person.id) ?? NO_BALANCE;
   return (
     <Screen title={person.name} typed scrolls={false}>
@@ -29,7 +32,12 @@ function PersonDetail({ person }: { person: Person }): ReactElement {
             <PersonActions person={person} />
           </>
         }
-        groups={[{ title: t('people.open'), rows: open }]}
+        groups={[
+          { title: t('people.open'), rows: open },
+          { title: t('people.history'), rows: history.items },
+        ]}
+        footer={history.failed ? <ReadFailure onRetry={history.retry} /> : null}
+        onEndReached={history.readMore}
         renderRow={(item) => <ItemRow item={item} />}
       />
     </Screen>
