@@ -38,8 +38,8 @@ const DIRECTION_CUES: [RegExp, Direction][] = [
   ],
   [/ (owes|owe|waiting|awaiting) | @ promised? | who (is )?(still )?(late|overdue|behind) /, 'owed_to_me'],
   [/ (يدين|وعدني|وعدوني|انتظر|مستني|منتظر) | (علي|مطلوب من) @ | (من|مين) (هو )?(متاخر|تاخر) /, 'owed_to_me'],
-  [/ (علي|عليا|ادين|وعدت|ينتظرني|مني|يجب|لازم) | انا مدين /, 'i_owe'],
-  [/(?<! اعرض) (لي|ليا) | مدين /, 'owed_to_me'],
+  [/ (علي|عليا|ادين|وعدت|ينتظرني|مني|يجب|لازم) | انا (مدين|مديون) /, 'i_owe'],
+  [/(?<! اعرض) (لي|ليا) | (مدين|مديون) /, 'owed_to_me'],
 ];
 
 function periodIn(words: string[], topics: Set<Topic | undefined>, { today, settings }: Context): Period | null {

@@ -43,7 +43,8 @@ export function recognise(typed: string[], stored: Iterable<Person>): { words: s
 
   for (let at = 0; at < typed.length;) {
     const [word = '', ...rest] = typed.slice(at);
-    const expectsName = typed.length === 1 || BEFORE_A_NAME.has(words.at(-1) ?? '');
+    const before = words.at(-1) ?? '';
+    const expectsName = typed.length === 1 || before === word || BEFORE_A_NAME.has(before);
     const name = readingsOf(word)
       .map(([prefix, stem]) => ({ prefix, stem, ...namedBy([stem, ...rest], people) }))
       .find(({ length }) => length > 1 || (length === 1 && (expectsName || !KNOWN_WORDS.has(word))));
