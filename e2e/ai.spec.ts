@@ -65,7 +65,7 @@ test('the assistant passes a question on only after showing what goes with it', 
   await app.open('assistant');
   await pro.say('Which should I chase first?');
   await app.button('Ask AI').click();
-  await expect(page.getByRole('dialog')).toContainText('Owed to me | Send the contract');
+  await expect(page.getByRole('dialog')).toContainText('no person | Send the contract');
   await pro.agreeToSend();
   await expect(app.text('Kindly send it.')).toBeVisible();
 });

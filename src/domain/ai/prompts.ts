@@ -33,10 +33,10 @@ export function questionPrompt(question: string, { open, people, today }: Ledger
     .map(({ title, direction, personId, dueAt, urgency }) =>
       [
         direction === 'i_owe' ? 'I owe' : 'Owed to me',
-        title.replace(/\s+/g, ' '),
-        (personId && people.get(personId)?.name) ?? 'no person',
         dueAt ? [dueDay(dueAt), dueTime(dueAt)].filter(Boolean).join(' ') : 'no date',
         `${urgency} urgency`,
+        (personId && people.get(personId)?.name) ?? 'no person',
+        title.replace(/\s+/g, ' '),
       ].join(' | '),
     );
   return {

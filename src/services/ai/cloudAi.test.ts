@@ -41,7 +41,7 @@ test('a question is shown every time, and takes no note along', async () => {
   await ai.ask(question, 'api.openai.com');
   expect(await ai.ask(question)).toEqual({ consentFor: 'api.openai.com' });
   expect(JSON.parse(network.server.received[1].body).messages[1].content).toBe(
-    'What first?\n\nToday is 2027-01-06. Open promises (1 of 1):\nI owe | Send the file | Sam | 2027-01-07 | normal urgency',
+    'What first?\n\nToday is 2027-01-06. Open promises (1 of 1):\nI owe | 2027-01-07 | normal urgency | Sam | Send the file',
   );
 });
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useWords } from '@/components/Appearance';
-import { Tag, Chips } from '@/components/Chip';
-import { Text } from '@/components/Text';
+import { Span, Text } from '@/components/Text';
 import type { ParsedPromise } from '@/domain/capture';
 import { makeDue } from '@/domain/due';
 import { useCore } from '@/hooks/useCore';
-import { fullDue } from '@/i18n/wording/dates';
+import { DOT, fullDue } from '@/i18n/wording/dates';
 import { partyText } from '@/i18n/wording/item';
 import { DIRECTION_HUE } from '@/theme/colors';
 
@@ -18,12 +18,16 @@ export function Proposal({ promise }: { promise: ParsedPromise }): ReactElement 
       <Text role="heading" aria-level={2} aria-live="polite" variant="heading">
         {words.t('assistant.proposal')}
       </Text>
-      <Text typed>{title}</Text>
-      <Chips>
-        <Tag label={partyText(words, direction, person?.name)} hue={DIRECTION_HUE[direction]} />
-        {day !== null && <Tag label={fullDue(words, makeDue(day, time), today)} />}
-        {urgency === 'high' && <Tag label={words.t('item.urgent')} hue="late" />}
-      </Chips>
+      <View>
+        <Text typed variant="strong">
+          {title}
+        </Text>
+        <Text variant="caption" tone="muted">
+          <Span tone={DIRECTION_HUE[direction]}>{partyText(words, direction, person?.name)}</Span>
+          {day !== null && DOT + fullDue(words, makeDue(day, time), today)}
+          {urgency === 'high' && <Span tone="late">{DOT + words.t('item.urgent')}</Span>}
+        </Text>
+      </View>
     </>
   );
 }

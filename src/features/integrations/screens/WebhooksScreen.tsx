@@ -13,6 +13,9 @@ import { WebhookSheet } from '../components/WebhookSheet';
 import { useIntegrationReport } from '../hooks/useIntegrations';
 import { useWebhookEditor } from '../hooks/useWebhookEditor';
 
+/** A long path is often a secret of its own, so the list shows only how it starts. */
+const shortAddress = (url: string): string => url.replace(/^https:\/\//, '').replace(/^([^/]*\/.{12}).{2,}$/, '$1…');
+
 export function WebhooksScreen(): ReactElement {
   const words = useWords();
   const { t } = words;
@@ -37,7 +40,7 @@ export function WebhooksScreen(): ReactElement {
               <Row
                 typed
                 glyph={WebhookGlyph}
-                title={webhook.url.replace(/^https:\/\//, '')}
+                title={shortAddress(webhook.url)}
                 hint={webhook.enabled ? statusText(words, webhook.lastStatus) : t('integrations.webhooks.off')}
                 onPress={() => editor.open(webhook)}
               />
