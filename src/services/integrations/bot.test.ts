@@ -12,7 +12,7 @@ async function connected() {
   network.server.answer = telegram.answer;
   expect(await phone.integrations.bot.connect(`Use this token:\n${BOT_TOKEN}\nKeep it safe`)).toBeNull();
   const link = () => phone.integrations.bot.read();
-  const captures = async () => (await phone.core.read((db) => listPendingCaptures(db, 500))).first;
+  const captures = () => phone.core.read(listPendingCaptures);
   return { phone, telegram, link, captures, code: (await link()).pairing.code };
 }
 
