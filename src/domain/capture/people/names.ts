@@ -6,7 +6,7 @@ import { parties } from '../vocabulary';
 import * as ARABIC_CUES from '../vocabulary/ar/cues';
 import * as ENGLISH_CUES from '../vocabulary/en/cues';
 import { PRODUCTS_AND_PLACES } from '../vocabulary/en/names';
-import { arabicVerbs, knownArabicVerb, looksLikeVerbalNoun, takesAla } from '../words/arabicVerbs';
+import { arabicVerbs, commandClass, knownArabicVerb, looksLikeVerbalNoun, takesAla } from '../words/arabicVerbs';
 import { englishVerb, isPastVerb } from '../words/englishVerbs';
 import {
   isCapitalised,
@@ -37,6 +37,7 @@ export const isUnknownWord = (word: Token): boolean =>
   !word.forms.some(isEverydayWord) &&
   (word.kind === 'arabic'
     ? !looksLikeVerbalNoun(word.key) &&
+      !commandClass(word) &&
       !isEverydayWord(word.key.replace(/ا$/, '')) &&
       !arabicVerbs(word).some(({ known, future }) => known || future)
     : !englishVerb(word) && !isPastVerb(word));

@@ -151,7 +151,14 @@ export const bareStemVerbs = ({ key, raw }: Token): ArabicVerb[] =>
 export function guessedDialectVerb(token: Token): ArabicVerb | undefined {
   const { key } = token;
   const isNoun = isEverydayWord(key) || isBaNoun(key) || verbalNounClass(key) !== undefined;
-  if (!DIALECT_FUTURE.test(key) || knownArabicVerb(token) || isNoun || isAnotherWord(token, key)) return undefined;
+  if (
+    !DIALECT_FUTURE.test(key) ||
+    knownArabicVerb(token) ||
+    bareStemVerbs(token).length > 0 ||
+    isNoun ||
+    isAnotherWord(token, key)
+  )
+    return undefined;
   return { ...UNLISTED, firstPerson: true, future: true, stem: key.slice(1), toMe: false };
 }
 

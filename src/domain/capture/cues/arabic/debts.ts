@@ -18,6 +18,7 @@ export const debtCue: Term<Cue> = oneOf(
   rule`(ما زال|ما زالت|لا يزال|لا تزال)? ${subject} ${phrases(say.THEY_OWE_ME)}`((who) =>
     theirs('explicit', { party: who }),
   ),
+  rule`(يدين|تدين) لي ${party}`((who) => theirs('explicit', { party: who })),
   rule`${topic} عليه|عليها`((who) => theirs('plain', { party: who })),
   // In the Gulf, أطلب فلان with an amount is "he owes me".
   rule`${opening} أطلب ${party} ${when(({ kind }) => kind === 'number')}`((_, who) =>

@@ -5,7 +5,7 @@ import * as say from '../../vocabulary/ar/cues';
 import { OWNED_NOUNS } from '../../vocabulary/ar/parties';
 import { arabicVerbs } from '../../words/arabicVerbs';
 import { mine, only, theirs, thing, type Cue } from '../cue';
-import { iWant, must, opening, remindMe, spoken, that, theyWant, topic } from './parts';
+import { iWant, must, opening, remindMe, spoken, that, theySaid, theyWant, topic } from './parts';
 import { iDo, theyDo, theyShallDo } from './verbs';
 
 const iWait = phrases(say.I_WAIT);
@@ -32,8 +32,10 @@ export const requestCue: Term<Cue> = oneOf(
   rule`${theySeek} ${someone} ${fromMe} ${someone} ${that} ${myPart}`((_, before, __, after, ___, action) =>
     mine('explicit', spoken(before ?? after, action)),
   ),
-  rule`${maybe(subject)} ${theyTaskMe} ${someone} ${that} ${myPart}`((before, _, after, __, action) =>
-    mine('explicit', spoken(before ?? after, action)),
+  rule`${subject} ${theyTaskMe} ${that} ${myPart}`((who, _, __, action) => mine('explicit', spoken(who, action))),
+  rule`${theyTaskMe} ${someone} ${that} ${myPart}`((_, who, __, action) => mine('explicit', spoken(who, action))),
+  rule`${maybe(subject)} ${theySaid} ${someone} ${phrases(say.AND_ASKED)}`((before, _, after) =>
+    mine('plain', spoken(before ?? after)),
   ),
   rule`${opening} ينتظر|تنتظر|يريد|تريد|يحتاج|تحتاج ${source}`((_, who) => mine('plain', { party: who })),
   // طلبت من عمر، مستني رد من هاني، كلفت ياسر

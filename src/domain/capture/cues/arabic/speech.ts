@@ -1,5 +1,6 @@
 import { phrases } from '../../grammar/phrases';
 import { maybe, oneOf, rule, token, type Term } from '../../grammar/terms';
+import { mention } from '../../people/mentions';
 import { party, subject, toParty } from '../../people/party';
 import * as say from '../../vocabulary/ar/cues';
 import { mine, theirs, type Cue } from '../cue';
@@ -10,7 +11,11 @@ const iPromised = phrases(say.I_OR_SHE_PROMISED);
 const promisedMe = phrases(say.PROMISED_ME);
 const hePromised = phrases(say.HE_PROMISED);
 const iSaid = phrases(say.I_SAID);
-const addressee = oneOf(toParty, party);
+const addressee = oneOf(
+  toParty,
+  party,
+  rule`${mention}`((value) => value.preposition === 'ب' && { mention: value }),
+);
 const theirPart = maybe(theyShallDo);
 
 /** Cues that report a promise or something said. */
@@ -23,7 +28,9 @@ export const speechCue: Term<Cue> = oneOf(
   rule`${promisedMe} ${maybe(party)} ${that} ${theirPart}`((_, who, __, action) =>
     theirs('explicit', spoken(who, action)),
   ),
-  rule`${hePromised} ${party} ${that} ${theirPart}`((_, who, __, action) => theirs('explicit', spoken(who, action))),
+  rule`${oneOf(hePromised, phrases('تعهدت|التزمت|تكفلت'))} ${party} ${that} ${theirPart}`((_, who, __, action) =>
+    theirs('explicit', spoken(who, action)),
+  ),
   rule`وعد من ${party}`((who) => theirs('explicit', spoken(who))),
   rule`وعد ${toParty}`((who) => mine('explicit', spoken(who))),
   rule`عطيت|أعطيت|اديت ${maybe(addressee)} كلمة|كلمتي|وعد|وعدا ${that} ${maybe(iDo)}`((who, _, action) =>

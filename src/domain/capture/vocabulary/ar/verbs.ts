@@ -56,3 +56,9 @@ export const OTHER_VERBS = `
 
 /** With these, على is the preposition and not the name Ali. */
 export const VERBS_WITH_ALA = `رد مر عدي مرق فوت تصل دق رن وافق دور أكد ؤكد وقع مضي طمن طمئن طلع علق شيك شتغل عتمد حصل رجع لف`;
+
+/** By verbal noun: an organisation after one of these is the other party. After others it is a place. */
+export const ADDRESSING_VERBS = 'إرسال تقديم الرد الاتصال التواصل';
+
+/** By verbal noun: these take the person and then the thing, with no preposition. */
+export const VERBS_WITH_TWO_OBJECTS = 'إعطاء تسليم إهداء إعارة';

@@ -63,3 +63,10 @@ export const AFTER_COMMAND = 'up back out off him them it to with';
 
 /** Chasing someone is the user's task, unless the sentence goes on to say what they owe. */
 export const CHASING_VERBS = 'chase nudge remind';
+
+/** An organisation after one of these is the other party. After others it is a place. */
+export const ADDRESSING_VERBS = 'send email submit forward reply respond write talk speak check confirm follow';
+export const GOING_VERBS = 'visit drive walk join';
+
+/** What follows "from" after one of these is a shop. */
+export const BUYING_VERBS = 'buy order download rent hire';
