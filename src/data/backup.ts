@@ -1,0 +1,35 @@
+import type { Instant } from '@/domain/days';
+import type { Nudge } from '@/domain/nudges/records';
+import type { Webhook } from '@/domain/webhooks';
+import { upsertRows } from './bulk';
+import type { Db } from './database';
+import { webhooks } from './tables/integrations';
+import { nudges } from './tables/nudges';
+import { safetyCopy } from './tables/sync';
+
+// What a backup holds besides versioned records, and the copy that Replace keeps.
+
+export const findUnversioned = async (db: Db): Promise<{ nudges: Nudge[]; webhooks: Webhook[] }> => ({
+  nudges: await db.select().from(nudges),
+  webhooks: await db.select().from(webhooks),
+});
+
+export async function storeUnversioned(db: Db, imported: { nudges: Nudge[]; webhooks: Webhook[] }): Promise<void> {
+  await upsertRows(db, nudges, imported.nudges);
+  await upsertRows(db, webhooks, imported.webhooks);
+}
+
+export async function forgetNudges(db: Db): Promise<void> {
+  await db.delete(nudges);
+}
+
+export async function keepSafetyCopy(db: Db, savedAt: Instant, text: string): Promise<void> {
+  await db.delete(safetyCopy);
+  await db.insert(safetyCopy).values({ savedAt, text });
+}
+
+export const findSafetyCopyTime = async (db: Db): Promise<Instant | null> =>
+  (await db.select({ savedAt: safetyCopy.savedAt }).from(safetyCopy))[0]?.savedAt ?? null;
+
+export const findSafetyCopy = async (db: Db): Promise<string | null> =>
+  (await db.select().from(safetyCopy))[0]?.text ?? null;

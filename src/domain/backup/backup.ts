@@ -1,0 +1,17 @@
+import type { Instant } from '../days';
+import type { Nudge } from '../nudges/records';
+import type { RecordKind } from '../recordKinds';
+import type { Webhook } from '../webhooks';
+import type { Filed } from './recordSchemas';
+
+export const BACKUP_VERSION = 1;
+
+/** All that an import takes from a file, checked and with its defaults filled in. */
+export interface Backup {
+  exportedAt: Instant | null;
+  records: { [K in RecordKind]: Filed<K>[] };
+  firedNudges: Nudge[];
+  webhooks: Pick<Webhook, 'url' | 'events'>[];
+}
+
+export type ImportMode = 'merge' | 'replace';

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { toWesternDigits } from '../text';
+import type { FieldFault } from './faults';
+import { dueFrom, readIsoText } from './isoText';
+
+/** A schema's error message is the name of the problem, which the screen puts into words. */
+export const problem = (name: FieldFault['problem']): string => name;
+
+export const id = z.string().min(1, problem('missing'));
+
+export const writtenTime = z.string().transform((text, context) => {
+  const time = readIsoText(text);
+  if (!time) context.addIssue(problem('date'));
+  return time ?? z.NEVER;
+});
+
+export const instant = writtenTime.transform((time) => time.instant);
+
+export const due = writtenTime.transform((time) => dueFrom(time));
+
+export const clockTime = z
+  .string()
+  .transform((text) => toWesternDigits(text).padStart('HH:mm'.length, '0'))
+  .pipe(z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, problem('clockTime')));
+
+export const count = z.int().nonnegative();
+
+export const requiredText = (longest: number): z.ZodType<string> =>
+  z
+    .string()
+    .trim()
+    .min(1, problem('missing'))
+    .refine(
+      (text) => text.length <= longest || [...text.slice(0, 2 * longest + 1)].length <= longest,
+      problem('tooLong'),
+    );
+
+/** A field that may be left out or null. */
+export const withDefault = <T, const Default>(schema: z.ZodType<T>, fallback: Default): z.ZodType<T | Default> =>
+  schema.nullish().transform((value) => value ?? fallback);

@@ -1,0 +1,129 @@
+import { z } from 'zod';
+import { hasTime } from '../due';
+import { LIMITS } from '../limits';
+import { NOTE_KINDS, PAPERS } from '../notes/records';
+import type { RecordKind, Records } from '../recordKinds';
+import { DIRECTIONS, LANGUAGES, SOURCES, STATUSES, URGENCIES } from '../records';
+import type { Settings } from '../settings';
+import { languageOf } from '../text';
+import { clockTime, count, due, id, instant, problem, requiredText, withDefault, writtenTime } from './fieldSchemas';
+import { dueFrom, isoTextOf } from './isoText';
+
+// How records are spelled in files, both backups and sync. Fields that are not listed are dropped.
+
+/** A record as a file holds it: with the time of its last change, but not the device that made it. */
+export type Filed<K extends RecordKind> = Omit<Records[K], 'updatedBy'> & { id: string; updatedAt: number };
+
+const optionalText = withDefault(z.string(), null);
+const optionalInstant = withDefault(instant, null);
+
+const item = z
+  .object({
+    id,
+    title: requiredText(LIMITS.titleLength),
+    personId: optionalText,
+    direction: z.enum(DIRECTIONS),
+    dueAt: writtenTime.nullish(),
+    hasTime: z.boolean().nullish(),
+    urgency: withDefault(z.enum(URGENCIES), 'normal'),
+    status: withDefault(z.enum(STATUSES), 'open'),
+    createdAt: instant,
+    completedAt: optionalInstant,
+    updatedAt: optionalInstant,
+    postponeCount: withDefault(count, 0),
+    source: withDefault(z.enum(SOURCES), 'typed'),
+    language: z.enum(LANGUAGES).nullish(),
+    note: withDefault(z.string(), ''),
+  })
+  .transform(({ hasTime: timed, ...fields }) => ({
+    ...fields,
+    dueAt: fields.dueAt ? dueFrom(fields.dueAt, timed) : null,
+    completedAt: fields.status === 'done' ? fields.completedAt : null,
+    updatedAt: fields.updatedAt ?? fields.completedAt ?? fields.createdAt,
+    language: fields.language ?? languageOf(fields.title),
+  }));
+
+const person = z
+  .object({
+    id,
+    name: requiredText(LIMITS.nameLength),
+    phone: optionalText,
+    email: optionalText,
+    createdAt: withDefault(instant, 0),
+    updatedAt: optionalInstant,
+  })
+  .transform((fields) => ({ ...fields, updatedAt: fields.updatedAt ?? fields.createdAt }));
+
+const postponement = z
+  .object({ id, itemId: id, fromDueAt: withDefault(due, null), toDueAt: due, at: instant, updatedAt: optionalInstant })
+  .transform((fields) => ({ ...fields, updatedAt: fields.updatedAt ?? fields.at }));
+
+const folder = z.object({ id, name: z.string(), parentId: optionalText, updatedAt: withDefault(instant, 0) });
+
+const note = z
+  .object({
+    id,
+    folderId: optionalText,
+    kind: withDefault(z.enum(NOTE_KINDS), 'notebook'),
+    paper: withDefault(z.enum(PAPERS), null),
+    title: withDefault(z.string(), ''),
+    pageCount: count.nullish(),
+    strokesJson: z.array(z.string()).nullish(),
+    pdfPath: optionalText,
+    updatedAt: withDefault(instant, 0),
+  })
+  .transform(({ pageCount, strokesJson, ...fields }) => ({
+    ...fields,
+    pageCount: pageCount || strokesJson?.length || 1,
+    strokesJson: strokesJson ?? [],
+  }));
+
+export const pdfBase64 = z
+  .string()
+  .max(Math.ceil(LIMITS.pdfBytes / 3) * 4, problem('pdfTooLarge'))
+  .refine((text) => !/[^A-Za-z0-9+/=]/.test(text), problem('invalid'));
+
+const SETTING_VALUES: { [Name in keyof Settings]: z.ZodType<Settings[Name]> } = {
+  workingDays: z
+    .array(z.int().min(0).max(6))
+    .min(1, problem('missing'))
+    .transform((days) => [...new Set(days)].sort()),
+  workStart: clockTime,
+  workEnd: clockTime,
+  morningBriefAt: clockTime,
+  morningBriefEnabled: z.boolean(),
+  earlyNudges: z.boolean(),
+  uiLanguage: z.enum(LANGUAGES).nullable(),
+  arabicDigits: z.boolean(),
+};
+
+export const SETTING_NAMES = Object.keys(SETTING_VALUES) as (keyof Settings)[];
+
+export const settingValue = (name: keyof Settings): z.ZodType<Settings[keyof Settings]> => SETTING_VALUES[name];
+
+const setting = z.union(
+  SETTING_NAMES.map((name) => z.object({ id: z.literal(name), value: settingValue(name), updatedAt: instant })),
+);
+
+export const RECORD_SCHEMAS: { [K in RecordKind]: z.ZodType<Filed<K>> } = {
+  item,
+  person,
+  postponement,
+  setting,
+  folder,
+  note,
+  pdf: z.object({ id, base64: pdfBase64, updatedAt: instant }),
+};
+
+const INSTANT_FIELDS = ['createdAt', 'completedAt', 'updatedAt', 'at', 'fireAt'];
+
+/** The reverse of the schemas. */
+export function spellForFile(record: object): Record<string, unknown> {
+  const { updatedBy, ...fields }: Record<string, unknown> = { ...record };
+  for (const name of INSTANT_FIELDS) {
+    const value = fields[name];
+    if (typeof value === 'number') fields[name] = isoTextOf(value);
+  }
+  if ('direction' in fields) fields.hasTime = typeof fields.dueAt === 'string' && hasTime(fields.dueAt);
+  return fields;
+}

@@ -1,0 +1,42 @@
+import { findUnversioned } from '@/data/backup';
+import type { Db } from '@/data/database';
+import { selectRecords } from '@/data/records';
+import { BACKUP_VERSION } from '@/domain/backup/backup';
+import { BackupError } from '@/domain/backup/faults';
+import { isoTextOf } from '@/domain/backup/isoText';
+import { spellForFile } from '@/domain/backup/recordSchemas';
+import { LIMITS } from '@/domain/limits';
+import type { Core } from '../core/types';
+
+/** Reads through `db`, so that it can be a step of a larger transaction. */
+export async function backupText(core: Core, db: Db): Promise<string> {
+  const now = core.now();
+  const { settings, device } = core.state.getState();
+  const { nudges, webhooks } = await findUnversioned(db);
+  const pdfs = new Map<string | null, string>((await selectRecords(db, 'pdf')).map(({ id, base64 }) => [id, base64]));
+  return JSON.stringify({
+    version: BACKUP_VERSION,
+    exportedAt: isoTextOf(now),
+    items: (await selectRecords(db, 'item')).map(spellForFile),
+    people: (await selectRecords(db, 'person')).map(spellForFile),
+    postponements: (await selectRecords(db, 'postponement')).map(spellForFile),
+    nudges: nudges.map((nudge) =>
+      spellForFile(nudge.state === 'scheduled' && nudge.fireAt <= now ? { ...nudge, state: 'fired' } : nudge),
+    ),
+    folders: (await selectRecords(db, 'folder')).map(spellForFile),
+    notes: (await selectRecords(db, 'note')).map((note) =>
+      spellForFile({ ...note, pdfBase64: pdfs.get(note.pdfPath) }),
+    ),
+    webhooks: webhooks.map(({ id, url, events, lastStatus }) => ({ id, url, events, lastStatus })),
+    botLinks: [],
+    deviceSettings: [{ name: device.name, ringEnabled: device.ringEnabled }],
+    settings,
+  });
+}
+
+/** Refuses to make a file that import would refuse for its size. */
+export async function exportBackup(core: Core): Promise<Uint8Array> {
+  const bytes = new TextEncoder().encode(await core.read((db) => backupText(core, db)));
+  if (bytes.length > LIMITS.backupBytes) throw new BackupError({ problem: 'tooLarge' });
+  return bytes;
+}
