@@ -3,6 +3,7 @@ const USAGE = 'usage: inspect parse | inspect day BACKUP.json --now TIME [--now 
 
 const COMMANDS: Record<string, () => Promise<{ run: (args: string[]) => Promise<void> }>> = {
   parse: () => import('./parse'),
+  day: () => import('./day'),
 };
 
 async function main([name = '', ...args]: string[]): Promise<void> {

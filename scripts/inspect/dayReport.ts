@@ -1,0 +1,49 @@
+import { briefFor } from '@/domain/brief';
+import { groupLedgers, SECTIONS, type Ledger } from '@/domain/ledger';
+import { balancesByPerson, NO_BALANCE } from '@/domain/personRecord';
+import type { Item } from '@/domain/records';
+import { ringsFor } from '@/domain/rings';
+import type { Alert } from '@/platform/scheduler/types';
+import type { Core } from '@/services/core/types';
+import type { Plan } from '@/services/nudges/planStore';
+import { readPersonRecord } from '@/services/people';
+import { widgetDays } from '@/services/widgets/snapshot';
+import { printWallTime } from './wallTime';
+
+const idsOf = (items: readonly Item[]): string[] => items.map(({ id }) => id);
+
+const sectionIds = (ledger: Ledger): object =>
+  Object.fromEntries(SECTIONS.map((section) => [section, idsOf(ledger[section])]));
+
+function peopleReport(core: Core): Promise<object[]> {
+  const { open, people, today } = core.state.getState();
+  const balances = balancesByPerson(open, today);
+  return Promise.all(
+    Array.from(people.keys(), async (id) => {
+      const balance = balances.get(id) ?? NO_BALANCE;
+      const { closed, onTimePercent } = (await readPersonRecord(core, id)).overall;
+      return { id, iOwe: balance.i_owe, owedToMe: balance.owed_to_me, closed, onTimePercent };
+    }),
+  );
+}
+
+/** What the screens, the scheduler and the widgets hold. */
+export async function dayReport(core: Core, { nudges }: Plan, pending: readonly Alert[]): Promise<object> {
+  const state = core.state.getState();
+  const { open, done, today, settings } = state;
+  const ledgers = groupLedgers(open, today, settings);
+  const brief = briefFor(open, today);
+  return {
+    ledger: { i_owe: sectionIds(ledgers.i_owe), owed_to_me: sectionIds(ledgers.owed_to_me) },
+    people: await peopleReport(core),
+    rings: ringsFor(open, done, today),
+    brief: { late: idsOf(brief.late), today: idsOf(brief.today), longestWait: brief.longestWait },
+    nudges: nudges.map(({ itemId, kind, fireAt, silent }) => ({ itemId, kind, fireAt: printWallTime(fireAt), silent })),
+    notifications: pending.map(({ fireAt, data: { kind, itemIds } }) => ({
+      fireAt: printWallTime(fireAt),
+      kind,
+      itemIds,
+    })),
+    widget: widgetDays(state),
+  };
+}
