@@ -3,7 +3,7 @@ import { maybe, oneOf, rule, token, type Term } from '../grammar/terms';
 import { withoutPrefix, type Span, type Token } from '../grammar/tokens';
 import { parties } from '../vocabulary';
 import { arabicVerbs, isBaNoun } from '../words/arabicVerbs';
-import { isContent, isGivenName, opensClause } from '../words/wordClasses';
+import { isCapitalised, isContent, isGivenName, opensClause } from '../words/wordClasses';
 import { mention, mentionOf, type Mention } from './mentions';
 import { isListedName, isProductOrPlace, isUnknownWord } from './names';
 import { role } from './roles';
@@ -30,7 +30,7 @@ export const party: Term<Party> = oneOf(
   pronoun,
   rule`${unknown}`(
     (word, place) =>
-      !/^(ال|لل|ل?ل?بال)/.test(word.key) && !(word.kind === 'latin' && /[^aeiou]s$/.test(word.key)) && guess(place),
+      !/^(ال|لل|بال)/.test(word.key) && !(word.kind === 'latin' && /[^aeiou]s$/.test(word.key)) && guess(place),
   ),
 );
 
@@ -47,7 +47,12 @@ export const subject: Term<Party> = oneOf(
   rule`${unknown}`((_, place) => guess(place)),
   // The IT team in lower case, unless it reads as "it needs to be done".
   rule`it`(({ next }): Party | false => (!startsAt(aboutAThing, next) || next.next.key.endsWith('ing')) && {}),
-  rule`${listed} ${latin(isUnknownWord)}`((_, word, place) => !isGivenName(word.key) && guess(place)),
+  rule`${listed} ${latin(isUnknownWord)}`((who, word, place) => {
+    // "Sam Okoro will" has a surname; "Sam defo will" has not.
+    const isSurname =
+      who.mention.kind !== 'name' || isCapitalised(word) || !(isCapitalised(place.first) || who.mention.stored);
+    return !isGivenName(word.key) && (isSurname ? guess(place) : who);
+  }),
   rule`${latin(isListedName)} ${surname}`((_, __, place) => guess(place)),
   rule`${latin(isUnknownWord)} ${latin((word) => isUnknownWord(word) && !isGivenName(word.key))}`((_, __, place) =>
     guess(place),

@@ -1,5 +1,5 @@
 import { phrases, startsAt, wordSet } from '../../grammar/phrases';
-import { maybe, oneOf, rule, token, when, type Place, type Term } from '../../grammar/terms';
+import { ahead, maybe, oneOf, rule, token, when, type Place, type Term } from '../../grammar/terms';
 import type { Token } from '../../grammar/tokens';
 import { mention } from '../../people/mentions';
 import { isUnknownWord } from '../../people/names';
@@ -57,6 +57,8 @@ export const myCue: Term<Cue> = oneOf(
   rule`${me} ${phrases(say.I_MET)} ${party}`((_, __, who) => mine('hint', { party: who, spoken: true })),
   // remind me to, was asked to, Dana asked me for
   rule`${phrases(say.REMIND_ME)}`((_, { next }) => mine(isBaseVerb(next) ? 'plain' : 'hint')),
+  rule`${opening} waiting (on|for) ${toMe} (to|for)?`(() => mine('explicit')),
+  rule`${them} ${promised} that? ${ahead(namesMe)}`((who) => mine('hint', { party: who, spoken: true })),
   rule`${phrases(say.I_WAS_ASKED)}`(() => mine('explicit')),
   rule`${them} ${phrases(say.ASKS_ME)}`((who) => mine('explicit', { party: who, spoken: true })),
   // Bilal needs the results (from me); Raj called, wants the slides

@@ -7,7 +7,7 @@ import * as say from '../../vocabulary/en/cues';
 import { englishVerb, isBaseVerb, isPastVerb } from '../../words/englishVerbs';
 import { isContent, opensClause } from '../../words/wordClasses';
 import { only, theirs, thing, type Cue } from '../cue';
-import { beforeForm, beforeVerb, me, opening, promised, them, toMe } from './parts';
+import { beforeForm, beforeVerb, me, namesMe, opening, promised, them, toMe } from './parts';
 
 /** "Sam will be away" sets the scene; "Sam will send it" promises. */
 function weightOf(action: Token): Cue['weight'] {
@@ -41,7 +41,9 @@ export const theirCue: Term<Cue> = oneOf(
   // Tom owes me, Rashid promised, promised by Rashid
   rule`${them} owes|owe|owed ${maybe(toMe)}`((who) => theirs('explicit', { party: who })),
   rule`${opening} owes|owe ${toMe}`(() => theirs('explicit')),
-  rule`${them} ${promised} ${maybe(toMe)} (that|to)?`((who) => theirs('explicit', { party: who, spoken: true })),
+  rule`${them} ${promised} ${maybe(toMe)} (that|to)?`(
+    (who, _, __, { next }) => !startsAt(namesMe, next) && theirs('explicit', { party: who, spoken: true }),
+  ),
   rule`promised|promises ${toMe} (that|to)?`(() => theirs('explicit', { spoken: true })),
   rule`(got|have|had)? a? promise from ${party} (that|to)?`((who) => theirs('explicit', { party: who, spoken: true })),
   rule`(is|was|to be)? (owed|promised|due|expected|coming|pending) (to me)? (by|from) ${party}`((who) =>

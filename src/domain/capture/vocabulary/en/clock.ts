@@ -53,8 +53,8 @@ export const CLOCK = {
   /** Leads into a date or time, and leaves the title with it. */
   lead: `((is|was|were|are|it 's|its|it is|it was|that 's)? (due|expected)|(the? deadline|eta|due date) (is|was|:)?)?
     (sometime|some time|later|early|latest)?
-    (on|by|at|@|before|b 4|until|till|for|no later than|not later than|on or before|after|over|during|around|in time for)?
-    (like|about|around|maybe|say)?`.replace(/\n/g, ''),
+    ((on|by|at|@|before|b 4|until|till|for|(no|not) later than|on or before|after|over|during|around|in time for) about?)?
+    (like|around|maybe|say)?`.replace(/\n/g, ''),
   tail: 'at the latest|latest|or so|-? ish|sharp|max|tops|at most|instead|if possible',
   deadline: 'by|before|due|deadline|until|till|within|eta|latest',
   or: 'or|/',
@@ -63,10 +63,10 @@ export const CLOCK = {
   /** After these, "since yesterday" is when it was due. */
   owing: '',
   /** A date after these describes something, and is not when it is due. */
-  describes: `from|of|about|re|regarding|since|dated|every|each|black|good|cyber|easter|palm|ash|all|a|an|my|our|your
+  describes: `from|of|since|dated|every|each|black|good|cyber|easter|palm|ash|all|a|an|my|our|your
     their|the|that|last|one|per`,
   /** A date after these is more likely the event's than the promise's. */
-  events: `for|to|meeting|party|wedding|trip|flight|exam|event|conference|match|game|launch|birthday|workshop`,
+  events: `for|meeting|party|wedding|trip|flight|exam|event|conference|match|game|launch|birthday|workshop`,
   records: '',
   ruledOut: 'not|instead of|rather than|never',
   corrected: '(no ,? wait|wait ,? no|actually|i mean|sorry) ,?|make (it|that)|now|(moved|pushed|changed|postponed) it? to',

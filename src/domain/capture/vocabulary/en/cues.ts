@@ -34,7 +34,7 @@ export const THEY_WILL = `(${MODAL}|should (have|'ve)|wil) ${ADVERBS} ((have|nee
   (is|'s|are|was) (to|yet to)|(needs|need|has|have|has got|'s got|has yet|had|plans|intends|aims|ought) to`;
 export const THEY_WILL_UNPUNCTUATED = `(hell|shell|theyll|hed|shed|theyd|(hes|shes|theyre) (gonna|going to)) ${ADVERBS}`;
 export const THEY_ARE = `(is|'s|are|'re|will be|'ll be|should be) ${ADVERBS}`;
-export const THEY_SAID = `(has|had|'s)? (said|says|say|told (me|us)|tells me|confirmed|mentioned|reckons|thinks|assured me|texted|emailed|messaged|wrote|called|rang) ((to say|and said|saying))? that?`;
+export const THEY_SAID = `(has|had|'s)? (said|says|say|told (me|us)|tells me|confirmed|mentioned|reckons|thinks|assured me|reminded me that|texted|emailed|messaged|wrote|called|rang) ((to say|and said|saying))? that?`;
 export const THEY_HAVE_NOT = `(hasn't|hasnt|has not|haven't|didn't|didnt|did not|never|forgot to) ((sent|send|given|give|shared|delivered) (me|us)?)?
   can't|cant|cannot|won't|couldn't|(is|'s|are) (on it|working on it?)`;
 export const THEY_HOLD = "has|has got|'s got|borrowed|took|(is|'s) (late|behind) (with|on)";

@@ -18,8 +18,10 @@ export const LINKS = {
   /** A name after these is a place. */
   placeLead: `in|at|on|into|via|near|using|through
     (go|going|fly|flying|drive|travel|move|trip|flight|flights|ticket|tickets|train|upload|visa) (it|them)? (to|for|from)`,
-  /** Cannot end a title. */
-  dangling: `and|but|so|or|then|that|which|because|cos|as|is|was|are|it 's|its|by|due|still|also|just|like|since|i|now`,
+  /** Cannot start a title. */
+  leftOver: "the|a|an|to|for|about|re|on|'s|'m|me|us",
+  /** Cannot start or end a title. */
+  dangling: `and|but|so|or|then|that|which|because|cos|as|is|was|are|it 's|its|by|due|still|also|just|like|since|about|i|now`,
 };
 
 /** Never a name, and never what a number counts. */

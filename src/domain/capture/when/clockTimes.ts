@@ -1,0 +1,96 @@
+import { phraseBefore, startsAt } from '../grammar/phrases';
+import { maybe, oneOf, rule, token, type Place, type Term } from '../grammar/terms';
+import { calendar, clock, numbers } from '../vocabulary';
+import { runsOn } from './boundary';
+import { and, digits, number, numeric, spelledNumber } from './numbers';
+import type { ClockReading } from './reading';
+
+/** Negative minutes count back from the hour. */
+function reading(hour: number, minute: number, { first }: Place): ClockReading | null {
+  if (hour > 23 || minute > 59 || minute < -59) return null;
+  if (minute < 0) return { hour: hour === 1 ? 12 : (hour + 23) % 24, minute: 60 + minute, exact: hour > 12 };
+  return { hour, minute, exact: hour > 12 || hour === 0 || (/^0[1-9]$/.test(first.key) && first.next.key === ':') };
+}
+
+const spelledHour = rule`${spelledNumber}`((value) => value <= 12 && value);
+const hour = oneOf(digits(1, 2), spelledHour, numeric(numbers.hourOrdinals));
+const fraction = numeric(clock.fractions);
+const minutes = rule`${oneOf(fraction, number)} ${maybe(clock.minuteWord)}`((value) => value);
+const adjustment = oneOf(
+  rule`${and} ${minutes}`((_, value) => value),
+  rule`${clock.less} ${minutes}`((_, value) => -value),
+);
+
+/** Shapes that nothing but a time has: "4:30", "half past four", "quarter to five", تسعة إلا ربع. */
+const unmistakable = oneOf(
+  rule`${digits(1, 2)} : ${digits(2, 2)} (: 00)?`(reading),
+  rule`${minutes} ${clock.past} ${maybe(clock.hourWord)} ${hour}`((minute, _, __, value, place) => {
+    // In "chapter 3 after 5" the first number is not minutes.
+    const isCount = place.first.kind === 'number' && /^(after|بعد)$/.test(place.first.next.key);
+    return !isCount && !runsOn(place) && reading(value, minute, place);
+  }),
+  rule`${fraction} ${clock.to} ${hour}`((minute, _, value, place) => reading(value, -minute, place)),
+  rule`${hour} ${clock.less} ${minutes}`((value, _, minute, place) => reading(value, -minute, place)),
+);
+
+/** Shapes that are a time only beside a word that says so: "4", "2.30", "five thirty", ١٠ ونص, "half 4". */
+export const face: Term<ClockReading> = oneOf(
+  unmistakable,
+  rule`${hour}`((value, place) => reading(value, 0, place)),
+  rule`${digits(1, 2)} .? ${digits(2, 2)}`(reading),
+  rule`${hour} (-|oh)? ${spelledNumber} ${maybe(clock.minuteWord)}`(
+    (value, minute, _, place) => minute >= 5 && reading(value, minute, place),
+  ),
+  rule`${hour} ${adjustment} ${maybe(adjustment)}`((value, minute, extra, place) =>
+    reading(value, minute + (extra ?? 0), place),
+  ),
+  rule`half ${hour}`((value, place) => reading(value, 30, place)),
+  rule`${minutes} to ${hour}`(
+    (minute, value, place) => minute > value && minute % 5 === 0 && reading(value, -minute, place),
+  ),
+);
+const compact = rule`${digits(3, 4)}`((value, place) => reading(Math.floor(value / 100), value % 100, place));
+
+const half = oneOf(
+  clock.halves,
+  rule`${token(({ key, glued }) => glued && /^[ap]$/.test(key))}`(({ key }) => `${key}m`),
+);
+
+const inHalf = ({ hour: value, minute }: ClockReading, said: string): ClockReading => ({
+  hour: value > 12 ? value : (value % 12) + (said === 'pm' ? 12 : 0),
+  minute,
+  exact: true,
+});
+
+/** "Drawing 4A" and سلك ٥ م are not times, but "at 4a" and الخميس ٥ م are. */
+function isUnitOrSuffix({ first, next }: Place): boolean {
+  const isOneLetter = first.kind === 'number' && first.next.next === next && /^[apم]$/.test(first.next.key);
+  return (
+    isOneLetter && ![clock.atHour, calendar.relativeDays, calendar.weekdays].some((list) => phraseBefore(list, first))
+  );
+}
+
+/** After "by" or في, a bare number past twelve is a day of the month; and "one by one" is no time. */
+function isNotAnHour({ hour: value }: ClockReading, { first, next }: Place): boolean {
+  const isBare = next.previous.previous.kind !== 'mark' && !/^(at|@)$/.test(first.key);
+  return isBare && (value > 12 || (first.key === 'by' && next.previous.key === 'one' && first.previous.key === 'one'));
+}
+
+/** A time on the clock that needs no day beside it to be one. */
+export const clockTime: Term<ClockReading> = oneOf(
+  unmistakable,
+  rule`${maybe(clock.hourWord)} ${oneOf(face, compact)} ${maybe(clock.oClock)} ${half}`(
+    (_, time, __, said, place) => !isUnitOrSuffix(place) && inHalf(time, said),
+  ),
+  rule`${clock.hourWord} ${face} ${maybe(clock.oClock)}`((_, time) => time),
+  rule`${clock.atHour} ${face}`((_, time, place) => !isNotAnHour(time, place) && !runsOn(place) && time),
+  rule`${face} ${clock.oClock}`((time, _, { next }) => !startsAt(clock.units, next.previous) && time),
+  // عالخمسة, "at 1530"
+  rule`${face}`((time, { first }) => first.key.startsWith('عال') && time),
+  rule`at|by|@ ${compact} hrs?`((time, place) => time.minute % 15 === 0 && time.hour >= 7 && !runsOn(place) && time),
+  // A range gives its start.
+  rule`between|from? ${face} -|to|and ${face} ${half}`((from, _, said) => inHalf(from, said)),
+  rule`between|بين ${maybe(clock.hourWord)} ${face} ${and} ${face}`(
+    (_, from, __, ___, place) => !runsOn(place) && from,
+  ),
+);
