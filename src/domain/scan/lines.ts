@@ -52,9 +52,10 @@ export function textFromLines(lines: readonly string[]): string {
     .filter((line) => /[\p{L}\p{N}]/u.test(line))
     .map((line) => line + (/[.!?؟]$/.test(line) ? '\n' : ' '))
     .join('')
-    // A sans-serif I, and the alif of ال, are read as a bar.
+    // A sans-serif I, and the alif of ال, are read as a bar or a one.
     .replace(/(^|\s)\| ?(?=ل)/g, '$1ا')
     .replace(/(^|\s)\|(?=['’]\p{L}| [a-z])/gu, '$1I')
+    .replace(/(^|\n)1(?= will |['’]ll )/g, '$1I')
     .trim();
   return /\p{L}{2}/u.test(text) ? text : '';
 }

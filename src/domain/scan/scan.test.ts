@@ -34,7 +34,8 @@ test('among mostly wild guesses, only a nearly sure line is kept', () => {
   expect(linesFromTsv([...guesses, word(5, 60, 'Bie'), word(6, 93, 'Friday')].join('\n'))).toEqual(['Friday']);
 });
 
-test('a bar before ل is an alif', () => {
+test('a bar before ل is an alif, and a one that promises is an I', () => {
+  expect(textFromLines(['1 will pay 1 bill'])).toBe('I will pay 1 bill');
   expect(textFromLines(['يوم | لخميس'])).toBe('يوم الخميس');
 });
 

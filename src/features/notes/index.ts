@@ -1,2 +1,1 @@
-export { noteRoutes } from './routes';
-export { NotesScreen } from './screens/NotesScreen';
+export { noteRoutes, NotesScreen } from './routes';

@@ -1,3 +1,18 @@
+import { lazyView } from '@/components/lazyView';
 import type { Route } from '@/components/routes';
 
-export const noteRoutes: Route[] = [];
+declare module '@/components/routes' {
+  interface RouteParams {
+    Folder: { id: string };
+    Note: { id: string };
+  }
+}
+
+const loadScreens = () => import('./screens/screens');
+
+export const NotesScreen = lazyView(() => loadScreens().then((m) => m.NotesScreen));
+
+export const noteRoutes: Route[] = [
+  { name: 'Folder', path: 'folder/:id', screen: lazyView(() => loadScreens().then((m) => m.FolderScreen)) },
+  { name: 'Note', path: 'note/:id', screen: lazyView(() => loadScreens().then((m) => m.NoteScreen)) },
+];

@@ -1,11 +1,22 @@
 import type { ReactElement } from 'react';
 import { useWords } from '@/components/Appearance';
-import { Screen } from '@/components/Screen';
+import { useParams } from '@/components/routes';
+import { ProLock } from '@/features/pro';
+import { FolderView } from '../components/FolderView';
 
 export function NotesScreen(): ReactElement {
   return (
-    <Screen kind="tab" title={useWords().t('common.tabs.Notes')}>
-      {null}
-    </Screen>
+    <ProLock title={useWords().t('common.tabs.Notes')} kind="tab">
+      <FolderView folderId={null} />
+    </ProLock>
+  );
+}
+
+export function FolderScreen(): ReactElement {
+  const { id } = useParams<'Folder'>();
+  return (
+    <ProLock title={useWords().t('common.tabs.Notes')}>
+      <FolderView folderId={id} />
+    </ProLock>
   );
 }

@@ -2,6 +2,8 @@
 const CELL = 6;
 /** In cells. Within this reach, ground outweighs ink. */
 const REACH = 7;
+/** In cells. A median rounds corners off by up to this much. */
+const EDGE = 3;
 /** In grey levels. A smaller difference from the ground is grain. */
 const GRAIN = 20;
 
@@ -42,8 +44,8 @@ export function removeGround(grey: Uint8Array, width: number, height: number): v
       // Where two grounds meet, both count, so that an edge is not taken for ink.
       let darkest = 255;
       let lightest = 0;
-      for (let y = Math.max(0, row - 1); y <= Math.min(rows - 1, row + 2); y++) {
-        for (let x = Math.max(0, column - 1); x <= Math.min(columns - 1, column + 2); x++) {
+      for (let y = Math.max(0, row - EDGE); y <= Math.min(rows - 1, row + EDGE); y++) {
+        for (let x = Math.max(0, column - EDGE); x <= Math.min(columns - 1, column + EDGE); x++) {
           darkest = Math.min(darkest, ground[y * columns + x] ?? 0);
           lightest = Math.max(lightest, ground[y * columns + x] ?? 0);
         }

@@ -1,0 +1,119 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Eraser from 'lucide-react-native/icons/eraser';
+import FilePlus from 'lucide-react-native/icons/file-plus';
+import Pen from 'lucide-react-native/icons/pen';
+import Undo from 'lucide-react-native/icons/undo-2';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useColors, useWords } from '@/components/Appearance';
+import { Button } from '@/components/Button';
+import { Field } from '@/components/Field';
+import { Icon } from '@/components/Icon';
+import { RoundButton } from '@/components/RoundButton';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { toWesternDigits } from '@/domain/text';
+import { radius, space } from '@/theme/metrics';
+import type { EditorModel } from '../hooks/useNoteEditor';
+
+const TOOLS = [
+  { name: 'pen', glyph: Pen },
+  { name: 'eraser', glyph: Eraser },
+] as const;
+
+function GoToPageSheet({
+  pageCount,
+  turnTo,
+  onClose,
+}: Pick<EditorModel, 'pageCount' | 'turnTo'> & { onClose: () => void }): ReactElement {
+  const { t } = useWords();
+  const [typed, setTyped] = useState('');
+  const [refused, setRefused] = useState(false);
+  function go(): void {
+    const number = Number(toWesternDigits(typed));
+    if (!Number.isInteger(number) || number < 1 || number > pageCount) return setRefused(true);
+    turnTo(number - 1);
+    onClose();
+  }
+  return (
+    <Sheet title={t('notes.goToPage')} onClose={onClose} footer={<Button label={t('notes.go')} onPress={go} />}>
+      <Field
+        label={t('notes.pageNumber')}
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={go}
+        inputMode="numeric"
+        autoFocus
+        error={refused ? t('notes.pageRange', { first: 1, last: pageCount }) : null}
+      />
+    </Sheet>
+  );
+}
+
+export function EditorTools(model: EditorModel & { canAddPage: boolean }): ReactElement {
+  const { t, digits } = useWords();
+  const colors = useColors();
+  const [askingPage, setAskingPage] = useState(false);
+  const { tool, page, pageCount, turnTo } = model;
+  const onLastPage = page === pageCount - 1;
+
+  return (
+    <View style={styles.bar}>
+      <View style={styles.group}>
+        <View role="radiogroup" aria-label={t('notes.tool')} style={styles.group}>
+          {TOOLS.map(({ name, glyph }) => (
+            <Touchable
+              key={name}
+              role="radio"
+              label={t(`notes.${name}`)}
+              aria-checked={tool === name}
+              onPress={() => model.chooseTool(name)}
+              style={[styles.tool, { backgroundColor: tool === name ? colors.accent : colors.inset }]}
+            >
+              <Icon glyph={glyph} size={22} tone={tool === name ? 'onHue' : 'text'} />
+            </Touchable>
+          ))}
+        </View>
+        <RoundButton label={t('common.undo')} glyph={Undo} directional disabled={!model.canUndo} onPress={model.undo} />
+      </View>
+      <View style={styles.pages}>
+        <RoundButton
+          label={t('notes.previousPage')}
+          glyph={ChevronLeft}
+          directional
+          disabled={page === 0}
+          onPress={() => turnTo(page - 1)}
+        />
+        <Touchable
+          label={`${t('notes.pageOf', { page: page + 1, total: pageCount })}. ${t('notes.goToPage')}`}
+          onPress={() => setAskingPage(true)}
+          style={styles.number}
+        >
+          <Text variant="label" centered>{`${digits(page + 1)} / ${digits(pageCount)}`}</Text>
+        </Touchable>
+        {onLastPage && model.canAddPage ? (
+          <RoundButton label={t('notes.addPage')} glyph={FilePlus} onPress={model.addPage} />
+        ) : (
+          <RoundButton
+            label={t('notes.nextPage')}
+            glyph={ChevronRight}
+            directional
+            disabled={onLastPage}
+            onPress={() => turnTo(page + 1)}
+          />
+        )}
+      </View>
+      {askingPage && <GoToPageSheet pageCount={pageCount} turnTo={turnTo} onClose={() => setAskingPage(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.sm },
+  group: { flexDirection: 'row', gap: space.sm },
+  pages: { flexDirection: 'row' },
+  tool: { alignItems: 'center', borderRadius: radius.pill },
+  number: { paddingHorizontal: space.sm },
+});

@@ -1,0 +1,72 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import Share from 'lucide-react-native/icons/share';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useWords } from '@/components/Appearance';
+import { Banner } from '@/components/Banner';
+import { Blank, ReadFailure, Waiting } from '@/components/Placeholders';
+import { RoundButton } from '@/components/RoundButton';
+import { Screen } from '@/components/Screen';
+import { ConfirmSheet } from '@/components/Sheet';
+import { space } from '@/theme/metrics';
+import type { EditorModel } from '../hooks/useNoteEditor';
+import { EditorTools } from './EditorTools';
+import { NotePage } from './NotePage';
+
+export function EditorView(model: EditorModel): ReactElement {
+  const { t } = useWords();
+  const { status, note, page, strokes, tool, leaving } = model;
+
+  if (!note) {
+    return (
+      <Screen title={t('common.tabs.Notes')}>
+        {status === 'loading' && <Waiting />}
+        {status === 'unreadable' && <ReadFailure onRetry={model.reload} />}
+        {status === 'gone' && <Blank glyph={FileX} title={t('notes.noteGone')} hint={t('notes.goneHint')} />}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title={note.title}
+      typed
+      wide
+      scrolls={false}
+      overline={tool ? undefined : t('notes.readOnly')}
+      actions={<RoundButton label={t('notes.export')} glyph={Share} disabled={model.sharing} onPress={model.share} />}
+      footer={<EditorTools {...model} canAddPage={note.kind === 'notebook'} />}
+    >
+      <NotePage
+        note={note}
+        page={page}
+        label={t('notes.canvas', { page: page + 1, count: strokes.length })}
+        strokes={strokes}
+        tool={tool ?? 'pen'}
+        onChange={model.change}
+      />
+      {model.saveFailed && (
+        <View style={styles.overPage}>
+          <Banner
+            hue="late"
+            glyph={TriangleAlert}
+            message={t('notes.strokesNotSaved')}
+            actions={[{ label: t('common.tryAgain'), onPress: model.saveAgain }]}
+          />
+        </View>
+      )}
+      {leaving && (
+        <ConfirmSheet
+          title={t('notes.leaveUnsaved')}
+          confirmLabel={t('common.discard')}
+          cancelLabel={t('common.keepEditing')}
+          onConfirm={leaving.confirm}
+          onClose={leaving.stay}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ overPage: { position: 'absolute', top: 0, start: space.lg, end: space.lg } });

@@ -1,0 +1,72 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileText from 'lucide-react-native/icons/file-text';
+import Folder from 'lucide-react-native/icons/folder';
+import Notebook from 'lucide-react-native/icons/notebook-pen';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useColors, useLargeText, useWords } from '@/components/Appearance';
+import { Icon } from '@/components/Icon';
+import { RoundButton } from '@/components/RoundButton';
+import { Row } from '@/components/Row';
+import { dayOf } from '@/domain/days';
+import { useCore } from '@/hooks/useCore';
+import type { Words } from '@/i18n/words';
+import { radius, space } from '@/theme/metrics';
+import type { Entry } from '../entries';
+
+const LOOKS = {
+  folder: { glyph: Folder, hue: 'warning' },
+  notebook: { glyph: Notebook, hue: 'accent' },
+  pdf: { glyph: FileText, hue: 'iOwe' },
+} as const;
+
+function detailsOf({ t, date }: Words, entry: Entry, today: string): string[] {
+  if (entry.kind === 'folder') {
+    const count = entry.branch.branches.length + entry.branch.notes.length;
+    return [t('notes.kinds.folder'), count ? t('notes.entries', { count }) : t('notes.emptyFolder')];
+  }
+  const { kind, pageCount, updatedAt } = entry.note;
+  const day = dayOf(updatedAt);
+  return [
+    t(`notes.kinds.${kind}`),
+    t('notes.pages', { count: pageCount }),
+    date(day, { year: day.slice(0, 4) !== today.slice(0, 4) }),
+  ];
+}
+
+interface Props {
+  entry: Entry;
+  onOpen: (entry: Entry) => void;
+  onMore: (entry: Entry) => void;
+}
+
+export function EntryRow({ entry, onOpen, onMore }: Props): ReactElement {
+  const words = useWords();
+  const colors = useColors();
+  const today = useCore((state) => state.today);
+  const { glyph, hue } = LOOKS[entry.kind === 'folder' ? 'folder' : entry.note.kind];
+  const tile = (
+    <View style={[styles.tile, { backgroundColor: colors[`${hue}Soft`] }]}>
+      <Icon glyph={glyph} tone={hue} />
+    </View>
+  );
+  return (
+    <Row
+      title={entry.name}
+      typed
+      hint={detailsOf(words, entry, today).join(words.rightToLeft ? words.t('common.comma') : ' · ')}
+      leading={useLargeText() ? undefined : tile}
+      onPress={() => onOpen(entry)}
+      trailing={
+        <RoundButton
+          bare
+          glyph={Ellipsis}
+          label={words.t('notes.more', { name: words.quote(entry.name) })}
+          onPress={() => onMore(entry)}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ tile: { padding: space.md, borderRadius: radius.field } });

@@ -1,0 +1,117 @@
+import Folder from 'lucide-react-native/icons/folder';
+import FolderInput from 'lucide-react-native/icons/folder-input';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactElement } from 'react';
+import { useWords } from '@/components/Appearance';
+import { Button } from '@/components/Button';
+import { RowGroup } from '@/components/Card';
+import { Waiting } from '@/components/Placeholders';
+import { Row } from '@/components/Row';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { branchesFrom, placesFor, type NoteTree } from '@/domain/notes/tree';
+import { usePro } from '@/features/pro';
+import { core } from '@/services/core/live';
+import { deleteFolder, deleteNote, moveFolder, moveNote, renameFolder, renameNote } from '@/services/notes/filing';
+import type { Entry } from '../entries';
+import { useNoteTask } from '../hooks/useNoteTask';
+import { NameForm } from './NameForm';
+
+const CHANGES = {
+  folder: { rename: renameFolder, move: moveFolder, remove: deleteFolder },
+  note: { rename: renameNote, move: moveNote, remove: deleteNote },
+};
+
+type Step = 'menu' | 'rename' | 'move' | 'delete';
+
+interface Props {
+  tree: NoteTree;
+  entry: Entry;
+  /** Where the entry is now. */
+  folderId: string | null;
+  onClose: () => void;
+}
+
+function Places({
+  tree,
+  entry,
+  folderId,
+  onChoose,
+}: Omit<Props, 'onClose'> & { onChoose: (id: string | null) => void }): ReactElement {
+  const { t, quote } = useWords();
+  const allowed = entry.kind === 'folder' ? placesFor(tree, entry.branch) : branchesFrom(tree.top);
+  const places = allowed.map(({ folder }) => folder).filter((folder) => (folder?.id ?? null) !== folderId);
+  if (places.length === 0) return <Text tone="muted">{t('notes.nowhereToMove')}</Text>;
+  return (
+    <RowGroup>
+      {places.map((folder) => {
+        const parent = tree.byId.get(folder?.parentId ?? '')?.folder;
+        return (
+          <Row
+            key={folder?.id ?? ''}
+            glyph={Folder}
+            typed
+            title={folder?.name ?? t('notes.topLevel')}
+            hint={parent ? t('notes.inside', { name: quote(parent.name) }) : undefined}
+            onPress={() => onChoose(folder?.id ?? null)}
+          />
+        );
+      })}
+    </RowGroup>
+  );
+}
+
+/** All steps share one sheet, because iOS cannot show a second while the first is closing. */
+export function EntrySheet({ onClose, ...props }: Props): ReactElement {
+  const { entry } = props;
+  const { t, quote } = useWords();
+  const { requirePro } = usePro();
+  const { busy, run, share } = useNoteTask();
+  const [step, setStep] = useState<Step>('menu');
+  const [name, setName] = useState(entry.name);
+  const { rename, move, remove } = CHANGES[entry.kind];
+
+  const edit = (next: Step): void => (requirePro() ? setStep(next) : onClose());
+  const finish = (change: () => Promise<unknown>): void => run(() => change().then(onClose));
+  const noteCount = entry.kind === 'folder' ? branchesFrom(entry.branch).flatMap(({ notes }) => notes).length : 0;
+
+  return (
+    <Sheet title={t(`notes.steps.${step}`, { name: quote(entry.name) })} onClose={onClose}>
+      {step === 'menu' && busy && <Waiting />}
+      {step === 'menu' && !busy && (
+        <RowGroup>
+          {entry.kind === 'note' && <Row glyph={Share} title={t('notes.export')} onPress={() => share(entry.id)} />}
+          <Row glyph={Pencil} title={t('notes.rename')} onPress={() => edit('rename')} />
+          <Row glyph={FolderInput} title={t('notes.move')} onPress={() => edit('move')} />
+          <Row glyph={Trash} tone="late" title={t('common.delete')} onPress={() => edit('delete')} />
+        </RowGroup>
+      )}
+      {step === 'rename' && (
+        <NameForm
+          name={name}
+          submitLabel={t('common.save')}
+          busy={busy}
+          onChange={setName}
+          onSubmit={(next) => finish(() => rename(core, entry.id, next))}
+        />
+      )}
+      {step === 'move' && <Places {...props} onChoose={(place) => finish(() => move(core, entry.id, place))} />}
+      {step === 'delete' && (
+        <>
+          <Text tone="muted">
+            {noteCount ? t('notes.deletesNotes', { count: noteCount }) : t('notes.deletesForGood')}
+          </Text>
+          <Button
+            hue="late"
+            label={t('common.delete')}
+            busy={busy}
+            onPress={() => finish(() => remove(core, entry.id))}
+          />
+          <Button look="plain" label={t('common.cancel')} onPress={onClose} />
+        </>
+      )}
+    </Sheet>
+  );
+}
