@@ -56,7 +56,14 @@ export function cuesOfPromise(cues: FoundCue[], main: FoundCue | undefined, pers
     const { value, first } = other;
     if (!main || other === main || (value.spoken && first.start < main.first.start)) return true;
     // A guess at a second verb would clip a noun that only looks like one.
-    if (value.verb && !value.verb.reading.known && value.verb.word === first && !hasConjunction(first)) return false;
+    if (
+      value.verb &&
+      !value.verb.reading.known &&
+      value.verb.word === first &&
+      !opensClause(first) &&
+      !hasConjunction(first)
+    )
+      return false;
     const named = namedBy(other);
     if (value.direction === main.value.direction) return !named || named.name === person?.name;
     return value.weight === 'hint' && !named && opensClause(first);

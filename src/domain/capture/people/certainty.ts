@@ -34,7 +34,7 @@ const isArabicAPerson: Test = ({ first, next, preposition }, position) => {
   const isFirstOfTwo =
     hasNounIn(ARABIC.VERBS_WITH_TWO_OBJECTS, first.previous) &&
     next.key.startsWith('ال') &&
-    !/^[مت]|ات$/.test(first.key);
+    (!/^[مت]|ات$/.test(first.key) || hasNounIn('إعطاء', first.previous));
   return position === 'addressed' && (verbClass !== 'giving' || isFirstOfTwo);
 };
 

@@ -1,5 +1,5 @@
 import { best, maybe, oneOf, rule, scan, token, type Term } from '../grammar/terms';
-import type { Span } from '../grammar/tokens';
+import { withoutPrefix, type Span } from '../grammar/tokens';
 import type { Setting } from '../types';
 import { parties } from '../vocabulary';
 import { verbClassOf } from '../words/verbs';
@@ -18,9 +18,20 @@ const trade = rule`${maybe(parties.article)} ${token(isUnknownWord)}`((article, 
   return isTrade && mentionOf(first, first, { kind: 'organisation', next }).value;
 });
 
+/** A name that no list has, after the ب of اتصل بـ. */
+const called = rule`${token(({ key }) => key.startsWith('ب'))}`((word, { next }) => {
+  const bare = withoutPrefix(word, 1);
+  return (
+    /تصا?ل$/.test(word.previous.key) &&
+    isUnknownWord(bare) &&
+    mentionOf(word, bare, { kind: 'unknown', next }, 'ب').value
+  );
+});
+
 const candidate: Term<Mention> = oneOf(
   mention,
   trade,
+  called,
   rule`${oneOf(toParty, party)}`((value) => value.mention),
 );
 

@@ -8,12 +8,14 @@ import { rewordVerb } from './arabicVerbs';
 const verbAt = (token: Token, cues: FoundCue[]): CueVerb | undefined =>
   cues.find(({ value }) => value.verb?.word.start === token.start)?.value.verb;
 
-/** In سأقوم بإرسال, بيجي يصلح and سيصلني العقد the first word only leads to the second. */
+const hasBa = ({ key }: Token): boolean => isBaNoun(key) || key.startsWith('بال');
+
+/** In سأقوم بإرسال, بيجي يصلح, سيصلني العقد and سيوافيني بالنتائج the first word only leads to the second. */
 function onlyIntroduces({ reading }: CueVerb, second: Token): boolean {
   const arrivesOrGoes =
     reading.verbClass === 'background' &&
     (knownArabicVerb(second) !== undefined || (reading.stem === 'صل' && reading.toMe));
-  return reading.verbClass === 'light' || arrivesOrGoes;
+  return reading.verbClass === 'light' || arrivesOrGoes || (reading.toMe && hasBa(second));
 }
 
 /** إرسال لمحمود الرسومات would part the noun from its object, and the row shows the person anyway. */
@@ -38,9 +40,9 @@ export function rewordArabic([first, ...rest]: Token[], cues: FoundCue[], person
   const followsCue = cues.some(
     ({ next, value }) => next.start === first.start && (value.weight === 'explicit' || value.verb),
   );
-  const hasBa = !leading && followsCue && (isBaNoun(first.key) || first.key.startsWith('بال'));
+  const dropsBa = !leading && followsCue && hasBa(first);
   const words = [
-    hasBa ? withoutPrefix(first, 1) : first,
+    dropsBa ? withoutPrefix(first, 1) : first,
     ...(leading ? withoutEarlyRecipient(leading, rest, person) : rest),
   ];
   return words.map((token, at) => {

@@ -14,7 +14,7 @@ const conjunctionOf = ({ word, reading }: CueVerb): string =>
 function presentOf(verb: CueVerb): string {
   const conjunction = conjunctionOf(verb);
   const bare = withoutPrefix(verb.word, conjunction.length);
-  if (!/^[سهحب]/.test(bare.key) || bare.key.startsWith(verb.reading.stem)) return verb.word.raw;
+  if (!/^([سهحب]|من)/.test(bare.key) || bare.key.startsWith(verb.reading.stem)) return verb.word.raw;
   const { key, raw } = withoutPrefix(bare, 1);
   const lostItsAlif =
     key.startsWith(verb.reading.stem.slice(0, 2)) &&

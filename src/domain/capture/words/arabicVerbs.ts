@@ -49,8 +49,8 @@ const FUTURE_PREFIXES = 'سهحب';
 const PERSON_PREFIXES = 'انيت';
 // A plural ending, then an object pronoun, then "to" with its pronoun.
 const ENDINGS = /^(?:ون|وا|و)?(ني|نا|ها|هم|هو|كم|ه|ك)?(ل(?:ي|يا|نا|ه|و|ها|هم|هن|ك|كم))?$/;
-// The stems فعل، فعلل، فاعل and فعي, which few nouns share: not حقوق or بنود.
-const DIALECT_FUTURE = /^[بهح][^اوي](ا?[^اوي]{2}|[^اوي]{3}|ا?[^اوي]ي)(ل(ه|ها|هم|ك))?$/;
+// The stems فعل، فاعل، فعلل and استفعل, whose shapes few nouns share: not حقوق, بنود or حوافز.
+const DIALECT_FUTURE = /^[بهح](و[^اوي]{2}|[^اوي](ا?[^اوي]{2}|[^اوي]{3}|ا?[^اوي]و?ي|او[^اوي])|ست...)(ل(ه|ها|هم|ك))?$/;
 const SHORTEST_STEM = 2;
 const UNLISTED = { noun: '', verbClass: 'other', object: '', known: false } as const;
 
@@ -83,6 +83,8 @@ function knownReadings(word: string): ArabicVerb[] {
     const merged = person === 'ا' ? readingsOf(rest, true, future) : [];
     return [...readingsOf(rest.slice(1), 'ان'.includes(person), future), ...merged];
   };
+  // In the Levant, "we will" is also من: منبعت.
+  if (word.startsWith('من')) return prefixed(word.slice(1), true);
   const [prefix = ''] = word;
   if (!FUTURE_PREFIXES.includes(prefix)) return prefixed(word, false);
   // The dialects swallow the first person's alif: هبعت، برسل.
@@ -147,10 +149,24 @@ export const takesAla = (token: Token): boolean => arabicVerbs(token).some(({ st
 export const bareStemVerbs = ({ key, raw }: Token): ArabicVerb[] =>
   raw.endsWith('ة') || isGivenName(key) ? [] : readingsOf(key, true, false);
 
+/** After رح, even a word that no list has is such a stem. */
+export const guessedBareStem = (token: Token): ArabicVerb[] =>
+  token.previous.key === 'رح' &&
+  token.kind === 'arabic' &&
+  arabicVerbs(token).length === 0 &&
+  !isAnotherWord(token, token.key)
+    ? [{ ...UNLISTED, firstPerson: true, future: true, stem: token.key, toMe: false }]
+    : [];
+
 /** An unlisted verb with the dialects' "I will": بحاسب، هفرج. Only its place in the sentence can confirm it. */
 export function guessedDialectVerb(token: Token): ArabicVerb | undefined {
   const { key } = token;
-  const isNoun = isEverydayWord(key) || isBaNoun(key) || verbalNounClass(key) !== undefined;
+  // A sentence rarely opens with the preposition ب.
+  const isNoun =
+    /[^ل]ه$/.test(key) ||
+    isEverydayWord(key) ||
+    (isBaNoun(key) && token.previous.kind !== 'edge') ||
+    verbalNounClass(key) !== undefined;
   if (
     !DIALECT_FUTURE.test(key) ||
     knownArabicVerb(token) ||

@@ -2,7 +2,7 @@ import { phrases, startsAt, wordSet } from '../../grammar/phrases';
 import { oneOf, rule, token, type Term } from '../../grammar/terms';
 import type { Token } from '../../grammar/tokens';
 import * as say from '../../vocabulary/ar/cues';
-import { arabicVerbs, bareStemVerbs, knownArabicVerb, type ArabicVerb } from '../../words/arabicVerbs';
+import { arabicVerbs, bareStemVerbs, guessedBareStem, knownArabicVerb, type ArabicVerb } from '../../words/arabicVerbs';
 import { isContent, isEverydayWord, opensClause } from '../../words/wordClasses';
 import type { CueVerb } from '../cue';
 
@@ -24,7 +24,7 @@ function isSure({ word, reading }: CueVerb): boolean {
 /** A verb with any future particle before it. After a particle, any word of the right shape is a verb. */
 export const verb: Term<CueVerb> = oneOf(
   rule`${anyVerb}`((value) => isSure(value) && value),
-  rule`${phrases(say.WILL)} ${oneOf(bareStem, anyVerb)}`((_, { word, reading }) => ({
+  rule`${phrases(say.WILL)} ${oneOf(bareStem, anyVerb, readAs(guessedBareStem))}`((_, { word, reading }) => ({
     word,
     reading: { ...reading, future: true },
   })),
