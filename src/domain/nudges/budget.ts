@@ -4,7 +4,7 @@ import { singleOrGroup, type PlannedNotification } from './notifications';
 import { startOfMinute } from './outlook';
 
 /** iOS holds 64. The rest is room for what a Snooze schedules while the app is closed. */
-export const MOST_PENDING = 60;
+const MOST_PENDING = 60;
 
 interface Saving {
   applies(notification: PlannedNotification): boolean;

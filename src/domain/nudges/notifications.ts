@@ -32,7 +32,7 @@ export function singleOrGroup(contents: Contents): PlannedNotification {
 }
 
 /** One notification for `nudges`, which are by time and never empty. */
-export function covering(nudges: Nudge[]): PlannedNotification {
+function covering(nudges: Nudge[]): PlannedNotification {
   const { fireAt, silent } = nudges[0] as Nudge;
   return singleOrGroup({ fireAt, silent, nudges, itemIds: [...new Set(nudges.map(({ itemId }) => itemId))] });
 }
