@@ -1,3 +1,12 @@
+import { lazyView } from '@/components/lazyView';
 import type { Route } from '@/components/routes';
 
-export const backupRoutes: Route[] = [];
+declare module '@/components/routes' {
+  interface RouteParams {
+    Backup: undefined;
+  }
+}
+
+export const backupRoutes: Route[] = [
+  { name: 'Backup', path: 'backup', screen: lazyView(() => import('./screens/BackupScreen').then((m) => m.BackupScreen)) },
+];

@@ -16,7 +16,7 @@ export const backup = {
   replaceTitle: 'هل تستبدل كل شيء؟',
   replaceMessage: 'ستحل هذه النسخة محل كل ما هنا، وعلى الأجهزة المتزامنة أيضًا. تُحفظ قبل ذلك نسخة أمان على هذا الجهاز.',
   replaceConfirm: 'استبدال كل شيء',
-  importing: 'جارٍ الاستيراد',
+  importing: 'جارٍ الاستيراد: {{percent}}٪',
   imported: 'تم استيراد النسخة',
   nothingNew: 'ليس في هذه النسخة ما هو أحدث مما لديك',
   safetyCopy: 'استعادة نسخة الأمان',

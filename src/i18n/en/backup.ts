@@ -18,7 +18,7 @@ export const backup = {
   replaceMessage:
     'All that is here gives way to this backup, on synced devices too. A safety copy is kept on this device first.',
   replaceConfirm: 'Replace everything',
-  importing: 'Importing',
+  importing: 'Importing: {{percent}}%',
   imported: 'Backup imported',
   nothingNew: 'Nothing in this backup is newer than what is here',
   safetyCopy: 'Bring back the safety copy',

@@ -1,1 +1,32 @@
-export const sync = {};
+export const sync = {
+  title: 'Sync',
+  about:
+    'Sync is off, so everything stays on this device. Turn it on to copy promises, people, notes and settings between your devices, through storage of your own.',
+  icloud: 'iCloud Drive',
+  icloudHint: 'Between iPhones and iPads',
+  picked: 'A cloud folder',
+  pickedHint: 'Pick the same folder on each Android device',
+  webdav: 'WebDAV',
+  address: 'Folder address',
+  addressHint: 'A folder on your own server. It works between iPhone and Android.',
+  user: 'User name',
+  password: 'Password',
+  turnOn: 'Turn on sync',
+  turnOff: 'Turn off sync',
+  turnOffHint: 'Turning it off deletes nothing, here or in the folder.',
+  syncNow: 'Sync now',
+  lastSync: 'Last sync',
+  never: 'Not yet',
+  paused: 'Sync paused. {{reason}} Nothing is lost.',
+  unreadable_one: '{{count}} file could not be read. It will be tried again, and the copy here is kept.',
+  unreadable_other: '{{count}} files could not be read. They will be tried again, and the copies here are kept.',
+  noteCopy: '{{title}} (conflict copy)',
+  troubles: {
+    unreachable: 'The server could not be reached. Check the connection.',
+    refused: 'The user name or password was refused.',
+    full: 'The cloud storage has no room.',
+    notFound: 'The folder could not be opened. Check that it exists and that you are signed in.',
+    insecure: 'Enter an https address, with no password or ? in it.',
+    failed: 'A file could not be saved. Check that there is free storage.',
+  },
+};

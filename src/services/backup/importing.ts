@@ -1,4 +1,4 @@
-import { findSafetyCopy, findUnversioned, forgetNudges, keepSafetyCopy, storeUnversioned } from '@/data/backup';
+import { findSafetyCopy, findSafetyCopyTime, findUnversioned, forgetNudges, keepSafetyCopy, storeUnversioned } from '@/data/backup';
 import { findVersions, type StoredVersion } from '@/data/versions';
 import type { Writer } from '@/data/writer';
 import type { Backup, ImportMode } from '@/domain/backup/backup';
@@ -7,6 +7,7 @@ import { BackupError } from '@/domain/backup/faults';
 import { planImport, withKnownLinks } from '@/domain/backup/importPlan';
 import { parseBackup } from '@/domain/backup/parseBackup';
 import type { Filed } from '@/domain/backup/recordSchemas';
+import type { Instant } from '@/domain/days';
 import { LIMITS } from '@/domain/limits';
 import type { RecordKind, Records } from '@/domain/recordKinds';
 import { describeFault } from '@/i18n/wording/backup';
@@ -91,3 +92,5 @@ export async function readSafetyCopy(core: Core): Promise<Backup | null> {
   const text = await core.read(findSafetyCopy);
   return text === null ? null : parseBackup(text);
 }
+
+export const safetyCopyTime = (core: Core): Promise<Instant | null> => core.read(findSafetyCopyTime);

@@ -1,0 +1,32 @@
+import type { DeletionMarker, RecordKind } from '../recordKinds';
+import { fileNameOf, keyOf, type RemoteFile } from './fileNames';
+
+export interface Comparison {
+  /** For each record, the files that may be later than this device's copy, the latest first. */
+  unseen: RemoteFile[][];
+  /** The ids whose version here is not in the folder. */
+  unsent: string[];
+  /** Files older than a version that both this device and the folder hold. */
+  outdated: string[];
+}
+
+/** Goes by versions alone, never by when a file arrived or when the last sync was. */
+export function compare(
+  kind: RecordKind,
+  local: Iterable<DeletionMarker>,
+  remote: ReadonlyMap<string, RemoteFile[]>,
+): Comparison {
+  const onlyRemote = new Map(remote);
+  const comparison: Comparison = { unseen: [], unsent: [], outdated: [] };
+  for (const version of local) {
+    const [key, ownName] = [keyOf(version.id), fileNameOf(kind, version)];
+    const files = remote.get(key) ?? [];
+    onlyRemote.delete(key);
+    const others = files.filter(({ name }) => name !== ownName);
+    const unseen = others.filter(({ updatedAt }) => updatedAt >= version.updatedAt);
+    if (unseen.length) comparison.unseen.push(unseen);
+    if (others.length === files.length) comparison.unsent.push(version.id);
+    else comparison.outdated.push(...others.slice(unseen.length).map(({ name }) => name));
+  }
+  return { ...comparison, unseen: [...comparison.unseen, ...onlyRemote.values()] };
+}

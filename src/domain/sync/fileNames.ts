@@ -1,0 +1,36 @@
+import { sha256 } from '@noble/hashes/sha2';
+import { bytesToHex } from '@noble/hashes/utils';
+import { KINDS_IN_ORDER } from '../backup/batches';
+import type { Instant } from '../days';
+import type { DeletionMarker, RecordKind } from '../recordKinds';
+
+export interface RemoteFile {
+  name: string;
+  updatedAt: Instant;
+}
+
+const NAME = /^([a-z]+)\.([a-z0-9_-]+)\.(-?\d{1,15})\.[a-z0-9_-]*\.json$/;
+
+export const fingerprint = (text: string): string => bytesToHex(sha256(text)).slice(0, 32);
+
+/** An imported id can be any text, and a folder may ignore letter case. */
+export const keyOf = (id: string): string => (/^[a-z0-9-]{0,80}$/.test(id) ? id : `_${fingerprint(id)}`);
+
+/** Each version has a name of its own, so devices never write over each other and a listing shows what is new. */
+export const fileNameOf = (kind: RecordKind, { id, updatedAt, updatedBy }: DeletionMarker): string =>
+  `${kind}.${keyOf(id)}.${updatedAt}.${keyOf(updatedBy)}.json`;
+
+/** The files of each record, by kind and key, the latest first. Files that are not ours are left out. */
+export function groupFiles(names: readonly string[]): Map<string, Map<string, RemoteFile[]>> {
+  const kinds = new Map<string, Map<string, RemoteFile[]>>(KINDS_IN_ORDER.map((kind) => [kind, new Map()]));
+  for (const name of names) {
+    const [, kind = '', key = '', time] = NAME.exec(name) ?? [];
+    const records = kinds.get(kind);
+    const files = [...(records?.get(key) ?? []), { name, updatedAt: Number(time) }];
+    records?.set(
+      key,
+      files.sort((a, b) => b.updatedAt - a.updatedAt),
+    );
+  }
+  return kinds;
+}

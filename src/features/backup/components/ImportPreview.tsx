@@ -1,0 +1,53 @@
+import { useState, type ReactElement } from 'react';
+import { useWords } from '@/components/Appearance';
+import { Button } from '@/components/Button';
+import { RowGroup } from '@/components/Card';
+import { Row } from '@/components/Row';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import type { Backup, ImportMode } from '@/domain/backup/backup';
+import { useCore } from '@/hooks/useCore';
+import { shortMoment } from '@/i18n/wording/dates';
+
+interface Props {
+  backup: Backup;
+  onTake: (mode: ImportMode) => void;
+  onClose: () => void;
+}
+
+const COUNTED = ['item', 'person', 'note'] as const;
+
+export function ImportPreview({ backup, onTake, onClose }: Props): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const today = useCore((state) => state.today);
+  const [confirming, setConfirming] = useState(false);
+
+  // One sheet for both steps: iOS cannot present a second while the first is closing.
+  if (confirming) {
+    return (
+      <Sheet title={t('backup.replaceTitle')} onClose={onClose}>
+        <Text tone="muted">{t('backup.replaceMessage')}</Text>
+        <Button label={t('backup.replaceConfirm')} hue="late" onPress={() => onTake('replace')} />
+        <Button label={t('common.cancel')} look="plain" onPress={() => setConfirming(false)} />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet title={t('backup.preview')} onClose={onClose}>
+      {backup.exportedAt !== null && (
+        <Text tone="muted">{t('backup.madeOn', { time: shortMoment(words, backup.exportedAt, today) })}</Text>
+      )}
+      <RowGroup>
+        {COUNTED.map((kind) => (
+          <Row key={kind} title={t(`backup.counts.${kind}`)} value={words.digits(backup.records[kind].length)} />
+        ))}
+      </RowGroup>
+      <Text variant="caption" tone="muted">
+        {t('backup.mergeHint')}
+      </Text>
+      <Button label={t('backup.merge')} onPress={() => onTake('merge')} />
+      <Button label={t('backup.replace')} look="soft" hue="late" onPress={() => setConfirming(true)} />
+    </Sheet>
+  );
+}

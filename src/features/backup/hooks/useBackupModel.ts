@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { useWords } from '@/components/Appearance';
+import { showNotice } from '@/components/notices';
+import type { Backup, ImportMode } from '@/domain/backup/backup';
+import { BackupError } from '@/domain/backup/faults';
+import type { Instant } from '@/domain/days';
+import { LIMITS } from '@/domain/limits';
+import { useAttempt } from '@/hooks/useAttempt';
+import { refreshStored, useStored } from '@/hooks/useStored';
+import { BACKUP_MEGABYTES, describeFault } from '@/i18n/wording/backup';
+import { pickFile, shareFile } from '@/platform/files/adapter';
+import { core } from '@/services/core/live';
+
+export interface BackupModel {
+  busy: boolean;
+  /** Why the last file was refused. */
+  refusal: string | null;
+  /** A checked file that waits for Merge or Replace. */
+  offered: Backup | null;
+  /** From 0 to 1 while an import runs. */
+  progress: number | null;
+  safetyCopyAt: Instant | null;
+  exportFile(): void;
+  chooseFile(): void;
+  offerSafetyCopy(): void;
+  take(mode: ImportMode): void;
+  decline(): void;
+}
+
+const JSON_TYPE = 'application/json';
+// Android and some chat apps label a .json file as plain text or plain bytes.
+const PICKABLE_TYPES = [JSON_TYPE, 'text/plain', 'application/octet-stream'];
+const SAFETY_COPY = ['safetyCopy'];
+
+const loadTools = (): Promise<typeof import('@/services/backup/onDemand.live')> =>
+  import('@/services/backup/onDemand.live');
+
+async function pickBackup(): Promise<Backup | null> {
+  const file = await pickFile(PICKABLE_TYPES);
+  if (!file) return null;
+  if (file.size > LIMITS.backupBytes) throw new BackupError({ problem: 'tooLarge' });
+  return (await loadTools()).readBackup(await file.text());
+}
+
+async function shareBackup(): Promise<void> {
+  const bytes = await (await loadTools()).exportBackup(core);
+  await shareFile(`promises-backup-${core.state.getState().today}.json`, JSON_TYPE, bytes);
+}
+
+export function useBackupModel(): BackupModel {
+  const words = useWords();
+  const { t } = words;
+  const { busy, run } = useAttempt();
+  const [refusal, setRefusal] = useState<string | null>(null);
+  const [offered, setOffered] = useState<Backup | null>(null);
+  const [progress, setProgress] = useState<number | null>(null);
+  const safetyCopy = useStored(SAFETY_COPY, async () => (await loadTools()).safetyCopyTime(core));
+
+  function step(work: () => Promise<void>, failure: string, explain: (error: BackupError) => string): void {
+    setRefusal(null);
+    const explainRefusal = (error: unknown): void | Promise<never> =>
+      error instanceof BackupError ? setRefusal(explain(error)) : Promise.reject(error);
+    void run(() => work().catch(explainRefusal), failure);
+  }
+
+  const offer = (read: () => Promise<Backup | null>): void =>
+    step(
+      () => read().then(setOffered),
+      t('backup.unreadable'),
+      ({ fault }) => t('backup.refused', { reason: describeFault(fault, words) }),
+    );
+
+  async function importOffered(backup: Backup, mode: ImportMode): Promise<void> {
+    setOffered(null);
+    setProgress(0);
+    const taken = await (await loadTools()).importBackup(core, backup, mode, setProgress);
+    showNotice({ message: t(taken || mode === 'replace' ? 'backup.imported' : 'backup.nothingNew') });
+    await refreshStored(SAFETY_COPY);
+  }
+
+  return {
+    busy,
+    refusal,
+    offered,
+    progress,
+    safetyCopyAt: safetyCopy.data ?? null,
+    exportFile: () =>
+      step(shareBackup, t('backup.exportFailed'), () => t('backup.exportTooLarge', { megabytes: BACKUP_MEGABYTES })),
+    chooseFile: () => offer(pickBackup),
+    offerSafetyCopy: () => offer(async () => (await loadTools()).readSafetyCopy(core)),
+    take: (mode) => void (offered && run(() => importOffered(offered, mode).finally(() => setProgress(null)))),
+    decline: () => setOffered(null),
+  };
+}

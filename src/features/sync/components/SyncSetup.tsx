@@ -1,0 +1,80 @@
+import Cloud from 'lucide-react-native/icons/cloud';
+import { useState, type ReactElement } from 'react';
+import { useWords } from '@/components/Appearance';
+import { Button } from '@/components/Button';
+import { Card, RowGroup, SectionTitle } from '@/components/Card';
+import { Field } from '@/components/Field';
+import { showNotice } from '@/components/notices';
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+import type { SyncPlace } from '@/domain/sync/places';
+import { useAttempt } from '@/hooks/useAttempt';
+import { cloudFolder } from '@/platform/syncStore/adapter';
+import { liveSyncer } from '@/services/sync/live';
+import { troubleIn, type SyncStatus } from '@/services/sync/syncer';
+
+const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;
+
+export function SyncSetup(): ReactElement {
+  const { t } = useWords();
+  const { busy, run } = useAttempt();
+  const [address, setAddress] = useState('');
+  const [user, setUser] = useState('');
+  const [password, setPassword] = useState('');
+  const [trouble, setTrouble] = useState<SyncStatus['paused']>(null);
+  const reason = trouble && t(`sync.troubles.${trouble}`);
+
+  function connectWebDav(): Promise<void> {
+    const place: SyncPlace = { kind: 'webdav', address: address.trim(), user: user.trim() };
+    setTrouble(null);
+    return liveSyncer()
+      .connect(place, password)
+      .catch((error: unknown) => setTrouble(troubleIn(error)));
+  }
+
+  async function connectFolder(): Promise<void> {
+    const folder = await cloudFolder?.choose();
+    if (!folder) return;
+    await liveSyncer()
+      .connect({ kind: 'folder', address: folder })
+      .catch((error: unknown) => showNotice({ message: t(`sync.troubles.${troubleIn(error)}`), failure: true }));
+  }
+
+  return (
+    <>
+      <Text tone="muted">{t('sync.about')}</Text>
+      {cloudFolder && (
+        <RowGroup>
+          <Row
+            glyph={Cloud}
+            title={t(`sync.${cloudFolder.kind}`)}
+            hint={t(`sync.${cloudFolder.kind}Hint`)}
+            onPress={() => void run(connectFolder)}
+          />
+        </RowGroup>
+      )}
+      <SectionTitle>{t('sync.webdav')}</SectionTitle>
+      <Card>
+        <Field
+          {...AS_TYPED}
+          label={t('sync.address')}
+          hint={t('sync.addressHint')}
+          inputMode="url"
+          value={address}
+          onChangeText={setAddress}
+          error={trouble === 'refused' ? null : reason}
+        />
+        <Field {...AS_TYPED} label={t('sync.user')} autoComplete="username" value={user} onChangeText={setUser} />
+        <Field
+          {...AS_TYPED}
+          label={t('sync.password')}
+          secureTextEntry
+          value={password}
+          onChangeText={setPassword}
+          error={trouble === 'refused' ? reason : null}
+        />
+        <Button label={t('sync.turnOn')} busy={busy} onPress={() => void run(connectWebDav)} />
+      </Card>
+    </>
+  );
+}

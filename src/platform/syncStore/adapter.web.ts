@@ -1,0 +1,4 @@
+import type { CloudFolder } from './types';
+
+/** A browser syncs through WebDAV only. */
+export const cloudFolder: CloudFolder | null = null;

@@ -1,0 +1,8 @@
+import { core } from '../core/live';
+import { createSyncer, type Syncer } from './syncer';
+
+let syncer: Syncer | undefined;
+
+export const liveSyncer = (): Syncer => (syncer ??= createSyncer(core, () => import('../backup/onDemand.live')));
+
+export const startSync = (): void => void liveSyncer();
