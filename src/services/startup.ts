@@ -6,6 +6,7 @@ import { startNudges } from './nudges/live';
 import { startOutside } from './outside/live';
 import { startPro } from './pro/live';
 import { startReminders } from './reminders/live';
+import { startSync } from './sync/live';
 import { startWidgets } from './widgets/live';
 
 function tickEachMinute(): void {
@@ -19,6 +20,7 @@ export async function startFollowing(): Promise<void> {
   startPro();
   startReminders();
   startIntegrations();
+  startSync();
   startWidgets();
   startOutside();
   await startNudges();

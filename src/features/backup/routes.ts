@@ -8,5 +8,9 @@ declare module '@/components/routes' {
 }
 
 export const backupRoutes: Route[] = [
-  { name: 'Backup', path: 'backup', screen: lazyView(() => import('./screens/BackupScreen').then((m) => m.BackupScreen)) },
+  {
+    name: 'Backup',
+    path: 'backup',
+    screen: lazyView(() => import('./screens/BackupScreen').then((m) => m.BackupScreen)),
+  },
 ];

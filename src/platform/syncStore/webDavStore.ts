@@ -15,7 +15,8 @@ const TRANSFER_WAIT_MS = 600_000;
 const SMALL_BODY = 100_000;
 const NOT_FOUND = 404;
 const ALREADY_THERE = 405;
-const NAMES_ONLY = '<?xml version="1.0" encoding="utf-8"?><propfind xmlns="DAV:"><prop><resourcetype/></prop></propfind>';
+const NAMES_ONLY =
+  '<?xml version="1.0" encoding="utf-8"?><propfind xmlns="DAV:"><prop><resourcetype/></prop></propfind>';
 const TROUBLES: Record<number, StoreTrouble> = {
   401: 'refused',
   403: 'refused',

@@ -1,4 +1,11 @@
-import { findSafetyCopy, findSafetyCopyTime, findUnversioned, forgetNudges, keepSafetyCopy, storeUnversioned } from '@/data/backup';
+import {
+  findSafetyCopy,
+  findSafetyCopyTime,
+  findUnversioned,
+  forgetNudges,
+  keepSafetyCopy,
+  storeUnversioned,
+} from '@/data/backup';
 import { findVersions, type StoredVersion } from '@/data/versions';
 import type { Writer } from '@/data/writer';
 import type { Backup, ImportMode } from '@/domain/backup/backup';

@@ -46,7 +46,9 @@ export async function reconcile(core: Core, store: SyncStore): Promise<string[]>
     }
     read.sort((a, b) => (isLaterVersion(a.version, b.version) ? -1 : 1));
     // The loser of a tie goes, or it would be opened again at every sync.
-    const lost = read.filter(({ version }, rank) => rank > 0 || isLaterVersion(local.get(version.id) ?? version, version));
+    const lost = read.filter(
+      ({ version }, rank) => rank > 0 || isLaterVersion(local.get(version.id) ?? version, version),
+    );
     outdated.push(lost.map(({ version }) => fileNameOf(kind, version)));
     return read.slice(0, 1);
   }
