@@ -39,10 +39,13 @@ export function linesFromTsv(tsv: string): string[] {
   const lines = new Map<string, Word[]>();
   for (const word of words) lines.set(word.line, [...(lines.get(word.line) ?? []), word]);
   // A texture such as gravel yields so many guesses that a few look likely.
-  const least = confidenceOf(words) < LEAST_CONFIDENCE ? NEARLY_SURE : LEAST_CONFIDENCE;
-  return [...lines.values()]
-    .filter((line) => confidenceOf(line) >= least)
-    .map((line) => line.map(({ text }) => text).join(' '));
+  const isTexture = confidenceOf(words) < LEAST_CONFIDENCE;
+  const isBelievable = (line: Word[]): boolean =>
+    isTexture
+      ? confidenceOf(line) >= NEARLY_SURE
+      : confidenceOf(line) >= LEAST_CONFIDENCE ||
+        line.some(({ text, confidence }) => confidence >= SURE && text.length > 2);
+  return [...lines.values()].filter(isBelievable).map((line) => line.map(({ text }) => text).join(' '));
 }
 
 /** Mends sentences that wrapped. Empty when there is not a word among the lines. */

@@ -29,6 +29,11 @@ test('a wrapped sentence is mended, and the next starts a line', () => {
   );
 });
 
+test('one sure word keeps its line, since right Arabic words can score nothing', () => {
+  const tsv = [word(1, 0, 'سيحضر'), word(1, 0, 'لي'), word(1, 92, 'يوسف'), word(2, 91, 'الملف'), word(2, 93, 'غدا')];
+  expect(linesFromTsv(tsv.join('\n'))).toEqual(['سيحضر لي يوسف', 'الملف غدا']);
+});
+
 test('among mostly wild guesses, only a nearly sure line is kept', () => {
   const guesses = [1, 2, 3, 4].map((line) => word(line, 10, 'ee'));
   expect(linesFromTsv([...guesses, word(5, 60, 'Bie'), word(6, 93, 'Friday')].join('\n'))).toEqual(['Friday']);
