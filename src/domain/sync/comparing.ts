@@ -1,4 +1,5 @@
 import type { DeletionMarker, RecordKind } from '../recordKinds';
+import { isLaterVersion, type Version } from '../records';
 import { fileNameOf, keyOf, type RemoteFile } from './fileNames';
 
 export interface Comparison {
@@ -9,6 +10,9 @@ export interface Comparison {
   /** Files older than a version that both this device and the folder hold. */
   outdated: string[];
 }
+
+const mayBeLater = ({ updatedAt, updatedBy }: RemoteFile, version: Version): boolean =>
+  updatedBy === null ? updatedAt >= version.updatedAt : isLaterVersion({ updatedAt, updatedBy }, version);
 
 /** Goes by versions alone, never by when a file arrived or when the last sync was. */
 export function compare(
@@ -23,10 +27,10 @@ export function compare(
     const files = remote.get(key) ?? [];
     onlyRemote.delete(key);
     const others = files.filter(({ name }) => name !== ownName);
-    const unseen = others.filter(({ updatedAt }) => updatedAt >= version.updatedAt);
+    const unseen = others.filter((file) => mayBeLater(file, version));
     if (unseen.length) comparison.unseen.push(unseen);
     if (others.length === files.length) comparison.unsent.push(version.id);
-    else comparison.outdated.push(...others.slice(unseen.length).map(({ name }) => name));
+    else comparison.outdated.push(...others.filter((file) => !unseen.includes(file)).map(({ name }) => name));
   }
   return { ...comparison, unseen: [...comparison.unseen, ...onlyRemote.values()] };
 }

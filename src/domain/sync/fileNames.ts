@@ -7,9 +7,11 @@ import type { DeletionMarker, RecordKind } from '../recordKinds';
 export interface RemoteFile {
   name: string;
   updatedAt: Instant;
+  /** Null when the name holds only its fingerprint. */
+  updatedBy: string | null;
 }
 
-const NAME = /^([a-z]+)\.([a-z0-9_-]+)\.(-?\d{1,15})\.[a-z0-9_-]*\.json$/;
+const NAME = /^([a-z]+)\.([a-z0-9_-]+)\.(-?\d{1,15})\.([a-z0-9_-]*)\.json$/;
 
 export const fingerprint = (text: string): string => bytesToHex(sha256(text)).slice(0, 32);
 
@@ -24,9 +26,12 @@ export const fileNameOf = (kind: RecordKind, { id, updatedAt, updatedBy }: Delet
 export function groupFiles(names: readonly string[]): Map<string, Map<string, RemoteFile[]>> {
   const kinds = new Map<string, Map<string, RemoteFile[]>>(KINDS_IN_ORDER.map((kind) => [kind, new Map()]));
   for (const name of names) {
-    const [, kind = '', key = '', time] = NAME.exec(name) ?? [];
+    const [, kind = '', key = '', time, device = ''] = NAME.exec(name) ?? [];
     const records = kinds.get(kind);
-    const files = [...(records?.get(key) ?? []), { name, updatedAt: Number(time) }];
+    const files = [
+      ...(records?.get(key) ?? []),
+      { name, updatedAt: Number(time), updatedBy: device.startsWith('_') ? null : device },
+    ];
     records?.set(
       key,
       files.sort((a, b) => b.updatedAt - a.updatedAt),
