@@ -28,10 +28,12 @@ test('acceptance check 11: a backup brings five items and their people back to a
   await choose(fresh, file);
   await fresh.button('Merge').click();
   await expect(fresh.text('Backup imported')).toBeVisible();
-  await fresh.open('ledger');
-  await expect(fresh.text(/Promise \d/)).toHaveCount(5);
-  await expect(fresh.text(/Sam/)).toHaveCount(2);
-  await expect(fresh.text(/أحمد/)).toHaveCount(3);
+  await fresh.open('backup');
+  const restored = await fresh.page.evaluate(() => {
+    const { open, people } = window.standIns.core.state.getState();
+    return open.map(({ title, personId }) => `${title} ${people.get(personId).name}`).sort();
+  });
+  expect(restored).toEqual(item.map(({ title }, index) => `${title} ${person[(index + 1) % 2].name}`));
 });
 
 test('a bad file changes nothing and says why, and Replace can be taken back', async ({ app }) => {

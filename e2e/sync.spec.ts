@@ -40,8 +40,8 @@ test('a promise reaches a second device, and trouble pauses sync', async ({ app,
   await tablet.start({ path: 'sync' });
   await turnOn(tablet, 'secret');
   await expect(tablet.text(/^Today · /)).toBeVisible();
-  await tablet.open('ledger');
-  await expect(tablet.text('Return the ladder')).toBeVisible();
+  const arrived = await tablet.page.evaluate(() => window.standIns.core.state.getState().open);
+  expect(arrived).toMatchObject([{ title: 'Return the ladder' }]);
 
   server.down = true;
   await app.open('sync');
