@@ -79,10 +79,11 @@ export function Screen({
   ...header
 }: Props): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
+  // The tab bar keeps a tab clear of the home bar. Welcome has a footer in its place.
   const safeArea = {
     paddingTop: top,
     paddingHorizontal: Math.max(left, right),
-    paddingBottom: kind === 'tab' ? 0 : bottom,
+    paddingBottom: kind === 'tab' && !footer ? 0 : bottom,
   };
   return (
     <View role="main" style={[styles.fill, safeArea, { backgroundColor: useColors().page }]}>

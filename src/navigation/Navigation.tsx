@@ -8,6 +8,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useColors, useWords } from '@/components/Appearance';
+import { WelcomeScreen } from '@/features/capture';
+import { useCore } from '@/hooks/useCore';
 import { wantedLink } from '@/services/links';
 import { linking } from './linking';
 import { STACK_ROUTES } from './stackRoutes';
@@ -26,12 +28,13 @@ function follow(path: string): void {
 export function Navigation(): ReactElement {
   const { t, rightToLeft } = useWords();
   const { page } = useColors();
+  const welcomed = useCore(({ device }) => device.welcomed);
   const [ready, setReady] = useState(false);
   const path = useStore(wantedLink, (link) => link.path);
 
   useEffect(() => {
-    if (ready && path !== null) follow(path);
-  }, [ready, path]);
+    if (ready && welcomed && path !== null) follow(path);
+  }, [ready, welcomed, path]);
 
   return (
     <NavigationContainer
@@ -43,8 +46,8 @@ export function Navigation(): ReactElement {
       onReady={() => setReady(true)}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={Tabs} />
-        {STACK_ROUTES.map(({ name, screen, form }) => (
+        {welcomed ? <Stack.Screen name="Tabs" component={Tabs} /> : <Stack.Screen name="Welcome" component={WelcomeScreen} />}
+        {welcomed && STACK_ROUTES.map(({ name, screen, form }) => (
           <Stack.Screen
             key={name}
             name={name}

@@ -1,1 +1,5 @@
+import { lazyView } from '@/components/lazyView';
+
 export { captureRoutes } from './routes';
+
+export const WelcomeScreen = lazyView(() => import('./screens/WelcomeScreen').then((m) => m.WelcomeScreen));

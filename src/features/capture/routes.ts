@@ -1,3 +1,4 @@
+import { lazyView } from '@/components/lazyView';
 import type { Route } from '@/components/routes';
 import type { Source } from '@/domain/records';
 
@@ -7,4 +8,4 @@ declare module '@/components/routes' {
   }
 }
 
-export const captureRoutes: Route[] = [];
+export const captureRoutes: Route[] = [{ name: 'Capture', path: 'capture', screen: lazyView(() => import('./screens/CaptureScreen').then((m) => m.CaptureScreen)), form: true }];

@@ -1,4 +1,5 @@
 export { CheckCircle } from './components/CheckCircle';
+export { DraftFields } from './components/DraftFields';
 export { ItemLines } from './components/ItemLines';
 export { ItemRow } from './components/ItemRow';
 export { useItemActions } from './hooks/useItemActions';

@@ -1,3 +1,4 @@
+import { lazyView } from '@/components/lazyView';
 import type { Route } from '@/components/routes';
 
 declare module '@/components/routes' {
@@ -6,4 +7,4 @@ declare module '@/components/routes' {
   }
 }
 
-export const itemRoutes: Route[] = [];
+export const itemRoutes: Route[] = [{ name: 'Item', path: 'item/:id', screen: lazyView(() => import('./screens/ItemScreen').then((m) => m.ItemScreen)) }];

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useWords } from '@/components/Appearance';
+import { makeDue } from '@/domain/due';
+import { faultIn, type ItemDraft, type PersonChoice } from '@/domain/itemDraft';
+import { LIMITS } from '@/domain/limits';
+import type { Source } from '@/domain/records';
+import { useAttempt } from '@/hooks/useAttempt';
+import { tooLongText } from '@/i18n/wording/outside';
+import { core } from '@/services/core/live';
+import { addItem } from '@/services/items/saving';
+import { removePendingCapture } from '@/services/outside/pendingCaptures';
+import { useReading } from './useReading';
+
+export interface CaptureStart {
+  text?: string;
+  source?: Source;
+  pendingId?: string;
+}
+
+export interface CaptureForm {
+  text: string;
+  setText: (text: string, source?: Source) => void;
+  fields: { draft: ItemDraft; onEdit: (edits: Partial<ItemDraft>) => void; directionGuessed: boolean; personChoices: PersonChoice[] };
+  error: string | null;
+  busy: boolean;
+  saved: boolean;
+  unsaved: boolean;
+  save: () => Promise<void>;
+}
+
+export function useCaptureForm(start: CaptureStart): CaptureForm {
+  const words = useWords();
+  const [{ text, source }, setInput] = useState({ text: start.text ?? '', source: start.source ?? 'typed' });
+  // Laid over each new reading, so that a field the user edited is never overwritten.
+  const [edits, setEdits] = useState<Partial<ItemDraft>>({});
+  const [stage, setStage] = useState<'typing' | 'refused' | 'saved'>('typing');
+  const { busy, run } = useAttempt();
+  const tooLong = text.length > LIMITS.capturedTextLength;
+  const { title, person, direction, day, time, urgency, note, ...reading } = useReading(tooLong ? '' : text);
+  const draft = { title, person, direction, dueAt: day && makeDue(day, time), urgency, note, ...edits };
+  const fault = faultIn(draft);
+
+  const store = (): Promise<void> =>
+    core.write('app', async (writer) => {
+      await addItem(core, writer, draft, source);
+      if (start.pendingId) await removePendingCapture(writer, start.pendingId);
+    });
+
+  return {
+    text,
+    setText: (next, from = source) => setInput({ text: next, source: from }),
+    fields: {
+      draft,
+      onEdit: (changed) => setEdits({ ...edits, ...changed }),
+      directionGuessed: reading.directionGuessed && text.trim() !== '' && !edits.direction,
+      personChoices: edits.person === undefined ? reading.personChoices : [],
+    },
+    error: tooLong ? tooLongText(words) : stage === 'refused' && fault ? words.t(`capture.fault.${fault}`) : null,
+    busy,
+    saved: stage === 'saved',
+    unsaved: stage !== 'saved' && (text !== (start.text ?? '') || Object.keys(edits).length > 0),
+    async save() {
+      if (stage === 'saved') return;
+      if (fault || tooLong) setStage('refused');
+      else if (await run(store)) setStage('saved');
+    },
+  };
+}

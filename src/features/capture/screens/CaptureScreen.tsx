@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+import { useWords } from '@/components/Appearance';
+import { Chips } from '@/components/Chip';
+import { DiscardGuard } from '@/components/DiscardGuard';
+import { ReadFailure, Waiting } from '@/components/Placeholders';
+import { useParams } from '@/components/routes';
+import { Screen } from '@/components/Screen';
+import { SOURCES } from '@/domain/records';
+import { DraftFields } from '@/features/item';
+import { NextNudge } from '@/features/nudges';
+import { DictateChip } from '@/features/outside';
+import { HandwriteChip, ScanChip } from '@/features/scan';
+import { useStored } from '@/hooks/useStored';
+import { core } from '@/services/core/live';
+import { readPendingCapture } from '@/services/outside/pendingCaptures';
+import { SaveButton, SentenceCard } from '../components/CaptureParts';
+import { useCaptureForm, type CaptureStart } from '../hooks/useCaptureForm';
+
+function CaptureView(start: CaptureStart): ReactElement {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  const form = useCaptureForm(start);
+  const { text, setText, fields, saved } = form;
+  const afterText = (added: string): string => `${text} ${added}`.trim();
+
+  useEffect(() => {
+    if (saved) navigation.goBack();
+  }, [saved, navigation]);
+
+  return (
+    <Screen kind="form" title={t('item.add')} footer={<SaveButton form={form} />}>
+      <SentenceCard form={form}>
+        <Chips>
+          <DictateChip onText={(heard) => setText(afterText(heard), 'voice')} />
+          <HandwriteChip onText={(read) => setText(afterText(read), 'handwriting')} />
+          <ScanChip onText={(read) => setText(afterText(read), 'scan')} />
+        </Chips>
+      </SentenceCard>
+      <DraftFields {...fields} />
+      <NextNudge dueAt={fields.draft.dueAt} />
+      <DiscardGuard unsaved={form.unsaved} />
+    </Screen>
+  );
+}
+
+function PendingCaptureView({ id }: { id: string }): ReactElement {
+  const { data, isError, refetch } = useStored(['pendingCapture', id], () => core.read((db) => readPendingCapture(db, id)));
+  if (data === undefined) return isError ? <ReadFailure onRetry={refetch} /> : <Waiting />;
+  return <CaptureView text={data?.text} source={data?.source} pendingId={id} />;
+}
+
+export function CaptureScreen(): ReactElement {
+  const { text, source, pendingId } = useParams<'Capture'>() ?? {};
+  if (pendingId) return <PendingCaptureView key={pendingId} id={pendingId} />;
+  // A link can carry any source.
+  return <CaptureView key={text} text={text} source={SOURCES.find((known) => known === source)} />;
+}
