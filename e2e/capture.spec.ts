@@ -1,6 +1,9 @@
 import { anItem, expect, test } from './support/fixtures';
 
-test('acceptance check 1: the first item from Welcome lands in I owe, and survives a restart', async ({ app, page }) => {
+test('acceptance check 1: the first item from Welcome lands in I owe, and survives a restart', async ({
+  app,
+  page,
+}) => {
   await app.install();
   await app.field('The promise, in a sentence').fill("I'll send Sam the file tomorrow");
   await app.expectAccessible();

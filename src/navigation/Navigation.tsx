@@ -46,15 +46,20 @@ export function Navigation(): ReactElement {
       onReady={() => setReady(true)}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {welcomed ? <Stack.Screen name="Tabs" component={Tabs} /> : <Stack.Screen name="Welcome" component={WelcomeScreen} />}
-        {welcomed && STACK_ROUTES.map(({ name, screen, form }) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            component={screen}
-            options={form ? { animation: 'slide_from_bottom' } : {}}
-          />
-        ))}
+        {welcomed ? (
+          <Stack.Screen name="Tabs" component={Tabs} />
+        ) : (
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        )}
+        {welcomed &&
+          STACK_ROUTES.map(({ name, screen, form }) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={screen}
+              options={form ? { animation: 'slide_from_bottom' } : {}}
+            />
+          ))}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -8,4 +8,11 @@ declare module '@/components/routes' {
   }
 }
 
-export const captureRoutes: Route[] = [{ name: 'Capture', path: 'capture', screen: lazyView(() => import('./screens/CaptureScreen').then((m) => m.CaptureScreen)), form: true }];
+export const captureRoutes: Route[] = [
+  {
+    name: 'Capture',
+    path: 'capture',
+    screen: lazyView(() => import('./screens/CaptureScreen').then((m) => m.CaptureScreen)),
+    form: true,
+  },
+];

@@ -7,4 +7,6 @@ declare module '@/components/routes' {
   }
 }
 
-export const itemRoutes: Route[] = [{ name: 'Item', path: 'item/:id', screen: lazyView(() => import('./screens/ItemScreen').then((m) => m.ItemScreen)) }];
+export const itemRoutes: Route[] = [
+  { name: 'Item', path: 'item/:id', screen: lazyView(() => import('./screens/ItemScreen').then((m) => m.ItemScreen)) },
+];

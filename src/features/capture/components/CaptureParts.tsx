@@ -9,8 +9,20 @@ export function SentenceCard({ form, children }: { form: CaptureForm; children?:
   const { t } = useWords();
   return (
     <Card>
-      <BareInput label={t('capture.sentence')} placeholder={t('capture.example')} variant="large" multiline autoFocus blurOnSubmit submitBehavior="submit" returnKeyType="done"
-        value={form.text} onChangeText={(text) => form.setText(text)} onSubmitEditing={form.save} style={{ minHeight: 64, maxHeight: 220, textAlignVertical: 'top' }} />
+      <BareInput
+        label={t('capture.sentence')}
+        placeholder={t('capture.example')}
+        variant="large"
+        multiline
+        autoFocus
+        blurOnSubmit
+        submitBehavior="submit"
+        returnKeyType="done"
+        value={form.text}
+        onChangeText={(text) => form.setText(text)}
+        onSubmitEditing={form.save}
+        style={{ minHeight: 64, maxHeight: 220, textAlignVertical: 'top' }}
+      />
       {children}
     </Card>
   );

@@ -20,7 +20,12 @@ export interface CaptureStart {
 export interface CaptureForm {
   text: string;
   setText: (text: string, source?: Source) => void;
-  fields: { draft: ItemDraft; onEdit: (edits: Partial<ItemDraft>) => void; directionGuessed: boolean; personChoices: PersonChoice[] };
+  fields: {
+    draft: ItemDraft;
+    onEdit: (edits: Partial<ItemDraft>) => void;
+    directionGuessed: boolean;
+    personChoices: PersonChoice[];
+  };
   error: string | null;
   busy: boolean;
   saved: boolean;

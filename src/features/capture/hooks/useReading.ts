@@ -15,10 +15,13 @@ export function useReading(text: string): ParsedPromise {
   useEffect(() => {
     if (!text.trim()) return;
     const context = { now, locale, week: settings, people: index };
-    const refine = async (): Promise<void> => setRefined({ text, reading: await refineOnDevice(text, context, parsePromise(text, context)) });
+    const refine = async (): Promise<void> =>
+      setRefined({ text, reading: await refineOnDevice(text, context, parsePromise(text, context)) });
     const timer = setTimeout(refine, PAUSE_MS);
     return () => clearTimeout(timer);
   }, [text, now, locale, settings, index]);
 
-  return (refined?.text === text && refined.reading) || parsePromise(text, { now, locale, week: settings, people: index });
+  return (
+    (refined?.text === text && refined.reading) || parsePromise(text, { now, locale, week: settings, people: index })
+  );
 }

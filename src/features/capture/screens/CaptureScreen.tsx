@@ -45,7 +45,9 @@ function CaptureView(start: CaptureStart): ReactElement {
 }
 
 function PendingCaptureView({ id }: { id: string }): ReactElement {
-  const { data, isError, refetch } = useStored(['pendingCapture', id], () => core.read((db) => readPendingCapture(db, id)));
+  const { data, isError, refetch } = useStored(['pendingCapture', id], () =>
+    core.read((db) => readPendingCapture(db, id)),
+  );
   if (data === undefined) return isError ? <ReadFailure onRetry={refetch} /> : <Waiting />;
   return <CaptureView text={data?.text} source={data?.source} pendingId={id} />;
 }

@@ -33,10 +33,24 @@ export function WelcomeScreen(): ReactElement {
   }, [form.saved, direction]);
 
   return (
-    <Screen kind="tab" overline={t('common.appName')} title={t('capture.welcome')}
-      footer={<><SaveButton form={form} /><Button look="plain" label={t('capture.skip')} onPress={() => openLedger('i_owe')} /></>}>
+    <Screen
+      kind="tab"
+      overline={t('common.appName')}
+      title={t('capture.welcome')}
+      footer={
+        <>
+          <SaveButton form={form} />
+          <Button look="plain" label={t('capture.skip')} onPress={() => openLedger('i_owe')} />
+        </>
+      }
+    >
       <Text tone="muted">{t('capture.welcomeHint')}</Text>
-      <Segmented label={t('capture.language')} options={LANGUAGE_CHOICES} value={language} onChange={(uiLanguage) => changeSettings({ uiLanguage })} />
+      <Segmented
+        label={t('capture.language')}
+        options={LANGUAGE_CHOICES}
+        value={language}
+        onChange={(uiLanguage) => changeSettings({ uiLanguage })}
+      />
       <SentenceCard form={form} />
       {form.text.trim() !== '' && <DraftFields {...form.fields} />}
     </Screen>

@@ -54,43 +54,89 @@ export function DraftFields({ draft, onEdit, directionGuessed, personChoices = [
 
   return (
     <>
-      <Segmented label={t('capture.ledger')} value={draft.direction} onChange={(direction) => onEdit({ direction })}
-        options={DIRECTIONS.map((value) => ({ value, label: t(`item.direction.${value}`), hue: DIRECTION_HUE[value] }))} />
-      {directionGuessed && <Text variant="caption" tone="muted" centered>{t('capture.guessed')}</Text>}
+      <Segmented
+        label={t('capture.ledger')}
+        value={draft.direction}
+        onChange={(direction) => onEdit({ direction })}
+        options={DIRECTIONS.map((value) => ({ value, label: t(`item.direction.${value}`), hue: DIRECTION_HUE[value] }))}
+      />
+      {directionGuessed && (
+        <Text variant="caption" tone="muted" centered>
+          {t('capture.guessed')}
+        </Text>
+      )}
       <RowGroup>
         <DraftLine glyph={Type} name={t('capture.title')}>
-          <BareInput label={t('capture.title')} variant="strong" multiline submitBehavior="blurAndSubmit" value={draft.title} onChangeText={(title) => onEdit({ title })} />
+          <BareInput
+            label={t('capture.title')}
+            variant="strong"
+            multiline
+            submitBehavior="blurAndSubmit"
+            value={draft.title}
+            onChangeText={(title) => onEdit({ title })}
+          />
         </DraftLine>
         <DraftLine glyph={User} name={personLabel}>
-          <BareInput label={personLabel} variant="strong" placeholder={t('capture.nobody')} value={person?.name ?? ''}
-            onChangeText={(name) => onEdit({ person: name ? { id: null, name } : null })} />
+          <BareInput
+            label={personLabel}
+            variant="strong"
+            placeholder={t('capture.nobody')}
+            value={person?.name ?? ''}
+            onChangeText={(name) => onEdit({ person: name ? { id: null, name } : null })}
+          />
           {!!unmatched && (
             <Chips>
-              {!similar.some((each) => foldedName(each) === unmatched) && <Tag label={t('capture.newPerson')} hue="accent" />}
-              {suggestions.map(({ id, name }) => <Chip key={id} label={name} onPress={() => onEdit({ person: { id, name } })} />)}
+              {!similar.some((each) => foldedName(each) === unmatched) && (
+                <Tag label={t('capture.newPerson')} hue="accent" />
+              )}
+              {suggestions.map(({ id, name }) => (
+                <Chip key={id} label={name} onPress={() => onEdit({ person: { id, name } })} />
+              ))}
             </Chips>
           )}
         </DraftLine>
         <Touchable label={`${t('capture.due')}: ${dueText}`} onPress={() => setPicking(true)}>
           <DraftLine glyph={Calendar} name={t('capture.due')}>
             <Text variant="strong">{dueText}</Text>
-            {!!dueAt && deadlineOf(dueAt) < now && <Text variant="caption" tone="warning">{t('capture.past')}</Text>}
+            {!!dueAt && deadlineOf(dueAt) < now && (
+              <Text variant="caption" tone="warning">
+                {t('capture.past')}
+              </Text>
+            )}
           </DraftLine>
         </Touchable>
         <DraftLine glyph={Flag} name={t('capture.urgency')}>
           <Chips>
             {URGENCIES.map((urgency) => (
-              <Chip key={urgency} label={t(`item.urgency.${urgency}`)} hue={urgency === 'high' ? 'late' : 'accent'} selected={urgency === draft.urgency} onPress={() => onEdit({ urgency })} />
+              <Chip
+                key={urgency}
+                label={t(`item.urgency.${urgency}`)}
+                hue={urgency === 'high' ? 'late' : 'accent'}
+                selected={urgency === draft.urgency}
+                onPress={() => onEdit({ urgency })}
+              />
             ))}
           </Chips>
         </DraftLine>
       </RowGroup>
       <Chips>
         {quickDays.map(({ label, day }) => (
-          <Chip key={label} label={label} selected={day === (dueAt && dueDay(dueAt))} onPress={() => onEdit({ dueAt: day && onDay(dueAt, day) })} />
+          <Chip
+            key={label}
+            label={label}
+            selected={day === (dueAt && dueDay(dueAt))}
+            onPress={() => onEdit({ dueAt: day && onDay(dueAt, day) })}
+          />
         ))}
       </Chips>
-      {picking && <DueSheet title={t('capture.due')} initial={dueAt ?? today} onPick={(due) => onEdit({ dueAt: due })} onClose={() => setPicking(false)} />}
+      {picking && (
+        <DueSheet
+          title={t('capture.due')}
+          initial={dueAt ?? today}
+          onPick={(due) => onEdit({ dueAt: due })}
+          onClose={() => setPicking(false)}
+        />
+      )}
     </>
   );
 }

@@ -5,12 +5,22 @@ import { Text } from '@/components/Text';
 import { space } from '@/theme/metrics';
 
 /** One field of a draft: an icon, its name, and its control. */
-export function DraftLine({ glyph, name, children }: { glyph: Glyph; name: string; children: ReactNode }): ReactElement {
+export function DraftLine({
+  glyph,
+  name,
+  children,
+}: {
+  glyph: Glyph;
+  name: string;
+  children: ReactNode;
+}): ReactElement {
   return (
     <View style={styles.line}>
       <Icon glyph={glyph} />
       <View style={styles.words}>
-        <Text variant="caption" tone="muted">{name}</Text>
+        <Text variant="caption" tone="muted">
+          {name}
+        </Text>
         {children}
       </View>
     </View>
@@ -18,6 +28,12 @@ export function DraftLine({ glyph, name, children }: { glyph: Glyph; name: strin
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
   words: { flex: 1 },
 });

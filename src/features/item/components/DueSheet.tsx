@@ -31,7 +31,14 @@ export function DueSheet({ title, initial, refuse, onPick, onClose }: Props): Re
   return (
     <Sheet title={title} onClose={onClose} footer={<Button label={t('item.done')} onPress={pick} />}>
       <MonthGrid value={day} onChange={setDay} />
-      <Field label={t('calendar.time')} hint={t('capture.timeHint')} value={typed} onChangeText={setTyped} onSubmitEditing={pick} keyboardType="numbers-and-punctuation" />
+      <Field
+        label={t('calendar.time')}
+        hint={t('capture.timeHint')}
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={pick}
+        keyboardType="numbers-and-punctuation"
+      />
       {!!error && <FieldError>{error}</FieldError>}
     </Sheet>
   );

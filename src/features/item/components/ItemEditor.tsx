@@ -37,7 +37,12 @@ export function ItemEditor({ item, postponements }: { item: Item; postponements:
   const [edits, setEdits] = useState<Partial<ItemDraft>>({});
   const [sheet, setSheet] = useState<'postpone' | 'completed' | null>(null);
   const draft = { ...item, person: people.get(item.personId ?? '') ?? null, ...edits };
-  const [ids, unsaved, isOpen, fault] = [[item.id], Object.keys(edits).length > 0, item.status === 'open', faultIn(edits)];
+  const [ids, unsaved, isOpen, fault] = [
+    [item.id],
+    Object.keys(edits).length > 0,
+    item.status === 'open',
+    faultIn(edits),
+  ];
 
   const edit = (changed: Partial<ItemDraft>): void => setEdits({ ...edits, ...changed });
   const save = async (): Promise<void> => {
@@ -56,21 +61,50 @@ export function ItemEditor({ item, postponements }: { item: Item; postponements:
       <Button label={t('common.save')} busy={busy} disabled={fault !== null} onPress={save} />
     </>
   ) : (
-    <Button label={t(isOpen ? 'item.done' : 'item.reopen')} onPress={() => (isOpen ? leaveAfter(actions.finish(ids)) : actions.reopen(ids))} />
+    <Button
+      label={t(isOpen ? 'item.done' : 'item.reopen')}
+      onPress={() => (isOpen ? leaveAfter(actions.finish(ids)) : actions.reopen(ids))}
+    />
   );
 
   return (
-    <Screen title={t('capture.details')} footer={footer}
-      actions={<RoundButton label={t('common.delete')} glyph={Trash} disabled={unsaved} onPress={() => leaveAfter(actions.remove(ids))} />}>
+    <Screen
+      title={t('capture.details')}
+      footer={footer}
+      actions={
+        <RoundButton
+          label={t('common.delete')}
+          glyph={Trash}
+          disabled={unsaved}
+          onPress={() => leaveAfter(actions.remove(ids))}
+        />
+      }
+    >
       {isOpen && (
         <Chips>
           <Chip hue="accent" label={t('capture.postpone')} disabled={unsaved} onPress={() => setSheet('postpone')} />
-          <Chip hue="accent" label={t('item.followUp')} disabled={unsaved} onPress={() => navigation.navigate('FollowUp', { id: item.id })} />
-          <Chip hue="late" label={t('capture.cancel')} disabled={unsaved} onPress={() => leaveAfter(actions.cancel(ids))} />
+          <Chip
+            hue="accent"
+            label={t('item.followUp')}
+            disabled={unsaved}
+            onPress={() => navigation.navigate('FollowUp', { id: item.id })}
+          />
+          <Chip
+            hue="late"
+            label={t('capture.cancel')}
+            disabled={unsaved}
+            onPress={() => leaveAfter(actions.cancel(ids))}
+          />
         </Chips>
       )}
       {item.completedAt !== null && (
-        <RowGroup><Row title={t('capture.completed')} value={dueText(dayOf(item.completedAt))} onPress={() => setSheet('completed')} /></RowGroup>
+        <RowGroup>
+          <Row
+            title={t('capture.completed')}
+            value={dueText(dayOf(item.completedAt))}
+            onPress={() => setSheet('completed')}
+          />
+        </RowGroup>
       )}
       <DraftFields draft={draft} onEdit={edit} />
       <Field label={t('capture.note')} multiline value={draft.note} onChangeText={(note) => edit({ note })} />
@@ -80,16 +114,31 @@ export function ItemEditor({ item, postponements }: { item: Item; postponements:
           <SectionTitle>{t('capture.postponements')}</SectionTitle>
           <RowGroup>
             {postponements.map(({ id, at, fromDueAt, toDueAt }) => (
-              <Row key={id} title={shortMoment(words, at, today)} hint={t('capture.move', { from: dueText(fromDueAt), to: dueText(toDueAt) })} />
+              <Row
+                key={id}
+                title={shortMoment(words, at, today)}
+                hint={t('capture.move', { from: dueText(fromDueAt), to: dueText(toDueAt) })}
+              />
             ))}
           </RowGroup>
         </>
       )}
       {sheet === 'postpone' && (
-        <DueSheet title={t('capture.postpone')} initial={snoozedDue(item.dueAt, today)} onPick={(due) => actions.moveTo(ids, due)} onClose={() => setSheet(null)} />
+        <DueSheet
+          title={t('capture.postpone')}
+          initial={snoozedDue(item.dueAt, today)}
+          onPick={(due) => actions.moveTo(ids, due)}
+          onClose={() => setSheet(null)}
+        />
       )}
       {sheet === 'completed' && item.completedAt !== null && (
-        <DueSheet title={t('capture.completed')} initial={dayOf(item.completedAt)} refuse={(due) => (dueDay(due) > today ? t('capture.completedAhead') : null)} onPick={correct} onClose={() => setSheet(null)} />
+        <DueSheet
+          title={t('capture.completed')}
+          initial={dayOf(item.completedAt)}
+          refuse={(due) => (dueDay(due) > today ? t('capture.completedAhead') : null)}
+          onPick={correct}
+          onClose={() => setSheet(null)}
+        />
       )}
       <DiscardGuard unsaved={unsaved} />
     </Screen>

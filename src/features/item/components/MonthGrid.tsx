@@ -21,18 +21,44 @@ export function MonthGrid({ value, onChange }: { value: Day; onChange: (day: Day
   return (
     <View>
       <View style={styles.line}>
-        <RoundButton label={t('calendar.previousMonth')} glyph={ChevronLeft} directional bare onPress={() => setFirst(addMonths(first, -1))} />
-        <Text variant="strong" centered style={styles.month}>{`${month(Number(first.slice(5, 7)))} ${digits(first.slice(0, 4))}`}</Text>
-        <RoundButton label={t('calendar.nextMonth')} glyph={ChevronRight} directional bare onPress={() => setFirst(addMonths(first, 1))} />
+        <RoundButton
+          label={t('calendar.previousMonth')}
+          glyph={ChevronLeft}
+          directional
+          bare
+          onPress={() => setFirst(addMonths(first, -1))}
+        />
+        <Text
+          variant="strong"
+          centered
+          style={styles.month}
+        >{`${month(Number(first.slice(5, 7)))} ${digits(first.slice(0, 4))}`}</Text>
+        <RoundButton
+          label={t('calendar.nextMonth')}
+          glyph={ChevronRight}
+          directional
+          bare
+          onPress={() => setFirst(addMonths(first, 1))}
+        />
       </View>
       <View style={[styles.line, styles.grid]}>
         {days.slice(0, 7).map((day) => (
-          <Text key={`heading ${day}`} aria-hidden variant="tab" tone="muted" centered style={styles.cell}>{weekday(weekdayOf(day), 'letter')}</Text>
+          <Text key={`heading ${day}`} aria-hidden variant="tab" tone="muted" centered style={styles.cell}>
+            {weekday(weekdayOf(day), 'letter')}
+          </Text>
         ))}
         {days.map((day) => (
-          <Touchable key={day} role="radio" aria-checked={day === value} label={date(day, { weekday: 'long', month: 'long' })}
-            onPress={() => onChange(day)} style={[styles.cell, day === value && { backgroundColor: accent }]}>
-            <Text variant="label" centered tone={day === value ? 'onHue' : day < first ? 'muted' : 'text'}>{digits(Number(day.slice(8)))}</Text>
+          <Touchable
+            key={day}
+            role="radio"
+            aria-checked={day === value}
+            label={date(day, { weekday: 'long', month: 'long' })}
+            onPress={() => onChange(day)}
+            style={[styles.cell, day === value && { backgroundColor: accent }]}
+          >
+            <Text variant="label" centered tone={day === value ? 'onHue' : day < first ? 'muted' : 'text'}>
+              {digits(Number(day.slice(8)))}
+            </Text>
           </Touchable>
         ))}
       </View>

@@ -12,12 +12,20 @@ import { ItemEditor } from '../components/ItemEditor';
 export function ItemScreen(): ReactElement {
   const { t } = useWords();
   const { id } = useParams<'Item'>();
-  const { data, isError, refetch } = useStored(['itemDetail', id], () => Promise.all([readItems(core, [id]), readPostponements(core, id)]));
+  const { data, isError, refetch } = useStored(['itemDetail', id], () =>
+    Promise.all([readItems(core, [id]), readPostponements(core, id)]),
+  );
   const item = data?.[0][0];
   if (data && item) return <ItemEditor key={id} item={item} postponements={data[1]} />;
   return (
     <Screen title={t('capture.details')}>
-      {isError ? <ReadFailure onRetry={refetch} /> : data ? <Blank glyph={SearchX} title={t('capture.missing')} /> : <Waiting />}
+      {isError ? (
+        <ReadFailure onRetry={refetch} />
+      ) : data ? (
+        <Blank glyph={SearchX} title={t('capture.missing')} />
+      ) : (
+        <Waiting />
+      )}
     </Screen>
   );
 }
