@@ -52,7 +52,7 @@ test('an Arabic screenshot in a dark theme is read into the preview', async ({ a
   await app.button(app.t('scan.scan')).click();
   await scanMessage(app, 'سيرسل أحمد العقد يوم الخميس', ['#0b141a', '#005c4b', '#e9edef']);
   await expect(capturedText(app)).toHaveValue('سيرسل أحمد العقد يوم الخميس', READING);
-  await expect(page.getByRole('radio', { name: app.t('item.direction.owed_to_me') })).toBeChecked();
+  await expect(page.getByRole('radio', { name: app.t('item.direction.owed_to_me'), exact: true })).toBeChecked();
 });
 
 /** Each stroke of a capital letter, as x and y digits on a grid from 0 to 8. */
