@@ -1,2 +1,3 @@
+export { StartFailure } from './screens/StartFailure';
 export { settingsRoutes } from './routes';
 export { SettingsScreen } from './screens/SettingsScreen';

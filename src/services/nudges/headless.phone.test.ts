@@ -5,15 +5,14 @@ import { draftOf } from '@/testing/device';
 import { core } from '../core/live';
 import { captureItem } from '../items/saving';
 import './headless';
-import { startNudges } from './live';
+import { startFollowers } from '../startup';
 import { createNudger } from './nudger';
 import { createPlanStore } from './planStore';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => ({ registerTaskAsync: jest.fn(), BackgroundTaskResult: {} }));
 jest.mock('expo-notifications', () => ({ registerTaskAsync: jest.fn() }));
-jest.mock('../widgets/live', () => ({ startWidgets: jest.fn() }));
-jest.mock('./live', () => ({ startNudges: jest.fn() }));
+jest.mock('../startup', () => ({ startFollowers: jest.fn() }));
 jest.mock('../core/live', () => {
   const { createCore } = jest.requireActual('../core/createCore');
   const { createMemoryPlatform } = jest.requireActual('../core/memory');
@@ -25,7 +24,9 @@ const tasks = Object.fromEntries(defineTask.mock.calls);
 test('with no screen, a refresh schedules alerts and Done takes them away', async () => {
   await captureItem(core, draftOf({ dueAt: new Date(Date.now() + 3_600_000).toISOString() }));
   const scheduler = createMemoryScheduler(core.now);
-  startNudges.mockResolvedValue(createNudger(core, { scheduler, calendar: createMemoryCalendar() }, createPlanStore()));
+  startFollowers.mockResolvedValue(
+    createNudger(core, { scheduler, calendar: createMemoryCalendar() }, createPlanStore()),
+  );
   await tasks.refresh();
   const { id, data } = scheduler.pending().find((alert) => alert.data.kind === 'single');
 

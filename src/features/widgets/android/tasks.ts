@@ -8,7 +8,7 @@ import {
 import { UNDO_MILLISECONDS } from '@/domain/widgets/buildSnapshot';
 import { WIDGET_NAMES } from '@/platform/widgets/types';
 import { core } from '@/services/core/live';
-import { startNudges } from '@/services/nudges/live';
+import { startFollowers } from '@/services/startup';
 import { drawnWidgets } from '@/services/widgets/live';
 import { widgetTrees } from './widgetTrees';
 
@@ -26,7 +26,7 @@ export async function redrawWidgets(): Promise<void> {
 
 async function press(button: 'done' | 'undo', itemId: string): Promise<void> {
   // First, so that the item's alerts follow the change. If the data cannot be opened, the press says so.
-  await startNudges().catch(console.warn);
+  await startFollowers().catch(console.warn);
   await drawnWidgets.press(button, itemId);
   const undoOver = new Promise((resolve) => setTimeout(resolve, UNDO_MILLISECONDS));
   await redrawWidgets();

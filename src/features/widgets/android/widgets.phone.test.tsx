@@ -5,7 +5,7 @@ import { UNDO_MILLISECONDS } from '@/domain/widgets/buildSnapshot';
 import { WIDGET_NAMES } from '@/platform/widgets/types';
 import { core } from '@/services/core/live';
 import { changeSettings } from '@/services/settings';
-import { startNudges } from '@/services/nudges/live';
+import { startFollowers } from '@/services/startup';
 import { drawnWidgets } from '@/services/widgets/live';
 import { anItem, aPerson } from '@/testing/records';
 import { handleWidgetTask } from './tasks';
@@ -15,7 +15,7 @@ jest.mock('@/services/core/live', () => {
   const { createMemoryPlatform } = jest.requireActual('@/services/core/memory');
   return { core: createCore(createMemoryPlatform(() => Date.now())) };
 });
-jest.mock('@/services/nudges/live', () => ({ startNudges: jest.fn(async () => undefined) }));
+jest.mock('@/services/startup', () => ({ startFollowers: jest.fn(async () => undefined) }));
 jest.mock('react-native-android-widget', () => ({
   ...jest.requireActual('react-native-android-widget'),
   requestWidgetUpdate: jest.fn(),
@@ -108,7 +108,7 @@ test('a tap with the app killed saves, shows Undo in place, and then moves the r
   await task;
 
   const idsOf = (nodes, action) => buttonsOf(nodes, action).map(({ clickActionData }) => clickActionData.itemId);
-  expect(startNudges).toHaveBeenCalled();
+  expect(startFollowers).toHaveBeenCalled();
   expect(core.state.getState().done).toMatchObject([{ id: TITLES[0] }]);
   expect(pictures.map((nodes) => [idsOf(nodes, 'undo'), idsOf(nodes, 'done')])).toEqual([
     [[TITLES[0]], TITLES.slice(1, 3)],

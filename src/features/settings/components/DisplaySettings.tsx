@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useWords } from '@/components/Appearance';
+import { Card, RowGroup, SectionTitle } from '@/components/Card';
+import { SwitchRow } from '@/components/Row';
+import { Segmented } from '@/components/Segmented';
+import { Text } from '@/components/Text';
+import { THEME_CHOICES } from '@/domain/settings';
+import { useDeviceSettings, useSettings } from '@/hooks/useSettings';
+
+const LANGUAGE_CHOICES = ['system', 'en', 'ar'] as const;
+
+export function DisplaySettings(): ReactElement {
+  const { t } = useWords();
+  const [{ uiLanguage, arabicDigits }, change] = useSettings();
+  const [{ theme }, changeDevice] = useDeviceSettings();
+  return (
+    <>
+      <SectionTitle>{t('settings.display')}</SectionTitle>
+      <Card>
+        <Text variant="strong">{t('settings.language')}</Text>
+        <Segmented
+          label={t('settings.language')}
+          options={LANGUAGE_CHOICES.map((value) => ({ value, label: t(`settings.languages.${value}`) }))}
+          value={uiLanguage ?? 'system'}
+          onChange={(choice) => void change({ uiLanguage: choice === 'system' ? null : choice })}
+        />
+        <Text variant="strong">{t('settings.theme')}</Text>
+        <Segmented
+          label={t('settings.theme')}
+          options={THEME_CHOICES.map((value) => ({ value, label: t(`settings.themes.${value}`) }))}
+          value={theme}
+          onChange={(choice) => void changeDevice({ theme: choice })}
+        />
+      </Card>
+      <RowGroup>
+        <SwitchRow
+          title={t('settings.arabicDigits')}
+          hint={t('settings.arabicDigitsHint')}
+          on={arabicDigits}
+          onChange={(on) => void change({ arabicDigits: on })}
+        />
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export { NewerDatabaseError } from '@/data/database';
