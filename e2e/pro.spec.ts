@@ -9,10 +9,11 @@ test('acceptance check 10: after a reinstall, Restore Purchases unlocks the Pro 
   await expect(pro.offer()).toBeVisible();
   await app.expectAccessible();
 
+  await app.open('settings');
   await app.button('Restore Purchases').click();
+  await expect(app.text('Your purchase is restored.')).toBeVisible();
+  await app.open('assistant');
   await expect(app.field('A question or a promise')).toBeVisible();
-  await app.open('ai');
-  await expect(app.field('Model')).toBeVisible();
 });
 
 test('a purchase can be tried again, and a pending one unlocks once it is approved', async ({ app }) => {
@@ -38,7 +39,7 @@ test('the lock keeps the AI settings from anyone but the owner', async ({ app, p
   await expect(app.field('Model')).toBeVisible();
 });
 
-test('with no key, the assistant answers, and only proposes a promise', async ({ app, page }) => {
+test('with no key, the assistant answers, and adds a promise once it is confirmed', async ({ app, page }) => {
   const pro = new ProPage(app);
   const ahmed = aPerson({ name: 'أحمد' });
   const item = [anItem({ title: 'العقد', direction: 'owed_to_me', personId: ahmed.id }), anItem({ title: 'Report' })];
@@ -52,4 +53,8 @@ test('with no key, the assistant answers, and only proposes a promise', async ({
   await app.expectAccessible();
   const sources = () => page.evaluate(() => window.standIns.core.state.getState().open.map(({ source }) => source));
   expect(await sources()).not.toContain('assistant');
+  await app.button('Review and add').click();
+  await app.button(/^Save/).click();
+  await expect(app.text(/^Added$/)).toBeVisible();
+  expect(await sources()).toContain('assistant');
 });

@@ -8,3 +8,9 @@ test('the tabs are mirrored in Arabic', async ({ app, page }) => {
   await expect(page).toHaveURL(/\?\/settings$/);
   await app.expectAccessible();
 });
+
+test('a reload on a plain static server comes back to the same screen', async ({ app, page }) => {
+  await app.start({ path: 'people' });
+  await page.reload();
+  await expect(page.getByRole('heading', { level: 1, name: 'People' })).toBeVisible();
+});

@@ -17,7 +17,7 @@ export interface Route {
   name: RouteName;
   /** Its deep link, such as `item/:id`. Other parameters are strings in the query. */
   path: string;
-  screen: ComponentType;
+  screen: ComponentType & { preload?: () => Promise<unknown> };
   /** Rises from the bottom. */
   form?: boolean;
 }

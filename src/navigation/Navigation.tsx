@@ -12,8 +12,12 @@ import { WelcomeScreen } from '@/features/capture';
 import { useCore } from '@/hooks/useCore';
 import { wantedLink } from '@/services/links';
 import { linking } from './linking';
+import { preloadScreens } from './preload';
 import { STACK_ROUTES } from './stackRoutes';
 import { Tabs } from './Tabs';
+
+/** Lets the first screen draw before more code is run. */
+const PRELOAD_DELAY_MS = 300;
 
 const Stack = createNativeStackNavigator();
 const container = createNavigationContainerRef();
@@ -43,7 +47,10 @@ export function Navigation(): ReactElement {
       direction={rightToLeft ? 'rtl' : 'ltr'}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}
       documentTitle={{ formatter: () => t('common.appName') }}
-      onReady={() => setReady(true)}
+      onReady={() => {
+        setReady(true);
+        setTimeout(preloadScreens, PRELOAD_DELAY_MS);
+      }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {welcomed ? (

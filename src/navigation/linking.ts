@@ -1,4 +1,4 @@
-import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { findFocusedRoute, getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { STACK_ROUTES } from './stackRoutes';
 
 /** On the web a screen's path sits in the query, as in `/?/item/42`, so that any static server can serve it. */
@@ -17,6 +17,12 @@ export const linking: Required<
       ...Object.fromEntries(STACK_ROUTES.map(({ name, path }) => [name, path])),
     },
   },
-  getStateFromPath: (path, config) => getStateFromPath(path.replace(/^\/\?/, ''), config),
+  getStateFromPath(path, config) {
+    const state = getStateFromPath(path.replace(/^\/\?/, ''), config);
+    // A route that remembers its bare path would put that in the address bar, where a reload finds no file.
+    const opened = state && findFocusedRoute(state);
+    if (opened) Object.assign(opened, { path: undefined });
+    return state;
+  },
   getPathFromState: (state, config) => WEB_PREFIX + getPathFromState(state, config),
 };

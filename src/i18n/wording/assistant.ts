@@ -3,7 +3,7 @@ import type { Day } from '@/domain/days';
 import { isLate } from '@/domain/ledger';
 import { DIRECTIONS, type Item } from '@/domain/records';
 import type { Words } from '../words';
-import { DOT, shortDay } from './dates';
+import { separator, shortDay } from './dates';
 
 export interface Answer {
   /** What the question was taken to mean. */
@@ -37,7 +37,7 @@ export function answerTo(words: Words, question: Question, { open, people, today
   const late = besides.filter((item) => isLate(item, today)).length;
 
   return {
-    heading: parts.filter(Boolean).join(DOT) || t('assistant.everything'),
+    heading: parts.filter(Boolean).join(separator(words)) || t('assistant.everything'),
     summary: [
       ...(counts.length ? counts : [t('assistant.nothing')]),
       ...(late ? [t('assistant.late', { count: late })] : []),

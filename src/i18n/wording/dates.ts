@@ -4,6 +4,9 @@ import type { Words } from '../words';
 
 export const DOT = ' · ';
 
+/** Between the parts of a line. Beside Arabic-Indic digits a dot would read as a zero. */
+export const separator = ({ arabicDigits }: Words): string => (arabicDigits ? '، ' : DOT);
+
 const NEAR_DAYS = new Map([
   [-1, 'calendar.yesterday'],
   [0, 'calendar.today'],
@@ -34,9 +37,9 @@ export function fullDue(words: Words, due: Due, today: Day): string {
   const time = dueTime(due);
   const date = words.date(day, { weekday: 'short', year: isOtherYear(day, today) });
   const dayText = [nearDay(words, day, today), date].filter(Boolean).join(words.t('common.comma'));
-  return time ? dayText + DOT + words.digits(time) : dayText;
+  return time ? dayText + separator(words) + words.digits(time) : dayText;
 }
 
 /** "Tomorrow · 15:00". */
 export const shortMoment = (words: Words, instant: Instant, today: Day): string =>
-  shortDay(words, dayOf(instant), today) + DOT + words.digits(clockTimeOf(instant));
+  shortDay(words, dayOf(instant), today) + separator(words) + words.digits(clockTimeOf(instant));

@@ -2,7 +2,7 @@ import type { Ledgers, Question } from '@/domain/assistant/question';
 import { MOST_MESSAGE_LENGTH } from '@/domain/integrations/telegram';
 import type { Words } from '../words';
 import { answerTo } from './assistant';
-import { DOT } from './dates';
+import { separator } from './dates';
 import { partyText, rowDueText } from './item';
 
 const MOST_LINES = 30;
@@ -14,7 +14,9 @@ export function answerMessage(words: Words, question: Question, ledgers: Ledgers
   let [message, shown] = [`${heading}\n${summary}`, 0];
   for (const { title, direction, personId, dueAt } of items.slice(0, MOST_LINES)) {
     const party = partyText(words, direction, ledgers.people.get(personId ?? '')?.name);
-    const line = [words.quote(title), party, rowDueText(words, dueAt, ledgers.today)].filter(Boolean).join(DOT);
+    const line = [words.quote(title), party, rowDueText(words, dueAt, ledgers.today)]
+      .filter(Boolean)
+      .join(separator(words));
     if (message.length + line.length > MOST_MESSAGE_LENGTH - ROOM_FOR_ENDING) break;
     message += `\n• ${line}`;
     shown += 1;

@@ -2,7 +2,7 @@ import { daysBetween, type Day } from '@/domain/days';
 import { dueDay, dueTime, type Due } from '@/domain/due';
 import type { Direction } from '@/domain/records';
 import type { Words } from '../words';
-import { DOT, shortDay } from './dates';
+import { separator, shortDay } from './dates';
 
 /** "To Dana" or "From Ahmed"; with no person, the ledger's name. */
 export const partyText = (words: Words, direction: Direction, name: string | undefined): string =>
@@ -14,7 +14,9 @@ export function rowDueText(words: Words, due: Due | null, today: Day): string {
   const day = dueDay(due);
   if (day < today) return words.t('item.late', { count: daysBetween(day, today) });
   const time = dueTime(due);
-  return [day !== today && shortDay(words, day, today), time && words.digits(time)].filter(Boolean).join(DOT);
+  return [day !== today && shortDay(words, day, today), time && words.digits(time)]
+    .filter(Boolean)
+    .join(separator(words));
 }
 
 export const movedText = (words: Words, count: number): string =>

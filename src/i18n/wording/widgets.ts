@@ -6,7 +6,7 @@ import type { SnapshotWording } from '@/domain/widgets/buildSnapshot';
 import { PLURAL_STEPS } from '@/domain/widgets/countText';
 import type { CountText, Labels, Voice } from '@/domain/widgets/snapshotFormat';
 import type { StringKey, Words } from '../words';
-import { DOT } from './dates';
+import { separator } from './dates';
 import { partyText, rowDueText } from './item';
 import { tooLongText } from './outside';
 
@@ -76,5 +76,5 @@ export function snoozedText(words: Words, party: string, time: ClockTime | null)
   const when = time
     ? words.t('widgets.snoozed.timed', { time: words.digits(time) })
     : words.t('widgets.snoozed.untimed');
-  return party + DOT + when;
+  return party + separator(words) + when;
 }

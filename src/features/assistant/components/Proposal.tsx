@@ -5,7 +5,7 @@ import { Span, Text } from '@/components/Text';
 import type { ParsedPromise } from '@/domain/capture';
 import { makeDue } from '@/domain/due';
 import { useCore } from '@/hooks/useCore';
-import { DOT, fullDue } from '@/i18n/wording/dates';
+import { separator, fullDue } from '@/i18n/wording/dates';
 import { partyText } from '@/i18n/wording/item';
 import { DIRECTION_HUE } from '@/theme/colors';
 
@@ -24,8 +24,8 @@ export function Proposal({ promise }: { promise: ParsedPromise }): ReactElement 
         </Text>
         <Text variant="caption" tone="muted">
           <Span tone={DIRECTION_HUE[direction]}>{partyText(words, direction, person?.name)}</Span>
-          {day !== null && DOT + fullDue(words, makeDue(day, time), today)}
-          {urgency === 'high' && <Span tone="late">{DOT + words.t('item.urgent')}</Span>}
+          {day !== null && separator(words) + fullDue(words, makeDue(day, time), today)}
+          {urgency === 'high' && <Span tone="late">{separator(words) + words.t('item.urgent')}</Span>}
         </Text>
       </View>
     </>

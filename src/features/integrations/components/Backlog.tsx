@@ -5,7 +5,7 @@ import { Banner } from '@/components/Banner';
 import { RowGroup } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
-import { DOT } from '@/i18n/wording/dates';
+import { separator } from '@/i18n/wording/dates';
 import { statusText } from '@/i18n/wording/deliveries';
 import type { Backlog as Calls, Lane } from '@/services/integrations/integrations';
 import { useIntegrationChanges } from '../hooks/useIntegrations';
@@ -39,7 +39,9 @@ export function Backlog({ lane, waiting, failed, latestFailed }: Calls & { lane:
                 key={id}
                 typed
                 title={label}
-                hint={[event && words.quote(event), statusText(words, lastStatus)].filter(Boolean).join(DOT)}
+                hint={[event && words.quote(event), statusText(words, lastStatus)]
+                  .filter(Boolean)
+                  .join(separator(words))}
               />
             ))}
           </RowGroup>

@@ -2,10 +2,11 @@ import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useWords } from '@/components/Appearance';
 import { Icon } from '@/components/Icon';
 import { Span, Text } from '@/components/Text';
 import type { Item } from '@/domain/records';
-import { DOT } from '@/i18n/wording/dates';
+import { separator } from '@/i18n/wording/dates';
 import { useTextScale } from '@/platform/display/adapter';
 import { DIRECTION_HUE } from '@/theme/colors';
 import { space } from '@/theme/metrics';
@@ -16,6 +17,7 @@ const ARROW_SIZE = 14;
 
 /** An item's title over its summary. */
 export function ItemLines({ item, summary }: { item: Item; summary: Phrase[] }): ReactElement {
+  const words = useWords();
   const scale = useTextScale();
   return (
     <>
@@ -29,7 +31,7 @@ export function ItemLines({ item, summary }: { item: Item; summary: Phrase[] }):
         <Text variant="caption" tone="muted" style={styles.phrases}>
           {summary.map(({ text, tone }, index) => (
             <Fragment key={index}>
-              {index > 0 && DOT}
+              {index > 0 && separator(words)}
               <Span tone={tone}>{text}</Span>
             </Fragment>
           ))}

@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { RowGroup, SectionTitle } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { useCore } from '@/hooks/useCore';
-import { DOT, shortMoment } from '@/i18n/wording/dates';
+import { separator, shortMoment } from '@/i18n/wording/dates';
 import { space } from '@/theme/metrics';
 import { usePlan } from '../hooks/usePlan';
 import { Aside } from './Aside';
@@ -33,7 +33,7 @@ export function UpcomingAlerts(): ReactElement {
           {shown.map(({ id, fireAt, silent, title, body, data }) => (
             <View key={id} accessible style={styles.alert}>
               <Text variant="label" tone={silent ? 'muted' : 'accent'}>
-                {shortMoment(words, fireAt, today) + (silent ? DOT + t('nudges.settings.silent') : '')}
+                {shortMoment(words, fireAt, today) + (silent ? separator(words) + t('nudges.settings.silent') : '')}
               </Text>
               <Text variant="strong" typed={data.kind === 'single'}>
                 {title}
