@@ -1,2 +1,5 @@
+import { lazyView } from '@/components/lazyView';
+
 export { ledgerRoutes } from './routes';
-export { LedgerScreen } from './screens/LedgerScreen';
+
+export const LedgerScreen = lazyView(() => import('./screens/LedgerScreen').then((m) => m.LedgerScreen));

@@ -1,11 +1,86 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import History from 'lucide-react-native/icons/history';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Search from 'lucide-react-native/icons/search';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { AddButton } from '@/components/AddButton';
 import { useWords } from '@/components/Appearance';
+import { GroupedList } from '@/components/GroupedList';
+import { Blank } from '@/components/Placeholders';
+import { RoundButton } from '@/components/RoundButton';
 import { Screen } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
+import { Segmented } from '@/components/Segmented';
+import { SECTIONS } from '@/domain/ledger';
+import { DIRECTIONS } from '@/domain/records';
+import { countedTitle } from '@/i18n/wording/today';
+import { DIRECTION_HUE } from '@/theme/colors';
+import { ADD_BUTTON_CLEARANCE, space } from '@/theme/metrics';
+import { SwipeRow } from '../components/SwipeRow';
+import { useLedger } from '../hooks/useLedger';
 
 export function LedgerScreen(): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const navigation = useNavigation();
+  const [query, setQuery] = useState<string | null>(null);
+  const { direction, sections, countOf, show } = useLedger(query ?? '');
+  const searching = query !== null;
   return (
-    <Screen kind="tab" title={useWords().t('common.tabs.Ledger')}>
-      {null}
-    </Screen>
+    <GestureHandlerRootView>
+      <Screen
+        kind="tab"
+        title={t('common.tabs.Ledger')}
+        scrolls={false}
+        actions={
+          <>
+            <RoundButton
+              label={t('common.search')}
+              glyph={Search}
+              selected={searching}
+              onPress={() => setQuery(searching ? null : '')}
+            />
+            <RoundButton label={t('ledger.history')} glyph={History} onPress={() => navigation.navigate('History')} />
+          </>
+        }
+        floating={<AddButton label={t('item.add')} onPress={() => navigation.navigate('Capture')} />}
+      >
+        {searching && <SearchField autoFocus label={t('ledger.search')} value={query} onChangeText={setQuery} />}
+        <View style={styles.sides}>
+          <Segmented
+            label={t('ledger.which')}
+            value={direction}
+            onChange={show}
+            options={DIRECTIONS.map((value) => ({
+              value,
+              label: countedTitle(words, t(`item.direction.${value}`), countOf(value)),
+              hue: DIRECTION_HUE[value],
+            }))}
+          />
+        </View>
+        <GroupedList
+          key={direction}
+          groups={SECTIONS.map((section) => ({
+            title: countedTitle(words, t(`item.section.${section}`), sections[section].length),
+            rows: sections[section],
+          }))}
+          renderRow={(item) => <SwipeRow key={item.id} item={item} />}
+          footer={
+            <View style={styles.end}>
+              {!countOf(direction) && (
+                <Blank glyph={query ? Search : ListChecks} title={t(query ? 'ledger.noMatch' : 'ledger.empty')} />
+              )}
+            </View>
+          }
+        />
+      </Screen>
+    </GestureHandlerRootView>
   );
 }
+
+const styles = StyleSheet.create({
+  sides: { paddingHorizontal: space.lg, paddingBottom: space.xs },
+  end: { paddingBottom: ADD_BUTTON_CLEARANCE },
+});

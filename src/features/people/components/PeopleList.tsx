@@ -1,17 +1,14 @@
 import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useColors, useWords } from '@/components/Appearance';
-import { BareInput } from '@/components/Field';
+import { useWords } from '@/components/Appearance';
 import { GroupedList } from '@/components/GroupedList';
-import { Icon } from '@/components/Icon';
 import { Blank } from '@/components/Placeholders';
+import { SearchField } from '@/components/SearchField';
 import { balancesByPerson, NO_BALANCE } from '@/domain/personRecord';
 import type { Person } from '@/domain/records';
 import { foldedName, searchPeople } from '@/domain/search';
 import { useCore } from '@/hooks/useCore';
-import { radius, space, TOUCH } from '@/theme/metrics';
 import { PersonRow } from './PersonRow';
 
 interface Props {
@@ -22,7 +19,6 @@ interface Props {
 /** Everyone by name, those with something open first, under a search field. */
 export function PeopleList({ exceptId, onPress }: Props): ReactElement {
   const { t } = useWords();
-  const colors = useColors();
   const [query, setQuery] = useState('');
   const people = useCore((state) => state.people);
   const open = useCore((state) => state.open);
@@ -38,18 +34,7 @@ export function PeopleList({ exceptId, onPress }: Props): ReactElement {
   if (!everyone.length) return <Blank glyph={Users} title={t('people.empty')} hint={t('people.emptyHint')} />;
   return (
     <>
-      <View style={[styles.search, { backgroundColor: colors.inset }]}>
-        <Icon glyph={Search} />
-        <BareInput
-          label={t('people.search')}
-          placeholder={t('people.search')}
-          value={query}
-          onChangeText={setQuery}
-          autoCorrect={false}
-          enterKeyHint="search"
-          style={styles.input}
-        />
-      </View>
+      <SearchField label={t('people.search')} value={query} onChangeText={setQuery} />
       <GroupedList
         groups={[{ rows: shown }]}
         renderRow={(person) => (
@@ -60,16 +45,3 @@ export function PeopleList({ exceptId, onPress }: Props): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  search: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    marginHorizontal: space.lg,
-    marginBottom: space.md,
-    paddingHorizontal: space.lg,
-    borderRadius: radius.pill,
-  },
-  input: { flex: 1, minWidth: 0, minHeight: TOUCH },
-});

@@ -6,19 +6,18 @@ import { ReadFailure } from '@/components/Placeholders';
 import { Screen } from '@/components/Screen';
 import { balancesByPerson, NO_BALANCE } from '@/domain/personRecord';
 import type { Person } from '@/domain/records';
-import { ItemRow } from '@/features/item';
+import { ItemRow, useHistory } from '@/features/item';
 import { useCore } from '@/hooks/useCore';
 import { ContactRow } from '../components/ContactRow';
 import { PersonActions } from '../components/PersonActions';
 import { RecordCard } from '../components/RecordCard';
 import { WithPerson } from '../components/WithPerson';
-import { usePersonHistory } from '../hooks/usePersonHistory';
 
 function PersonDetail({ person }: { person: Person }): ReactElement {
   const { t } = useWords();
   const today = useCore((state) => state.today);
   const open = useCore((state) => state.open).filter(({ personId }) => personId === person.id);
-  const history = usePersonHistory(person.id);
+  const history = useHistory({ personId: person.id });
   const balance = balancesByPerson(open, today).get(person.id) ?? NO_BALANCE;
   return (
     <Screen title={person.name} typed scrolls={false}>

@@ -3,21 +3,22 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import type { Item } from '@/domain/records';
 import { queryClient } from '@/hooks/useStored';
 import { core } from '@/services/core/live';
-import { HISTORY_PAGE_SIZE, readHistoryPage } from '@/services/items/reading';
+import { HISTORY_PAGE_SIZE, readHistoryPage, type HistoryFilter } from '@/services/items/reading';
 
-export interface PersonHistory {
+export interface History {
   items: Item[];
+  loading: boolean;
   failed: boolean;
   readMore(): void;
   retry(): void;
 }
 
-/** A person's closed items, the latest first, a page at a time. */
-export function usePersonHistory(personId: string): PersonHistory {
+/** Closed items, the latest first, a page at a time. */
+export function useHistory(filter: HistoryFilter): History {
   const query = useInfiniteQuery(
     {
-      queryKey: ['person-history', personId],
-      queryFn: ({ pageParam }) => readHistoryPage(core, { personId }, pageParam),
+      queryKey: ['history', filter],
+      queryFn: ({ pageParam }) => readHistoryPage(core, filter, pageParam),
       initialPageParam: undefined as Item | undefined,
       getNextPageParam: (page) => page[HISTORY_PAGE_SIZE - 1],
       subscribed: useIsFocused(),
@@ -26,6 +27,7 @@ export function usePersonHistory(personId: string): PersonHistory {
   );
   return {
     items: query.data?.pages.flat() ?? [],
+    loading: query.isPending,
     failed: query.isError,
     readMore: () => void query.fetchNextPage({ cancelRefetch: false }),
     retry: () => void query.refetch(),

@@ -1,0 +1,86 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Check from 'lucide-react-native/icons/check';
+import { useState, type ReactElement } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useColors, useWords } from '@/components/Appearance';
+import { Icon } from '@/components/Icon';
+import { RoundButton } from '@/components/RoundButton';
+import { Text } from '@/components/Text';
+import type { Item } from '@/domain/records';
+import { ItemRow, useItemActions } from '@/features/item';
+import { DIRECTION_HUE } from '@/theme/colors';
+
+const SLOP = 14;
+const ACTING_DISTANCE = 96;
+
+const SWIPES = {
+  finish: { label: 'item.done', glyph: Check, hue: DIRECTION_HUE.owed_to_me, alignItems: 'flex-start' },
+  snooze: { label: 'item.snooze', glyph: AlarmClock, hue: 'accent', alignItems: 'flex-end' },
+} as const;
+
+type Swipe = keyof typeof SWIPES;
+
+function Underlay({ swipe }: { swipe: Swipe }): ReactElement {
+  const { label, glyph, hue, alignItems } = SWIPES[swipe];
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, { alignItems, backgroundColor: useColors()[hue] }]}>
+      <View style={styles.action}>
+        <Icon glyph={glyph} tone="onHue" />
+        <Text variant="caption" tone="onHue" centered>
+          {useWords().t(label)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+/** A swipe in the reading direction finishes the item, and one against it snoozes. */
+export function SwipeRow({ item }: { item: Item }): ReactElement {
+  const { t, rightToLeft } = useWords();
+  const actions = useItemActions();
+  const [offset] = useState(() => new Animated.Value(0));
+  const [swipe, setSwipe] = useState<Swipe | null>(null);
+  const swipeOf = (distance: number): Swipe => ((rightToLeft ? -distance : distance) > 0 ? 'finish' : 'snooze');
+
+  const pan = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-SLOP, SLOP])
+    .failOffsetY([-SLOP, SLOP])
+    .onUpdate(({ translationX }) => {
+      offset.setValue(translationX);
+      setSwipe(swipeOf(translationX));
+    })
+    .onEnd(({ translationX }, completed) => {
+      if (completed && Math.abs(translationX) >= ACTING_DISTANCE) void actions[swipeOf(translationX)]([item.id]);
+      Animated.timing(offset, { toValue: 0, duration: 150, useNativeDriver: false }).start(() => setSwipe(null));
+    });
+
+  return (
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View collapsable={false} style={styles.frame}>
+        {swipe && <Underlay swipe={swipe} />}
+        <Animated.View style={{ transform: [{ translateX: offset }] }}>
+          <ItemRow
+            item={item}
+            trailing={
+              <RoundButton
+                bare
+                label={t('item.actionOn', { action: t('item.snooze'), title: item.title })}
+                glyph={AlarmClock}
+                onPress={() => actions.snooze([item.id])}
+              />
+            }
+          />
+        </Animated.View>
+        {/* Keeps the end of a swipe from counting as a tap. */}
+        {swipe && <View style={StyleSheet.absoluteFill} />}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden' },
+  action: { flex: 1, minWidth: ACTING_DISTANCE, alignItems: 'center', justifyContent: 'center' },
+});
