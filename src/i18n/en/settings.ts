@@ -13,14 +13,13 @@ export const settings = {
   hoursFault: 'Work must start before it ends.',
   onTrack: 'Staying on track',
   data: 'Your data',
-  connections: 'Connections',
+  connections: 'The Telegram bot, webhooks and Apple Reminders carry promise details once you turn them on.',
   privacy: {
     title: 'Privacy',
     local: 'Your promises, people and notes are kept on this device. They can leave it only in these ways:',
     sync: 'Sync, once you turn it on, copies them to the storage you chose.',
     ai: 'Cloud AI, once you set it up, sends the text you ask about to your provider.',
-    connections:
-      'The Telegram bot, webhooks, Apple Reminders and calendar entries pass on promise details once you turn them on.',
+    connections: 'The Telegram bot, webhooks and Apple Reminders carry promise details once you turn them on.',
     sharing: 'Backups, exports and follow-up messages go where you send them.',
     system: 'Your device’s own backup, dictation and app store follow its settings.',
   },

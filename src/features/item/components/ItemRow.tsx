@@ -16,10 +16,12 @@ interface Props {
   item: Item;
   /** Controls at the end of the row, or under it when text is large. */
   trailing?: ReactNode;
+  /** While it is being swiped, so that letting go is not taken for a tap. */
+  ignoresTaps?: boolean;
 }
 
 /** The circle finishes an open item and reopens a closed one. The rest opens it. */
-export function ItemRow({ item, trailing }: Props): ReactElement {
+export function ItemRow({ item, trailing, ignoresTaps }: Props): ReactElement {
   const { t } = useWords();
   const navigation = useNavigation();
   const { finish, reopen } = useItemActions();
@@ -33,7 +35,7 @@ export function ItemRow({ item, trailing }: Props): ReactElement {
     <View style={[styles.row, { backgroundColor: useColors().card }]}>
       <Touchable
         label={t('item.actionOn', { action: t(isOpen ? 'item.done' : 'item.reopen'), title: item.title })}
-        onPress={() => (isOpen ? finish : reopen)([item.id])}
+        onPress={() => ignoresTaps || (isOpen ? finish : reopen)([item.id])}
         style={styles.check}
       >
         <CheckCircle
@@ -44,7 +46,7 @@ export function ItemRow({ item, trailing }: Props): ReactElement {
       <View style={[styles.body, !stacked && styles.across]}>
         <Touchable
           label={spoken.join(t('common.comma'))}
-          onPress={() => navigation.navigate('Item', { id: item.id })}
+          onPress={() => ignoresTaps || navigation.navigate('Item', { id: item.id })}
           style={[styles.lines, !stacked && styles.fill]}
         >
           <ItemLines item={item} summary={summary} />

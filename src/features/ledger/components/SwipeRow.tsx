@@ -63,18 +63,17 @@ export function SwipeRow({ item }: { item: Item }): ReactElement {
         <Animated.View style={{ transform: [{ translateX: offset }] }}>
           <ItemRow
             item={item}
+            ignoresTaps={swipe !== null}
             trailing={
               <RoundButton
                 bare
                 label={t('item.actionOn', { action: t('item.snooze'), title: item.title })}
                 glyph={AlarmClock}
-                onPress={() => actions.snooze([item.id])}
+                onPress={() => swipe ?? actions.snooze([item.id])}
               />
             }
           />
         </Animated.View>
-        {/* Keeps the end of a swipe from counting as a tap. */}
-        {swipe && <View style={StyleSheet.absoluteFill} />}
       </View>
     </GestureDetector>
   );
