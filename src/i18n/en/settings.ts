@@ -13,7 +13,7 @@ export const settings = {
   hoursFault: 'Work must start before it ends.',
   onTrack: 'Staying on track',
   data: 'Your data',
-  connections: 'The Telegram bot, webhooks and Apple Reminders carry promise details once you turn them on.',
+  connections: 'Connections',
   privacy: {
     title: 'Privacy',
     local: 'Your promises, people and notes are kept on this device. They can leave it only in these ways:',
