@@ -35,3 +35,13 @@ test('a promise is found, finished with a swipe and reopened from History', asyn
   await app.button('Back').click();
   await expect(app.button('Done: Ladder')).toBeVisible();
 });
+
+test('a long ledger scrolls to its last promise', async ({ app, page }) => {
+  const item = Array.from({ length: 80 }, (_, index) => anItem({ title: `Task ${index}`, createdAt: index }));
+  await app.start({ path: 'ledger', records: { item } });
+  await app.button('Done: Task 0').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(app.button('Done: Task 79')).toBeVisible({ timeout: 300 });
+  }).toPass({ timeout: 20_000 });
+});

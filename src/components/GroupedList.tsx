@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/theme/metrics';
 import { ListCell, SectionTitle } from './Card';
@@ -14,6 +15,8 @@ interface Props<T> {
 }
 
 type Line<T> = { key: string } & ({ title: string } | { row: T; first: boolean; last: boolean });
+
+const LINES_PER_STEP = 24;
 
 /** Any number of rows on titled cards, for a `Screen` that does not scroll by itself. */
 export function GroupedList<T extends { id: string }>({
@@ -32,9 +35,17 @@ export function GroupedList<T extends { id: string }>({
       last: index === rows.length - 1,
     })),
   ]);
+  // On the web a covered list measures its rows as flat and draws all that it holds, so it is handed them in steps.
+  const [reach, setReach] = useState(LINES_PER_STEP);
+  const focused = useIsFocused();
+  const reachFurther = (): void => {
+    if (!focused) return;
+    setReach(Math.min(reach, lines.length) + LINES_PER_STEP);
+    if (reach >= lines.length) onEndReached?.();
+  };
   return (
     <FlashList
-      data={lines}
+      data={lines.slice(0, reach)}
       keyExtractor={({ key }) => key}
       getItemType={(line) => ('row' in line ? 'row' : 'title')}
       keyboardShouldPersistTaps="handled"
@@ -42,7 +53,7 @@ export function GroupedList<T extends { id: string }>({
       contentContainerStyle={styles.list}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListFooterComponent={footer}
-      onEndReached={onEndReached}
+      onEndReached={reachFurther}
       renderItem={({ item: line }) =>
         'row' in line ? (
           <ListCell first={line.first} last={line.last}>
