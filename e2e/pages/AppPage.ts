@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import type { RecordKind, Records } from '../../src/domain/recordKinds';
 import type { Language } from '../../src/domain/records';
 import type { DeviceSettings, Settings } from '../../src/domain/settings';
@@ -16,6 +16,27 @@ export interface Start {
   device?: Partial<DeviceSettings>;
   /** 2 is twice the usual text size. */
   textScale?: number;
+}
+
+/** As long as a title can be. */
+export const LONGEST_TITLE: Record<Language, string> = {
+  en: 'Send the signed contract and the revised floor plans to the office. '.repeat(3).slice(0, 200),
+  ar: 'إرسال العقد الموقّع ومخططات الطوابق المعدّلة إلى المكتب الرئيسي قبل الظهر. '.repeat(3).slice(0, 200),
+};
+
+/** Runs in the page. Names the text and controls that cross a side of the screen, or text that spills from its box. */
+function findOverflow() {
+  const controls = 'button, input, textarea, [role=checkbox], [role=radio], [role=tab]';
+  return [...document.querySelectorAll<HTMLElement>('body *')]
+    .filter((element) => {
+      const isText = [...element.childNodes].some((node) => node instanceof Text && node.data.trim());
+      if (!(isText || element.matches(controls)) || !element.checkVisibility()) return false;
+      const { left, right } = element.getBoundingClientRect();
+      const { overflowX } = getComputedStyle(element);
+      const spills = isText && overflowX === 'visible' && element.scrollWidth > element.clientWidth + 1;
+      return spills || left < -1 || right > innerWidth + 1;
+    })
+    .map((element) => element.ariaLabel ?? element.textContent);
 }
 
 /** What every browser test needs. Each screen's own page object builds on it. */
@@ -52,6 +73,12 @@ export class AppPage {
     await this.open(path);
   }
 
+  /** `start` on the smallest phone, at twice the text size. */
+  async startCramped(start: Start) {
+    await this.page.setViewportSize({ width: 320, height: 568 });
+    await this.start({ ...start, textScale: 2 });
+  }
+
   /** Starts the app again, on `path`. */
   async open(path: string) {
     await this.page.goto(`${this.origin}/?/${path}`);
@@ -71,6 +98,13 @@ export class AppPage {
 
   tab = (name: 'Today' | 'Ledger' | 'People' | 'Notes' | 'Settings') =>
     this.page.getByRole('tab', { name: this.t(`common.tabs.${name}`) }).click();
+
+  /** Each action can be scrolled to and tapped, nothing runs off the sides, and axe finds nothing serious. */
+  async expectFits(...mainActions: Locator[]) {
+    for (const action of mainActions) await action.click({ trial: true });
+    await expect.poll(() => this.page.evaluate(findOverflow)).toEqual([]);
+    await this.expectAccessible();
+  }
 
   async expectAccessible() {
     const { violations } = await new AxeBuilder({ page: this.page }).analyze();

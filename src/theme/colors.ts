@@ -1,4 +1,5 @@
 import type { Direction } from '@/domain/records';
+import type { RingName } from '@/domain/rings';
 
 /** Colours that carry meaning. Each has a `…Soft` ground for chips and ring tracks. */
 export const HUES = ['accent', 'iOwe', 'owedToMe', 'late', 'warning'] as const;
@@ -11,6 +12,8 @@ export type ColorRoles = Record<
 >;
 
 export const DIRECTION_HUE: Record<Direction, Hue> = { i_owe: 'iOwe', owed_to_me: 'owedToMe' };
+
+export const RING_HUES: Record<RingName, Hue> = { dueToday: 'accent', iOwe: 'iOwe', owedToMe: 'owedToMe' };
 
 export const LIGHT: ColorRoles = {
   page: '#F3F3F8',

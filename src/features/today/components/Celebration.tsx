@@ -4,8 +4,8 @@ import { Animated, StyleSheet } from 'react-native';
 import { useColors } from '@/components/Appearance';
 import { ringsClosedSince, type RingName, type Rings } from '@/domain/rings';
 import { feelSuccess } from '@/platform/haptics';
+import { RING_HUES } from '@/theme/colors';
 import { glide } from '../hooks/motion';
-import { RING_HUES } from '../ringHues';
 
 const SPARKS = 14;
 const BURST_MS = 1100;

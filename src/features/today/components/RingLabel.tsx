@@ -5,8 +5,8 @@ import { useWords } from '@/components/Appearance';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { Ring, RingName } from '@/domain/rings';
+import { RING_HUES } from '@/theme/colors';
 import { space } from '@/theme/metrics';
-import { RING_HUES } from '../ringHues';
 
 interface Props extends Ring {
   name: RingName;

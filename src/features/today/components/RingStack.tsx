@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { Icon } from '@/components/Icon';
 import { RING_NAMES, ringShare, type Rings } from '@/domain/rings';
+import { RING_HUES } from '@/theme/colors';
 import { useEased } from '../hooks/motion';
-import { RING_HUES } from '../ringHues';
 import { Arc, type ArcProps } from './Arc';
 import { Celebration } from './Celebration';
 

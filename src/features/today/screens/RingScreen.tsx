@@ -10,8 +10,8 @@ import { isInRing, RING_NAMES } from '@/domain/rings';
 import { ItemRow } from '@/features/item';
 import { useCore } from '@/hooks/useCore';
 import { countedTitle } from '@/i18n/wording/today';
+import { RING_HUES } from '@/theme/colors';
 import { BriefRow } from '../components/BriefRow';
-import { RING_HUES } from '../ringHues';
 
 /** The items behind one ring's numbers. */
 export function RingScreen(): ReactElement {

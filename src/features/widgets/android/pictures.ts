@@ -1,6 +1,6 @@
 import type { Direction } from '@/domain/records';
 import { RING_NAMES, ringShare, type Rings } from '@/domain/rings';
-import type { ColorRoles } from '@/theme/colors';
+import { RING_HUES, type ColorRoles } from '@/theme/colors';
 
 // A widget draws SVG from text. Only colours and numbers go into it, never the user's words.
 
@@ -23,8 +23,6 @@ export const filledCircle = (color: string, mark: string): string =>
 export const plusCircle = (color: string): string => svg(24, circle(color) + stroke('M8 12h8M12 8v8', color));
 export const arrow = (direction: Direction, color: string): string => svg(24, stroke(ARROWS[direction], color, 2.5));
 
-const RING_HUE = { dueToday: 'accent', iOwe: 'iOwe', owedToMe: 'owedToMe' } as const;
-
 export function ringsPicture(rings: Rings, colors: ColorRoles): string {
   const drawn = RING_NAMES.map((name, index) => {
     const radius = 44 - index * 13.5;
@@ -33,7 +31,7 @@ export function ringsPicture(rings: Rings, colors: ColorRoles): string {
     const ring = (color: string, extra = ''): string =>
       `<circle cx="50" cy="50" r="${radius}" stroke="${color}" stroke-width="11.5" ${extra}/>`;
     const arc = `stroke-dasharray="${(around * share).toFixed(1)} ${around.toFixed(1)}" transform="rotate(-90 50 50)"`;
-    return ring(colors[`${RING_HUE[name]}Soft`]) + (share ? ring(colors[RING_HUE[name]], arc) : '');
+    return ring(colors[`${RING_HUES[name]}Soft`]) + (share ? ring(colors[RING_HUES[name]], arc) : '');
   });
   return svg(100, drawn.join(''));
 }
