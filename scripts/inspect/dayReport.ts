@@ -1,7 +1,7 @@
 import { briefFor } from '@/domain/brief';
+import { idsOf } from '@/domain/collections';
 import { groupLedgers, SECTIONS, type Ledger } from '@/domain/ledger';
 import { balancesByPerson, NO_BALANCE } from '@/domain/personRecord';
-import type { Item } from '@/domain/records';
 import { ringsFor } from '@/domain/rings';
 import type { Alert } from '@/platform/scheduler/types';
 import type { Core } from '@/services/core/types';
@@ -9,8 +9,6 @@ import type { Plan } from '@/services/nudges/planStore';
 import { readPersonRecord } from '@/services/people';
 import { widgetDays } from '@/services/widgets/snapshot';
 import { printWallTime } from './wallTime';
-
-const idsOf = (items: readonly Item[]): string[] => items.map(({ id }) => id);
 
 const sectionIds = (ledger: Ledger): object =>
   Object.fromEntries(SECTIONS.map((section) => [section, idsOf(ledger[section])]));

@@ -1,6 +1,6 @@
 import type { Instant } from '@/domain/days';
+import type { Webhook } from '@/domain/integrations/webhooks';
 import type { Nudge } from '@/domain/nudges/records';
-import type { Webhook } from '@/domain/webhooks';
 import { upsertRows } from './bulk';
 import type { Db } from './database';
 import { webhooks } from './tables/integrations';

@@ -1,7 +1,7 @@
 import { and, count, desc, eq, gt, isNull, lt, lte, min, sql, type SQL } from 'drizzle-orm';
 import type { Instant } from '@/domain/days';
 import type { Delivery } from '@/domain/integrations/deliveries';
-import type { Webhook } from '@/domain/webhooks';
+import type { Webhook } from '@/domain/integrations/webhooks';
 import type { Db } from './database';
 import { deliveries, webhooks } from './tables/integrations';
 

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { Day, Instant } from '@/domain/days';
 import type { BotLink } from '@/domain/integrations/botLink';
 import type { Call } from '@/domain/integrations/deliveries';
-import type { Webhook } from '@/domain/webhooks';
+import type { Webhook } from '@/domain/integrations/webhooks';
 import { upsertRows } from './bulk';
 import type { Db } from './database';
 import { localValue } from './localValues';

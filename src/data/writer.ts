@@ -1,3 +1,4 @@
+import { byId, idsOf } from '@/domain/collections';
 import type { Instant } from '@/domain/days';
 import type { DeletionMarker, Edit, RecordKind, Records, Unversioned } from '@/domain/recordKinds';
 import type { Version } from '@/domain/records';
@@ -24,10 +25,6 @@ export interface Writer {
   accept<K extends RecordKind>(kind: K, records: readonly Records[K][]): Promise<void>;
   acceptDeletions(kind: RecordKind, markers: readonly DeletionMarker[]): Promise<void>;
 }
-
-const idsOf = (records: readonly { id: string }[]): string[] => records.map(({ id }) => id);
-const byId = <T extends { id: string }>(records: readonly T[]): Map<string, T> =>
-  new Map(records.map((record) => [record.id, record]));
 
 export function createWriter(db: Db, now: Instant, deviceId: string): Writer {
   const edits: Edit[] = [];

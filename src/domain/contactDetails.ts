@@ -1,18 +1,15 @@
 import { LIMITS } from './limits';
 import type { Person } from './records';
-import { toWesternDigits } from './text';
+import { toWesternDigits, withoutUnseen } from './text';
 
 export type PersonFields = Record<'name' | 'phone' | 'email', string>;
 export type PersonFault = 'nameMissing' | 'nameTooLong' | 'phoneInvalid' | 'emailInvalid';
 
 const LONGEST_EMAIL = 254;
 
-/** Phones wrap a copied number in invisible direction marks. */
-const cleaned = (text: string): string => text.replace(/\p{Cf}/gu, '').trim();
-
 /** Only the digits and a leading plus. Null when the text is not a phone number. */
 export function dialled(phone: string): string | null {
-  const number = toWesternDigits(cleaned(phone))
+  const number = toWesternDigits(withoutUnseen(phone))
     .replace(/^(\+[\d ]{1,4})\(0\)/, '$1')
     .replace(/[\s().\-\u2010-\u2015]/g, '');
   return /^\+?\d{3,17}$/.test(number) ? number : null;
@@ -27,8 +24,8 @@ export const isEmail = (text: string): boolean =>
 
 export const personFrom = ({ name, phone, email }: PersonFields): Pick<Person, keyof PersonFields> => ({
   name: name.trim(),
-  phone: toWesternDigits(cleaned(phone)) || null,
-  email: cleaned(email) || null,
+  phone: toWesternDigits(withoutUnseen(phone)) || null,
+  email: withoutUnseen(email) || null,
 });
 
 export function personFaults(fields: PersonFields): Partial<Record<keyof PersonFields, PersonFault>> {

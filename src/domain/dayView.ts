@@ -1,6 +1,7 @@
-import { dueBetween, type Brief } from './brief';
+import type { Brief } from './brief';
 import { addDays, daysFrom, type Day } from './days';
 import { dueDay } from './due';
+import { dueBetween } from './dueRanges';
 import type { Item, Postponement } from './records';
 import { RING_NAMES, ringsFor, type Ring, type Rings } from './rings';
 import { isWorkingDay, nextWorkingDay, type WorkingWeek } from './workingTime';

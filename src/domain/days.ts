@@ -52,3 +52,6 @@ export const lastDayOfMonth = (day: Day): Day => dayOf(dayjs(day).endOf('month')
 
 export const isRealDay = (text: string): boolean =>
   /^\d{4}-\d\d-\d\d$/.test(text) && !Number.isNaN(Date.parse(text)) && addDays(text, 0) === text;
+
+/** In UTC. */
+export const isoTextOf = (instant: Instant): string => new Date(instant).toISOString();

@@ -1,12 +1,11 @@
-import { clockTimeOf, dayOf, endOfDay, instantAt, type ClockTime, type Day, type Instant } from './days';
+import { clockTimeOf, dayOf, endOfDay, instantAt, isoTextOf, type ClockTime, type Day, type Instant } from './days';
 
 /** Either a calendar date, which is that day in every zone, or an ISO instant in UTC. */
 export type Due = string;
 
 export const hasTime = (due: Due): boolean => due.length > 'YYYY-MM-DD'.length;
 
-export const makeDue = (day: Day, time: ClockTime | null): Due =>
-  time ? new Date(instantAt(day, time)).toISOString() : day;
+export const makeDue = (day: Day, time: ClockTime | null): Due => (time ? isoTextOf(instantAt(day, time)) : day);
 
 export const dueDay = (due: Due): Day => (hasTime(due) ? dayOf(Date.parse(due)) : due);
 

@@ -38,3 +38,10 @@ export interface Edit<K extends RecordKind = RecordKind> {
 
 export const editsOf = <K extends RecordKind>(kind: K, edits: readonly Edit[]): Edit<K>[] =>
   edits.filter((edit): edit is Edit<K> => edit.kind === kind);
+
+/** By id: each record's whole change, from before its first edit to after its last. The edits are of one kind. */
+export function netEdits<K extends RecordKind>(edits: readonly Edit<K>[]): Map<string, Edit<K>> {
+  const net = new Map<string, Edit<K>>();
+  for (const edit of edits) net.set(edit.id, { ...(net.get(edit.id) ?? edit), after: edit.after });
+  return net;
+}

@@ -1,4 +1,3 @@
-import { isAwaited, waitFor, type Wait } from './brief';
 import { addDays, dayOf, type Day } from './days';
 import { dueDay } from './due';
 import { inLedgerOrder, isLate } from './ledger';
@@ -7,7 +6,7 @@ import type { Item } from './records';
 import { startOfWeek, type WorkingWeek } from './workingTime';
 
 export const REVIEW_WEEKS = 8;
-const TOP = 5;
+const MOST_POSTPONED_SHOWN = 5;
 
 /** The first day of each of the last eight weeks, ending with this one. */
 export const reviewWeeks = (today: Day, week: WorkingWeek): Day[] =>
@@ -38,15 +37,6 @@ export function reviewOf(open: readonly Item[], done: readonly Item[], firstDay:
     mostPostponed: [...open, ...closed]
       .filter(({ postponeCount }) => postponeCount > 0)
       .sort((a, b) => b.postponeCount - a.postponeCount)
-      .slice(0, TOP),
+      .slice(0, MOST_POSTPONED_SHOWN),
   };
-}
-
-/** One for each person, the longest first. */
-export function longestWaits(open: readonly Item[], today: Day): Wait[] {
-  const waits = new Map<string, Wait>();
-  for (const item of open.filter(isAwaited).sort((a, b) => a.createdAt - b.createdAt)) {
-    if (waits.size < TOP && !waits.has(item.personId)) waits.set(item.personId, waitFor(item, today));
-  }
-  return [...waits.values()];
 }

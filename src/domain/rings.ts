@@ -13,10 +13,10 @@ export interface Ring {
 
 export type Rings = Record<RingName, Ring>;
 
-const RING_OF_LEDGER = { i_owe: 'iOwe', owed_to_me: 'owedToMe' } as const;
+export const RING_OF_LEDGER = { i_owe: 'iOwe', owed_to_me: 'owedToMe' } as const;
 
 /** The rings that count an item on `day`. It fills them if it is done. */
-export function ringsCounting({ status, direction, dueAt, completedAt }: Item, day: Day): RingName[] {
+function ringsCounting({ status, direction, dueAt, completedAt }: Item, day: Day): RingName[] {
   if (status === 'cancelled') return [];
   const due = dueAt && dueDay(dueAt);
   const names: RingName[] = due === day ? ['dueToday'] : [];

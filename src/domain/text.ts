@@ -40,3 +40,6 @@ export function isolate(text: string, around: 'ltr' | 'rtl'): string {
   const crosses = around === 'ltr' ? RIGHT_TO_LEFT_LETTER.test(text) : /[A-Za-z]/.test(text);
   return crosses || directionOf(text) !== around ? `\u2068${text}\u2069` : text;
 }
+
+/** Pasted text often brings spaces, line ends and direction marks along. */
+export const withoutUnseen = (text: string): string => text.replace(/\p{Cf}/gu, '').trim();

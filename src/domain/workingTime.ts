@@ -36,6 +36,12 @@ export const startOfWeek = (day: Day, week: WorkingDays): Day =>
 
 export const startOfNextWeek = (day: Day, week: WorkingDays): Day => addDays(startOfWeek(day, week), 7);
 
+/** The last day of what the app calls this week, which always holds tomorrow. */
+export function lastDayOfThisWeek(today: Day, week: WorkingDays): Day {
+  const lastDay = addDays(startOfNextWeek(today, week), -1);
+  return lastDay === today ? addDays(today, 1) : lastDay;
+}
+
 export function isWorkingTime(instant: Instant, week: WorkingWeek): boolean {
   const time = clockTimeOf(instant);
   return isWorkingDay(dayOf(instant), week) && time >= week.workStart && time < week.workEnd;

@@ -1,4 +1,5 @@
 import { findFocusedRoute, getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { appLink } from '@/domain/appLinks';
 import { STACK_ROUTES } from './stackRoutes';
 
 /** On the web a screen's path sits in the query, as in `/?/item/42`, so that any static server can serve it. */
@@ -9,7 +10,7 @@ type Params = ReactNavigation.RootParamList;
 export const linking: Required<
   Pick<LinkingOptions<Params>, 'prefixes' | 'config' | 'getStateFromPath' | 'getPathFromState'>
 > = {
-  prefixes: ['promises://'],
+  prefixes: [appLink('')],
   config: {
     initialRouteName: 'Tabs',
     screens: {

@@ -9,12 +9,10 @@ import { itemRoutes } from '@/features/item';
 import { ledgerRoutes } from '@/features/ledger';
 import { noteRoutes } from '@/features/notes';
 import { nudgeRoutes } from '@/features/nudges';
-import { outsideRoutes } from '@/features/outside';
 import { peopleRoutes } from '@/features/people';
 import { proRoutes } from '@/features/pro';
 import { reminderRoutes } from '@/features/reminders';
 import { reviewRoutes } from '@/features/review';
-import { scanRoutes } from '@/features/scan';
 import { settingsRoutes } from '@/features/settings';
 import { syncRoutes } from '@/features/sync';
 import { todayRoutes } from '@/features/today';
@@ -31,12 +29,10 @@ export const STACK_ROUTES: Route[] = [
   ledgerRoutes,
   noteRoutes,
   nudgeRoutes,
-  outsideRoutes,
   peopleRoutes,
   proRoutes,
   reminderRoutes,
   reviewRoutes,
-  scanRoutes,
   settingsRoutes,
   syncRoutes,
   todayRoutes,

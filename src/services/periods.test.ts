@@ -1,6 +1,7 @@
 import { makeDue } from '@/domain/due';
-import { longestWaits, reviewWeeks } from '@/domain/review';
+import { reviewWeeks } from '@/domain/review';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { longestWaits } from '@/domain/waits';
 import { at, moveTo, ZONES } from '@/testing/clock';
 import { startDevice } from '@/testing/device';
 import { anItem } from '@/testing/records';

@@ -1,5 +1,5 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import type { ItemEvent } from '@/domain/webhooks';
+import type { ItemEvent } from '@/domain/integrations/webhooks';
 
 export const webhooks = sqliteTable('webhooks', {
   id: text('id').primaryKey(),

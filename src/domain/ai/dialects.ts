@@ -1,4 +1,4 @@
-import { listAt, textAt } from '../integrations/web';
+import { listAt, textAt } from '../web/json';
 import type { Prompt } from './prompts';
 import type { AiProvider } from './setup';
 

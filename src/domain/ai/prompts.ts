@@ -1,5 +1,6 @@
 import type { Ledgers } from '../assistant/question';
 import { dueDay, dueTime } from '../due';
+import type { DraftTone } from '../followUps';
 import type { Language } from '../records';
 
 /** All that is sent, and so all that the consent sheet shows. */
@@ -11,7 +12,7 @@ export interface Prompt {
 
 export interface Draft {
   text: string;
-  tone: 'friendly' | 'firm' | 'formal';
+  tone: DraftTone;
   language: Language;
 }
 

@@ -1,4 +1,5 @@
-import { httpsAddress, withoutUnseen } from '../integrations/web';
+import { withoutUnseen } from '../text';
+import { httpsAddress } from '../web/https';
 
 export const AI_PROVIDERS = ['openai', 'anthropic', 'compatible'] as const;
 

@@ -2,7 +2,7 @@ import { addDays, weekdayOf, type Day } from '../days';
 import { dueDay } from '../due';
 import type { Direction, Item, Person } from '../records';
 import { fold } from '../text';
-import { startOfNextWeek, type WorkingWeek } from '../workingTime';
+import { lastDayOfThisWeek, startOfNextWeek, type WorkingWeek } from '../workingTime';
 import { recognise, splitWords } from './questionWords';
 import { ASKING, MAYBE_ASKING, TOPIC_OF, WEEKDAY_WORDS, type Topic } from './vocabulary';
 
@@ -56,9 +56,7 @@ function periodIn(words: string[], topics: Set<Topic | undefined>, { today, sett
   if (topics.has('today')) return onDay(today);
   if (topics.has('week') && topics.has('next'))
     return { name: 'nextWeek', first: nextWeek, last: addDays(nextWeek, 6) };
-  // As in the ledger, tomorrow always counts as this week.
-  if (topics.has('week'))
-    return { name: 'thisWeek', first: today, last: addDays(nextWeek, nextWeek === addDays(today, 1) ? 0 : -1) };
+  if (topics.has('week')) return { name: 'thisWeek', first: today, last: lastDayOfThisWeek(today, settings) };
   return topics.has('next') ? { name: 'upcoming', first: today } : null;
 }
 

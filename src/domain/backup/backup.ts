@@ -1,7 +1,7 @@
 import type { Instant } from '../days';
+import type { Webhook } from '../integrations/webhooks';
 import type { Nudge } from '../nudges/records';
 import type { RecordKind } from '../recordKinds';
-import type { Webhook } from '../webhooks';
 import type { Filed } from './recordSchemas';
 
 export const BACKUP_VERSION = 1;

@@ -1,4 +1,4 @@
-import { dayOf, instantAt, isRealDay, type Day, type Instant } from '../days';
+import { dayOf, instantAt, isoTextOf, isRealDay, type Day, type Instant } from '../days';
 import type { Due } from '../due';
 
 const ISO =
@@ -24,8 +24,6 @@ export function readIsoText(text: string): WrittenTime | null {
   if (!(instant >= FIRST && instant <= LAST)) return null;
   return { day, instant, hasClock: hour !== undefined, inUtc: offset === 'Z' || offset === '+00:00' };
 }
-
-export const isoTextOf = (instant: Instant): string => new Date(instant).toISOString();
 
 /**
  * An instant that stands for a whole day names the day that is written, unless it was turned into UTC from a local

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isoTextOf } from '../days';
 import { hasTime } from '../due';
 import { LIMITS } from '../limits';
 import { NOTE_KINDS, PAPERS } from '../notes/records';
@@ -7,7 +8,7 @@ import { DIRECTIONS, LANGUAGES, SOURCES, STATUSES, URGENCIES } from '../records'
 import type { Settings } from '../settings';
 import { languageOf } from '../text';
 import { clockTime, count, due, id, instant, problem, requiredText, withDefault, writtenTime } from './fieldSchemas';
-import { dueFrom, isoTextOf } from './isoText';
+import { dueFrom } from './isoText';
 
 // How records are spelled in files, both backups and sync. Fields that are not listed are dropped.
 

@@ -1,5 +1,5 @@
 import { MINUTE, type Instant } from '../days';
-import type { ItemEvent } from '../webhooks';
+import type { ItemEvent } from './webhooks';
 
 /** One call in the queue. It leaves the queue only by succeeding, or by being removed. */
 export interface Delivery {

@@ -1,9 +1,9 @@
-import type { Day, Instant } from '../days';
+import { isoTextOf, type Day, type Instant } from '../days';
 import { dueDay, hasTime } from '../due';
 import { isLate } from '../ledger';
-import type { Edit } from '../recordKinds';
+import { netEdits, type Edit } from '../recordKinds';
 import type { Item } from '../records';
-import type { ItemEvent } from '../webhooks';
+import type { ItemEvent } from './webhooks';
 
 export interface Happening {
   event: ItemEvent;
@@ -15,10 +15,7 @@ export interface Happening {
  * reports it here, and any other is left to the sweep, so each is reported once.
  */
 export function happeningsIn(edits: readonly Edit<'item'>[], sweptTo: Day): Happening[] {
-  const overall = new Map<string, Edit<'item'>>();
-  for (const edit of edits) overall.set(edit.id, { ...(overall.get(edit.id) ?? edit), after: edit.after });
-
-  return [...overall.values()].flatMap(({ before, after: item }) => {
+  return [...netEdits(edits).values()].flatMap(({ before, after: item }) => {
     if (!item || before === undefined) return [];
     const events: (ItemEvent | false)[] = [
       !before && 'item.created',
@@ -32,13 +29,11 @@ export function happeningsIn(edits: readonly Edit<'item'>[], sweptTo: Day): Happ
 export const turnedLate = (open: readonly Item[], sweptTo: Day, today: Day): Happening[] =>
   open.filter((item) => isLate(item, today) && !isLate(item, sweptTo)).map((item) => ({ event: 'item.late', item }));
 
-const iso = (instant: Instant): string => new Date(instant).toISOString();
-
 /** Leaves out the note, and the person's phone and email. */
 export const payloadOf = ({ event, item }: Happening, personName: string | undefined, now: Instant): string =>
   JSON.stringify({
     type: event,
-    timestamp: iso(now),
+    timestamp: isoTextOf(now),
     data: {
       id: item.id,
       title: item.title,
@@ -49,8 +44,8 @@ export const payloadOf = ({ event, item }: Happening, personName: string | undef
       hasTime: item.dueAt !== null && hasTime(item.dueAt),
       urgency: item.urgency,
       status: item.status,
-      createdAt: iso(item.createdAt),
-      completedAt: item.completedAt === null ? null : iso(item.completedAt),
+      createdAt: isoTextOf(item.createdAt),
+      completedAt: item.completedAt === null ? null : isoTextOf(item.completedAt),
       postponeCount: item.postponeCount,
       source: item.source,
       language: item.language,

@@ -1,6 +1,7 @@
 import { HOUR, MINUTE, type Instant } from '../days';
+import { withoutUnseen } from '../text';
+import { listAt, textAt, valueAt } from '../web/json';
 import type { BotLink } from './botLink';
-import { listAt, textAt, valueAt, withoutUnseen } from './web';
 
 export interface BotMessage {
   updateId: number;

@@ -4,7 +4,7 @@ import { SHORTEST_GAP, stretchAt } from './gaps';
 import { CHASES, startOfMinute, type DueTimes, type Outlook } from './outlook';
 import type { Nudge, NudgeKind } from './records';
 
-const LAST_CALL_NOTICE = 15 * MINUTE;
+export const LAST_CALL_NOTICE = 15 * MINUTE;
 const BEDTIME = '22:00';
 
 /** One item and due date, with the nudges stored for them. */

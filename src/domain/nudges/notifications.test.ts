@@ -2,13 +2,13 @@ import fc from 'fast-check';
 import { at, moveTo, SEEDED, WEDNESDAY_10AM, ZONES } from '@/testing/clock';
 import { meeting, shown } from '@/testing/nudging';
 import { anItem } from '@/testing/records';
+import { groupBy } from '../collections';
 import { addDays, clockTime, dayOf, MINUTE } from '../days';
 import { deadlineOf, makeDue } from '../due';
 import { inLedgerOrder } from '../ledger';
 import { DEFAULT_SETTINGS } from '../settings';
 import { isWorkingTime } from '../workingTime';
 import { busyTimes } from './gaps';
-import { groupBy } from './groupBy';
 import { outlookAt } from './outlook';
 import { differences, planNudges } from './plan';
 

@@ -1,8 +1,8 @@
-import { dueBetween } from '../brief';
-import { addDays, daysFrom, instantAt, type Day, type Instant } from '../days';
+import { groupBy, idsOf } from '../collections';
+import { addDays, daysFrom, instantAt, type Instant } from '../days';
+import { dueBetween, dueBy } from '../dueRanges';
 import type { Item } from '../records';
 import { isWorkingDay } from '../workingTime';
-import { groupBy } from './groupBy';
 import { PLAN_DAYS, startOfMinute, type Outlook } from './outlook';
 import { byTime, type Nudge } from './records';
 
@@ -37,12 +37,9 @@ function covering(nudges: Nudge[]): PlannedNotification {
   return singleOrGroup({ fireAt, silent, nudges, itemIds: [...new Set(nudges.map(({ itemId }) => itemId))] });
 }
 
-/** The items that are late or due on `day`: the start of `open`, which is in ledger order. */
-export const dueBy = (open: readonly Item[], day: Day): Item[] => dueBetween(open, '', day);
-
 function briefs(open: readonly Item[], { today, now, settings }: Outlook): PlannedNotification[] {
   if (!settings.morningBriefEnabled) return [];
-  const ids = open.map(({ id }) => id);
+  const ids = idsOf(open);
   return daysFrom(today, PLAN_DAYS).flatMap((day) => {
     const fireAt = instantAt(day, settings.morningBriefAt);
     const itemIds = ids.slice(0, dueBy(open, day).length);

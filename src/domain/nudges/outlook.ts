@@ -1,3 +1,4 @@
+import { remembering } from '../collections';
 import { addDays, dayOf, instantAt, MINUTE, startOfDay, type Day, type Instant } from '../days';
 import { deadlineOf, dueDay, hasTime, type Due } from '../due';
 import type { Settings } from '../settings';
@@ -41,15 +42,6 @@ export interface Outlook {
 
 export const startOfMinute = (instant: Instant): Instant => instant - (instant % MINUTE);
 
-function remembering<T>(workOut: (key: string) => T): (key: string) => T {
-  const known = new Map<string, T>();
-  return (key) => {
-    const value = known.get(key) ?? workOut(key);
-    known.set(key, value);
-    return value;
-  };
-}
-
 export function outlookAt(now: Instant, settings: Settings, busy: readonly Interval[] | null): Outlook {
   const { workingDays, workStart, workEnd } = settings;
   const today = dayOf(now);
@@ -58,7 +50,7 @@ export function outlookAt(now: Instant, settings: Settings, busy: readonly Inter
   const startsLaterToday = isWorkingDay(today, settings) && instantAt(today, workStart) > now;
   const nextWorkStart = instantAt(startsLaterToday ? today : nextWorkingDay(today, settings), workStart);
 
-  const timesOfDay = remembering((day): DayTimes => {
+  const timesOfDay = remembering((day: Day): DayTimes => {
     let chaseDay = day;
     return {
       day,

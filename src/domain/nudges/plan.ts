@@ -1,7 +1,7 @@
+import { byId, groupBy } from '../collections';
 import { HOUR } from '../days';
 import type { Item } from '../records';
 import { fitBudget } from './budget';
-import { groupBy } from './groupBy';
 import { hasFired, nudgesAhead } from './itemNudges';
 import { notificationsFor, type PlannedNotification } from './notifications';
 import type { Outlook } from './outlook';
@@ -57,8 +57,7 @@ export function differences(
   stored: readonly Nudge[],
   planned: readonly Nudge[],
 ): { changed: Nudge[]; droppedIds: string[] } {
-  const unmatched = new Map<string, Nudge>();
-  for (const nudge of stored) unmatched.set(nudge.id, nudge);
+  const unmatched = byId(stored);
   const changed = planned.filter((nudge) => {
     const before = unmatched.get(nudge.id);
     unmatched.delete(nudge.id);

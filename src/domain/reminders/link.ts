@@ -1,3 +1,5 @@
+import { appLink, itemPath } from '../appLinks';
+
 /**
  * Ties a reminder to its item, as a link in its notes. The system's own ids differ from device to device, so `copy`
  * lets all devices agree on which one to keep when two of them made a reminder for the same item.
@@ -7,8 +9,7 @@ export interface ReminderLink {
   copy: string;
 }
 
-export const linkText = ({ itemId, copy }: ReminderLink): string =>
-  `promises://item/${encodeURIComponent(itemId)}?copy=${copy}`;
+export const linkText = ({ itemId, copy }: ReminderLink): string => `${appLink(itemPath(itemId))}?copy=${copy}`;
 
 /** Null for a reminder that the user made. */
 export function linkIn(notes: string): ReminderLink | null {

@@ -1,3 +1,6 @@
+import { groupBy } from '../collections';
+import { withoutUnseen } from '../text';
+
 const WORD_LEVEL = '5';
 /** Out of 100. Below this, a line is usually an icon, an edge or a scribble. */
 const LEAST_CONFIDENCE = 45;
@@ -36,8 +39,7 @@ export function hasStrayEnglish(tsv: string): boolean {
 /** The lines that can be believed. */
 export function linesFromTsv(tsv: string): string[] {
   const words = wordsIn(tsv);
-  const lines = new Map<string, Word[]>();
-  for (const word of words) lines.set(word.line, [...(lines.get(word.line) ?? []), word]);
+  const lines = groupBy(words, ({ line }) => line);
   // A texture such as gravel yields so many guesses that a few look likely.
   const isTexture = confidenceOf(words) < LEAST_CONFIDENCE;
   const isBelievable = (line: Word[]): boolean =>
@@ -51,7 +53,7 @@ export function linesFromTsv(tsv: string): string[] {
 /** Mends sentences that wrapped. Empty when there is not a word among the lines. */
 export function textFromLines(lines: readonly string[]): string {
   const text = lines
-    .map((line) => line.replace(/\p{Cf}/gu, '').trim())
+    .map(withoutUnseen)
     .filter((line) => /[\p{L}\p{N}]/u.test(line))
     .map((line) => line + (/[.!?؟]$/.test(line) ? '\n' : ' '))
     .join('')

@@ -1,3 +1,5 @@
+import { appLink, itemPath } from '../appLinks';
+import { idsOf, remembering } from '../collections';
 import { daysFrom, type ClockTime, type Day } from '../days';
 import { dueDay, type Due } from '../due';
 import type { Item } from '../records';
@@ -17,8 +19,6 @@ import {
 import { snoozeMoves, type SnoozeMove } from './snoozeMoves';
 
 export const UNDO_MILLISECONDS = 5000;
-
-const LINK = 'promises://';
 
 export interface SnapshotWording {
   fixed: Pick<Snapshot, 'language' | 'rightToLeft' | 'digits' | 'labels' | 'voice'>;
@@ -52,12 +52,8 @@ function buildDays(
 ): SnapshotDay[] {
   const pageOf = pagesFrom(open, done, today);
   return daysFrom(today, dayCount).map((date) => {
-    const dueTexts = new Map<Due | null, string>();
-    const rowOf = ({ id, dueAt }: Item): SnapshotRow => {
-      const due = dueTexts.get(dueAt) ?? wording.due(dueAt, date);
-      dueTexts.set(dueAt, due);
-      return { id, due };
-    };
+    const dueText = remembering((due: Due | null) => wording.due(due, date));
+    const rowOf = ({ id, dueAt }: Item): SnapshotRow => ({ id, due: dueText(dueAt) });
     const worded = (scope: Scope): Page => {
       const page = pageOf(scope, date);
       return { ...page, late: page.late.map(rowOf), today: page.today.map(rowOf), later: page.later.map(rowOf) };
@@ -89,7 +85,7 @@ function buildSnoozes(
   );
 }
 
-const idsIn = ({ late, today, later }: Page): string[] => [...late, ...today, ...later].map(({ id }) => id);
+const idsIn = ({ late, today, later }: Page): string[] => idsOf([...late, ...today, ...later]);
 
 /** Its size depends on the rows kept and the notifications pending, never on how many items there are. */
 export function buildSnapshot(source: SnapshotSource, wording: SnapshotWording): Snapshot {
@@ -109,7 +105,7 @@ export function buildSnapshot(source: SnapshotSource, wording: SnapshotWording):
     version: SNAPSHOT_VERSION,
     ...wording.fixed,
     undoMilliseconds: UNDO_MILLISECONDS,
-    links: { today: `${LINK}today`, capture: `${LINK}capture` },
+    links: { today: appLink('today'), capture: appLink('capture') },
     days,
     items: Object.fromEntries(
       items.map((item) => [
@@ -118,7 +114,7 @@ export function buildSnapshot(source: SnapshotSource, wording: SnapshotWording):
           ...wording.item(item),
           direction: item.direction,
           dueDay: item.dueAt && dueDay(item.dueAt),
-          link: `${LINK}item/${encodeURIComponent(item.id)}`,
+          link: appLink(itemPath(item.id)),
         },
       ]),
     ),

@@ -1,6 +1,6 @@
-import { dueBetween } from '../brief';
-import { addDays, startOfDay, type Day } from '../days';
+import { startOfDay, type Day } from '../days';
 import { dueDay } from '../due';
+import { dueBefore, dueBetween } from '../dueRanges';
 import type { Item } from '../records';
 import { ringsFor } from '../rings';
 import type { Page, Scope } from './snapshotFormat';
@@ -9,8 +9,6 @@ export const SNAPSHOT_DAYS = 14;
 
 /** Of each list: what the largest widget shows, and as many again to take the place of ticked rows. */
 export const ROWS_KEPT = 16;
-
-const dueBefore = (open: readonly Item[], day: Day): Item[] => dueBetween(open, '', addDays(day, -1));
 
 /** Latest due day first, and in ledger order within a day. */
 function mostRecentFirst(late: readonly Item[]): Item[] {

@@ -1,8 +1,7 @@
-import { instantAt, MINUTE, startOfDay, type ClockTime, type Day, type Instant } from '../days';
+import { instantAt, startOfDay, type ClockTime, type Day, type Instant } from '../days';
 import { deadlineOf, dueDay, dueTime, type Due } from '../due';
 import { snoozedDue } from '../moving';
-
-const LAST_CALL_LEAD = 15 * MINUTE;
+import { LAST_CALL_NOTICE } from '../nudges/itemNudges';
 
 /** Where Snooze takes an item, and when its one replacement alert rings. The app plans in full when it next runs. */
 export interface SnoozeMove {
@@ -15,7 +14,7 @@ export interface SnoozeMove {
 
 function moveTo(due: Due, workStart: ClockTime): SnoozeMove {
   const [day, time] = [dueDay(due), dueTime(due)];
-  const fireAt = time ? Math.max(deadlineOf(due) - LAST_CALL_LEAD, startOfDay(day)) : instantAt(day, workStart);
+  const fireAt = time ? Math.max(deadlineOf(due) - LAST_CALL_NOTICE, startOfDay(day)) : instantAt(day, workStart);
   return { due, dueDay: day, time, fireAt };
 }
 

@@ -1,5 +1,5 @@
 import { dayOf, type Day, type Instant } from '../days';
-import type { Rings } from '../rings';
+import { RING_OF_LEDGER, type Rings } from '../rings';
 import type { InboxAction } from './inboxFormat';
 import { outcomesOf, type Outcome } from './outcomes';
 import { inWidgetOrder } from './pages';
@@ -44,7 +44,7 @@ function tallyAfter(page: Page, outcomes: readonly Outcome[], day: Day): Tally {
     tally.rings[name].total += 1;
   };
   for (const { item, doneAt, snooze } of outcomes) {
-    const ring = item.direction === 'i_owe' ? 'iOwe' : 'owedToMe';
+    const ring = RING_OF_LEDGER[item.direction];
     const due = snooze?.dueDay ?? item.dueDay;
     countOpen(tally, ring, item.dueDay, day, -1);
     if (doneAt === null) countOpen(tally, ring, due, day, 1);

@@ -1,6 +1,4 @@
 import { lazyView } from '@/components/lazyView';
 
-export { outsideRoutes } from './routes';
-
 export const PendingCaptures = lazyView(() => import('./components/PendingCaptures').then((m) => m.PendingCaptures));
 export const DictateChip = lazyView(() => import('./components/DictateChip').then((m) => m.DictateChip));

@@ -4,4 +4,3 @@ const loadChips = () => import('./components/chips');
 
 export const HandwriteChip = lazyView(() => loadChips().then((m) => m.HandwriteChip));
 export const ScanChip = lazyView(() => loadChips().then((m) => m.ScanChip));
-export { scanRoutes } from './routes';

@@ -3,7 +3,8 @@ import type { Day } from '@/domain/days';
 import { isLate } from '@/domain/ledger';
 import { DIRECTIONS, type Item } from '@/domain/records';
 import type { Words } from '../words';
-import { separator, shortDay } from './dates';
+import { shortDay } from './dates';
+import { separator } from './punctuation';
 
 export interface Answer {
   /** What the question was taken to mean. */

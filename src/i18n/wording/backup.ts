@@ -1,9 +1,8 @@
 import type { BackupFault } from '@/domain/backup/faults';
-import { LIMITS } from '@/domain/limits';
+import { LIMITS, MEGABYTE } from '@/domain/limits';
 import type { Words } from '../words';
 
 const LONGEST_SHOWN_ID = 60;
-const MEGABYTE = 1024 * 1024;
 
 export const BACKUP_MEGABYTES = LIMITS.backupBytes / MEGABYTE;
 

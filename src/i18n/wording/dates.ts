@@ -1,11 +1,7 @@
 import { clockTimeOf, dayOf, daysBetween, weekdayOf, type Day, type Instant } from '@/domain/days';
 import { dueDay, dueTime, type Due } from '@/domain/due';
 import type { Words } from '../words';
-
-export const DOT = ' · ';
-
-/** Between the parts of a line. Beside Arabic-Indic digits a dot would read as a zero. */
-export const separator = ({ arabicDigits }: Words): string => (arabicDigits ? '، ' : DOT);
+import { separator } from './punctuation';
 
 const NEAR_DAYS = new Map([
   [-1, 'calendar.yesterday'],
@@ -18,7 +14,7 @@ function nearDay(words: Words, day: Day, today: Day): string | undefined {
   return key && words.t(key);
 }
 
-const isOtherYear = (day: Day, today: Day): boolean => day.slice(0, 4) !== today.slice(0, 4);
+export const isOtherYear = (day: Day, today: Day): boolean => day.slice(0, 4) !== today.slice(0, 4);
 
 /** "Tomorrow", "Saturday" or "14 Jan". */
 export function shortDay(words: Words, day: Day, today: Day): string {

@@ -4,7 +4,7 @@ import { timingOf, type DraftTone } from '@/domain/followUps';
 import type { Message } from '@/domain/messageLinks';
 import type { Item } from '@/domain/records';
 import type { Words } from '../words';
-import { dayInSentence } from './dates';
+import { dayInSentence, isOtherYear } from './dates';
 
 interface DraftFacts {
   item: Pick<Item, 'title' | 'direction' | 'dueAt'>;
@@ -16,7 +16,7 @@ interface DraftFacts {
 /** "tomorrow at 15:00" or "on Thursday 7 January". A formal message always gives the date. */
 function duePhrase(words: Words, due: Due, today: Day, tone: DraftTone): string {
   const [day, time] = [dueDay(due), dueTime(due)];
-  const date = words.date(day, { weekday: 'long', month: 'long', year: day.slice(0, 4) !== today.slice(0, 4) });
+  const date = words.date(day, { weekday: 'long', month: 'long', year: isOtherYear(day, today) });
   const isNear = tone !== 'formal' && Math.abs(daysBetween(today, day)) <= 1;
   const when = isNear ? dayInSentence(words, day, today) : words.t('followUp.draft.onDate', { date });
   return time ? words.t('followUp.draft.atTime', { when, time: words.digits(time) }) : when;

@@ -2,7 +2,8 @@ import { daysBetween, type Day } from '@/domain/days';
 import { dueDay, dueTime, type Due } from '@/domain/due';
 import type { Direction } from '@/domain/records';
 import type { Words } from '../words';
-import { separator, shortDay } from './dates';
+import { shortDay } from './dates';
+import { separator } from './punctuation';
 
 /** "To Dana" or "From Ahmed"; with no person, the ledger's name. */
 export const partyText = (words: Words, direction: Direction, name: string | undefined): string =>

@@ -1,9 +1,10 @@
 import { briefFor } from '@/domain/brief';
+import { groupBy } from '@/domain/collections';
 import { clockTimeOf, dayOf, daysBetween, HOUR, MINUTE, type Day, type Instant } from '@/domain/days';
 import { dueDay, hasTime, type Due } from '@/domain/due';
+import { dueBy } from '@/domain/dueRanges';
 import { stretchAt, type Interval } from '@/domain/nudges/gaps';
-import { groupBy } from '@/domain/nudges/groupBy';
-import { dueBy, type PlannedNotification } from '@/domain/nudges/notifications';
+import type { PlannedNotification } from '@/domain/nudges/notifications';
 import type { Nudge } from '@/domain/nudges/records';
 import type { Item, Person } from '@/domain/records';
 import type { Words } from '../words';

@@ -1,7 +1,8 @@
-import type { Brief, Wait } from '@/domain/brief';
+import type { Brief } from '@/domain/brief';
 import { clockTimeOf, type Day, type Instant } from '@/domain/days';
 import type { DayMood, DaysAhead } from '@/domain/dayView';
 import type { Interval } from '@/domain/nudges/gaps';
+import type { Wait } from '@/domain/waits';
 import type { Words } from '../words';
 import { dayInSentence } from './dates';
 
@@ -43,7 +44,3 @@ export function daySentences(words: Words, { brief, mood, next, gap, now, today 
 
 export const waitText = ({ t }: Words, { days }: Wait): string =>
   days ? t('common.days', { count: days }) : t('today.sinceToday');
-
-/** "Late · 3". */
-export const countedTitle = ({ t }: Words, title: string, total: number): string =>
-  t('today.counted', { title, total });

@@ -6,9 +6,9 @@ import type { SnapshotWording } from '@/domain/widgets/buildSnapshot';
 import { PLURAL_STEPS } from '@/domain/widgets/countText';
 import type { CountText, Labels, Voice } from '@/domain/widgets/snapshotFormat';
 import type { StringKey, Words } from '../words';
-import { separator } from './dates';
 import { partyText, rowDueText } from './item';
 import { tooLongText } from './outside';
+import { separator } from './punctuation';
 
 const MOST_SPOKEN = 5;
 

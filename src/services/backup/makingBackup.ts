@@ -3,8 +3,8 @@ import type { Db } from '@/data/database';
 import { selectRecords } from '@/data/records';
 import { BACKUP_VERSION } from '@/domain/backup/backup';
 import { BackupError } from '@/domain/backup/faults';
-import { isoTextOf } from '@/domain/backup/isoText';
 import { spellForFile } from '@/domain/backup/recordSchemas';
+import { isoTextOf } from '@/domain/days';
 import { LIMITS } from '@/domain/limits';
 import type { Core } from '../core/types';
 

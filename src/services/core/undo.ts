@@ -1,5 +1,5 @@
 import type { Writer } from '@/data/writer';
-import type { Edit, RecordKind, Records } from '@/domain/recordKinds';
+import { editsOf, netEdits, type Edit, type RecordKind, type Records } from '@/domain/recordKinds';
 import type { Core, Undo } from './types';
 
 type AnyRecord = Records[RecordKind];
@@ -12,10 +12,7 @@ function fieldsThatChanged(before: AnyRecord, after: AnyRecord): Partial<AnyReco
 /** Puts back only the fields that the edits changed, so that anything done since is kept. */
 async function revert(writer: Writer, edits: readonly Edit[]): Promise<void> {
   for (const kind of new Set(edits.map((edit) => edit.kind))) {
-    const overall = new Map<string, Edit>();
-    for (const edit of edits.filter((each) => each.kind === kind)) {
-      overall.set(edit.id, { ...(overall.get(edit.id) ?? edit), after: edit.after });
-    }
+    const overall = netEdits(editsOf(kind, edits));
     const all = [...overall.values()];
     await writer.remove(
       kind,

@@ -13,7 +13,7 @@ import {
   tokenIn,
   UPDATES_PER_POLL,
 } from '@/domain/integrations/telegram';
-import { textAt, valueAt } from '@/domain/integrations/web';
+import { textAt, valueAt } from '@/domain/web/json';
 import type { HttpReply } from '@/platform/http/types';
 import { takeMessages } from './botChat';
 import type { IntegrationNeeds, Receiver } from './types';

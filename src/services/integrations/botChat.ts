@@ -5,7 +5,7 @@ import { dayOf } from '@/domain/days';
 import { openCode, type BotLink } from '@/domain/integrations/botLink';
 import { replyBody, type BotMessage } from '@/domain/integrations/telegram';
 import { directionOf, languageOf, toWesternDigits } from '@/domain/text';
-import { answerMessage } from '@/i18n/wording/integrations';
+import { answerMessage } from '@/i18n/wording/bot';
 import { wordsFor, type StringKey } from '@/i18n/words';
 import type { Core } from '../core/types';
 import { wordsIn } from '../core/words';

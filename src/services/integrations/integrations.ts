@@ -1,6 +1,7 @@
 import { deleteFailed, requeueFailed, type Lane } from '@/data/deliveries';
 import { findLiveWebhooks } from '@/data/integrations';
 import type { Instant } from '@/domain/days';
+import { takingTurns } from '../core/turns';
 import { createBot, type Bot } from './bot';
 import { sendDue } from './queue';
 import type { IntegrationNeeds } from './types';
@@ -39,7 +40,7 @@ export function createIntegrations(needs: IntegrationNeeds): Integrations {
   }
 
   // One run at a time. Every call that comes meanwhile shares the next one.
-  let lastRun: Promise<unknown> = Promise.resolve();
+  const inTurn = takingTurns();
   let nextRun: Promise<Instant | null> | null = null;
 
   return {
@@ -48,11 +49,10 @@ export function createIntegrations(needs: IntegrationNeeds): Integrations {
     sendAgain: (lane) => core.write('app', ({ db, now }) => requeueFailed(db, lane, now)),
     discardFailed: (lane) => core.write('app', ({ db }) => deleteFailed(db, lane)),
     run() {
-      nextRun ??= lastRun.then(() => {
+      nextRun ??= inTurn(() => {
         nextRun = null;
         return runOnce();
       });
-      lastRun = nextRun.catch(() => undefined);
       return nextRun;
     },
   };

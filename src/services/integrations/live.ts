@@ -4,6 +4,7 @@ import { MINUTE } from '@/domain/days';
 import { http } from '@/platform/http/adapter';
 import { randomBytes } from '@/platform/random';
 import { core } from '../core/live';
+import { changesDevice, changesRecords } from '../core/news';
 import type { News } from '../core/types';
 import type { Integrations } from './integrations';
 
@@ -36,9 +37,7 @@ async function run(): Promise<void> {
 export const runIntegrationsSoon = (): void => runIn(0);
 
 const matters = (news: News): boolean =>
-  news.type === 'wake' ||
-  (news.type === 'device' && news.changed.proUnlocked === true) ||
-  (news.type === 'records' && news.edits.some(({ kind }) => kind === 'item'));
+  news.type === 'wake' || changesDevice(news, 'proUnlocked') || changesRecords(news, 'item');
 
 export function startIntegrations(): void {
   if (!started) core.follow(matters, run);

@@ -2,8 +2,8 @@ import { findLiveWebhooks, lateSweptTo, queueCalls } from '@/data/integrations';
 import { findRecords } from '@/data/records';
 import type { Writer } from '@/data/writer';
 import { happeningsIn, payloadOf, type Happening } from '@/domain/integrations/itemEvents';
+import type { Webhook } from '@/domain/integrations/webhooks';
 import { editsOf } from '@/domain/recordKinds';
-import type { Webhook } from '@/domain/webhooks';
 import type { Origin } from '../core/types';
 
 /** These repeat or take back changes that were reported where they were made. */

@@ -11,7 +11,7 @@ import {
 import type { Db } from '@/data/database';
 import type { Instant } from '@/domain/days';
 import { hasRetriesLeft, LONGEST_WAIT, NO_ANSWER, waitAfter, type Delivery } from '@/domain/integrations/deliveries';
-import { isSuccess } from '@/domain/integrations/web';
+import { isSuccess } from '@/domain/web/https';
 import type { HttpReply } from '@/platform/http/types';
 import type { IntegrationNeeds, Receiver } from './types';
 

@@ -1,6 +1,6 @@
 import { Webhook } from 'standardwebhooks';
 import { HOUR, MINUTE } from '@/domain/days';
-import { ITEM_EVENTS } from '@/domain/webhooks';
+import { ITEM_EVENTS } from '@/domain/integrations/webhooks';
 import { at, moveTo, ZONES } from '@/testing/clock';
 import { standInNetwork, startProDevice } from '@/testing/network';
 import { anItem } from '@/testing/records';

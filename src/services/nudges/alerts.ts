@@ -1,7 +1,7 @@
+import { byId } from '@/domain/collections';
 import type { Instant } from '@/domain/days';
 import type { Interval } from '@/domain/nudges/gaps';
 import type { PlannedNotification } from '@/domain/nudges/notifications';
-import type { Item } from '@/domain/records';
 import { alertText } from '@/i18n/wording/nudges';
 import type { Words } from '@/i18n/words';
 import { ITEM_CATEGORY, type Alert, type AlertLabels } from '@/platform/scheduler/types';
@@ -14,9 +14,7 @@ export function alertsFor(
   free: readonly Interval[],
 ): Alert[] {
   const { open, people, device } = state;
-  const items = new Map<string, Item>();
-  for (const item of open) items.set(item.id, item);
-  const facts = { words: wordsIn(state), open, items, people, free, hidden: device.hideInAlerts };
+  const facts = { words: wordsIn(state), open, items: byId(open), people, free, hidden: device.hideInAlerts };
 
   return notifications.map((notification) => {
     const { id, fireAt, kind, itemIds, silent, nudges } = notification;

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { findNudges } from '@/data/nudges';
+import { groupBy } from '@/domain/collections';
 import { addDays, clockTime, dayOf, daysFrom, MINUTE } from '@/domain/days';
 import { deadlineOf, dueDay, makeDue } from '@/domain/due';
-import { groupBy } from '@/domain/nudges/groupBy';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { isWorkingDay } from '@/domain/workingTime';
 import { at, SEEDED } from '@/testing/clock';

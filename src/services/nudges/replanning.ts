@@ -7,6 +7,7 @@ import type { Nudge } from '@/domain/nudges/records';
 import type { Words } from '@/i18n/words';
 import type { Calendar } from '@/platform/calendar/types';
 import type { Permission, Scheduler } from '@/platform/scheduler/types';
+import { changesDevice, changesRecords } from '../core/news';
 import type { Core, News } from '../core/types';
 import { wordsIn } from '../core/words';
 import { alertLabels, alertsFor } from './alerts';
@@ -18,11 +19,10 @@ export interface NudgePlatform {
   calendar: Calendar;
 }
 
-function changesThePlan(news: News): boolean {
-  if (news.type === 'device') return 'ringEnabled' in news.changed || 'hideInAlerts' in news.changed;
-  if (news.type !== 'records') return news.type === 'wake';
-  return news.edits.some(({ kind }) => kind === 'item' || kind === 'person' || kind === 'setting');
-}
+const changesThePlan = (news: News): boolean =>
+  news.type === 'wake' ||
+  changesRecords(news, 'item', 'person', 'setting') ||
+  changesDevice(news, 'ringEnabled', 'hideInAlerts');
 
 /** Imports and taps write nudges too. */
 const outdatesStored = (news: News): boolean =>

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { IncomingShares } from '@/platform/shares/types';
+import { opensApp } from '../core/news';
 import type { Core } from '../core/types';
 import { openLink } from '../links';
 import { addPendingCapture, CaptureTooLong } from './pendingCaptures';
@@ -27,9 +28,6 @@ async function take(core: Core, shares: IncomingShares): Promise<void> {
 
 /** Stores shared text as a pending capture, then opens Capture on it. */
 export function receiveShares(core: Core, shares: IncomingShares): void {
-  core.follow(
-    (news) => news.type === 'wake' && (news.reason === 'launch' || news.reason === 'resume'),
-    () => take(core, shares),
-  );
+  core.follow(opensApp, () => take(core, shares));
   shares.onArrival(() => void core.wake('resume'));
 }

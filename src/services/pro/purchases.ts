@@ -1,4 +1,5 @@
 import type { Billing, PurchaseOutcome } from '@/platform/billing/types';
+import { opensApp } from '../core/news';
 import type { Core } from '../core/types';
 
 export type StoreOutcome = PurchaseOutcome | 'restored' | 'nothingToRestore' | 'unreachable';
@@ -49,7 +50,7 @@ export function createPurchases(core: Core, billing: Billing): Purchases {
       if (following) return;
       following = true;
       billing.onChange(() => void refresh());
-      core.follow((news) => news.type === 'wake' && (news.reason === 'launch' || news.reason === 'resume'), refresh);
+      core.follow(opensApp, refresh);
     },
   };
 }

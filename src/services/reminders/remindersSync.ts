@@ -1,6 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { localValue } from '@/data/localValues';
 import type { Reminders } from '@/platform/reminders/types';
+import { changesDevice, changesRecords } from '../core/news';
+import { takingTurns } from '../core/turns';
 import type { Core, News } from '../core/types';
 import { mirrorMemory, mirrorReminders } from './mirror';
 
@@ -19,14 +21,12 @@ export interface RemindersSync {
 
 const isOn = localValue('reminders-on', false);
 
-export function concernsReminders(news: News): boolean {
-  if (news.type === 'records') return news.edits.some(({ kind }) => kind === 'item' || kind === 'person');
-  return news.type === 'wake' || (news.type === 'device' && 'proUnlocked' in news.changed);
-}
+export const concernsReminders = (news: News): boolean =>
+  news.type === 'wake' || changesRecords(news, 'item', 'person') || changesDevice(news, 'proUnlocked');
 
 export function createRemindersSync(core: Core, reminders: Reminders): RemindersSync {
   const status = createStore<RemindersStatus>(() => ({ on: false, trouble: null }));
-  let lastRun = Promise.resolve();
+  const inTurn = takingTurns();
 
   async function runOnce(): Promise<RemindersStatus['trouble']> {
     const on = await core.read(isOn.read);
@@ -38,10 +38,10 @@ export function createRemindersSync(core: Core, reminders: Reminders): Reminders
   }
 
   const run = (): Promise<void> =>
-    (lastRun = lastRun.then(runOnce).then(
+    inTurn(runOnce).then(
       (trouble) => status.setState({ trouble }),
       () => status.setState({ trouble: 'failed' }),
-    ));
+    );
 
   return {
     status,

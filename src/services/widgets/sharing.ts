@@ -1,5 +1,6 @@
 import type { Snapshot } from '@/domain/widgets/snapshotFormat';
 import type { SharedFolder } from '@/platform/sharedFolder/types';
+import { changesDevice } from '../core/news';
 import type { Core, News } from '../core/types';
 import type { PlanStore } from '../nudges/planStore';
 import { applyInbox } from './inbox';
@@ -11,8 +12,7 @@ export const snapshotJson = (snapshot: Snapshot): string =>
   JSON.stringify(snapshot).replace(/\\\\|\\ud[89a-f]../g, (escape) => (escape === '\\\\' ? escape : '\ufffd'));
 
 /** Changes to items, people and settings arrive as a new plan, so that rows and alerts always agree. */
-const changesSnapshot = (news: News): boolean =>
-  news.type === 'plan' || (news.type === 'device' && 'hideInWidgets' in news.changed);
+const changesSnapshot = (news: News): boolean => news.type === 'plan' || changesDevice(news, 'hideInWidgets');
 
 /** The order of the three steps means that stopping between any two loses nothing and repeats nothing. */
 async function publish(core: Core, plan: PlanStore, folder: SharedFolder): Promise<void> {

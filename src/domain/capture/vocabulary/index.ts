@@ -5,20 +5,7 @@ import { LINKS as arabicLinks } from './ar/links';
 import { NUMBERS as arabicNumbers } from './ar/numbers';
 import { PARTIES as arabicParties } from './ar/parties';
 import { TONE as arabicTone } from './ar/tone';
-import { CALENDAR } from './en/calendar';
-import { CLOCK } from './en/clock';
-import { LINKS } from './en/links';
-import { NUMBERS } from './en/numbers';
-import { PARTIES } from './en/parties';
-import { TONE } from './en/tone';
-
-const ENGLISH = { calendar: CALENDAR, clock: CLOCK, links: LINKS, numbers: NUMBERS, parties: PARTIES, tone: TONE };
-type English = typeof ENGLISH;
-
-/** Every language fills the same classes: a pattern each, or a pattern for each meaning. */
-export type Vocabulary<Topic extends keyof English> = {
-  [Class in keyof English[Topic]]: English[Topic][Class] extends string ? string : Record<string, string>;
-};
+import { ENGLISH, type Vocabulary } from './classes';
 
 type Compiled<Classes> = { [Class in keyof Classes]: Phrases<Classes[Class] extends string ? true : string> };
 

@@ -5,8 +5,9 @@ import { Span, Text } from '@/components/Text';
 import type { ParsedPromise } from '@/domain/capture';
 import { makeDue } from '@/domain/due';
 import { useCore } from '@/hooks/useCore';
-import { separator, fullDue } from '@/i18n/wording/dates';
+import { fullDue } from '@/i18n/wording/dates';
 import { partyText } from '@/i18n/wording/item';
+import { separator } from '@/i18n/wording/punctuation';
 import { DIRECTION_HUE } from '@/theme/colors';
 
 export function Proposal({ promise }: { promise: ParsedPromise }): ReactElement {

@@ -5,8 +5,8 @@ import { Banner } from '@/components/Banner';
 import { RowGroup } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
-import { separator } from '@/i18n/wording/dates';
 import { statusText } from '@/i18n/wording/deliveries';
+import { separator } from '@/i18n/wording/punctuation';
 import type { Backlog as Calls, Lane } from '@/services/integrations/integrations';
 import { useIntegrationChanges } from '../hooks/useIntegrations';
 

@@ -6,7 +6,7 @@ import { FieldError } from '@/components/Field';
 import { SwitchRow } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { ITEM_EVENTS, type ItemEvent } from '@/domain/webhooks';
+import { ITEM_EVENTS, type ItemEvent } from '@/domain/integrations/webhooks';
 import { CodeField } from '@/features/pro';
 import type { WebhookForm } from '@/services/integrations/webhooks';
 import type { WebhookEditor } from '../hooks/useWebhookEditor';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useWords } from '@/components/Appearance';
 import { showNotice } from '@/components/notices';
-import { ITEM_EVENTS, type Webhook } from '@/domain/webhooks';
+import { ITEM_EVENTS, type Webhook } from '@/domain/integrations/webhooks';
 import { usePro } from '@/features/pro';
 import type { WebhookFault, WebhookForm, WebhookReport } from '@/services/integrations/webhooks';
 import { useIntegrationChanges } from './useIntegrations';

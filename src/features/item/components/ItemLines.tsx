@@ -6,7 +6,7 @@ import { useWords } from '@/components/Appearance';
 import { Icon } from '@/components/Icon';
 import { Span, Text } from '@/components/Text';
 import type { Item } from '@/domain/records';
-import { separator } from '@/i18n/wording/dates';
+import { separator } from '@/i18n/wording/punctuation';
 import { useTextScale } from '@/platform/display/adapter';
 import { DIRECTION_HUE } from '@/theme/colors';
 import { space } from '@/theme/metrics';

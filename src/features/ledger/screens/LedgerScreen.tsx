@@ -15,7 +15,7 @@ import { SearchField } from '@/components/SearchField';
 import { Segmented } from '@/components/Segmented';
 import { SECTIONS } from '@/domain/ledger';
 import { DIRECTIONS } from '@/domain/records';
-import { countedTitle } from '@/i18n/wording/today';
+import { countedTitle } from '@/i18n/wording/punctuation';
 import { DIRECTION_HUE } from '@/theme/colors';
 import { ADD_BUTTON_CLEARANCE, space } from '@/theme/metrics';
 import { SwipeRow } from '../components/SwipeRow';

@@ -1,6 +1,6 @@
 import { useWords } from '@/components/Appearance';
 import { showNotice } from '@/components/notices';
-import { LIMITS } from '@/domain/limits';
+import { LIMITS, MEGABYTE } from '@/domain/limits';
 import { NoteError, type NoteProblem } from '@/domain/notes/problems';
 import { useAttempt } from '@/hooks/useAttempt';
 import type { Words } from '@/i18n/words';
@@ -10,7 +10,7 @@ import { core } from '@/services/core/live';
 export const loadPdfs = (): Promise<typeof import('@/services/notes/pdfs')> => import('@/services/notes/pdfs');
 
 export const problemText = ({ t }: Words, problem: NoteProblem): string =>
-  t(`notes.problems.${problem}`, { depth: LIMITS.folderDepth, megabytes: LIMITS.pdfBytes / 2 ** 20 });
+  t(`notes.problems.${problem}`, { depth: LIMITS.folderDepth, megabytes: LIMITS.pdfBytes / MEGABYTE });
 
 interface NoteTask {
   busy: boolean;

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useWords } from '@/components/Appearance';
 import { Avatar } from '@/components/Avatar';
 import { Row } from '@/components/Row';
-import type { Wait } from '@/domain/brief';
+import type { Wait } from '@/domain/waits';
 import { useCore } from '@/hooks/useCore';
 import { waitText } from '@/i18n/wording/today';
 

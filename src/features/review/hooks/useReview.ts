@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import type { Wait } from '@/domain/brief';
 import type { Day } from '@/domain/days';
-import { longestWaits, REVIEW_WEEKS, reviewWeeks, type WeekReview } from '@/domain/review';
+import { REVIEW_WEEKS, reviewWeeks, type WeekReview } from '@/domain/review';
+import { longestWaits, type Wait } from '@/domain/waits';
 import { useCore } from '@/hooks/useCore';
 import { useStored } from '@/hooks/useStored';
 import { core } from '@/services/core/live';

@@ -7,9 +7,8 @@ import { Card, RowGroup, SectionTitle } from '@/components/Card';
 import { Chip, Chips } from '@/components/Chip';
 import { showNotice } from '@/components/notices';
 import { TimeRow } from '@/components/TimeRow';
+import { WEEKDAYS } from '@/domain/workingTime';
 import { useSettings } from '@/hooks/useSettings';
-
-const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
 export function WeekSettings(): ReactElement {
   const { t, weekday } = useWords();

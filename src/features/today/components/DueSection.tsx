@@ -3,7 +3,7 @@ import { useWords } from '@/components/Appearance';
 import { Button } from '@/components/Button';
 import { RowGroup, SectionTitle } from '@/components/Card';
 import type { Item } from '@/domain/records';
-import { countedTitle } from '@/i18n/wording/today';
+import { countedTitle } from '@/i18n/wording/punctuation';
 import { BriefRow } from './BriefRow';
 
 const ROWS_PER_PRESS = 20;

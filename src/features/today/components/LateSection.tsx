@@ -6,7 +6,7 @@ import { RowGroup, SectionTitle } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { lateThatMatterMost } from '@/domain/dayView';
 import type { Item } from '@/domain/records';
-import { countedTitle } from '@/i18n/wording/today';
+import { countedTitle } from '@/i18n/wording/punctuation';
 import { BriefRow } from './BriefRow';
 
 export function LateSection({ late }: { late: Item[] }): ReactElement | null {

@@ -5,7 +5,7 @@ import { Avatar } from '@/components/Avatar';
 import { RowGroup, SectionTitle } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { Row } from '@/components/Row';
-import { isAwaited, oldestAwaited, type Wait } from '@/domain/brief';
+import { isAwaited, oldestAwaited, type Wait } from '@/domain/waits';
 import { useCore } from '@/hooks/useCore';
 import { waitText } from '@/i18n/wording/today';
 

@@ -9,7 +9,7 @@ import { inLedgerOrder } from '@/domain/ledger';
 import { isInRing, RING_NAMES } from '@/domain/rings';
 import { ItemRow } from '@/features/item';
 import { useCore } from '@/hooks/useCore';
-import { countedTitle } from '@/i18n/wording/today';
+import { countedTitle } from '@/i18n/wording/punctuation';
 import { RING_HUES } from '@/theme/colors';
 import { BriefRow } from '../components/BriefRow';
 

@@ -1,7 +1,7 @@
 'use no memo';
 
 import type { ReactElement } from 'react';
-import { DOT } from '@/i18n/wording/dates';
+import { DOT } from '@/i18n/wording/punctuation';
 import { space } from '@/theme/metrics';
 import { countLines, opensToday, type Showing } from './headings';
 import { forHeading } from './look';

@@ -3,7 +3,7 @@
 import type { ReactElement } from 'react';
 import { space, TOUCH } from '@/theme/metrics';
 import { isAllClear, NarrowHeading, opensToday, WideHeading, type Showing } from './headings';
-import { forHeading, type Look, type Size } from './look';
+import { forHeading, type Look, type Footprint } from './look';
 import { Down, Gap, opens, Picture, Surface, Words } from './parts';
 import { checkedCircle } from './pictures';
 import { leastRowHeight, PromiseRow } from './PromiseRow';
@@ -13,7 +13,7 @@ const MOST_ROWS = 10;
 const NARROW_HEADING = { least: 64, most: 108 };
 const CENTRED = { alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.md } as const;
 
-type Props = Showing & Size;
+type Props = Showing & Footprint;
 
 /** As many rows as fit, spread a little to use what is left. */
 function rowsIn({ look, view, width }: Props, room: number): ReactElement[] {
@@ -24,7 +24,7 @@ function rowsIn({ look, view, width }: Props, room: number): ReactElement[] {
   return view.rows.slice(0, count).map((row) => <PromiseRow key={row.id} {...{ look, row, height, narrow }} />);
 }
 
-function AllClear({ height, ...showing }: Showing & Size): ReactElement {
+function AllClear({ height, ...showing }: Showing & Footprint): ReactElement {
   const { look, view, captions } = showing;
   const { labels, links } = look.snapshot;
   const next = view.rows[0]?.due;

@@ -3,7 +3,7 @@
 import type { ReactElement } from 'react';
 import { FlexWidget, type ClickActionProps } from 'react-native-android-widget';
 import type { ViewRow } from '@/domain/widgets/view';
-import { DOT } from '@/i18n/wording/dates';
+import { DOT } from '@/i18n/wording/punctuation';
 import { DIRECTION_HUE } from '@/theme/colors';
 import { space, TOUCH } from '@/theme/metrics';
 import { LINE, type Look } from './look';

@@ -6,9 +6,9 @@ import { RING_NAMES } from '@/domain/rings';
 import { countText, figure } from '@/domain/widgets/countText';
 import type { Snapshot } from '@/domain/widgets/snapshotFormat';
 import type { WidgetView } from '@/domain/widgets/view';
-import { DOT } from '@/i18n/wording/dates';
+import { DOT } from '@/i18n/wording/punctuation';
 import { space, TOUCH } from '@/theme/metrics';
-import type { Look, Size } from './look';
+import type { Look, Footprint } from './look';
 import { Across, Down, FILL, Gap, opens, Picture, Pill, Shrinking, trimmed, Words } from './parts';
 import { plusCircle, ringsPicture } from './pictures';
 
@@ -71,7 +71,7 @@ export function WideHeading(showing: Showing): ReactElement {
   );
 }
 
-export function NarrowHeading({ width, height, ...showing }: Showing & Size): ReactElement {
+export function NarrowHeading({ width, height, ...showing }: Showing & Footprint): ReactElement {
   const { look, view, captions } = showing;
   const { colors, snapshot } = look;
   const roomy = height >= ROOMY_HEADING;

@@ -9,7 +9,7 @@ export interface Look {
   textScale: number;
 }
 
-export interface Size {
+export interface Footprint {
   width: number;
   height: number;
 }

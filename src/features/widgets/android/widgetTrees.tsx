@@ -7,12 +7,12 @@ import type { WidgetContent } from '@/services/widgets/drawnWidgets';
 import { DARK, LIGHT, type ColorRoles } from '@/theme/colors';
 import { CountsWidget } from './CountsWidget';
 import { ListWidget, MessageWidget } from './ListWidget';
-import type { Size } from './look';
+import type { Footprint } from './look';
 
 /** A widget cannot scroll, and past this a medium one has room for a single row. */
 const MOST_TEXT_SCALE = 1.6;
 
-export interface Placement extends Size {
+export interface Placement extends Footprint {
   widgetName: string;
   scope?: Scope;
   textScale: number;

@@ -1,4 +1,4 @@
-import type { Vocabulary } from '..';
+import type { Vocabulary } from '../classes';
 
 const TOMORROW = '(غدا|*غد|الغد|*بكرة|*بكرا|*باجر|*باكر|*باچر|*بكري|بجرة|بوكرا)';
 const YESTERDAY = '(*أمس|الأمس|*امبارح|*مبارح|البارحة|البارح|مبيرح|امبيرح)';

@@ -1,4 +1,4 @@
-import type { Vocabulary } from '..';
+import type { Vocabulary } from '../classes';
 
 const AROUND = '(بعد|قبل|عقب|وقت|عند|مع|على|حزة|حوالي|بحلول) (صلاة|أذان)?';
 const NOON = '(الظهر|الضهر|الظهيرة)';

@@ -1,4 +1,4 @@
-import type { Vocabulary } from '..';
+import type { Vocabulary } from '../classes';
 
 export const LINKS: Vocabulary<'links'> = {
   determiner: 'ال',

@@ -1,4 +1,4 @@
-import type { Vocabulary } from '..';
+import type { Vocabulary } from '../classes';
 
 const TEN = '(عشر|عشرة)';
 

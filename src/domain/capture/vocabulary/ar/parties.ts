@@ -1,4 +1,4 @@
-import type { Vocabulary } from '..';
+import type { Vocabulary } from '../classes';
 
 /** Each word with and without the article. */
 const eitherWay = (words: string): string => words.replace(/[^|\s]+/g, '$&|ال$&');

@@ -1,4 +1,4 @@
-import type { Vocabulary } from '..';
+import type { Vocabulary } from '../classes';
 
 const EASE = '(راحتك|راحته|راحتها|راحتي|راحتهم|راحتو|مهلك|مهله|مهلها|مهلي|مهلو|مهل)';
 

@@ -2,8 +2,8 @@ import type { Ledgers, Question } from '@/domain/assistant/question';
 import { MOST_MESSAGE_LENGTH } from '@/domain/integrations/telegram';
 import type { Words } from '../words';
 import { answerTo } from './assistant';
-import { separator } from './dates';
 import { partyText, rowDueText } from './item';
+import { separator } from './punctuation';
 
 const MOST_LINES = 30;
 const ROOM_FOR_ENDING = 100;

@@ -1,0 +1,4 @@
+/** The link that opens a route's path, such as `today`, from outside the app. */
+export const appLink = (path: string): string => `promises://${path}`;
+
+export const itemPath = (id: string): string => `item/${encodeURIComponent(id)}`;

@@ -1,3 +1,0 @@
-import type { Route } from '@/components/routes';
-
-export const outsideRoutes: Route[] = [];
