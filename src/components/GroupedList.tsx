@@ -1,33 +1,45 @@
-import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Tone } from '@/theme/colors';
 import { space } from '@/theme/metrics';
 import { ListCell, SectionTitle } from './Card';
 
 interface Props<T> {
   /** Empty groups are left out. */
-  groups: { title?: string; rows: readonly T[] }[];
+  groups: { title?: string; tone?: Tone; rows: readonly T[] }[];
+  /** A row that scrolls away is handed another record, so it should keep no state of its own and take no key. */
   renderRow: (row: T) => ReactElement;
+  /** What is being listed, such as a search. When it changes, the list goes back to its top. */
+  subject?: string;
   header?: ReactNode;
   footer?: ReactElement | null;
   onEndReached?: () => void;
 }
 
-type Line<T> = { key: string } & ({ title: string } | { row: T; first: boolean; last: boolean });
+type Line<T> = { key: string } & ({ title: string; tone?: Tone } | { row: T; first: boolean; last: boolean });
 
-const LINES_PER_STEP = 24;
+/** About two rows beyond each edge. Each one more is drawn again on every search keystroke. */
+const DRAW_DISTANCE = 100;
+/** Fills the first screen in two or three measurings, not one for each pair of rows. */
+const FIRST_DRAW = { initialDrawBatchSize: 12 };
 
 /** Any number of rows on titled cards, for a `Screen` that does not scroll by itself. */
 export function GroupedList<T extends { id: string }>({
   groups,
   renderRow,
+  subject,
   header,
   footer,
   onEndReached,
 }: Props<T>): ReactElement {
-  const lines = groups.flatMap(({ title, rows }, group): Line<T>[] => [
-    ...(title && rows.length ? [{ key: `${group}`, title }] : []),
+  const list = useRef<FlashListRef<Line<T>>>(null);
+  useLayoutEffect(() => {
+    if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToTop();
+  }, [subject]);
+
+  const lines = groups.flatMap(({ title, tone, rows }, group): Line<T>[] => [
+    ...(title && rows.length ? [{ key: `${group}`, title, tone }] : []),
     ...rows.map((row, index) => ({
       key: `${group} ${row.id}`,
       row,
@@ -35,25 +47,20 @@ export function GroupedList<T extends { id: string }>({
       last: index === rows.length - 1,
     })),
   ]);
-  // On the web a covered list measures its rows as flat and draws all that it holds, so it is handed them in steps.
-  const [reach, setReach] = useState(LINES_PER_STEP);
-  const focused = useIsFocused();
-  const reachFurther = (): void => {
-    if (!focused) return;
-    setReach(Math.min(reach, lines.length) + LINES_PER_STEP);
-    if (reach >= lines.length) onEndReached?.();
-  };
   return (
     <FlashList
-      data={lines.slice(0, reach)}
+      ref={list}
+      data={lines}
       keyExtractor={({ key }) => key}
       getItemType={(line) => ('row' in line ? 'row' : 'title')}
+      drawDistance={DRAW_DISTANCE}
+      overrideProps={FIRST_DRAW}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListFooterComponent={footer}
-      onEndReached={reachFurther}
+      onEndReached={onEndReached}
       renderItem={({ item: line }) =>
         'row' in line ? (
           <ListCell first={line.first} last={line.last}>
@@ -61,7 +68,7 @@ export function GroupedList<T extends { id: string }>({
           </ListCell>
         ) : (
           <View style={styles.title}>
-            <SectionTitle>{line.title}</SectionTitle>
+            <SectionTitle tone={line.tone}>{line.title}</SectionTitle>
           </View>
         )
       }

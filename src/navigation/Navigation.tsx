@@ -11,8 +11,10 @@ import { useColors, useWords } from '@/components/Appearance';
 import { WelcomeScreen } from '@/features/capture';
 import { useCore } from '@/hooks/useCore';
 import { wantedLink } from '@/services/links';
+import { COVERING_OPTIONS } from './covering';
 import { linking } from './linking';
 import { preloadScreens } from './preload';
+import { sceneLayout } from './Scene';
 import { STACK_ROUTES } from './stackRoutes';
 import { Tabs } from './Tabs';
 
@@ -52,7 +54,7 @@ export function Navigation(): ReactElement {
         setTimeout(preloadScreens, PRELOAD_DELAY_MS);
       }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={sceneLayout} screenOptions={{ headerShown: false, ...COVERING_OPTIONS }}>
         {welcomed ? (
           <Stack.Screen name="Tabs" component={Tabs} />
         ) : (

@@ -5,13 +5,18 @@ import { NotesScreen } from '@/features/notes';
 import { PeopleScreen } from '@/features/people';
 import { SettingsScreen } from '@/features/settings';
 import { TodayScreen } from '@/features/today';
+import { sceneLayout } from './Scene';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
 
 export function Tabs(): ReactElement {
   return (
-    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      screenLayout={sceneLayout}
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
       <Tab.Screen name="Today" component={TodayScreen} />
       <Tab.Screen name="Ledger" component={LedgerScreen} />
       <Tab.Screen name="People" component={PeopleScreen} />

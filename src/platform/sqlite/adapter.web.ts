@@ -5,6 +5,12 @@ import type { SqlConnection } from './types';
 /** Long enough for the page being reloaded to let go. */
 const LOCK_WAIT_MS = 1500;
 
+// A browser has no shared memory for SQLite, so its log works only under an exclusive lock. As with the browser's own
+// storage, a commit reaches the system but does not wait for the disk. Each start reads the log, so it is kept short.
+const SET_UP = `
+PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL;
+PRAGMA wal_autocheckpoint = 256; PRAGMA journal_size_limit = 2000000`;
+
 const holdUntilClosed = (name: string): Promise<void> =>
   new Promise((resolve, reject) => {
     navigator.locks
@@ -18,7 +24,6 @@ const holdUntilClosed = (name: string): Promise<void> =>
 export async function openSqlite(name: string): Promise<SqlConnection> {
   await holdUntilClosed(name);
   const connection = await connect(name);
-  // This tab is the only user, so the page cache and the journal file can be kept between transactions.
-  await connection.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = TRUNCATE');
+  await connection.exec(SET_UP);
   return connection;
 }

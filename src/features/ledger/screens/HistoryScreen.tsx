@@ -25,6 +25,7 @@ export function HistoryScreen(): ReactElement {
     <Screen title={t('ledger.history')} scrolls={false}>
       <SearchField label={t('ledger.searchHistory')} value={search} onChangeText={setSearch} />
       <GroupedList
+        subject={search}
         groups={[{ rows: items }]}
         renderRow={(item) => <ItemRow item={item} />}
         footer={footer()}

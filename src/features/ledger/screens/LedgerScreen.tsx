@@ -61,12 +61,13 @@ export function LedgerScreen(): ReactElement {
           />
         </View>
         <GroupedList
-          key={direction}
+          subject={`${direction} ${query}`}
           groups={SECTIONS.map((section) => ({
             title: countedTitle(words, t(`item.section.${section}`), sections[section].length),
+            tone: section === 'late' ? 'late' : undefined,
             rows: sections[section],
           }))}
-          renderRow={(item) => <SwipeRow key={item.id} item={item} />}
+          renderRow={(item) => <SwipeRow item={item} />}
           footer={
             <View style={styles.end}>
               {!countOf(direction) && (
