@@ -4,6 +4,9 @@ import { core } from '@/services/core/live';
 import type { Undo } from '@/services/core/types';
 import { wordsIn } from '@/services/core/words';
 
+/** Most changes are over sooner, and a spinner would only flicker and hold them up. */
+const BUSY_AFTER_MS = 150;
+
 /** Runs a change, and tells the user if it fails. Resolves to whether it worked. */
 export async function attempt(change: () => Promise<unknown>, failureMessage?: string): Promise<boolean> {
   try {
@@ -31,8 +34,9 @@ export function useAttempt(): { busy: boolean; run: typeof attempt } {
   const run: typeof attempt = async (change, failureMessage) => {
     if (running.current) return false;
     running.current = true;
-    setBusy(true);
+    const slow = setTimeout(() => setBusy(true), BUSY_AFTER_MS);
     const worked = await attempt(change, failureMessage);
+    clearTimeout(slow);
     running.current = false;
     setBusy(false);
     return worked;

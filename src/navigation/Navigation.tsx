@@ -13,13 +13,9 @@ import { useCore } from '@/hooks/useCore';
 import { wantedLink } from '@/services/links';
 import { COVERING_OPTIONS } from './covering';
 import { linking } from './linking';
-import { preloadScreens } from './preload';
 import { sceneLayout } from './Scene';
 import { STACK_ROUTES } from './stackRoutes';
 import { Tabs } from './Tabs';
-
-/** Lets the first screen draw before more code is run. */
-const PRELOAD_DELAY_MS = 300;
 
 const Stack = createNativeStackNavigator();
 const container = createNavigationContainerRef();
@@ -49,10 +45,7 @@ export function Navigation(): ReactElement {
       direction={rightToLeft ? 'rtl' : 'ltr'}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}
       documentTitle={{ formatter: () => t('common.appName') }}
-      onReady={() => {
-        setReady(true);
-        setTimeout(preloadScreens, PRELOAD_DELAY_MS);
-      }}
+      onReady={() => setReady(true)}
     >
       <Stack.Navigator screenLayout={sceneLayout} screenOptions={{ headerShown: false, ...COVERING_OPTIONS }}>
         {welcomed ? (

@@ -29,7 +29,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               role="tab"
               label={label}
               aria-selected={index === state.index}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => navigation.navigate(name, route.params)}
               style={styles.tab}
             >
               <Icon glyph={GLYPHS[name]} size={23} tone={tone} />

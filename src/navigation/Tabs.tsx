@@ -7,15 +7,17 @@ import { SettingsScreen } from '@/features/settings';
 import { TodayScreen } from '@/features/today';
 import { sceneLayout } from './Scene';
 import { TabBar } from './TabBar';
+import { useWarmTabs } from './useWarmTabs';
 
 const Tab = createBottomTabNavigator();
 
 export function Tabs(): ReactElement {
+  const warm = useWarmTabs();
   return (
     <Tab.Navigator
       screenLayout={sceneLayout}
       tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false }}
+      screenOptions={({ route }) => ({ headerShown: false, lazy: !warm.includes(route.name) })}
     >
       <Tab.Screen name="Today" component={TodayScreen} />
       <Tab.Screen name="Ledger" component={LedgerScreen} />

@@ -1,3 +1,4 @@
+import { remembering } from '../../collections';
 import { longest } from '../grammar/terms';
 import { tokenise, tokensOf, type Token } from '../grammar/tokens';
 import { startsAt } from '../grammar/phrases';
@@ -28,6 +29,8 @@ function keysOf(name: string): { exact: string; partial: string[] } {
   return { exact, partial };
 }
 
+const knownKeysOf = remembering(keysOf);
+
 /** Build it once per change of people. */
 export function indexPeople(people: Iterable<StoredPerson>): PeopleIndex {
   const index = new Map<string, { exact: StoredPerson[]; partial: StoredPerson[] }>();
@@ -37,7 +40,7 @@ export function indexPeople(people: Iterable<StoredPerson>): PeopleIndex {
     return entry;
   };
   for (const { id, name } of people) {
-    const { exact, partial } = keysOf(name);
+    const { exact, partial } = knownKeysOf(name);
     if (exact) entryFor(exact).exact.push({ id, name });
     for (const key of partial) entryFor(key).partial.push({ id, name });
   }

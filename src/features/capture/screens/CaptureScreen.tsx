@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { useWords } from '@/components/Appearance';
 import { Chips } from '@/components/Chip';
 import { DiscardGuard } from '@/components/DiscardGuard';
@@ -24,7 +24,7 @@ function CaptureView(start: CaptureStart): ReactElement {
   const { text, setText, fields, saved } = form;
   const afterText = (added: string): string => `${text} ${added}`.trim();
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (saved) navigation.goBack();
   }, [saved, navigation]);
 

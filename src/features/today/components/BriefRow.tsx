@@ -56,8 +56,8 @@ function RowActions({ item, late }: { item: Item; late?: boolean }): ReactElemen
 }
 
 /** Every row offers Snooze and Follow up. A late one has Follow up at hand, unless its Urgent tag takes the room. */
-export function BriefRow(props: { item: Item; late?: boolean }): ReactElement {
-  return <ItemRow item={props.item} trailing={<RowActions {...props} />} />;
+export function BriefRow({ item, late }: { item: Item; late?: boolean }): ReactElement {
+  return <ItemRow item={item} trailing={<RowActions item={item} late={late} />} />;
 }
 
 const styles = StyleSheet.create({
