@@ -30,7 +30,6 @@ module.exports = {
       displayName: 'phone',
       preset: 'jest-expo',
       testRegex: PHONE_TESTS,
-      resolver: 'react-native-worklets/jest/resolver',
       transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED.join('|')}))`],
     },
