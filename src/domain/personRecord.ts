@@ -3,7 +3,10 @@ import { dueDay } from './due';
 import { isLate } from './ledger';
 import type { Direction, Item } from './records';
 
-export type Outcome = Pick<Item, 'dueAt' | 'completedAt'>;
+type Outcome = Pick<Item, 'dueAt' | 'completedAt'>;
+
+/** Done items: all, those with a due date, and those done by it. */
+export type Tally = Record<'closed' | 'dated' | 'onTime', number>;
 
 export interface OnTimeRecord {
   closed: number;
@@ -20,10 +23,16 @@ export const wasOnTime = ({ dueAt, completedAt }: Outcome): boolean =>
   dueAt !== null && completedAt !== null && dayOf(completedAt) <= dueDay(dueAt);
 
 /** Takes done items only: cancelled ones count nowhere. */
-export function onTimeRecord(done: readonly Outcome[]): OnTimeRecord {
+export function tallyOf(done: readonly Outcome[]): Tally {
   const dated = done.filter(({ dueAt }) => dueAt !== null);
-  const onTimePercent = dated.length ? Math.round((100 * dated.filter(wasOnTime).length) / dated.length) : null;
-  return { closed: done.length, onTimePercent };
+  return { closed: done.length, dated: dated.length, onTime: dated.filter(wasOnTime).length };
+}
+
+/** The record that some tallies make together. */
+export function onTimeRecord(...tallies: Tally[]): OnTimeRecord {
+  const total = (key: keyof Tally): number => tallies.reduce((sum, tally) => sum + tally[key], 0);
+  const dated = total('dated');
+  return { closed: total('closed'), onTimePercent: dated ? Math.round((100 * total('onTime')) / dated) : null };
 }
 
 export function balancesByPerson(open: readonly Item[], today: Day): Map<string, Balance> {

@@ -1,7 +1,7 @@
 import { addDays, dayOf, type Day } from './days';
 import { dueDay } from './due';
 import { inLedgerOrder, isLate } from './ledger';
-import { onTimeRecord, wasOnTime, type OnTimeRecord } from './personRecord';
+import { onTimeRecord, tallyOf, wasOnTime, type OnTimeRecord } from './personRecord';
 import type { Item } from './records';
 import { startOfWeek, type WorkingWeek } from './workingTime';
 
@@ -27,7 +27,7 @@ export function reviewOf(open: readonly Item[], done: readonly Item[], firstDay:
   const closedInWeek = ({ completedAt }: Item): boolean => completedAt !== null && inWeek(dayOf(completedAt));
   const closed = done.filter(closedInWeek);
   return {
-    ...onTimeRecord(closed),
+    ...onTimeRecord(tallyOf(closed)),
     slipped: [
       ...open.filter((item) => dueInWeek(item) && isLate(item, today)),
       ...inLedgerOrder(

@@ -1,4 +1,9 @@
-import { at } from '@/testing/clock';
+import fc from 'fast-check';
+import { tallyPerson } from '@/data/people';
+import { addDays, endOfDay, HOUR } from '@/domain/days';
+import { makeDue } from '@/domain/due';
+import { tallyOf } from '@/domain/personRecord';
+import { at, moveTo, SEEDED, ZONES } from '@/testing/clock';
 import { startDevice } from '@/testing/device';
 import { anItem, aPerson } from '@/testing/records';
 import { readItems } from './items/reading';
@@ -39,6 +44,23 @@ test('a record counts done items, overall and in each ledger', async () => {
     owed_to_me: { closed: 1, onTimePercent: 100 },
   });
   expect((await readPersonRecord(core, 'samuel')).overall).toEqual({ closed: 0, onTimePercent: null });
+});
+
+test.each(ZONES)('in %s, the database counts as the rule does, around midnight and clock changes', async (zone) => {
+  moveTo(zone);
+  const { core } = await startDevice();
+  const doneItem = fc
+    .tuple(
+      fc.integer({ min: 0, max: 364 }).map((offset) => addDays('2026-01-01', offset)),
+      fc.constantFrom(null, '00:00', '12:00', '23:59'),
+      fc.oneof(fc.constantFrom(0, 1), fc.integer({ min: -72 * HOUR, max: 72 * HOUR })),
+    )
+    .map(([day, time, lag]) =>
+      anItem({ personId: 'sam', status: 'done', dueAt: makeDue(day, time), completedAt: endOfDay(day) + lag }),
+    );
+  const done = fc.sample(doneItem, { ...SEEDED, numRuns: 500 });
+  await core.write('import', (writer) => writer.accept('item', done));
+  expect((await core.read((db) => tallyPerson(db, 'sam'))).i_owe).toEqual(tallyOf(done));
 });
 
 test('deleting a person keeps their items, and Undo links them again', async () => {

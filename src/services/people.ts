@@ -1,4 +1,4 @@
-import { findItemIdsOf, findOutcomes } from '@/data/people';
+import { findItemIdsOf, tallyPerson } from '@/data/people';
 import { findRecords } from '@/data/records';
 import type { Writer } from '@/data/writer';
 import { personFaults, personFrom, type PersonFields } from '@/domain/contactDetails';
@@ -10,10 +10,8 @@ import { writeUndoably } from './core/undo';
 export type PersonRecord = Record<Direction | 'overall', OnTimeRecord>;
 
 export async function readPersonRecord(core: Core, id: string): Promise<PersonRecord> {
-  const done = await core.read((db) => findOutcomes(db, id));
-  const recordIn = (ledger: Direction): OnTimeRecord =>
-    onTimeRecord(done.filter(({ direction }) => direction === ledger));
-  return { overall: onTimeRecord(done), i_owe: recordIn('i_owe'), owed_to_me: recordIn('owed_to_me') };
+  const { i_owe, owed_to_me } = await core.read((db) => tallyPerson(db, id));
+  return { overall: onTimeRecord(i_owe, owed_to_me), i_owe: onTimeRecord(i_owe), owed_to_me: onTimeRecord(owed_to_me) };
 }
 
 export const editPerson = (core: Core, id: string, fields: PersonFields): Promise<void> =>

@@ -8,7 +8,9 @@ CREATE TABLE items (
 CREATE INDEX items_by_due ON items (status, due_at);
 CREATE INDEX items_by_completion ON items (status, completed_at);
 CREATE INDEX items_by_closing ON items (coalesce(completed_at, updated_at), id) WHERE status != 'open';
-CREATE INDEX items_by_person ON items (person_id, status, direction, due_at, completed_at);
+CREATE INDEX items_by_person ON items (
+  person_id, coalesce(completed_at, updated_at), id, status, direction, due_at, completed_at
+);
 
 CREATE TABLE people (
   id TEXT PRIMARY KEY NOT NULL, updated_at INTEGER NOT NULL, updated_by TEXT NOT NULL,
