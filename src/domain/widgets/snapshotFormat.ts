@@ -67,6 +67,8 @@ export interface Labels {
   /** Every spare row was ticked, and open items remain. */
   openForMore: string;
   outOfDate: string;
+  /** Between the parts of a line. Beside Arabic-Indic digits it is no dot, which would read as a zero. */
+  separator: string;
   /** For screen readers, followed by ": " and the title. */
   done: string;
   undo: string;

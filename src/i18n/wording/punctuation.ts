@@ -1,6 +1,6 @@
 import type { Words } from '../words';
 
-export const DOT = ' · ';
+const DOT = ' · ';
 
 /** Between the parts of a line. Beside Arabic-Indic digits a dot would read as a zero. */
 export const separator = ({ arabicDigits }: Words): string => (arabicDigits ? '، ' : DOT);

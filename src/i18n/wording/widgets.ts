@@ -31,6 +31,7 @@ function labelsIn(words: Words): Labels {
     empty: t('widgets.empty'),
     openForMore: t('widgets.openForMore'),
     outOfDate: t('widgets.outOfDate'),
+    separator: separator(words),
     done: t('item.done'),
     undo: t('common.undo'),
     add: t('item.add'),

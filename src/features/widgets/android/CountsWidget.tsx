@@ -1,7 +1,6 @@
 'use no memo';
 
 import type { ReactElement } from 'react';
-import { DOT } from '@/i18n/wording/punctuation';
 import { space } from '@/theme/metrics';
 import { countLines, opensToday, type Showing } from './headings';
 import { forHeading } from './look';
@@ -16,7 +15,7 @@ export function CountsWidget(showing: Showing): ReactElement {
     <Surface look={look} {...opensToday(showing)} style={{ justifyContent: 'center', paddingHorizontal: space.lg }}>
       <Words look={look} text={late} size={16} tone={view.lateCount ? 'late' : 'text'} strong />
       <Words look={look} text={dueToday} size={13} />
-      <Words look={look} text={captions.join(DOT)} size={11} tone="muted" />
+      <Words look={look} text={captions.join(look.snapshot.labels.separator)} size={11} tone="muted" />
     </Surface>
   );
 }

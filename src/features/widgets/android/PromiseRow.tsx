@@ -3,7 +3,6 @@
 import type { ReactElement } from 'react';
 import { FlexWidget, type ClickActionProps } from 'react-native-android-widget';
 import type { ViewRow } from '@/domain/widgets/view';
-import { DOT } from '@/i18n/wording/punctuation';
 import { DIRECTION_HUE } from '@/theme/colors';
 import { space, TOUCH } from '@/theme/metrics';
 import { LINE, type Look } from './look';
@@ -29,6 +28,8 @@ function Details({ look, row, narrow }: Omit<Props, 'height'>): ReactElement {
   const text = { look, size: DETAIL_SIZE, inRow: true };
   const dueTone = row.late && !row.ticked ? 'late' : 'muted';
   const onlyDue = narrow && row.due !== '';
+  // Punctuation alone has no direction, so a mark gives it one.
+  const separator = (look.snapshot.rightToLeft ? '\u200f' : '') + look.snapshot.labels.separator;
   return (
     <Across look={look} style={trimmed(look, DETAIL_SIZE)}>
       <Picture svg={arrow(row.direction, look.colors[hue])} size={DETAIL_SIZE * look.textScale} />
@@ -36,7 +37,7 @@ function Details({ look, row, narrow }: Omit<Props, 'height'>): ReactElement {
       <Shrinking {...text} text={onlyDue ? row.due : row.party} tone={onlyDue ? dueTone : hue} />
       {!narrow &&
         row.due !== '' && [
-          <Words key="dot" {...text} text={DOT} tone="muted" />,
+          <Words key="separator" {...text} text={separator} tone="muted" />,
           <Words key="due" {...text} text={row.due} tone={dueTone} />,
         ]}
     </Across>
@@ -56,7 +57,7 @@ export function PromiseRow({ look, row, height, narrow }: Props): ReactElement {
   });
   const target = { height, justifyContent: 'center', alignItems: 'center', borderRadius: TOUCH / 2 } as const;
   const undoBelow = row.ticked && narrow;
-  const open = opens(row.link, [row.title, row.party, row.due].filter(Boolean).join(DOT));
+  const open = opens(row.link, [row.title, row.party, row.due].filter(Boolean).join(labels.separator));
 
   // A ticked circle takes no taps, so that the second half of a double tap does nothing.
   return (

@@ -6,7 +6,6 @@ import { RING_NAMES } from '@/domain/rings';
 import { countText, figure } from '@/domain/widgets/countText';
 import type { Snapshot } from '@/domain/widgets/snapshotFormat';
 import type { WidgetView } from '@/domain/widgets/view';
-import { DOT } from '@/i18n/wording/punctuation';
 import { space, TOUCH } from '@/theme/metrics';
 import type { Look, Footprint } from './look';
 import { Across, Down, FILL, Gap, opens, Picture, Pill, Shrinking, trimmed, Words } from './parts';
@@ -36,7 +35,7 @@ export function opensToday({ look: { snapshot }, view, captions }: Showing): Cli
       .replace('{done}', figure(snapshot, view.rings[name].done))
       .replace('{total}', figure(snapshot, view.rings[name].total)),
   );
-  return opens(snapshot.links.today, [...captions, dueToday, late, ...rings].join(DOT));
+  return opens(snapshot.links.today, [...captions, dueToday, late, ...rings].join(snapshot.labels.separator));
 }
 
 export function WideHeading(showing: Showing): ReactElement {

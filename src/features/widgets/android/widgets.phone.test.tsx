@@ -47,7 +47,7 @@ beforeEach(async () => {
       TITLES.map((title) => anItem({ id: title, title, personId: dana.id, dueAt: '2027-01-06' })),
     );
   });
-  await changeSettings(core, { uiLanguage: 'en' });
+  await changeSettings(core, { uiLanguage: 'en', arabicDigits: false });
 });
 
 afterEach(() => jest.useRealTimers());
@@ -91,6 +91,15 @@ test('in Arabic, the done button comes after the words, on the right', async () 
   expect(doneComesFirst(await draw())).toBe(true);
   await changeSettings(core, { uiLanguage: 'ar' });
   expect(doneComesFirst(await draw())).toBe(false);
+});
+
+test('beside Arabic-Indic digits there is no dot, which would read as a zero', async () => {
+  await core.write('app', (writer) => writer.update('item', TITLES, () => ({ dueAt: '2027-01-02' })));
+  await changeSettings(core, { uiLanguage: 'ar', arabicDigits: true });
+  await drawnWidgets.setScope(3, 'i_owe');
+  const drawn = JSON.stringify([await draw(), await draw({ widgetId: 3, widgetName: WIDGET_NAMES.counts })]);
+  expect(drawn).toContain('٤ أيام');
+  expect(drawn).not.toContain('·');
 });
 
 test('a tap with the app killed saves, shows Undo in place, and then moves the rows up', async () => {
