@@ -53,6 +53,14 @@ test('a group alert opens its list, where each item can be finished or snoozed',
   await expect(app.button(/^Two, .*Friday, moved once/)).toBeVisible();
 });
 
+test('a single alert opens its item', async ({ app }) => {
+  const alerts = new AlertsPage(app);
+  await app.start({ records: { ...records, item: [anItem({ title: 'Undated' }), deck] } });
+  await alerts.press(await alerts.firstPending('single'), 'open');
+  await expect(app.page).toHaveURL(new RegExp(`item/${deck.id}`));
+  await expect(app.field('Title')).toHaveValue('Send the deck');
+});
+
 test('Snooze on an alert plans the next one, and Follow up opens a draft', async ({ app }) => {
   const alerts = new AlertsPage(app);
   await app.start({ path: 'alerts', records });
