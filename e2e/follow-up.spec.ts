@@ -36,7 +36,7 @@ test('acceptance check 8: a formal Arabic draft holds the title, and Copy puts i
 });
 
 test('an edited draft goes out addressed, and outlasts a missing app or address', async ({ app, page }) => {
-  await start(app, { phone: '+966 50 123 4567' });
+  await start(app, { phone: '07400 123456' });
   const composer = new FollowUpPage(app);
   await composer.draft().fill('Q&A?');
   await composer.choose('Firm');
@@ -52,5 +52,5 @@ test('an edited draft goes out addressed, and outlasts a missing app or address'
   await app.button('Choose the recipient in the app').click();
   await expect(page.getByRole('alert')).toContainText('No mail app is set up');
   await expect(composer.draft()).toHaveValue('Q&A?');
-  expect(await composer.handedOver()).toEqual(['whatsapp://send?phone=966501234567&text=Q%26A%3F', 'Q&A?']);
+  expect(await composer.handedOver()).toEqual(['whatsapp://send?phone=447400123456&text=Q%26A%3F', 'Q&A?']);
 });

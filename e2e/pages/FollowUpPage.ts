@@ -9,7 +9,7 @@ export class FollowUpPage {
 
   async chat(channel: 'whatsApp' | 'sms') {
     await this.app.button(this.app.t('followUp.chatApp')).click();
-    await this.app.button(this.app.t(`followUp.channels.${channel}`)).click();
+    await this.app.button(new RegExp(`^${this.app.t(`followUp.channels.${channel}`)}`)).click();
   }
 
   /** The links and text that other apps were given. */

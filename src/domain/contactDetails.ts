@@ -15,10 +15,6 @@ export function dialled(phone: string): string | null {
   return /^\+?\d{3,17}$/.test(number) ? number : null;
 }
 
-/** The digits from the country code on. Null for a number that is written without one. */
-export const international = (phone: string): string | null =>
-  /^(?:\+|00)([1-9]\d{6,14})$/.exec(dialled(phone) ?? '')?.[1] ?? null;
-
 export const isEmail = (text: string): boolean =>
   text.length <= LONGEST_EMAIL && /^[^\s@,;]+@[^\s@,;.]+(\.[^\s@,;.]+)+$/.test(text);
 

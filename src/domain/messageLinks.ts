@@ -1,4 +1,5 @@
-import { dialled, international, isEmail } from './contactDetails';
+import { dialled, isEmail } from './contactDetails';
+import { international } from './phoneNumbers';
 import type { Person } from './records';
 
 export type Channel = 'whatsApp' | 'sms' | 'mail';
@@ -10,6 +11,8 @@ export interface Message {
 
 export interface MessageLink {
   url: string;
+  /** As the other app is given it. Empty when it is `missing`. */
+  recipient: string;
   /** Why the link names no recipient. The other app then asks for one. */
   missing: 'phone' | 'countryCode' | 'email' | null;
 }
@@ -22,23 +25,29 @@ export function messageLink(
   channel: Channel,
   { subject, body }: Message,
   person: Pick<Person, 'phone' | 'email'> | undefined,
+  locale: string,
 ): MessageLink {
   const [phone, email] = [dialled(person?.phone ?? ''), person?.email ?? ''];
   switch (channel) {
     case 'whatsApp': {
-      const number = phone && international(phone);
+      const number = phone && international(phone, locale);
       return {
         url: `whatsapp://send?${number ? `phone=${number}&` : ''}text=${encode(body)}`,
+        recipient: number ? `+${number}` : '',
         missing: number ? null : phone ? 'countryCode' : 'phone',
       };
     }
     case 'sms':
       // iOS looks for `&body` and Android for a query, so this form suits both.
-      return { url: `sms:${phone ?? ''}?&body=${encode(body)}`, missing: phone ? null : 'phone' };
+      return {
+        url: `sms:${phone ?? ''}?&body=${encode(body)}`,
+        recipient: phone ?? '',
+        missing: phone ? null : 'phone',
+      };
     case 'mail': {
       const address = isEmail(email) ? email.split('@').map(encode).join('@') : '';
       const query = `subject=${encode(subject.replace(/\s+/g, ' '))}&body=${encode(body.replace(/\r?\n/g, '\r\n'))}`;
-      return { url: `mailto:${address}?${query}`, missing: address ? null : 'email' };
+      return { url: `mailto:${address}?${query}`, recipient: address && email, missing: address ? null : 'email' };
     }
   }
 }

@@ -16,7 +16,7 @@ export const people = {
   addContact: 'إضافة هاتف أو بريد',
   editTitle: 'تعديل الشخص',
   fields: { name: 'الاسم', phone: 'الهاتف', email: 'البريد الإلكتروني' },
-  phoneHint: 'يحتاج واتساب إلى رمز الدولة.',
+  phoneHint: 'ابدأ برمز الدولة إن كان الرقم في بلد آخر.',
   faults: {
     nameMissing: 'أدخل اسمًا.',
     nameTooLong: 'الحد الأقصى للاسم {{most}} حرفًا.',

@@ -16,7 +16,7 @@ export const people = {
   addContact: 'Add a phone or email',
   editTitle: 'Edit person',
   fields: { name: 'Name', phone: 'Phone', email: 'Email' },
-  phoneHint: 'WhatsApp needs the country code.',
+  phoneHint: 'For a number abroad, start with its country code.',
   faults: {
     nameMissing: 'Enter a name.',
     nameTooLong: 'A name can have up to {{most}} characters.',

@@ -13,11 +13,18 @@ import { showNotice } from '@/components/notices';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { messageLink, type Channel, type Message } from '@/domain/messageLinks';
+import { messageLink, type Channel, type Message, type MessageLink } from '@/domain/messageLinks';
 import type { Person } from '@/domain/records';
 import { attempt } from '@/hooks/useAttempt';
+import { useCore } from '@/hooks/useCore';
+import { phoneText } from '@/i18n/wording/people';
 import { messaging } from '@/platform/messaging/adapter';
 import { space } from '@/theme/metrics';
+
+const CHATS = [
+  ['whatsApp', MessageCircle],
+  ['sms', MessageSquareText],
+] as const;
 
 interface Props {
   message: Message;
@@ -30,7 +37,9 @@ export function SendButtons({ message, person, onSent }: Props): ReactElement {
   const navigation = useNavigation();
   const [choosingChat, setChoosingChat] = useState(false);
   const [unaddressed, setUnaddressed] = useState<Channel | null>(null);
-  const missing = unaddressed && messageLink(unaddressed, message, person).missing;
+  const locale = useCore((state) => state.locale);
+  const linkTo = (channel: Channel): MessageLink => messageLink(channel, message, person, locale);
+  const missing = unaddressed && linkTo(unaddressed).missing;
 
   const handOver = async (action: () => Promise<void>, failure: string): Promise<void> => {
     if (await attempt(action, failure)) onSent();
@@ -40,11 +49,11 @@ export function SendButtons({ message, person, onSent }: Props): ReactElement {
   const share = (): Promise<void> => messaging.share(message.body);
   const open = (channel: Channel): void => {
     setUnaddressed(null);
-    void handOver(() => messaging.open(messageLink(channel, message, person).url), t(`followUp.noApp.${channel}`));
+    void handOver(() => messaging.open(linkTo(channel).url), t(`followUp.noApp.${channel}`));
   };
   const send = (channel: Channel): void => {
     setChoosingChat(false);
-    if (messageLink(channel, message, person).missing) setUnaddressed(channel);
+    if (linkTo(channel).missing) setUnaddressed(channel);
     else open(channel);
   };
   const editContact = (id: string): void => {
@@ -82,8 +91,15 @@ export function SendButtons({ message, person, onSent }: Props): ReactElement {
         choosingChat && (
           <Sheet title={t('followUp.chatApp')} onClose={() => setChoosingChat(false)}>
             <RowGroup>
-              <Row title={t('followUp.channels.whatsApp')} glyph={MessageCircle} onPress={() => send('whatsApp')} />
-              <Row title={t('followUp.channels.sms')} glyph={MessageSquareText} onPress={() => send('sms')} />
+              {CHATS.map(([channel, glyph]) => (
+                <Row
+                  key={channel}
+                  title={t(`followUp.channels.${channel}`)}
+                  hint={phoneText(linkTo(channel).recipient)}
+                  glyph={glyph}
+                  onPress={() => send(channel)}
+                />
+              ))}
             </RowGroup>
           </Sheet>
         )

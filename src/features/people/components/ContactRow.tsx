@@ -4,14 +4,14 @@ import { useLargeText, useWords } from '@/components/Appearance';
 import { Avatar } from '@/components/Avatar';
 import { Row } from '@/components/Row';
 import type { Person } from '@/domain/records';
+import { phoneText } from '@/i18n/wording/people';
 
 /** A person's phone and email, which a press edits. */
 export function ContactRow({ person: { id, name, phone, email } }: { person: Person }): ReactElement {
   const { t, quote } = useWords();
   const navigation = useNavigation();
   const largeText = useLargeText();
-  // A number has no letter to give it a direction, so it is isolated as left-to-right.
-  const details = [phone && `\u2066${phone}\u2069`, email && quote(email)].filter(Boolean).join('\n');
+  const details = [phoneText(phone), email && quote(email)].filter(Boolean).join('\n');
   return (
     <Row
       title={name}
