@@ -79,7 +79,6 @@ const config: ExpoConfig = {
         android: { enabled: true, singleShareMimeTypes: ['text/plain'] },
       },
     ],
-    '@config-plugins/react-native-blob-util',
     '@config-plugins/react-native-pdf',
     ...(forWeb ? [] : ['@bacons/apple-targets']),
     ['react-native-android-widget', androidWidgets],

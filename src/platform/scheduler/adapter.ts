@@ -1,5 +1,4 @@
 import { requireOptionalNativeModule } from 'expo';
-import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { permissionIn } from './permission';
@@ -9,10 +8,20 @@ import { ALERT_ACTIONS, ITEM_CATEGORY, type AlertLabels, type Scheduler } from '
 const { AndroidImportance, SchedulableTriggerInputTypes } = Notifications;
 const onAndroid = Platform.OS === 'android';
 
-const exactAlarms = requireOptionalNativeModule<{ canScheduleExactAlarms(): boolean }>('ExactAlarms');
+interface ExactAlarms {
+  areAllowed(): boolean;
+  openSettings(): Promise<void>;
+}
+
+/** Null on iOS, where every alert is exact. */
+const exactAlarms = requireOptionalNativeModule<ExactAlarms>('ExactAlarms');
 
 async function createChannels({ ringing, silent }: AlertLabels['channels']): Promise<void> {
-  await Notifications.setNotificationChannelAsync('ringing', { name: ringing, importance: AndroidImportance.HIGH });
+  await Notifications.setNotificationChannelAsync('ringing', {
+    name: ringing,
+    importance: AndroidImportance.HIGH,
+    enableVibrate: true,
+  });
   await Notifications.setNotificationChannelAsync('silent', { name: silent, importance: AndroidImportance.LOW });
 }
 
@@ -39,13 +48,13 @@ export const scheduler: Scheduler = {
 
   access: async () => ({
     permission: permissionIn(await Notifications.getPermissionsAsync()),
-    exact: exactAlarms?.canScheduleExactAlarms() ?? true,
+    exact: exactAlarms?.areAllowed() ?? true,
   }),
 
   requestPermission: async () => void (await Notifications.requestPermissionsAsync()),
 
   async openSettings(page) {
-    if (page === 'exactAlarms') await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM);
+    if (page === 'exactAlarms') await exactAlarms?.openSettings();
     else await Linking.openSettings();
   },
 
