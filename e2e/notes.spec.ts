@@ -32,7 +32,13 @@ test('a notebook keeps its strokes through a reload, and exports them in place',
     [0.5, 0.95],
   ]);
   await expect(notes.canvas(1, 1)).toBeVisible();
+  await expect.poll(async () => extentOf(INK, await pageOnScreen(page, A4))).toEqual(LINE);
   await notes.tool('pen');
+  await app.button('Add a page').click();
+  await notes.draw(LINE);
+  await app.button('Delete this page').click();
+  await app.button('Delete').click();
+  await expect.poll(async () => extentOf(INK, await pageOnScreen(page, A4))).toEqual(LINE);
   await app.button('Add a page').click();
   await notes.draw(OTHER_LINE);
   await expect(notes.canvas(2, 1)).toBeVisible();

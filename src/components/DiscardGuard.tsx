@@ -4,7 +4,7 @@ import { useWords } from './Appearance';
 import { ConfirmSheet } from './Sheet';
 
 /** Asks before its screen closes on typed text that is not saved. */
-export function DiscardGuard({ unsaved }: { unsaved: boolean }): ReactElement | null {
+export function DiscardGuard({ unsaved, title }: { unsaved: boolean; title?: string }): ReactElement | null {
   const { t } = useWords();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
@@ -12,7 +12,7 @@ export function DiscardGuard({ unsaved }: { unsaved: boolean }): ReactElement | 
   return (
     leaving && (
       <ConfirmSheet
-        title={t('common.discardTitle')}
+        title={title ?? t('common.discardTitle')}
         confirmLabel={t('common.discard')}
         cancelLabel={t('common.keepEditing')}
         onConfirm={() => navigation.dispatch(leaving)}

@@ -18,9 +18,16 @@ export function byId<T extends { id: string }>(records: Iterable<T>): Map<string
   return found;
 }
 
-/** Works each key's value out once. */
-export function remembering<Key, Value>(workOut: (key: Key) => Value): (key: Key) => Value {
-  const known = new Map<Key, Value>();
+interface Memory<Key, Value> {
+  get(key: Key): Value | undefined;
+  set(key: Key, value: Value): unknown;
+}
+
+/** Works each key's value out once. Given a `WeakMap`, it lets go of a value with its key. */
+export function remembering<Key, Value>(
+  workOut: (key: Key) => Value,
+  known: Memory<Key, Value> = new Map(),
+): (key: Key) => Value {
   return (key) => {
     const value = known.get(key) ?? workOut(key);
     known.set(key, value);

@@ -35,7 +35,7 @@ function Page({
 }: InkCanvasProps & { frame: Frame }): ReactElement {
   const [wantedZoom, setZoom] = useState(WHOLE_PAGE);
   const zoom = confine(frame, wantedZoom);
-  const { handlers, underWay } = useTouches({ frame, zoom, tool, strokes }, setZoom, onChange);
+  const { handlers, underWay, pinching } = useTouches({ frame, zoom, tool, strokes }, setZoom, onChange);
   const erased = tool === 'eraser' ? underWay?.removed : undefined;
   const shown = erased?.length ? strokes.filter((stroke) => !erased.includes(stroke)) : strokes;
 
@@ -43,7 +43,7 @@ function Page({
     <>
       <View style={[StyleSheet.absoluteFill, styles.layers]}>
         <View style={[styles.paper, paperLayout(frame, zoom)]}>{backdrop}</View>
-        <Ink frame={frame} zoom={zoom} pen={pen} paper={paper} strokes={shown} growing={underWay?.added[0]} />
+        <Ink {...{ frame, zoom, pen, paper, pinching }} strokes={shown} growing={underWay?.added[0]} />
       </View>
       <View accessible role="img" aria-label={label} style={[StyleSheet.absoluteFill, OWN_TOUCHES]} {...handlers} />
     </>

@@ -1,4 +1,4 @@
-import type { SkCanvas, SkPicture } from '@shopify/react-native-skia';
+import type { SkCanvas, SkPicture, SkSurface } from '@shopify/react-native-skia';
 import { PAGE_WIDTH, type Pen } from '@/domain/notes/page';
 import type { Frame, Placement } from '@/domain/notes/viewport';
 import { ClipOp, PaintStyle, Skia, StrokeCap, StrokeJoin } from './skia';
@@ -29,11 +29,16 @@ export function record(width: number, height: number, draw: (canvas: SkCanvas) =
   return picture;
 }
 
-/** Shows pictures that are in page units where the page is in its frame. */
-export const placed = (pictures: readonly SkPicture[], frame: Frame, { x, y, scale }: Placement): SkPicture =>
-  record(frame.width, frame.height, (canvas) => {
-    canvas.translate(x, y);
-    canvas.scale(scale, scale);
-    canvas.clipRect({ x: 0, y: 0, width: PAGE_WIDTH, height: frame.pageHeight }, ClipOp.Intersect, false);
-    for (const picture of pictures) canvas.drawPicture(picture);
-  });
+/** Pixels in ordinary memory, which any thread can draw from. */
+export function newSurface(width: number, height: number): SkSurface {
+  const surface = Skia.Surface.Make(width, height);
+  if (!surface) throw new Error(`Skia gave no surface of ${width} by ${height} pixels.`);
+  return surface;
+}
+
+/** What is drawn next is in page units, and stays on the page. */
+export function placeOn(canvas: SkCanvas, { pageHeight }: Frame, { x, y, scale }: Placement): void {
+  canvas.translate(x, y);
+  canvas.scale(scale, scale);
+  canvas.clipRect({ x: 0, y: 0, width: PAGE_WIDTH, height: pageHeight }, ClipOp.Intersect, false);
+}

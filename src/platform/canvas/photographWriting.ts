@@ -1,14 +1,13 @@
 import { PAPER_COLOR } from '@/domain/notes/page';
 import { pathOf, type Stroke } from '@/domain/notes/strokes';
 import { frameWriting } from '@/domain/scan/handwriting';
-import { drawPaths } from './painting';
+import { drawPaths, newSurface } from './painting';
 import { Skia } from './skia';
 
 /** The strokes in black on white, as a PNG in base64, for the text reader. */
 export function photographWriting(strokes: readonly Stroke[]): string {
   const { width, height, scale, x, y, penWidth } = frameWriting(strokes);
-  const surface = Skia.Surface.Make(width, height);
-  if (!surface) throw new Error(`Skia gave no surface of ${width} by ${height} pixels.`);
+  const surface = newSurface(width, height);
   const canvas = surface.getCanvas();
   canvas.clear(Skia.Color(PAPER_COLOR));
   canvas.translate(x, y);

@@ -1,1 +1,10 @@
-export { ClipOp, PaintStyle, Skia, SkiaPictureView, StrokeCap, StrokeJoin } from '@shopify/react-native-skia';
+export {
+  ClipOp,
+  FilterMode,
+  MipmapMode,
+  PaintStyle,
+  Skia,
+  SkiaPictureView,
+  StrokeCap,
+  StrokeJoin,
+} from '@shopify/react-native-skia';

@@ -2,5 +2,12 @@
 import '@shopify/react-native-skia/lib/module/specs/NativeSkiaModule';
 
 export { Skia } from '@shopify/react-native-skia/lib/module/skia/Skia';
-export { ClipOp, PaintStyle, StrokeCap, StrokeJoin } from '@shopify/react-native-skia/lib/module/skia/types';
+export {
+  ClipOp,
+  FilterMode,
+  MipmapMode,
+  PaintStyle,
+  StrokeCap,
+  StrokeJoin,
+} from '@shopify/react-native-skia/lib/module/skia/types';
 export { SkiaPictureView } from '@shopify/react-native-skia/lib/module/views/SkiaPictureView';

@@ -8,6 +8,7 @@ interface Touches {
   handlers: GestureResponderHandlers;
   /** What the pen or eraser has done since it came down. */
   underWay: StrokeChange | null;
+  pinching: boolean;
 }
 
 export function useTouches(
@@ -18,6 +19,7 @@ export function useTouches(
   const gesture = useRef<Gesture | null>(null);
   const corner = useRef({ x: 0, y: 0 });
   const [underWay, setUnderWay] = useState<StrokeChange | null>(null);
+  const [pinching, setPinching] = useState(false);
 
   function follow(touches: GestureResponderEvent['nativeEvent']['touches']): void {
     const { x, y } = corner.current;
@@ -28,6 +30,7 @@ export function useTouches(
     );
     gesture.current = step.gesture;
     setUnderWay(step.gesture?.kind === 'marking' ? step.gesture.change : null);
+    setPinching(step.gesture?.kind === 'pinching');
     if (step.zoom) onZoom(step.zoom);
     if (step.finished) onChange(step.finished);
   }
@@ -35,6 +38,7 @@ export function useTouches(
 
   return {
     underWay,
+    pinching,
     handlers: {
       onStartShouldSetResponder: () => true,
       onResponderTerminationRequest: () => false,
@@ -49,7 +53,7 @@ export function useTouches(
       // The system cancels a touch that turns out to be a palm.
       onResponderTerminate() {
         gesture.current = null;
-        setUnderWay(null);
+        follow([]);
       },
     },
   };

@@ -54,6 +54,32 @@ test('strokes and pages that sync brings in while a stroke is unsaved are shown 
   expect(await stored()).toEqual([[THEIRS], [THEIRS]]);
 });
 
+test('a deleted page takes its strokes along, and undo puts both back in place', async () => {
+  const { editor, receive, stored, shown } = await openEditor();
+  await receive(['[]', JSON.stringify([MINE]), JSON.stringify([THEIRS])]);
+  editor.turnTo(1);
+  editor.deletePage();
+  expect(shown()).toMatchObject({ page: 1, pageCount: 2, strokes: [THEIRS] });
+  editor.deletePage();
+  expect(shown()).toMatchObject({ page: 0, pageCount: 1 });
+  await editor.save();
+  expect(await stored()).toEqual([[]]);
+
+  editor.undo();
+  editor.undo();
+  await editor.save();
+  expect([shown().page, await stored()]).toEqual([1, [[], [MINE], [THEIRS]]]);
+});
+
+test('deleting a page spares what another device drew on it unseen', async () => {
+  const { editor, receive, stored } = await openEditor();
+  await receive([JSON.stringify([MINE]), '[]']);
+  const arriving = receive([JSON.stringify([MINE, THEIRS]), '[]']);
+  editor.deletePage();
+  await Promise.all([arriving, editor.save()]);
+  expect(await stored()).toEqual([[THEIRS], []]);
+});
+
 test('a failed save is told, and its strokes go with the next one', async () => {
   const { core, editor, stored, shown } = await openEditor();
   const full = jest.spyOn(core, 'write').mockRejectedValue(new Error('disk full'));

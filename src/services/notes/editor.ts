@@ -1,19 +1,15 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { findRecords } from '@/data/records';
-import { pagesIn } from '@/domain/notes/page';
+import { changePages, reversed, type PageChange } from '@/domain/notes/pageChanges';
 import type { Note } from '@/domain/notes/records';
-import { applyChange, changePage, readStrokes, type Stroke, type StrokeChange } from '@/domain/notes/strokes';
+import { applyChange, readStrokes, type Stroke, type StrokeChange } from '@/domain/notes/strokes';
 import { editsOf } from '@/domain/recordKinds';
+import { takingTurns } from '../core/turns';
 import type { Core } from '../core/types';
 
 /** A save writes the whole note, so the larger the note, the longer the rest before the next one. */
 const CHARACTERS_PER_MS_OF_REST = 500;
 const LONGEST_REST_MS = 5000;
-
-/** One with nothing added or removed only makes sure that its page exists. */
-interface PageChange extends StrokeChange {
-  page: number;
-}
 
 export interface EditorState {
   status: 'loading' | 'ready' | 'unreadable' | 'gone';
@@ -36,19 +32,12 @@ export interface NoteEditor {
   watch(): () => void;
   turnTo(page: number): void;
   addPage(): void;
+  /** The one that shows. */
+  deletePage(): void;
   change(change: StrokeChange): void;
   undo(): void;
   /** Saves what is waiting, without a rest. */
   save(): Promise<void>;
-}
-
-function withChanges(note: Note, changes: readonly PageChange[]): Pick<Note, 'strokesJson' | 'pageCount'> {
-  const pageCount = changes.reduce((most, { page }) => Math.max(most, page + 1), pagesIn(note));
-  const strokesJson = Array.from({ length: pageCount }, (_, page) => {
-    const onPage = changes.filter((change) => change.page === page);
-    return onPage.length ? changePage(note.strokesJson[page], onPage) : (note.strokesJson[page] ?? '[]');
-  });
-  return { strokesJson, pageCount };
 }
 
 /** It saves changes, never pages: each is applied to what is stored at the time, so strokes from sync are kept. */
@@ -65,16 +54,14 @@ export function createNoteEditor(core: Core, id: string): NoteEditor {
   const unsaved: PageChange[] = [];
   const history: PageChange[] = [];
   let ownVersion: Note | undefined;
-  let lastSave = Promise.resolve();
+  const inTurn = takingTurns();
   let saving = false;
 
   function show(note: Note | null, wantedPage: number): void {
     if (!note) return state.setState({ status: 'gone', note });
-    const pageCount = unsaved.reduce((most, { page }) => Math.max(most, page + 1), pagesIn(note));
+    const { strokesJson, pageCount } = changePages(note, unsaved);
     const page = Math.max(0, Math.min(wantedPage, pageCount - 1));
-    const strokes = unsaved
-      .filter((change) => change.page === page)
-      .reduce<Stroke[]>(applyChange, readStrokes(note.strokesJson[page]));
+    const strokes = readStrokes(strokesJson[page]);
     state.setState({ status: 'ready', note, page, pageCount, strokes });
   }
 
@@ -83,7 +70,7 @@ export function createNoteEditor(core: Core, id: string): NoteEditor {
     if (!changes.length) return;
     try {
       const [note = null] = await core.write('app', async (writer) => {
-        const saved = await writer.update('note', [id], (stored) => withChanges(stored, changes));
+        const saved = await writer.update('note', [id], (stored) => changePages(stored, changes));
         ownVersion = saved[0];
         return saved;
       });
@@ -96,7 +83,7 @@ export function createNoteEditor(core: Core, id: string): NoteEditor {
   }
 
   /** One at a time, so that no change is applied twice. */
-  const save = (): Promise<void> => (lastSave = lastSave.then(saveWaiting, saveWaiting));
+  const save = (): Promise<void> => inTurn(saveWaiting);
 
   function restAfterSave(): Promise<void> {
     const size = state.getState().note?.strokesJson.reduce((sum, page) => sum + page.length, 0) ?? 0;
@@ -117,10 +104,16 @@ export function createNoteEditor(core: Core, id: string): NoteEditor {
   function make(change: PageChange): void {
     const { note, page, strokes } = state.getState();
     unsaved.push(change);
-    if (change.page === page) state.setState({ strokes: applyChange(strokes, change) });
+    if (change.page === page && !change.sheet) state.setState({ strokes: applyChange(strokes, change) });
     else show(note, change.page);
     state.setState({ canUndo: history.length > 0 });
     void keepSaving();
+  }
+
+  function makeUndoably(change: Omit<PageChange, 'page'>): void {
+    const made = { ...change, page: state.getState().page };
+    history.push(made);
+    make(made);
   }
 
   return {
@@ -141,15 +134,12 @@ export function createNoteEditor(core: Core, id: string): NoteEditor {
         }
       }),
     turnTo: (page) => show(state.getState().note, page),
-    addPage: () => make({ page: state.getState().pageCount, added: [], removed: [] }),
-    change(change) {
-      const made = { ...change, page: state.getState().page };
-      history.push(made);
-      make(made);
-    },
+    addPage: () => make({ page: state.getState().pageCount, added: [], removed: [], sheet: 'inserted' }),
+    deletePage: () => makeUndoably({ added: [], removed: state.getState().strokes, sheet: 'deleted' }),
+    change: makeUndoably,
     undo() {
       const last = history.pop();
-      if (last) make({ page: last.page, added: last.removed, removed: last.added });
+      if (last) make(reversed(last));
     },
   };
 }

@@ -7,50 +7,18 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors, useWords } from '@/components/Appearance';
-import { Button } from '@/components/Button';
-import { Field } from '@/components/Field';
 import { Icon } from '@/components/Icon';
 import { RoundButton } from '@/components/RoundButton';
-import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { toWesternDigits } from '@/domain/text';
 import { radius, space } from '@/theme/metrics';
 import type { EditorModel } from '../hooks/useNoteEditor';
+import { GoToPageSheet } from './GoToPageSheet';
 
 const TOOLS = [
   { name: 'pen', glyph: Pen },
   { name: 'eraser', glyph: Eraser },
 ] as const;
-
-function GoToPageSheet({
-  pageCount,
-  turnTo,
-  onClose,
-}: Pick<EditorModel, 'pageCount' | 'turnTo'> & { onClose: () => void }): ReactElement {
-  const { t } = useWords();
-  const [typed, setTyped] = useState('');
-  const [refused, setRefused] = useState(false);
-  function go(): void {
-    const number = Number(toWesternDigits(typed));
-    if (!Number.isInteger(number) || number < 1 || number > pageCount) return setRefused(true);
-    turnTo(number - 1);
-    onClose();
-  }
-  return (
-    <Sheet title={t('notes.goToPage')} onClose={onClose} footer={<Button label={t('notes.go')} onPress={go} />}>
-      <Field
-        label={t('notes.pageNumber')}
-        value={typed}
-        onChangeText={setTyped}
-        onSubmitEditing={go}
-        inputMode="numeric"
-        autoFocus
-        error={refused ? t('notes.pageRange', { first: 1, last: pageCount }) : null}
-      />
-    </Sheet>
-  );
-}
 
 export function EditorTools(model: EditorModel & { canAddPage: boolean }): ReactElement {
   const { t, digits } = useWords();

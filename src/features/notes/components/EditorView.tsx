@@ -5,18 +5,19 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '@/components/Appearance';
 import { Banner } from '@/components/Banner';
+import { DiscardGuard } from '@/components/DiscardGuard';
 import { Blank, ReadFailure, Waiting } from '@/components/Placeholders';
 import { RoundButton } from '@/components/RoundButton';
 import { Screen } from '@/components/Screen';
-import { ConfirmSheet } from '@/components/Sheet';
 import { space } from '@/theme/metrics';
 import type { EditorModel } from '../hooks/useNoteEditor';
+import { DeletePageButton } from './DeletePageButton';
 import { EditorTools } from './EditorTools';
 import { NotePage } from './NotePage';
 
 export function EditorView(model: EditorModel): ReactElement {
   const { t } = useWords();
-  const { status, note, page, strokes, tool, leaving } = model;
+  const { status, note, page, strokes, tool } = model;
 
   if (!note) {
     return (
@@ -35,7 +36,12 @@ export function EditorView(model: EditorModel): ReactElement {
       wide
       scrolls={false}
       overline={tool ? undefined : t('notes.readOnly')}
-      actions={<RoundButton label={t('notes.export')} glyph={Share} disabled={model.sharing} onPress={model.share} />}
+      actions={
+        <>
+          {note.kind === 'notebook' && model.pageCount > 1 && <DeletePageButton {...model} />}
+          <RoundButton label={t('notes.export')} glyph={Share} disabled={model.sharing} onPress={model.share} />
+        </>
+      }
       footer={<EditorTools {...model} canAddPage={note.kind === 'notebook'} />}
     >
       <NotePage
@@ -56,15 +62,7 @@ export function EditorView(model: EditorModel): ReactElement {
           />
         </View>
       )}
-      {leaving && (
-        <ConfirmSheet
-          title={t('notes.leaveUnsaved')}
-          confirmLabel={t('common.discard')}
-          cancelLabel={t('common.keepEditing')}
-          onConfirm={leaving.confirm}
-          onClose={leaving.stay}
-        />
-      )}
+      <DiscardGuard unsaved={model.saveFailed} title={t('notes.leaveUnsaved')} />
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import Folder from 'lucide-react-native/icons/folder';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
@@ -11,13 +10,13 @@ import { Waiting } from '@/components/Placeholders';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { branchesFrom, placesFor, type NoteTree } from '@/domain/notes/tree';
+import { branchesFrom } from '@/domain/notes/tree';
 import { usePro } from '@/features/pro';
 import { core } from '@/services/core/live';
 import { deleteFolder, deleteNote, moveFolder, moveNote, renameFolder, renameNote } from '@/services/notes/filing';
-import type { Entry } from '../entries';
 import { useNoteTask } from '../hooks/useNoteTask';
 import { NameForm } from './NameForm';
+import { Places, type FiledEntry } from './Places';
 
 const CHANGES = {
   folder: { rename: renameFolder, move: moveFolder, remove: deleteFolder },
@@ -26,45 +25,8 @@ const CHANGES = {
 
 type Step = 'menu' | 'rename' | 'move' | 'delete';
 
-interface Props {
-  tree: NoteTree;
-  entry: Entry;
-  /** Where the entry is now. */
-  folderId: string | null;
-  onClose: () => void;
-}
-
-function Places({
-  tree,
-  entry,
-  folderId,
-  onChoose,
-}: Omit<Props, 'onClose'> & { onChoose: (id: string | null) => void }): ReactElement {
-  const { t, quote } = useWords();
-  const allowed = entry.kind === 'folder' ? placesFor(tree, entry.branch) : branchesFrom(tree.top);
-  const places = allowed.map(({ folder }) => folder).filter((folder) => (folder?.id ?? null) !== folderId);
-  if (places.length === 0) return <Text tone="muted">{t('notes.nowhereToMove')}</Text>;
-  return (
-    <RowGroup>
-      {places.map((folder) => {
-        const parent = tree.byId.get(folder?.parentId ?? '')?.folder;
-        return (
-          <Row
-            key={folder?.id ?? ''}
-            glyph={Folder}
-            typed
-            title={folder?.name ?? t('notes.topLevel')}
-            hint={parent ? t('notes.inside', { name: quote(parent.name) }) : undefined}
-            onPress={() => onChoose(folder?.id ?? null)}
-          />
-        );
-      })}
-    </RowGroup>
-  );
-}
-
 /** All steps share one sheet, because iOS cannot show a second while the first is closing. */
-export function EntrySheet({ onClose, ...props }: Props): ReactElement {
+export function EntrySheet({ onClose, ...props }: FiledEntry & { onClose: () => void }): ReactElement {
   const { entry } = props;
   const { t, quote } = useWords();
   const { requirePro } = usePro();

@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
@@ -15,13 +15,12 @@ export interface EditorModel extends EditorState {
   /** Null without Pro. */
   tool: Tool | null;
   sharing: boolean;
-  /** Set while the user is asked whether to leave strokes that could not be saved. */
-  leaving: { confirm(): void; stay(): void } | null;
   chooseTool(tool: Tool): void;
   change(change: StrokeChange): void;
   undo(): void;
   turnTo(page: number): void;
   addPage(): void;
+  deletePage(): void;
   share(): void;
   reload(): void;
   saveAgain(): void;
@@ -35,7 +34,6 @@ export function useNoteEditor(id: string): EditorModel {
   const [editor] = useState(() => createNoteEditor(core, id));
   const state = useStore(editor.state);
   const [tool, setTool] = useState<Tool>('pen');
-  const [wayOut, setWayOut] = useState<NavigationAction | null>(null);
   const saveAgain = (): void => void editor.save().catch(console.warn);
 
   useEffect(() => {
@@ -53,17 +51,16 @@ export function useNoteEditor(id: string): EditorModel {
 
   // iOS would take a stroke for a swipe back.
   useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
-  usePreventRemove(state.saveFailed, ({ data }) => setWayOut(data.action));
 
   return {
     ...state,
     tool: unlocked ? tool : null,
     sharing: busy,
-    leaving: wayOut && { confirm: () => navigation.dispatch(wayOut), stay: () => setWayOut(null) },
     chooseTool: (chosen) => requirePro() && setTool(chosen),
     change: (change) => requirePro() && editor.change(change),
     undo: () => requirePro() && editor.undo(),
     addPage: () => requirePro() && editor.addPage(),
+    deletePage: editor.deletePage,
     turnTo: editor.turnTo,
     share: () => share(id, editor.save),
     reload: () => void editor.load(),

@@ -1,15 +1,11 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useWords } from '@/components/Appearance';
 import { Card } from '@/components/Card';
 import { Figures } from '@/components/Figures';
-import { RoundButton } from '@/components/RoundButton';
+import { Stepper } from '@/components/Stepper';
 import { Text } from '@/components/Text';
 import { addDays } from '@/domain/days';
 import { percentText } from '@/i18n/wording/people';
-import { space } from '@/theme/metrics';
 import type { ReviewModel } from '../hooks/useReview';
 import { WeekBars } from './WeekBars';
 
@@ -22,27 +18,15 @@ export function WeekSummary({ weeks, counts, chosen, firstDay, review, choose }:
   return (
     <>
       <Card>
-        <View style={styles.picker}>
-          <RoundButton
-            label={t('review.earlier')}
-            glyph={ChevronLeft}
-            directional
-            disabled={chosen === 0}
-            onPress={() => choose(chosen - 1)}
-          />
-          <Text variant="heading" centered aria-live="polite" style={styles.week}>
-            {isLatest
+        <Stepper
+          title={
+            isLatest
               ? t('review.thisWeek')
-              : t('review.range', { first: date(firstDay), last: date(addDays(firstDay, 6)) })}
-          </Text>
-          <RoundButton
-            label={t('review.later')}
-            glyph={ChevronRight}
-            directional
-            disabled={isLatest}
-            onPress={() => choose(chosen + 1)}
-          />
-        </View>
+              : t('review.range', { first: date(firstDay), last: date(addDays(firstDay, 6)) })
+          }
+          previous={{ label: t('review.earlier'), disabled: chosen === 0, onPress: () => choose(chosen - 1) }}
+          next={{ label: t('review.later'), disabled: isLatest, onPress: () => choose(chosen + 1) }}
+        />
         <Figures
           figures={[
             { label: t('people.closed'), value: review ? digits(review.closed) : UNREAD, tone: 'accent' },
@@ -66,8 +50,3 @@ export function WeekSummary({ weeks, counts, chosen, firstDay, review, choose }:
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  picker: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  week: { flex: 1 },
-});
