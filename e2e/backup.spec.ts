@@ -1,16 +1,6 @@
 import { anItem, aPerson, expect, test } from './support/fixtures';
 import { AppPage } from './pages/AppPage';
-
-async function choose(app: AppPage, file: Parameters<import('@playwright/test').FileChooser['setFiles']>[0]) {
-  const chooser = app.page.waitForEvent('filechooser');
-  await app.button(app.t('backup.import')).click();
-  await (await chooser).setFiles(file);
-}
-const asFile = (backup: object) => ({
-  name: 'b.json',
-  mimeType: 'application/json',
-  buffer: Buffer.from(JSON.stringify(backup)),
-});
+import { BackupPage } from './pages/BackupPage';
 
 test('acceptance check 11: a backup brings five items and their people back to a fresh install', async ({
   app,
@@ -25,7 +15,7 @@ test('acceptance check 11: a backup brings five items and their people back to a
 
   const fresh = new AppPage(await (await browser.newContext()).newPage(), app.origin);
   await fresh.start({ path: 'backup' });
-  await choose(fresh, file);
+  await new BackupPage(fresh).choose(file);
   await fresh.button('Merge').click();
   await expect(fresh.text('Backup imported')).toBeVisible();
   await fresh.open('backup');
@@ -39,11 +29,11 @@ test('acceptance check 11: a backup brings five items and their people back to a
 test('a bad file changes nothing and says why, and Replace can be taken back', async ({ app }) => {
   await app.start({ path: 'backup', records: { item: [anItem({ title: 'Mine' })] } });
   const item = { id: 'a', title: 'Theirs', direction: 'i_owe', createdAt: '2027-01-01T09:00Z' };
-  await choose(app, asFile({ version: 1, items: [item, { ...item, id: 'b', dueAt: '2027-02-30' }] }));
+  await new BackupPage(app).chooseJson({ version: 1, items: [item, { ...item, id: 'b', dueAt: '2027-02-30' }] });
   await expect(app.text(/Nothing was imported.*items\[1\]\.dueAt/)).toBeVisible();
   await app.expectAccessible();
 
-  await choose(app, asFile({ version: 1, items: [item], settings: { uiLanguage: 'en' } }));
+  await new BackupPage(app).chooseJson({ version: 1, items: [item], settings: { uiLanguage: 'en' } });
   await app.button('Replace').click();
   await app.button('Replace everything').click();
   await app.button(/^Bring back the safety copy/).click();

@@ -8,7 +8,7 @@ declare module '@/components/routes' {
   }
 }
 
-const loadScreens = () => import('./screens/screens');
+const loadScreens = () => import('./views');
 
 export const NotesScreen = lazyView(() => loadScreens().then((m) => m.NotesScreen));
 

@@ -3,4 +3,4 @@ import { lazyView } from '@/components/lazyView';
 export { ContactRow } from './components/ContactRow';
 export { peopleRoutes } from './routes';
 
-export const PeopleScreen = lazyView(() => import('./screens').then((m) => m.PeopleScreen));
+export const PeopleScreen = lazyView(() => import('./views').then((m) => m.PeopleScreen));

@@ -10,17 +10,17 @@ declare module '@/components/routes' {
 }
 
 export const peopleRoutes: Route[] = [
-  { name: 'Person', path: 'person/:id', screen: lazyView(() => import('./screens').then((m) => m.PersonScreen)) },
+  { name: 'Person', path: 'person/:id', screen: lazyView(() => import('./views').then((m) => m.PersonScreen)) },
   {
     name: 'EditPerson',
     path: 'person/:id/edit',
-    screen: lazyView(() => import('./screens').then((m) => m.EditPersonScreen)),
+    screen: lazyView(() => import('./views').then((m) => m.EditPersonScreen)),
     form: true,
   },
   {
     name: 'MergePerson',
     path: 'person/:id/merge',
-    screen: lazyView(() => import('./screens').then((m) => m.MergePersonScreen)),
+    screen: lazyView(() => import('./views').then((m) => m.MergePersonScreen)),
     form: true,
   },
 ];

@@ -1,6 +1,5 @@
 import { lazyView } from '@/components/lazyView';
 
-export { CodeField } from './components/CodeField';
 export { ProGate } from './components/ProGate';
 export { ProLock } from './components/ProLock';
 export { Unread } from './components/Unread';

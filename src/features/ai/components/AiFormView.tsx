@@ -9,7 +9,7 @@ import { Segmented } from '@/components/Segmented';
 import { ConfirmSheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { AI_PROVIDERS, type AiFault } from '@/domain/ai/setup';
-import { CodeField } from '@/features/pro';
+import { CodeField } from '@/components/CodeField';
 import type { AiFormModel } from '../hooks/useAiForm';
 
 /** Some providers list hundreds. Typing narrows them. */

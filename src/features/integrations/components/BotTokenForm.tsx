@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWords } from '@/components/Appearance';
 import { Button } from '@/components/Button';
-import { CodeField } from '@/features/pro';
+import { CodeField } from '@/components/CodeField';
 import type { BotToken } from '../hooks/useBotToken';
 
 export function BotTokenForm({ token, fault, busy, type, connect }: BotToken): ReactElement {

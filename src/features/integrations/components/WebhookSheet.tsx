@@ -7,7 +7,7 @@ import { SwitchRow } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { ITEM_EVENTS, type ItemEvent } from '@/domain/integrations/webhooks';
-import { CodeField } from '@/features/pro';
+import { CodeField } from '@/components/CodeField';
 import type { WebhookForm } from '@/services/integrations/webhooks';
 import type { WebhookEditor } from '../hooks/useWebhookEditor';
 import { SigningSecret } from './SigningSecret';

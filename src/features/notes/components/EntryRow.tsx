@@ -10,6 +10,8 @@ import { RoundButton } from '@/components/RoundButton';
 import { Row } from '@/components/Row';
 import { dayOf } from '@/domain/days';
 import { useCore } from '@/hooks/useCore';
+import { isOtherYear } from '@/i18n/wording/dates';
+import { separator } from '@/i18n/wording/punctuation';
 import type { Words } from '@/i18n/words';
 import { radius, space } from '@/theme/metrics';
 import type { Entry } from '../entries';
@@ -30,7 +32,7 @@ function detailsOf({ t, date }: Words, entry: Entry, today: string): string[] {
   return [
     t(`notes.kinds.${kind}`),
     t('notes.pages', { count: pageCount }),
-    date(day, { year: day.slice(0, 4) !== today.slice(0, 4) }),
+    date(day, { year: isOtherYear(day, today) }),
   ];
 }
 
@@ -54,7 +56,7 @@ export function EntryRow({ entry, onOpen, onMore }: Props): ReactElement {
     <Row
       title={entry.name}
       typed
-      hint={detailsOf(words, entry, today).join(words.rightToLeft ? words.t('common.comma') : ' · ')}
+      hint={detailsOf(words, entry, today).join(separator(words))}
       leading={useLargeText() ? undefined : tile}
       onPress={() => onOpen(entry)}
       trailing={

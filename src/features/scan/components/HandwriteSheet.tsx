@@ -15,7 +15,7 @@ import { applyChange, type Stroke } from '@/domain/notes/strokes';
 import { loadCanvas } from '@/platform/canvas/load';
 import { TextReader } from '@/platform/textRecognition/TextReader';
 import { radius, space } from '@/theme/metrics';
-import { useReading } from '../hooks/useReading';
+import { useTextReading } from '../hooks/useTextReading';
 
 const InkCanvas = lazyView(() => loadCanvas().then((m) => m.InkCanvas));
 
@@ -32,7 +32,7 @@ interface Props {
 export function HandwriteSheet({ strokes, onStrokes, onText, onClose }: Props): ReactElement {
   const { t } = useWords();
   const { height } = useWindowDimensions();
-  const { reader, problem, read, fail, stop } = useReading(onText);
+  const { reader, problem, read, fail, stop } = useTextReading(onText);
   const isEmpty = strokes.length === 0;
 
   function change(next: readonly Stroke[]): void {

@@ -11,7 +11,7 @@ import { Text } from '@/components/Text';
 import { pickPicture, type PictureSource } from '@/platform/pictures/pickPicture';
 import { TextReader } from '@/platform/textRecognition/TextReader';
 import { radius } from '@/theme/metrics';
-import { useReading } from '../hooks/useReading';
+import { useTextReading } from '../hooks/useTextReading';
 
 interface Props {
   onText: (text: string) => void;
@@ -22,7 +22,7 @@ export function ScanSheet({ onText, onClose }: Props): ReactElement {
   const { t } = useWords();
   const { inset } = useColors();
   const [picture, setPicture] = useState<string | null>(null);
-  const { reader, problem, read, fail, stop } = useReading(onText);
+  const { reader, problem, read, fail, stop } = useTextReading(onText);
 
   const pick = (source: PictureSource): void =>
     void pickPicture(source).then((picked) => {

@@ -13,7 +13,7 @@ interface Props {
   onText: (text: string) => void;
 }
 
-const loadSheets = () => import('./sheets');
+const loadSheets = () => import('../views');
 const HandwriteSheet = lazyView(() => loadSheets().then((m) => m.HandwriteSheet));
 const ScanSheet = lazyView(() => loadSheets().then((m) => m.ScanSheet));
 

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useWords } from '@/components/Appearance';
 import { Button } from '@/components/Button';
 import { Card, RowGroup, SectionTitle } from '@/components/Card';
-import { Field } from '@/components/Field';
+import { CodeField } from '@/components/CodeField';
 import { showNotice } from '@/components/notices';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
@@ -12,8 +12,6 @@ import { useAttempt } from '@/hooks/useAttempt';
 import { cloudFolder } from '@/platform/syncStore/adapter';
 import { liveSyncer } from '@/services/sync/live';
 import { troubleIn, type SyncStatus } from '@/services/sync/syncer';
-
-const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;
 
 export function SyncSetup(): ReactElement {
   const { t } = useWords();
@@ -55,8 +53,7 @@ export function SyncSetup(): ReactElement {
       )}
       <SectionTitle>{t('sync.webdav')}</SectionTitle>
       <Card>
-        <Field
-          {...AS_TYPED}
+        <CodeField
           label={t('sync.address')}
           hint={t('sync.addressHint')}
           inputMode="url"
@@ -64,9 +61,8 @@ export function SyncSetup(): ReactElement {
           onChangeText={setAddress}
           error={trouble === 'refused' ? null : reason}
         />
-        <Field {...AS_TYPED} label={t('sync.user')} autoComplete="username" value={user} onChangeText={setUser} />
-        <Field
-          {...AS_TYPED}
+        <CodeField label={t('sync.user')} autoComplete="username" value={user} onChangeText={setUser} />
+        <CodeField
           label={t('sync.password')}
           secureTextEntry
           value={password}

@@ -14,7 +14,7 @@ interface Reading {
   stop(problem?: Problem): void;
 }
 
-export function useReading(onText: (text: string) => void): Reading {
+export function useTextReading(onText: (text: string) => void): Reading {
   const [{ picture, problem }, setState] = useState<{ picture?: string; problem?: Problem }>({});
   const stop: Reading['stop'] = (cause) => setState({ problem: cause });
 
