@@ -1,11 +1,13 @@
-import { anItem, expect, test } from './support/fixtures';
+import { aPerson, expect, test } from './support/fixtures';
+
+const SENTENCE = 'The promise, in a sentence';
 
 test('acceptance check 1: the first item from Welcome lands in I owe, and survives a restart', async ({
   app,
   page,
 }) => {
   await app.install();
-  await app.field('The promise, in a sentence').fill("I'll send Sam the file tomorrow");
+  await app.field(SENTENCE).fill("I'll send Sam the file tomorrow");
   await app.expectAccessible();
   await app.button('Save').click();
   await expect(page.getByRole('radio', { name: /^I owe/ })).toBeChecked();
@@ -25,23 +27,75 @@ test('acceptance check 2: an Arabic sentence lands in Owed to me on Thursday', a
   await expect(page.locator('html')).toHaveAttribute('dir', 'rtl');
 });
 
-test('an empty title is refused, and an edited field is never overwritten', async ({ app }) => {
+test('Welcome keeps its text through the reload that changes a phone’s language, and Skip asks first', async ({
+  app,
+  page,
+}) => {
+  await app.install();
+  await app.button(/^Owed to me/).click();
+  await expect(app.field('From')).toHaveValue('Lina');
+  await app.field('Title').fill('My book');
+  await page.getByRole('radio', { name: 'العربية' }).click();
+  app.language = 'ar';
+  await expect(app.field(app.t('capture.sentence'))).toBeVisible();
+  await page.reload();
+  await expect(app.field(app.t('capture.sentence'))).toHaveValue(/^Lina will return/);
+  await expect(app.field(app.t('capture.title'))).toHaveValue('My book');
+
+  await app.button(app.t('capture.skip')).click();
+  await app.button(app.t('common.discard')).click();
+  await expect(app.text(app.t('ledger.empty'))).toBeVisible();
+});
+
+test('an empty title is refused, an edited field is never overwritten, and a past date warns', async ({
+  app,
+  page,
+}) => {
   await app.start({ path: 'capture' });
   await app.button('Save').click();
   await expect(app.text('A promise needs a title.')).toBeVisible();
   await app.field('Title').fill('My own words');
-  await app.field('The promise, in a sentence').fill('Dana will send the deck yesterday');
+  await page.getByRole('checkbox', { name: 'Low' }).click();
+  await app.field(SENTENCE).fill('Dana will send the deck yesterday, urgent');
   await expect(app.field('From')).toHaveValue('Dana');
   await expect(app.field('Title')).toHaveValue('My own words');
+  await expect(page.getByRole('checkbox', { name: 'Low' })).toBeChecked();
+  await expect(app.text('This date has already passed.')).toBeVisible();
+  await page.getByRole('checkbox', { name: 'Tomorrow' }).click();
+  await expect(app.text('This date has already passed.')).toBeHidden();
 });
 
-test('Item Detail saves a note and records a postponement', async ({ app }) => {
-  await app.start({ path: 'item/a', records: { item: [anItem({ id: 'a', dueAt: '2027-01-07' })] } });
-  await app.field('Note').fill('Second draft');
+test('a guessed ledger and a new person are marked, and a date and time can be picked', async ({ app, page }) => {
+  await app.start({ path: 'capture', records: { person: [aPerson({ name: 'Samira' })] } });
+  await app.field(SENTENCE).fill('Lentil soup recipe');
+  await expect(app.text('The ledger is a guess')).toBeVisible();
+  await app.field('To').fill('Sami');
+  await expect(app.text('New person')).toBeVisible();
+  await app.button('Samira').click();
+  await expect(app.text('New person')).toBeHidden();
+
+  await app.button('Due: No date').click();
+  await app.button('Next month').click();
+  await page.getByRole('radio', { name: 'Tuesday 9 February' }).click();
+  await app.field('Time').fill('25:00');
+  await app.button('Set date').click();
+  await expect(app.text('Type a time such as 09:30.')).toBeVisible();
+  await app.field('Time').fill('3pm');
+  await app.button('Set date').click();
+  await expect(app.button('Due: Tue 9 Feb · 15:00')).toBeVisible();
+});
+
+test('a failed save is shown and keeps the text, and a double tap saves once', async ({ app, page }) => {
+  await app.start({ path: 'capture' });
+  await app.field(SENTENCE).fill("I'll call Sam tomorrow");
+  await app.refuseWrites(true);
   await app.button('Save').click();
-  await app.button('Postpone').click();
-  await app.page.getByRole('dialog').getByRole('button', { name: 'Done' }).click();
-  await expect(app.text('From Tomorrow, Thu 7 Jan to Fri 8 Jan')).toBeVisible();
-  await app.open('item/a');
-  await expect(app.field('Note')).toHaveValue('Second draft');
+  await expect(page.getByRole('alert')).toContainText(app.t('common.saveFailed'));
+  await expect(app.field(SENTENCE)).toHaveValue("I'll call Sam tomorrow");
+
+  await app.refuseWrites(false);
+  await app.button('Save').dblclick();
+  await expect(app.field(SENTENCE)).toBeHidden();
+  await app.open('ledger');
+  await expect(page.getByRole('radio', { name: 'I owe · 1' })).toBeVisible();
 });

@@ -29,7 +29,7 @@ for (const language of ['en', 'ar'] as const) {
       await expect(
         app.text({ en: '1 to deliver, 1 to collect and 1 late.', ar: 'وعد عليك، ووعد لك ووعد متأخر.' }[language]),
       ).toBeVisible();
-      await expect(app.button({ en: /^Priya, 12 days/, ar: /^نورة, 12 يومًا/ }[language])).toBeVisible();
+      await expect(app.button({ en: /^Priya, 12 days/, ar: /^نورة، 12 يومًا/ }[language])).toBeVisible();
       await expect(today.section(app.t('calendar.tomorrow'), 1)).toBeVisible();
       await app.expectAccessible();
     });

@@ -85,6 +85,10 @@ export class AppPage {
     await this.ready();
   }
 
+  /** Makes the real database fail every write, as it does on a full disk. */
+  refuseWrites = (refusing: boolean) =>
+    this.page.evaluate((on) => window.standIns.core.read((db) => db.run(`PRAGMA query_only = ${on}`)), refusing);
+
   ready = () => expect(this.page.getByRole('heading', { level: 1 }).first()).toBeVisible();
 
   t = (key: StringKey, values?: Record<string, string | number>) => wordsFor(this.language).t(key, values);

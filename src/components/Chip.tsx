@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Hue } from '@/theme/colors';
 import { radius, space } from '@/theme/metrics';
-import { useColors } from './Appearance';
+import { useColors, useLargeText } from './Appearance';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -16,9 +16,10 @@ interface TagProps {
 /** A pill that only informs. */
 export function Tag({ label, hue, glyph }: TagProps): ReactElement {
   const colors = useColors();
+  const glyphSize = useLargeText() ? 24 : 16;
   return (
     <View style={[styles.pill, { backgroundColor: hue ? colors[`${hue}Soft`] : colors.inset }]}>
-      {glyph && <Icon glyph={glyph} size={16} tone={hue} />}
+      {glyph && <Icon glyph={glyph} size={glyphSize} tone={hue} />}
       <Text variant="label" tone={hue ?? 'muted'} style={styles.label}>
         {label}
       </Text>
@@ -58,6 +59,7 @@ export const Chips = ({ children }: { children: ReactNode }): ReactElement => (
 
 const styles = StyleSheet.create({
   pill: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

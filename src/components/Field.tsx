@@ -6,7 +6,7 @@ import { mostScaleOf, textStyle, type TextVariant } from '@/theme/textStyles';
 import { useColors, useWords } from './Appearance';
 import { Text } from './Text';
 
-interface InputProps extends TextInputProps {
+export interface InputProps extends TextInputProps {
   label: string;
   value: string;
   variant?: TextVariant;

@@ -52,6 +52,10 @@ export function ReadFailure({ onRetry }: { onRetry: () => void }): ReactElement 
   );
 }
 
+/** Stands for what a query has yet to read. */
+export const Unread = ({ query }: { query: { isError: boolean; refetch: () => unknown } }): ReactElement =>
+  query.isError ? <ReadFailure onRetry={() => void query.refetch()} /> : <Waiting />;
+
 const styles = StyleSheet.create({
   blank: { alignItems: 'center', gap: space.md, paddingHorizontal: space.lg, paddingVertical: 48 },
   disc: { padding: 20, borderRadius: radius.pill },

@@ -1,10 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import type { Tone } from '@/theme/colors';
 import { space } from '@/theme/metrics';
-import { useColors, useLargeText } from './Appearance';
+import { useColors, useLargeText, useWords } from './Appearance';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -53,11 +53,16 @@ function RowContent({ title, typed, hint, tone, glyph, leading, value }: Props):
 
 export function Row(props: Props): ReactElement {
   const { title, hint, value, trailing, onPress } = props;
+  const { t } = useWords();
   const largeText = useLargeText();
   return (
     <View style={!largeText && styles.line}>
       {onPress ? (
-        <Touchable label={[title, value, hint].filter(Boolean).join(', ')} onPress={onPress} style={styles.row}>
+        <Touchable
+          label={[title, value, hint].filter(Boolean).join(t('common.comma'))}
+          onPress={onPress}
+          style={styles.row}
+        >
           <RowContent {...props} />
           {!trailing && <Icon glyph={ChevronRight} size={18} directional />}
         </Touchable>
@@ -80,8 +85,11 @@ interface SwitchProps extends Pick<Props, 'title' | 'hint' | 'glyph'> {
 export function SwitchRow({ on, onChange, disabled, ...content }: SwitchProps): ReactElement {
   const colors = useColors();
   return (
-    <View style={styles.row}>
-      <RowContent {...content} />
+    <View style={[styles.line, styles.switchLine]}>
+      {/* A tap on the words flips it too. Screen readers use the switch itself. */}
+      <Pressable accessible={false} tabIndex={-1} onPress={() => disabled || onChange(!on)} style={styles.row}>
+        <RowContent {...content} />
+      </Pressable>
       <Switch
         aria-label={content.title}
         value={on}
@@ -95,6 +103,7 @@ export function SwitchRow({ on, onChange, disabled, ...content }: SwitchProps): 
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
+  switchLine: { paddingEnd: space.lg },
   row: {
     flexGrow: 1,
     flexShrink: 1,

@@ -16,7 +16,8 @@ interface Props<T> {
 
 export function Segmented<T extends string>({ label, options, value, onChange }: Props<T>): ReactElement {
   const colors = useColors();
-  const stacked = useLargeText() && options.length > 2;
+  const largeText = useLargeText();
+  const stacked = largeText && options.length > 2;
   return (
     <View
       role="radiogroup"
@@ -32,7 +33,11 @@ export function Segmented<T extends string>({ label, options, value, onChange }:
             label={option.label}
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={[styles.option, !stacked && styles.share, chosen && { backgroundColor: colors.raised }]}
+            style={[
+              styles.option,
+              largeText ? styles.natural : styles.share,
+              chosen && { backgroundColor: colors.raised },
+            ]}
           >
             <Text variant={chosen ? 'strong' : 'body'} tone={chosen ? (option.hue ?? 'accent') : 'muted'} centered>
               {option.label}
@@ -46,7 +51,9 @@ export function Segmented<T extends string>({ label, options, value, onChange }:
 
 const styles = StyleSheet.create({
   track: { padding: space.xs, borderRadius: radius.card + space.xs },
-  across: { flexDirection: 'row' },
+  across: { flexDirection: 'row', flexWrap: 'wrap' },
   option: { paddingHorizontal: space.sm, paddingVertical: space.xs, borderRadius: radius.card },
+  // Large words take the room they need, and a line of their own before they break.
+  natural: { flexGrow: 1, maxWidth: '100%' },
   share: { flex: 1 },
 });

@@ -1,6 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Hue } from '@/theme/colors';
 import { radius, space } from '@/theme/metrics';
@@ -19,6 +27,9 @@ interface Props {
   children?: ReactNode;
 }
 
+/** On a screen this large the panel floats in the middle. */
+const TABLET_SIDE = 600;
+
 const countSheet = (change: number): void =>
   useNotices.setState(({ openSheets }) => ({ openSheets: openSheets + change }));
 
@@ -27,6 +38,8 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
   const colors = useColors();
   const { t } = useWords();
   const { top, bottom } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const floats = Math.min(width, height) >= TABLET_SIDE;
   const failed = useNotices(({ current }) => current?.failure);
 
   useEffect(() => {
@@ -36,16 +49,24 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { backgroundColor: colors.scrim }]}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={[styles.outside, { minHeight: top + space.xl }]}
-        />
-        <View style={[styles.panel, { backgroundColor: colors.page, paddingBottom: bottom }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.backdrop,
+          { backgroundColor: colors.scrim, paddingTop: top + space.lg },
+          floats && styles.centred,
+        ]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View
+          style={[
+            styles.panel,
+            { backgroundColor: colors.page, borderColor: colors.line },
+            floats ? styles.floating : { paddingBottom: bottom },
+          ]}
+        >
           <View style={styles.header}>
-            <Text role="heading" aria-level={2} variant="title" style={styles.title}>
+            <Text role="heading" aria-level={2} variant="title" numberOfLines={2} style={styles.title}>
               {title}
             </Text>
             <RoundButton label={t('common.close')} glyph={X} onPress={onClose} />
@@ -53,7 +74,7 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
-          {!!footer && <View style={styles.content}>{footer}</View>}
+          {!!footer && <View style={styles.footer}>{footer}</View>}
           {failed && <NoticeBar />}
         </View>
       </KeyboardAvoidingView>
@@ -89,17 +110,20 @@ export function ConfirmSheet({
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1 },
-  outside: { flexGrow: 1 },
+  backdrop: { flex: 1, justifyContent: 'flex-end' },
+  centred: { justifyContent: 'center' },
   panel: {
     flexShrink: 1,
     width: '100%',
     maxWidth: 520,
     alignSelf: 'center',
+    borderTopWidth: 1,
     borderTopLeftRadius: radius.headline,
     borderTopRightRadius: radius.headline,
   },
+  floating: { borderWidth: 1, borderRadius: radius.headline },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.lg },
   title: { flex: 1, paddingStart: space.xs },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
+  footer: { gap: space.sm, padding: space.lg, paddingTop: space.xs },
 });

@@ -13,6 +13,7 @@ const VARIANTS = {
   body: { size: 16, font: 'regular' },
   label: { size: 14, font: 'strong' },
   caption: { size: 14, font: 'regular' },
+  disc: { size: 15, font: 'strong', mostScale: 1.4 },
   tab: { size: 12, font: 'regular', mostScale: 1.15 },
 } as const satisfies Record<string, Variant>;
 

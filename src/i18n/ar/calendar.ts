@@ -14,5 +14,6 @@ export const calendar = {
   previousMonth: 'الشهر السابق',
   nextMonth: 'الشهر التالي',
   time: 'الوقت',
-  timeFault: 'اكتب وقتًا مثل 09:30.',
+  anyTime: 'أي وقت',
+  timeFault: 'اكتب وقتًا مثل {{example}}.',
 };

@@ -7,6 +7,8 @@ export const settings = {
   theme: 'المظهر',
   themes: { system: 'الجهاز', light: 'فاتح', dark: 'داكن' },
   week: 'أسبوع العمل',
+  weekHint: 'تُجدوَل التذكيرات في هذه الأيام والساعات.',
+  workingDays: 'أيام العمل',
   oneDay: 'أبقِ يوم عمل واحدًا على الأقل.',
   workStart: 'بداية العمل',
   workEnd: 'نهاية العمل',

@@ -20,6 +20,7 @@ export const sync = {
   turnOffHint: 'إيقافها لا يحذف شيئًا من الجهاز ولا من المجلد.',
   syncNow: 'زامن الآن',
   lastSync: 'آخر مزامنة',
+  off: 'متوقفة',
   never: 'لم تتم بعد',
   paused: 'المزامنة متوقفة مؤقتًا. {{reason}} لم يُفقد شيء.',
   ...forms(

@@ -12,5 +12,6 @@ export const calendar = {
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
   time: 'Time',
-  timeFault: 'Type a time such as 09:30.',
+  anyTime: 'Any time',
+  timeFault: 'Type a time such as {{example}}.',
 };

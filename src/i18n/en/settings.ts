@@ -7,6 +7,8 @@ export const settings = {
   theme: 'Theme',
   themes: { system: 'Device', light: 'Light', dark: 'Dark' },
   week: 'Working week',
+  weekHint: 'Nudges are planned for these days and hours.',
+  workingDays: 'Working days',
   oneDay: 'Keep at least one working day.',
   workStart: 'Work starts',
   workEnd: 'Work ends',

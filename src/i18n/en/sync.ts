@@ -16,6 +16,7 @@ export const sync = {
   turnOffHint: 'Turning it off deletes nothing, here or in the folder.',
   syncNow: 'Sync now',
   lastSync: 'Last sync',
+  off: 'Off',
   never: 'Not yet',
   paused: 'Sync paused. {{reason}} Nothing is lost.',
   unreadable_one: '{{count}} file could not be read. It will be tried again, and the copy here is kept.',

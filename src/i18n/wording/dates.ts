@@ -27,15 +27,21 @@ export function shortDay(words: Words, day: Day, today: Day): string {
 export const dayInSentence = (words: Words, day: Day, today: Day): string =>
   nearDay(words, day, today)?.toLowerCase() ?? shortDay(words, day, today);
 
-/** "Tomorrow, Thu 7 Jan · 15:00". */
-export function fullDue(words: Words, due: Due, today: Day): string {
+/** "Thu 7 Jan · 15:00". */
+export function plainDue(words: Words, due: Due, today: Day): string {
   const day = dueDay(due);
   const time = dueTime(due);
   const date = words.date(day, { weekday: 'short', year: isOtherYear(day, today) });
-  const dayText = [nearDay(words, day, today), date].filter(Boolean).join(words.t('common.comma'));
-  return time ? dayText + separator(words) + words.digits(time) : dayText;
+  return time ? date + separator(words) + words.digits(time) : date;
 }
+
+/** "Tomorrow, Thu 7 Jan · 15:00". */
+export const fullDue = (words: Words, due: Due, today: Day): string =>
+  [nearDay(words, dueDay(due), today), plainDue(words, due, today)].filter(Boolean).join(words.t('common.comma'));
 
 /** "Tomorrow · 15:00". */
 export const shortMoment = (words: Words, instant: Instant, today: Day): string =>
   shortDay(words, dayOf(instant), today) + separator(words) + words.digits(clockTimeOf(instant));
+
+export const timeFaultText = (words: Words): string =>
+  words.t('calendar.timeFault', { example: words.digits('09:30') });

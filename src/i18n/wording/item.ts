@@ -1,8 +1,10 @@
 import { daysBetween, type Day } from '@/domain/days';
 import { dueDay, dueTime, type Due } from '@/domain/due';
-import type { Direction } from '@/domain/records';
+import type { DraftFault } from '@/domain/itemDraft';
+import { LIMITS } from '@/domain/limits';
+import type { Direction, Postponement } from '@/domain/records';
 import type { Words } from '../words';
-import { shortDay } from './dates';
+import { plainDue, shortDay } from './dates';
 import { separator } from './punctuation';
 
 /** "To Dana" or "From Ahmed"; with no person, the ledger's name. */
@@ -22,3 +24,18 @@ export function rowDueText(words: Words, due: Due | null, today: Day): string {
 
 export const movedText = (words: Words, count: number): string =>
   count === 2 ? words.t('item.movedTwice') : words.t('item.moved', { count });
+
+/** "From Tue 5 Jan to Thu 7 Jan". */
+export function postponementText(words: Words, { fromDueAt, toDueAt }: Postponement, today: Day): string {
+  const to = plainDue(words, toDueAt, today);
+  return fromDueAt
+    ? words.t('item.detail.move', { from: plainDue(words, fromDueAt, today), to })
+    : words.t('item.detail.firstMove', { to });
+}
+
+export const draftFaultText = (words: Words, fault: DraftFault): string =>
+  words.t(`capture.fault.${fault}`, {
+    title: LIMITS.titleLength,
+    name: LIMITS.nameLength,
+    note: LIMITS.capturedTextLength,
+  });

@@ -5,6 +5,7 @@ import { faultIn, type ItemDraft, type PersonChoice } from '@/domain/itemDraft';
 import { LIMITS } from '@/domain/limits';
 import type { Source } from '@/domain/records';
 import { useAttempt } from '@/hooks/useAttempt';
+import { draftFaultText } from '@/i18n/wording/item';
 import { tooLongText } from '@/i18n/wording/outside';
 import { core } from '@/services/core/live';
 import { addItem } from '@/services/items/saving';
@@ -13,12 +14,15 @@ import { useReading } from './useReading';
 
 export interface CaptureStart {
   text?: string;
+  edits?: Partial<ItemDraft>;
   source?: Source;
   pendingId?: string;
 }
 
 export interface CaptureForm {
   text: string;
+  /** The fields that the user changed by hand. */
+  edits: Partial<ItemDraft>;
   setText: (text: string, source?: Source) => void;
   fields: {
     draft: ItemDraft;
@@ -37,7 +41,7 @@ export function useCaptureForm(start: CaptureStart): CaptureForm {
   const words = useWords();
   const [{ text, source }, setInput] = useState({ text: start.text ?? '', source: start.source ?? 'typed' });
   // Laid over each new reading, so that a field the user edited is never overwritten.
-  const [edits, setEdits] = useState<Partial<ItemDraft>>({});
+  const [edits, setEdits] = useState(start.edits ?? {});
   const [stage, setStage] = useState<'typing' | 'refused' | 'saved'>('typing');
   const { busy, run } = useAttempt();
   const tooLong = text.length > LIMITS.capturedTextLength;
@@ -53,6 +57,7 @@ export function useCaptureForm(start: CaptureStart): CaptureForm {
 
   return {
     text,
+    edits,
     setText: (next, from = source) => setInput({ text: next, source: from }),
     fields: {
       draft,
@@ -60,7 +65,7 @@ export function useCaptureForm(start: CaptureStart): CaptureForm {
       directionGuessed: reading.directionGuessed && text.trim() !== '' && !edits.direction,
       personChoices: edits.person === undefined ? reading.personChoices : [],
     },
-    error: tooLong ? tooLongText(words) : stage === 'refused' && fault ? words.t(`capture.fault.${fault}`) : null,
+    error: tooLong ? tooLongText(words) : stage === 'refused' && fault ? draftFaultText(words, fault) : null,
     busy,
     saved: stage === 'saved',
     unsaved: stage !== 'saved' && (text !== (start.text ?? '') || Object.keys(edits).length > 0),

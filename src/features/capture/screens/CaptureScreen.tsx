@@ -3,7 +3,7 @@ import { useLayoutEffect, type ReactElement } from 'react';
 import { useWords } from '@/components/Appearance';
 import { Chips } from '@/components/Chip';
 import { DiscardGuard } from '@/components/DiscardGuard';
-import { ReadFailure, Waiting } from '@/components/Placeholders';
+import { Unread } from '@/components/Placeholders';
 import { useParams } from '@/components/routes';
 import { Screen } from '@/components/Screen';
 import { SOURCES } from '@/domain/records';
@@ -14,7 +14,8 @@ import { HandwriteChip, ScanChip } from '@/features/scan';
 import { useStored } from '@/hooks/useStored';
 import { core } from '@/services/core/live';
 import { readPendingCapture } from '@/services/outside/pendingCaptures';
-import { SaveButton, SentenceCard } from '../components/CaptureParts';
+import { SaveButton } from '../components/SaveButton';
+import { SentenceCard } from '../components/SentenceCard';
 import { useCaptureForm, type CaptureStart } from '../hooks/useCaptureForm';
 
 function CaptureView(start: CaptureStart): ReactElement {
@@ -30,7 +31,7 @@ function CaptureView(start: CaptureStart): ReactElement {
 
   return (
     <Screen kind="form" title={t('item.add')} footer={<SaveButton form={form} />}>
-      <SentenceCard form={form}>
+      <SentenceCard form={form} placeholder={t('capture.example.i_owe')} autoFocus>
         <Chips>
           <DictateChip onText={(heard) => setText(afterText(heard), 'voice')} />
           <HandwriteChip onText={(read) => setText(afterText(read), 'handwriting')} />
@@ -45,10 +46,9 @@ function CaptureView(start: CaptureStart): ReactElement {
 }
 
 function PendingCaptureView({ id }: { id: string }): ReactElement {
-  const { data, isError, refetch } = useStored(['pendingCapture', id], () =>
-    core.read((db) => readPendingCapture(db, id)),
-  );
-  if (data === undefined) return isError ? <ReadFailure onRetry={refetch} /> : <Waiting />;
+  const query = useStored(['pendingCapture', id], () => core.read((db) => readPendingCapture(db, id)));
+  const { data } = query;
+  if (data === undefined) return <Unread query={query} />;
   return <CaptureView text={data?.text} source={data?.source} pendingId={id} />;
 }
 

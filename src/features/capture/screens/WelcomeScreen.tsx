@@ -1,58 +1,74 @@
-import { useEffect, type ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Button } from '@/components/Button';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLargeText, useWords } from '@/components/Appearance';
+import { Chip } from '@/components/Chip';
+import { DiscardSheet } from '@/components/DiscardGuard';
 import { Screen } from '@/components/Screen';
 import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
-import type { Direction } from '@/domain/records';
+import { ThreeRings } from '@/components/ThreeRings';
+import { LANGUAGES } from '@/domain/records';
 import { DraftFields } from '@/features/item';
-import { attempt } from '@/hooks/useAttempt';
-import { useSettings } from '@/hooks/useSettings';
+import { useStored } from '@/hooks/useStored';
 import { core } from '@/services/core/live';
-import { openLink } from '@/services/links';
-import { SaveButton, SentenceCard } from '../components/CaptureParts';
-import { useCaptureForm } from '../hooks/useCaptureForm';
+import { readWelcomeDraft, type WelcomeDraft } from '@/services/welcome';
+import { space } from '@/theme/metrics';
+import { Examples } from '../components/Examples';
+import { SaveButton } from '../components/SaveButton';
+import { SentenceCard } from '../components/SentenceCard';
+import { useWelcome } from '../hooks/useWelcome';
 
-const LANGUAGE_CHOICES = [
-  { value: 'en', label: 'English' },
-  { value: 'ar', label: 'العربية' },
-] as const;
+const MARK = { dueToday: 0.8, iOwe: 0.65, owedToMe: 0.5 };
 
-async function openLedger(direction: Direction): Promise<void> {
-  if (await attempt(() => core.setDevice({ welcomed: true }))) openLink(`ledger?direction=${direction}`);
+function Greeting(): ReactElement {
+  const { t } = useWords();
+  const largeText = useLargeText();
+  return (
+    <View style={styles.greeting}>
+      {!largeText && <ThreeRings shares={MARK} size={96} />}
+      <View style={styles.words}>
+        <Text role="heading" aria-level={2} variant="title">
+          {t('capture.welcome')}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {t('capture.welcomeHint')}
+        </Text>
+      </View>
+    </View>
+  );
 }
 
-export function WelcomeScreen(): ReactElement {
+function WelcomeView({ kept }: { kept: WelcomeDraft | null }): ReactElement {
   const { t, language } = useWords();
-  const [, changeSettings] = useSettings();
-  const form = useCaptureForm({});
-  const { direction } = form.fields.draft;
-
-  useEffect(() => {
-    if (form.saved) void openLedger(direction);
-  }, [form.saved, direction]);
-
+  const { form, isBlank, switchLanguage, skip } = useWelcome(kept);
+  const [skipping, setSkipping] = useState(false);
   return (
     <Screen
       kind="tab"
-      overline={t('common.appName')}
-      title={t('capture.welcome')}
-      footer={
-        <>
-          <SaveButton form={form} />
-          <Button look="plain" label={t('capture.skip')} onPress={() => openLedger('i_owe')} />
-        </>
-      }
+      title={t('common.appName')}
+      actions={<Chip label={t('capture.skip')} onPress={isBlank ? skip : () => setSkipping(true)} />}
+      footer={<SaveButton form={form} />}
     >
-      <Text tone="muted">{t('capture.welcomeHint')}</Text>
+      <Greeting />
       <Segmented
-        label={t('capture.language')}
-        options={LANGUAGE_CHOICES}
+        label={t('settings.language')}
+        options={LANGUAGES.map((value) => ({ value, label: t(`settings.languages.${value}`) }))}
         value={language}
-        onChange={(uiLanguage) => changeSettings({ uiLanguage })}
+        onChange={switchLanguage}
       />
-      <SentenceCard form={form} />
-      {form.text.trim() !== '' && <DraftFields {...form.fields} />}
+      <SentenceCard form={form} placeholder={t('capture.firstHint')} />
+      {isBlank ? <Examples onPick={form.setText} /> : <DraftFields {...form.fields} />}
+      {skipping && <DiscardSheet onConfirm={skip} onClose={() => setSkipping(false)} />}
     </Screen>
   );
 }
+
+export function WelcomeScreen(): ReactElement | null {
+  const { data = null, isPending } = useStored(['welcomeDraft'], () => readWelcomeDraft(core));
+  return isPending ? null : <WelcomeView kept={data} />;
+}
+
+const styles = StyleSheet.create({
+  greeting: { flexDirection: 'row', alignItems: 'center', gap: space.lg, paddingVertical: space.sm },
+  words: { flex: 1, gap: space.xs },
+});

@@ -1,63 +1,41 @@
-import Calendar from 'lucide-react-native/icons/calendar';
 import Flag from 'lucide-react-native/icons/flag';
 import Type from 'lucide-react-native/icons/type';
-import User from 'lucide-react-native/icons/user';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWords } from '@/components/Appearance';
 import { RowGroup } from '@/components/Card';
-import { Chip, Chips, Tag } from '@/components/Chip';
-import { BareInput } from '@/components/Field';
+import { Chip, Chips } from '@/components/Chip';
 import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import { addDays } from '@/domain/days';
-import { deadlineOf, dueDay, onDay } from '@/domain/due';
-import type { ItemDraft, PersonChoice } from '@/domain/itemDraft';
-import { DIRECTIONS, URGENCIES } from '@/domain/records';
-import { foldedName, searchPeople } from '@/domain/search';
-import { fold } from '@/domain/text';
-import { startOfNextWeek } from '@/domain/workingTime';
-import { useCore } from '@/hooks/useCore';
-import { fullDue } from '@/i18n/wording/dates';
+import type { Due } from '@/domain/due';
+import { faultIn, type ItemDraft, type PersonChoice } from '@/domain/itemDraft';
+import { DIRECTIONS, URGENCIES, type Item } from '@/domain/records';
 import { DIRECTION_HUE } from '@/theme/colors';
-import { DraftLine } from './DraftLine';
-import { DueSheet } from './DueSheet';
-
-const MOST_SUGGESTIONS = 4;
+import { DraftInput, DraftLine } from './DraftLine';
+import { DueLine } from './DueLine';
+import { PersonLine } from './PersonLine';
+import { QuickDays } from './QuickDays';
 
 interface Props {
   draft: ItemDraft;
   onEdit: (edits: Partial<ItemDraft>) => void;
+  /** The item being edited, whose title is on a card of its own. */
+  stored?: Item;
   directionGuessed?: boolean;
   /** Stored people who fit the name that was read. */
   personChoices?: PersonChoice[];
 }
 
-/** The five fields that Capture, Welcome and Item Detail all edit. */
-export function DraftFields({ draft, onEdit, directionGuessed, personChoices = [] }: Props): ReactElement {
-  const words = useWords();
-  const { t } = words;
-  const { today, now, people, settings } = useCore((state) => state);
-  const [picking, setPicking] = useState(false);
-  const { dueAt, person } = draft;
-  const unmatched = person && !person.id ? fold(person.name) : '';
-  const similar = unmatched ? searchPeople(people.values(), unmatched) : [];
-  const suggestions = (personChoices.length ? personChoices : similar).slice(0, MOST_SUGGESTIONS);
-  const dueText = dueAt ? fullDue(words, dueAt, today) : t('item.section.noDate');
-  const personLabel = t(`capture.person.${draft.direction}`);
-  const quickDays = [
-    { label: t('calendar.today'), day: today },
-    { label: t('calendar.tomorrow'), day: addDays(today, 1) },
-    { label: t('calendar.nextWeek'), day: startOfNextWeek(today, settings) },
-    { label: t('item.section.noDate'), day: null },
-  ];
-
+/** The fields that Capture, Welcome and Item Detail all edit. */
+export function DraftFields({ draft, onEdit, stored, directionGuessed, personChoices }: Props): ReactElement {
+  const { t } = useWords();
+  const { title, person, direction, dueAt } = draft;
+  const setDue = (due: Due | null): void => onEdit({ dueAt: due });
   return (
     <>
       <Segmented
         label={t('capture.ledger')}
-        value={draft.direction}
-        onChange={(direction) => onEdit({ direction })}
+        value={direction}
+        onChange={(chosen) => onEdit({ direction: chosen })}
         options={DIRECTIONS.map((value) => ({ value, label: t(`item.direction.${value}`), hue: DIRECTION_HUE[value] }))}
       />
       {directionGuessed && (
@@ -66,45 +44,25 @@ export function DraftFields({ draft, onEdit, directionGuessed, personChoices = [
         </Text>
       )}
       <RowGroup>
-        <DraftLine glyph={Type} name={t('capture.title')}>
-          <BareInput
-            label={t('capture.title')}
-            variant="strong"
-            multiline
-            submitBehavior="blurAndSubmit"
-            value={draft.title}
-            onChangeText={(title) => onEdit({ title })}
-          />
-        </DraftLine>
-        <DraftLine glyph={User} name={personLabel}>
-          <BareInput
-            label={personLabel}
-            variant="strong"
-            placeholder={t('capture.nobody')}
-            value={person?.name ?? ''}
-            onChangeText={(name) => onEdit({ person: name ? { id: null, name } : null })}
-          />
-          {!!unmatched && (
-            <Chips>
-              {!similar.some((each) => foldedName(each) === unmatched) && (
-                <Tag label={t('capture.newPerson')} hue="accent" />
-              )}
-              {suggestions.map(({ id, name }) => (
-                <Chip key={id} label={name} onPress={() => onEdit({ person: { id, name } })} />
-              ))}
-            </Chips>
-          )}
-        </DraftLine>
-        <Touchable label={`${t('capture.due')}: ${dueText}`} onPress={() => setPicking(true)}>
-          <DraftLine glyph={Calendar} name={t('capture.due')}>
-            <Text variant="strong">{dueText}</Text>
-            {!!dueAt && deadlineOf(dueAt) < now && (
-              <Text variant="caption" tone="warning">
-                {t('capture.past')}
-              </Text>
-            )}
+        {!stored && (
+          <DraftLine glyph={Type} name={t('capture.title')} faulty={faultIn({ title }) === 'titleTooLong'}>
+            <DraftInput
+              label={t('capture.title')}
+              placeholder={t('capture.titleHint')}
+              multiline
+              blurOnSubmit
+              value={title}
+              onChangeText={(typed) => onEdit({ title: typed })}
+            />
           </DraftLine>
-        </Touchable>
+        )}
+        <PersonLine
+          person={person}
+          direction={direction}
+          choices={personChoices}
+          onChange={(chosen) => onEdit({ person: chosen })}
+        />
+        <DueLine dueAt={dueAt} warnsOfPast={dueAt !== stored?.dueAt} onChange={setDue} />
         <DraftLine glyph={Flag} name={t('capture.urgency')}>
           <Chips>
             {URGENCIES.map((urgency) => (
@@ -119,24 +77,7 @@ export function DraftFields({ draft, onEdit, directionGuessed, personChoices = [
           </Chips>
         </DraftLine>
       </RowGroup>
-      <Chips>
-        {quickDays.map(({ label, day }) => (
-          <Chip
-            key={label}
-            label={label}
-            selected={day === (dueAt && dueDay(dueAt))}
-            onPress={() => onEdit({ dueAt: day && onDay(dueAt, day) })}
-          />
-        ))}
-      </Chips>
-      {picking && (
-        <DueSheet
-          title={t('capture.due')}
-          initial={dueAt ?? today}
-          onPick={(due) => onEdit({ dueAt: due })}
-          onClose={() => setPicking(false)}
-        />
-      )}
+      {(!stored || stored.status === 'open') && <QuickDays dueAt={dueAt} onChange={setDue} />}
     </>
   );
 }

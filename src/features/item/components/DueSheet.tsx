@@ -1,45 +1,52 @@
 import { useState, type ReactElement } from 'react';
 import { useWords } from '@/components/Appearance';
 import { Button } from '@/components/Button';
-import { Field, FieldError } from '@/components/Field';
+import { FieldError } from '@/components/Field';
 import { Sheet } from '@/components/Sheet';
 import { dueDay, dueTime, makeDue, type Due } from '@/domain/due';
 import { readTypedTime } from '@/domain/typedTime';
+import { timeFaultText } from '@/i18n/wording/dates';
 import { MonthGrid } from './MonthGrid';
+import { TimeChoice } from './TimeChoice';
 
 interface Props {
   title: string;
+  confirmLabel: string;
   initial: Due;
+  /** Asks for no time. */
+  dayOnly?: boolean;
   /** Says why a date will not do. */
   refuse?: (due: Due) => string | null;
   onPick: (due: Due) => void;
   onClose: () => void;
 }
 
-export function DueSheet({ title, initial, refuse, onPick, onClose }: Props): ReactElement {
-  const { t, digits } = useWords();
+export function DueSheet({ title, confirmLabel, initial, dayOnly, refuse, onPick, onClose }: Props): ReactElement {
+  const words = useWords();
   const [day, setDay] = useState(dueDay(initial));
-  const [typed, setTyped] = useState(digits(dueTime(initial) ?? ''));
-  const [error, setError] = useState<string | null>(null);
+  const [typed, setTyped] = useState(words.digits(dueTime(initial) ?? ''));
+  const [tried, setTried] = useState(false);
+  const time = readTypedTime(typed);
+  const due = makeDue(day, time);
+  const timeFault = typed.trim() && !time ? timeFaultText(words) : null;
+  const fault = timeFault ?? refuse?.(due);
+
   const pick = (): void => {
-    const time = readTypedTime(typed);
-    const fault = typed.trim() && !time ? t('calendar.timeFault') : refuse?.(makeDue(day, time));
-    if (fault) return setError(fault);
-    onPick(makeDue(day, time));
+    if (fault) return setTried(true);
+    onPick(due);
     onClose();
   };
+
+  const footer = (
+    <>
+      {tried && !!fault && <FieldError>{fault}</FieldError>}
+      <Button label={confirmLabel} onPress={pick} />
+    </>
+  );
   return (
-    <Sheet title={title} onClose={onClose} footer={<Button label={t('item.done')} onPress={pick} />}>
+    <Sheet title={title} onClose={onClose} footer={footer}>
       <MonthGrid value={day} onChange={setDay} />
-      <Field
-        label={t('calendar.time')}
-        hint={t('capture.timeHint')}
-        value={typed}
-        onChangeText={setTyped}
-        onSubmitEditing={pick}
-        keyboardType="numbers-and-punctuation"
-      />
-      {!!error && <FieldError>{error}</FieldError>}
+      {!dayOnly && <TimeChoice typed={typed} onChange={setTyped} onSubmit={pick} />}
     </Sheet>
   );
 }

@@ -1,5 +1,3 @@
-import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
-import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '@/components/Appearance';
@@ -10,9 +8,9 @@ import { separator } from '@/i18n/wording/punctuation';
 import { useTextScale } from '@/platform/display/adapter';
 import { DIRECTION_HUE } from '@/theme/colors';
 import { space } from '@/theme/metrics';
+import { DIRECTION_ARROWS } from '../directionArrows';
 import type { Phrase } from '../hooks/useItemSummary';
 
-const ARROWS = { i_owe: ArrowUpRight, owed_to_me: ArrowDownLeft };
 const ARROW_SIZE = 14;
 
 /** An item's title over its summary. */
@@ -26,7 +24,11 @@ export function ItemLines({ item, summary }: { item: Item; summary: Phrase[] }):
       </Text>
       <View style={styles.summary}>
         <View style={{ paddingTop: space.xs * scale }}>
-          <Icon glyph={ARROWS[item.direction]} size={ARROW_SIZE * scale} tone={DIRECTION_HUE[item.direction]} />
+          <Icon
+            glyph={DIRECTION_ARROWS[item.direction]}
+            size={ARROW_SIZE * scale}
+            tone={DIRECTION_HUE[item.direction]}
+          />
         </View>
         <Text variant="caption" tone="muted" style={styles.phrases}>
           {summary.map(({ text, tone }, index) => (

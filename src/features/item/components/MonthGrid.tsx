@@ -1,65 +1,49 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors, useWords } from '@/components/Appearance';
-import { RoundButton } from '@/components/RoundButton';
+import { useWords } from '@/components/Appearance';
+import { DayDisc, SEVENTH } from '@/components/DayDisc';
+import { Stepper } from '@/components/Stepper';
 import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import { addMonths, daysBetween, daysFrom, lastDayOfMonth, weekdayOf, type Day } from '@/domain/days';
+import { addMonths, daysFrom, weekdayOf, type Day } from '@/domain/days';
 import { startOfWeek } from '@/domain/workingTime';
 import { useCore } from '@/hooks/useCore';
-import { radius } from '@/theme/metrics';
+import { space } from '@/theme/metrics';
+
+/** Always six weeks, so that the buttons stay under the thumb from month to month. */
+const DAYS_SHOWN = 42;
+
+const firstOfMonth = (day: Day): Day => `${day.slice(0, 8)}01`;
 
 export function MonthGrid({ value, onChange }: { value: Day; onChange: (day: Day) => void }): ReactElement {
   const { t, month, weekday, digits, date } = useWords();
-  const { accent } = useColors();
   const week = useCore(({ settings }) => settings);
-  const [first, setFirst] = useState(`${value.slice(0, 8)}01`);
-  const start = startOfWeek(first, week);
-  const days = daysFrom(start, daysBetween(start, lastDayOfMonth(first)) + 1);
+  const today = useCore((state) => state.today);
+  const [first, setFirst] = useState(firstOfMonth(value));
+  const days = daysFrom(startOfWeek(first, week), DAYS_SHOWN);
   return (
-    <View>
-      <View style={styles.line}>
-        <RoundButton
-          label={t('calendar.previousMonth')}
-          glyph={ChevronLeft}
-          directional
-          bare
-          onPress={() => setFirst(addMonths(first, -1))}
-        />
-        <Text
-          variant="strong"
-          centered
-          style={styles.month}
-        >{`${month(Number(first.slice(5, 7)))} ${digits(first.slice(0, 4))}`}</Text>
-        <RoundButton
-          label={t('calendar.nextMonth')}
-          glyph={ChevronRight}
-          directional
-          bare
-          onPress={() => setFirst(addMonths(first, 1))}
-        />
-      </View>
-      <View style={[styles.line, styles.grid]}>
+    <View style={styles.month}>
+      <Stepper
+        title={`${month(Number(first.slice(5, 7)))} ${digits(first.slice(0, 4))}`}
+        previous={{ label: t('calendar.previousMonth'), onPress: () => setFirst(addMonths(first, -1)) }}
+        next={{ label: t('calendar.nextMonth'), onPress: () => setFirst(addMonths(first, 1)) }}
+      />
+      <View style={styles.grid}>
         {days.slice(0, 7).map((day) => (
-          <Text key={`heading ${day}`} aria-hidden variant="tab" tone="muted" centered style={styles.cell}>
+          <Text key={weekdayOf(day)} aria-hidden variant="tab" tone="muted" centered style={styles.weekday}>
             {weekday(weekdayOf(day), 'letter')}
           </Text>
         ))}
         {days.map((day) => (
-          <Touchable
+          <DayDisc
             key={day}
             role="radio"
-            aria-checked={day === value}
+            mark={digits(Number(day.slice(8)))}
             label={date(day, { weekday: 'long', month: 'long' })}
+            chosen={day === value}
+            ground={day === today ? 'accentSoft' : undefined}
+            tone={day === today ? 'accent' : firstOfMonth(day) === first ? 'text' : 'muted'}
             onPress={() => onChange(day)}
-            style={[styles.cell, day === value && { backgroundColor: accent }]}
-          >
-            <Text variant="label" centered tone={day === value ? 'onHue' : day < first ? 'muted' : 'text'}>
-              {digits(Number(day.slice(8)))}
-            </Text>
-          </Touchable>
+          />
         ))}
       </View>
     </View>
@@ -67,8 +51,8 @@ export function MonthGrid({ value, onChange }: { value: Day; onChange: (day: Day
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center' },
-  grid: { flexWrap: 'wrap' },
-  month: { flex: 1 },
-  cell: { width: '14.28%', minWidth: 0, borderRadius: radius.pill },
+  month: { gap: space.sm },
+  // Reaches into the sheet's margins, so that a day is 44 points wide on the smallest phone.
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.md },
+  weekday: { width: SEVENTH },
 });

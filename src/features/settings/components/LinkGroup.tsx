@@ -5,11 +5,10 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Send from 'lucide-react-native/icons/send';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Webhook from 'lucide-react-native/icons/webhook';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useWords } from '@/components/Appearance';
 import { RowGroup, SectionTitle } from '@/components/Card';
 import { Row } from '@/components/Row';
@@ -21,10 +20,7 @@ const GROUPS = {
     { route: 'Review', title: 'review.title', glyph: CalendarCheck },
     { route: 'Assistant', title: 'assistant.title', glyph: MessageCircle },
   ],
-  data: [
-    { route: 'Backup', title: 'backup.title', glyph: Archive },
-    { route: 'Sync', title: 'sync.title', glyph: RefreshCw },
-  ],
+  data: [{ route: 'Backup', title: 'backup.title', glyph: Archive }],
   connections: [
     { route: 'Ai', title: 'ai.title', glyph: Sparkles },
     { route: 'Bot', title: 'integrations.bot.title', glyph: Send },
@@ -33,7 +29,7 @@ const GROUPS = {
   ],
 } as const;
 
-export function LinkGroup({ name }: { name: keyof typeof GROUPS }): ReactElement {
+export function LinkGroup({ name, children }: { name: keyof typeof GROUPS; children?: ReactNode }): ReactElement {
   const { t } = useWords();
   const navigation = useNavigation();
   return (
@@ -43,6 +39,7 @@ export function LinkGroup({ name }: { name: keyof typeof GROUPS }): ReactElement
         {GROUPS[name].map(({ route, title, glyph }) => (
           <Row key={route} title={t(title)} glyph={glyph} onPress={() => navigation.navigate(route)} />
         ))}
+        {children}
       </RowGroup>
     </>
   );

@@ -20,7 +20,7 @@ export function KitGalleryScreen(): ReactElement {
   const { t } = useWords();
   const [typed, setTyped] = useState('');
   const [on, setOn] = useState(true);
-  const sample = t('capture.example');
+  const sample = t('capture.example.i_owe');
   const notify = (): void => showNotice({ message: sample });
   return (
     <Screen title={t('common.appName')}>

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { useWords } from '@/components/Appearance';
-import { Card, SectionTitle } from '@/components/Card';
+import { SectionTitle } from '@/components/Card';
 import { Screen } from '@/components/Screen';
-import { Text } from '@/components/Text';
 import { ProSettings } from '@/features/pro';
-import { SyncBanner } from '@/features/sync';
+import { SyncBanner, SyncRow } from '@/features/sync';
 import { DisplaySettings } from '../components/DisplaySettings';
 import { LinkGroup } from '../components/LinkGroup';
+import { Privacy } from '../components/Privacy';
 import { WeekSettings } from '../components/WeekSettings';
-
-const WAYS_OUT = ['sync', 'ai', 'connections', 'sharing', 'system'] as const;
 
 export function SettingsScreen(): ReactElement {
   const { t } = useWords();
@@ -19,18 +17,13 @@ export function SettingsScreen(): ReactElement {
       <LinkGroup name="onTrack" />
       <WeekSettings />
       <DisplaySettings />
-      <LinkGroup name="data" />
+      <LinkGroup name="data">
+        <SyncRow />
+      </LinkGroup>
       <LinkGroup name="connections" />
+      <SectionTitle>{t('pro.title')}</SectionTitle>
       <ProSettings />
-      <SectionTitle>{t('settings.privacy.title')}</SectionTitle>
-      <Card>
-        <Text>{t('settings.privacy.local')}</Text>
-        {WAYS_OUT.map((way) => (
-          <Text key={way} tone="muted">
-            {t(`settings.privacy.${way}`)}
-          </Text>
-        ))}
-      </Card>
+      <Privacy />
     </Screen>
   );
 }

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { useWords } from '@/components/Appearance';
+import { Arc } from '@/components/Arc';
 import { Text } from '@/components/Text';
 import { weekdayOf, type Day } from '@/domain/days';
 import type { DayRing } from '@/domain/dayView';
 import { ringShare } from '@/domain/rings';
-import { Arc } from './Arc';
 
 const SIDE = 24;
 const WIDTH = 4.5;

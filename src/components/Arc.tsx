@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Circle } from 'react-native-svg';
-import { useColors } from '@/components/Appearance';
 import type { Hue } from '@/theme/colors';
+import { useColors } from './Appearance';
 
-export interface ArcProps {
+interface Props {
   centre: number;
   radius: number;
   width: number;
@@ -13,7 +13,7 @@ export interface ArcProps {
 }
 
 /** One ring inside an `Svg`: a pale track, filled clockwise from the top. */
-export function Arc({ centre, radius, width, hue, share }: ArcProps): ReactElement {
+export function Arc({ centre, radius, width, hue, share }: Props): ReactElement {
   const colors = useColors();
   const circle = { cx: centre, cy: centre, r: radius, strokeWidth: width, fill: 'none' };
   const length = 2 * Math.PI * radius;

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useWords } from '@/components/Appearance';
+import { RowGroup, SectionTitle } from '@/components/Card';
+import { Row } from '@/components/Row';
+import { DIRECTIONS } from '@/domain/records';
+import { DIRECTION_ARROWS } from '@/features/item';
+import { DIRECTION_HUE } from '@/theme/colors';
+
+/** Shows the two ledgers by a sentence for each, which a tap tries out. */
+export function Examples({ onPick }: { onPick: (sentence: string) => void }): ReactElement {
+  const { t } = useWords();
+  return (
+    <>
+      <SectionTitle>{t('capture.tryOne')}</SectionTitle>
+      <RowGroup>
+        {DIRECTIONS.map((direction) => (
+          <Row
+            key={direction}
+            glyph={DIRECTION_ARROWS[direction]}
+            tone={DIRECTION_HUE[direction]}
+            title={t(`item.direction.${direction}`)}
+            hint={t(`capture.example.${direction}`)}
+            onPress={() => onPick(t(`capture.example.${direction}`))}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

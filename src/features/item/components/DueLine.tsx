@@ -1,0 +1,53 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import { useState, type ReactElement } from 'react';
+import { useWords } from '@/components/Appearance';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { deadlineOf, type Due } from '@/domain/due';
+import { useCore } from '@/hooks/useCore';
+import { fullDue } from '@/i18n/wording/dates';
+import { DraftLine } from './DraftLine';
+import { DueSheet } from './DueSheet';
+
+interface Props {
+  dueAt: Due | null;
+  /** False for a date that is already saved. */
+  warnsOfPast: boolean;
+  onChange: (dueAt: Due) => void;
+}
+
+export function DueLine({ dueAt, warnsOfPast, onChange }: Props): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const today = useCore((state) => state.today);
+  const warns = useCore(({ now }) => warnsOfPast && !!dueAt && deadlineOf(dueAt) < now);
+  const [picking, setPicking] = useState(false);
+  const name = t('capture.due');
+  const text = dueAt ? fullDue(words, dueAt, today) : t('item.section.noDate');
+  const spoken = warns ? `${text}. ${t('capture.past')}` : text;
+  return (
+    <>
+      <Touchable label={`${name}: ${spoken}`} onPress={() => setPicking(true)}>
+        <DraftLine glyph={Calendar} name={name}>
+          <Text variant="strong" tone={dueAt ? 'text' : 'muted'}>
+            {text}
+          </Text>
+          {warns && (
+            <Text variant="caption" tone="warning">
+              {t('capture.past')}
+            </Text>
+          )}
+        </DraftLine>
+      </Touchable>
+      {picking && (
+        <DueSheet
+          title={name}
+          confirmLabel={t('capture.setDate')}
+          initial={dueAt ?? today}
+          onPick={onChange}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import User from 'lucide-react-native/icons/user';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useWords } from '@/components/Appearance';
+import { Chip, Chips, Tag } from '@/components/Chip';
+import { faultIn, type PersonChoice } from '@/domain/itemDraft';
+import type { Direction } from '@/domain/records';
+import { foldedName, searchPeople } from '@/domain/search';
+import { fold } from '@/domain/text';
+import { useCore } from '@/hooks/useCore';
+import { space } from '@/theme/metrics';
+import { DraftInput, DraftLine } from './DraftLine';
+
+const MOST_SUGGESTIONS = 4;
+
+interface Props {
+  person: PersonChoice | null;
+  direction: Direction;
+  /** Stored people who fit the name that was read. */
+  choices?: PersonChoice[];
+  onChange: (person: PersonChoice | null) => void;
+}
+
+/** A name that matches no one is marked as new, and similar people are offered. */
+export function PersonLine({ person, direction, choices = [], onChange }: Props): ReactElement {
+  const { t, quote } = useWords();
+  const people = useCore((state) => state.people);
+  const name = t(`capture.person.${direction}`);
+  const unmatched = person && !person.id ? fold(person.name) : '';
+  const similar = unmatched ? searchPeople(people.values(), unmatched) : [];
+  const isNew = !!unmatched && !similar.some((each) => foldedName(each) === unmatched);
+  const suggestions = (choices.length ? choices : similar).slice(0, MOST_SUGGESTIONS);
+  return (
+    <View>
+      <DraftLine
+        glyph={User}
+        name={name}
+        faulty={faultIn({ person }) !== null}
+        remark={isNew && <Tag label={t('capture.newPerson')} hue="accent" />}
+      >
+        <DraftInput
+          label={name}
+          placeholder={t('capture.nobody')}
+          autoCapitalize="words"
+          autoCorrect={false}
+          value={person?.name ?? ''}
+          onChangeText={(typed) => onChange(typed ? { id: null, name: typed } : null)}
+        />
+      </DraftLine>
+      {!!unmatched && suggestions.length > 0 && (
+        <View style={styles.suggestions}>
+          <Chips>
+            {suggestions.map((each) => (
+              <Chip
+                key={each.id}
+                label={quote(each.name)}
+                spokenLabel={each.name}
+                glyph={User}
+                onPress={() => onChange({ id: each.id, name: each.name })}
+              />
+            ))}
+          </Chips>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ suggestions: { paddingHorizontal: space.lg, paddingBottom: space.xs } });

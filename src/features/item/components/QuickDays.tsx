@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useWords } from '@/components/Appearance';
+import { Chip, Chips } from '@/components/Chip';
+import { addDays } from '@/domain/days';
+import { dueDay, onDay, type Due } from '@/domain/due';
+import { startOfNextWeek } from '@/domain/workingTime';
+import { useCore } from '@/hooks/useCore';
+
+/** The usual due days, one tap each. They keep the clock time. */
+export function QuickDays({
+  dueAt,
+  onChange,
+}: {
+  dueAt: Due | null;
+  onChange: (due: Due | null) => void;
+}): ReactElement {
+  const { t } = useWords();
+  const today = useCore((state) => state.today);
+  const week = useCore((state) => state.settings);
+  const days = [
+    { label: t('calendar.today'), day: today },
+    { label: t('calendar.tomorrow'), day: addDays(today, 1) },
+    { label: t('calendar.nextWeek'), day: startOfNextWeek(today, week) },
+    { label: t('item.section.noDate'), day: null },
+  ];
+  return (
+    <Chips>
+      {days.map(({ label, day }) => (
+        <Chip
+          key={label}
+          label={label}
+          selected={day === (dueAt && dueDay(dueAt))}
+          onPress={() => onChange(day && onDay(dueAt, day))}
+        />
+      ))}
+    </Chips>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWords } from '@/components/Appearance';
+import { DayDisc } from '@/components/DayDisc';
+import { showNotice } from '@/components/notices';
+import { Text } from '@/components/Text';
+import { WEEKDAYS } from '@/domain/workingTime';
+import { useSettings } from '@/hooks/useSettings';
+import { space } from '@/theme/metrics';
+
+/** On a narrower screen seven days in a line are too small for a thumb. */
+const ONE_LINE_FROM = 360;
+
+export function WorkingDays(): ReactElement {
+  const { t, weekday } = useWords();
+  const [{ workingDays }, change] = useSettings();
+  const narrow = useWindowDimensions().width < ONE_LINE_FROM;
+  const toggle = (toggled: number): void => {
+    const days = WEEKDAYS.filter((day) => workingDays.includes(day) !== (day === toggled));
+    if (days.length) void change({ workingDays: days });
+    else showNotice({ message: t('settings.oneDay') });
+  };
+  return (
+    <View style={styles.block}>
+      <Text variant="caption" tone="muted" style={styles.hint}>
+        {t('settings.weekHint')}
+      </Text>
+      <View role="group" aria-label={t('settings.workingDays')} style={styles.days}>
+        {WEEKDAYS.map((day) => (
+          <DayDisc
+            key={day}
+            role="checkbox"
+            mark={weekday(day, 'letter')}
+            label={weekday(day)}
+            chosen={workingDays.includes(day)}
+            ground="inset"
+            tone="muted"
+            width={narrow ? '25%' : undefined}
+            onPress={() => toggle(day)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { gap: space.sm, paddingHorizontal: space.sm, paddingVertical: space.md },
+  hint: { paddingHorizontal: space.sm },
+  days: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs },
+});
