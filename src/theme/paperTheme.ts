@@ -1,10 +1,12 @@
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Paper's named themes can be reached only through its index, which would bundle every component.
+import { DefaultTheme } from 'react-native-paper';
 import { DARK, LIGHT, type ColorRoles } from './colors';
 
-const onPaper = (base: MD3Theme, colors: ColorRoles): MD3Theme => ({
-  ...base,
+const onPaper = (colors: ColorRoles): typeof DefaultTheme => ({
+  ...DefaultTheme,
+  dark: colors === DARK,
   colors: {
-    ...base.colors,
+    ...DefaultTheme.colors,
     primary: colors.accent,
     onPrimary: colors.onHue,
     background: colors.page,
@@ -17,4 +19,4 @@ const onPaper = (base: MD3Theme, colors: ColorRoles): MD3Theme => ({
   },
 });
 
-export const PAPER_THEMES = { light: onPaper(MD3LightTheme, LIGHT), dark: onPaper(MD3DarkTheme, DARK) };
+export const PAPER_THEMES = { light: onPaper(LIGHT), dark: onPaper(DARK) };
