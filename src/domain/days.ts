@@ -55,3 +55,6 @@ export const isRealDay = (text: string): boolean =>
 
 /** In UTC. */
 export const isoTextOf = (instant: Instant): string => new Date(instant).toISOString();
+
+/** The first such weekday on or after a day. */
+export const weekdayFrom = (day: Day, weekday: number): Day => addDays(day, (weekday - weekdayOf(day) + 7) % 7);

@@ -1,4 +1,4 @@
-import { addDays, weekdayOf, type Day } from '../days';
+import { addDays, weekdayFrom, type Day } from '../days';
 import { dueDay } from '../due';
 import type { Direction, Item, Person } from '../records';
 import { fold } from '../text';
@@ -50,7 +50,7 @@ function periodIn(words: string[], topics: Set<Topic | undefined>, { today, sett
   if (topics.has('late')) return { name: 'late', last: addDays(today, -1) };
   if (weekday >= 0) {
     const from = topics.has('next') ? (topics.has('week') ? nextWeek : addDays(today, 1)) : today;
-    return onDay(addDays(from, (weekday - weekdayOf(from) + 7) % 7));
+    return onDay(weekdayFrom(from, weekday));
   }
   if (topics.has('tomorrow')) return { ...onDay(addDays(today, 1)), ...(topics.has('today') && { first: today }) };
   if (topics.has('today')) return onDay(today);

@@ -54,6 +54,8 @@ describe.each(ZONES)('in %s', (zone) => {
 describe('dates and times', () => {
   test.each([
     ['by Wednesday', '2027-01-06', null],
+    ['by Thurdsay', '2027-01-07', null],
+    ['tomrrow mornning', '2027-01-07', '09:00'],
     ['next Thursday', '2027-01-14', null],
     ['end of next week', '2027-01-14', null],
     ['this weekend', '2027-01-08', null],
@@ -91,6 +93,7 @@ describe('dates and times', () => {
 
   test.each([
     ["I'll return the monitor to Marwan", 'Return the monitor to Marwan'],
+    ['write to Frida', 'Write to Frida'],
     ['سأحجز الغداء', 'حجز الغداء'],
     ['سأكلم أحد العملاء', 'مكالمة أحد العملاء'],
     ['order 3/4 inch pipe for the 2nd floor', 'Order 3/4 inch pipe for the 2nd floor'],

@@ -1,4 +1,5 @@
 import { fold } from '../../text';
+import { asMeant } from './slips';
 
 /** A word, number or mark. Tokens form a chain with an edge token at each end, so a neighbour always exists. */
 export interface Token {
@@ -48,7 +49,7 @@ function keyOf(raw: string, kind: Token['kind']): string {
   if (kind === 'mark') return SAME_MARK[raw] ?? fold(raw);
   if (kind === 'number') return fold(raw);
   // A letter typed three times or more is emphasis: "urgenttt", "ضروررري".
-  return fold(raw.replace(/[ʼ`´]/, "'")).replace(/(.)\1{2,}/g, '$1');
+  return asMeant(fold(raw.replace(/[ʼ`´]/, "'")).replace(/(.)\1{2,}/g, '$1'));
 }
 
 function arabicForms(key: string): string[] {

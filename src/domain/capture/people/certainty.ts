@@ -72,7 +72,10 @@ const isOrganisationAParty: Test = ({ first, fits }, position) => {
   const verb = verbBefore(first);
   if (fits.length > 0 || position === 'owner' || (verbClassOf(verb) === 'contact' && !isGoing(verb))) return true;
   const addresses = (word: Token): boolean =>
-    isAddressing(word) || hasNounIn(ARABIC.ADDRESSING_VERBS, word) || (word.key === 'get' && word.next.key === 'back');
+    isAddressing(word) ||
+    hasNounIn(ARABIC.ADDRESSING_VERBS, word) ||
+    (first.previous.key === 'من' && knownArabicVerb(word)?.toMe === true) ||
+    (word.key === 'get' && word.next.key === 'back');
   return (
     POSITIONS[position] >= POSITIONS.recipient && (first.previous.key === 'with' || followsInClause(first, addresses))
   );

@@ -98,19 +98,19 @@ export function mentionOf(at: Token, bare: Token, reading: Reading, preposition 
 }
 
 /** The word itself, then the word without each conjunction and preposition that may be attached to it. */
-export function* bareWords(at: Token): Generator<{ bare: Token; preposition: string }> {
+function* bareWords(at: Token): Generator<{ bare: Token; preposition: string }> {
   yield { bare: at, preposition: '' };
   const [, conjunction = '', preposition = ''] = /^(و?)(ل|ب|ع(?=ال))?../.exec(at.key) ?? [];
   if (conjunction) yield { bare: withoutPrefix(at, 1), preposition: '' };
   if (!preposition) return;
   const bare = withoutPrefix(at, conjunction.length + 1);
   yield { bare, preposition };
-  // لل is ل with the article.
-  if (preposition === 'ل' && bare.key.startsWith('ل'))
-    yield {
-      bare: { ...bare, key: `ا${bare.key}`, raw: `ا${bare.raw}`, forms: [`ا${bare.key}`], memo: [] },
-      preposition,
-    };
+  if (preposition !== 'ل' || !bare.key.startsWith('ل')) return;
+  // لل is ل with the article, and also swallows a noun's own first ل: للجنة.
+  for (const article of ['ا', 'ال']) {
+    const key = article + bare.key;
+    yield { bare: { ...bare, key, raw: article + bare.raw, forms: [key], memo: [] }, preposition };
+  }
 }
 
 /** The party named at a token, if the lists, the stored people or a capital letter show one. */

@@ -45,7 +45,7 @@ export const isUnknownWord = (word: Token): boolean =>
 /** Folding makes علي (Ali) the same as على (on), and منى (Mona) the same as مني (from me). */
 export function isPrepositionLookalike(word: Token): boolean {
   const endsInAlif = word.raw.includes('ى');
-  if (word.key === 'مني') return !endsInAlif && !isPause(word.previous);
+  if (word.key === 'مني') return !endsInAlif && !isPause(word.previous) && word.previous.next === word;
   if (word.key === 'عليا') return !word.raw.includes('ء') && !isPause(word.previous);
   const { next, previous } = word;
   return (

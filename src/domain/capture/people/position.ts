@@ -24,7 +24,7 @@ export type Position = keyof typeof POSITIONS;
 export const isPlaced = (position: Position): boolean => POSITIONS[position] >= POSITIONS.beneficiary;
 
 const isOwned = wordSet(OWNED_NOUNS);
-const isParticle = wordSet(PARTICLES);
+const isParticle = wordSet(PARTICLES, 'ال');
 
 export const verbBefore = ({ previous }: Token): Token => (isParticle(previous) ? previous.previous : previous);
 

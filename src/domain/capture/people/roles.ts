@@ -1,9 +1,10 @@
 import { startsAt, wordsIn } from '../grammar/phrases';
 import { maybe, oneOf, rule, token, type Term } from '../grammar/terms';
 import { isWord, type Token } from '../grammar/tokens';
-import { parties } from '../vocabulary';
+import { links, parties } from '../vocabulary';
 import { ORGANISATION_HEADS, PARTY_HEADS } from '../vocabulary/ar/parties';
 import { isBaseVerb } from '../words/englishVerbs';
+import { verbClassOf } from '../words/verbs';
 import { isContent, isEverydayWord, isGivenName } from '../words/wordClasses';
 
 export type RoleKind = 'relation' | 'role' | 'team' | 'organisation';
@@ -23,6 +24,10 @@ const definite = token(
 
 /** In "the client meeting" or "sales figures" the role only describes the noun after it. */
 const describesNext = (next: Token): boolean => next.kind === 'latin' && isWord(next) && isEverydayWord(next.key);
+
+/** بتاع الأنابيب is a trade, but after a noun, as in الملف بتاع حسام, the word only says whose it is. */
+const ownsPrevious = (head: Token): boolean =>
+  startsAt(links.onBehalf, head) && isContent(head.previous) && !verbClassOf(head.previous);
 
 /** A party named by what they are: "Mum", "the landlord", "HR", فريق المبيعات. */
 export const role: Term<RoleKind> = oneOf<RoleKind>(
@@ -45,5 +50,5 @@ export const role: Term<RoleKind> = oneOf<RoleKind>(
   rule`${token(({ key }) => isPartyHead(key))} ${oneOf(
     parties.team,
     rule`ال? ${definite}`(() => true),
-  )}`(({ key }) => (HEADS.has(key) ? 'role' : 'organisation')),
+  )}`((head) => !ownsPrevious(head) && (HEADS.has(head.key) ? 'role' : 'organisation')),
 );

@@ -1,6 +1,6 @@
 import { startsAt } from '../grammar/phrases';
 import type { Span, Token } from '../grammar/tokens';
-import { calendar, clock, numbers, tone } from '../vocabulary';
+import { calendar, clock, links, numbers, parties, tone } from '../vocabulary';
 import { knownArabicVerb } from '../words/arabicVerbs';
 import { isBaseVerb } from '../words/englishVerbs';
 import { isContent, isGivenName, opensClause } from '../words/wordClasses';
@@ -34,7 +34,10 @@ const startsAnotherPhrase = (next: Token): boolean =>
 export function runsOn({ first, next }: Span): boolean {
   if (next.key === 'of' || next.key === '%') return true;
   if (next.kind === 'number' || !isContent(next) || startsAnotherPhrase(next)) return false;
-  return !(isBaseVerb(next) && opensClause(first));
+  // In "at 7 drive Dad" a command follows, with its object.
+  const hasObject =
+    startsAt(links.determiner, next.next) || startsAt(parties.relation, next.next) || isGivenName(next.next.key);
+  return !(isBaseVerb(next) && (opensClause(first) || hasObject));
 }
 
 const joinsDigits = (mark: Token): boolean => mark.glued && mark.next.glued && /^[-./:_#]$/.test(mark.key);

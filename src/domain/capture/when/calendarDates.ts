@@ -1,4 +1,4 @@
-import { addDays, addMonths, isRealDay, lastDayOfMonth, type Day } from '../../days';
+import { addDays, addMonths, isRealDay, lastDayOfMonth, weekdayFrom, type Day } from '../../days';
 import { startsAt } from '../grammar/phrases';
 import { maybe, oneOf, rule, token, type Place, type Term } from '../grammar/terms';
 import { tokensOf } from '../grammar/tokens';
@@ -8,7 +8,7 @@ import { isBaseVerb } from '../words/englishVerbs';
 import { isWordlikeName } from '../words/wordClasses';
 import { runsOn } from './boundary';
 import { digits, number, numeric, ordinalNumber, year } from './numbers';
-import { dayFrom, month, monthName, onDate, weekdayFrom, yearOf } from './periods';
+import { dayFrom, month, monthName, onDate, yearOf } from './periods';
 import type { DayReading } from './reading';
 
 const MONTH_FIRST_LOCALE = /^(?!ar)[a-z]+[-_](.+[-_])?(US|PH|PR|GU|FM|MH|AS|VI)\b/i;

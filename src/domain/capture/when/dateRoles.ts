@@ -97,7 +97,7 @@ export function roleOf(phrase: WhenPhrase, sentence: Sentence): Role {
   const isHistory = isPast && main !== undefined && !followsSpeech;
   if (describesSomething(phrase, isHistory))
     return !isPast && (isDeadline || /^(for|at)$/.test(first.key)) ? 'landmark' : 'topic';
-  const made = isDeadline ? undefined : madeRole(phrase, isPast, sentence);
+  const made = isDeadline || first.key === 'for' ? undefined : madeRole(phrase, isPast, sentence);
   if (made) return made;
   const isPeriod =
     !holds(phrase, calendar.weekdays) && (holds(phrase, calendar.weeks) || holds(phrase, calendar.relativeMonths));

@@ -1,4 +1,4 @@
-import { addDays, weekdayOf, type Day } from '../../days';
+import { addDays, weekdayFrom, weekdayOf, type Day } from '../../days';
 import { startsAt } from '../grammar/phrases';
 import { maybe, oneOf, rule, type Term } from '../grammar/terms';
 import type { Setting } from '../types';
@@ -6,7 +6,7 @@ import { calendar, links } from '../vocabulary';
 import { runsOn } from './boundary';
 import { calendarDate, dayOfMonth, shortNumericDate } from './calendarDates';
 import { number, numeric, ordinalNumber } from './numbers';
-import { period, weekdayFrom, weekOffset, weekStart } from './periods';
+import { period, weekOffset, weekStart } from './periods';
 import type { DayReading } from './reading';
 
 const weekday = oneOf(

@@ -1,4 +1,4 @@
-import { addDays, addMonths, daysFrom, lastDayOfMonth, weekdayOf, type Day } from '../../days';
+import { addDays, addMonths, daysFrom, lastDayOfMonth, type Day } from '../../days';
 import { isWorkingDay, previousWorkingDay, startOfWeek } from '../../workingTime';
 import { maybe, oneOf, rule, type Term } from '../grammar/terms';
 import type { Setting } from '../types';
@@ -13,9 +13,6 @@ export const yearOf = (day: Day): number => Number(day.slice(0, 4));
 
 export const onDate = (day: Day, date: number): Day => `${day.slice(0, 8)}${String(date).padStart(2, '0')}`;
 
-/** The first such weekday on or after a day. */
-export const weekdayFrom = (day: Day, weekday: number): Day => addDays(day, (weekday - weekdayOf(day) + 7) % 7);
-
 /** The first day of this week, or of one so many weeks away. */
 export const weekStart = ({ today, week }: Setting, offset: number): Day =>
   addDays(startOfWeek(today, week), 7 * offset);
@@ -23,10 +20,15 @@ export const weekStart = ({ today, week }: Setting, offset: number): Day =>
 export const weekOffset = numeric(calendar.weeks);
 export const monthName = rule`${maybe(calendar.monthWord)} ${numeric(calendar.months)}`((_, month) => month);
 
-function lastWorkingDay(setting: Setting, offset: number): Day {
-  const day = previousWorkingDay(weekStart(setting, offset + 1), setting.week);
-  return offset === 0 && day < setting.today ? addDays(day, 7) : day;
-}
+/** A part of this week that has passed means the same part of the next. */
+const inComingWeek = (day: Day, offset: number, { today }: Setting): Day =>
+  offset === 0 && day < today ? addDays(day, 7) : day;
+
+const lastWorkingDay = (setting: Setting, offset: number): Day =>
+  inComingWeek(previousWorkingDay(weekStart(setting, offset + 1), setting.week), offset, setting);
+
+const midweek = (setting: Setting, offset: number): Day =>
+  inComingWeek(addDays(weekStart(setting, offset), Math.floor(setting.week.workingDays.length / 2)), offset, setting);
 
 function weekend(setting: Setting, offset: number): Day | undefined {
   const from = offset === 0 ? setting.today : weekStart(setting, offset);
@@ -69,14 +71,11 @@ export const period: Term<Day> = oneOf(
   ),
   rule`${calendar.endOf} ${anyWeek}`((_, offset, { setting }) => lastWorkingDay(setting, offset)),
   rule`${calendar.endOfWeek}`((_, { setting }) => lastWorkingDay(setting, 0)),
-  rule`${calendar.startOf} ${anyWeek}`((_, offset, { setting }) => {
-    const day = weekStart(setting, offset);
-    return offset === 0 && day < setting.today ? addDays(day, 7) : day;
-  }),
-  rule`${calendar.middleOf} ${anyWeek}`((_, offset, { setting }) => {
-    const day = addDays(weekStart(setting, offset), Math.floor(setting.week.workingDays.length / 2));
-    return offset === 0 && day < setting.today ? addDays(day, 7) : day;
-  }),
+  rule`${calendar.startOf} ${anyWeek}`((_, offset, { setting }) =>
+    inComingWeek(weekStart(setting, offset), offset, setting),
+  ),
+  rule`${calendar.middleOf} ${anyWeek}`((_, offset, { setting }) => midweek(setting, offset)),
+  rule`midweek`(({ setting }) => midweek(setting, 0)),
   rule`${numeric(calendar.weekends)}`((offset, { setting }) => weekend(setting, offset)),
   rule`${relativeMonth}`((first, { setting }) => (first > setting.today ? first : lastDayOfMonth(first))),
   rule`${calendar.inMonth} ${namedMonth}`(

@@ -5,6 +5,7 @@ import { isListedName } from '../people/names';
 import type { Setting } from '../types';
 import { clock } from '../vocabulary';
 import { knownArabicVerb } from '../words/arabicVerbs';
+import { verbClassOf } from '../words/verbs';
 import { isContent } from '../words/wordClasses';
 import { cutsCode } from './boundary';
 import { day } from './days';
@@ -18,6 +19,12 @@ export type WhenPhrase = Found<When>;
 /** اكلم علي بكرة: Ali, not the preposition. */
 const startsWithName = ({ first }: Span): boolean => first.key === 'علي' && isListedName(first);
 
+/** In سأؤكد الموعد غدا the appointment is what is promised, and no lead into the date. */
+const startsWithObject = ({ first }: Span): boolean =>
+  first.key === 'الموعد'
+    ? verbClassOf(first.previous) !== undefined
+    : /^م[وي]عا?ده/.test(first.key) && !!knownArabicVerb(first.previous);
+
 const atom = oneOf<When>(
   rule`${oneOf(
     offset,
@@ -27,7 +34,9 @@ const atom = oneOf<When>(
 );
 
 const piece = oneOf(
-  rule`${clock.lead} ${atom} ${maybe(clock.tail)}`((_, value, __, place) => !startsWithName(place) && value),
+  rule`${clock.lead} ${atom} ${maybe(clock.tail)}`(
+    (_, value, __, place) => !startsWithName(place) && !startsWithObject(place) && value,
+  ),
   // Of "Monday or Tuesday", the later is the deadline.
   rule`${clock.lead} ${ahead(day)} ${atom} ${clock.or} ${clock.lead} ${atom} ${maybe(clock.tail)}`(
     (_, __, ___, ____, _____, value) => value.date && value,

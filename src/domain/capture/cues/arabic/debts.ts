@@ -9,6 +9,7 @@ import { must, opening, topic } from './parts';
 
 const isThing = wordSet(say.NOUNS_THAT_ARE_THINGS);
 const isFetching = wordSet(say.FETCHING_NOUNS);
+const borrowed = phrases(say.BORROWED);
 const task = token((word) => verbalNounClass(word.key) !== undefined && !isThing(word));
 
 /** Cues with no verb of action: debts, and tasks named by a verbal noun. */
@@ -20,6 +21,9 @@ export const debtCue: Term<Cue> = oneOf(
   ),
   rule`(يدين|تدين) لي ${party}`((who) => theirs('explicit', { party: who })),
   rule`${topic} عليه|عليها`((who) => theirs('plain', { party: who })),
+  // هيثم واخد مني، استعار مني أنس
+  rule`${topic} ${borrowed}`((who) => theirs('hint', { party: who })),
+  rule`${opening} ${borrowed} ${party}`((_, __, who) => theirs('hint', { party: who })),
   // In the Gulf, أطلب فلان with an amount is "he owes me".
   rule`${opening} أطلب ${party} ${when(({ kind }) => kind === 'number')}`((_, who) =>
     theirs('explicit', { party: who }),

@@ -1,7 +1,7 @@
 import { phrases } from '../../grammar/phrases';
-import { maybe, oneOf, rule, token, type Term } from '../../grammar/terms';
+import { ahead, maybe, oneOf, rule, token, type Term } from '../../grammar/terms';
 import { mention } from '../../people/mentions';
-import { party, subject, toParty } from '../../people/party';
+import { party, source, subject, toParty } from '../../people/party';
 import * as say from '../../vocabulary/ar/cues';
 import { mine, theirs, type Cue } from '../cue';
 import { opening, spoken, that, theySaid, topic } from './parts';
@@ -18,6 +18,18 @@ const addressee = oneOf(
 );
 const theirPart = maybe(theyShallDo);
 
+const yet = maybe(phrases(say.YET));
+const hasNot = phrases(say.THEY_HAVE_NOT);
+const hasNotForMe = oneOf(
+  rule`ما (حد|حدا|أحد)?|لم|محدش|محد ${token(({ key }) => /..(لي|ني)$/.test(key))}`((word) => word),
+  token(({ key }) => /^م..+(لي|ني)ش$/.test(key)),
+);
+const onMe = token(({ raw }) => /^عليا?$/.test(raw));
+const recipient = oneOf(
+  toParty,
+  rule`على ${party}`((who, { first }) => first.raw === 'على' && who),
+);
+
 /** Cues that report a promise or something said. */
 export const speechCue: Term<Cue> = oneOf(
   // نورة وعدتني تجيب، ليلى وعدت بإرسال
@@ -31,6 +43,7 @@ export const speechCue: Term<Cue> = oneOf(
   rule`${oneOf(hePromised, phrases('تعهدت|التزمت|تكفلت'))} ${party} ${that} ${theirPart}`((_, who, __, action) =>
     theirs('explicit', spoken(who, action)),
   ),
+  rule`أخذ|أخذت ${party} على (عاتقه|عاتقها) ${that}`((who) => theirs('explicit', spoken(who))),
   rule`وعد من ${party}`((who) => theirs('explicit', spoken(who))),
   rule`وعد ${toParty}`((who) => mine('explicit', spoken(who))),
   rule`عطيت|أعطيت|اديت ${maybe(addressee)} كلمة|كلمتي|وعد|وعدا ${that} ${maybe(iDo)}`((who, _, action) =>
@@ -43,6 +56,9 @@ export const speechCue: Term<Cue> = oneOf(
   rule`${oneOf(iPromised, iSaid)} ${addressee} على? ${that} ${theyShallDo}`((_, who, __, action) =>
     theirs('explicit', spoken(who, action)),
   ),
+  rule`اتفقنا ${phrases(say.THAT)} ${theyShallDo} ${party}`((_, action, who) =>
+    theirs('explicit', spoken(who, action)),
+  ),
   // وعدت ليلى بمراجعة، خالد وعدته
   rule`${iPromised} ${maybe(addressee)} ${that}`((_, who) => mine('explicit', spoken(who))),
   rule`${maybe(topic)} ${phrases(say.I_PROMISED_THEM)} ${that} ${maybe(iShallDo)}`((who, _, __, action) =>
@@ -53,17 +69,17 @@ export const speechCue: Term<Cue> = oneOf(
     (who, _, action) => action.reading.future && action.reading.firstPerson && theirs('plain', spoken(who, action)),
   ),
   // These name the party, and leave the direction to what was said: قلت لكريم إني، قال حسام إنه
+  rule`${iSaid} ${addressee} ${ahead(theySaid)}`((_, who) => theirs('hint', spoken(who))),
   rule`${iSaid} ${maybe(addressee)} ${that}`((_, who) => mine('hint', spoken(who))),
   rule`${subject} ${theySaid} ${that}`((who) => theirs('hint', spoken(who))),
   rule`${opening} ${theySaid} ${maybe(party)} ${that}`(
     (_, __, who, ___, { first }) => !/^و?رد$/.test(first.key) && theirs('hint', spoken(who)),
   ),
-  // معتز لسا ما رجعلي، محمود مبعتليش
-  rule`${topic} ${maybe(phrases(say.YET))} ما|لم ${token(({ key }) => /..(لي|ني)$/.test(key))}`((who) =>
-    theirs('hint', { party: who }),
-  ),
-  rule`${topic} ${maybe(phrases(say.YET))} ${token(({ key }) => /^م..+(لي|ني)ش$/.test(key))}`((who) =>
-    theirs('hint', { party: who }),
-  ),
-  rule`${maybe(subject)} ${phrases(say.THEY_HAVE_NOT)}`((who) => theirs('hint', { party: who })),
+  // معتز لسا ما رجعلي، محمود مبعتليش، ما عطاني سلمان
+  rule`${topic} ${yet} ${hasNotForMe}`((who) => theirs('hint', { party: who })),
+  rule`${opening} ${yet} ${hasNotForMe} ${maybe(party)}`((_, __, ___, who) => theirs('hint', { party: who })),
+  // With no subject and someone else to receive it, the one who has not is the user: ما بعت لسامر، مردتش على داليا
+  rule`${opening} ${hasNot} ${ahead(recipient)}`((_, __, who) => mine('hint', { party: who })),
+  rule`${maybe(subject)} ${hasNot}`((who) => theirs('hint', { party: who })),
+  rule`${opening} ${hasNot} ${maybe(onMe)} ${source}`((_, __, ___, who) => theirs('hint', { party: who })),
 );

@@ -12,7 +12,8 @@ const readAs =
     readings(word).map((reading) => ({ value: { word, reading }, next: word.next }));
 
 const anyVerb = readAs(arabicVerbs);
-const bareStem = readAs((word) => (knownArabicVerb(word) ? [] : bareStemVerbs(word)));
+// After رح, ساعدها is "I help her": its س cannot be a second future.
+const bareStem = readAs((word) => (knownArabicVerb(word)?.future === false ? [] : bareStemVerbs(word)));
 
 /** A word that only looks like a verb needs a clear future prefix: سأ، سي، ست، هي، هت، بي، بت. */
 function isSure({ word, reading }: CueVerb): boolean {

@@ -48,6 +48,11 @@ export const myCue: Term<Cue> = oneOf(
   rule`${phrases(say.I_AM)} ${beforeForm('ing')}`((_, { verbClass }) =>
     mine(verbClass === 'background' ? 'hint' : 'plain'),
   ),
+  // What was agreed may fall to the other side: agreed with Pieter that he'd
+  rule`${me} ${phrases(say.I_AGREED)} ${maybe(party)} that? ${ahead(phrases(say.THEY))}`((_, __, who) =>
+    mine('hint', { party: who, spoken: true }),
+  ),
+
   // I owe Tariq, promised Layla, owed to Sam
   rule`${me} owe|owed ${maybe(party)}`((_, who) => mine('explicit', { party: who })),
   rule`${me} ${promised} ${maybe(party)} (that|to)?`((_, __, who) => mine('explicit', { party: who, spoken: true })),

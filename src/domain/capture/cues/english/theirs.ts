@@ -23,6 +23,10 @@ function actionItem(_: unknown, who: Party, { first, next }: Place): Cue | false
   return !isWord && (isBaseVerb(next) || (kind === 'name' && isContent(next))) && theirs('plain', { party: who });
 }
 
+/** "Have lunch" and "get tickets to" name nobody. */
+const isSomeone = ({ mention }: Party): boolean => mention !== undefined && mention.kind !== 'unknown';
+
+const iDelegated = phrases(say.I_DELEGATED);
 const iWait = phrases(say.I_WAIT);
 
 /** Cues that put the promise on someone else. */
@@ -56,6 +60,14 @@ export const theirCue: Term<Cue> = oneOf(
   // asked Meera to, need Sam's signature
   rule`${me} ${phrases(say.I_ASKED)} ${subject} ${phrases(say.ASKED_FOR)}`((_, __, who) =>
     theirs('explicit', { party: who, spoken: true }),
+  ),
+  rule`${me} ${iDelegated} ${thing} to ${party}`((_, __, kept, who) => theirs('explicit', { party: who, kept })),
+  rule`${me} ${iDelegated} ${party} ${ahead(links.determiner)}`((_, __, who) => theirs('explicit', { party: who })),
+  // Having someone act: get Felix to sign, have Monica review, make sure Irene sends
+  rule`${opening} get ${party} to ${beforeVerb}`((_, who) => isSomeone(who) && theirs('plain', { party: who })),
+  rule`${opening} have ${party} ${beforeVerb}`((_, who) => isSomeone(who) && theirs('plain', { party: who })),
+  rule`${opening} (make sure|ensure) that? ${party} ${beforeForm('s')}`(
+    (_, who, { base }) => isSomeone(who) && !/^(get|receive|know|see)$/.test(base) && theirs('plain', { party: who }),
   ),
   rule`${me} asked|chased|reminded ${party}`((_, who) => theirs('plain', { party: who, spoken: true })),
   rule`${me} need|want ${party} 's ${ahead(phrases(say.RESPONSES))}`((_, who) => theirs('plain', { party: who })),

@@ -1,4 +1,4 @@
-const TOMORROW = 'tomorrow|tmrw|tmr|tmw|tmrow|tomorow|tommorow|tommorrow|tomoro|tomo|tomm|tmoro|2 moro|2 morrow|bukra';
+const TOMORROW = 'tomorrow|tmrw|tmr|tmw|tmrow|tommorow|tomoro|tomo|tomm|tmoro|2 moro|2 morrow|bukra';
 const WEEK = '(week|wk)';
 const MONTH = '(month|mth)';
 const NEXT = '(next|nxt|the next|(the|this)? (coming|upcoming|following))';
@@ -17,9 +17,9 @@ export const CALENDAR = {
   /** These count only when nothing follows them. */
   looseRelativeDays: { '-1': 'the day before', 1: 'the day after' },
   weekdays: {
-    0: 'sunday', 1: 'monday|mon .?', 2: 'tuesday|tues .?|tue .?|teusday|tusday',
-    3: 'wednesday|weds .?|wensday|wednsday|wendsday', 4: 'thursday|thurs .?|thur .?|thu .?|thrusday|thurday',
-    5: 'friday|fri .?|firday', 6: 'saturday',
+    0: 'sunday', 1: 'monday|mon .?', 2: 'tuesday|tues .?|tue .?',
+    3: 'wednesday|weds .?|wensday|wendsday', 4: 'thursday|thurs .?|thur .?|thu .?',
+    5: 'friday|fri .?', 6: 'saturday',
   },
   /** Also ordinary words or names. */
   looseWeekdays: { 0: 'sun .?', 3: 'wed .?', 6: 'sat .?' },
@@ -28,7 +28,7 @@ export const CALENDAR = {
     0: 'sundays', 1: 'mondays', 2: 'tuesdays', 3: 'wednesdays', 4: 'thursdays', 5: 'fridays', 6: 'saturdays',
   },
   months: {
-    1: 'january|jan', 2: 'february|feb|febuary', 3: 'march|mar', 4: 'april|apr', 5: 'may', 6: 'june|jun',
+    1: 'january|jan', 2: 'february|feb', 3: 'march|mar', 4: 'april|apr', 5: 'may', 6: 'june|jun',
     7: 'july|jul', 8: 'august|aug', 9: 'september|sept|sep', 10: 'october|oct', 11: 'november|nov', 12: 'december|dec',
   },
   weeks: {

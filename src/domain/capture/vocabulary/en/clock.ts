@@ -53,8 +53,8 @@ export const CLOCK = {
   /** Leads into a date or time, and leaves the title with it. */
   lead: `((is|was|were|are|it 's|its|it is|it was|that 's)? (due|expected)|(the? deadline|eta|due date) (is|was|:)?)?
     (sometime|some time|later|early|latest)?
-    ((on|by|at|@|before|b 4|until|till|for|(no|not) later than|on or before|after|over|during|around|in time for) about?)?
-    (like|around|maybe|say)?`.replace(/\n/g, ''),
+    ((on|by|at|@|before|b 4|until|till|for|(no|not) later than|on or before|after|over|during|around|in time for|starting) about?)?
+    (like|around|maybe|say|this time)?`.replace(/\n/g, ''),
   tail: 'at the latest|latest|or so|-? ish|sharp|max|tops|at most|instead|if possible',
   deadline: 'by|before|due|deadline|until|till|within|eta|latest',
   or: 'or|/',

@@ -23,7 +23,7 @@ export const PARTIES = {
     caterers|florist|baker|butcher|photographer|videographer|translator|editor|publisher|printer|doctor|dentist|gp|vet
     physio|therapist|pharmacist|nurse|optician|teacher|tutor|professor|lecturer|advisor|adviser|mentor|principal|dean
     headteacher|coach|trainer|instructor|student|students|imam|caretaker|janitor|doorman|concierge|watchman|guard|owner
-    buyer|seller|investor|investors|sponsor|organiser|organizer|planner|freelancer|candidate|treasurer|officer|rep|guy
+    buyer|seller|investor|investors|sponsor|organiser|organizer|planner|freelancer|registrar|adjuster|clerk|candidate|treasurer|officer|rep|guy
     guys|lady|man|woman|people|folks|team|committee|board|department|dept|crew|staff|lead|kids|children|family|pm`,
   /** A team when it stands alone; an ordinary word before a noun. */
   team: `hr|human resources|legal|finance|accounts (payable|receivable)?|accounting|payroll|marketing|sales|procurement

@@ -25,7 +25,7 @@ export const TONE = {
     (very|pretty|really)? (soon|shortly)|sometime soon|one of these days|in a (bit|while)|for sure|without fail
     in (a few|the next few|the coming) (days|weeks)|as promised|as agreed|as discussed|or something`,
   /** No content at the start of a sentence. */
-  openers: `ok|okay|so|oh|ah|well|right|yeah|yes|yep|also|and|but|hey|hi|hello|alright|anyway|like|just|actually|sure
+  openers: `ok|okay|so|oh|ah|well|right|yeah|yes|yep|also|and|but|hey (siri|google)?|ok google|hi|hello|alright|anyway|like|just|actually|sure
     good (morning|afternoon|evening)|(note to self|reminder|todo|to -? do|task|action item|action|note|promise) (:|-|,)
     note to self|todo`,
   /** No content at the end of a sentence. */
