@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { withDefault } from '@/domain/backup/fieldSchemas';
 import type { CalendarEvent } from '@/domain/nudges/gaps';
 import { readWallTime } from './wallTime';
 
-const mark = z.boolean().optional();
+const mark = withDefault(z.boolean(), false);
 const events = z.array(
   z.object({ start: z.string(), end: z.string(), allDay: mark, free: mark, cancelled: mark, declined: mark }),
 );
@@ -15,10 +16,10 @@ export function readBusyFile(text: string): CalendarEvent[] {
     throw new Error(path.length ? `event ${[Number(path[0]) + 1, ...path.slice(1), message].join(': ')}` : message);
   }
   return checked.data.map((event, index) => {
-    const start = readWallTime(event.start, `the start of event ${index + 1}`);
-    const end = readWallTime(event.end, `the end of event ${index + 1}`);
-    // Compared as written, since a time that summer time skips is read as a later one.
-    if (event.end < event.start) throw new Error(`event ${index + 1} ends before it starts`);
+    const start = readWallTime(event.start, `the start of event ${index + 1}`, event.allDay);
+    const end = readWallTime(event.end, `the end of event ${index + 1}`, event.allDay);
+    // Also compared as written, since a time that summer time skips is read as a later one.
+    if (end < start && event.end < event.start) throw new Error(`event ${index + 1} ends before it starts`);
     return { ...event, start, end };
   });
 }

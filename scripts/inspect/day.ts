@@ -2,6 +2,7 @@ import { readFileSync, statSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { LIMITS } from '@/domain/limits';
 import { createMemoryCalendar } from '@/platform/calendar/memory';
+import { textOf } from '@/platform/files/textOf';
 import { createMemoryScheduler } from '@/platform/scheduler/memory';
 import { importBackup, readBackup } from '@/services/backup/importing';
 import { createCore } from '@/services/core/createCore';
@@ -18,11 +19,11 @@ const OPTIONS = {
   ring: { type: 'string', default: 'on' },
 } as const;
 
-/** Any error names the file. Decoding drops a byte order mark. */
+/** Any error names the file. */
 function readFile<T>(path: string, read: (text: string) => T): T {
   try {
     if (statSync(path).size > LIMITS.backupBytes) throw new Error('The file is too large: the limit is 200 MB.');
-    return read(new TextDecoder().decode(readFileSync(path)));
+    return read(textOf(readFileSync(path)));
   } catch (error) {
     throw new Error(`${path}: ${error instanceof Error ? error.message : String(error)}`);
   }

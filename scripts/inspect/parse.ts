@@ -1,15 +1,17 @@
-import { text as readAll } from 'node:stream/consumers';
+import { buffer } from 'node:stream/consumers';
 import { z } from 'zod';
+import { withDefault } from '@/domain/backup/fieldSchemas';
 import { indexPeople, parsePromise } from '@/domain/capture';
 import { LIMITS } from '@/domain/limits';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { textOf } from '@/platform/files/textOf';
 import { readWallTime } from './wallTime';
 
 const request = z.object({
-  text: z.string().max(LIMITS.capturedTextLength),
+  text: z.string().max(LIMITS.capturedTextLength, `too long: the limit is ${LIMITS.capturedTextLength} characters`),
   now: z.string(),
-  locale: z.string().default('en-GB'),
-  people: z.array(z.string()).default([]),
+  locale: withDefault(z.string(), 'en-GB'),
+  people: withDefault(z.array(z.string()), []),
 });
 
 function answer(line: string): string {
@@ -29,7 +31,7 @@ function answer(line: string): string {
 
 /** Answers every line, or none if one of them is bad. */
 export function answersTo(input: string): string {
-  const answers = input.split('\n').map((line, index) => {
+  const answers = input.split(/\r\n?|\n/).map((line, index) => {
     try {
       return line.trim() && answer(line);
     } catch (error) {
@@ -41,5 +43,5 @@ export function answersTo(input: string): string {
 
 export async function run(args: string[]): Promise<void> {
   if (args.length > 0) throw new Error(`parse reads standard input and takes no arguments, but got ${args.join(' ')}`);
-  process.stdout.write(answersTo(await readAll(process.stdin)));
+  process.stdout.write(answersTo(textOf(await buffer(process.stdin))));
 }

@@ -1,12 +1,11 @@
-import { clockTimeOf, dayOf, instantAt, isRealDay, type Instant } from '@/domain/days';
+import { readIsoText } from '@/domain/backup/isoText';
+import { clockTimeOf, dayOf, type Instant } from '@/domain/days';
 
-/** Reads local wall time such as `2027-01-06T10:00`. `what` names the value in the error. */
-export function readWallTime(value: unknown, what: string): Instant {
-  const [, day, time] = /^(.{10})T((?:[01]\d|2[0-3]):[0-5]\d(?::[0-5]\d)?)$/.exec(String(value)) ?? [];
-  if (!day || !time || !isRealDay(day)) {
-    throw new Error(`${what} must be a time such as 2027-01-06T10:00, not ${JSON.stringify(value)}`);
-  }
-  return instantAt(day, time);
+/** Reads a time as backups spell it: local, such as `2027-01-06T10:00`, unless it has an offset. `what` names it in the error. */
+export function readWallTime(text: string, what: string, mayBeDate = false): Instant {
+  const time = readIsoText(text.trim());
+  if (time && (time.hasClock || mayBeDate)) return time.instant;
+  throw new Error(`${what} must be a time such as 2027-01-06T10:00, not ${JSON.stringify(text)}`);
 }
 
 export const printWallTime = (instant: Instant): string => `${dayOf(instant)}T${clockTimeOf(instant)}`;

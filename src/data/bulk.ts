@@ -17,15 +17,15 @@ export async function upsertRows<T extends SQLiteTable>(
 ): Promise<void> {
   const columns = Object.entries<SQLiteColumn>(getTableColumns(table));
   const names = sql.raw(columns.map(([, { name }]) => `"${name}"`).join());
-  const cells = sql.raw(columns.map((_, index) => `value ->> ${index}`).join());
+  const cells = sql.raw(columns.map((_, index) => `cells ->> '$[${index}]'`).join());
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
     const batch = rows
       .slice(start, start + ROWS_PER_STATEMENT)
       .map((row: Record<string, unknown>) =>
         columns.map(([key, column]) => (row[key] === null ? null : column.mapToDriverValue(row[key]))),
       );
-    await db.run(
-      sql`INSERT OR REPLACE INTO ${table} (${names}) SELECT ${cells} FROM json_each(${JSON.stringify(batch)})`,
-    );
+    // The offset stops SQLite from folding this into the outer query, which would parse a row again for each cell.
+    const parsed = sql`SELECT jsonb(value) AS cells FROM json_each(${JSON.stringify(batch)}) LIMIT -1 OFFSET 0`;
+    await db.run(sql`INSERT OR REPLACE INTO ${table} (${names}) SELECT ${cells} FROM (${parsed})`);
   }
 }

@@ -26,11 +26,11 @@ export interface HistoryQuery {
   limit: number;
 }
 
-export const closedAt = (item: Item): Instant => item.completedAt ?? item.updatedAt;
+export const closedAt = (item: Item): Instant => item.completedAt ?? item.cancelledAt ?? item.updatedAt;
 
 /** Done and cancelled items, the latest closed first. */
 export function findHistory(db: Db, { terms, personId, after, limit }: HistoryQuery): Promise<Item[]> {
-  const closing = sql`coalesce(${items.completedAt}, ${items.updatedAt})`;
+  const closing = sql`coalesce(${items.completedAt}, ${items.cancelledAt}, ${items.updatedAt})`;
   const holdsTerm = terms.map(({ text, personIds }): SQL | undefined =>
     or(sql`instr(${items.searchText}, ${text})`, among(items.personId, personIds)),
   );

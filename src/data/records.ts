@@ -1,14 +1,14 @@
 import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { DeletionMarker, RecordKind, Records } from '@/domain/recordKinds';
-import type { Item } from '@/domain/records';
+import type { Item, Version } from '@/domain/records';
 import { searchTextOf } from '@/domain/search';
 import { among, upsertRows } from './bulk';
 import type { Db } from './database';
 import { deletionMarkers, items, people, postponements, settings } from './tables/ledger';
 import { folders, notes, pdfFiles } from './tables/notes';
 
-type RecordTable = SQLiteTable & Record<keyof DeletionMarker, SQLiteColumn>;
+export type RecordTable = SQLiteTable & Record<'id' | keyof Version, SQLiteColumn>;
 
 export const RECORD_TABLES: Record<RecordKind, RecordTable> = {
   item: items,
@@ -73,6 +73,6 @@ export async function replaceWithMarkers(db: Db, kind: RecordKind, markers: read
   await upsertRows(
     db,
     deletionMarkers,
-    markers.map((marker) => ({ ...marker, kind })),
+    markers.map((marker) => ({ ...marker, kind, heirId: marker.heirId ?? null })),
   );
 }

@@ -1,10 +1,9 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
-import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { RecordKind } from '@/domain/recordKinds';
 import type { Version } from '@/domain/records';
 import { among } from './bulk';
 import type { Db } from './database';
-import { RECORD_TABLES } from './records';
+import { RECORD_TABLES, type RecordTable } from './records';
 import { deletionMarkers } from './tables/ledger';
 
 export interface StoredVersion extends Version {
@@ -12,10 +11,8 @@ export interface StoredVersion extends Version {
   deleted: boolean;
 }
 
-type VersionedTable = SQLiteTable & Record<'id' | keyof Version, SQLiteColumn>;
-
 // One JSON text crosses from SQLite far sooner than as many rows.
-async function versionsIn(db: Db, table: VersionedTable, where?: SQL): Promise<StoredVersion[]> {
+async function versionsIn(db: Db, table: RecordTable, where?: SQL): Promise<StoredVersion[]> {
   const rows = sql<string>`json_group_array(json_array(${table.id}, ${table.updatedAt}, ${table.updatedBy}))`;
   const [found] = await db.select({ rows }).from(table).where(where);
   const deleted = table === deletionMarkers;

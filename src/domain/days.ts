@@ -51,7 +51,7 @@ export const addMonths = (day: Day, count: number): Day => dayOf(dayjs(day).add(
 export const lastDayOfMonth = (day: Day): Day => dayOf(dayjs(day).endOf('month').valueOf());
 
 export const isRealDay = (text: string): boolean =>
-  /^\d{4}-\d\d-\d\d$/.test(text) && !Number.isNaN(Date.parse(text)) && addDays(text, 0) === text;
+  /^\d{4}-\d\d-\d\d$/.test(text) && new Date(text).getUTCDate() === Number(text.slice(-2));
 
 /** In UTC. */
 export const isoTextOf = (instant: Instant): string => new Date(instant).toISOString();

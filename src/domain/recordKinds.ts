@@ -25,6 +25,8 @@ export type Unversioned<K extends RecordKind> = Omit<Records[K], keyof Version> 
 
 export interface DeletionMarker extends Version {
   id: string;
+  /** The person that this one was merged into. */
+  heirId?: string | null;
 }
 
 /** One record's change. Null means that it did not exist, or no longer does. */

@@ -34,6 +34,8 @@ export interface Item extends Version {
   createdAt: Instant;
   /** Set only while the status is done. */
   completedAt: Instant | null;
+  /** Set only while the status is cancelled. */
+  cancelledAt: Instant | null;
   postponeCount: number;
   source: Source;
   language: Language;

@@ -1,3 +1,4 @@
+import { nameHeir } from '@/data/brokenLinks';
 import { findItemIdsOf, tallyPerson } from '@/data/people';
 import { findRecords } from '@/data/records';
 import type { Writer } from '@/data/writer';
@@ -24,6 +25,7 @@ export const editPerson = (core: Core, id: string, fields: PersonFields): Promis
 async function removePerson(writer: Writer, id: string, heirId: string | null): Promise<void> {
   await writer.update('item', await findItemIdsOf(writer.db, id), () => ({ personId: heirId }));
   await writer.remove('person', [id]);
+  if (heirId) await nameHeir(writer.db, id, heirId);
 }
 
 /** Their items stay, with no person. */

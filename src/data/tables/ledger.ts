@@ -13,6 +13,7 @@ export const items = sqliteTable('items', {
   status: text('status', { enum: STATUSES }).notNull(),
   createdAt: integer('created_at').notNull(),
   completedAt: integer('completed_at'),
+  cancelledAt: integer('cancelled_at'),
   postponeCount: integer('postpone_count').notNull(),
   source: text('source', { enum: SOURCES }).notNull(),
   language: text('language', { enum: LANGUAGES }).notNull(),
@@ -45,6 +46,7 @@ export const deletionMarkers = sqliteTable('deletion_markers', {
   ...versioned,
   id: text('id').notNull(),
   kind: text('kind').$type<RecordKind>().notNull(),
+  heirId: text('heir_id'),
 });
 
 export const localValues = sqliteTable('local_values', {

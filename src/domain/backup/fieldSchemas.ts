@@ -1,22 +1,25 @@
 import { z } from 'zod';
 import { toWesternDigits } from '../text';
 import type { FieldFault } from './faults';
-import { dueFrom, readIsoText } from './isoText';
+import { dueFrom, readIsoText, type WrittenTime } from './isoText';
 
 /** A schema's error message is the name of the problem, which the screen puts into words. */
 export const problem = (name: FieldFault['problem']): string => name;
 
 export const id = z.string().min(1, problem('missing'));
 
-export const writtenTime = z.string().transform((text, context) => {
-  const time = readIsoText(text);
-  if (!time) context.addIssue(problem('date'));
-  return time ?? z.NEVER;
-});
+const timeAs = <T>(take: (time: WrittenTime) => T): z.ZodType<T> =>
+  z.string().transform((text, context) => {
+    const time = readIsoText(text);
+    if (!time) context.addIssue(problem('date'));
+    return time ? take(time) : z.NEVER;
+  });
 
-export const instant = writtenTime.transform((time) => time.instant);
+export const writtenTime = timeAs((time) => time);
 
-export const due = writtenTime.transform((time) => dueFrom(time));
+export const instant = timeAs((time) => time.instant);
+
+export const due = timeAs(dueFrom);
 
 export const clockTime = z
   .string()

@@ -42,7 +42,7 @@ export function withKnownLinks(
   const [person, item, folder] = [linkTo('person'), linkTo('item'), linkTo('folder')];
   return {
     ...records,
-    item: records.item.map((each) => ({ ...each, personId: person(each.personId) })),
+    item: records.item.map((each) => (person(each.personId) === each.personId ? each : { ...each, personId: null })),
     postponement: records.postponement.filter(({ itemId }) => item(itemId)),
     folder: records.folder.map((each) => ({ ...each, parentId: folder(each.parentId) })),
     note: records.note.map((each) => ({ ...each, folderId: folder(each.folderId) })),

@@ -3,6 +3,7 @@ import type { Due } from '../due';
 
 const ISO =
   /^(\d{4}-\d\d-\d\d)(?:[T ]([01]\d|2[0-3]):([0-5]\d)(?::([0-5]\d)(?:[.,](\d+))?)? ?(Z|[+-](?:[01]\d|2[0-3])(?::?[0-5]\d)?)?)?$/i;
+const AS_EXPORTED = /^[12]\d{3}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
 const [FIRST, LAST] = [Date.parse('0001-01-02'), Date.parse('9999-12-31T23:59:59.999Z')];
 
 /** A date, or a date and time, as a file spelled it. With no offset it is local. */
@@ -13,8 +14,16 @@ export interface WrittenTime {
   inUtc: boolean;
 }
 
+/** The quick way, for the form that the app itself writes. */
+function readExported(text: string): WrittenTime | null {
+  const date = new Date(text);
+  if (date.getUTCDate() !== Number(text.slice(8, 10))) return null;
+  return { day: text.slice(0, 10), instant: date.getTime(), hasClock: true, inUtc: true };
+}
+
 /** Null for anything else, and for dates such as 30 February, which `Date` would roll over. */
 export function readIsoText(text: string): WrittenTime | null {
+  if (AS_EXPORTED.test(text)) return readExported(text);
   const [, day, hour, minute, second = '00', fraction = '', zone = ''] = ISO.exec(text) ?? [];
   if (!day || !isRealDay(day)) return null;
   const offset =

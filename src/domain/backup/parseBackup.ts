@@ -53,7 +53,9 @@ function openFile(text: string): BackupFile {
 }
 
 function settingsIn(file: BackupFile): Partial<Settings> {
-  const given = checked(z.looseObject({}).nullish(), file.settings, 'settings') ?? {};
+  // Every other part of the file is a list, so a list of one is understood too.
+  const [alone] = Array.isArray(file.settings) && file.settings.length < 2 ? file.settings : [file.settings];
+  const given = checked(z.looseObject({}).nullish(), alone, 'settings') ?? {};
   const settings: Partial<Settings> = Object.fromEntries(
     SETTING_NAMES.filter((name) => given[name] !== undefined && given[name] !== null).map((name) => [
       name,

@@ -30,19 +30,24 @@ const item = z
     status: withDefault(z.enum(STATUSES), 'open'),
     createdAt: instant,
     completedAt: optionalInstant,
+    cancelledAt: optionalInstant,
     updatedAt: optionalInstant,
     postponeCount: withDefault(count, 0),
     source: withDefault(z.enum(SOURCES), 'typed'),
     language: z.enum(LANGUAGES).nullish(),
     note: withDefault(z.string(), ''),
   })
-  .transform(({ hasTime: timed, ...fields }) => ({
-    ...fields,
-    dueAt: fields.dueAt ? dueFrom(fields.dueAt, timed) : null,
-    completedAt: fields.status === 'done' ? fields.completedAt : null,
-    updatedAt: fields.updatedAt ?? fields.completedAt ?? fields.createdAt,
-    language: fields.language ?? languageOf(fields.title),
-  }));
+  .transform(({ hasTime: timed, ...fields }) => {
+    const { dueAt, status, completedAt, cancelledAt } = fields;
+    const updatedAt = fields.updatedAt ?? completedAt ?? fields.createdAt;
+    return Object.assign(fields, {
+      dueAt: dueAt ? dueFrom(dueAt, timed) : null,
+      completedAt: status === 'done' ? completedAt : null,
+      cancelledAt: status === 'cancelled' ? (cancelledAt ?? completedAt ?? updatedAt) : null,
+      updatedAt,
+      language: fields.language ?? languageOf(fields.title),
+    });
+  });
 
 const person = z
   .object({
@@ -116,7 +121,7 @@ export const RECORD_SCHEMAS: { [K in RecordKind]: z.ZodType<Filed<K>> } = {
   pdf: z.object({ id, base64: pdfBase64, updatedAt: instant }),
 };
 
-const INSTANT_FIELDS = ['createdAt', 'completedAt', 'updatedAt', 'at', 'fireAt'];
+const INSTANT_FIELDS = ['createdAt', 'completedAt', 'cancelledAt', 'updatedAt', 'at', 'fireAt'];
 
 /** The reverse of the schemas. */
 export function spellForFile(record: object): Record<string, unknown> {

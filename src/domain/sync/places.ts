@@ -11,5 +11,4 @@ const HTTPS_FOLDER = /^https:\/\/[^\s/\\@?#]+(\/[^?#]*)?$/i;
 const LOOPBACK_FOLDER = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?(\/[^?#]*)?$/i;
 
 /** The password travels with each request, so only https will do, unless the server is on this very device. */
-export const addressFault = (address: string): 'notHttps' | null =>
-  HTTPS_FOLDER.test(address) || LOOPBACK_FOLDER.test(address) ? null : 'notHttps';
+export const isSafeAddress = (address: string): boolean => HTTPS_FOLDER.test(address) || LOOPBACK_FOLDER.test(address);

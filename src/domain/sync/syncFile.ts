@@ -19,6 +19,7 @@ const envelope = z.object({
   updatedBy: z.string(),
   deleted: z.boolean(),
   record: z.unknown(),
+  heirId: id.optional(),
   drawings: z.record(z.string(), z.string()).optional(),
 });
 const marker = z.object({ id, updatedAt: instant });
@@ -29,14 +30,15 @@ export const revisionText = ({ version, record, drawings }: Revision): string =>
     updatedBy: version.updatedBy,
     deleted: !record,
     record: spellForFile(record ?? { id: version.id, updatedAt: version.updatedAt }),
+    heirId: version.heirId ?? undefined,
     drawings,
   });
 
 /** Throws for a file that is cut short, from a newer app, or not the version that its name promises. */
 export function parseRevision<K extends RecordKind>(kind: K, name: string, text: string): Revision<K> {
-  const { updatedBy, deleted, record, drawings } = envelope.parse(JSON.parse(text.trim()));
+  const { updatedBy, deleted, record, heirId, drawings } = envelope.parse(JSON.parse(text.trim()));
   const fields = deleted ? marker.parse(record) : RECORD_SCHEMAS[kind].parse(record);
-  const version = { id: fields.id, updatedAt: fields.updatedAt, updatedBy };
+  const version = { id: fields.id, updatedAt: fields.updatedAt, updatedBy, heirId };
   if (fileNameOf(kind, version) !== name) throw new RangeError(`${name} holds another version`);
   return { version, record: deleted ? null : ({ ...fields, updatedBy } as Records[K]), drawings };
 }

@@ -6,7 +6,7 @@ export const backup = {
   exportFailed: 'The backup could not be made. Check that there is free storage, then try again.',
   exportTooLarge: 'This backup would be over {{megabytes}} MB, too large to import. Remove some PDFs, then try again.',
   import: 'Import a backup',
-  unreadable: 'This file could not be read. Choose it again.',
+  unreadable: 'This file could not be read as UTF-8 text. Choose the backup as it was exported.',
   refused: 'Nothing was imported. {{reason}}',
   preview: 'Import this backup?',
   madeOn: 'Made: {{time}}',

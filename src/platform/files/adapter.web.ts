@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { textOf } from './textOf';
 import type { PickFile, ShareFile } from './types';
 
 const DOWNLOAD_START_MS = 60_000;
@@ -9,7 +10,7 @@ export const pickFile: PickFile = async (mimeTypes) => {
   return {
     name: file.name,
     size: file.size,
-    text: () => file.text(),
+    text: () => file.arrayBuffer().then(textOf),
     bytes: async () => new Uint8Array(await file.arrayBuffer()),
   };
 };

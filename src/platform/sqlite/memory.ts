@@ -9,6 +9,8 @@ export interface MemoryConnection extends SqlConnection {
 /** Real SQLite in memory, for tests and the inspect command. */
 export async function openMemorySqlite(file?: Uint8Array): Promise<MemoryConnection> {
   const database = new (await initSqlJs()).Database(file);
+  // As in a browser. Its temporary files would be imitated in JavaScript, which is slow.
+  database.exec('PRAGMA temp_store = MEMORY');
   return {
     bytes: () => database.export(),
     exec: async (script) => void database.exec(script),

@@ -1,6 +1,6 @@
 import { fromByteArray } from 'base64-js';
 import { XMLParser } from 'fast-xml-parser';
-import { addressFault, type WebDavAccount } from '@/domain/sync/places';
+import { isSafeAddress, type WebDavAccount } from '@/domain/sync/places';
 import { SyncStoreError, type StoreTrouble, type SyncStore } from './types';
 
 type Send = (
@@ -44,7 +44,7 @@ function namesIn(listing: string): string[] {
 }
 
 export function createWebDavStore(send: Send, { address, user, password }: WebDavAccount): SyncStore {
-  if (addressFault(address)) throw new SyncStoreError('insecure');
+  if (!isSafeAddress(address)) throw new SyncStoreError('insecure');
   const folder = address.endsWith('/') ? address : `${address}/`;
   const Authorization = `Basic ${fromByteArray(new TextEncoder().encode(`${user}:${password}`))}`;
 

@@ -1,7 +1,10 @@
 import { findUnversioned } from '@/data/backup';
+import { closedAt } from '@/data/items';
 import { at, moveTo, ZONES } from '@/testing/clock';
 import { startDevice } from '@/testing/device';
 import { everything, exportedText, stored } from '@/testing/syncing';
+import { cancelItems } from '../items/changes';
+import { editItem } from '../items/saving';
 import { changeSettings } from '../settings';
 import { importBackup, readBackup, readSafetyCopy } from './importing';
 
@@ -44,6 +47,7 @@ test('a byte-order mark and Windows line ends change nothing', () => {
 
 test.each([
   [{ items: [ITEM, { ...ITEM, id: 'b', dueAt: '2027-02-30' }] }, 'items[1].dueAt (id "b") is not a real date'],
+  [{ items: [{ ...ITEM, createdAt: '2027-02-30T09:00:00.000Z' }] }, 'createdAt (id "a") is not a real date'],
   [{ items: [ITEM, ITEM] }, 'items[1].id (id "a") is a duplicate'],
   [{ items: [{ ...ITEM, title: undefined }] }, 'items[0].title (id "a") is missing'],
   [{ items: [{ ...ITEM, title: 'x'.repeat(201) }] }, 'items[0].title (id "a") is too long'],
@@ -114,4 +118,18 @@ test('a kill during an import leaves nothing half applied', async () => {
   );
   await device.restart();
   expect([await everything(device.core), await readSafetyCopy(device.core)]).toEqual([before, null]);
+});
+
+test('a cancelled item keeps its closing time through an edit and a Replace', async () => {
+  const device = await startDevice();
+  const [id, cancelledAt] = [await device.capture(), device.clock.now];
+  await device.core.write('app', (writer) => cancelItems(writer, [id]));
+  await device.openAt('2027-02-01T10:00');
+  await editItem(device.core, id, { note: 'No longer needed' });
+  await importBackup(device.core, readBackup(await exportedText(device.core)), 'replace');
+  expect((await stored(device.core, 'item')).map(closedAt)).toEqual([cancelledAt]);
+  expect(itemFrom({ status: 'cancelled' })).toMatchObject({
+    completedAt: null,
+    cancelledAt: Date.parse(ITEM.createdAt),
+  });
 });

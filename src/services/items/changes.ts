@@ -14,10 +14,14 @@ export const finishItems = (writer: Writer, ids: Ids, at: Instant = writer.now):
   writer.update('item', ids, ({ status }) => (status === 'open' ? { status: 'done', completedAt: at } : null));
 
 export const cancelItems = (writer: Writer, ids: Ids): Promise<Item[]> =>
-  writer.update('item', ids, ({ status }) => (status === 'open' ? { status: 'cancelled' } : null));
+  writer.update('item', ids, ({ status }) =>
+    status === 'open' ? { status: 'cancelled', cancelledAt: writer.now } : null,
+  );
 
 export const reopenItems = (writer: Writer, ids: Ids): Promise<Item[]> =>
-  writer.update('item', ids, ({ status }) => (status === 'open' ? null : { status: 'open', completedAt: null }));
+  writer.update('item', ids, ({ status }) =>
+    status === 'open' ? null : { status: 'open', completedAt: null, cancelledAt: null },
+  );
 
 export const correctCompletion = (writer: Writer, id: string, completedAt: Instant): Promise<Item[]> =>
   writer.update('item', [id], ({ status }) => (status === 'done' ? { completedAt } : null));

@@ -6,6 +6,7 @@ import { SEEDED } from '@/testing/clock';
 import { everything, startHousehold } from '@/testing/syncing';
 import { deleteItems, finishItems, snoozeItems } from '../items/changes';
 import { editItem } from '../items/saving';
+import { deletePerson, mergePeople } from '../people';
 
 const pick = (list, number) => list[number % list.length]?.id;
 const onItem = (step) => async (device, number) => {
@@ -14,17 +15,10 @@ const onItem = (step) => async (device, number) => {
 };
 
 async function removePerson(device, number, mergesIntoAnother) {
-  const [people, items] = [await device.all('person'), await device.all('item')];
-  const gone = pick(people, number);
-  const personId = mergesIntoAnother && people.length > 1 ? pick(people, number + 1) : null;
-  await device.change(async (writer) => {
-    await writer.update(
-      'item',
-      items.map(({ id }) => id),
-      (item) => (gone && item.personId === gone ? { personId } : null),
-    );
-    await writer.remove('person', gone ? [gone] : []);
-  });
+  const people = await device.all('person');
+  if (!people.length) return;
+  const [gone, heir] = [pick(people, number), pick(people, number + 1)];
+  await (mergesIntoAnother ? mergePeople(device.core, gone, heir) : deletePerson(device.core, gone));
 }
 
 function interrupted(store, writesLeft) {

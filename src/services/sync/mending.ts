@@ -39,7 +39,8 @@ export async function mendClashes(writer: Writer, deviceId: string): Promise<voi
     await queueForSync(db, writer.edits.slice(-records.length));
   }
 
-  await mend('item', [...(await takeRestoredLinks(db)), ...(await takeBrokenLinks(db))]);
+  await mend('item', await takeRestoredLinks(db));
+  await mend('item', await takeBrokenLinks(db));
   await mend('setting', await crossedHours(writer));
 
   const folders = await selectRecords(db, 'folder');

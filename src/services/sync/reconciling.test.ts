@@ -4,6 +4,7 @@ import { everything, exportedText, startHousehold } from '@/testing/syncing';
 import { importBackup, readBackup } from '../backup/importing';
 import { finishItems, snoozeItems } from '../items/changes';
 import { editItem } from '../items/saving';
+import { deletePerson, mergePeople } from '../people';
 import { changeSettings } from '../settings';
 
 const SAM = { id: null, name: 'Sam' };
@@ -189,5 +190,44 @@ describe('notes', () => {
     await syncAll();
     for (const device of devices)
       expect(await device.all('folder')).toMatchObject([{ parentId: null }, { parentId: 'a' }]);
+  });
+});
+
+describe('a promise edited offline while its person is merged elsewhere', () => {
+  async function afterMerges() {
+    const home = await withFiveItems();
+    const { phone, tablet, ids, sam } = home;
+    const others = ['sami', 'samuel'].map((id) => ({ id, name: id, phone: null, email: null, createdAt: 0 }));
+    await phone.change((writer) => writer.add('person', others));
+    const undo = await mergePeople(phone.core, sam, 'sami');
+    tablet.clock.now += HOUR;
+    await editItem(tablet.core, ids[0], { title: 'Edited offline' });
+    return { ...home, undo };
+  }
+
+  test('follows each merge, on both devices', async () => {
+    const { phone, tablet, links, syncAll } = await afterMerges();
+    await mergePeople(phone.core, 'sami', 'samuel');
+    await syncAll();
+    expect([await links(phone), (await phone.all('item'))[0].title]).toEqual([
+      Array(5).fill('samuel'),
+      'Edited offline',
+    ]);
+    expect(await everything(tablet.core)).toEqual(await everything(phone.core));
+  });
+
+  test('goes back when the merge is undone', async () => {
+    const { phone, tablet, sam, undo, links, syncAll } = await afterMerges();
+    await syncAll();
+    await undo();
+    await syncAll();
+    expect([await links(phone), await links(tablet)]).toEqual([Array(5).fill(sam), Array(5).fill(sam)]);
+  });
+
+  test('has no person when the kept one is deleted too', async () => {
+    const { phone, tablet, links, syncAll } = await afterMerges();
+    await deletePerson(phone.core, 'sami');
+    await syncAll();
+    expect(await links(tablet)).toEqual(Array(5).fill(null));
   });
 });

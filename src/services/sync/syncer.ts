@@ -3,6 +3,7 @@ import { localValue } from '@/data/localValues';
 import { MINUTE, type Instant } from '@/domain/days';
 import type { SyncPlace } from '@/domain/sync/places';
 import { SyncStoreError, type StoreTrouble, type SyncStore } from '@/platform/syncStore/types';
+import { takingTurns } from '../core/turns';
 import type { Core, News } from '../core/types';
 
 export interface SyncStatus {
@@ -95,9 +96,9 @@ export function createSyncer(core: Core, loadEngine: () => Promise<SyncEngine>):
     }
   }
 
-  let lastRun = Promise.resolve();
+  const takeTurn = takingTurns();
   const inTurn = (mayOnlySend: boolean): Promise<void> =>
-    (lastRun = lastRun.then(() => run(mayOnlySend)).catch(() => status.setState({ paused: 'failed' })));
+    takeTurn(() => run(mayOnlySend)).catch(() => status.setState({ paused: 'failed' }));
 
   const callsForSync = (news: News): boolean =>
     news.type === 'wake' || (news.type === 'records' && news.origin !== 'sync');

@@ -2,14 +2,15 @@ export const LEDGER_TABLES = `
 CREATE TABLE items (
   id TEXT PRIMARY KEY NOT NULL, updated_at INTEGER NOT NULL, updated_by TEXT NOT NULL,
   title TEXT NOT NULL, person_id TEXT, direction TEXT NOT NULL, due_at TEXT, urgency TEXT NOT NULL,
-  status TEXT NOT NULL, created_at INTEGER NOT NULL, completed_at INTEGER, postpone_count INTEGER NOT NULL,
-  source TEXT NOT NULL, language TEXT NOT NULL, note TEXT NOT NULL, search_text TEXT NOT NULL
+  status TEXT NOT NULL, created_at INTEGER NOT NULL, completed_at INTEGER, cancelled_at INTEGER,
+  postpone_count INTEGER NOT NULL, source TEXT NOT NULL, language TEXT NOT NULL, note TEXT NOT NULL,
+  search_text TEXT NOT NULL
 );
 CREATE INDEX items_by_due ON items (status, due_at);
 CREATE INDEX items_by_completion ON items (status, completed_at);
-CREATE INDEX items_by_closing ON items (coalesce(completed_at, updated_at), id) WHERE status != 'open';
+CREATE INDEX items_by_closing ON items (coalesce(completed_at, cancelled_at, updated_at), id) WHERE status != 'open';
 CREATE INDEX items_by_person ON items (
-  person_id, coalesce(completed_at, updated_at), id, status, direction, due_at, completed_at
+  person_id, coalesce(completed_at, cancelled_at, updated_at), id, status, direction, due_at, completed_at
 );
 
 CREATE TABLE people (
@@ -27,7 +28,7 @@ CREATE INDEX postponements_by_time ON postponements (at);
 CREATE TABLE settings (id TEXT PRIMARY KEY NOT NULL, updated_at INTEGER NOT NULL, updated_by TEXT NOT NULL, value TEXT);
 
 CREATE TABLE deletion_markers (
-  id TEXT NOT NULL, updated_at INTEGER NOT NULL, updated_by TEXT NOT NULL, kind TEXT NOT NULL,
+  id TEXT NOT NULL, updated_at INTEGER NOT NULL, updated_by TEXT NOT NULL, kind TEXT NOT NULL, heir_id TEXT,
   PRIMARY KEY (kind, id)
 ) WITHOUT ROWID;
 
