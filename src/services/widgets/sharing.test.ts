@@ -1,5 +1,6 @@
 import { findPostponements } from '@/data/items';
 import { makeDue } from '@/domain/due';
+import { wasOnTime } from '@/domain/personRecord';
 import { alertsAfter } from '@/domain/widgets/alerts';
 import { viewOf } from '@/domain/widgets/view';
 import { createMemorySharedFolder } from '@/platform/sharedFolder/memory';
@@ -86,6 +87,7 @@ describe('the inbox', () => {
     phone.scheduler.system.calls.length = 0;
     await phone.launchAt('2027-01-10T08:30');
     expect(phone.state().done).toMatchObject([{ id: 'A', completedAt: at('2027-01-07T16:00') }]);
+    expect(phone.state().done.map(wasOnTime)).toEqual([true]);
     expect(phone.scheduler.system.calls.filter((call) => call.startsWith('schedule'))).toEqual([]);
     expect([phone.scheduler.pending(), phone.folder.inbox.size, phone.snapshot().items]).toEqual([[], 0, {}]);
   });
