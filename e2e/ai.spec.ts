@@ -1,4 +1,4 @@
-import { chatCompletion, KEY_REJECTED } from '../src/testing/services';
+import { chatCompletion, KEY_REJECTED } from '../src/testing/outsideServices';
 import { ProPage } from './pages/ProPage';
 import { anItem, expect } from './support/fixtures';
 import { test } from './support/network';

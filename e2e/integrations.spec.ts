@@ -1,5 +1,5 @@
 import { Webhook } from 'standardwebhooks';
-import { BOT_TOKEN, createTelegram } from '../src/testing/services';
+import { BOT_TOKEN, createTelegram } from '../src/testing/outsideServices';
 import { ProPage } from './pages/ProPage';
 import { anItem, expect } from './support/fixtures';
 import { test } from './support/network';

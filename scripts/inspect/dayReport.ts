@@ -1,14 +1,18 @@
 import { briefFor } from '@/domain/brief';
 import { idsOf } from '@/domain/collections';
+import { instantAt } from '@/domain/days';
 import { groupLedgers, SECTIONS, type Ledger } from '@/domain/ledger';
 import { balancesByPerson, NO_BALANCE } from '@/domain/personRecord';
 import { ringsFor } from '@/domain/rings';
+import { viewOf } from '@/domain/widgets/view';
 import type { Alert } from '@/platform/scheduler/types';
-import type { Core } from '@/services/core/types';
+import type { Core, CoreState } from '@/services/core/types';
 import type { Plan } from '@/services/nudges/planStore';
 import { readPersonRecord } from '@/services/people';
-import { widgetDays } from '@/services/widgets/snapshot';
+import { snapshotOf } from '@/services/widgets/snapshot';
 import { printWallTime } from './wallTime';
+
+const WIDGET_ROWS = 3;
 
 const sectionIds = (ledger: Ledger): object =>
   Object.fromEntries(SECTIONS.map((section) => [section, idsOf(ledger[section])]));
@@ -23,6 +27,19 @@ function peopleReport(core: Core): Promise<object[]> {
       return { id, iOwe: balance.i_owe, owedToMe: balance.owed_to_me, closed, onTimePercent };
     }),
   );
+}
+
+/** What the medium widget will show on each day of the snapshot, if nothing is ticked. */
+function widgetReport(state: CoreState): object[] {
+  const snapshot = snapshotOf(state);
+  return snapshot.days
+    .flatMap(({ date }) => viewOf(snapshot, instantAt(date, '12:00')) ?? [])
+    .map(({ date, todayCount, lateCount, rows }) => ({
+      date,
+      todayCount,
+      lateCount,
+      next: idsOf(rows.slice(0, WIDGET_ROWS)),
+    }));
 }
 
 /** What the screens, the scheduler and the widgets hold. */
@@ -42,6 +59,6 @@ export async function dayReport(core: Core, { nudges }: Plan, pending: readonly 
       kind,
       itemIds,
     })),
-    widget: widgetDays(state),
+    widget: widgetReport(state),
   };
 }

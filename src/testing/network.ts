@@ -1,9 +1,6 @@
-import { randomBytes } from 'node:crypto';
 import { Agent, fetch } from 'undici';
 import { createHttp, type Fetch } from '@/platform/http/client';
 import type { Http } from '@/platform/http/types';
-import { createIntegrations } from '@/services/integrations/integrations';
-import { startDevice } from './device';
 import { startHttpsServer } from './httpsServer';
 
 /** The real client, with every request turned to one stand-in server, afresh for each test of the file. */
@@ -32,23 +29,4 @@ export function standInNetwork() {
     await dispatcher.destroy();
   });
   return network;
-}
-
-export async function startProDevice(http: Http) {
-  const device = await startDevice();
-  await device.core.setDevice({ proUnlocked: true });
-  const connect = () => createIntegrations({ core: device.core, http, randomBytes, onChange: () => undefined });
-  const pro = Object.assign(device, {
-    integrations: connect(),
-    /** Moves the clock on, and lets the bot and the queue work. */
-    runAfter(waitMs = 0) {
-      device.clock.now += waitMs;
-      return pro.integrations.run();
-    },
-    async relaunch() {
-      await device.restart();
-      pro.integrations = connect();
-    },
-  });
-  return pro;
 }

@@ -1,6 +1,5 @@
 import type { Folder, Note } from '@/domain/notes/records';
-
-const version = { updatedAt: Date.parse('2027-01-01T09:00Z'), updatedBy: 'test' };
+import { version } from './records';
 
 export const aFolder = (id: string, parentId: string | null = null): Folder => ({ id, name: id, parentId, ...version });
 

@@ -1,7 +1,7 @@
 import type { Item, Person } from '@/domain/records';
 
 const CREATED = Date.parse('2027-01-01T09:00Z');
-const version = { updatedAt: CREATED, updatedBy: 'test' };
+export const version = { updatedAt: CREATED, updatedBy: 'test' };
 let count = 0;
 
 export const anItem = (fields: Partial<Item> = {}): Item => ({

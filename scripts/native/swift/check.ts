@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { before, describe, test } from 'node:test';
 import { addDays, dayOf, startOfDay } from '@/domain/days';
 import { alertsAfter } from '@/domain/widgets/alerts';
-import { answerTo } from '@/domain/widgets/answers';
+import { spokenAnswer } from '@/domain/widgets/answers';
 import { countText } from '@/domain/widgets/countText';
 import { outcomesOf } from '@/domain/widgets/outcomes';
 import { SCOPES } from '@/domain/widgets/snapshotFormat';
@@ -38,7 +38,7 @@ function checkInbox(story: Outcome): void {
 function checkViews({ snapshot, moments, actions, seen, counts }: Outcome): void {
   const expected = moments.map((now) => ({
     views: SCOPES.map((scope) => viewOf(snapshot, now, actions, scope)),
-    answers: [answerTo('oweToday', snapshot, now, actions), answerTo('whoOwesMe', snapshot, now, actions)],
+    answers: [spokenAnswer('oweToday', snapshot, now, actions), spokenAnswer('whoOwesMe', snapshot, now, actions)],
   }));
   assert.deepEqual(seen, expected);
   assert.deepEqual(

@@ -2,7 +2,7 @@ import { findCues } from './cues/mainCue';
 import { chain, isWord, tokenise, tokensOf, type Span, type Token } from './grammar/tokens';
 import { startsAt } from './grammar/phrases';
 import { readSentence, type SentenceReading } from './readSentence';
-import type { Setting } from './types';
+import type { Situation } from './types';
 import { calendar, parties } from './vocabulary';
 import { findWhenPhrases } from './when/phrases';
 
@@ -44,14 +44,14 @@ function scoreOf({ cue, day, title }: SentenceReading): number {
 }
 
 /** The cheapest test that a sentence must pass to beat the score so far. */
-const mayBeat = (score: number, sentence: Span, setting: Setting): boolean =>
-  (score >= FIRM_CUE ? findWhenPhrases(sentence, setting) : findCues(sentence, setting)).length > 0;
+const mayBeat = (score: number, sentence: Span, situation: Situation): boolean =>
+  (score >= FIRM_CUE ? findWhenPhrases(sentence, situation) : findCues(sentence, situation)).length > 0;
 
-function readMessage(sentences: Token[][], setting: Setting): SentenceReading {
-  const read = (at: number): SentenceReading => readSentence(chain(sentences[at] ?? []), setting);
+function readMessage(sentences: Token[][], situation: Situation): SentenceReading {
+  const read = (at: number): SentenceReading => readSentence(chain(sentences[at] ?? []), situation);
   let [chosenAt, chosen] = [0, read(0)];
   for (let at = 1; at < sentences.length && scoreOf(chosen) < FIRM_CUE + DATED; at++) {
-    const reading = mayBeat(scoreOf(chosen), chain(sentences[at] ?? []), setting) ? read(at) : chosen;
+    const reading = mayBeat(scoreOf(chosen), chain(sentences[at] ?? []), situation) ? read(at) : chosen;
     if (scoreOf(reading) > scoreOf(chosen)) [chosenAt, chosen] = [at, reading];
   }
   // "It's due Friday." or "Urgent!" may follow as a sentence of its own, and "he" was named in the one before.
@@ -63,12 +63,12 @@ function readMessage(sentences: Token[][], setting: Setting): SentenceReading {
 }
 
 /** Reads a short text whole, and a long one by its promise sentence. */
-export function readText(text: string, setting: Setting): SentenceReading & { isExcerpt: boolean } {
+export function readText(text: string, situation: Situation): SentenceReading & { isExcerpt: boolean } {
   const whole = tokenise(text);
   const tokens = tokensOf(whole);
   if (tokens.length <= LONGEST_SENTENCE && tokens.filter(isWord).length <= LONGEST_PROMISE) {
-    return { ...readSentence(whole, setting), isExcerpt: false };
+    return { ...readSentence(whole, situation), isExcerpt: false };
   }
   const sentences = sentencesOf(tokens, text);
-  return { ...readMessage(sentences, setting), isExcerpt: sentences.length > 1 };
+  return { ...readMessage(sentences, situation), isExcerpt: sentences.length > 1 };
 }

@@ -3,7 +3,7 @@ import { startsAt } from './grammar/phrases';
 import { maybe, oneOf, rule, scan, token, when, type Found } from './grammar/terms';
 import { isWord, type Span, type Token } from './grammar/tokens';
 import { isUnknownWord, storedAt } from './people/names';
-import type { Setting } from './types';
+import type { Situation } from './types';
 import { links, tone } from './vocabulary';
 import { isContent, isGivenName, isPause, opensClause } from './words/wordClasses';
 
@@ -33,7 +33,8 @@ const urgency = oneOf<Urgency>(
   rule`! ! !? !? !?|!!|🚨`(() => 'high' as const),
 );
 
-export const findUrgencies = (sentence: Span, setting: Setting): Found<Urgency>[] => scan(urgency, sentence, setting);
+export const findUrgencies = (sentence: Span, situation: Situation): Found<Urgency>[] =>
+  scan(urgency, sentence, situation);
 
 /** "No rush!!" is low: words outrank marks, and a denial outranks the word that it denies. */
 export function chooseUrgency(found: Found<Urgency>[]): Urgency {
@@ -44,7 +45,7 @@ export function chooseUrgency(found: Found<Urgency>[]): Urgency {
 const filler = oneOf(
   // هلا is "now" at the end of a clause, and Hala elsewhere. A stored name is never a filler.
   rule`${tone.fillers}`(
-    (_, { first, next, setting }) => (first.raw !== 'هلا' || isPause(next)) && !storedAt(first, setting.people),
+    (_, { first, next, situation }) => (first.raw !== 'هلا' || isPause(next)) && !storedAt(first, situation.people),
   ),
   rule`umm`(({ next }) => !isGivenName(next.key) && !isUnknownWord(next)),
   rule`${tone.closers} ${when((next) => isPause(next) || startsAt(links.conjunction, next))}`(
@@ -53,8 +54,8 @@ const filler = oneOf(
 );
 
 /** Finds words that say nothing about the promise: "um", "please", "إن شاء الله", and greetings that open it. */
-export function findFillers(sentence: Span, setting: Setting): Span[] {
-  const fillers = scan(filler, sentence, setting);
+export function findFillers(sentence: Span, situation: Situation): Span[] {
+  const fillers = scan(filler, sentence, situation);
   const skip = (at: Token): Token => {
     const opener = tone.openers(at).at(-1) ?? fillers.find(({ first }) => first === at);
     return opener ? skip(opener.next) : at.kind === 'mark' && /[,.:!-]/.test(at.key) ? skip(at.next) : at;

@@ -18,7 +18,7 @@ export interface CaptureContext {
 }
 
 /** The context as the grammar sees it. */
-export interface Setting extends CaptureContext {
+export interface Situation extends CaptureContext {
   today: Day;
 }
 

@@ -6,21 +6,20 @@ import { previousWorkingDay, type WorkingWeek } from '../workingTime';
 import type { Nudge } from './records';
 
 /** A backup need hold no more than this about a nudge. */
-export type BackedUpNudge = Pick<Nudge, 'id' | 'itemId' | 'fireAt' | 'kind' | 'state'> & {
+type BackedUpNudge = Pick<Nudge, 'id' | 'itemId' | 'fireAt' | 'kind' | 'state'> & {
   dueAt?: Due | null;
   inGap?: boolean;
   silent?: boolean;
 };
 
-interface Backup {
+interface RestOfBackup {
   items: readonly Pick<Item, 'id' | 'dueAt'>[];
   postponements: readonly Pick<Postponement, 'itemId' | 'fromDueAt' | 'at'>[];
   week: WorkingWeek;
 }
 
 /** The fired nudges of a backup, with what the file leaves out worked out from their items. */
-export function importedNudges(nudges: readonly BackedUpNudge[], { items, postponements, week }: Backup): Nudge[] {
-  const fired = nudges.filter(({ state }) => state === 'fired' || state === 'acted');
+export function importedNudges(fired: readonly BackedUpNudge[], { items, postponements, week }: RestOfBackup): Nudge[] {
   if (fired.length === 0) return [];
   const dueDates = new Map(items.map(({ id, dueAt }) => [id, dueAt]));
   const moves = groupBy(

@@ -4,11 +4,11 @@ import type { InboxAction } from './inboxFormat';
 import type { Snapshot } from './snapshotFormat';
 import { viewOf } from './view';
 
-export type Question = 'oweToday' | 'whoOwesMe';
+type VoiceQuestion = 'oweToday' | 'whoOwesMe';
 
 /** What the voice assistant says. */
-export function answerTo(
-  question: Question,
+export function spokenAnswer(
+  question: VoiceQuestion,
   snapshot: Snapshot,
   now: Instant,
   actions: readonly InboxAction[] = [],

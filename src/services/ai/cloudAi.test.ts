@@ -1,6 +1,7 @@
 import { questionPrompt, rewritePrompt } from '@/domain/ai/prompts';
-import { standInNetwork, startProDevice } from '@/testing/network';
-import { chatCompletion, KEY_REJECTED } from '@/testing/services';
+import { standInNetwork } from '@/testing/network';
+import { chatCompletion, KEY_REJECTED } from '@/testing/outsideServices';
+import { startProDevice } from '@/testing/proDevice';
 import { createCloudAi } from './cloudAi';
 
 const network = standInNetwork();

@@ -1,7 +1,8 @@
 import { HOUR, MINUTE } from '@/domain/days';
-import { standInNetwork, startProDevice } from '@/testing/network';
+import { standInNetwork } from '@/testing/network';
+import { BOT_TOKEN, createTelegram, OWNER_CHAT } from '@/testing/outsideServices';
+import { startProDevice } from '@/testing/proDevice';
 import { anItem } from '@/testing/records';
-import { BOT_TOKEN, createTelegram, OWNER_CHAT } from '@/testing/services';
 import { listPendingCaptures } from '../outside/pendingCaptures';
 
 const network = standInNetwork();

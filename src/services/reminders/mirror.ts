@@ -1,6 +1,7 @@
 import { localValue } from '@/data/localValues';
 import { findMarkers, findRecords } from '@/data/records';
 import type { Writer } from '@/data/writer';
+import { groupBy, idsOf } from '@/domain/collections';
 import { LANGUAGES, type Item } from '@/domain/records';
 import { linkIn, linkText } from '@/domain/reminders/link';
 import { belongsInReminders, changeFromReminders, needsNewReminder, type Agreed } from '@/domain/reminders/mirror';
@@ -32,13 +33,13 @@ async function ourLists(reminders: Reminders, knownIds: readonly string[]): Prom
 }
 
 async function readCopies(lists: readonly ReminderList[]): Promise<Copies> {
-  const copies: Copies = new Map();
-  for (const reminder of (await Promise.all(lists.map((list) => list.read()))).flat()) {
+  const reminders = (await Promise.all(lists.map((list) => list.read()))).flat();
+  const linked = reminders.flatMap((reminder) => {
     const link = linkIn(reminder.notes);
-    if (link) copies.set(link.itemId, [...(copies.get(link.itemId) ?? []), { ...reminder, copy: link.copy }]);
-  }
-  for (const reminders of copies.values()) reminders.sort((a, b) => (a.copy < b.copy ? -1 : 1));
-  return copies;
+    return link ? { ...reminder, ...link } : [];
+  });
+  linked.sort((a, b) => (a.copy < b.copy ? -1 : 1));
+  return groupBy(linked, ({ itemId }) => itemId);
 }
 
 async function takeTicks(writer: Writer, copies: Copies, agreed: Map<string, Agreed>): Promise<void> {
@@ -88,7 +89,7 @@ export async function mirrorReminders(core: Core, reminders: Reminders): Promise
   const memory = await core.read(mirrorMemory.read);
   const found = await ourLists(reminders, memory.listIds);
   const list = found[0] ?? (await reminders.addList(wordsIn(core.state.getState()).t('reminders.listName')));
-  const listIds = [list, ...found.slice(1)].map(({ id }) => id);
+  const listIds = idsOf([list, ...found.slice(1)]);
   // What was agreed with a list that is gone says nothing of this one.
   const agreed = new Map(listIds.some((id) => memory.listIds.includes(id)) ? memory.agreed : []);
   const copies = await readCopies(found);
@@ -96,7 +97,7 @@ export async function mirrorReminders(core: Core, reminders: Reminders): Promise
   const { items, deleted } = await core.write('reminders', async (writer) => {
     await takeTicks(writer, copies, agreed);
     await mirrorMemory.write(writer.db, { listIds, agreed: [...agreed] });
-    const ids = [...new Set([...copies.keys(), ...core.state.getState().open.map(({ id }) => id)])];
+    const ids = [...new Set([...copies.keys(), ...idsOf(core.state.getState().open)])];
     return { items: await findRecords(writer.db, 'item', ids), deleted: await findMarkers(writer.db, 'item', ids) };
   });
 

@@ -2,7 +2,7 @@ import { phraseBefore } from '../grammar/phrases';
 import { oneOf, scan } from '../grammar/terms';
 import { tokensOf, type Span } from '../grammar/tokens';
 import type { Mention } from '../people/mentions';
-import type { Setting } from '../types';
+import type { Situation } from '../types';
 import { links } from '../vocabulary';
 import { hasConjunction, opensClause } from '../words/wordClasses';
 import { actionCue } from './arabic/actions';
@@ -19,10 +19,10 @@ const arabic = oneOf(speechCue, requestCue, actionCue, debtCue);
 const mixed = oneOf(english, arabic);
 
 /** Finds the cues, leaving out those of a condition or reason: "…if he will not answer". */
-export function findCues(sentence: Span, setting: Setting): FoundCue[] {
+export function findCues(sentence: Span, situation: Situation): FoundCue[] {
   const scripts = new Set(tokensOf(sentence).map(({ kind }) => kind));
   const cue = scripts.has('arabic') ? (scripts.has('latin') ? mixed : arabic) : english;
-  return scan(cue, sentence, setting).filter(({ first }) => !phraseBefore(links.subordinator, first));
+  return scan(cue, sentence, situation).filter(({ first }) => !phraseBefore(links.subordinator, first));
 }
 
 /**

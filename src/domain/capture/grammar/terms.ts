@@ -1,11 +1,11 @@
-import type { Setting } from '../types';
+import type { Situation } from '../types';
 import { NO_MATCH, phrases, type Match } from './phrases';
 import { canStart, EMPTY, startsOfChoice, startsOfSequence, type Starts } from './starts';
 import type { Span, Token } from './tokens';
 
 /** A part of the grammar: it returns every reading that starts at a token. */
 export interface Term<Value> {
-  (at: Token, setting: Setting): readonly Match<Value>[];
+  (at: Token, situation: Situation): readonly Match<Value>[];
   starts?: Starts;
 }
 
@@ -18,7 +18,7 @@ export interface Found<Value> extends Span {
 
 /** Where a rule matched, for the checks and sums that it makes. */
 export interface Place extends Span {
-  setting: Setting;
+  situation: Situation;
 }
 
 type ValuesOf<Terms> = { [Position in keyof Terms]: Terms[Position] extends Term<infer Value> ? Value : never };
@@ -33,7 +33,7 @@ interface Step {
  * A sequence of fixed words (see `meanings`) and terms. `read` gets each term's value and then the place, and
  * returns the meaning, or null, undefined or false to refuse the match:
  *
- *     rule`${dayNumber} of? ${month}`((day, month, { setting }) => …)
+ *     rule`${dayNumber} of? ${month}`((day, month, { situation }) => …)
  */
 export function rule<Terms extends Term<unknown>[]>(patterns: TemplateStringsArray, ...terms: Terms) {
   const steps = patterns.flatMap((pattern, position): Step[] => {
@@ -46,23 +46,23 @@ export function rule<Terms extends Term<unknown>[]>(patterns: TemplateStringsArr
   const starts = startsOfSequence(steps.map(({ term }) => term.starts));
   return <Value>(read: (...args: [...ValuesOf<Terms>, Place]) => Value | Refusal): Term<Value> => {
     const values: unknown[] = [];
-    function walk(position: number, first: Token, at: Token, setting: Setting): readonly Match<Value>[] {
+    function walk(position: number, first: Token, at: Token, situation: Situation): readonly Match<Value>[] {
       const step = steps[position];
       if (!step) {
-        const value = read(...(values as ValuesOf<Terms>), { first, next: at, setting });
+        const value = read(...(values as ValuesOf<Terms>), { first, next: at, situation });
         return value === null || value === undefined || value === false ? NO_MATCH : [{ value, next: at }];
       }
-      const readings = step.term(at, setting);
+      const readings = step.term(at, situation);
       let matches: readonly Match<Value>[] = NO_MATCH;
       if (readings.length === 0) return matches;
       for (const { value, next } of readings) {
         if (step.captured) values.push(value);
-        matches = joined(matches, walk(position + 1, first, next, setting));
+        matches = joined(matches, walk(position + 1, first, next, situation));
         if (step.captured) values.pop();
       }
       return matches;
     }
-    return startingWith(starts, (at, setting) => (canStart(starts, at) ? walk(0, at, at, setting) : NO_MATCH));
+    return startingWith(starts, (at, situation) => (canStart(starts, at) ? walk(0, at, at, situation) : NO_MATCH));
   };
 }
 
@@ -82,20 +82,20 @@ export function cached<Value, Rest extends unknown[]>(
 /** Of two readings of the same length, the one listed first wins. */
 export function oneOf<Value>(...terms: Term<Value>[]): Term<Value> {
   const starts = startsOfChoice(terms.map((term) => term.starts));
-  const read = cached((at, setting: Setting) =>
-    terms.reduce<readonly Match<Value>[]>((matches, term) => joined(matches, term(at, setting)), NO_MATCH),
+  const read = cached((at, situation: Situation) =>
+    terms.reduce<readonly Match<Value>[]>((matches, term) => joined(matches, term(at, situation)), NO_MATCH),
   );
-  return startingWith(starts, (at, setting) => (canStart(starts, at) ? read(at, setting) : NO_MATCH));
+  return startingWith(starts, (at, situation) => (canStart(starts, at) ? read(at, situation) : NO_MATCH));
 }
 
 export const maybe = <Value>(term: Term<Value>): Term<Value | undefined> =>
-  startingWith(startsOfChoice([term.starts, EMPTY]), (at, setting) =>
-    joined<Match<Value | undefined>>(term(at, setting), [{ value: undefined, next: at }]),
+  startingWith(startsOfChoice([term.starts, EMPTY]), (at, situation) =>
+    joined<Match<Value | undefined>>(term(at, situation), [{ value: undefined, next: at }]),
   );
 
 /** Matches without taking any token. */
 export const ahead = <Value>(term: Term<Value>): Term<Value> =>
-  startingWith(term.starts, (at, setting) => term(at, setting).map(({ value }) => ({ value, next: at })));
+  startingWith(term.starts, (at, situation) => term(at, situation).map(({ value }) => ({ value, next: at })));
 
 /** Matches, without taking it, a token that passes the test. */
 export const when = (test: (at: Token) => boolean): Term<true> =>
@@ -114,10 +114,10 @@ export function longest<Value>(matches: readonly Match<Value>[]): Match<Value> |
 }
 
 /** Reads from left to right, taking the longest match at each token. Matches never overlap. */
-export function scan<Value>(term: Term<Value>, span: Span, setting: Setting): Found<Value>[] {
+export function scan<Value>(term: Term<Value>, span: Span, situation: Situation): Found<Value>[] {
   const found: Found<Value>[] = [];
   for (let at = span.first; at.start < span.next.start;) {
-    const match = longest(term(at, setting));
+    const match = longest(term(at, situation));
     const taken = match && match.next !== at;
     if (taken) found.push({ value: match.value, first: at, next: match.next });
     at = taken ? match.next : at.next;

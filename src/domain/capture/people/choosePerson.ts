@@ -1,6 +1,6 @@
 import { best, maybe, oneOf, rule, scan, token, type Term } from '../grammar/terms';
 import { withoutPrefix, type Span } from '../grammar/tokens';
-import type { Setting } from '../types';
+import type { Situation } from '../types';
 import { parties } from '../vocabulary';
 import { verbClassOf } from '../words/verbs';
 import { isContent } from '../words/wordClasses';
@@ -35,8 +35,8 @@ const candidate: Term<Mention> = oneOf(
   rule`${oneOf(toParty, party)}`((value) => value.mention),
 );
 
-export const findMentions = (sentence: Span, setting: Setting): Mention[] =>
-  scan(candidate, sentence, setting).map(({ value }) => value);
+export const findMentions = (sentence: Span, situation: Situation): Mention[] =>
+  scan(candidate, sentence, situation).map(({ value }) => value);
 
 /** The likeliest other party, when no cue names one. */
 export const likeliestParty = (mentions: Mention[]): Mention | undefined =>

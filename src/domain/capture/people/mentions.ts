@@ -1,7 +1,7 @@
 import { NO_MATCH, startsAt, type Match } from '../grammar/phrases';
 import { cached, longest, type Term } from '../grammar/terms';
 import { isWord, textOf, tokensOf, withoutPrefix, type Span, type Token } from '../grammar/tokens';
-import type { Setting } from '../types';
+import type { Situation } from '../types';
 import { parties } from '../vocabulary';
 import { knownArabicVerb } from '../words/arabicVerbs';
 import { isBaseVerb } from '../words/englishVerbs';
@@ -29,7 +29,7 @@ export interface Mention extends Span, StoredMatch {
 
 type Reading = Pick<Mention, 'kind' | 'next'> & Partial<Pick<Mention, 'first' | 'fits' | 'stored'>>;
 
-function storedReading(first: Token, { people }: Setting): Reading | undefined {
+function storedReading(first: Token, { people }: Situation): Reading | undefined {
   const match = storedAt(first, people);
   if (!match || isPrepositionLookalike(first) || (first.key === 'it' && first.raw !== 'IT')) return undefined;
   const { value, next } = match;
@@ -45,8 +45,8 @@ function storedReading(first: Token, { people }: Setting): Reading | undefined {
 }
 
 /** A personal name, stored or not. A stored "Sara" is not the "Sara Qasim" of the text. */
-function nameReading(first: Token, setting: Setting): Reading | undefined {
-  const stored = storedReading(first, setting);
+function nameReading(first: Token, situation: Situation): Reading | undefined {
+  const stored = storedReading(first, situation);
   const kunyaEnd = afterKunya(first);
   const isName = kunyaEnd !== undefined || isListedName(first);
   if (!isName && !(isCapitalised(first) && isUnknownWord(first))) return stored;
@@ -57,7 +57,7 @@ function nameReading(first: Token, setting: Setting): Reading | undefined {
   return { kind: isPlainName ? 'name' : isName ? 'wordlike' : 'unknown', next };
 }
 
-function titledReading(first: Token, setting: Setting): Reading | undefined {
+function titledReading(first: Token, situation: Situation): Reading | undefined {
   const name = longest(parties.honorific(first))?.next;
   if (!name) return undefined;
   const isAbbreviated = /^(dr|mr|mrs|ms|prof|eng|[اده])$/.test(first.key) || name.previous.key === '.';
@@ -66,22 +66,22 @@ function titledReading(first: Token, setting: Setting): Reading | undefined {
     : isUnknownWord(name) &&
       !name.key.startsWith('ال') &&
       (name.kind === 'arabic' ? !/^[لبو]/.test(name.key) : isCapitalised(name));
-  const reading = nameReading(name, setting) ?? (isLikelyName ? { next: withFamilyNames(name.next) } : undefined);
+  const reading = nameReading(name, situation) ?? (isLikelyName ? { next: withFamilyNames(name.next) } : undefined);
   return reading && { ...reading, kind: 'name' };
 }
 
-function roleReading(first: Token, setting: Setting): Reading | undefined {
-  const match = longest(role(first, setting));
+function roleReading(first: Token, situation: Situation): Reading | undefined {
+  const match = longest(role(first, situation));
   if (!match) return undefined;
   // In "my brother Sam" the name is the better handle.
-  const named = match.value === 'relation' || match.value === 'role' ? nameReading(match.next, setting) : undefined;
+  const named = match.value === 'relation' || match.value === 'role' ? nameReading(match.next, situation) : undefined;
   if (named?.kind === 'name' && named.next.key !== "'s") return { ...named, first: match.next };
-  const stored = storedReading(longest(parties.article(first))?.next ?? first, setting);
+  const stored = storedReading(longest(parties.article(first))?.next ?? first, situation);
   return { ...(stored?.next === match.next ? stored : {}), kind: match.value, next: match.next };
 }
 
-function readingAt(first: Token, setting: Setting): Reading | undefined {
-  const readings = [nameReading(first, setting), titledReading(first, setting), roleReading(first, setting)];
+function readingAt(first: Token, situation: Situation): Reading | undefined {
+  const readings = [nameReading(first, situation), titledReading(first, situation), roleReading(first, situation)];
   return readings.reduce((chosen, reading) => {
     if (!chosen || !reading) return chosen ?? reading;
     const gain = reading.next.start - chosen.next.start;
@@ -114,7 +114,7 @@ function* bareWords(at: Token): Generator<{ bare: Token; preposition: string }> 
 }
 
 /** The party named at a token, if the lists, the stored people or a capital letter show one. */
-export const mention: Term<Mention> = cached((at, setting: Setting) => {
+export const mention: Term<Mention> = cached((at, situation: Situation) => {
   if (!isWord(at)) return NO_MATCH;
   const isAnotherWord = isFunctionWord(at) || knownArabicVerb(at) !== undefined;
   for (const { bare, preposition } of bareWords(at)) {
@@ -122,7 +122,7 @@ export const mention: Term<Mention> = cached((at, setting: Setting) => {
     // The automaton would read للمدير as المدير and keep the preposition in the name.
     const reading = readingAt(
       bare === at && at.forms.length > 1 ? { ...at, forms: [at.key], memo: [] } : bare,
-      setting,
+      situation,
     );
     const isLookalike = bare !== at && reading?.kind === 'wordlike' && isEverydayWord(at.key);
     if (reading && !isLookalike) return [mentionOf(at, bare, reading, preposition)];

@@ -16,7 +16,7 @@ export interface Party {
 const guess = ({ first, next }: Span): Party => ({ mention: mentionOf(first, first, { kind: 'unknown', next }).value });
 const unknown = oneOf(
   rule`${token(isUnknownWord)}`(
-    (word, { setting }) => !isBaNoun(word.key) && !mention(word, setting)[0]?.value.preposition && word,
+    (word, { situation }) => !isBaNoun(word.key) && !mention(word, situation)[0]?.value.preposition && word,
   ),
 );
 const latin = (test: (word: Token) => boolean): Term<Token> => token((word) => word.kind === 'latin' && test(word));

@@ -2,7 +2,7 @@ import { addDays, addMonths, isRealDay, lastDayOfMonth, weekdayFrom, type Day } 
 import { startsAt } from '../grammar/phrases';
 import { maybe, oneOf, rule, token, type Place, type Term } from '../grammar/terms';
 import { tokensOf } from '../grammar/tokens';
-import type { Setting } from '../types';
+import type { Situation } from '../types';
 import { calendar } from '../vocabulary';
 import { isBaseVerb } from '../words/englishVerbs';
 import { isWordlikeName } from '../words/wordClasses';
@@ -30,12 +30,12 @@ function nextOccurrence(candidate: (step: number) => Day, steps: number, today: 
 
 const exactly = (day: Day): DayReading | null => (isRealDay(day) ? { day } : null);
 
-function dateOf(date: number, monthNumber: number, said: number | undefined, { today }: Setting): DayReading | null {
+function dateOf(date: number, monthNumber: number, said: number | undefined, { today }: Situation): DayReading | null {
   if (said) return exactly(dayFrom(said < 100 ? 2000 + said : said, monthNumber, date));
   return nextOccurrence((step) => dayFrom(yearOf(today) + step, monthNumber, date), YEARS_AHEAD, today);
 }
 
-export const dayOfMonth = (date: number, { today }: Setting): DayReading | null =>
+export const dayOfMonth = (date: number, { today }: Situation): DayReading | null =>
   nextOccurrence((step) => onDate(addMonths(onDate(today, 1), step), date), MONTHS_AHEAD, today);
 
 const gap = rule`(-|/|.|,|. ,)?`(() => true);
@@ -43,7 +43,7 @@ const anyDate = oneOf(ordinalNumber, number);
 const yearAfter = maybe(
   oneOf(
     rule`${gap} ${maybe(calendar.yearWord)} ${year}`((_, __, value) => value),
-    rule`${numeric(calendar.years)}`((offset, { setting }) => yearOf(setting.today) + offset),
+    rule`${numeric(calendar.years)}`((offset, { situation }) => yearOf(situation.today) + offset),
     rule`${token(({ key, glued }) => glued && /^[-/]$/.test(key))} ${digits(2, 2)}`((_, value) => value),
   ),
 );
@@ -54,29 +54,29 @@ const isMonthALookalike = (place: Place): boolean =>
 
 const withMonthName: Term<DayReading> = oneOf(
   rule`the? ${anyDate} (day? of|من|في|-|/|.)? ${monthName} ${yearAfter}`(
-    (date, monthNumber, said, { next, setting }) =>
-      !(next.previous.key === 'may' && isBaseVerb(next)) && dateOf(date, monthNumber, said, setting),
+    (date, monthNumber, said, { next, situation }) =>
+      !(next.previous.key === 'may' && isBaseVerb(next)) && dateOf(date, monthNumber, said, situation),
   ),
   rule`${monthName} (-|/|.|,|,? on? the)? ${anyDate} ${yearAfter}`(
-    (monthNumber, date, said, place) => !isMonthALookalike(place) && dateOf(date, monthNumber, said, place.setting),
+    (monthNumber, date, said, place) => !isMonthALookalike(place) && dateOf(date, monthNumber, said, place.situation),
   ),
-  rule`${calendar.inMonth} ${monthName} ,? on? the ${anyDate}`((_, monthNumber, date, { setting }) =>
-    dateOf(date, monthNumber, undefined, setting),
+  rule`${calendar.inMonth} ${monthName} ,? on? the ${anyDate}`((_, monthNumber, date, { situation }) =>
+    dateOf(date, monthNumber, undefined, situation),
   ),
-  rule`${year} ${gap} ${monthName} ${gap} ${anyDate}`((said, _, monthNumber, __, date, { setting }) =>
-    dateOf(date, monthNumber, said, setting),
+  rule`${year} ${gap} ${monthName} ${gap} ${anyDate}`((said, _, monthNumber, __, date, { situation }) =>
+    dateOf(date, monthNumber, said, situation),
   ),
-  rule`${year} ${gap} ${anyDate} ${gap} ${monthName}`((said, _, date, __, monthNumber, { setting }) =>
-    dateOf(date, monthNumber, said, setting),
+  rule`${year} ${gap} ${anyDate} ${gap} ${monthName}`((said, _, date, __, monthNumber, { situation }) =>
+    dateOf(date, monthNumber, said, situation),
   ),
-  rule`${monthName} ${gap} ${year} -|/ ${anyDate}`((monthNumber, _, said, date, { setting }) =>
-    dateOf(date, monthNumber, said, setting),
+  rule`${monthName} ${gap} ${year} -|/ ${anyDate}`((monthNumber, _, said, date, { situation }) =>
+    dateOf(date, monthNumber, said, situation),
   ),
-  rule`${anyDate} -|/ ${year} ${gap} ${monthName}`((date, said, _, monthNumber, { setting }) =>
-    dateOf(date, monthNumber, said, setting),
+  rule`${anyDate} -|/ ${year} ${gap} ${monthName}`((date, said, _, monthNumber, { situation }) =>
+    dateOf(date, monthNumber, said, situation),
   ),
-  rule`${anyDate} من? ${calendar.monthWord} ${number}`((date, _, monthNumber, { setting }) =>
-    dateOf(date, monthNumber, undefined, setting),
+  rule`${anyDate} من? ${calendar.monthWord} ${number}`((date, _, monthNumber, { situation }) =>
+    dateOf(date, monthNumber, undefined, situation),
   ),
 );
 
@@ -92,9 +92,9 @@ const nthWeekday = (first: Day, nth: number, weekday: number): Day =>
 
 const withinMonth: Term<DayReading> = oneOf(
   rule`the? ${anyDate} (day? of|من|في)? ${month}`((date, first, place) => {
-    const namesNoMonth = startsAt(calendar.theMonth, place.next.previous) && first <= place.setting.today;
+    const namesNoMonth = startsAt(calendar.theMonth, place.next.previous) && first <= place.situation.today;
     return namesNoMonth
-      ? dayOfMonth(date, place.setting)
+      ? dayOfMonth(date, place.situation)
       : !startsAt(calendar.months, place.next.previous) && exactly(onDate(first, date));
   }),
   rule`the? ${position} ${maybe(calendar.dayWord)} ${weekdayName} ${calendar.of} ${month}`(
@@ -108,29 +108,30 @@ const withinMonth: Term<DayReading> = oneOf(
 const part = digits(1, 2);
 const separator = token(({ key }) => /^[-/.]$/.test(key));
 
-function inLocaleOrder(a: number, b: number, said: number | undefined, setting: Setting): DayReading | null {
-  const [date, monthNumber] = MONTH_FIRST_LOCALE.test(setting.locale) ? [b, a] : [a, b];
-  return dateOf(date, monthNumber, said, setting) ?? dateOf(monthNumber, date, said, setting);
+function inLocaleOrder(a: number, b: number, said: number | undefined, situation: Situation): DayReading | null {
+  const [date, monthNumber] = MONTH_FIRST_LOCALE.test(situation.locale) ? [b, a] : [a, b];
+  return dateOf(date, monthNumber, said, situation) ?? dateOf(monthNumber, date, said, situation);
 }
 
 /** Two numbers with no year: "3/4", "22-4", "5.12". */
-export const shortNumericDate = rule`${part} ${separator} ${part}`((a, { key }, b, { setting }) => {
-  const date = inLocaleOrder(a, b, undefined, setting);
+export const shortNumericDate = rule`${part} ${separator} ${part}`((a, { key }, b, { situation }) => {
+  const date = inLocaleOrder(a, b, undefined, situation);
   return date && { date, a, b, separator: key };
 });
 
 const inDigits: Term<DayReading> = oneOf(
   rule`${part} ${separator} ${part} ${separator} ${oneOf(year, digits(2, 2))}`(
-    (a, mark, b, secondMark, said, { setting }) =>
-      mark.key === secondMark.key && (said >= 15 || mark.key !== '.') && inLocaleOrder(a, b, said, setting),
+    (a, mark, b, secondMark, said, { situation }) =>
+      mark.key === secondMark.key && (said >= 15 || mark.key !== '.') && inLocaleOrder(a, b, said, situation),
   ),
-  rule`${year} ${gap} ${part} ${gap} ${part}`((said, _, monthNumber, __, date, { setting }) =>
-    dateOf(date, monthNumber, said, setting),
+  rule`${year} ${gap} ${part} ${gap} ${part}`((said, _, monthNumber, __, date, { situation }) =>
+    dateOf(date, monthNumber, said, situation),
   ),
-  rule`${digits(8, 8)}`((value, { setting }) => {
+  rule`${digits(8, 8)}`((value, { situation }) => {
     const said = Math.floor(value / 10_000);
     return (
-      Math.abs(said - yearOf(setting.today)) <= 5 && exactly(dayFrom(said, Math.floor(value / 100) % 100, value % 100))
+      Math.abs(said - yearOf(situation.today)) <= 5 &&
+      exactly(dayFrom(said, Math.floor(value / 100) % 100, value % 100))
     );
   }),
   // "1/2 day" and "3/4 inch" are fractions, "24/7" is always, and "2-3" or "2.1" need more to be dates.
@@ -147,16 +148,16 @@ const inDigits: Term<DayReading> = oneOf(
 );
 
 const withoutMonth: Term<DayReading> = oneOf(
-  rule`${calendar.onDate} ال? ${anyDate}`((_, date, place) => !runsOn(place) && dayOfMonth(date, place.setting)),
+  rule`${calendar.onDate} ال? ${anyDate}`((_, date, place) => !runsOn(place) && dayOfMonth(date, place.situation)),
   rule`${calendar.onOrdinal} ${ordinalNumber}`((_, date, place) => {
     // "The first" and "في الأول" are rarely dates.
     const isVague =
       place.next.previous.kind === 'arabic'
         ? date === 1
         : place.first.key === 'the' && place.first.next.kind !== 'number';
-    return !isVague && !runsOn(place) && dayOfMonth(date, place.setting);
+    return !isVague && !runsOn(place) && dayOfMonth(date, place.situation);
   }),
-  rule`by|before|في|قبل ${part}`((date, place) => date > 12 && !runsOn(place) && dayOfMonth(date, place.setting)),
+  rule`by|before|في|قبل ${part}`((date, place) => date > 12 && !runsOn(place) && dayOfMonth(date, place.situation)),
 );
 
 /** A day named by its place in the calendar. */

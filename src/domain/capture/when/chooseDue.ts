@@ -35,7 +35,7 @@ export function chooseDue(phrases: WhenPhrase[], sentence: Sentence): ChosenDue 
     ...resolveWhen(
       when,
       chosen.some(({ phrase }) => looksBack(phrase)),
-      sentence.setting,
+      sentence.situation,
     ),
     spans,
   };

@@ -1,7 +1,7 @@
 import type { FoundCue } from '../cues/cue';
 import { phraseBefore, startsAt, type Phrases } from '../grammar/phrases';
 import { covers, tokensOf, type Span, type Token } from '../grammar/tokens';
-import type { Setting } from '../types';
+import type { Situation } from '../types';
 import { calendar, clock, links } from '../vocabulary';
 import { isBaNoun } from '../words/arabicVerbs';
 import { isPastVerb } from '../words/englishVerbs';
@@ -35,7 +35,7 @@ type Role = keyof typeof ROLES;
 export interface Sentence {
   cues: FoundCue[];
   main: FoundCue | undefined;
-  setting: Setting;
+  situation: Situation;
 }
 
 const holds = (span: Span, list: Phrases<unknown>): boolean => tokensOf(span).some((token) => startsAt(list, token));
@@ -69,9 +69,14 @@ function describesSomething({ first, next, value }: WhenPhrase, isHistory: boole
 }
 
 /** Whether the phrase tells when the promise was made: surely, perhaps, or not. */
-function madeRole({ first, next, value }: WhenPhrase, isPast: boolean, { cues, setting }: Sentence): Role | undefined {
+function madeRole(
+  { first, next, value }: WhenPhrase,
+  isPast: boolean,
+  { cues, situation }: Sentence,
+): Role | undefined {
   const spoken = cues.find((cue) => cue.value.spoken);
-  const canBePast = isPast || value.date?.earlier !== undefined || (value.date?.day ?? setting.today) === setting.today;
+  const canBePast =
+    isPast || value.date?.earlier !== undefined || (value.date?.day ?? situation.today) === situation.today;
   if (!spoken || !canBePast) return undefined;
   const precedes = first.start < spoken.first.start;
   const adjoins = first.start < spoken.next.start;
@@ -83,8 +88,8 @@ function madeRole({ first, next, value }: WhenPhrase, isPast: boolean, { cues, s
 
 export function roleOf(phrase: WhenPhrase, sentence: Sentence): Role {
   const { first, next, value } = phrase;
-  const { main, setting } = sentence;
-  const isPast = (value.date?.day ?? setting.today) < setting.today;
+  const { main, situation } = sentence;
+  const isPast = (value.date?.day ?? situation.today) < situation.today;
   const isDeadline = holds(phrase, clock.deadline);
   if (phraseBefore(clock.ruledOut, first)) return 'ruledOut';
   if (

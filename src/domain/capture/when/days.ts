@@ -1,7 +1,7 @@
 import { addDays, weekdayFrom, weekdayOf, type Day } from '../../days';
 import { startsAt } from '../grammar/phrases';
 import { maybe, oneOf, rule, type Term } from '../grammar/terms';
-import type { Setting } from '../types';
+import type { Situation } from '../types';
 import { calendar, links } from '../vocabulary';
 import { runsOn } from './boundary';
 import { calendarDate, dayOfMonth, shortNumericDate } from './calendarDates';
@@ -18,51 +18,55 @@ const weekday = oneOf(
   }),
 );
 
-const coming = ({ today }: Setting, day: number): Day => weekdayFrom(addDays(today, 1), day);
-const latest = ({ today }: Setting, day: number): Day => weekdayFrom(addDays(today, -7), day);
-const inWeek = (setting: Setting, offset: number, day: number): DayReading => ({
-  day: weekdayFrom(weekStart(setting, offset), day),
+const coming = ({ today }: Situation, day: number): Day => weekdayFrom(addDays(today, 1), day);
+const latest = ({ today }: Situation, day: number): Day => weekdayFrom(addDays(today, -7), day);
+const inWeek = (situation: Situation, offset: number, day: number): DayReading => ({
+  day: weekdayFrom(weekStart(situation, offset), day),
 });
-const todayOrComing = (setting: Setting, day: number): DayReading => ({
-  day: weekdayFrom(setting.today, day),
-  earlier: latest(setting, day),
+const todayOrComing = (situation: Situation, day: number): DayReading => ({
+  day: weekdayFrom(situation.today, day),
+  earlier: latest(situation, day),
 });
 
 const byWeekday: Term<DayReading> = oneOf(
-  rule`${weekday}`((day, { first, setting }) =>
+  rule`${weekday}`((day, { first, situation }) =>
     first.key.startsWith('هال')
-      ? todayOrComing(setting, day)
-      : { day: coming(setting, day), earlier: latest(setting, day) },
+      ? todayOrComing(situation, day)
+      : { day: coming(situation, day), earlier: latest(situation, day) },
   ),
-  rule`${calendar.thisBefore} ${weekday}`((_, day, { setting }) => todayOrComing(setting, day)),
+  rule`${calendar.thisBefore} ${weekday}`((_, day, { situation }) => todayOrComing(situation, day)),
   rule`${weekday} ${calendar.thisAfter}`(
-    (day, _, { next, setting }) => !startsAt(calendar.theWeek, next) && todayOrComing(setting, day),
+    (day, _, { next, situation }) => !startsAt(calendar.theWeek, next) && todayOrComing(situation, day),
   ),
-  rule`${calendar.nextBefore} ${weekday}`((_, day, { setting }) => inWeek(setting, 1, day)),
-  rule`${calendar.comingBefore} ${weekday}`((_, day, { setting }) => ({ day: coming(setting, day) })),
-  rule`${weekday} ${calendar.comingAfter}`((day, _, { setting }) => ({ day: coming(setting, day) })),
-  rule`${calendar.lastBefore} ${weekday}`((_, day, { setting }) => ({ day: latest(setting, day) })),
-  rule`${weekday} ${calendar.lastAfter}`((day, _, { setting }) => ({ day: latest(setting, day) })),
-  rule`the? ${weekday} ${calendar.weekAfter}`((day, _, { setting }) => ({ day: addDays(coming(setting, day), 7) })),
+  rule`${calendar.nextBefore} ${weekday}`((_, day, { situation }) => inWeek(situation, 1, day)),
+  rule`${calendar.comingBefore} ${weekday}`((_, day, { situation }) => ({ day: coming(situation, day) })),
+  rule`${weekday} ${calendar.comingAfter}`((day, _, { situation }) => ({ day: coming(situation, day) })),
+  rule`${calendar.lastBefore} ${weekday}`((_, day, { situation }) => ({ day: latest(situation, day) })),
+  rule`${weekday} ${calendar.lastAfter}`((day, _, { situation }) => ({ day: latest(situation, day) })),
+  rule`the? ${weekday} ${calendar.weekAfter}`((day, _, { situation }) => ({ day: addDays(coming(situation, day), 7) })),
   rule`${maybe(calendar.thisBefore)} ${weekday} ${maybe(calendar.of)} ${weekOffset}`(
-    (_, day, __, offset, { setting }) => inWeek(setting, offset, day),
+    (_, day, __, offset, { situation }) => inWeek(situation, offset, day),
   ),
-  rule`${numeric(calendar.countedWeekdays)} ${weekOffset}`((day, offset, { setting }) => inWeek(setting, offset, day)),
-  rule`${weekOffset} (,? (on|by)|-|,|في? *يوم)? ${weekday}`((offset, day, { setting }) => inWeek(setting, offset, day)),
-  rule`${number} ${oneOf(weekday, numeric(calendar.countedWeekdays))} from now|later`((count, day, { setting }) => ({
-    day: addDays(coming(setting, day), 7 * (count - 1)),
+  rule`${numeric(calendar.countedWeekdays)} ${weekOffset}`((day, offset, { situation }) =>
+    inWeek(situation, offset, day),
+  ),
+  rule`${weekOffset} (,? (on|by)|-|,|في? *يوم)? ${weekday}`((offset, day, { situation }) =>
+    inWeek(situation, offset, day),
+  ),
+  rule`${number} ${oneOf(weekday, numeric(calendar.countedWeekdays))} from now|later`((count, day, { situation }) => ({
+    day: addDays(coming(situation, day), 7 * (count - 1)),
   })),
 );
 
 const relativeDay: Term<DayReading> = oneOf(
-  rule`${numeric(calendar.relativeDays)}`((offset, { first, next, setting }) => {
+  rule`${numeric(calendar.relativeDays)}`((offset, { first, next, situation }) => {
     // اليوم is also "the day", as in اليوم الوطني and اليوم الأول.
     const isTheDay = first.key === 'اليوم' && /^ال(وطني|عالمي|مفتوح|اول|ثاني|ثالث|اخير|دراسي|رياضي)$/.test(next.key);
-    return !isTheDay && { day: addDays(setting.today, offset) };
+    return !isTheDay && { day: addDays(situation.today, offset) };
   }),
   rule`${numeric(calendar.looseRelativeDays)}`(
     (offset, place) =>
-      !runsOn(place) && !startsAt(links.determiner, place.next) && { day: addDays(place.setting.today, offset) },
+      !runsOn(place) && !startsAt(links.determiner, place.next) && { day: addDays(place.situation.today, offset) },
   ),
 );
 
@@ -81,9 +85,11 @@ export const day: Term<DayReading> = oneOf(
   rule`${period}`((value) => ({ day: value })),
   rule`next ${calendarDate}`((date) => date),
   rule`${namedWeekday} (,|-|الموافق)? ${calendarDate}`((_, date) => date),
-  rule`${namedWeekday} ,? the? ${ordinalNumber}`((_, date, place) => !runsOn(place) && dayOfMonth(date, place.setting)),
+  rule`${namedWeekday} ,? the? ${ordinalNumber}`(
+    (_, date, place) => !runsOn(place) && dayOfMonth(date, place.situation),
+  ),
   rule`${namedWeekday} ${number}`(
-    (value, date, place) => !runsOn(place) && falls(dayOfMonth(date, place.setting), value),
+    (value, date, place) => !runsOn(place) && falls(dayOfMonth(date, place.situation), value),
   ),
   rule`${namedWeekday} ${shortNumericDate}`((value, { date }) => falls(date, value)),
   rule`${relativeDay} (,|*يوم)? ${weekday}`(falls),

@@ -2,7 +2,7 @@ import { addDays, addMonths, clockTimeOf, dayOf, instantAt, MINUTE, type Day } f
 import { nextWorkingDay, previousWorkingDay } from '../../workingTime';
 import { startsAt } from '../grammar/phrases';
 import { maybe, oneOf, rule, type Place, type Term } from '../grammar/terms';
-import type { Setting } from '../types';
+import type { Situation } from '../types';
 import { clock } from '../vocabulary';
 import { runsOn } from './boundary';
 import { day } from './days';
@@ -50,7 +50,7 @@ const duration = oneOf(
   rule`${amount} ${more} ${more} ${more}`((a, b, c, d) => [a, b, c, d].flatMap((value) => value ?? [])),
 );
 
-function shift(from: Day, amounts: Amount[], sign: 1 | -1, { now, week }: Setting): When {
+function shift(from: Day, amounts: Amount[], sign: 1 | -1, { now, week }: Situation): When {
   let reached = from;
   let minutes = 0;
   for (const { count: times, unit } of amounts) {
@@ -72,8 +72,8 @@ function shift(from: Day, amounts: Amount[], sign: 1 | -1, { now, week }: Settin
   };
 }
 
-const fromToday = (amounts: Amount[], sign: 1 | -1, { setting }: Place): When =>
-  shift(setting.today, amounts, sign, setting);
+const fromToday = (amounts: Amount[], sign: 1 | -1, { situation }: Place): When =>
+  shift(situation.today, amounts, sign, situation);
 
 /** "In a 2 day workshop", "في يوم الميلاد", "بعد ساعة من الاجتماع": the length belongs to something else. */
 function isNotFromNow(place: Place): boolean {
@@ -92,11 +92,13 @@ export const offset: Term<When> = oneOf(
   rule`${duration} ${clock.fromNow}`((amounts, _, place) => fromToday(amounts, 1, place)),
   rule`${duration} ${clock.ago}`((amounts, _, place) => fromToday(amounts, -1, place)),
   rule`${clock.since} ${duration}`((_, amounts, place) => !isNotFromNow(place) && fromToday(amounts, -1, place)),
-  rule`${maybe(clock.within)} ${duration} ${clock.afterDay} ${day}`((_, amounts, __, from, { setting }) =>
-    shift(from.day, amounts, 1, setting),
+  rule`${maybe(clock.within)} ${duration} ${clock.afterDay} ${day}`((_, amounts, __, from, { situation }) =>
+    shift(from.day, amounts, 1, situation),
   ),
-  rule`${duration} ${clock.beforeDay} ${day}`((amounts, _, from, { setting }) => shift(from.day, amounts, -1, setting)),
-  rule`in? ${count} (week|weeks) on? ${day}`((weeks, from, { setting }) =>
-    shift(from.day, [{ count: weeks, unit: 'week' }], 1, setting),
+  rule`${duration} ${clock.beforeDay} ${day}`((amounts, _, from, { situation }) =>
+    shift(from.day, amounts, -1, situation),
+  ),
+  rule`in? ${count} (week|weeks) on? ${day}`((weeks, from, { situation }) =>
+    shift(from.day, [{ count: weeks, unit: 'week' }], 1, situation),
   ),
 );

@@ -1,7 +1,7 @@
 import { addDays, addMonths, daysFrom, lastDayOfMonth, type Day } from '../../days';
 import { isWorkingDay, previousWorkingDay, startOfWeek } from '../../workingTime';
 import { maybe, oneOf, rule, type Term } from '../grammar/terms';
-import type { Setting } from '../types';
+import type { Situation } from '../types';
 import { calendar } from '../vocabulary';
 import { runsOn } from './boundary';
 import { numeric, year } from './numbers';
@@ -14,32 +14,36 @@ export const yearOf = (day: Day): number => Number(day.slice(0, 4));
 export const onDate = (day: Day, date: number): Day => `${day.slice(0, 8)}${String(date).padStart(2, '0')}`;
 
 /** The first day of this week, or of one so many weeks away. */
-export const weekStart = ({ today, week }: Setting, offset: number): Day =>
+export const weekStart = ({ today, week }: Situation, offset: number): Day =>
   addDays(startOfWeek(today, week), 7 * offset);
 
 export const weekOffset = numeric(calendar.weeks);
 export const monthName = rule`${maybe(calendar.monthWord)} ${numeric(calendar.months)}`((_, month) => month);
 
 /** A part of this week that has passed means the same part of the next. */
-const inComingWeek = (day: Day, offset: number, { today }: Setting): Day =>
+const inComingWeek = (day: Day, offset: number, { today }: Situation): Day =>
   offset === 0 && day < today ? addDays(day, 7) : day;
 
-const lastWorkingDay = (setting: Setting, offset: number): Day =>
-  inComingWeek(previousWorkingDay(weekStart(setting, offset + 1), setting.week), offset, setting);
+const lastWorkingDay = (situation: Situation, offset: number): Day =>
+  inComingWeek(previousWorkingDay(weekStart(situation, offset + 1), situation.week), offset, situation);
 
-const midweek = (setting: Setting, offset: number): Day =>
-  inComingWeek(addDays(weekStart(setting, offset), Math.floor(setting.week.workingDays.length / 2)), offset, setting);
+const midweek = (situation: Situation, offset: number): Day =>
+  inComingWeek(
+    addDays(weekStart(situation, offset), Math.floor(situation.week.workingDays.length / 2)),
+    offset,
+    situation,
+  );
 
-function weekend(setting: Setting, offset: number): Day | undefined {
-  const from = offset === 0 ? setting.today : weekStart(setting, offset);
-  return daysFrom(from, 7).find((day) => !isWorkingDay(day, setting.week));
+function weekend(situation: Situation, offset: number): Day | undefined {
+  const from = offset === 0 ? situation.today : weekStart(situation, offset);
+  return daysFrom(from, 7).find((day) => !isWorkingDay(day, situation.week));
 }
 
-const relativeMonth = rule`${numeric(calendar.relativeMonths)}`((offset, { setting }) =>
-  addMonths(onDate(setting.today, 1), offset),
+const relativeMonth = rule`${numeric(calendar.relativeMonths)}`((offset, { situation }) =>
+  addMonths(onDate(situation.today, 1), offset),
 );
 
-const namedMonth = rule`${monthName} ${maybe(year)}`((month, said, { setting: { today } }) => {
+const namedMonth = rule`${monthName} ${maybe(year)}`((month, said, { situation: { today } }) => {
   const first = dayFrom(said ?? yearOf(today), month, 1);
   return said || first >= onDate(today, 1) ? first : addMonths(first, 12);
 });
@@ -48,7 +52,7 @@ const namedMonth = rule`${monthName} ${maybe(year)}`((month, said, { setting: { 
 export const month: Term<Day> = oneOf(
   relativeMonth,
   namedMonth,
-  rule`${calendar.theMonth}`((_, { setting }) => onDate(setting.today, 1)),
+  rule`${calendar.theMonth}`((_, { situation }) => onDate(situation.today, 1)),
 );
 
 const anyWeek = oneOf(
@@ -61,36 +65,36 @@ const anyYear = oneOf(
 );
 
 /** "The start of the month", said after the 1st, means the coming one. */
-const notPast = (day: Day, { today }: Setting): Day =>
+const notPast = (day: Day, { today }: Situation): Day =>
   day < today && onDate(day, 1) === onDate(today, 1) ? addMonths(day, 1) : day;
 
 /** The day that a week, a month or a part of one stands for. */
 export const period: Term<Day> = oneOf(
-  rule`${weekOffset}`((offset, { setting }) =>
-    offset > 0 ? weekStart(setting, offset) : lastWorkingDay(setting, offset),
+  rule`${weekOffset}`((offset, { situation }) =>
+    offset > 0 ? weekStart(situation, offset) : lastWorkingDay(situation, offset),
   ),
-  rule`${calendar.endOf} ${anyWeek}`((_, offset, { setting }) => lastWorkingDay(setting, offset)),
-  rule`${calendar.endOfWeek}`((_, { setting }) => lastWorkingDay(setting, 0)),
-  rule`${calendar.startOf} ${anyWeek}`((_, offset, { setting }) =>
-    inComingWeek(weekStart(setting, offset), offset, setting),
+  rule`${calendar.endOf} ${anyWeek}`((_, offset, { situation }) => lastWorkingDay(situation, offset)),
+  rule`${calendar.endOfWeek}`((_, { situation }) => lastWorkingDay(situation, 0)),
+  rule`${calendar.startOf} ${anyWeek}`((_, offset, { situation }) =>
+    inComingWeek(weekStart(situation, offset), offset, situation),
   ),
-  rule`${calendar.middleOf} ${anyWeek}`((_, offset, { setting }) => midweek(setting, offset)),
-  rule`midweek`(({ setting }) => midweek(setting, 0)),
-  rule`${numeric(calendar.weekends)}`((offset, { setting }) => weekend(setting, offset)),
-  rule`${relativeMonth}`((first, { setting }) => (first > setting.today ? first : lastDayOfMonth(first))),
+  rule`${calendar.middleOf} ${anyWeek}`((_, offset, { situation }) => midweek(situation, offset)),
+  rule`midweek`(({ situation }) => midweek(situation, 0)),
+  rule`${numeric(calendar.weekends)}`((offset, { situation }) => weekend(situation, offset)),
+  rule`${relativeMonth}`((first, { situation }) => (first > situation.today ? first : lastDayOfMonth(first))),
   rule`${calendar.inMonth} ${namedMonth}`(
-    (_, first, place) => !runsOn(place) && (first > place.setting.today ? first : lastDayOfMonth(first)),
+    (_, first, place) => !runsOn(place) && (first > place.situation.today ? first : lastDayOfMonth(first)),
   ),
   rule`${calendar.endOf} ${month}`((_, first) => lastDayOfMonth(first)),
-  rule`${calendar.endOfMonth}`((_, { setting }) => lastDayOfMonth(setting.today)),
-  rule`${calendar.startOf} ${month}`((_, first, { setting }) => notPast(first, setting)),
-  rule`${calendar.middleOf} ${month}`((_, first, { setting }) => notPast(onDate(first, 15), setting)),
-  rule`${calendar.endOf} ${calendar.theQuarter}`((_, __, { setting: { today } }) =>
+  rule`${calendar.endOfMonth}`((_, { situation }) => lastDayOfMonth(situation.today)),
+  rule`${calendar.startOf} ${month}`((_, first, { situation }) => notPast(first, situation)),
+  rule`${calendar.middleOf} ${month}`((_, first, { situation }) => notPast(onDate(first, 15), situation)),
+  rule`${calendar.endOf} ${calendar.theQuarter}`((_, __, { situation: { today } }) =>
     lastDayOfMonth(dayFrom(yearOf(today), Math.ceil(Number(today.slice(5, 7)) / 3) * 3, 1)),
   ),
-  rule`${calendar.endOf} ${anyYear}`((_, offset, { setting }) => dayFrom(yearOf(setting.today) + offset, 12, 31)),
-  rule`${calendar.endOfYear}`((_, { setting }) => dayFrom(yearOf(setting.today), 12, 31)),
+  rule`${calendar.endOf} ${anyYear}`((_, offset, { situation }) => dayFrom(yearOf(situation.today) + offset, 12, 31)),
+  rule`${calendar.endOfYear}`((_, { situation }) => dayFrom(yearOf(situation.today), 12, 31)),
   rule`${maybe(calendar.startOf)} ${numeric(calendar.years)}`(
-    (_, offset, { setting }) => offset > 0 && dayFrom(yearOf(setting.today) + offset, 1, 1),
+    (_, offset, { situation }) => offset > 0 && dayFrom(yearOf(situation.today) + offset, 1, 1),
   ),
 );

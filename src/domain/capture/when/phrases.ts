@@ -2,7 +2,7 @@ import { startsAt } from '../grammar/phrases';
 import { ahead, maybe, oneOf, rule, scan, type Found } from '../grammar/terms';
 import type { Span, Token } from '../grammar/tokens';
 import { isListedName } from '../people/names';
-import type { Setting } from '../types';
+import type { Situation } from '../types';
 import { clock } from '../vocabulary';
 import { knownArabicVerb } from '../words/arabicVerbs';
 import { verbClassOf } from '../words/verbs';
@@ -71,9 +71,9 @@ function isSupported(found: WhenPhrase, before?: WhenPhrase, after?: WhenPhrase)
 }
 
 /** Finds each run of words that gives a day, a time or both. */
-export function findWhenPhrases(sentence: Span, setting: Setting): WhenPhrase[] {
+export function findWhenPhrases(sentence: Span, situation: Situation): WhenPhrase[] {
   const phrases: WhenPhrase[] = [];
-  const pieces = scan(piece, sentence, setting);
+  const pieces = scan(piece, sentence, situation);
   pieces.forEach((found, position) => {
     const last = phrases[phrases.length - 1];
     if (!isSupported(found, last, pieces[position + 1])) return;

@@ -1,5 +1,5 @@
 import { addDays, clockTime, clockTimeOf, type ClockTime, type Day } from '../../days';
-import type { Setting } from '../types';
+import type { Situation } from '../types';
 import type { When } from './reading';
 
 export interface DueMoment {
@@ -23,7 +23,7 @@ function candidateTimes({ clock, partOfDay }: When): ClockTime[] {
 }
 
 /** A time with no day is the next time that the clock shows it. */
-export function resolveWhen(when: When, looksBack: boolean, { now, today }: Setting): DueMoment {
+export function resolveWhen(when: When, looksBack: boolean, { now, today }: Situation): DueMoment {
   const times = candidateTimes(when);
   const [usual = null] = times;
   const stillToCome = looksBack ? usual : times.find((time) => time >= clockTimeOf(now));

@@ -1,7 +1,7 @@
 import { addDays, type ClockTime } from '../../days';
 import { startsAt } from '../grammar/phrases';
 import { oneOf, rule, type Place, type Term } from '../grammar/terms';
-import type { Setting } from '../types';
+import type { Situation } from '../types';
 import { clock, links, numbers } from '../vocabulary';
 import { knownArabicVerb } from '../words/arabicVerbs';
 import { verbClassOf } from '../words/verbs';
@@ -21,7 +21,7 @@ const PART_TIMES: Record<string, ClockTime> = {
   midnight: '23:59',
 };
 
-const timeOfPart = (part: string, { week }: Setting): ClockTime =>
+const timeOfPart = (part: string, { week }: Situation): ClockTime =>
   PART_TIMES[part] ?? (part === 'workStart' ? week.workStart : week.workEnd);
 
 /** صباح and فجر are names where a person is expected. */
@@ -35,31 +35,31 @@ const isPartAName = ({ first }: Place): boolean =>
 /** A time on the clock or a part of the day. */
 export const time: Term<When> = oneOf<When>(
   rule`${clockTime}`((value) => ({ clock: value })),
-  rule`${clock.partsOfToday}`((part, { setting }) => ({
-    date: { day: setting.today },
-    partOfDay: timeOfPart(part, setting),
+  rule`${clock.partsOfToday}`((part, { situation }) => ({
+    date: { day: situation.today },
+    partOfDay: timeOfPart(part, situation),
   })),
-  rule`${clock.lastNight}`((_, { setting }) => ({
-    date: { day: addDays(setting.today, -1) },
-    partOfDay: timeOfPart('night', setting),
+  rule`${clock.lastNight}`((_, { situation }) => ({
+    date: { day: addDays(situation.today, -1) },
+    partOfDay: timeOfPart('night', situation),
   })),
   rule`${clock.partsOfDay}`((part, place): When => {
     // "The morning shift" is not a time, but "Monday morning call Sam" is.
     const describes = /^(morning|afternoon|evening)$/.test(place.next.previous.key) && runsOn(place);
-    return { partOfDay: timeOfPart(part, place.setting), leansOn: describes ? 'previous' : undefined };
+    return { partOfDay: timeOfPart(part, place.situation), leansOn: describes ? 'previous' : undefined };
   }),
-  rule`${clock.partsAfterDay}`((part, { setting }): When => ({
-    partOfDay: timeOfPart(part, setting),
+  rule`${clock.partsAfterDay}`((part, { situation }): When => ({
+    partOfDay: timeOfPart(part, situation),
     leansOn: 'previous',
   })),
   rule`${clock.partsBeforeDay}`(
     (part, place): When | false =>
-      !isPartAName(place) && { partOfDay: timeOfPart(part, place.setting), leansOn: 'next' },
+      !isPartAName(place) && { partOfDay: timeOfPart(part, place.situation), leansOn: 'next' },
   ),
   // "3 in the afternoon" and ٥ المغرب, but not "2 evening dresses".
-  rule`${face} ${oneOf(clock.partsOfDay, clock.partsAfterDay)}`((value, part, { first: { next }, setting }) => {
+  rule`${face} ${oneOf(clock.partsOfDay, clock.partsAfterDay)}`((value, part, { first: { next }, situation }) => {
     const isJoined = next.kind === 'arabic' || /^(in|at|noon)$/.test(next.key) || value.minute > 0;
-    return isJoined && part !== 'workEnd' && { clock: value, partOfDay: timeOfPart(part, setting) };
+    return isJoined && part !== 'workEnd' && { clock: value, partOfDay: timeOfPart(part, situation) };
   }),
   rule`${face}`((value, place): When | false => {
     const isHour = (value.hour <= 12 || value.minute > 0) && !startsAt(numbers.hourOrdinals, place.first);

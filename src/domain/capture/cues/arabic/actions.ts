@@ -49,9 +49,9 @@ function verbFirst(_: unknown, verb: CueVerb, who: Party | undefined, { first }:
   return isFuture || toMe || (who && opensClause(first)) ? theirs(weightOf(verb), { party: who, verb }) : null;
 }
 
-function startsObject({ next, setting }: Place): boolean {
+function startsObject({ next, situation }: Place): boolean {
   const isNoun = next.kind === 'arabic' ? /^(ال|ل)/.test(next.key) || isEverydayWord(next.key) : isContent(next);
-  return isNoun || startsAt(links.towards, next) || party(next, setting).length > 0;
+  return isNoun || startsAt(links.towards, next) || party(next, situation).length > 0;
 }
 
 const modal = oneOf(must, theyWant);
@@ -85,7 +85,7 @@ export const actionCue: Term<Cue> = oneOf(
   // A verb that the vocabulary lacks, before its object.
   rule`${opening} أنا? ${token(isWord)}`((_, word, place) => {
     const reading = guessedDialectVerb(word);
-    const isVerb = reading && startsObject(place) && !isCueWord(word) && mention(word, place.setting).length === 0;
+    const isVerb = reading && startsObject(place) && !isCueWord(word) && mention(word, place.situation).length === 0;
     return isVerb && mine('hint', { verb: { word, reading } });
   }),
 );

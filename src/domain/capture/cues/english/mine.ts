@@ -26,12 +26,12 @@ function willDo(_: unknown, __: unknown, { first, next }: Place): Cue | false {
 
 /** "Draft the memo" is a task, but "draft from Sam" is a thing. */
 function command(_: unknown, word: Token, place: Place): Cue | false {
-  const { next, setting } = place;
+  const { next, situation } = place;
   const hasObject =
     startsAt(links.determiner, next) ||
     next.kind === 'number' ||
     followsCommand(next) ||
-    mention(next, setting).length > 0;
+    mention(next, situation).length > 0;
   const isVerbOnly = !isAlsoNoun(word) && !isPause(next) && !isWordlikeName(word.key);
   return (hasObject || isVerbOnly) && mine(isChasing(word) ? 'hint' : 'plain', { kept: place });
 }
