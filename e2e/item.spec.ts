@@ -27,6 +27,7 @@ test('Postpone takes only a later date and is recorded, and Cancel can be undone
   await app.button('Cancel').click();
   await expect(app.text('Promise cancelled')).toBeVisible();
   await app.button('Undo').click();
+  await app.tab('Ledger');
   await expect(app.button('Done: Send the file')).toBeVisible();
 });
 
