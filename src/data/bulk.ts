@@ -22,10 +22,13 @@ export async function upsertRows<T extends SQLiteTable>(
     const batch = rows
       .slice(start, start + ROWS_PER_STATEMENT)
       .map((row: Record<string, unknown>) =>
-        columns.map(([key, column]) => (row[key] === null ? null : column.mapToDriverValue(row[key]))),
+        columns.map(([key, column]) => (row[key] === null ? null : (column.mapToDriverValue(row[key]) ?? null))),
       );
     // The offset stops SQLite from folding this into the outer query, which would parse a row again for each cell.
-    const parsed = sql`SELECT jsonb(value) AS cells FROM json_each(${JSON.stringify(batch)}) LIMIT -1 OFFSET 0`;
-    await db.run(sql`INSERT OR REPLACE INTO ${table} (${names}) SELECT ${cells} FROM (${parsed})`);
+    const parsed = (): SQL =>
+      sql`SELECT jsonb(value) AS cells FROM json_each(${JSON.stringify(batch)}) LIMIT -1 OFFSET 0`;
+    // A lone row may be a whole PDF or notebook, which JSON would copy several times over.
+    const values = batch.length === 1 ? sql`VALUES ${batch[0]}` : sql`SELECT ${cells} FROM (${parsed()})`;
+    await db.run(sql`INSERT OR REPLACE INTO ${table} (${names}) ${values}`);
   }
 }

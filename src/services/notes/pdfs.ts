@@ -16,10 +16,14 @@ export interface OpenPdf {
   page(index: number): Promise<Uint8Array>;
 }
 
+/** An import is opened at once, so its document is handed over in place of being read back. */
+const justImported = new Map<string | null, PDFDocument>();
+
 export async function importPdf(core: Core, file: Omit<PickedFile, 'text'>, folderId: string | null): Promise<string> {
   if (file.size > LIMITS.pdfBytes) throw new NoteError('tooLarge');
   const bytes = await file.bytes();
-  const pageCount = (await readPdf(bytes)).getPageCount();
+  const pdf = await readPdf(bytes);
+  const pageCount = pdf.getPageCount();
   const title = (file.name.replace(/\.pdf$/i, '').trim() || file.name).slice(0, LIMITS.titleLength);
   const strokesJson = Array<string>(pageCount).fill('[]');
   const [id, pdfPath] = [core.newId(), core.newId()];
@@ -27,6 +31,8 @@ export async function importPdf(core: Core, file: Omit<PickedFile, 'text'>, fold
     await writer.add('pdf', [{ id: pdfPath, base64: fromByteArray(bytes) }]);
     await writer.add('note', [{ id, folderId, kind: 'pdf', paper: null, title, pageCount, strokesJson, pdfPath }]);
   });
+  justImported.clear();
+  justImported.set(pdfPath, pdf);
   return id;
 }
 
@@ -37,7 +43,8 @@ async function storedPdf(core: Core, pdfPath: string | null): Promise<PDFDocumen
 }
 
 export async function openPdf(core: Core, pdfPath: string | null): Promise<OpenPdf> {
-  const pdf = await storedPdf(core, pdfPath);
+  const pdf = justImported.get(pdfPath) ?? (await storedPdf(core, pdfPath));
+  justImported.clear();
   return { heights: pageHeights(pdf), page: (index) => pageAlone(pdf, index) };
 }
 
