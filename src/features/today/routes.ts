@@ -6,6 +6,8 @@ declare module '@/components/routes' {
   interface RouteParams {
     Ring: { name: RingName };
     CatchUp: undefined;
+    /** `ids` is a JSON list of item ids. */
+    Nudged: { ids?: string } | undefined;
   }
 }
 
@@ -19,5 +21,10 @@ export const todayRoutes: Route[] = [
     name: 'CatchUp',
     path: 'catch-up',
     screen: lazyView(() => import('./screens/CatchUpScreen').then((m) => m.CatchUpScreen)),
+  },
+  {
+    name: 'Nudged',
+    path: 'nudged',
+    screen: lazyView(() => import('./screens/NudgedScreen').then((m) => m.NudgedScreen)),
   },
 ];
