@@ -3,11 +3,13 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import { withAndroidBackup } from './plugins/androidBackup';
 import { withAndroidPermissions } from './plugins/androidPermissions';
+import { withAndroidPrivacy } from './plugins/androidPrivacy';
 import { withAndroidShortcuts } from './plugins/androidShortcuts';
 import { androidWidgets } from './plugins/androidWidgets';
 import { APP_ID, ICLOUD_CONTAINER, SCHEME } from './plugins/identifiers';
 import { withIosApp } from './plugins/iosApp';
-import { withMessagingApps } from './plugins/messagingApps';
+import { APP_PRIVACY } from './plugins/iosPrivacy';
+import { withShareExtension } from './plugins/iosShareExtension';
 import { SYSTEM_TEXT } from './plugins/systemText';
 import { APP_GROUP } from './src/domain/widgets/snapshotFormat';
 import { DARK, LIGHT } from './src/theme/colors';
@@ -40,7 +42,7 @@ const config: ExpoConfig = {
       'com.apple.developer.icloud-container-identifiers': [ICLOUD_CONTAINER],
       'com.apple.developer.ubiquity-container-identifiers': [ICLOUD_CONTAINER],
     },
-    privacyManifests: { NSPrivacyTracking: false, NSPrivacyTrackingDomains: [], NSPrivacyCollectedDataTypes: [] },
+    privacyManifests: APP_PRIVACY,
   },
   android: {
     package: APP_ID,
@@ -86,6 +88,13 @@ const config: ExpoConfig = {
 };
 
 // Mods run in reverse order, so these have the last word on what the libraries' plugins add.
-const OWN_PLUGINS = [withIosApp, withMessagingApps, withAndroidPermissions, withAndroidBackup, withAndroidShortcuts];
+const OWN_PLUGINS = [
+  withIosApp,
+  withShareExtension,
+  withAndroidPermissions,
+  withAndroidPrivacy,
+  withAndroidBackup,
+  withAndroidShortcuts,
+];
 
 export default OWN_PLUGINS.reduce((changed, plugin) => plugin(changed), config);

@@ -2,6 +2,7 @@ import {
   CodeGenerator,
   withAppDelegate,
   withEntitlementsPlist,
+  withInfoPlist,
   withXcodeProject,
   type ConfigPlugin,
 } from 'expo/config-plugins';
@@ -14,16 +15,23 @@ const withoutPush: ConfigPlugin = (config) =>
     return mod;
   });
 
-/** A tap on an alert's button launches the app with no scene and no JavaScript, so Swift must already be listening. */
-const withAlertButtons: ConfigPlugin = (config) =>
+/** Background refresh is a processing task. expo-task-manager's plugin also asks for the older fetch mode. */
+const withoutFetchMode: ConfigPlugin = (config) =>
+  withInfoPlist(config, (mod) => {
+    mod.modResults.UIBackgroundModes = ['processing'];
+    return mod;
+  });
+
+/** An alert's button or a background refresh launches the app with no scene, and so with no JavaScript. */
+const withBackgroundLaunches: ConfigPlugin = (config) =>
   withAppDelegate(config, (mod) => {
     mod.modResults.contents = CodeGenerator.mergeContents({
       src: mod.modResults.contents,
-      tag: 'alert-buttons',
+      tag: 'background-launches',
       comment: '    //',
-      anchor: /let delegate = ReactNativeDelegate\(\)/,
-      offset: 0,
-      newSrc: '    AlertButtons.listen()',
+      anchor: /reactNativeFactory = factory/,
+      offset: 1,
+      newSrc: '    AlertButtons.listen()\n    factory.startIfLaunchedInBackground()',
     }).contents;
     return mod;
   });
@@ -34,16 +42,5 @@ const withKnownLanguages: ConfigPlugin = (config) =>
     return mod;
   });
 
-/** expo-sharing would show its target's name in the share sheet. */
-const withShareSheetName: ConfigPlugin = (config) =>
-  withXcodeProject(config, (mod) => {
-    const configurations: { buildSettings?: Record<string, string> }[] = Object.values(
-      mod.modResults.pbxXCBuildConfigurationSection(),
-    );
-    for (const { buildSettings } of configurations)
-      if (buildSettings?.INFOPLIST_KEY_CFBundleDisplayName) buildSettings.INFOPLIST_KEY_CFBundleDisplayName = mod.name;
-    return mod;
-  });
-
 export const withIosApp: ConfigPlugin = (config) =>
-  withShareSheetName(withKnownLanguages(withAlertButtons(withoutPush(config))));
+  withKnownLanguages(withBackgroundLaunches(withoutFetchMode(withoutPush(config))));

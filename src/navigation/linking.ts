@@ -1,5 +1,7 @@
 import { findFocusedRoute, getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
 import { appLink } from '@/domain/appLinks';
+import { openLink } from '@/services/links';
 import { STACK_ROUTES } from './stackRoutes';
 
 /** On the web a screen's path sits in the query, as in `/?/item/42`, so that any static server can serve it. */
@@ -7,10 +9,14 @@ const WEB_PREFIX = '/?';
 
 type Params = ReactNavigation.RootParamList;
 
+// In place of navigation's own listener: after a background launch, a link arrives before there is any screen.
+Linking.addEventListener('url', ({ url }) => openLink(url.replace(appLink(''), '')));
+
 export const linking: Required<
-  Pick<LinkingOptions<Params>, 'prefixes' | 'config' | 'getStateFromPath' | 'getPathFromState'>
+  Pick<LinkingOptions<Params>, 'prefixes' | 'subscribe' | 'config' | 'getStateFromPath' | 'getPathFromState'>
 > = {
   prefixes: [appLink('')],
+  subscribe: () => undefined,
   config: {
     initialRouteName: 'Tabs',
     screens: {

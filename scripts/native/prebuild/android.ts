@@ -21,9 +21,10 @@ function libraryManifests(): string[] {
     .map((file) => readFileSync(file, 'utf8'));
 }
 
+const libraries = libraryManifests();
+
 describe('the Android project', () => {
   test('asks only for what features use, whatever its libraries declare', () => {
-    const libraries = libraryManifests();
     assert.ok(libraries.length > 10);
     const removed = matches(manifest, /<uses-permission android:name="([\w.]+)" tools:node="remove"/g);
     const asked = [manifest, ...libraries].flatMap(permissionsIn).filter((name) => !removed.includes(name));
@@ -37,6 +38,20 @@ describe('the Android project', () => {
       ],
     );
     assert.match(manifest, /WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="28"/);
+  });
+
+  test('never starts Firebase', () => {
+    assert.doesNotMatch(generated('android/app/build.gradle'), /google-services/);
+    const removed = matches(manifest, /android:name="[\w.]+\.(\w+)" tools:node="remove"/g);
+    const declared = libraries.flatMap((xml) => matches(xml, /android:name="[\w.]*\.(\w*Firebase\w+)"/g));
+    for (const name of ['FirebaseInitProvider', ...declared]) assert.ok(removed.includes(name), name);
+  });
+
+  test('lets other apps into nothing of a library but the widget pictures, which need a key', () => {
+    const open = libraries.flatMap((xml) => matches(xml, /android:name="([\w.]+)"[^>]*android:exported="true"/g));
+    assert.deepEqual(open, ['.RNWidgetImageProvider']);
+    const source = 'node_modules/react-native-android-widget/android/src/main/java/com/reactnativeandroidwidget';
+    assert.match(generated(`${source}/RNWidgetImageProvider.java`), /accessKey\(getContext\(\)\)\.equals/);
   });
 
   test("lets the system's backup carry the database and nothing else", () => {
@@ -84,8 +99,8 @@ describe('the Android project', () => {
     }
   });
 
-  test('receives shared text and its own links, and can find chat and mail apps', () => {
+  test('receives shared text and its own links', () => {
     assert.match(manifest, /action\.SEND"\/>\s+<data android:mimeType="text\/plain"/);
-    assertSameSet(matches(manifest, /android:scheme="(\w+)"/g), ['promises', 'https', 'whatsapp', 'sms', 'mailto']);
+    assertSameSet(matches(manifest, /android:scheme="(\w+)"/g), ['promises', 'https']);
   });
 });

@@ -23,17 +23,20 @@ describe('the iOS project', () => {
     const ids = ['app.promises.tracker', 'app.promises.tracker.widgets', 'app.promises.tracker.share'];
     assertSameSet(matches(project, /PRODUCT_BUNDLE_IDENTIFIER = "?([\w.]+)/g), ids);
     assertSameSet(matches(project, /([\w-]+)\.appex in Embed/g), ['PromisesWidgets', 'expo-sharing-extension']);
-    assertSameSet(matches(project, /INFOPLIST_KEY_CFBundleDisplayName = "?([\w-]+)/g), ['Promises']);
+    assert.equal(readPlist('ios/expo-sharing-extension/Info.plist').CFBundleDisplayName, 'Promises');
   });
 
-  test('compiles the shared Swift and the Siri intents into the app, which listens for alert buttons', () => {
+  test('compiles the shared Swift and the Siri intents into the app, which also works when launched with no scene', () => {
     const shared = projectFiles('targets/widgets/_shared').map((file) => basename(file));
     assertSameSet(matches(project, /_shared\/([\w+.]+)/g), shared);
     assert.match(
       project,
       /productType = "com.apple.product-type.application";\s+fileSystemSynchronizedGroups = \(\s+\w+ \/\* targets\/app/,
     );
-    assert.match(generated('ios/Promises/AppDelegate.swift'), /AlertButtons\.listen\(\)/);
+    assert.match(
+      generated('ios/Promises/AppDelegate.swift'),
+      /AlertButtons\.listen\(\)\s+factory\.startIfLaunchedInBackground\(\)/,
+    );
   });
 
   test('gives all three targets the App Group, the app iCloud Drive, and none push', () => {
@@ -46,7 +49,7 @@ describe('the iOS project', () => {
     assert.deepEqual(readPlist('ios/.targets/PromisesWidgets/generated.entitlements'), GROUP);
     assert.deepEqual(readPlist('ios/expo-sharing-extension/expo-sharing-extension.entitlements'), GROUP);
     assertSameSet(matches(swift, /"(group\.[\w.]+)"/g), [APP_GROUP]);
-    assert.deepEqual(info.UIBackgroundModes, ['fetch', 'processing']);
+    assert.deepEqual(info.UIBackgroundModes, ['processing']);
   });
 
   test('asks only for what features use, with our own reason in both languages', () => {
@@ -62,7 +65,24 @@ describe('the iOS project', () => {
       assert.match(String(info[key]), /^Promises/);
       assert.match(arabic.find((line) => line.startsWith(`${key} =`)) ?? '', ARABIC);
     }
-    assert.deepEqual(info.LSApplicationQueriesSchemes, ['whatsapp', 'sms', 'mailto']);
+    assert.equal(info.LSApplicationQueriesSchemes, undefined);
+  });
+
+  test('ships a privacy manifest in the app and the share extension, with no tracking and no data collected', () => {
+    assert.equal(matches(project, /(xcprivacy) in Resources \*\/,/g).length, 2);
+    for (const target of ['Promises', 'expo-sharing-extension']) {
+      const { NSPrivacyAccessedAPITypes: apis, ...rest } = readPlist(`ios/${target}/PrivacyInfo.xcprivacy`);
+      assert.deepEqual(rest, {
+        NSPrivacyTracking: false,
+        NSPrivacyTrackingDomains: [],
+        NSPrivacyCollectedDataTypes: [],
+      });
+      assert.match(JSON.stringify(apis), /UserDefaults"[^}]*1C8F\.1/, 'Shared text passes through the App Group.');
+    }
+  });
+
+  test("keeps the device's own settings out of the system's backup", () => {
+    assert.notEqual(info.RCTAsyncStorageExcludeFromBackup, false);
   });
 
   test('has a colour set for each colour that the widgets name', () => {
