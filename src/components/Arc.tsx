@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Circle } from 'react-native-svg';
+import { arcLength } from '@/domain/rings';
 import type { Hue } from '@/theme/colors';
 import { useColors } from './Appearance';
 
@@ -17,8 +18,6 @@ export function Arc({ centre, radius, width, hue, share }: Props): ReactElement 
   const colors = useColors();
   const circle = { cx: centre, cy: centre, r: radius, strokeWidth: width, fill: 'none' };
   const length = 2 * Math.PI * radius;
-  // The round caps would otherwise meet, and 29 of 30 would look closed.
-  const filled = share < 1 ? Math.min(share * length, length - 1.25 * width) : length;
   return (
     <>
       <Circle {...circle} stroke={colors[`${hue}Soft`]} />
@@ -27,7 +26,7 @@ export function Arc({ centre, radius, width, hue, share }: Props): ReactElement 
           {...circle}
           stroke={colors[hue]}
           strokeLinecap="round"
-          strokeDasharray={[filled, length]}
+          strokeDasharray={[arcLength(share, length, width), length]}
           transform={`rotate(-90 ${centre} ${centre})`}
         />
       )}

@@ -42,6 +42,10 @@ export function ringsFor(open: readonly Item[], done: readonly Item[], day: Day)
 /** From 0 to 1. Nothing of nothing is an empty ring, never a full one. */
 export const ringShare = ({ done, total }: Ring): number => (total ? done / total : 0);
 
+/** How much of a ring's length to draw. Round caps would otherwise meet, and 29 of 30 would look closed. */
+export const arcLength = (share: number, length: number, width: number): number =>
+  share < 1 ? Math.min(share * length, length - 1.25 * width) : length;
+
 /** Rings closed by finishing something. Moving the last open item away does not count. */
 export const ringsClosedSince = (before: Rings, after: Rings): RingName[] =>
   RING_NAMES.filter((name) => ringShare(after[name]) === 1 && after[name].done > before[name].done);

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { space, TOUCH } from '@/theme/metrics';
 import { isAllClear, NarrowHeading, opensToday, WideHeading, type Showing } from './headings';
 import { forHeading, type Look, type Footprint } from './look';
-import { Down, Gap, opens, Picture, Surface, Words } from './parts';
+import { Down, Gap, opens, Picture, Surface, Label } from './parts';
 import { checkedCircle } from './pictures';
 import { leastRowHeight, PromiseRow } from './PromiseRow';
 
@@ -37,12 +37,12 @@ function AllClear({ height, ...showing }: Showing & Footprint): ReactElement {
     >
       {height >= 140 && <Picture svg={checkedCircle(look.colors.owedToMe)} size={32} />}
       <Gap size={space.sm} />
-      <Words look={look} text={labels.allClear} size={16} strong />
+      <Label look={look} text={labels.allClear} size={16} strong />
       <Gap size={space.xs} />
-      {!!note && <Words look={look} text={note} size={12} tone="muted" lines={2} />}
+      {!!note && <Label look={look} text={note} size={12} tone="muted" lines={2} />}
       <Gap size={space.xs} />
       {captions.map((text) => (
-        <Words key={text} look={look} text={text} size={11} tone="muted" />
+        <Label key={text} look={look} text={text} size={11} tone="muted" />
       ))}
     </Surface>
   );
@@ -80,7 +80,7 @@ function Wide(props: Props): ReactElement {
           {...opens(links.capture, labels.empty)}
           style={{ ...CENTRED, width: 'match_parent', height: 0, flex: 1, paddingBottom: space.lg }}
         >
-          <Words look={look} text={labels.empty} size={14} tone="muted" lines={2} />
+          <Label look={look} text={labels.empty} size={14} tone="muted" lines={2} />
         </Down>
       )}
     </Surface>
@@ -94,6 +94,6 @@ export const ListWidget = (props: Props): ReactElement =>
 /** In place of figures that could be wrong. A tap opens the app. */
 export const MessageWidget = ({ look, text }: { look: Look; text: string }): ReactElement => (
   <Surface look={look} clickAction="OPEN_APP" accessibilityLabel={text} style={CENTRED}>
-    <Words look={forHeading(look)} text={text} size={13} tone="muted" lines={6} />
+    <Label look={forHeading(look)} text={text} size={13} tone="muted" lines={6} />
   </Surface>
 );

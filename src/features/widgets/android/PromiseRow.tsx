@@ -6,7 +6,7 @@ import type { ViewRow } from '@/domain/widgets/view';
 import { DIRECTION_HUE } from '@/theme/colors';
 import { space, TOUCH } from '@/theme/metrics';
 import { LINE, type Look } from './look';
-import { Across, Down, FILL, Gap, opens, Picture, Pill, Shrinking, trimmed, Words } from './parts';
+import { Across, Down, FILL, Gap, opens, Picture, Pill, Shrinking, trimmed, Label } from './parts';
 import { arrow, filledCircle, openCircle } from './pictures';
 
 const TITLE_SIZE = 14;
@@ -37,8 +37,8 @@ function Details({ look, row, narrow }: Omit<Props, 'height'>): ReactElement {
       <Shrinking {...text} text={onlyDue ? row.due : row.party} tone={onlyDue ? dueTone : hue} />
       {!narrow &&
         row.due !== '' && [
-          <Words key="separator" {...text} text={separator} tone="muted" />,
-          <Words key="due" {...text} text={row.due} tone={dueTone} />,
+          <Label key="separator" {...text} text={separator} tone="muted" />,
+          <Label key="due" {...text} text={row.due} tone={dueTone} />,
         ]}
     </Across>
   );
@@ -66,9 +66,9 @@ export function PromiseRow({ look, row, height, narrow }: Props): ReactElement {
         <Picture svg={row.ticked ? filledCircle(color, colors.onHue) : openCircle(color)} size={24} />
       </FlexWidget>
       <Down look={look} {...(undoBelow ? button('undo') : open)} style={{ ...FILL, height, justifyContent: 'center' }}>
-        <Words look={look} text={row.title} size={TITLE_SIZE} tone={row.ticked ? 'muted' : 'text'} strong />
+        <Label look={look} text={row.title} size={TITLE_SIZE} tone={row.ticked ? 'muted' : 'text'} strong />
         {undoBelow ? (
-          <Words look={look} text={labels.undo} size={DETAIL_SIZE} tone="accent" strong />
+          <Label look={look} text={labels.undo} size={DETAIL_SIZE} tone="accent" strong />
         ) : (
           <Details look={look} row={row} narrow={narrow} />
         )}

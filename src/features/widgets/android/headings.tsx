@@ -8,7 +8,7 @@ import type { Snapshot } from '@/domain/widgets/snapshotFormat';
 import type { WidgetView } from '@/domain/widgets/view';
 import { space, TOUCH } from '@/theme/metrics';
 import type { Look, Footprint } from './look';
-import { Across, Down, FILL, Gap, opens, Picture, Pill, Shrinking, trimmed, Words } from './parts';
+import { Across, Down, FILL, Gap, opens, Picture, Pill, Shrinking, trimmed, Label } from './parts';
 import { plusCircle, ringsPicture } from './pictures';
 
 const ROOMY_HEADING = 92;
@@ -59,7 +59,7 @@ export function WideHeading(showing: Showing): ReactElement {
         </Across>
         <Down look={look} style={{ alignItems: 'center' }}>
           {captions.map((text) => (
-            <Words key={text} look={{ ...look, textScale: 1 }} text={text} size={11} tone="muted" />
+            <Label key={text} look={{ ...look, textScale: 1 }} text={text} size={11} tone="muted" />
           ))}
         </Down>
       </Across>
@@ -85,15 +85,15 @@ export function NarrowHeading({ width, height, ...showing }: Showing & Footprint
       <Gap size={space.sm} />
       <Down look={look} style={FILL}>
         <Across look={look} style={trimmed(look, figureSize)}>
-          <Words look={look} text={figure(snapshot, view.todayCount)} size={figureSize} strong inRow />
+          <Label look={look} text={figure(snapshot, view.todayCount)} size={figureSize} strong inRow />
           <Gap size={space.xs} />
           <Shrinking look={look} text={snapshot.labels.today} size={12} tone="muted" />
         </Across>
         {view.lateCount > 0 && (
-          <Words look={look} text={countLines(snapshot, view).late} size={12} tone="late" strong />
+          <Label look={look} text={countLines(snapshot, view).late} size={12} tone="late" strong />
         )}
         {captions.slice(roomy ? 0 : -1).map((text) => (
-          <Words key={text} look={{ ...look, textScale: 1 }} text={text} size={11} tone="muted" />
+          <Label key={text} look={{ ...look, textScale: 1 }} text={text} size={11} tone="muted" />
         ))}
       </Down>
     </Across>

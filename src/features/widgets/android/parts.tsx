@@ -69,7 +69,7 @@ export const Picture = ({ svg, size }: { svg: string; size: number }): ReactElem
   <SvgWidget svg={svg} style={{ width: size, height: size }} />
 );
 
-interface WordsProps {
+interface LabelProps {
   look: Look;
   text: string;
   size: number;
@@ -86,7 +86,7 @@ export const trimmed = (look: Look, size: number): FlexWidgetStyle => ({
   marginVertical: (size * look.textScale * (LINE - FONT_BOX)) / 2,
 });
 
-export function Words({ look, text, size, tone = 'text', strong, lines = 1, inRow }: WordsProps): ReactElement {
+export function Label({ look, text, size, tone = 'text', strong, lines = 1, inRow }: LabelProps): ReactElement {
   return (
     <TextWidget
       text={text}
@@ -105,9 +105,9 @@ export function Words({ look, text, size, tone = 'text', strong, lines = 1, inRo
 }
 
 /** In a row that is too narrow, this part is cut short and the others stay whole. */
-export const Shrinking = (words: WordsProps): ReactElement => (
+export const Shrinking = (words: LabelProps): ReactElement => (
   <FlexWidget style={{ flex: 1 }}>
-    <Words {...words} inRow />
+    <Label {...words} inRow />
   </FlexWidget>
 );
 
@@ -115,7 +115,7 @@ export function Pill({ look, text, hue }: { look: Look; text: string; hue: Hue }
   const backgroundColor = look.colors[`${hue}Soft`] as HexColor;
   return (
     <FlexWidget style={{ paddingHorizontal: 9, paddingVertical: 1, borderRadius: 14, backgroundColor }}>
-      <Words look={look} text={text} size={12} tone={hue} strong inRow />
+      <Label look={look} text={text} size={12} tone={hue} strong inRow />
     </FlexWidget>
   );
 }

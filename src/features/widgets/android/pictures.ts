@@ -1,5 +1,5 @@
 import type { Direction } from '@/domain/records';
-import { RING_NAMES, ringShare, type Rings } from '@/domain/rings';
+import { arcLength, RING_NAMES, ringShare, type Rings } from '@/domain/rings';
 import { RING_HUES, type ColorRoles } from '@/theme/colors';
 
 // A widget draws SVG from text. Only colours and numbers go into it, never the user's words.
@@ -13,6 +13,7 @@ const stroke = (path: string, color: string, width = 2): string =>
 const circle = (color: string, fill = 'none'): string =>
   `<circle cx="12" cy="12" r="10.5" stroke="${color}" stroke-width="2" fill="${fill}"/>`;
 
+const RING_WIDTH = 11.5;
 const CHECK = 'M7.5 12.5l3 3 6-6.5';
 const ARROWS: Record<Direction, string> = { i_owe: 'M7 7h10v10M7 17L17 7', owed_to_me: 'M17 7L7 17M17 17H7V7' };
 
@@ -29,8 +30,8 @@ export function ringsPicture(rings: Rings, colors: ColorRoles): string {
     const around = 2 * Math.PI * radius;
     const share = ringShare(rings[name]);
     const ring = (color: string, extra = ''): string =>
-      `<circle cx="50" cy="50" r="${radius}" stroke="${color}" stroke-width="11.5" ${extra}/>`;
-    const arc = `stroke-dasharray="${(around * share).toFixed(1)} ${around.toFixed(1)}" transform="rotate(-90 50 50)"`;
+      `<circle cx="50" cy="50" r="${radius}" stroke="${color}" stroke-width="${RING_WIDTH}" ${extra}/>`;
+    const arc = `stroke-dasharray="${arcLength(share, around, RING_WIDTH).toFixed(1)} ${around.toFixed(1)}" transform="rotate(-90 50 50)"`;
     return ring(colors[`${RING_HUES[name]}Soft`]) + (share ? ring(colors[RING_HUES[name]], arc) : '');
   });
   return svg(100, drawn.join(''));
