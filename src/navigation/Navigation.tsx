@@ -8,11 +8,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useColors, useWords } from '@/components/Appearance';
+import { useNotices } from '@/components/notices';
 import { WelcomeScreen } from '@/features/capture';
 import { useCore } from '@/hooks/useCore';
+import { onResume } from '@/platform/device';
 import { wantedLink } from '@/services/links';
 import { COVERING_OPTIONS } from './covering';
 import { linking } from './linking';
+import { takeUpNewTimeZone } from './newTimeZone';
 import { sceneLayout } from './Scene';
 import { STACK_ROUTES } from './stackRoutes';
 import { Tabs } from './Tabs';
@@ -26,6 +29,11 @@ function follow(path: string): void {
   const action = state && getActionFromState(state, linking.config);
   if (action) container.dispatch(action);
 }
+
+const isIdle = (): boolean =>
+  container.isReady() && container.getRootState()?.index === 0 && useNotices.getState().openSheets === 0;
+const checkTimeZone = (): void => void takeUpNewTimeZone(isIdle);
+onResume(checkTimeZone);
 
 export function Navigation(): ReactElement {
   const { t, rightToLeft } = useWords();
@@ -45,6 +53,7 @@ export function Navigation(): ReactElement {
       direction={rightToLeft ? 'rtl' : 'ltr'}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}
       documentTitle={{ formatter: () => t('common.appName') }}
+      onStateChange={checkTimeZone}
       onReady={() => setReady(true)}
     >
       <Stack.Navigator screenLayout={sceneLayout} screenOptions={{ headerShown: false, ...COVERING_OPTIONS }}>

@@ -1,0 +1,2 @@
+/** A browser's `Date` follows the system. */
+export const isTimeZoneStale = (): boolean => false;
