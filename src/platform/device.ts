@@ -1,8 +1,5 @@
-import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
-
-export const newId = (): string => randomUUID();
 
 /** Such as `en-GB` or `ar-SA`. */
 export const deviceLocale = (): string => getLocales()[0].languageTag;

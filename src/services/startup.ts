@@ -14,8 +14,7 @@ function tickEachMinute(): void {
   setTimeout(() => void core.wake().finally(tickEachMinute), MINUTE - (core.now() % MINUTE));
 }
 
-/** Starts all that reacts to a change, with or without a screen. Calling it again does no harm. */
-export function startFollowers(): Promise<Nudger> {
+function startEach(): Promise<Nudger> {
   startPro();
   startReminders();
   startIntegrations();
@@ -25,10 +24,19 @@ export function startFollowers(): Promise<Nudger> {
   return startNudges();
 }
 
-/** Everything that can wait until the first screen shows. */
+let followers: Promise<Nudger> | undefined;
+let watchingClock = false;
+
+/** Starts all that reacts to a change, with or without a screen. Calling it again does no harm. */
+export const startFollowers = (): Promise<Nudger> => (followers ??= startEach());
+
+/** Everything that can wait until the first screen shows. Android can show a first screen many times in one run. */
 export async function startFollowing(): Promise<void> {
-  onResume(() => void core.wake('resume'));
-  tickEachMinute();
+  if (!watchingClock) {
+    watchingClock = true;
+    onResume(() => void core.wake('resume'));
+    tickEachMinute();
+  }
   await startFollowers();
   await core.wake('launch');
 }

@@ -1,5 +1,5 @@
 import * as BackgroundTask from 'expo-background-task';
-import * as Notifications from 'expo-notifications';
+import type { NotificationTaskPayload } from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 import { actsInBackground, readResponse } from '../scheduler/reading';
@@ -9,7 +9,7 @@ const REFRESH_TASK = 'refresh';
 const RESPONSE_TASK = 'notification-response';
 const REFRESH_MINUTES = 60;
 
-interface BackgroundWork {
+export interface BackgroundWork {
   refresh(): Promise<void>;
   /** Android only. On iOS, Swift takes these taps. */
   respond(response: AlertResponse): Promise<void>;
@@ -21,10 +21,10 @@ export async function workInBackground({ refresh, respond }: BackgroundWork): Pr
     await refresh();
     return BackgroundTask.BackgroundTaskResult.Success;
   });
-  defineTask<Notifications.NotificationTaskPayload>(RESPONSE_TASK, async ({ data }) => {
+  defineTask<NotificationTaskPayload>(RESPONSE_TASK, async ({ data }) => {
     const response = 'actionIdentifier' in data && readResponse(data);
     if (response && actsInBackground(response)) await respond(response);
   });
-  if (Platform.OS === 'android') await Notifications.registerTaskAsync(RESPONSE_TASK);
+  if (Platform.OS === 'android') await (await import('expo-notifications')).registerTaskAsync(RESPONSE_TASK);
   await BackgroundTask.registerTaskAsync(REFRESH_TASK, { minimumInterval: REFRESH_MINUTES });
 }

@@ -29,3 +29,12 @@ test('all-day, free, cancelled and declined events are not busy', async () => {
   const busy = busyTimes(await calendar.read({ start: 0, end: 1 }));
   expect(busy.map(({ start }) => new Date(start).getUTCHours())).toEqual([10, 16]);
 });
+
+test('reads the dates of an Android phone that is set to Arabic', async () => {
+  listEvents.mockResolvedValue([
+    eventAt(10, { startDate: '٢٠٢٧-٠١-٠٦T١٠:٠٠:٠٠.٠٠٠Z', endDate: '٢٠٢٧-٠١-٠٦T١١:٣٠:٠٠.٠٠٠Z' }),
+  ]);
+  expect(await calendar.read({ start: 0, end: 1 })).toMatchObject([
+    { start: Date.UTC(2027, 0, 6, 10), end: Date.UTC(2027, 0, 6, 11, 30) },
+  ]);
+});

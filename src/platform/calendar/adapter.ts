@@ -8,9 +8,14 @@ import {
   type ExpoCalendarEvent,
 } from 'expo-calendar';
 import { Linking } from 'react-native';
+import type { Instant } from '@/domain/days';
 import type { CalendarEvent } from '@/domain/nudges/gaps';
-import { permissionIn } from '../scheduler/permission';
+import { toWesternDigits } from '@/domain/text';
+import { permissionIn } from '../permission';
 import type { Calendar } from './types';
+
+/** Android writes these dates in the digits of the phone's language. */
+const instantOf = (date: string | Date): Instant => Date.parse(toWesternDigits(String(date)));
 
 /** iOS marks the user among the attendees. On Android the user is the owner of the event's calendar. */
 async function isDeclined(event: ExpoCalendarEvent, calendars: ExpoCalendar[]): Promise<boolean> {
@@ -25,8 +30,8 @@ async function isDeclined(event: ExpoCalendarEvent, calendars: ExpoCalendar[]): 
 async function timesOf(event: ExpoCalendarEvent, calendars: ExpoCalendar[]): Promise<CalendarEvent> {
   const free = event.availability === 'free';
   return {
-    start: new Date(event.startDate).getTime(),
-    end: new Date(event.endDate).getTime(),
+    start: instantOf(event.startDate),
+    end: instantOf(event.endDate),
     allDay: event.allDay,
     free,
     cancelled: event.status === 'canceled',

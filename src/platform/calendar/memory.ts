@@ -1,5 +1,5 @@
 import type { CalendarEvent } from '@/domain/nudges/gaps';
-import type { Permission } from '../scheduler/types';
+import type { Permission } from '../permission';
 import type { Calendar } from './types';
 
 export interface MemoryCalendar extends Calendar {

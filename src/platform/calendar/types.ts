@@ -1,5 +1,5 @@
 import type { CalendarEvent, Interval } from '@/domain/nudges/gaps';
-import type { Permission } from '../scheduler/types';
+import type { Permission } from '../permission';
 
 export interface Calendar {
   permission(): Promise<Permission>;

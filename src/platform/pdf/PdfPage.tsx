@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Pdf from 'react-native-pdf';
 import { PAPER_COLOR } from '@/domain/notes/page';
-import { newId } from '../device';
+import { newId } from '../random';
 import type { PdfPageProps } from './types';
 
 export function PdfPage({ bytes, onFailure }: PdfPageProps): ReactElement | null {

@@ -1,7 +1,7 @@
 import { requireOptionalNativeModule } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
-import { permissionIn } from './permission';
+import { permissionIn } from '../permission';
 import { actsInBackground, readRequest, readResponse } from './reading';
 import { ALERT_ACTIONS, ITEM_CATEGORY, type AlertLabels, type Scheduler } from './types';
 

@@ -1,4 +1,5 @@
-import type { Alert, AlertResponse, Permission, Scheduler } from './types';
+import type { Permission } from '../permission';
+import type { Alert, AlertResponse, Scheduler } from './types';
 
 const PERMISSIONS: Record<NotificationPermission, Permission> = {
   granted: 'granted',

@@ -1,6 +1,7 @@
 import type { Instant } from '@/domain/days';
 import type { Due } from '@/domain/due';
 import type { NotificationKind } from '@/domain/nudges/notifications';
+import type { Permission } from '../permission';
 
 /** The category of an alert that has buttons. The Swift delegate uses the same identifiers. */
 export const ITEM_CATEGORY = 'promise';
@@ -39,8 +40,6 @@ export interface AlertLabels {
   actions: Record<AlertAction, string>;
   channels: Record<'ringing' | 'silent', string>;
 }
-
-export type Permission = 'granted' | 'unasked' | 'refused' | 'unavailable';
 
 export interface AlertAccess {
   permission: Permission;

@@ -1,4 +1,5 @@
-import { deviceLocale, newId } from '@/platform/device';
+import { deviceLocale } from '@/platform/device';
+import { newId } from '@/platform/random';
 import { openSqlite } from '@/platform/sqlite/adapter';
 import { preferences } from '@/platform/storage/preferences';
 import { secrets } from '@/platform/storage/secrets';

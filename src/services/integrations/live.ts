@@ -13,7 +13,6 @@ export const integrationsRevision = createStore<number>(() => 0);
 
 let integrations: Integrations | undefined;
 let timer: ReturnType<typeof setTimeout> | undefined;
-let started = false;
 
 export async function loadIntegrations(): Promise<Integrations> {
   const { createIntegrations } = await import('./integrations');
@@ -40,6 +39,5 @@ const matters = (news: News): boolean =>
   news.type === 'wake' || changesDevice(news, 'proUnlocked') || changesRecords(news, 'item');
 
 export function startIntegrations(): void {
-  if (!started) core.follow(matters, run);
-  started = true;
+  core.follow(matters, run);
 }

@@ -1,17 +1,7 @@
 import { workInBackground } from '@/platform/background/adapter';
-import { core } from '../core/live';
-import { startFollowers } from '../startup';
-import type { Nudger } from './nudger';
 
-/** The system may have started the app for this alone, and may end it as soon as this resolves. */
-async function headless(work?: (nudger: Nudger) => Promise<void>): Promise<void> {
-  const nudger = await startFollowers();
-  await core.wake('background');
-  await work?.(nudger);
-  await core.settled();
-}
-
+// The entry file imports this, so the work itself loads only when the system asks for it.
 workInBackground({
-  refresh: () => headless(),
-  respond: (response) => headless((nudger) => nudger.respond(response)),
+  refresh: async () => (await import('./backgroundWork')).backgroundWork.refresh(),
+  respond: async (response) => (await import('./backgroundWork')).backgroundWork.respond(response),
 }).catch(console.error);

@@ -1,5 +1,6 @@
 import { editsOf } from '@/domain/recordKinds';
-import type { AlertResponse, Permission } from '@/platform/scheduler/types';
+import type { Permission } from '@/platform/permission';
+import type { AlertResponse } from '@/platform/scheduler/types';
 import type { Core, News } from '../core/types';
 import { wordsIn } from '../core/words';
 import { alertLabels, testAlert } from './alerts';

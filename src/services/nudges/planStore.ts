@@ -2,7 +2,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Interval } from '@/domain/nudges/gaps';
 import type { PlannedNotification } from '@/domain/nudges/notifications';
 import type { Nudge } from '@/domain/nudges/records';
-import type { Alert, AlertAccess, Permission } from '@/platform/scheduler/types';
+import type { Permission } from '@/platform/permission';
+import type { Alert, AlertAccess } from '@/platform/scheduler/types';
 
 export interface Plan {
   /** Still to fire, by time. */

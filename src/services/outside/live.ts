@@ -6,9 +6,6 @@ import { receiveShares } from './shares';
 
 export const dictation = createDictation(speech);
 
-let started = false;
-
 export function startOutside(): void {
-  if (!started && incomingShares) receiveShares(core, incomingShares);
-  started = true;
+  if (incomingShares) receiveShares(core, incomingShares);
 }

@@ -14,7 +14,6 @@ export interface Purchases {
 /** Only a clear answer from the store changes Pro. With none, the last state stands. */
 export function createPurchases(core: Core, billing: Billing): Purchases {
   let grants = 0;
-  let following = false;
 
   async function record(proUnlocked: boolean): Promise<void> {
     if (core.state.getState().device.proUnlocked !== proUnlocked) await core.setDevice({ proUnlocked });
@@ -47,8 +46,6 @@ export function createPurchases(core: Core, billing: Billing): Purchases {
     },
 
     follow() {
-      if (following) return;
-      following = true;
       billing.onChange(() => void refresh());
       core.follow(opensApp, refresh);
     },

@@ -5,10 +5,6 @@ import { concernsReminders, createRemindersSync } from './remindersSync';
 /** Null everywhere but on iOS. */
 export const remindersSync = reminders && createRemindersSync(core, reminders);
 
-let started = false;
-
 export function startReminders(): void {
-  if (started || !remindersSync) return;
-  started = true;
-  core.follow(concernsReminders, remindersSync.run);
+  if (remindersSync) core.follow(concernsReminders, remindersSync.run);
 }

@@ -6,9 +6,6 @@ import { shareWithNativeCode } from './sharing';
 
 export const drawnWidgets = createDrawnWidgets(core);
 
-let started = false;
-
 export function startWidgets(): void {
-  if (!started && sharedFolder) shareWithNativeCode(core, plan, sharedFolder);
-  started = true;
+  if (sharedFolder) shareWithNativeCode(core, plan, sharedFolder);
 }

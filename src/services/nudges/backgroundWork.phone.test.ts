@@ -1,17 +1,17 @@
 import { defineTask } from 'expo-task-manager';
+import { workInBackground } from '@/platform/background/adapter';
 import { createMemoryCalendar } from '@/platform/calendar/memory';
 import { createMemoryScheduler } from '@/platform/scheduler/memory';
 import { draftOf } from '@/testing/device';
 import { core } from '../core/live';
 import { captureItem } from '../items/saving';
-import './headless';
 import { startFollowers } from '../startup';
+import { backgroundWork } from './backgroundWork';
 import { createNudger } from './nudger';
 import { createPlanStore } from './planStore';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => ({ registerTaskAsync: jest.fn(), BackgroundTaskResult: {} }));
-jest.mock('expo-notifications', () => ({ registerTaskAsync: jest.fn() }));
 jest.mock('../startup', () => ({ startFollowers: jest.fn() }));
 jest.mock('../core/live', () => {
   const { createCore } = jest.requireActual('../core/createCore');
@@ -19,9 +19,9 @@ jest.mock('../core/live', () => {
   return { core: createCore(createMemoryPlatform(() => Date.now())) };
 });
 
-const tasks = Object.fromEntries(defineTask.mock.calls);
-
 test('with no screen, a refresh schedules alerts and Done takes them away', async () => {
+  await workInBackground(backgroundWork);
+  const tasks = Object.fromEntries(defineTask.mock.calls);
   await captureItem(core, draftOf({ dueAt: new Date(Date.now() + 3_600_000).toISOString() }));
   const scheduler = createMemoryScheduler(core.now);
   startFollowers.mockResolvedValue(

@@ -1,5 +1,6 @@
 import type { PermissionResponse } from 'expo';
-import type { Permission } from './types';
+
+export type Permission = 'granted' | 'unasked' | 'refused' | 'unavailable';
 
 /** Android reports a permission that it never asked for as denied, so only `canAskAgain` tells the two apart. */
 export const permissionIn = ({ granted, canAskAgain }: PermissionResponse): Permission =>
