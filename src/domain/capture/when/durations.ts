@@ -6,7 +6,7 @@ import type { Situation } from '../types';
 import { clock } from '../vocabulary';
 import { runsOn } from './boundary';
 import { day } from './days';
-import { and, digits, number, numeric } from './numbers';
+import { and, digits, number, numeric, spelledNumber } from './numbers';
 import type { When } from './reading';
 
 interface Amount {
@@ -38,6 +38,10 @@ const plainAmount = oneOf<Amount>(
   rule`${count} more? ${clock.units}`((value, unit) => ({ count: value, unit })),
   rule`${clock.oneUnit}`((unit) => ({ count: 1, unit })),
   rule`${clock.twoUnits}`((unit) => ({ count: 2, unit })),
+  // يومين تلاتة is "two or three days".
+  rule`${clock.twoUnits} أو? ${spelledNumber}`(
+    (unit, most, place) => most === 3 && !runsOn(place) && { count: most, unit },
+  ),
   rule`${clock.oneUnit} أو|ولا ${clock.twoUnits}`((_, unit) => ({ count: 2, unit })),
 );
 const amount = oneOf(

@@ -1,6 +1,6 @@
 import { addDays, addMonths, daysFrom, lastDayOfMonth, type Day } from '../../days';
 import { isWorkingDay, previousWorkingDay, startOfWeek } from '../../workingTime';
-import { maybe, oneOf, rule, type Term } from '../grammar/terms';
+import { maybe, oneOf, rule, when, type Term } from '../grammar/terms';
 import type { Situation } from '../types';
 import { calendar } from '../vocabulary';
 import { runsOn } from './boundary';
@@ -55,6 +55,11 @@ export const month: Term<Day> = oneOf(
   rule`${calendar.theMonth}`((_, { situation }) => onDate(situation.today, 1)),
 );
 
+const inMonth = oneOf(
+  calendar.inMonth,
+  when(({ key }) => key.startsWith('ب')),
+);
+
 const anyWeek = oneOf(
   weekOffset,
   rule`${calendar.theWeek}`(() => 0),
@@ -82,7 +87,7 @@ export const period: Term<Day> = oneOf(
   rule`midweek`(({ situation }) => midweek(situation, 0)),
   rule`${numeric(calendar.weekends)}`((offset, { situation }) => weekend(situation, offset)),
   rule`${relativeMonth}`((first, { situation }) => (first > situation.today ? first : lastDayOfMonth(first))),
-  rule`${calendar.inMonth} ${namedMonth}`(
+  rule`${inMonth} ${namedMonth}`(
     (_, first, place) => !runsOn(place) && (first > place.situation.today ? first : lastDayOfMonth(first)),
   ),
   rule`${calendar.endOf} ${month}`((_, first) => lastDayOfMonth(first)),

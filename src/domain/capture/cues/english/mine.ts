@@ -3,7 +3,7 @@ import { ahead, maybe, oneOf, rule, token, when, type Place, type Term } from '.
 import type { Token } from '../../grammar/tokens';
 import { mention } from '../../people/mentions';
 import { isUnknownWord } from '../../people/names';
-import { party } from '../../people/party';
+import { party, subject } from '../../people/party';
 import { links } from '../../vocabulary';
 import * as say from '../../vocabulary/en/cues';
 import { AFTER_COMMAND, CHASING_VERBS, VERBS_THAT_ARE_NOUNS } from '../../vocabulary/en/verbs';
@@ -36,6 +36,7 @@ function command(_: unknown, word: Token, place: Place): Cue | false {
   return (hasObject || isVerbOnly) && mine(isChasing(word) ? 'hint' : 'plain', { kept: place });
 }
 
+const iSaid = phrases(say.I_SAID);
 const wants = phrases(say.WANTS);
 const laterClause = when((word) => word.previous.kind !== 'edge' && (opensClause(word) || isPastVerb(word.previous)));
 
@@ -56,9 +57,12 @@ export const myCue: Term<Cue> = oneOf(
   // I owe Tariq, promised Layla, owed to Sam
   rule`${me} owe|owed ${maybe(party)}`((_, who) => mine('explicit', { party: who })),
   rule`${me} ${promised} ${maybe(party)} (that|to)?`((_, __, who) => mine('explicit', { party: who, spoken: true })),
+  rule`${me} ${oneOf(promised, iSaid)} ${subject} that? ${ahead(namesMe)}`((_, __, who) =>
+    mine('hint', { party: who, spoken: true }),
+  ),
   rule`(owed|promised|due) to ${party}`((who) => mine('explicit', { party: who })),
   // These name the party, and leave the direction to what follows: told Priya, spoke to Ann
-  rule`${me} ${phrases(say.I_SAID)} ${maybe(party)} that?`((_, __, who) => mine('hint', { party: who, spoken: true })),
+  rule`${me} ${iSaid} ${maybe(party)} that?`((_, __, who) => mine('hint', { party: who, spoken: true })),
   rule`${me} ${phrases(say.I_MET)} ${party}`((_, __, who) => mine('hint', { party: who, spoken: true })),
   // remind me to, was asked to, Dana asked me for
   rule`${phrases(say.REMIND_ME)}`((_, { next }) => mine(isBaseVerb(next) ? 'plain' : 'hint')),

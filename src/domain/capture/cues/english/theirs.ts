@@ -19,7 +19,7 @@ function weightOf(action: Token): Cue['weight'] {
 /** "Majed to send", as in minutes; but not "hope to send" or "mockups to review". */
 function actionItem(_: unknown, who: Party, { first, next }: Place): Cue | false {
   const { kind, stored } = who.mention ?? {};
-  const isWord = !stored && (first.key === 'hope' || (kind === 'unknown' && first.key.endsWith('s')));
+  const isWord = !stored && (first.key === 'hope' || (kind === 'unknown' && /[^iu]s$/.test(first.key)));
   return !isWord && (isBaseVerb(next) || (kind === 'name' && isContent(next))) && theirs('plain', { party: who });
 }
 
