@@ -5,4 +5,4 @@ import type { ViewStyle } from 'react-native';
 export const COVERING_OPTIONS: NativeStackNavigationOptions = { presentation: 'transparentModal' };
 
 /** Out of sight and out of the keyboard's reach, with its layout kept for the way back. */
-export const COVERED_STYLE = { contentVisibility: 'hidden' } as ViewStyle;
+export const COVERED_STYLE = { visibility: 'hidden' } as ViewStyle;
