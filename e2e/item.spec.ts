@@ -24,7 +24,7 @@ test('Postpone takes only a later date and is recorded, and Cancel can be undone
   await confirm.click();
   await expect(app.text('From Thu 7 Jan to Sun 10 Jan')).toBeVisible();
 
-  await app.button('Cancel').click();
+  await app.button('Cancel promise').click();
   await expect(app.text('Promise cancelled')).toBeVisible();
   await app.button('Undo').click();
   await app.tab('Ledger');

@@ -95,6 +95,10 @@ export class AppPage {
 
   button = (name: string | RegExp) => this.page.getByRole('button', { name, exact: true });
 
+  /** A row's button, such as "Done: Send the file". */
+  actionOn = (action: StringKey, title: string) =>
+    this.button(this.t('item.actionOn', { action: this.t(action), title }));
+
   field = (name: string) => this.page.getByRole('textbox', { name, exact: true });
 
   /** Screens behind the front one stay in the page, so this looks only at what is visible. */

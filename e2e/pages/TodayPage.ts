@@ -72,11 +72,10 @@ export class TodayPage {
   section = (title: string, total: number) =>
     this.app.page.getByRole('heading', { name: this.app.t('today.counted', { title, total }), exact: true });
 
-  finish = (title: string) =>
-    this.app.button(this.app.t('item.actionOn', { action: this.app.t('item.done'), title })).click();
+  finish = (title: string) => this.app.actionOn('item.done', title).click();
 
   async snooze(title: string) {
-    await this.app.button(this.app.t('item.actionOn', { action: this.app.t('today.more'), title })).click();
+    await this.app.actionOn('today.more', title).click();
     await this.app.button(this.app.t('item.snooze')).click();
   }
 }

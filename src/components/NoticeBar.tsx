@@ -23,7 +23,9 @@ export function NoticeBar(): ReactElement | null {
   }, [notice]);
 
   if (!notice) return null;
-  const action = notice.action ?? (notice.failure ? { label: t('common.close'), onPress: undefined } : undefined);
+  const actions = [notice.action, notice.failure && { label: t('common.close'), onPress: undefined }].filter(
+    (each) => !!each,
+  );
   return (
     <View style={styles.anchor}>
       <View
@@ -34,8 +36,9 @@ export function NoticeBar(): ReactElement | null {
         <Text variant="caption" tone="onNotice" style={styles.message}>
           {notice.message}
         </Text>
-        {action && (
+        {actions.map((action) => (
           <Touchable
+            key={action.label}
             label={action.label}
             onPress={() => {
               showNotice(null);
@@ -46,7 +49,7 @@ export function NoticeBar(): ReactElement | null {
               {action.label}
             </Text>
           </Touchable>
-        )}
+        ))}
       </View>
     </View>
   );
@@ -66,10 +69,13 @@ const styles = StyleSheet.create({
     maxWidth: COLUMN_WIDTH,
     minHeight: 52,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.md,
+    justifyContent: 'flex-end',
+    columnGap: space.md,
     paddingHorizontal: space.lg,
     borderRadius: radius.field,
   },
-  message: { flex: 1, paddingVertical: space.md },
+  // A long message takes the whole line, and sends its actions underneath.
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: space.md },
 });

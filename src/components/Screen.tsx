@@ -2,10 +2,11 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ADD_BUTTON_CLEARANCE, COLUMN_WIDTH, space, WIDE_COLUMN_WIDTH } from '@/theme/metrics';
-import { useColors, useWords } from './Appearance';
+import { useColors, useLargeText, useWords } from './Appearance';
+import { FormScroll } from './FormScroll';
 import { NoticeBar } from './NoticeBar';
 import { useNotices } from './notices';
 import { RoundButton } from './RoundButton';
@@ -85,21 +86,22 @@ export function Screen({
     paddingHorizontal: Math.max(left, right),
     paddingBottom: kind === 'tab' && !footer ? 0 : bottom,
   };
+  const heading = <Header {...header} kind={kind} />;
+  // A tab's title in large text would take a third of a small screen for good.
+  const headerScrolls = useLargeText() && kind === 'tab' && scrolls;
   return (
     <View role="main" style={[styles.fill, safeArea, { backgroundColor: useColors().page }]}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.column, { maxWidth: wide ? WIDE_COLUMN_WIDTH : COLUMN_WIDTH }]}
       >
-        <Header {...header} kind={kind} />
+        {!headerScrolls && heading}
         <View style={styles.fill}>
           {scrolls ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.content, !!floating && styles.clearOfFloating]}
-            >
+            <FormScroll style={[styles.content, !!floating && styles.clearOfFloating]}>
+              {headerScrolls && <View style={styles.scrollingHeader}>{heading}</View>}
               {children}
-            </ScrollView>
+            </FormScroll>
           ) : (
             children
           )}
@@ -116,6 +118,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { flex: 1, width: '100%', alignSelf: 'center' },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.lg, paddingBottom: space.md },
+  scrollingHeader: { marginHorizontal: -space.lg, marginBottom: -space.md },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.xl },
   clearOfFloating: { paddingBottom: ADD_BUTTON_CLEARANCE },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.lg },

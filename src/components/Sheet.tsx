@@ -1,19 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Hue } from '@/theme/colors';
 import { radius, space } from '@/theme/metrics';
 import { useColors, useWords } from './Appearance';
 import { Button } from './Button';
+import { FormScroll } from './FormScroll';
 import { NoticeBar } from './NoticeBar';
 import { useNotices } from './notices';
 import { RoundButton } from './RoundButton';
@@ -71,9 +64,7 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
             </Text>
             <RoundButton label={t('common.close')} glyph={X} onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <FormScroll style={styles.content}>{children}</FormScroll>
           {!!footer && <View style={styles.footer}>{footer}</View>}
           {failed && <NoticeBar />}
         </View>
@@ -125,5 +116,5 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.lg },
   title: { flex: 1, paddingStart: space.xs },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
-  footer: { gap: space.sm, padding: space.lg, paddingTop: space.xs },
+  footer: { gap: space.sm, padding: space.lg, paddingTop: space.sm },
 });

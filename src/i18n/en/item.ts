@@ -26,7 +26,7 @@ export const item = {
     postpone: 'Postpone',
     postponeTo: 'Postpone to',
     notLater: 'Choose a later day or time.',
-    cancel: 'Cancel',
+    cancel: 'Cancel promise',
     completed: 'Completed',
     completedAhead: 'It cannot have been completed in the future.',
     postponements: 'Postponements',

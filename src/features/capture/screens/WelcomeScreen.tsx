@@ -49,7 +49,8 @@ function WelcomeView({ kept }: { kept: WelcomeDraft | null }): ReactElement {
       actions={<Chip label={t('capture.skip')} onPress={isBlank ? skip : () => setSkipping(true)} />}
       footer={<SaveButton form={form} />}
     >
-      <Greeting />
+      {/* It makes way for the preview, which the keyboard would otherwise cover. */}
+      {isBlank && <Greeting />}
       <Segmented
         label={t('settings.language')}
         options={LANGUAGES.map((value) => ({ value, label: t(`settings.languages.${value}`) }))}

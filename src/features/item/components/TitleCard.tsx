@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useWords } from '@/components/Appearance';
 import { Card } from '@/components/Card';
-import { Tag } from '@/components/Chip';
 import { BareInput } from '@/components/Field';
 import type { ItemDraft } from '@/domain/itemDraft';
 import type { Item } from '@/domain/records';
-import { HUES } from '@/theme/colors';
 import { space, TOUCH } from '@/theme/metrics';
 import { useItemSummary } from '../hooks/useItemSummary';
+import { SummaryLine } from './SummaryLine';
 
 interface Props {
   item: Item;
@@ -31,13 +30,9 @@ export function TitleCard({ item, draft, onEdit }: Props): ReactElement {
         blurOnSubmit
         value={draft.title}
         onChangeText={(title) => onEdit({ title })}
-        style={styles.input}
+        style={styles.title}
       />
-      <View style={styles.standing}>
-        {summary.map(({ text, tone }) => (
-          <Tag key={text} label={text} hue={HUES.find((hue) => hue === tone)} />
-        ))}
-      </View>
+      <SummaryLine direction={item.direction} summary={summary} />
       <Divider style={styles.line} />
       <BareInput
         label={t('item.detail.note')}
@@ -45,7 +40,7 @@ export function TitleCard({ item, draft, onEdit }: Props): ReactElement {
         multiline
         value={draft.note}
         onChangeText={(note) => onEdit({ note })}
-        style={[styles.input, styles.note]}
+        style={styles.note}
       />
     </Card>
   );
@@ -53,9 +48,8 @@ export function TitleCard({ item, draft, onEdit }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: space.sm, paddingBottom: space.xs },
-  input: { minHeight: TOUCH, paddingVertical: space.sm },
+  title: { minHeight: TOUCH, paddingTop: space.sm, paddingBottom: space.xs },
   // A whole message can be kept in the note, and must not push the actions out of sight.
   note: { maxHeight: 220, paddingVertical: space.md },
-  standing: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, paddingBottom: space.lg },
-  line: { height: 1 },
+  line: { height: 1, marginTop: space.lg },
 });
