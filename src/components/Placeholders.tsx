@@ -1,7 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Hue } from '@/theme/colors';
 import { radius, space } from '@/theme/metrics';
 import { useColors, useWords } from './Appearance';
@@ -38,8 +37,11 @@ export function Blank({ glyph, title, hint, hue = 'accent', children }: Props): 
   );
 }
 
+/** The system's spinner, since Paper's turns in JavaScript and holds up the very read that it waits for. */
 export function Waiting(): ReactElement {
-  return <ActivityIndicator aria-label={useWords().t('common.loading')} style={styles.blank} />;
+  return (
+    <ActivityIndicator aria-label={useWords().t('common.loading')} color={useColors().accent} style={styles.blank} />
+  );
 }
 
 /** A failed read must never look like an empty list. */

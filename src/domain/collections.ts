@@ -34,3 +34,14 @@ export function remembering<Key, Value>(
     return value;
   };
 }
+
+/** How many values pass, where all that pass come first. It halves the list, so it tests only a few. */
+export function countLeading<T>(values: readonly T[], passes: (value: T) => boolean): number {
+  let [low, high] = [0, values.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (passes(values[middle] as T)) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}

@@ -1,4 +1,5 @@
 import type { Brief } from './brief';
+import { groupBy } from './collections';
 import { addDays, daysFrom, type Day } from './days';
 import { dueDay } from './due';
 import { dueBetween } from './dueRanges';
@@ -41,11 +42,13 @@ export interface DayRing extends Ring {
 }
 
 /** The first ring of each of the last seven days, ending with today. */
-export const pastWeekRings = (open: readonly Item[], done: readonly Item[], today: Day): DayRing[] =>
-  daysFrom(addDays(today, 1 - WEEK_DAYS), WEEK_DAYS).map((day) => ({
+export function pastWeekRings(open: readonly Item[], done: readonly Item[], today: Day): DayRing[] {
+  const doneByDueDay = groupBy(done, ({ dueAt }) => dueAt && dueDay(dueAt));
+  return daysFrom(addDays(today, 1 - WEEK_DAYS), WEEK_DAYS).map((day) => ({
     day,
-    ...ringsFor(dueBetween(open, day, day), done, day).dueToday,
+    ...ringsFor(dueBetween(open, day, day), doneByDueDay.get(day) ?? [], day).dueToday,
   }));
+}
 
 export interface DaysAhead {
   /** Due on the days off between today and the next working day. */

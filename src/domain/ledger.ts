@@ -1,7 +1,9 @@
+import { countLeading } from './collections';
 import { addDays, type Day, type Instant } from './days';
 import { dueDay, hasTime } from './due';
+import { dueBefore, dueBetween, dueBy } from './dueRanges';
 import type { Direction, Item, Urgency } from './records';
-import { startOfNextWeek, type WorkingWeek } from './workingTime';
+import { lastDayOfThisWeek, type WorkingWeek } from './workingTime';
 
 export const SECTIONS = ['late', 'today', 'thisWeek', 'later', 'noDate'] as const;
 
@@ -13,36 +15,59 @@ const AFTER_EVERY_DAY = 'none';
 
 const compare = <T extends string | number>(a: T, b: T): number => (a < b ? -1 : a > b ? 1 : 0);
 
-/** Due day, timed before untimed, time, urgency, age, id. */
-export function inLedgerOrder(items: Iterable<Item>): Item[] {
-  const keyed = Array.from(items, (item) => ({
-    item,
-    day: item.dueAt ? dueDay(item.dueAt) : AFTER_EVERY_DAY,
-    time: item.dueAt && hasTime(item.dueAt) ? Date.parse(item.dueAt) : Infinity,
-  }));
-  keyed.sort(
-    (a, b) =>
-      compare(a.day, b.day) ||
-      compare(a.time, b.time) ||
-      URGENCY_RANK[a.item.urgency] - URGENCY_RANK[b.item.urgency] ||
-      a.item.createdAt - b.item.createdAt ||
-      compare(a.item.id, b.item.id),
-  );
-  return keyed.map(({ item }) => item);
+interface Placed {
+  item: Item;
+  day: Day;
+  time: Instant;
 }
 
-/** Groups open items, keeping their order. */
+const placed = (item: Item): Placed => ({
+  item,
+  day: item.dueAt ? dueDay(item.dueAt) : AFTER_EVERY_DAY,
+  time: item.dueAt && hasTime(item.dueAt) ? Date.parse(item.dueAt) : Infinity,
+});
+
+/** Due day, timed before untimed, time, urgency, age, id. */
+const comparePlaces = (a: Placed, b: Placed): number =>
+  compare(a.day, b.day) ||
+  compare(a.time, b.time) ||
+  URGENCY_RANK[a.item.urgency] - URGENCY_RANK[b.item.urgency] ||
+  a.item.createdAt - b.item.createdAt ||
+  compare(a.item.id, b.item.id);
+
+export const inLedgerOrder = (items: Iterable<Item>): Item[] =>
+  Array.from(items, placed)
+    .sort(comparePlaces)
+    .map(({ item }) => item);
+
+/** Adds items to a list that is in ledger order, reading the dates of only a few of those already there. */
+export function mergedInLedgerOrder(ordered: readonly Item[], added: readonly Item[]): Item[] {
+  const stretches: Item[][] = [];
+  let start = 0;
+  for (const place of added.map(placed).sort(comparePlaces)) {
+    const end = countLeading(ordered, (item) => comparePlaces(placed(item), place) < 0);
+    stretches.push(ordered.slice(start, end), [place.item]);
+    start = end;
+  }
+  return [...stretches, ordered.slice(start)].flat();
+}
+
+/** `open` is in ledger order, and so is each section. */
 export function groupLedgers(open: readonly Item[], today: Day, week: WorkingWeek): Record<Direction, Ledger> {
-  const tomorrow = addDays(today, 1);
-  const nextWeek = startOfNextWeek(today, week);
-  const sectionOf = (day: Day): Section => {
-    if (day <= today) return day === today ? 'today' : 'late';
-    return day < nextWeek || day === tomorrow ? 'thisWeek' : 'later';
+  const lastDay = lastDayOfThisWeek(today, week);
+  const dated = countLeading(open, ({ dueAt }) => dueAt !== null);
+  const both: Ledger = {
+    late: dueBefore(open, today),
+    today: dueBetween(open, today, today),
+    thisWeek: dueBetween(open, addDays(today, 1), lastDay),
+    later: open.slice(dueBy(open, lastDay).length, dated),
+    noDate: open.slice(dated),
   };
-  const empty = (): Ledger => ({ late: [], today: [], thisWeek: [], later: [], noDate: [] });
-  const ledgers = { i_owe: empty(), owed_to_me: empty() };
-  for (const item of open) ledgers[item.direction][item.dueAt ? sectionOf(dueDay(item.dueAt)) : 'noDate'].push(item);
-  return ledgers;
+  const ledgerOf = (side: Direction): Ledger =>
+    Object.fromEntries(
+      SECTIONS.map((section) => [section, both[section].filter(({ direction }) => direction === side)]),
+    ) as Ledger;
+  return { i_owe: ledgerOf('i_owe'), owed_to_me: ledgerOf('owed_to_me') };
 }
 
 export const isLate = ({ dueAt }: Pick<Item, 'dueAt'>, today: Day): boolean => dueAt !== null && dueDay(dueAt) < today;

@@ -6,6 +6,7 @@ import { DEFAULT_DEVICE_SETTINGS, DEFAULT_SETTINGS } from '@/domain/settings';
 import { createNewsroom } from './newsroom';
 import { fillOutboxes } from './outboxes';
 import { loadThisDevice, saveDeviceSettings } from './thisDevice';
+import { takingTurns } from './turns';
 import type { Core, CorePlatform, CoreState } from './types';
 import { applyEdits, loadWorkingSet } from './workingSet';
 
@@ -43,12 +44,9 @@ export function createCore(platform: CorePlatform): Core {
 
   // A failed start stays failed: nothing may be written over data that could not be read.
   let opening: Promise<Database> | undefined;
-  let lastTurn: Promise<unknown> = Promise.resolve();
-  function inTurn<T>(work: (database: Database) => Promise<T>): Promise<T> {
-    const turn = lastTurn.then(() => (opening ??= open())).then(work);
-    lastTurn = turn.catch(() => undefined);
-    return turn;
-  }
+  const takeTurn = takingTurns();
+  const inTurn = <T>(work: (database: Database) => Promise<T>): Promise<T> =>
+    takeTurn(async () => work(await (opening ??= open())));
 
   return {
     ...newsroom,

@@ -1,10 +1,11 @@
 import type { Db } from '@/data/database';
 import { findDoneSince, findOpenItems } from '@/data/items';
 import { selectRecords } from '@/data/records';
+import { byId } from '@/domain/collections';
 import { addDays, startOfDay, type Day } from '@/domain/days';
 import { dueDay } from '@/domain/due';
-import { inLedgerOrder } from '@/domain/ledger';
-import { editsOf, type Edit, type RecordKind, type Records } from '@/domain/recordKinds';
+import { inLedgerOrder, mergedInLedgerOrder } from '@/domain/ledger';
+import { editsOf, type Edit } from '@/domain/recordKinds';
 import type { Item } from '@/domain/records';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import type { WorkingSet } from './types';
@@ -19,38 +20,44 @@ export async function loadWorkingSet(db: Db, today: Day): Promise<WorkingSet> {
   return {
     open: inLedgerOrder(open),
     done,
-    people: new Map(people.map((person) => [person.id, person])),
+    people: byId(people),
     settings: { ...DEFAULT_SETTINGS, ...Object.fromEntries(settings.map(({ id, value }) => [id, value])) },
   };
 }
 
-function edited<K extends RecordKind>(records: Iterable<Records[K]>, edits: Edit<K>[]): Map<string, Records[K]> {
-  const byId = new Map(Array.from(records, (record) => [record.id as string, record]));
+function withItemEdits({ open, done }: WorkingSet, edits: Edit<'item'>[], today: Day): Partial<WorkingSet> {
+  const latest = byId(edits);
+  const untouched = (items: readonly Item[]): Item[] => items.filter(({ id }) => !latest.has(id));
+  const saved = [...latest.values()].flatMap(({ after }) => after ?? []);
+  const firstDay = firstRecentDay(today);
+  const firstInstant = startOfDay(firstDay);
+  const isRecent = ({ completedAt, dueAt }: Item): boolean =>
+    (completedAt ?? 0) >= firstInstant || (dueAt !== null && dueDay(dueAt) >= firstDay);
+  return {
+    open: mergedInLedgerOrder(
+      untouched(open),
+      saved.filter(({ status }) => status === 'open'),
+    ),
+    done: [...untouched(done), ...saved.filter((item) => item.status === 'done' && isRecent(item))],
+  };
+}
+
+function withPersonEdits(current: WorkingSet, edits: Edit<'person'>[]): Partial<WorkingSet> {
+  const people = new Map(current.people);
   for (const { id, after } of edits) {
-    if (after) byId.set(id, after);
-    else byId.delete(id);
+    if (after) people.set(id, after);
+    else people.delete(id);
   }
-  return byId;
+  return { people };
 }
 
 /** Gives only the parts that changed, so that screens showing the others are not drawn again. */
 export function applyEdits(current: WorkingSet, edits: readonly Edit[], today: Day): Partial<WorkingSet> {
-  const changed: Partial<WorkingSet> = {};
-
-  const itemEdits = editsOf('item', edits);
-  if (itemEdits.length) {
-    const items = [...edited([...current.open, ...current.done], itemEdits).values()];
-    const firstDay = firstRecentDay(today);
-    const firstInstant = startOfDay(firstDay);
-    const isRecent = ({ completedAt, dueAt }: Item): boolean =>
-      (completedAt ?? 0) >= firstInstant || (dueAt !== null && dueDay(dueAt) >= firstDay);
-    changed.open = inLedgerOrder(items.filter(({ status }) => status === 'open'));
-    changed.done = items.filter((item) => item.status === 'done' && isRecent(item));
-  }
-
-  const personEdits = editsOf('person', edits);
-  if (personEdits.length) changed.people = edited(current.people.values(), personEdits);
-
+  const [itemEdits, personEdits] = [editsOf('item', edits), editsOf('person', edits)];
+  const changed: Partial<WorkingSet> = {
+    ...(itemEdits.length > 0 && withItemEdits(current, itemEdits, today)),
+    ...(personEdits.length > 0 && withPersonEdits(current, personEdits)),
+  };
   for (const { id, after } of editsOf('setting', edits)) {
     const value = after ? after.value : DEFAULT_SETTINGS[id as keyof typeof DEFAULT_SETTINGS];
     changed.settings = { ...(changed.settings ?? current.settings), [id]: value };

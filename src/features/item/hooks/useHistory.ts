@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import type { Item } from '@/domain/records';
 import { queryClient } from '@/hooks/useStored';
 import { core } from '@/services/core/live';
@@ -21,6 +21,7 @@ export function useHistory(filter: HistoryFilter): History {
       queryFn: ({ pageParam }) => readHistoryPage(core, filter, pageParam),
       initialPageParam: undefined as Item | undefined,
       getNextPageParam: (page) => page[HISTORY_PAGE_SIZE - 1],
+      placeholderData: keepPreviousData,
       subscribed: useIsFocused(),
     },
     queryClient,
