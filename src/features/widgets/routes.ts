@@ -21,6 +21,6 @@ if (__DEV__) {
   widgetRoutes.push({
     name: 'WidgetGallery',
     path: 'widget-gallery',
-    screen: lazyView(() => import('./gallery/GalleryScreen').then((m) => m.GalleryScreen)),
+    screen: lazyView(() => import('./screens/GalleryScreen').then((m) => m.GalleryScreen)),
   });
 }

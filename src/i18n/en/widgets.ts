@@ -31,7 +31,8 @@ export const widgets = {
   },
   settings: {
     title: 'Widgets',
-    intro: 'See what is next, and mark it done, without opening the app.',
+    intro:
+      'See what is next, and mark it done, without opening the app. These show your own promises, and their buttons work.',
     hide: 'Hide titles and names',
     hideDetail: 'Widgets show only counts, ledgers and dates.',
     howTo: 'Add a widget',
@@ -48,7 +49,7 @@ export const widgets = {
     steps: { home: 'Home Screen', lock: 'Lock Screen', ledger: 'Show one ledger' },
     add: 'Add to the home screen',
     cannotAdd: 'This home screen does not let apps add widgets. Follow the steps above.',
-    phoneOnly: 'Widgets are part of the iPhone and Android apps. A browser has none.',
+    phoneOnly: 'Only the iPhone and Android apps can put widgets on a home screen.',
   },
   choice: { title: 'What should this widget show?', both: 'Both ledgers' },
 };

@@ -17,6 +17,8 @@ import { attempt } from '@/hooks/useAttempt';
 import { useDeviceSettings } from '@/hooks/useSettings';
 import { widgetHost } from '@/platform/widgets/adapter';
 import type { WidgetHost } from '@/platform/widgets/types';
+import { HomeScreenPreview } from '../components/HomeScreenPreview';
+import { useLiveWidgets } from '../hooks/useLiveWidgets';
 
 const STEPS = [
   ['home', LayoutGrid],
@@ -50,16 +52,18 @@ export function WidgetsScreen(): ReactElement {
   const { t } = useWords();
   const navigation = useNavigation();
   const [{ hideInWidgets }, change] = useDeviceSettings();
+  const widgets = useLiveWidgets();
   return (
     <Screen title={t('widgets.settings.title')}>
       <Text tone="muted">{t('widgets.settings.intro')}</Text>
+      <HomeScreenPreview widgets={widgets} />
       <RowGroup>
         <SwitchRow
           glyph={EyeOff}
           title={t('widgets.settings.hide')}
           hint={t('widgets.settings.hideDetail')}
           on={hideInWidgets}
-          onChange={(on) => void change({ hideInWidgets: on })}
+          onChange={(on) => void change({ hideInWidgets: on }).then(widgets.refresh)}
         />
         {__DEV__ && <Row title="Widget gallery" onPress={() => navigation.navigate('WidgetGallery')} />}
       </RowGroup>

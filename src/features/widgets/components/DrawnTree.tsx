@@ -72,7 +72,7 @@ export function DrawnTree({ node, onClick }: Props): ReactElement {
   if (text !== undefined) {
     const font = { fontSize, fontFamily, color, textAlign, lineHeight: fontSize * FONT_BOX };
     return (
-      <Text numberOfLines={maxLines} style={[box, font]}>
+      <Text allowFontScaling={false} numberOfLines={maxLines} style={[box, font]}>
         {text.replace(/^ | $/g, '\u00a0')}
       </Text>
     );
