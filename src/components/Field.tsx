@@ -17,7 +17,8 @@ export interface InputProps extends TextInputProps {
 export function BareInput({ label, variant = 'body', style, ...props }: InputProps): ReactElement {
   const colors = useColors();
   const { rightToLeft } = useWords();
-  const direction = directionOf(props.value) ?? (rightToLeft ? 'rtl' : 'ltr');
+  // A phone number has no letter to give it a direction, and right to left its groups would swap places.
+  const direction = directionOf(props.value) ?? (rightToLeft && props.inputMode !== 'tel' ? 'rtl' : 'ltr');
   return (
     <TextInput
       placeholderTextColor={colors.muted}

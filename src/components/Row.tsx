@@ -22,6 +22,8 @@ interface Props {
   value?: string;
   /** A control or tag of its own at the end, outside the row's pressable part. */
   trailing?: ReactNode;
+  /** It is small enough to stay at the end beside large text. */
+  slimTrailing?: boolean;
   onPress?: () => void;
 }
 
@@ -52,11 +54,11 @@ function RowContent({ title, typed, hint, tone, glyph, leading, value }: Props):
 }
 
 export function Row(props: Props): ReactElement {
-  const { title, hint, value, trailing, onPress } = props;
+  const { title, hint, value, trailing, slimTrailing, onPress } = props;
   const { t } = useWords();
-  const largeText = useLargeText();
+  const stacked = useLargeText() && !slimTrailing;
   return (
-    <View style={!largeText && styles.line}>
+    <View style={!stacked && styles.line}>
       {onPress ? (
         <Touchable
           label={[title, value, hint].filter(Boolean).join(t('common.comma'))}
@@ -71,7 +73,7 @@ export function Row(props: Props): ReactElement {
           <RowContent {...props} />
         </View>
       )}
-      {!!trailing && <View style={largeText ? styles.below : styles.trailing}>{trailing}</View>}
+      {!!trailing && <View style={stacked ? styles.below : styles.trailing}>{trailing}</View>}
     </View>
   );
 }

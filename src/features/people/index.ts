@@ -1,6 +1,5 @@
 import { lazyView } from '@/components/lazyView';
 
-export { ContactRow } from './components/ContactRow';
 export { peopleRoutes } from './routes';
 
 export const PeopleScreen = lazyView(() => import('./views').then((m) => m.PeopleScreen));

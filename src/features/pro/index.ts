@@ -2,7 +2,7 @@ import { lazyView } from '@/components/lazyView';
 
 export { ProGate } from './components/ProGate';
 export { ProLock } from './components/ProLock';
-export { Unread } from './components/Unread';
+export { UnreadScreen } from './components/UnreadScreen';
 export { usePro } from './hooks/usePro';
 export { proRoutes } from './routes';
 

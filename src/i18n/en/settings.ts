@@ -20,7 +20,7 @@ export const settings = {
     title: 'Privacy',
     local: 'Your promises, people and notes are kept on this device. They can leave it only in these ways:',
     sync: 'Sync, once you turn it on, copies them to the storage you chose.',
-    ai: 'Cloud AI, once you set it up, sends the text you ask about to your provider.',
+    ai: 'Cloud AI, once you set it up, sends your provider a draft to rewrite, or your question with a list of your open promises. It asks first.',
     connections: 'The Telegram bot, webhooks and Apple Reminders carry promise details once you turn them on.',
     sharing: 'Backups, exports and follow-up messages go where you send them.',
     system: 'Your device’s own backup, dictation and app store follow its settings.',

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWords } from '@/components/Appearance';
-import { ProGate, Unread } from '@/features/pro';
+import { ProGate, UnreadScreen } from '@/features/pro';
 import { useStored } from '@/hooks/useStored';
 import { cloudAi } from '@/services/ai/live';
 import { AiFormView } from '../components/AiFormView';
@@ -11,7 +11,7 @@ export function AiScreen(): ReactElement {
   const setup = useStored(AI_SETUP_KEY, cloudAi.readSetup);
   // Held outside the gate, so that the lock shutting while the user fetches a key loses nothing.
   const model = useAiForm(setup.data ?? null);
-  if (setup.data === undefined) return <Unread title={title} query={setup} />;
+  if (setup.data === undefined) return <UnreadScreen title={title} query={setup} />;
   return (
     <ProGate title={title} holdsData={model.isSetUp}>
       <AiFormView model={model} />

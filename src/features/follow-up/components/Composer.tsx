@@ -8,14 +8,15 @@ import { Card, RowGroup } from '@/components/Card';
 import { Chip, Chips } from '@/components/Chip';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { BareInput } from '@/components/Field';
+import { Screen } from '@/components/Screen';
 import { Segmented } from '@/components/Segmented';
 import { DRAFT_TONES } from '@/domain/followUps';
 import { LIMITS } from '@/domain/limits';
 import { LANGUAGES, type Item } from '@/domain/records';
 import { RewriteButton } from '@/features/ai';
-import { ContactRow } from '@/features/people';
 import { useCore } from '@/hooks/useCore';
 import { useDraft } from '../hooks/useDraft';
+import { RecipientRow } from './RecipientRow';
 import { SendButtons } from './SendButtons';
 
 export function Composer({ item }: { item: Item }): ReactElement {
@@ -24,11 +25,15 @@ export function Composer({ item }: { item: Item }): ReactElement {
   const draft = useDraft(item, person?.name);
   const { tone, language, message } = draft;
   return (
-    <>
+    <Screen
+      kind="form"
+      title={t('followUp.title')}
+      footer={<SendButtons message={message} person={person} onSent={draft.markSent} />}
+    >
       {item.status !== 'open' && <Banner glyph={CircleCheck} message={t('followUp.closed')} />}
       {person && (
         <RowGroup>
-          <ContactRow person={person} />
+          <RecipientRow person={person} />
         </RowGroup>
       )}
       <Segmented
@@ -59,10 +64,9 @@ export function Composer({ item }: { item: Item }): ReactElement {
           </Chips>
         )}
       </Card>
-      <SendButtons message={message} person={person} onSent={draft.markSent} />
       <DiscardGuard unsaved={draft.unsent} />
-    </>
+    </Screen>
   );
 }
 
-const styles = StyleSheet.create({ message: { minHeight: 216, textAlignVertical: 'top' } });
+const styles = StyleSheet.create({ message: { minHeight: 144, textAlignVertical: 'top' } });

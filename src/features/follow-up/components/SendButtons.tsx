@@ -6,7 +6,7 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLargeText, useWords } from '@/components/Appearance';
+import { useWords } from '@/components/Appearance';
 import { Button } from '@/components/Button';
 import { RowGroup } from '@/components/Card';
 import { showNotice } from '@/components/notices';
@@ -20,6 +20,7 @@ import { useCore } from '@/hooks/useCore';
 import { phoneText } from '@/i18n/wording/people';
 import { messaging } from '@/platform/messaging/adapter';
 import { space } from '@/theme/metrics';
+import { SendTile } from './SendTile';
 
 const CHATS = [
   ['whatsApp', MessageCircle],
@@ -61,21 +62,25 @@ export function SendButtons({ message, person, onSent }: Props): ReactElement {
     navigation.navigate('EditPerson', { id });
   };
 
-  const button = { disabled: !message.body.trim(), style: useLargeText() ? styles.whole : styles.half };
+  const disabled = !message.body.trim();
   return (
     <View style={styles.buttons}>
-      <Button {...button} label={t('followUp.chatApp')} glyph={MessageCircle} onPress={() => setChoosingChat(true)} />
-      <Button {...button} look="soft" label={t('followUp.channels.mail')} glyph={Mail} onPress={() => send('mail')} />
-      <Button
-        {...button}
-        look="soft"
+      <SendTile
+        filled
+        disabled={disabled}
+        label={t('followUp.chatApp')}
+        glyph={MessageCircle}
+        onPress={() => setChoosingChat(true)}
+      />
+      <SendTile disabled={disabled} label={t('followUp.channels.mail')} glyph={Mail} onPress={() => send('mail')} />
+      <SendTile
+        disabled={disabled}
         label={t('followUp.copy')}
         glyph={Copy}
         onPress={() => handOver(copy, t('followUp.copyFailed'))}
       />
-      <Button
-        {...button}
-        look="soft"
+      <SendTile
+        disabled={disabled}
         label={t('followUp.share')}
         glyph={Share}
         onPress={() => handOver(share, t('followUp.shareFailed'))}
@@ -108,8 +113,4 @@ export function SendButtons({ message, person, onSent }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  half: { flexGrow: 1, flexBasis: '40%' },
-  whole: { flexBasis: '100%' },
-});
+const styles = StyleSheet.create({ buttons: { flexDirection: 'row', gap: space.sm } });

@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useWords } from '@/components/Appearance';
-import { Blank, ReadFailure, Waiting } from '@/components/Placeholders';
+import { Blank, Unread } from '@/components/Placeholders';
 import { useParams } from '@/components/routes';
 import { Screen } from '@/components/Screen';
 import { useStored } from '@/hooks/useStored';
@@ -12,11 +12,12 @@ import { Composer } from '../components/Composer';
 export function FollowUpScreen(): ReactElement {
   const { t } = useWords();
   const { id } = useParams<'FollowUp'>();
-  const { data, isError, refetch } = useStored(['follow-up', id], () => readItems(core, [id]));
+  const query = useStored(['follow-up', id], () => readItems(core, [id]));
+  const item = query.data?.[0];
+  if (item) return <Composer key={id} item={item} />;
   return (
     <Screen kind="form" title={t('followUp.title')}>
-      {!data && (isError ? <ReadFailure onRetry={refetch} /> : <Waiting />)}
-      {data && (data[0] ? <Composer key={id} item={data[0]} /> : <Blank glyph={Trash} title={t('followUp.gone')} />)}
+      {query.data ? <Blank glyph={Trash} title={t('followUp.gone')} /> : <Unread query={query} />}
     </Screen>
   );
 }

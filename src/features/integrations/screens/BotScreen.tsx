@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useWords } from '@/components/Appearance';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { ProGate, Unread } from '@/features/pro';
+import { ProGate, UnreadScreen } from '@/features/pro';
 import { BotTokenForm } from '../components/BotTokenForm';
 import { LinkedBot } from '../components/LinkedBot';
 import { useBotToken } from '../hooks/useBotToken';
@@ -13,7 +13,7 @@ export function BotScreen(): ReactElement {
   const title = t('integrations.bot.title');
   const report = useIntegrationReport('bot', ({ bot }) => bot.read());
   const token = useBotToken();
-  if (report.data === undefined) return <Unread title={title} query={report} />;
+  if (report.data === undefined) return <UnreadScreen title={title} query={report} />;
 
   return (
     <ProGate title={title} holdsData={report.data !== null}>

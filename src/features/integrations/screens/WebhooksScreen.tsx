@@ -6,7 +6,7 @@ import { RowGroup } from '@/components/Card';
 import { Blank } from '@/components/Placeholders';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
-import { ProGate, Unread } from '@/features/pro';
+import { ProGate, UnreadScreen } from '@/features/pro';
 import { statusText } from '@/i18n/wording/deliveries';
 import { Backlog } from '../components/Backlog';
 import { WebhookSheet } from '../components/WebhookSheet';
@@ -22,7 +22,7 @@ export function WebhooksScreen(): ReactElement {
   const title = t('integrations.webhooks.title');
   const report = useIntegrationReport('webhooks', ({ webhooks }) => webhooks.list());
   const editor = useWebhookEditor(report.data ?? []);
-  if (!report.data) return <Unread title={title} query={report} />;
+  if (!report.data) return <UnreadScreen title={title} query={report} />;
 
   return (
     <ProGate title={title} holdsData={report.data.length > 0}>

@@ -11,6 +11,7 @@ import { Icon } from '@/components/Icon';
 import { RoundButton } from '@/components/RoundButton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { FONTS } from '@/theme/fonts';
 import { radius, space } from '@/theme/metrics';
 import type { EditorModel } from '../hooks/useNoteEditor';
 import { GoToPageSheet } from './GoToPageSheet';
@@ -59,7 +60,7 @@ export function EditorTools(model: EditorModel & { canAddPage: boolean }): React
           onPress={() => setAskingPage(true)}
           style={styles.number}
         >
-          <Text variant="label" centered>{`${digits(page + 1)} / ${digits(pageCount)}`}</Text>
+          <Text variant="tab" centered style={styles.figures}>{`${digits(page + 1)} / ${digits(pageCount)}`}</Text>
         </Touchable>
         {onLastPage && model.canAddPage ? (
           <RoundButton label={t('notes.addPage')} glyph={FilePlus} onPress={model.addPage} />
@@ -79,9 +80,10 @@ export function EditorTools(model: EditorModel & { canAddPage: boolean }): React
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.sm },
-  group: { flexDirection: 'row', gap: space.sm },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: space.sm },
+  group: { flexDirection: 'row', gap: space.xs },
   pages: { flexDirection: 'row' },
   tool: { alignItems: 'center', borderRadius: radius.pill },
-  number: { paddingHorizontal: space.sm },
+  number: { paddingHorizontal: space.xs },
+  figures: { fontFamily: FONTS.strong },
 });

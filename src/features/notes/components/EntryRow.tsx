@@ -3,9 +3,8 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Folder from 'lucide-react-native/icons/folder';
 import Notebook from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useColors, useLargeText, useWords } from '@/components/Appearance';
-import { Icon } from '@/components/Icon';
+import { useWords } from '@/components/Appearance';
+import { IconTile } from '@/components/IconTile';
 import { RoundButton } from '@/components/RoundButton';
 import { Row } from '@/components/Row';
 import { dayOf } from '@/domain/days';
@@ -13,7 +12,6 @@ import { useCore } from '@/hooks/useCore';
 import { isOtherYear } from '@/i18n/wording/dates';
 import { separator } from '@/i18n/wording/punctuation';
 import type { Words } from '@/i18n/words';
-import { radius, space } from '@/theme/metrics';
 import type { Entry } from '../entries';
 
 const LOOKS = {
@@ -44,21 +42,15 @@ interface Props {
 
 export function EntryRow({ entry, onOpen, onMore }: Props): ReactElement {
   const words = useWords();
-  const colors = useColors();
   const today = useCore((state) => state.today);
-  const { glyph, hue } = LOOKS[entry.kind === 'folder' ? 'folder' : entry.note.kind];
-  const tile = (
-    <View style={[styles.tile, { backgroundColor: colors[`${hue}Soft`] }]}>
-      <Icon glyph={glyph} tone={hue} />
-    </View>
-  );
   return (
     <Row
       title={entry.name}
       typed
       hint={detailsOf(words, entry, today).join(separator(words))}
-      leading={useLargeText() ? undefined : tile}
+      leading={<IconTile {...LOOKS[entry.kind === 'folder' ? 'folder' : entry.note.kind]} />}
       onPress={() => onOpen(entry)}
+      slimTrailing
       trailing={
         <RoundButton
           bare
@@ -70,5 +62,3 @@ export function EntryRow({ entry, onOpen, onMore }: Props): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({ tile: { padding: space.md, borderRadius: radius.field } });

@@ -1,16 +1,15 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import FolderX from 'lucide-react-native/icons/folder-x';
 import Lock from 'lucide-react-native/icons/lock';
 import Notebook from 'lucide-react-native/icons/notebook-pen';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AddButton } from '@/components/AddButton';
 import { useWords } from '@/components/Appearance';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { ListCell } from '@/components/Card';
-import { Blank, ReadFailure, Waiting } from '@/components/Placeholders';
+import { GroupedList } from '@/components/GroupedList';
+import { Blank, Unread } from '@/components/Placeholders';
 import { Screen } from '@/components/Screen';
 import { usePro } from '@/features/pro';
 import { useStored } from '@/hooks/useStored';
@@ -27,7 +26,8 @@ export function FolderView({ folderId }: { folderId: string | null }): ReactElem
   const { t } = useWords();
   const navigation = useNavigation();
   const { unlocked, requirePro } = usePro();
-  const { data: tree, isError, refetch } = useStored(['noteTree'], () => readTree(core));
+  const query = useStored(['noteTree'], () => readTree(core));
+  const tree = query.isError ? undefined : query.data;
   const [adding, setAdding] = useState(false);
   const [chosenId, setChosenId] = useState<string | null>(null);
 
@@ -50,8 +50,7 @@ export function FolderView({ folderId }: { folderId: string | null }): ReactElem
   );
 
   function placeholder(): ReactElement {
-    if (isError) return <ReadFailure onRetry={() => void refetch()} />;
-    if (!tree) return <Waiting />;
+    if (!tree) return <Unread query={query} />;
     if (!branch) return <Blank glyph={FolderX} title={t('notes.folderGone')} hint={t('notes.goneHint')} />;
     return (
       <Blank glyph={Notebook} title={t(folderId === null ? 'notes.none' : 'notes.noneHere')} hint={t('notes.noneHint')}>
@@ -68,22 +67,12 @@ export function FolderView({ folderId }: { folderId: string | null }): ReactElem
       scrolls={false}
       floating={branch && <AddButton label={t('notes.add')} onPress={add} />}
     >
-      {entries.length > 0 && !isError ? (
-        <FlashList
-          data={entries}
-          keyExtractor={({ id }) => id}
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={styles.list}
-          ListHeaderComponent={readOnly || null}
-          renderItem={({ item, index }) => (
-            <ListCell first={index === 0} last={index === entries.length - 1}>
-              <EntryRow entry={item} onOpen={open} onMore={({ id }) => setChosenId(id)} />
-            </ListCell>
-          )}
-        />
-      ) : (
-        <ScrollView contentContainerStyle={styles.list}>{placeholder()}</ScrollView>
-      )}
+      <GroupedList
+        groups={[{ rows: entries }]}
+        header={entries.length ? readOnly : placeholder()}
+        footer={<View style={styles.clearance} />}
+        renderRow={(entry) => <EntryRow entry={entry} onOpen={open} onMore={({ id }) => setChosenId(id)} />}
+      />
       {adding && (
         <AddSheet
           folderId={folderId}
@@ -99,6 +88,6 @@ export function FolderView({ folderId }: { folderId: string | null }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: space.lg, paddingBottom: ADD_BUTTON_CLEARANCE },
+  clearance: { height: ADD_BUTTON_CLEARANCE },
   banner: { paddingBottom: space.md },
 });

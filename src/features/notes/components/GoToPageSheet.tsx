@@ -1,36 +1,27 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWords } from '@/components/Appearance';
-import { Button } from '@/components/Button';
-import { Field } from '@/components/Field';
-import { Sheet } from '@/components/Sheet';
+import { FieldSheet } from '@/components/FieldSheet';
 import { toWesternDigits } from '@/domain/text';
 import type { EditorModel } from '../hooks/useNoteEditor';
 
-export function GoToPageSheet({
-  pageCount,
-  turnTo,
-  onClose,
-}: Pick<EditorModel, 'pageCount' | 'turnTo'> & { onClose: () => void }): ReactElement {
+interface Props extends Pick<EditorModel, 'pageCount' | 'turnTo'> {
+  onClose: () => void;
+}
+
+const pageIn = (typed: string): number => Number(toWesternDigits(typed)) - 1;
+
+export function GoToPageSheet({ pageCount, turnTo, onClose }: Props): ReactElement {
   const { t } = useWords();
-  const [typed, setTyped] = useState('');
-  const [refused, setRefused] = useState(false);
-  function go(): void {
-    const number = Number(toWesternDigits(typed));
-    if (!Number.isInteger(number) || number < 1 || number > pageCount) return setRefused(true);
-    turnTo(number - 1);
-    onClose();
-  }
+  const exists = (page: number): boolean => Number.isInteger(page) && page >= 0 && page < pageCount;
   return (
-    <Sheet title={t('notes.goToPage')} onClose={onClose} footer={<Button label={t('notes.go')} onPress={go} />}>
-      <Field
-        label={t('notes.pageNumber')}
-        value={typed}
-        onChangeText={setTyped}
-        onSubmitEditing={go}
-        inputMode="numeric"
-        autoFocus
-        error={refused ? t('notes.pageRange', { first: 1, last: pageCount }) : null}
-      />
-    </Sheet>
+    <FieldSheet
+      title={t('notes.goToPage')}
+      label={t('notes.pageNumber')}
+      submitLabel={t('notes.go')}
+      inputMode="numeric"
+      refuse={(typed) => (exists(pageIn(typed)) ? null : t('notes.pageRange', { first: 1, last: pageCount }))}
+      onSubmit={(typed) => turnTo(pageIn(typed))}
+      onClose={onClose}
+    />
   );
 }

@@ -9,6 +9,7 @@ import { Row, SwitchRow } from '@/components/Row';
 import { TimeRow } from '@/components/TimeRow';
 import { useSettings } from '@/hooks/useSettings';
 import { useNudger, usePlan } from '../hooks/usePlan';
+import { Aside } from './Aside';
 
 export function TimingSettings(): ReactElement {
   const { t } = useWords();
@@ -19,11 +20,11 @@ export function TimingSettings(): ReactElement {
   return (
     <>
       <SectionTitle>{t('nudges.settings.timing')}</SectionTitle>
+      <Aside>{t('nudges.calendarOffer')}</Aside>
       <RowGroup>
         <Row
           glyph={CalendarClock}
           title={t('nudges.settings.calendar')}
-          hint={t('nudges.calendarOffer')}
           value={calendar && t(`nudges.settings.calendarState.${calendar}`)}
           onPress={calendar && calendar !== 'unavailable' ? () => ask((nudger) => nudger.allowCalendar()) : undefined}
         />

@@ -1,13 +1,13 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLargeText, useWords } from '@/components/Appearance';
 import { Avatar } from '@/components/Avatar';
-import { Span, Text } from '@/components/Text';
+import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { Balance } from '@/domain/personRecord';
 import { DIRECTIONS, type Person } from '@/domain/records';
 import { percentText } from '@/i18n/wording/people';
-import { DIRECTION_HUE } from '@/theme/colors';
+import { DIRECTION_HUE, type Tone } from '@/theme/colors';
 import { space } from '@/theme/metrics';
 import { usePersonRecord } from '../hooks/usePersonRecord';
 
@@ -29,10 +29,11 @@ export function PersonRow({ person, balance, onPress }: Props): ReactElement {
     : percent === null
       ? t('people.noRecord')
       : `${t('people.onTime')} ${rate}`;
-  const counts = DIRECTIONS.map((ledger) => ({
+  const counts: { text: string; tone: Tone }[] = DIRECTIONS.map((ledger) => ({
     text: t(`people.balance.${ledger}`, { open: balance[ledger] }),
-    tone: balance[ledger] ? DIRECTION_HUE[ledger] : undefined,
+    tone: balance[ledger] ? DIRECTION_HUE[ledger] : 'muted',
   }));
+  if (balance.late) counts.push({ text: t('widgets.lateCount', { count: balance.late }), tone: 'late' });
 
   return (
     <Touchable
@@ -45,17 +46,18 @@ export function PersonRow({ person, balance, onPress }: Props): ReactElement {
         <Text variant="strong" typed>
           {person.name}
         </Text>
-        <Text variant="caption" tone="muted">
+        <View style={styles.counts}>
           {counts.map(({ text, tone }, index) => (
-            <Fragment key={index}>
-              {index > 0 && t('common.comma')}
-              <Span tone={tone}>{text}</Span>
-            </Fragment>
+            <Text key={index} variant="caption" tone={tone}>
+              {text}
+            </Text>
           ))}
-        </Text>
+        </View>
       </View>
       <View style={stacked ? styles.across : styles.rate}>
-        <Text variant="strong">{rate}</Text>
+        <Text variant="strong" tone={percent === null ? 'muted' : 'text'}>
+          {rate}
+        </Text>
         <Text variant="caption" tone="muted">
           {t('people.onTime')}
         </Text>
@@ -68,5 +70,6 @@ const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingVertical: space.md },
   across: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: space.md },
   fill: { flex: 1 },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
   rate: { alignItems: 'flex-end' },
 });

@@ -1,22 +1,23 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Divider } from 'react-native-paper';
-import { useWords } from '@/components/Appearance';
+import { StyleSheet, View } from 'react-native';
+import { useLargeText, useWords } from '@/components/Appearance';
 import { Card } from '@/components/Card';
 import { Figures } from '@/components/Figures';
-import { ReadFailure, Waiting } from '@/components/Placeholders';
-import { Text } from '@/components/Text';
+import { Unread } from '@/components/Placeholders';
 import type { Balance } from '@/domain/personRecord';
 import { DIRECTIONS } from '@/domain/records';
 import { percentText } from '@/i18n/wording/people';
-import { DIRECTION_HUE } from '@/theme/colors';
+import { space } from '@/theme/metrics';
 import { usePersonRecord } from '../hooks/usePersonRecord';
+import { LedgerTile } from './LedgerTile';
 
 export function RecordCard({ personId, balance }: { personId: string; balance: Balance }): ReactElement {
   const words = useWords();
   const { t, digits } = words;
-  const { data: record, isError, refetch } = usePersonRecord(personId);
-  if (!record) return isError ? <ReadFailure onRetry={refetch} /> : <Waiting />;
+  const stacked = useLargeText();
+  const query = usePersonRecord(personId);
+  const record = query.data;
+  if (!record) return <Unread query={query} />;
   return (
     <Card>
       <Figures
@@ -26,21 +27,13 @@ export function RecordCard({ personId, balance }: { personId: string; balance: B
           { label: t('people.stillLate'), value: digits(balance.late), tone: balance.late ? 'late' : 'text' },
         ]}
       />
-      <Divider />
-      {DIRECTIONS.map((ledger) => (
-        <View key={ledger} accessible>
-          <Text variant="label" tone={DIRECTION_HUE[ledger]}>
-            {t(`item.direction.${ledger}`)}
-          </Text>
-          <Text variant="caption" tone="muted">
-            {t('people.inLedger', {
-              open: balance[ledger],
-              closed: record[ledger].closed,
-              rate: percentText(words, record[ledger].onTimePercent),
-            })}
-          </Text>
-        </View>
-      ))}
+      <View style={[styles.tiles, !stacked && styles.across]}>
+        {DIRECTIONS.map((ledger) => (
+          <LedgerTile key={ledger} ledger={ledger} open={balance[ledger]} record={record[ledger]} />
+        ))}
+      </View>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ tiles: { gap: space.sm }, across: { flexDirection: 'row' } });

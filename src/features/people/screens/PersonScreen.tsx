@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useWords } from '@/components/Appearance';
-import { RowGroup } from '@/components/Card';
 import { GroupedList } from '@/components/GroupedList';
 import { ReadFailure } from '@/components/Placeholders';
 import { Screen } from '@/components/Screen';
@@ -8,7 +7,7 @@ import { balancesByPerson, NO_BALANCE } from '@/domain/personRecord';
 import type { Person } from '@/domain/records';
 import { ItemRow, useHistory } from '@/features/item';
 import { useCore } from '@/hooks/useCore';
-import { ContactRow } from '../components/ContactRow';
+import { ContactDetails } from '../components/ContactDetails';
 import { PersonActions } from '../components/PersonActions';
 import { RecordCard } from '../components/RecordCard';
 import { WithPerson } from '../components/WithPerson';
@@ -25,9 +24,7 @@ function PersonDetail({ person }: { person: Person }): ReactElement {
         header={
           <>
             <RecordCard personId={person.id} balance={balance} />
-            <RowGroup>
-              <ContactRow person={person} />
-            </RowGroup>
+            <ContactDetails person={person} />
             <PersonActions person={person} />
           </>
         }

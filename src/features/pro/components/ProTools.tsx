@@ -6,22 +6,28 @@ import ScanText from 'lucide-react-native/icons/scan-text';
 import type { ReactElement } from 'react';
 import { useWords } from '@/components/Appearance';
 import { RowGroup } from '@/components/Card';
+import { IconTile } from '@/components/IconTile';
 import { Row } from '@/components/Row';
 
 const TOOLS = [
-  ['notes', NotebookPen],
-  ['scan', ScanText],
-  ['review', ChartColumn],
-  ['assistant', MessageCircle],
-  ['integrations', Plug],
+  ['notes', NotebookPen, 'accent'],
+  ['scan', ScanText, 'iOwe'],
+  ['review', ChartColumn, 'owedToMe'],
+  ['assistant', MessageCircle, 'warning'],
+  ['integrations', Plug, 'accent'],
 ] as const;
 
 export function ProTools(): ReactElement {
   const { t } = useWords();
   return (
     <RowGroup>
-      {TOOLS.map(([tool, glyph]) => (
-        <Row key={tool} glyph={glyph} title={t(`pro.tools.${tool}`)} hint={t(`pro.tools.${tool}Hint`)} />
+      {TOOLS.map(([tool, glyph, hue]) => (
+        <Row
+          key={tool}
+          leading={<IconTile glyph={glyph} hue={hue} />}
+          title={t(`pro.tools.${tool}`)}
+          hint={t(`pro.tools.${tool}Hint`)}
+        />
       ))}
     </RowGroup>
   );

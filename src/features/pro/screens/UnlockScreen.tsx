@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
+import { useLargeText, useWords } from '@/components/Appearance';
 import { Button } from '@/components/Button';
 import { showNotice } from '@/components/notices';
 import { Screen } from '@/components/Screen';
@@ -17,12 +17,22 @@ export function UnlockScreen({ inPlaceOf }: { inPlaceOf?: string }): ReactElemen
   const { t, quote } = useWords();
   const navigation = useNavigation();
   const { unlocked } = usePro();
+  const forSale = soldHere && !unlocked;
+  const largeText = useLargeText();
   const offer = useStored(['pro-offer'], readOffer);
   const store = useStoreCall(() => {
     if (!inPlaceOf && navigation.isFocused()) navigation.goBack();
     showNotice({ message: t('pro.unlocked') });
   });
 
+  const restore = (
+    <Button
+      look="plain"
+      label={t('pro.restore')}
+      busy={store.running === 'restore'}
+      onPress={() => store.call('restore')}
+    />
+  );
   const choices = (
     <>
       {store.outcome === null && offer.isError ? (
@@ -35,12 +45,7 @@ export function UnlockScreen({ inPlaceOf }: { inPlaceOf?: string }): ReactElemen
         busy={store.running === 'buy'}
         onPress={() => store.call('buy')}
       />
-      <Button
-        look="plain"
-        label={t('pro.restore')}
-        busy={store.running === 'restore'}
-        onPress={() => store.call('restore')}
-      />
+      {!largeText && restore}
     </>
   );
   const standing = (
@@ -53,13 +58,14 @@ export function UnlockScreen({ inPlaceOf }: { inPlaceOf?: string }): ReactElemen
     <Screen
       kind={inPlaceOf ? 'page' : 'form'}
       title={inPlaceOf ?? t('pro.title')}
-      footer={soldHere && !unlocked ? choices : standing}
+      footer={forSale ? choices : standing}
     >
       <Text variant="large">{t(inPlaceOf ? 'pro.partOfPro' : 'pro.pitch')}</Text>
       <ProTools />
       <Text variant="caption" tone="muted">
         {[t('pro.once'), offer.data?.familyShareable && t('pro.family'), t('pro.staysYours')].filter(Boolean).join(' ')}
       </Text>
+      {largeText && forSale && restore}
     </Screen>
   );
 }

@@ -82,7 +82,9 @@ export function HandwriteSheet({ strokes, onStrokes, onText, onClose }: Props): 
       {problem ? (
         <Banner glyph={TriangleAlert} message={t(problem === 'failed' ? 'scan.writingFailed' : 'scan.writingUnread')} />
       ) : (
-        <Text tone="muted">{t('scan.handwriteHint')}</Text>
+        <Text variant="caption" tone="muted">
+          {t('scan.handwriteHint')}
+        </Text>
       )}
       {reader && <TextReader {...reader} />}
     </Sheet>

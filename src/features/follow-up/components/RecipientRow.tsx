@@ -6,12 +6,12 @@ import { Row } from '@/components/Row';
 import type { Person } from '@/domain/records';
 import { phoneText } from '@/i18n/wording/people';
 
-/** A person's phone and email, which a press edits. */
-export function ContactRow({ person: { id, name, phone, email } }: { person: Person }): ReactElement {
+/** Who the message is for. A press edits their details. */
+export function RecipientRow({ person: { id, name, phone, email } }: { person: Person }): ReactElement {
   const { t, quote } = useWords();
   const navigation = useNavigation();
   const largeText = useLargeText();
-  const details = [phoneText(phone), email && quote(email)].filter(Boolean).join('\n');
+  const details = phoneText(phone) || (email && quote(email));
   return (
     <Row
       title={name}

@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import Mail from 'lucide-react-native/icons/mail';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactElement } from 'react';
+import { useWords } from '@/components/Appearance';
+import { RowGroup } from '@/components/Card';
+import { Row } from '@/components/Row';
+import type { Person } from '@/domain/records';
+import { phoneText } from '@/i18n/wording/people';
+
+/** A person's phone and email, which a press edits. */
+export function ContactDetails({ person: { id, phone, email } }: { person: Person }): ReactElement {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  const edit = (): void => navigation.navigate('EditPerson', { id });
+  return (
+    <RowGroup>
+      {phone !== null && <Row glyph={Phone} title={phoneText(phone)} onPress={edit} />}
+      {email !== null && <Row glyph={Mail} title={email} typed onPress={edit} />}
+      {phone === null && email === null && <Row glyph={Phone} title={t('people.addContact')} onPress={edit} />}
+    </RowGroup>
+  );
+}
