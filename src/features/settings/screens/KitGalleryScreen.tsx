@@ -1,16 +1,22 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { useState, type ReactElement } from 'react';
 import { useWords } from '@/components/Appearance';
+import { Avatar } from '@/components/Avatar';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { Card, RowGroup } from '@/components/Card';
-import { Chips, Tag } from '@/components/Chip';
+import { Card, RowGroup, SectionTitle } from '@/components/Card';
+import { Chip, Chips, Tag } from '@/components/Chip';
 import { Field } from '@/components/Field';
 import { showNotice } from '@/components/notices';
+import { Blank } from '@/components/Placeholders';
 import { Row, SwitchRow } from '@/components/Row';
 import { Screen } from '@/components/Screen';
+import { Segmented } from '@/components/Segmented';
+import { ConfirmSheet } from '@/components/Sheet';
+import { Stepper } from '@/components/Stepper';
 import { Text } from '@/components/Text';
-import { HUES } from '@/theme/colors';
+import { DIRECTIONS, type Direction } from '@/domain/records';
+import { DIRECTION_HUE, HUES } from '@/theme/colors';
 import { TEXT_VARIANTS } from '@/theme/textStyles';
 
 const LOOKS = ['filled', 'soft', 'plain'] as const;
@@ -20,6 +26,8 @@ export function KitGalleryScreen(): ReactElement {
   const { t } = useWords();
   const [typed, setTyped] = useState('');
   const [on, setOn] = useState(true);
+  const [direction, setDirection] = useState<Direction>('i_owe');
+  const [asking, setAsking] = useState(false);
   const sample = t('capture.example.i_owe');
   const notify = (): void => showNotice({ message: sample });
   return (
@@ -35,7 +43,19 @@ export function KitGalleryScreen(): ReactElement {
         {HUES.map((hue) => (
           <Tag key={hue} label={hue} hue={hue} />
         ))}
+        <Chip label={t('common.delete')} glyph={Bell} onPress={() => setAsking(true)} />
       </Chips>
+      <Segmented
+        label={t('capture.ledger')}
+        value={direction}
+        onChange={setDirection}
+        options={DIRECTIONS.map((value) => ({ value, label: t(`item.direction.${value}`), hue: DIRECTION_HUE[value] }))}
+      />
+      <Stepper
+        title={t('calendar.today')}
+        previous={{ label: t('calendar.yesterday'), onPress: notify, disabled: true }}
+        next={{ label: t('calendar.tomorrow'), onPress: notify }}
+      />
       {LOOKS.map((look) => (
         <Button key={look} look={look} label={t('common.save')} onPress={notify} />
       ))}
@@ -45,11 +65,22 @@ export function KitGalleryScreen(): ReactElement {
         onChangeText={setTyped}
         error={typed ? null : t('capture.fault.titleMissing')}
       />
+      <SectionTitle>{t('item.section.thisWeek')}</SectionTitle>
       <RowGroup>
+        <Row title={t('capture.newPerson')} hint={sample} leading={<Avatar name={t('capture.newPerson')} />} />
         <Row title={t('capture.due')} glyph={Bell} value={t('calendar.today')} onPress={notify} />
         <SwitchRow title={t('item.urgent')} hint={sample} on={on} onChange={setOn} />
       </RowGroup>
       <Banner glyph={Bell} message={t('capture.past')} />
+      <Blank glyph={Bell} title={t('ledger.noHistory')} hint={t('ledger.noHistoryHint')} />
+      {asking && (
+        <ConfirmSheet
+          title={t('common.discardTitle')}
+          confirmLabel={t('common.discard')}
+          onConfirm={() => setAsking(false)}
+          onClose={() => setAsking(false)}
+        />
+      )}
     </Screen>
   );
 }
