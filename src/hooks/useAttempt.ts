@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { showNotice } from '@/components/notices';
+import { storageTroubleIn } from '@/platform/sqlite/errors';
 import { core } from '@/services/core/live';
 import type { Undo } from '@/services/core/types';
 import { wordsIn } from '@/services/core/words';
@@ -14,7 +15,11 @@ export async function attempt(change: () => Promise<unknown>, failureMessage?: s
     return true;
   } catch (error) {
     console.warn(error);
-    showNotice({ message: failureMessage ?? wordsIn(core.state.getState()).t('common.saveFailed'), failure: true });
+    const { t } = wordsIn(core.state.getState());
+    const trouble = storageTroubleIn(error);
+    const message = trouble === 'full' ? t('recovery.full') : (failureMessage ?? t('common.saveFailed'));
+    // Damage has a notice of its own already, which offers a repair.
+    if (trouble !== 'damaged') showNotice({ message, failure: true });
     return false;
   }
 }

@@ -1,14 +1,13 @@
 import { useFonts } from 'expo-font';
 import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Appearance } from '@/components/Appearance';
-import { StartFailure } from '@/features/settings';
+import { RepairReport, StartFailure, useStart } from '@/features/recovery';
 import { useCore } from '@/hooks/useCore';
 import { applyLanguage } from '@/platform/display/adapter';
-import { core } from '@/services/core/live';
 import { wordsIn } from '@/services/core/words';
 import { FONT_FILES } from '@/theme/fonts';
 import { Navigation } from './Navigation';
@@ -17,8 +16,7 @@ void preventAutoHideAsync();
 
 export function App(): ReactElement | null {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
-  const [started, setStarted] = useState(false);
-  const [failure, setFailure] = useState<{ error: unknown } | null>(null);
+  const { started, failure } = useStart();
   const ready = (started || !!failure) && (fontsLoaded || !!fontError);
   const words = useCore(wordsIn);
   const theme = useCore(({ device }) => device.theme);
@@ -26,17 +24,11 @@ export function App(): ReactElement | null {
   const scheme = theme === 'system' ? systemScheme : theme;
 
   useEffect(() => {
-    core.start().then(
-      () => setStarted(true),
-      (error: unknown) => setFailure({ error }),
-    );
-  }, []);
-  useEffect(() => {
     if (ready) hideSplash();
   }, [ready]);
   useEffect(() => {
-    if (started) applyLanguage(words.language);
-  }, [started, words.language]);
+    if (started || failure) applyLanguage(words.language);
+  }, [started, failure, words.language]);
   useEffect(() => {
     if (started) void import('@/services/startup').then(({ startFollowing }) => startFollowing());
   }, [started]);
@@ -46,7 +38,13 @@ export function App(): ReactElement | null {
     <SafeAreaProvider>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <Appearance words={words} scheme={scheme}>
-        {failure ? <StartFailure error={failure.error} /> : <Navigation />}
+        {failure ? (
+          <StartFailure error={failure.error} />
+        ) : (
+          <RepairReport>
+            <Navigation />
+          </RepairReport>
+        )}
       </Appearance>
     </SafeAreaProvider>
   );

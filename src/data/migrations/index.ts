@@ -1,3 +1,6 @@
+import { StorageError } from '@/platform/sqlite/errors';
+import type { SqlConnection } from '@/platform/sqlite/types';
+import { inTransaction } from '../transactions';
 import { INTEGRATION_TABLES } from './v1/integrations';
 import { LEDGER_TABLES } from './v1/ledger';
 import { NOTE_TABLES } from './v1/notes';
@@ -8,3 +11,16 @@ import { SYNC_TABLES } from './v1/sync';
 export const MIGRATIONS: readonly string[] = [
   LEDGER_TABLES + NUDGE_TABLES + NOTE_TABLES + SYNC_TABLES + INTEGRATION_TABLES,
 ];
+
+/** 0 for a new or empty file. */
+export const versionOf = async (connection: SqlConnection): Promise<number> =>
+  Number((await connection.query('PRAGMA user_version', []))[0]?.[0]);
+
+/** Each step is saved whole, with its version, or not at all. A database from a later release is left untouched. */
+export async function migrate(connection: SqlConnection, migrations = MIGRATIONS): Promise<void> {
+  const version = await versionOf(connection);
+  if (version > migrations.length) throw new StorageError('newer');
+  for (const [step, script] of migrations.slice(version).entries()) {
+    await inTransaction(connection, () => connection.exec(`${script}; PRAGMA user_version = ${version + step + 1}`));
+  }
+}

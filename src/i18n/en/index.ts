@@ -13,6 +13,7 @@ import { nudges } from './nudges';
 import { outside } from './outside';
 import { people } from './people';
 import { pro } from './pro';
+import { recovery } from './recovery';
 import { reminders } from './reminders';
 import { review } from './review';
 import { scan } from './scan';
@@ -37,6 +38,7 @@ export const en = {
   outside,
   people,
   pro,
+  recovery,
   reminders,
   review,
   scan,

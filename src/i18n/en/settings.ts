@@ -25,16 +25,4 @@ export const settings = {
     sharing: 'Backups, exports and follow-up messages go where you send them.',
     system: 'Your device’s own backup, dictation and app store follow its settings.',
   },
-  failure: {
-    elsewhere: { title: 'Already open in another tab', hint: 'Close the other tab, then restart here.' },
-    newer: {
-      title: 'Update the app',
-      hint: 'Your data was saved by a newer version. Update the app to open it. Nothing was changed.',
-    },
-    unreadable: {
-      title: 'Your data could not be read',
-      hint: 'Nothing was changed. Check that there is free storage, then restart.',
-    },
-    restart: 'Restart',
-  },
 };

@@ -1,8 +1,12 @@
+import { File, Paths } from 'expo-file-system';
 import { connect } from './connect';
-import type { SqlConnection } from './types';
+import type { SqliteFiles } from './types';
 
-export async function openSqlite(name: string): Promise<SqlConnection> {
-  const connection = await connect(name);
-  await connection.exec('PRAGMA journal_mode = WAL');
-  return connection;
-}
+export const sqliteFiles: SqliteFiles = {
+  async open(name, firstScript = '') {
+    const connection = await connect(name);
+    await connection.exec(`${firstScript}; PRAGMA journal_mode = WAL`);
+    return connection;
+  },
+  wasRestored: (name) => new File(Paths.document, 'SQLite', name).exists,
+};

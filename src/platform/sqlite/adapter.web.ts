@@ -1,6 +1,6 @@
 import { connect } from './connect';
-import { OpenElsewhereError } from './errors';
-import type { SqlConnection } from './types';
+import { StorageError } from './errors';
+import type { SqliteFiles } from './types';
 
 /** Long enough for the page being reloaded to let go. */
 const LOCK_WAIT_MS = 1500;
@@ -18,12 +18,15 @@ const holdUntilClosed = (name: string): Promise<void> =>
         resolve();
         return new Promise(() => undefined);
       })
-      .catch(() => reject(new OpenElsewhereError()));
+      .catch(() => reject(new StorageError('elsewhere')));
   });
 
-export async function openSqlite(name: string): Promise<SqlConnection> {
-  await holdUntilClosed(name);
-  const connection = await connect(name);
-  await connection.exec(SET_UP);
-  return connection;
-}
+export const sqliteFiles: SqliteFiles = {
+  async open(name, firstScript = '') {
+    await holdUntilClosed(name);
+    const connection = await connect(name);
+    await connection.exec(`${firstScript}; ${SET_UP}`);
+    return connection;
+  },
+  wasRestored: () => false,
+};

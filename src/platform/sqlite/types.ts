@@ -6,3 +6,10 @@ export interface SqlConnection {
   /** Any number of statements, with no parameters or rows. */
   exec(script: string): Promise<void>;
 }
+
+export interface SqliteFiles {
+  /** Creates a missing file. `firstScript` runs before anything is read. */
+  open(name: string, firstScript?: string): Promise<SqlConnection>;
+  /** Whether the system's own backup, which leaves out the app's preferences, could have put this file here. */
+  wasRestored(name: string): boolean;
+}

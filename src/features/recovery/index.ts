@@ -1,0 +1,3 @@
+export { useStart } from './hooks/useStart';
+export { RepairReport } from './screens/RepairReport';
+export { StartFailure } from './screens/StartFailure';

@@ -1,1 +1,0 @@
-export { NewerDatabaseError } from '@/data/database';
