@@ -63,7 +63,7 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
       'import/no-restricted-paths': ['error', { zones: [...layerZones, ...featureZones] }],
-      'import/no-cycle': ['error', { ignoreExternal: true, allowUnsafeDynamicCyclicDependency: true }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       'no-restricted-imports': ['error', { paths: [{ name: 'lucide-react-native', allowTypeImports: true }] }],
     },
   },

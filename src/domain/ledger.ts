@@ -7,7 +7,7 @@ import { lastDayOfThisWeek, type WorkingWeek } from './workingTime';
 
 export const SECTIONS = ['late', 'today', 'thisWeek', 'later', 'noDate'] as const;
 
-export type Section = (typeof SECTIONS)[number];
+type Section = (typeof SECTIONS)[number];
 export type Ledger = Record<Section, Item[]>;
 
 const URGENCY_RANK: Record<Urgency, number> = { high: 0, normal: 1, low: 2 };

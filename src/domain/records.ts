@@ -10,7 +10,7 @@ export const SOURCES = ['typed', 'voice', 'share', 'assistant', 'handwriting', '
 export type Language = (typeof LANGUAGES)[number];
 export type Direction = (typeof DIRECTIONS)[number];
 export type Urgency = (typeof URGENCIES)[number];
-export type Status = (typeof STATUSES)[number];
+type Status = (typeof STATUSES)[number];
 export type Source = (typeof SOURCES)[number];
 
 /** Says which of two copies of a record is the later one. */

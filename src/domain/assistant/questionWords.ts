@@ -3,7 +3,7 @@ import { foldedName } from '../search';
 import { BEFORE_A_NAME, KNOWN_WORDS } from './vocabulary';
 
 /** Stands where a stored person's name was. */
-export const NAME = '@';
+const NAME = '@';
 
 /** Arabic joins "to", "with" and "the" to the word that follows. */
 const PREFIXES = /^(ل|لل|ال|بال|وال|و|ب)$/;

@@ -28,7 +28,7 @@ export interface ItemAction extends Stamp {
 }
 
 /** Said to the voice assistant. It waits in the app until the user confirms it. */
-export interface CaptureAction extends Stamp {
+interface CaptureAction extends Stamp {
   kind: 'capture';
   text: string;
 }

@@ -8,7 +8,7 @@ import type { Page, Scope } from './snapshotFormat';
 export const SNAPSHOT_DAYS = 14;
 
 /** Of each list: what the largest widget shows, and as many again to take the place of ticked rows. */
-export const ROWS_KEPT = 16;
+const ROWS_KEPT = 16;
 
 /** Latest due day first, and in ledger order within a day. */
 function mostRecentFirst(late: readonly Item[]): Item[] {

@@ -139,13 +139,13 @@ export interface SnoozeChoice {
   content: AlertContent;
 }
 
-export interface SnoozePlan {
+interface SnoozePlan {
   /** Take the first whose `lastTapDay` is not before the day of the tap. With none, there is no replacement. */
   choices: SnoozeChoice[];
 }
 
 /** An answer is `intro`, then up to `mostSpoken` items and any `more`, joined by `separator`. */
-export interface VoiceAnswer {
+interface VoiceAnswer {
   none: string;
   intro: CountText;
 }

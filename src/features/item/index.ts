@@ -1,4 +1,3 @@
-export { CheckCircle } from './components/CheckCircle';
 export { DraftFields } from './components/DraftFields';
 export { ItemLines } from './components/ItemLines';
 export { ItemRow } from './components/ItemRow';

@@ -1,4 +1,4 @@
-export interface ContactCard {
+interface ContactCard {
   phone?: string;
   email?: string;
 }

@@ -1,4 +1,4 @@
-export interface HttpRequest {
+interface HttpRequest {
   url: string;
   headers?: Record<string, string>;
   /** JSON text. A request that has it is a POST. */

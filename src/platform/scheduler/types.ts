@@ -7,7 +7,7 @@ import type { Permission } from '../permission';
 export const ITEM_CATEGORY = 'promise';
 export const ALERT_ACTIONS = ['done', 'snooze', 'followUp'] as const;
 
-export type AlertAction = (typeof ALERT_ACTIONS)[number];
+type AlertAction = (typeof ALERT_ACTIONS)[number];
 
 /** Travels with an alert, and comes back with the user's response. */
 export interface AlertData {

@@ -13,7 +13,7 @@ export type AiFailure = 'notSetUp' | 'keyRejected' | 'unavailable' | 'limited' |
 type Failed = { failure: AiFailure };
 type Connection = { setup: AiSetup; key: string };
 
-export type AiAnswer = { text: string } | { consentFor: string } | Failed;
+type AiAnswer = { text: string } | { consentFor: string } | Failed;
 
 export interface CloudAi {
   readSetup(): Promise<AiSetup | null>;

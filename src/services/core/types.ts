@@ -29,7 +29,7 @@ export interface CoreState extends WorkingSet {
 
 export type Origin = 'app' | 'undo' | 'notification' | 'widget' | 'reminders' | 'sync' | 'import';
 
-export type WakeReason = 'launch' | 'resume' | 'background' | 'clock';
+type WakeReason = 'launch' | 'resume' | 'background' | 'clock';
 
 export type News =
   | { type: 'records'; origin: Origin; edits: readonly Edit[] }

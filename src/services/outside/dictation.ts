@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Language } from '@/domain/records';
 import type { Listening, Speech, SpeechFailure } from '@/platform/speech/types';
 
-export type DictationStep = 'idle' | 'starting' | 'asking' | 'listening';
+type DictationStep = 'idle' | 'starting' | 'asking' | 'listening';
 
 export interface DictationRequest {
   language: Language;

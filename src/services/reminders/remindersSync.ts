@@ -6,7 +6,7 @@ import { takingTurns } from '../core/turns';
 import type { Core, News } from '../core/types';
 import { mirrorMemory, mirrorReminders } from './mirror';
 
-export interface RemindersStatus {
+interface RemindersStatus {
   on: boolean;
   trouble: 'noAccess' | 'failed' | null;
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { textFromLines } from '@/domain/scan/lines';
 import type { TextReaderProps } from '@/platform/textRecognition/types';
 
-export type Problem = 'nothingRead' | 'failed' | 'cameraDenied';
+type Problem = 'nothingRead' | 'failed' | 'cameraDenied';
 
 interface Reading {
   /** While a picture is being read, a `TextReader` must be rendered with these. */
