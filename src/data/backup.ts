@@ -1,9 +1,11 @@
+import { eq, sql } from 'drizzle-orm';
 import type { Instant } from '@/domain/days';
 import type { Webhook } from '@/domain/integrations/webhooks';
 import type { Nudge } from '@/domain/nudges/records';
 import { upsertRows } from './bulk';
 import type { Db } from './database';
 import { webhooks } from './tables/integrations';
+import { notes, pdfFiles } from './tables/notes';
 import { nudges } from './tables/nudges';
 import { safetyCopy } from './tables/sync';
 
@@ -33,3 +35,10 @@ export const findSafetyCopyTime = async (db: Db): Promise<Instant | null> =>
 
 export const findSafetyCopy = async (db: Db): Promise<string | null> =>
   (await db.select().from(safetyCopy))[0]?.text ?? null;
+
+/** What the PDFs would take up in a backup, without reading them. */
+export async function sizeOfEmbeddedPdfs(db: Db): Promise<number> {
+  const size = sql<number>`total(octet_length(${pdfFiles.base64}))`;
+  const [found] = await db.select({ size }).from(notes).innerJoin(pdfFiles, eq(notes.pdfPath, pdfFiles.id));
+  return found?.size ?? 0;
+}

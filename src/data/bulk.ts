@@ -32,3 +32,16 @@ export async function upsertRows<T extends SQLiteTable>(
     await db.run(sql`INSERT OR REPLACE INTO ${table} (${names}) ${values}`);
   }
 }
+
+/** Holds the indexes of some 200,000 items. Without it, each row of a large import costs several trips to the disk. */
+const LARGE_CACHE_KB = 65_536;
+
+export async function withLargeCache<T>(db: Db, work: () => Promise<T>): Promise<T> {
+  const [usual] = await db.values<[number]>(sql`PRAGMA cache_size`);
+  await db.run(sql.raw(`PRAGMA cache_size = -${LARGE_CACHE_KB}`));
+  try {
+    return await work();
+  } finally {
+    await db.run(sql.raw(`PRAGMA cache_size = ${usual?.[0]}`));
+  }
+}

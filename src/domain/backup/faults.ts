@@ -1,3 +1,5 @@
+import { LIMITS } from '../limits';
+
 export const FIELD_PROBLEMS = [
   'missing',
   'invalid',
@@ -28,4 +30,8 @@ export class BackupError extends Error {
     super(fault.problem);
     this.fault = fault;
   }
+}
+
+export function refuseIfTooLarge(bytes: number): void {
+  if (bytes > LIMITS.backupBytes) throw new BackupError({ problem: 'tooLarge' });
 }

@@ -1,11 +1,10 @@
-import { findUnversioned } from '@/data/backup';
+import { findUnversioned, sizeOfEmbeddedPdfs } from '@/data/backup';
 import type { Db } from '@/data/database';
 import { selectRecords } from '@/data/records';
 import { BACKUP_VERSION } from '@/domain/backup/backup';
-import { BackupError } from '@/domain/backup/faults';
+import { refuseIfTooLarge } from '@/domain/backup/faults';
 import { spellForFile } from '@/domain/backup/recordSchemas';
 import { isoTextOf } from '@/domain/days';
-import { LIMITS } from '@/domain/limits';
 import type { Core } from '../core/types';
 
 /** Reads through `db`, so that it can be a step of a larger transaction. */
@@ -36,7 +35,8 @@ export async function backupText(core: Core, db: Db): Promise<string> {
 
 /** Refuses to make a file that import would refuse for its size. */
 export async function exportBackup(core: Core): Promise<Uint8Array> {
+  refuseIfTooLarge(await core.read(sizeOfEmbeddedPdfs));
   const bytes = new TextEncoder().encode(await core.read((db) => backupText(core, db)));
-  if (bytes.length > LIMITS.backupBytes) throw new BackupError({ problem: 'tooLarge' });
+  refuseIfTooLarge(bytes.length);
   return bytes;
 }

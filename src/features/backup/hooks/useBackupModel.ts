@@ -2,9 +2,8 @@ import { useState } from 'react';
 import { useWords } from '@/components/Appearance';
 import { showNotice } from '@/components/notices';
 import type { Backup, ImportMode } from '@/domain/backup/backup';
-import { BackupError } from '@/domain/backup/faults';
+import { BackupError, refuseIfTooLarge } from '@/domain/backup/faults';
 import type { Instant } from '@/domain/days';
-import { LIMITS } from '@/domain/limits';
 import { useAttempt } from '@/hooks/useAttempt';
 import { refreshStored, useStored } from '@/hooks/useStored';
 import { BACKUP_MEGABYTES, describeFault } from '@/i18n/wording/backup';
@@ -38,7 +37,7 @@ const loadTools = (): Promise<typeof import('@/services/backup/onDemand.live')> 
 async function pickBackup(): Promise<Backup | null> {
   const file = await pickFile(PICKABLE_TYPES);
   if (!file) return null;
-  if (file.size > LIMITS.backupBytes) throw new BackupError({ problem: 'tooLarge' });
+  refuseIfTooLarge(file.size);
   return (await loadTools()).readBackup(await file.text());
 }
 
