@@ -11,6 +11,7 @@ import { createNudger } from '@/services/nudges/nudger';
 import { createPlanStore } from '@/services/nudges/planStore';
 import { readBusyFile } from './busyFile';
 import { dayReport } from './dayReport';
+import { messageOf } from './errors';
 import { readWallTime } from './wallTime';
 
 const OPTIONS = {
@@ -25,7 +26,7 @@ function readFile<T>(path: string, read: (text: string) => T): T {
     if (statSync(path).size > LIMITS.backupBytes) throw new Error('The file is too large: the limit is 200 MB.');
     return read(textOf(readFileSync(path)));
   } catch (error) {
-    throw new Error(`${path}: ${error instanceof Error ? error.message : String(error)}`);
+    throw new Error(`${path}: ${messageOf(error)}`);
   }
 }
 

@@ -1,4 +1,6 @@
-// Runs the app's own services without a screen. docs/architecture.md describes both commands.
+// Runs the app's own services without a screen. docs/formats.md describes both commands.
+import { messageOf } from './errors';
+
 const USAGE = 'usage: inspect parse | inspect day BACKUP.json --now TIME [--now TIME …] [--busy FILE] [--ring off]';
 
 const COMMANDS: Record<string, () => Promise<{ run: (args: string[]) => Promise<void> }>> = {
@@ -13,6 +15,6 @@ async function main([name = '', ...args]: string[]): Promise<void> {
 }
 
 main(process.argv.slice(2)).catch((error: unknown) => {
-  console.error((error instanceof Error ? error.message : String(error)).replace(/\s*\n\s*/g, ' '));
+  console.error(messageOf(error).replace(/\s*\n\s*/g, ' '));
   process.exitCode = 1;
 });

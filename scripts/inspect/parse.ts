@@ -5,6 +5,7 @@ import { indexPeople, parsePromise } from '@/domain/capture';
 import { LIMITS } from '@/domain/limits';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { textOf } from '@/platform/files/textOf';
+import { messageOf } from './errors';
 import { readWallTime } from './wallTime';
 
 const request = z.object({
@@ -35,7 +36,7 @@ export function answersTo(input: string): string {
     try {
       return line.trim() && answer(line);
     } catch (error) {
-      throw new Error(`line ${index + 1}: ${error instanceof Error ? error.message : String(error)}`);
+      throw new Error(`line ${index + 1}: ${messageOf(error)}`);
     }
   });
   return answers.join('');

@@ -1,4 +1,5 @@
 import { eq, sql, type SQL } from 'drizzle-orm';
+import { idsOf } from '@/domain/collections';
 import type { Tally } from '@/domain/personRecord';
 import type { Direction } from '@/domain/records';
 import type { Db } from './database';
@@ -32,5 +33,5 @@ export async function tallyPerson(db: Db, personId: string): Promise<Record<Dire
 
 export async function findItemIdsOf(db: Db, personId: string): Promise<string[]> {
   const rows = await db.select({ id: items.id }).from(items).where(eq(items.personId, personId));
-  return rows.map(({ id }) => id);
+  return idsOf(rows);
 }

@@ -1,5 +1,6 @@
 import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { idsOf } from '@/domain/collections';
 import type { DeletionMarker, RecordKind, Records } from '@/domain/recordKinds';
 import type { Item, Version } from '@/domain/records';
 import { searchTextOf } from '@/domain/search';
@@ -64,12 +65,7 @@ export async function clearMarkers(db: Db, kind: RecordKind, ids: readonly strin
 /** The records' content goes. Only the markers stay, so that the deletion can sync. */
 export async function replaceWithMarkers(db: Db, kind: RecordKind, markers: readonly DeletionMarker[]): Promise<void> {
   const table = RECORD_TABLES[kind];
-  await db.delete(table).where(
-    among(
-      table.id,
-      markers.map(({ id }) => id),
-    ),
-  );
+  await db.delete(table).where(among(table.id, idsOf(markers)));
   await upsertRows(
     db,
     deletionMarkers,

@@ -1,4 +1,4 @@
-import { dayOf, type Day } from './days';
+import { dayOf, startOfDay, type Day } from './days';
 import { dueDay } from './due';
 import type { Item } from './records';
 
@@ -49,3 +49,9 @@ export const arcLength = (share: number, length: number, width: number): number 
 /** Rings closed by finishing something. Moving the last open item away does not count. */
 export const ringsClosedSince = (before: Rings, after: Rings): RingName[] =>
   RING_NAMES.filter((name) => ringShare(after[name]) === 1 && after[name].done > before[name].done);
+
+/** Gives a test of whether a done item can count in a ring on `firstDay` or later. */
+export function countsFrom(firstDay: Day): (done: Item) => boolean {
+  const start = startOfDay(firstDay);
+  return ({ dueAt, completedAt }) => (completedAt ?? 0) >= start || (dueAt !== null && dueDay(dueAt) >= firstDay);
+}

@@ -1,3 +1,4 @@
+import { remembering } from './collections';
 import type { Item, Person } from './records';
 import { fold } from './text';
 
@@ -6,18 +7,9 @@ export const searchTerms = (query: string): string[] => fold(query).split(' ').f
 
 export const searchTextOf = ({ title, note }: Pick<Item, 'title' | 'note'>): string => fold(`${title} ${note}`);
 
-/** Records are never changed in place, so each is folded once however many keys are typed. */
-function foldedOnce<T extends object>(textOf: (record: T) => string): (record: T) => string {
-  const texts = new WeakMap<T, string>();
-  return (record) => {
-    const text = texts.get(record) ?? textOf(record);
-    texts.set(record, text);
-    return text;
-  };
-}
-
-const foldedItem = foldedOnce<Item>(searchTextOf);
-export const foldedName = foldedOnce<Person>(({ name }) => fold(name));
+// Records are never changed in place, so each is folded once however many keys are typed.
+const foldedItem = remembering<Item, string>(searchTextOf, new WeakMap());
+export const foldedName = remembering(({ name }: Person) => fold(name), new WeakMap());
 
 export function searchItems(
   items: readonly Item[],

@@ -1,6 +1,6 @@
 import { findFocusedRoute, getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { Linking } from 'react-native';
-import { appLink } from '@/domain/appLinks';
+import { appLink, pathOfLink } from '@/domain/appLinks';
 import { openLink } from '@/services/links';
 import { STACK_ROUTES } from './stackRoutes';
 
@@ -10,7 +10,7 @@ const WEB_PREFIX = '/?';
 type Params = ReactNavigation.RootParamList;
 
 // In place of navigation's own listener: after a background launch, a link arrives before there is any screen.
-Linking.addEventListener('url', ({ url }) => openLink(url.replace(appLink(''), '')));
+Linking.addEventListener('url', ({ url }) => openLink(pathOfLink(url)));
 
 export const linking: Required<
   Pick<LinkingOptions<Params>, 'prefixes' | 'subscribe' | 'config' | 'getStateFromPath' | 'getPathFromState'>

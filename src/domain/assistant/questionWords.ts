@@ -1,3 +1,4 @@
+import { idsOf } from '../collections';
 import type { Person } from '../records';
 import { foldedName } from '../search';
 import { BEFORE_A_NAME, KNOWN_WORDS } from './vocabulary';
@@ -32,7 +33,7 @@ function namedBy(words: string[], people: Named[]): { ids: string[]; length: num
   });
   const best = runs.reduce((most, { rank }) => Math.max(most, rank), 0);
   const found = best ? runs.filter(({ rank }) => rank === best) : [];
-  return { ids: found.map(({ id }) => id), length: found[0]?.length ?? 0 };
+  return { ids: idsOf(found), length: found[0]?.length ?? 0 };
 }
 
 /** Turns words into known words and names. Null if one is neither, since an answer that ignored it could be wrong. */

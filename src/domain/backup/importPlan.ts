@@ -1,3 +1,4 @@
+import { idsOf } from '../collections';
 import type { Instant } from '../days';
 import type { DeletionMarker, RecordKind } from '../recordKinds';
 import type { Backup, ImportMode } from './backup';
@@ -25,7 +26,7 @@ export function planImport<K extends RecordKind>(
     ...record,
     updatedAt: Math.max(now, record.updatedAt + 1, storedAt(record.id) + 1),
   });
-  const kept = new Set<string>(filed.map(({ id }) => id));
+  const kept = new Set<string>(idsOf(filed));
   const dropped = [...stored.values()].filter(({ id, deleted }) => !deleted && !kept.has(id));
   return { records: filed.map(renewed), deletions: dropped.map(({ id, updatedAt }) => renewed({ id, updatedAt })) };
 }
@@ -36,7 +37,7 @@ export function withKnownLinks(
   isStored: (kind: RecordKind, id: string) => boolean,
 ): Backup['records'] {
   function linkTo(kind: RecordKind): (id: string | null) => string | null {
-    const filed = new Set<string>(records[kind].map(({ id }) => id));
+    const filed = new Set<string>(idsOf(records[kind]));
     return (id) => (id !== null && (filed.has(id) || isStored(kind, id)) ? id : null);
   }
   const [person, item, folder] = [linkTo('person'), linkTo('item'), linkTo('folder')];

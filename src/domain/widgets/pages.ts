@@ -1,8 +1,8 @@
-import { startOfDay, type Day } from '../days';
+import type { Day } from '../days';
 import { dueDay } from '../due';
 import { dueBefore, dueBetween } from '../dueRanges';
 import type { Item } from '../records';
-import { ringsFor } from '../rings';
+import { countsFrom, ringsFor } from '../rings';
 import type { Page, Scope } from './snapshotFormat';
 
 export const SNAPSHOT_DAYS = 14;
@@ -48,10 +48,7 @@ export function pagesFrom(
   done: readonly Item[],
   firstDay: Day,
 ): (scope: Scope, day: Day) => Page<Item> {
-  const start = startOfDay(firstDay);
-  const stillCounts = ({ dueAt, completedAt }: Item): boolean =>
-    (completedAt ?? 0) >= start || (dueAt !== null && dueDay(dueAt) >= firstDay);
-  const both = { open, done: done.filter(stillCounts) };
+  const both = { open, done: done.filter(countsFrom(firstDay)) };
   const only = (scope: Scope): typeof both => ({
     open: both.open.filter(({ direction }) => direction === scope),
     done: both.done.filter(({ direction }) => direction === scope),

@@ -2,11 +2,11 @@ import type { Db } from '@/data/database';
 import { findDoneSince, findOpenItems } from '@/data/items';
 import { selectRecords } from '@/data/records';
 import { byId } from '@/domain/collections';
-import { addDays, startOfDay, type Day } from '@/domain/days';
-import { dueDay } from '@/domain/due';
+import { addDays, type Day } from '@/domain/days';
 import { inLedgerOrder, mergedInLedgerOrder } from '@/domain/ledger';
 import { editsOf, type Edit } from '@/domain/recordKinds';
 import type { Item } from '@/domain/records';
+import { countsFrom } from '@/domain/rings';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import type { WorkingSet } from './types';
 
@@ -29,10 +29,7 @@ function withItemEdits({ open, done }: WorkingSet, edits: Edit<'item'>[], today:
   const latest = byId(edits);
   const untouched = (items: readonly Item[]): Item[] => items.filter(({ id }) => !latest.has(id));
   const saved = [...latest.values()].flatMap(({ after }) => after ?? []);
-  const firstDay = firstRecentDay(today);
-  const firstInstant = startOfDay(firstDay);
-  const isRecent = ({ completedAt, dueAt }: Item): boolean =>
-    (completedAt ?? 0) >= firstInstant || (dueAt !== null && dueDay(dueAt) >= firstDay);
+  const isRecent = countsFrom(firstRecentDay(today));
   return {
     open: mergedInLedgerOrder(
       untouched(open),

@@ -1,5 +1,6 @@
 import { findPostponements } from '@/data/items';
 import type { Writer } from '@/data/writer';
+import { idsOf } from '@/domain/collections';
 import { dayOf, type Instant } from '@/domain/days';
 import type { Due } from '@/domain/due';
 import { isPostponement, snoozedDue } from '@/domain/moving';
@@ -58,9 +59,6 @@ export const snoozeItems = (writer: Writer, ids: Ids, at: Instant = writer.now):
 
 export async function deleteItems(writer: Writer, ids: Ids): Promise<void> {
   const postponements = await findPostponements(writer.db, ids);
-  await writer.remove(
-    'postponement',
-    postponements.map(({ id }) => id),
-  );
+  await writer.remove('postponement', idsOf(postponements));
   await writer.remove('item', ids);
 }

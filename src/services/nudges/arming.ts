@@ -1,3 +1,4 @@
+import { idsOf } from '@/domain/collections';
 import { HOUR, type Instant } from '@/domain/days';
 import type { Item } from '@/domain/records';
 import type { Alert, HeldAlert, Scheduler } from '@/platform/scheduler/types';
@@ -46,8 +47,8 @@ export function createArming(scheduler: Scheduler): Arming {
 
   async function arm({ alerts, open, now, ringing }: Wanted): Promise<void> {
     const held = await scheduler.listScheduled();
-    const heldIds = new Set(held.map(({ id }) => id));
-    const wantedIds = new Set(alerts.map(({ id }) => id));
+    const heldIds = new Set(idsOf(held));
+    const wantedIds = new Set(idsOf(alerts));
     for (const id of armed.keys()) if (!heldIds.has(id) || !wantedIds.has(id)) armed.delete(id);
 
     // The plan counts such an alert as fired, so cancelling it would lose it.

@@ -1,3 +1,4 @@
+import { idsOf } from '@/domain/collections';
 import { LIMITS } from '@/domain/limits';
 import { INBOX_VERSION, type InboxAction } from '@/domain/widgets/inboxFormat';
 import { inActionOrder } from '@/domain/widgets/outcomes';
@@ -53,7 +54,7 @@ export async function applyInbox(core: Core, folder: SharedFolder): Promise<Appl
   const changes = await Promise.all(actions.map((action) => apply(core, action)));
   return {
     fileNames: files.map(({ name }) => name),
-    actionIds: actions.map(({ id }) => id),
+    actionIds: idsOf(actions),
     changedItems: changes.includes(true),
   };
 }

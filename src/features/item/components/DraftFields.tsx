@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { useWords } from '@/components/Appearance';
 import { RowGroup } from '@/components/Card';
 import { Chip, Chips } from '@/components/Chip';
+import { directionOptions } from '@/components/directionOptions';
 import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
 import type { Due } from '@/domain/due';
 import { faultIn, type ItemDraft, type PersonChoice } from '@/domain/itemDraft';
-import { DIRECTIONS, URGENCIES, type Item } from '@/domain/records';
-import { DIRECTION_HUE } from '@/theme/colors';
+import { URGENCIES, type Item } from '@/domain/records';
 import { DraftInput, DraftLine } from './DraftLine';
 import { DueLine } from './DueLine';
 import { PersonLine } from './PersonLine';
@@ -27,7 +27,8 @@ interface Props {
 
 /** The fields that Capture, Welcome and Item Detail all edit. */
 export function DraftFields({ draft, onEdit, stored, directionGuessed, personChoices }: Props): ReactElement {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const { title, person, direction, dueAt } = draft;
   const setDue = (due: Due | null): void => onEdit({ dueAt: due });
   return (
@@ -36,7 +37,7 @@ export function DraftFields({ draft, onEdit, stored, directionGuessed, personCho
         label={t('capture.ledger')}
         value={direction}
         onChange={(chosen) => onEdit({ direction: chosen })}
-        options={DIRECTIONS.map((value) => ({ value, label: t(`item.direction.${value}`), hue: DIRECTION_HUE[value] }))}
+        options={directionOptions(words)}
       />
       {directionGuessed && (
         <Text variant="caption" tone="muted" centered>

@@ -6,6 +6,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card, RowGroup, SectionTitle } from '@/components/Card';
 import { Chip, Chips, Tag } from '@/components/Chip';
+import { directionOptions } from '@/components/directionOptions';
 import { Field } from '@/components/Field';
 import { showNotice } from '@/components/notices';
 import { Blank } from '@/components/Placeholders';
@@ -15,15 +16,16 @@ import { Segmented } from '@/components/Segmented';
 import { ConfirmSheet } from '@/components/Sheet';
 import { Stepper } from '@/components/Stepper';
 import { Text } from '@/components/Text';
-import { DIRECTIONS, type Direction } from '@/domain/records';
-import { DIRECTION_HUE, HUES } from '@/theme/colors';
+import type { Direction } from '@/domain/records';
+import { HUES } from '@/theme/colors';
 import { TEXT_VARIANTS } from '@/theme/textStyles';
 
 const LOOKS = ['filled', 'soft', 'plain'] as const;
 
 /** The kit on one page, in the app's language and theme. */
 export function KitGalleryScreen(): ReactElement {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const [typed, setTyped] = useState('');
   const [on, setOn] = useState(true);
   const [direction, setDirection] = useState<Direction>('i_owe');
@@ -49,7 +51,7 @@ export function KitGalleryScreen(): ReactElement {
         label={t('capture.ledger')}
         value={direction}
         onChange={setDirection}
-        options={DIRECTIONS.map((value) => ({ value, label: t(`item.direction.${value}`), hue: DIRECTION_HUE[value] }))}
+        options={directionOptions(words)}
       />
       <Stepper
         title={t('calendar.today')}

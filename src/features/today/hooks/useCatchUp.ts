@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { briefFor } from '@/domain/brief';
+import { idsOf } from '@/domain/collections';
 import type { Item } from '@/domain/records';
 import { useCore } from '@/hooks/useCore';
 
@@ -18,7 +19,7 @@ export function useCatchUp(): CatchUp {
   const today = useCore((state) => state.today);
   const [ticked, setTicked] = useState<ReadonlySet<string>>(new Set());
   const { late } = briefFor(open, today);
-  const lateIds = late.map(({ id }) => id);
+  const lateIds = idsOf(late);
   const chosen = new Set(lateIds.filter((id) => ticked.has(id)));
   return {
     late,

@@ -1,3 +1,4 @@
+import { pathOfLink } from '@/domain/appLinks';
 import { UNDO_MILLISECONDS } from '@/domain/widgets/buildSnapshot';
 import { useStored } from '@/hooks/useStored';
 import { openLink } from '@/services/links';
@@ -18,7 +19,7 @@ export function useLiveWidgets(): LiveWidgets {
     content,
     refresh,
     onClick(action, { itemId = '', uri = '' }) {
-      if (action !== 'done' && action !== 'undo') return openLink(uri.replace(/^\w+:\/\//, ''));
+      if (action !== 'done' && action !== 'undo') return openLink(pathOfLink(uri));
       void drawnWidgets.press(action, itemId).then(() => {
         refresh();
         setTimeout(refresh, UNDO_MILLISECONDS);
