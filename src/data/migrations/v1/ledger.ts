@@ -8,7 +8,10 @@ CREATE TABLE items (
 );
 CREATE INDEX items_by_due ON items (status, due_at);
 CREATE INDEX items_by_completion ON items (status, completed_at);
-CREATE INDEX items_by_closing ON items (coalesce(completed_at, cancelled_at, updated_at), id) WHERE status != 'open';
+-- It holds what a search reads, so that one which finds little need not visit every row.
+CREATE INDEX items_by_closing ON items (
+  coalesce(completed_at, cancelled_at, updated_at), id, person_id, search_text
+) WHERE status != 'open';
 CREATE INDEX items_by_person ON items (
   person_id, coalesce(completed_at, cancelled_at, updated_at), id, status, direction, due_at, completed_at
 );
