@@ -63,3 +63,12 @@ test.each([
   [[backup, ...NOW, '--busy', file('endless.json', [{ start: NOW[1] }])], 'event 1: end'],
   [[backup, ...NOW, '--busy', file('backward.json', [{ start: NOW[1], end: '2027-01-05T10:00' }])], 'ends before'],
 ])('bad input %# is refused by its cause', (args, cause) => expect(inspectDay(args)).rejects.toThrow(cause));
+
+test('times may be spelled as in a backup, and an all-day event may give dates alone', async () => {
+  const events = [
+    { start: '2027-01-06 09:00:00', end: '2027-01-06T09:00Z', free: null },
+    { start: '2027-01-06', end: '2027-01-07', allDay: true },
+  ];
+  const day = (busyFile) => inspectDay([backup, ...NOW, '--busy', busyFile]);
+  expect(await day(file('spelled.json', events))).toEqual(await day(busy));
+});

@@ -1,14 +1,14 @@
+import { tallyEveryone } from '@/data/people';
 import { briefFor } from '@/domain/brief';
 import { idsOf } from '@/domain/collections';
 import { instantAt } from '@/domain/days';
 import { groupLedgers, SECTIONS, type Ledger } from '@/domain/ledger';
-import { balancesByPerson, NO_BALANCE } from '@/domain/personRecord';
+import { balancesByPerson, NO_BALANCE, onTimeRecord } from '@/domain/personRecord';
 import { ringsFor } from '@/domain/rings';
 import { viewOf } from '@/domain/widgets/view';
 import type { Alert } from '@/platform/scheduler/types';
 import type { Core, CoreState } from '@/services/core/types';
 import type { Plan } from '@/services/nudges/planStore';
-import { readPersonRecord } from '@/services/people';
 import { snapshotOf } from '@/services/widgets/snapshot';
 import { printWallTime } from './wallTime';
 
@@ -17,16 +17,15 @@ const WIDGET_ROWS = 3;
 const sectionIds = (ledger: Ledger): object =>
   Object.fromEntries(SECTIONS.map((section) => [section, idsOf(ledger[section])]));
 
-function peopleReport(core: Core): Promise<object[]> {
+async function peopleReport(core: Core): Promise<object[]> {
   const { open, people, today } = core.state.getState();
   const balances = balancesByPerson(open, today);
-  return Promise.all(
-    Array.from(people.keys(), async (id) => {
-      const balance = balances.get(id) ?? NO_BALANCE;
-      const { closed, onTimePercent } = (await readPersonRecord(core, id)).overall;
-      return { id, iOwe: balance.i_owe, owedToMe: balance.owed_to_me, closed, onTimePercent };
-    }),
-  );
+  const tallies = await core.read(tallyEveryone);
+  return Array.from(people.keys(), (id) => {
+    const balance = balances.get(id) ?? NO_BALANCE;
+    const { closed, onTimePercent } = onTimeRecord(...(tallies.get(id) ?? []));
+    return { id, iOwe: balance.i_owe, owedToMe: balance.owed_to_me, closed, onTimePercent };
+  });
 }
 
 /** What the medium widget will show on each day of the snapshot, if nothing is ticked. */

@@ -31,6 +31,15 @@ export async function tallyPerson(db: Db, personId: string): Promise<Record<Dire
   return tallies as Record<Direction, Tally>;
 }
 
+/** The same for all people at once. One who has no items is left out. */
+export async function tallyEveryone(db: Db): Promise<Map<string | null, Tally[]>> {
+  const rows = await db
+    .select({ id: items.personId, i_owe: countsIn('i_owe'), owed_to_me: countsIn('owed_to_me') })
+    .from(items)
+    .groupBy(items.personId);
+  return new Map(rows.map(({ id, i_owe, owed_to_me }) => [id, [i_owe, owed_to_me]]));
+}
+
 export async function findItemIdsOf(db: Db, personId: string): Promise<string[]> {
   const rows = await db.select({ id: items.id }).from(items).where(eq(items.personId, personId));
   return idsOf(rows);

@@ -87,7 +87,7 @@ const note = z
 export const pdfBase64 = z
   .string()
   .max(Math.ceil(LIMITS.pdfBytes / 3) * 4, problem('pdfTooLarge'))
-  .refine((text) => !/[^A-Za-z0-9+/=]/.test(text), problem('invalid'));
+  .refine((text) => text.length % 4 === 0 && !/[^A-Za-z0-9+/=]/.test(text), problem('invalid'));
 
 const SETTING_VALUES: { [Name in keyof Settings]: z.ZodType<Settings[Name]> } = {
   workingDays: z

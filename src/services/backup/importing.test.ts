@@ -57,6 +57,7 @@ test.each([
   [{ folders: [{ id: 'f', name: 'F', parentId: 'f' }] }, 'folders[0].parentId (id "f") puts a folder inside itself'],
   [{ folders: nested(21) }, 'more than 20 deep'],
   [{ webhooks: [{ id: 'w', url: 'http://example.com' }] }, 'not an https address'],
+  [{ notes: [{ id: 'n', pdfBase64: 'JVBER' }] }, 'notes[0].pdfBase64 (id "n") has a value that is not allowed'],
   [{ version: 2 }, 'newer version'],
   [{ version: undefined }, 'not a backup'],
 ])('refuses a bad file and says where: %#', (fields, message) =>
@@ -132,4 +133,20 @@ test('a cancelled item keeps its closing time through an edit and a Replace', as
     completedAt: null,
     cancelledAt: Date.parse(ITEM.createdAt),
   });
+});
+
+test('settings may be a list of one', () => {
+  const settings = { workEnd: '16:00' };
+  expect(readBackup(fileOf({ settings: [settings] }))).toEqual(readBackup(fileOf({ settings })));
+});
+
+test('an export that its PDFs would take over the limit is refused before they are read', async () => {
+  const { core, platform } = await startDevice();
+  const note = { kind: 'pdf', pdfPath: 'shared' };
+  const notes = Array.from({ length: 201 }, (_, n) => ({ ...note, id: `n${n}` }));
+  const withFile = { ...note, id: 'first', pdfBase64: 'A'.repeat(2 ** 20) };
+  await importBackup(core, readBackup(fileOf({ notes: [withFile, ...notes] })), 'merge');
+  const query = jest.spyOn(await platform.openSqlite(), 'query');
+  await expect(exportedText(core)).rejects.toMatchObject({ fault: { problem: 'tooLarge' } });
+  expect(query).toHaveBeenCalledTimes(1);
 });
