@@ -5,8 +5,10 @@ import { fileNameOf, keyOf, type RemoteFile } from './fileNames';
 export interface Comparison {
   /** For each record, the files that may be later than this device's copy, the latest first. */
   unseen: RemoteFile[][];
-  /** The ids whose version here is not in the folder. */
+  /** The ids whose version here is not in the folder, or was asked for again. */
   unsent: string[];
+  /** The files that were asked for again, and that this device can send. */
+  resent: string[];
   /** Files older than a version that both this device and the folder hold. */
   outdated: string[];
 }
@@ -19,9 +21,10 @@ export function compare(
   kind: RecordKind,
   local: Iterable<DeletionMarker>,
   remote: ReadonlyMap<string, RemoteFile[]>,
+  askedFor: ReadonlySet<string>,
 ): Comparison {
   const onlyRemote = new Map(remote);
-  const comparison: Comparison = { unseen: [], unsent: [], outdated: [] };
+  const comparison: Comparison = { unseen: [], unsent: [], resent: [], outdated: [] };
   for (const version of local) {
     const [key, ownName] = [keyOf(version.id), fileNameOf(kind, version)];
     const files = remote.get(key) ?? [];
@@ -29,7 +32,8 @@ export function compare(
     const others = files.filter(({ name }) => name !== ownName);
     const unseen = others.filter((file) => mayBeLater(file, version));
     if (unseen.length) comparison.unseen.push(unseen);
-    if (others.length === files.length) comparison.unsent.push(version.id);
+    if (askedFor.has(ownName)) comparison.resent.push(ownName);
+    if (askedFor.has(ownName) || others.length === files.length) comparison.unsent.push(version.id);
     else comparison.outdated.push(...others.filter((file) => !unseen.includes(file)).map(({ name }) => name));
   }
   return { ...comparison, unseen: [...comparison.unseen, ...onlyRemote.values()] };

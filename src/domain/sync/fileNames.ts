@@ -39,3 +39,11 @@ export function groupFiles(names: readonly string[]): Map<string, Map<string, Re
   }
   return kinds;
 }
+
+const RESEND = 'resend.';
+
+/** A listing cannot show that a file is cut short, so the device that finds out asks for it under this name. */
+export const resendRequestFor = (name: string): string => RESEND + name;
+
+export const namesAskedFor = (names: readonly string[]): Set<string> =>
+  new Set(names.filter((name) => name.startsWith(RESEND)).map((name) => name.slice(RESEND.length)));

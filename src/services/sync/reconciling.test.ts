@@ -86,6 +86,17 @@ test.each(['{"version":1,"upd', '', '{"version":2}'])('a file holding %j is repo
   expect([await tablet.sync(), tablet.state().open]).toEqual([[], []]);
 });
 
+test('a file that the cloud has cut short is asked for, and sent again by a device that holds it', async () => {
+  const { phone, tablet, ids, files, syncAll } = await withFiveItems();
+  await phone.change((writer) => finishItems(writer, [ids[0]]));
+  await phone.sync();
+  const [name, whole] = [...files].at(-1);
+  files.set(name, whole.slice(0, 40));
+  expect([await tablet.sync(), await tablet.sync()]).toEqual([[name], [name]]);
+  await syncAll();
+  expect([await tablet.sync(), tablet.state().open.length, files.size]).toEqual([[], 4, 6]);
+});
+
 test('Replace brings back a deleted person with all links, whichever files arrive first', async () => {
   const { phone, tablet, sam, deleteSam, links, store, syncAll } = await withFiveItems();
   const backup = readBackup(await exportedText(phone.core));

@@ -4,7 +4,7 @@ import { inBatches, KINDS_IN_ORDER } from '@/domain/backup/batches';
 import type { RecordKind } from '@/domain/recordKinds';
 import { isLaterVersion, type Version } from '@/domain/records';
 import { compare } from '@/domain/sync/comparing';
-import { fileNameOf, groupFiles, type RemoteFile } from '@/domain/sync/fileNames';
+import { fileNameOf, groupFiles, namesAskedFor, resendRequestFor, type RemoteFile } from '@/domain/sync/fileNames';
 import { parseRevision, type Revision } from '@/domain/sync/syncFile';
 import { SyncStoreError, type SyncStore } from '@/platform/syncStore/types';
 import type { Core } from '../core/types';
@@ -21,6 +21,7 @@ const MOST_FAILED_READS = 12;
 /** Compares everything with the folder, both ways. Gives the names of the files that could not be read. */
 export async function reconcile(core: Core, store: SyncStore): Promise<string[]> {
   const unreadable: string[] = [];
+  const cutShort: string[] = [];
   const outdated: string[][] = [];
   let failedReads = 0;
 
@@ -32,6 +33,7 @@ export async function reconcile(core: Core, store: SyncStore): Promise<string[]>
     } catch (error) {
       if (error instanceof SyncStoreError && ++failedReads >= MOST_FAILED_READS) throw error;
       unreadable.push(name);
+      if (error instanceof SyntaxError) cutShort.push(name);
       return null;
     }
   }
@@ -53,13 +55,15 @@ export async function reconcile(core: Core, store: SyncStore): Promise<string[]>
     return read.slice(0, 1);
   }
 
-  const remote = groupFiles(await store.list());
+  const names = await store.list();
+  const [remote, listed, askedFor] = [groupFiles(names), new Set(names), namesAskedFor(names)];
+  outdated.push([...askedFor].filter((name) => !listed.has(name)).map(resendRequestFor));
   for (const kind of KINDS_IN_ORDER) {
     const local = await core.read((db) => findVersions(db, kind));
-    const comparison = compare(kind, local.values(), remote.get(kind) ?? new Map());
+    const comparison = compare(kind, local.values(), remote.get(kind) ?? new Map(), askedFor);
     const unsent = comparison.unsent.map((id) => ({ kind, id }));
     if (unsent.length) await core.write('sync', ({ db }) => queueForSync(db, unsent));
-    outdated.push(comparison.outdated);
+    outdated.push(comparison.outdated, comparison.resent.map(resendRequestFor));
 
     for (const batch of inBatches(kind, comparison.unseen, BATCH_SIZE)) {
       const revisions: Revision[] = [];
@@ -70,5 +74,7 @@ export async function reconcile(core: Core, store: SyncStore): Promise<string[]>
 
   await pushOutbox(core, store);
   await transferEach(outdated.flat(), (name) => store.delete(name));
+  const requests = cutShort.filter((name) => !askedFor.has(name)).map(resendRequestFor);
+  await transferEach(requests, (name) => store.write(name, '{}'));
   return unreadable;
 }
