@@ -5,10 +5,12 @@ test('acceptance check 3: a late item is in Late, and Done removes it and raises
   app,
   page,
 }) => {
-  await app.start({ path: 'ledger?direction=owed_to_me', records: typicalDay('en') });
+  const records = typicalDay('en');
+  records.item[0].dueAt = '2027-01-05';
+  await app.start({ path: 'ledger?direction=owed_to_me', records });
   const late = page.getByRole('heading', { name: 'Late · 1' });
   await expect(late).toBeVisible();
-  await expect(app.button(/^Signed contract, .* late/)).toBeVisible();
+  await expect(app.button(/^Signed contract, .*1 day late/)).toBeVisible();
   await app.button('Done: Signed contract').click();
   await expect(late).toBeHidden();
   await expect(app.button('Done: Signed contract')).toBeHidden();

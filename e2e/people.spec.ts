@@ -7,7 +7,7 @@ test('People shows balances and records, and a person can be found and edited', 
   await app.expectAccessible();
   await app.field('Search people').fill('ahm');
   await expect(app.text('Omar')).toHaveCount(0);
-  await app.button('Ahmed, I owe 0, Owes me 1, 1 late, On time 100%').click();
+  await app.button('Ahmed, I owe 0, Owes me 1, Late 1, On time 100%').click();
 
   await expect(page.getByRole('group', { name: 'Still late: 1' })).toBeVisible();
   await expect(app.button('Reopen: Budget figures')).toBeVisible();

@@ -5,6 +5,7 @@ export const people = {
   noMatch: 'لا أحد بهذا الاسم',
   gone: 'حُذف هذا الشخص أو دُمج',
   balance: { i_owe: 'عليّ {{open}}', owed_to_me: 'لي {{open}}' },
+  late: 'المتأخر {{late}}',
   percent: '{{percent}}٪',
   onTime: 'في الموعد',
   noRecord: 'لا سجل بعد',

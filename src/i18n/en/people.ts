@@ -5,6 +5,7 @@ export const people = {
   noMatch: 'Nobody by that name',
   gone: 'This person was deleted or merged',
   balance: { i_owe: 'I owe {{open}}', owed_to_me: 'Owes me {{open}}' },
+  late: 'Late {{late}}',
   percent: '{{percent}}%',
   onTime: 'On time',
   noRecord: 'No record yet',

@@ -48,12 +48,7 @@ export function AiButton({ label, request, prompt, disabled }: Props): ReactElem
         <Sheet
           title={t('ai.consent.title')}
           onClose={decline}
-          footer={
-            <>
-              <Button label={t('ai.consent.send')} onPress={() => send(proposal.prompt, proposal.host)} />
-              <Button look="plain" label={t('common.cancel')} onPress={decline} />
-            </>
-          }
+          footer={<Button label={t('ai.consent.send')} onPress={() => send(proposal.prompt, proposal.host)} />}
         >
           <Text tone="muted">{t(`ai.consent.${proposal.prompt.purpose}`, { host: quote(proposal.host) })}</Text>
           <Card>
@@ -62,6 +57,7 @@ export function AiButton({ label, request, prompt, disabled }: Props): ReactElem
             </Text>
             <Text typed>{proposal.prompt.text}</Text>
           </Card>
+          <Button look="plain" label={t('common.cancel')} onPress={decline} />
         </Sheet>
       )}
     </View>

@@ -69,4 +69,4 @@ export function Composer({ item }: { item: Item }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ message: { minHeight: 144, textAlignVertical: 'top' } });
+const styles = StyleSheet.create({ message: { minHeight: 96, textAlignVertical: 'top' } });

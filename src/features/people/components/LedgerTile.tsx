@@ -24,7 +24,7 @@ export function LedgerTile({ ledger, open, record: { closed, onTimePercent } }: 
       accessible
       style={[styles.tile, !useLargeText() && styles.share, { backgroundColor: useColors()[`${hue}Soft`] }]}
     >
-      <Text variant="heading" tone={hue}>
+      <Text variant="strong" tone={hue}>
         {t(`people.balance.${ledger}`, { open })}
       </Text>
       <Text variant="caption">{t('people.closedCount', { closed })}</Text>

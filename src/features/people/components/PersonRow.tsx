@@ -33,7 +33,7 @@ export function PersonRow({ person, balance, onPress }: Props): ReactElement {
     text: t(`people.balance.${ledger}`, { open: balance[ledger] }),
     tone: balance[ledger] ? DIRECTION_HUE[ledger] : 'muted',
   }));
-  if (balance.late) counts.push({ text: t('widgets.lateCount', { count: balance.late }), tone: 'late' });
+  if (balance.late) counts.push({ text: t('people.late', { late: balance.late }), tone: 'late' });
 
   return (
     <Touchable

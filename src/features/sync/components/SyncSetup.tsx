@@ -67,6 +67,7 @@ export function SyncSetup(): ReactElement {
           secureTextEntry
           value={password}
           onChangeText={setPassword}
+          onSubmitEditing={() => void run(connectWebDav)}
           error={trouble === 'refused' ? reason : null}
         />
         <Button label={t('sync.turnOn')} busy={busy} onPress={() => void run(connectWebDav)} />

@@ -71,7 +71,7 @@ function Wide(props: Props): ReactElement {
   const padding = height >= 4 * TOUCH + 2 * space.xs ? space.xs : 0;
   return (
     <Surface look={look} style={{ paddingVertical: padding }}>
-      <WideHeading look={forHeading(look)} view={view} captions={captions} />
+      <WideHeading look={forHeading(look)} view={view} captions={captions} width={props.width} />
       {view.rows.length ? (
         rowsIn(props, height - TOUCH - 2 * padding)
       ) : (

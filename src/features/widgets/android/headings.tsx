@@ -12,6 +12,8 @@ import { Across, Down, FILL, Gap, opens, Picture, Pill, Shrinking, trimmed, Labe
 import { plusCircle, ringsPicture } from './pictures';
 
 const ROOMY_HEADING = 92;
+/** In a narrower wide heading, the counts need the rings' room. */
+const RINGS_FROM = 290;
 
 export interface Showing {
   look: Look;
@@ -38,7 +40,7 @@ export function opensToday({ look: { snapshot }, view, captions }: Showing): Cli
   return opens(snapshot.links.today, [...captions, dueToday, late, ...rings].join(snapshot.labels.separator));
 }
 
-export function WideHeading(showing: Showing): ReactElement {
+export function WideHeading({ width, ...showing }: Showing & Pick<Footprint, 'width'>): ReactElement {
   const { look, view, captions } = showing;
   const { colors, snapshot } = look;
   const { labels } = snapshot;
@@ -47,9 +49,13 @@ export function WideHeading(showing: Showing): ReactElement {
   return (
     <Across look={look} style={{ width: 'match_parent', height: TOUCH, paddingHorizontal: space.xs }}>
       <Across look={look} {...opensToday(showing)} style={{ ...FILL, height: TOUCH }}>
-        <FlexWidget style={square}>
-          <Picture svg={ringsPicture(view.rings, colors)} size={28} />
-        </FlexWidget>
+        {width / look.textScale < RINGS_FROM ? (
+          <Gap size={space.sm} />
+        ) : (
+          <FlexWidget style={square}>
+            <Picture svg={ringsPicture(view.rings, colors)} size={28} />
+          </FlexWidget>
+        )}
         <Across look={look} style={FILL}>
           <Across look={look}>
             <Shrinking look={look} text={title} size={16} strong />

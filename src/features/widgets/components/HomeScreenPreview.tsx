@@ -17,7 +17,7 @@ export function HomeScreenPreview({ widgets }: { widgets: LiveWidgets }): ReactE
   const half = (width - space.sm) / 2;
   const shared = { widgets, scheme: colors === DARK ? 'dark' : 'light', textScale: 1 } as const;
   return (
-    <View style={[styles.wallpaper, { backgroundColor: colors.accent }]}>
+    <View style={[styles.wallpaper, { backgroundColor: colors.accentSoft }]}>
       <View style={styles.grid} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         {width > 0 && (
           <>
