@@ -74,7 +74,7 @@ export const SCENES: Record<string, Record<string, Scene>> = {
       path: 'capture',
       async reach(app) {
         await press('scan.handwrite')(app);
-        await app.page.getByRole('img', { name: app.t('scan.pad', { count: 0 }) }).click();
+        await app.page.getByRole('img', { name: /^(Writing pad|لوحة الكتابة)/ }).click();
       },
       action: 'scan.read',
     },
