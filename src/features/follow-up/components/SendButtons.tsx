@@ -6,6 +6,7 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ActionTile } from '@/components/ActionTile';
 import { useWords } from '@/components/Appearance';
 import { Button } from '@/components/Button';
 import { RowGroup } from '@/components/Card';
@@ -20,7 +21,6 @@ import { useCore } from '@/hooks/useCore';
 import { phoneText } from '@/i18n/wording/people';
 import { messaging } from '@/platform/messaging/adapter';
 import { space } from '@/theme/metrics';
-import { SendTile } from './SendTile';
 
 const CHATS = [
   ['whatsApp', MessageCircle],
@@ -62,25 +62,25 @@ export function SendButtons({ message, person, onSent }: Props): ReactElement {
     navigation.navigate('EditPerson', { id });
   };
 
-  const disabled = !message.body.trim();
+  const tile = { compact: true, look: 'soft', disabled: !message.body.trim() } as const;
   return (
     <View style={styles.buttons}>
-      <SendTile
-        filled
-        disabled={disabled}
+      <ActionTile
+        {...tile}
+        look="filled"
         label={t('followUp.chatApp')}
         glyph={MessageCircle}
         onPress={() => setChoosingChat(true)}
       />
-      <SendTile disabled={disabled} label={t('followUp.channels.mail')} glyph={Mail} onPress={() => send('mail')} />
-      <SendTile
-        disabled={disabled}
+      <ActionTile {...tile} label={t('followUp.channels.mail')} glyph={Mail} onPress={() => send('mail')} />
+      <ActionTile
+        {...tile}
         label={t('followUp.copy')}
         glyph={Copy}
         onPress={() => handOver(copy, t('followUp.copyFailed'))}
       />
-      <SendTile
-        disabled={disabled}
+      <ActionTile
+        {...tile}
         label={t('followUp.share')}
         glyph={Share}
         onPress={() => handOver(share, t('followUp.shareFailed'))}

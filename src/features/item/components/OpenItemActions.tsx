@@ -4,38 +4,15 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors, useLargeText, useWords } from '@/components/Appearance';
-import { Icon, type Glyph } from '@/components/Icon';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { ActionTile } from '@/components/ActionTile';
+import { useLargeText, useWords } from '@/components/Appearance';
 import type { Due } from '@/domain/due';
 import { isPostponement, snoozedDue } from '@/domain/moving';
 import type { Item } from '@/domain/records';
 import { useCore } from '@/hooks/useCore';
-import type { Hue } from '@/theme/colors';
-import { radius, space } from '@/theme/metrics';
+import { space } from '@/theme/metrics';
 import { useItemActions } from '../hooks/useItemActions';
 import { DueSheet } from './DueSheet';
-
-interface TileProps {
-  label: string;
-  glyph: Glyph;
-  hue?: Hue;
-  disabled: boolean;
-  onPress: () => void;
-}
-
-function Tile({ glyph, hue = 'accent', ...touch }: TileProps): ReactElement {
-  const backgroundColor = useColors().card;
-  return (
-    <Touchable {...touch} style={[styles.tile, !useLargeText() && styles.share, { backgroundColor }]}>
-      <Icon glyph={glyph} size={22} tone={hue} />
-      <Text variant="label" tone={hue} centered>
-        {touch.label}
-      </Text>
-    </Touchable>
-  );
-}
 
 interface Props {
   item: Item;
@@ -54,14 +31,14 @@ export function OpenItemActions({ item: { id, dueAt }, disabled, onCancel }: Pro
   const refuse = (due: Due): string | null => (dueAt && !isPostponement(dueAt, due) ? t('item.detail.notLater') : null);
   return (
     <View style={[styles.tiles, !useLargeText() && styles.across]}>
-      <Tile label={postpone} glyph={CalendarClock} disabled={disabled} onPress={() => setPostponing(true)} />
-      <Tile
+      <ActionTile label={postpone} glyph={CalendarClock} disabled={disabled} onPress={() => setPostponing(true)} />
+      <ActionTile
         label={t('item.followUp')}
         glyph={MessageCircle}
         disabled={disabled}
         onPress={() => navigation.navigate('FollowUp', { id })}
       />
-      <Tile label={t('item.detail.cancel')} glyph={Ban} hue="late" disabled={disabled} onPress={onCancel} />
+      <ActionTile label={t('item.detail.cancel')} glyph={Ban} hue="late" disabled={disabled} onPress={onCancel} />
       {postponing && (
         <DueSheet
           title={t('item.detail.postponeTo')}
@@ -79,6 +56,4 @@ export function OpenItemActions({ item: { id, dueAt }, disabled, onCancel }: Pro
 const styles = StyleSheet.create({
   tiles: { gap: space.sm },
   across: { flexDirection: 'row' },
-  tile: { alignItems: 'center', gap: 2, paddingHorizontal: space.xs, paddingVertical: 10, borderRadius: radius.list },
-  share: { flex: 1, justifyContent: 'flex-start' },
 });
