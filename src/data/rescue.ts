@@ -21,7 +21,8 @@ const SMALL_BATCH = 500_000;
 
 /** Any other trouble may pass, so it must stop the rescue rather than cost rows. */
 export function nullIfDamaged(error: unknown): null {
-  if (storageTroubleIn(error) === 'damaged') return null;
+  // Read leniently, a table whose definition is garbled is simply not there.
+  if (storageTroubleIn(error) === 'damaged' || String(error).includes('no such table')) return null;
   throw error;
 }
 
@@ -56,8 +57,10 @@ async function copyAroundDamage(read: Read, into: SqlConnection, table: string):
   for (let from: number | null = 0; from !== null;) {
     const rows = await read(`SELECT *, rowid FROM ${table} WHERE rowid >= ? ORDER BY rowid LIMIT ?`, [from, size]);
     if (rows?.length === 0) break;
-    if (rows) {
-      for (const row of rows) from = Number(row.pop()) + 1;
+    const last = Number(rows?.map((row) => row.pop()).pop());
+    // A garbled row id could lead back to rows already read, for ever.
+    if (rows && last >= from && Number.isSafeInteger(last)) {
+      from = last + 1;
       size = (await insert(into, table, rows)) < SMALL_BATCH ? Math.min(2 * size, MOST_ROWS) : Math.ceil(size / 2);
     } else if (size > 1) {
       size = 1;
@@ -86,13 +89,18 @@ export async function rescue(damaged: SqlConnection | null, into: SqlConnection)
     if (!damaged || !found) return { items: 0, whole: false };
 
     const read: Read = (sql, params = []) => damaged.query(sql, params).catch(nullIfDamaged);
-    const kept = (await read('SELECT name FROM pragma_table_list'))?.flat() ?? [];
     const tables = await into.query(`SELECT name, wr FROM pragma_table_list WHERE name NOT LIKE 'sqlite%'`, []);
+    const countIn = async (table: string): Promise<number> =>
+      Number((await into.query(`SELECT count(*) FROM ${table}`, []))[0]?.[0]);
+    // SQLite counts by an index, which still knows of rows that were passed over.
+    const lacksRows = async (table: string): Promise<boolean> =>
+      Number((await read(`SELECT count(*) FROM ${table}`))?.[0]?.[0]) > (await countIn(table));
     let whole = true;
-    for (const [name = null, withoutRowIds] of tables) {
+    for (const [name, withoutRowIds] of tables) {
       const copy = withoutRowIds ? copyAtOnce : copyAroundDamage;
-      if (!kept.includes(name) || !(await copy(read, into, String(name)))) whole = false;
+      const table = String(name);
+      whole = (await copy(read, into, table)) && !(await lacksRows(table)) && whole;
     }
-    return { items: Number((await into.query('SELECT count(*) FROM items', []))[0]?.[0]), whole };
+    return { items: await countIn('items'), whole };
   });
 }

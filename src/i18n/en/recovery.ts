@@ -12,7 +12,7 @@ export const recovery = {
     },
     unreadable: {
       title: 'Your data could not be read',
-      hint: 'Nothing was changed. Check that there is free storage, then restart.',
+      hint: 'Nothing was changed. Check that there is free storage, then restart. If that does not help, repair: it deletes nothing.',
     },
   },
   outcomes: {

@@ -56,6 +56,7 @@ beforeAll(async () => {
   await phone.core.write('import', async (writer) => {
     await writer.accept('item', ITEMS);
     await writer.accept('person', [aPerson()]);
+    await writer.put('setting', [{ id: 'workStart', value: '09:30' }]);
   });
   await phone.stop();
   healthy = phone.disk.get(FIRST);
@@ -109,6 +110,13 @@ test('a bad page in the history is told when it is met, and a repair loses only 
   const kept = byId(await stored(phone.core, 'item'));
   expect(idsOf(ITEMS.filter(({ id }) => !kept.has(id)))).toEqual(idsOf(lost));
   expect([lost.length > 0, kept.get(ITEMS[599].id)]).toEqual([true, ITEMS[599]]);
+});
+
+test('a garbled setting, which SQLite does not notice, stops the start until a repair drops it', async () => {
+  const offset = Buffer.from(healthy).indexOf('"09:30"');
+  const phone = await damagedBy((file) => file.fill(0xa5, offset, offset + 1));
+  expect([await phone.start(), await repair(phone)]).toEqual([null, undefined]);
+  expect(phone.file.rescued()).toEqual({ items: ITEMS.length, whole: false });
 });
 
 test('a bad page in an index loses nothing', async () => {

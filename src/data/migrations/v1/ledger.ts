@@ -28,12 +28,15 @@ CREATE TABLE postponements (
 CREATE INDEX postponements_by_item ON postponements (item_id);
 CREATE INDEX postponements_by_time ON postponements (at);
 
-CREATE TABLE settings (id TEXT PRIMARY KEY NOT NULL, updated_at INTEGER NOT NULL, updated_by TEXT NOT NULL, value TEXT);
+CREATE TABLE settings (
+  id TEXT PRIMARY KEY NOT NULL, updated_at INTEGER NOT NULL, updated_by TEXT NOT NULL,
+  value TEXT CHECK (json_valid(value))
+);
 
 CREATE TABLE deletion_markers (
   id TEXT NOT NULL, updated_at INTEGER NOT NULL, updated_by TEXT NOT NULL, kind TEXT NOT NULL, heir_id TEXT,
   PRIMARY KEY (kind, id)
 ) WITHOUT ROWID;
 
-CREATE TABLE local_values (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);
+CREATE TABLE local_values (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL CHECK (json_valid(value)));
 `;

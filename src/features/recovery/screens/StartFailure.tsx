@@ -13,10 +13,13 @@ export function StartFailure({ error }: { error: unknown }): ReactElement {
   const key = `recovery.troubles.${trouble}` as const;
   return (
     <WholeScreen glyph={TriangleAlert} hue="late" title={t(`${key}.title`)} hint={t(`${key}.hint`)}>
-      {trouble === 'damaged' ? (
-        <Button label={t('recovery.repair')} onPress={repairAndRestart} />
-      ) : (
-        <Button label={t('recovery.restart')} onPress={restartApp} />
+      {trouble !== 'damaged' && <Button label={t('recovery.restart')} onPress={restartApp} />}
+      {(trouble === 'damaged' || trouble === 'unreadable') && (
+        <Button
+          label={t('recovery.repair')}
+          look={trouble === 'damaged' ? 'filled' : 'plain'}
+          onPress={repairAndRestart}
+        />
       )}
     </WholeScreen>
   );
