@@ -73,29 +73,43 @@ test.describe('a kill', () => {
   });
 });
 
-test('a full disk says so and keeps the text, and the save works once there is room', async ({
-  origin,
-  playwright,
-}) => {
-  // A private window keeps its files in memory, and runs out of room in another way.
-  const profile = await playwright.chromium.launchPersistentContext('', launchOptions);
-  const app = new AppPage(await profile.newPage(), origin);
-  const storage = new StoragePage(app);
-  await app.start({ path: 'capture', records: MINE, language: 'ar' });
-  await storage.sql('PRAGMA wal_checkpoint(TRUNCATE)');
-  await storage.setFull(true);
-  await app.open('capture');
-  await sentence(app).fill('سأتصل بسامي غدًا');
-  await save(app);
-  await expect(app.page.getByRole('alert')).toContainText(app.t('recovery.full'));
-  await storage.expectItems(1);
+test.describe('a full disk', () => {
+  test.use({
+    // A private window keeps its files in memory, and runs out of room in another way.
+    async context({ playwright }, provide) {
+      const profile = await playwright.chromium.launchPersistentContext('', launchOptions);
+      await provide(profile);
+      await profile.close();
+    },
+  });
 
-  await storage.setFull(false);
-  await save(app);
-  await expect(sentence(app)).toBeHidden();
-  await app.open('ledger');
-  await storage.expectItems(2);
-  await profile.close();
+  test('says so and keeps the text, and the save works once there is room', async ({ app }) => {
+    const storage = new StoragePage(app);
+    await app.start({ path: 'capture', records: MINE, language: 'ar' });
+    await storage.sql('PRAGMA wal_checkpoint(TRUNCATE)');
+    await storage.setQuota(1);
+    await app.open('capture');
+    await sentence(app).fill('سأتصل بسامي غدًا');
+    await save(app);
+    await expect(app.page.getByRole('alert')).toContainText(app.t('recovery.full'));
+    await storage.expectItems(1);
+
+    await storage.setQuota();
+    await save(app);
+    await expect(sentence(app)).toBeHidden();
+    await app.open('ledger');
+    await storage.expectItems(2);
+  });
+
+  test('at the first start says so, and works once there is room', async ({ app }) => {
+    const storage = new StoragePage(app);
+    await storage.setQuota(10_000);
+    await app.page.goto(app.origin);
+    await expect(app.text('Storage is full')).toBeVisible();
+    await storage.setQuota();
+    await app.button('Restart').click();
+    await app.ready();
+  });
 });
 
 test.describe('a damaged database', () => {

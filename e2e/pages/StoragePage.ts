@@ -47,11 +47,11 @@ export class StoragePage {
     expect(await this.sql('PRAGMA integrity_check')).toEqual([['ok']]);
   }
 
-  /** Leaves the origin no room to grow, or gives the room back. */
-  async setFull(full: boolean) {
+  /** Limits the origin to so many bytes, or lifts the limit. */
+  async setQuota(quotaSize?: number) {
     const { page, origin } = this.app;
     this.browser ??= await page.context().newCDPSession(page);
-    await this.browser.send('Storage.overrideQuotaForOrigin', { origin, ...(full && { quotaSize: 1 }) });
+    await this.browser.send('Storage.overrideQuotaForOrigin', { origin, quotaSize });
   }
 
   /** Closes the app, damages its file and opens it again. */
