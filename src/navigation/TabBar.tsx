@@ -14,31 +14,37 @@ import { COLUMN_WIDTH, space } from '@/theme/metrics';
 
 const GLYPHS = { Today: Sun, Ledger: ListChecks, People: Users, Notes: NotebookPen, Settings };
 
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  name: keyof typeof GLYPHS;
+  selected: boolean;
+}
+
+function Tab({ name, selected, navigation }: TabProps): ReactElement {
+  const label = useWords().t(`common.tabs.${name}`);
+  const tone = selected ? 'accent' : 'muted';
+  return (
+    <Touchable
+      role="tab"
+      label={label}
+      aria-selected={selected}
+      onPress={() => navigation.navigate(name)}
+      style={styles.tab}
+    >
+      <Icon glyph={GLYPHS[name]} size={23} tone={tone} />
+      <Text variant="tab" tone={tone} centered numberOfLines={1}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const { t } = useWords();
   return (
     <View role="navigation" style={{ backgroundColor: useColors().card, paddingBottom: insets.bottom }}>
       <View role="tablist" style={styles.tabs}>
-        {state.routes.map((route, index) => {
-          const name = route.name as keyof typeof GLYPHS;
-          const label = t(`common.tabs.${name}`);
-          const tone = index === state.index ? 'accent' : 'muted';
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              label={label}
-              aria-selected={index === state.index}
-              onPress={() => navigation.navigate(name, route.params)}
-              style={styles.tab}
-            >
-              <Icon glyph={GLYPHS[name]} size={23} tone={tone} />
-              <Text variant="tab" tone={tone} centered numberOfLines={1}>
-                {label}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {state.routes.map(({ name }, index) => (
+          <Tab key={name} name={name as TabProps['name']} selected={index === state.index} navigation={navigation} />
+        ))}
       </View>
     </View>
   );
