@@ -21,8 +21,8 @@ test('acceptance check 2: an Arabic sentence lands in Owed to me on Thursday', a
   await app.field(app.t('capture.sentence')).fill('سيرسل لي أحمد العقد يوم الخميس');
   await expect(app.button(/الخميس 7 يناير/)).toBeVisible();
   await app.button(app.t('common.save')).click();
-  await app.tab('Ledger');
-  await page.getByRole('radio', { name: /^لي/ }).click();
+  await app.button(app.t('capture.show')).click();
+  await expect(page.getByRole('radio', { name: /^لي/ })).toBeChecked();
   await expect(app.button(/العقد، من أحمد، غدًا$/)).toBeVisible();
   await expect(page.locator('html')).toHaveAttribute('dir', 'rtl');
 });

@@ -58,6 +58,17 @@ for (const [language, forward] of [
   });
 }
 
+test('a double tap finishes one promise, not also the one that takes its place', async ({ app, page }) => {
+  const item = ['Ladder', 'Recipe'].map((title, createdAt) => anItem({ title, createdAt }));
+  await app.start({ path: 'ledger', records: { item } });
+  await app.button('Done: Ladder').click();
+  await expect(app.button('Done: Ladder')).toBeHidden();
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+  await app.button('Undo').click();
+  await expect(page.getByRole('radio', { name: 'I owe · 2' })).toBeVisible();
+});
+
 test('search covers title, person and note, whatever the case or Arabic spelling', async ({ app }) => {
   const item = [
     anItem({ title: 'Return the Ladder' }),

@@ -1,10 +1,10 @@
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { wordsFor, type Words } from '@/i18n/words';
 import { useTextScale } from '@/platform/display/adapter';
 import { DARK, LIGHT, type ColorRoles } from '@/theme/colors';
-import { LARGE_TEXT } from '@/theme/metrics';
+import { LARGE_TEXT, NARROW_WIDTH } from '@/theme/metrics';
 import { PAPER_THEMES } from '@/theme/paperTheme';
 
 const WordsContext = createContext(wordsFor('en'));
@@ -15,6 +15,8 @@ export const useWords = (): Words => use(WordsContext);
 export const useColors = (): ColorRoles => use(ColorsContext);
 
 export const useLargeText = (): boolean => useTextScale() > LARGE_TEXT;
+
+export const useNarrow = (): boolean => useWindowDimensions().width < NARROW_WIDTH;
 
 interface Props {
   words: Words;

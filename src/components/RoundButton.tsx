@@ -12,6 +12,7 @@ interface Props {
   directional?: boolean;
   selected?: boolean;
   disabled?: boolean;
+  once?: boolean;
   /** With no disc behind it. */
   bare?: boolean;
 }

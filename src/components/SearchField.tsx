@@ -18,7 +18,15 @@ export function SearchField(props: Props): ReactElement {
   return (
     <View style={[styles.search, { backgroundColor: useColors().inset }]}>
       <Icon glyph={Search} />
-      <BareInput {...props} placeholder={props.label} autoCorrect={false} enterKeyHint="search" style={styles.input} />
+      <BareInput
+        {...props}
+        placeholder={props.label}
+        autoCorrect={false}
+        autoCapitalize="none"
+        clearButtonMode="while-editing"
+        enterKeyHint="search"
+        style={styles.input}
+      />
     </View>
   );
 }

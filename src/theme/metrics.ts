@@ -5,6 +5,9 @@ export const radius = { field: 16, list: 20, card: 24, headline: 32, pill: 999 }
 /** The least that a thumb can hit. */
 export const TOUCH = 44;
 
+/** Below this width, what sits beside a title makes itself smaller. */
+export const NARROW_WIDTH = 360;
+
 /** Lines stay readable on a tablet. */
 export const COLUMN_WIDTH = 680;
 export const WIDE_COLUMN_WIDTH = 1100;

@@ -17,6 +17,8 @@ export const capture = {
   setDate: 'تحديد الموعد',
   urgency: 'الأهمية',
   past: 'هذا الموعد قد مضى.',
+  added: { i_owe: 'أُضيف إلى ما عليك', owed_to_me: 'أُضيف إلى ما لك' },
+  show: 'عرض',
   fault: {
     titleMissing: 'لا بد للوعد من عنوان.',
     titleTooLong: 'لا يزيد العنوان على {{title}} حرف.',

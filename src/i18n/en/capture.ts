@@ -17,6 +17,8 @@ export const capture = {
   setDate: 'Set date',
   urgency: 'Urgency',
   past: 'This date has already passed.',
+  added: { i_owe: 'Added to what you owe', owed_to_me: 'Added to what you are owed' },
+  show: 'Show',
   fault: {
     titleMissing: 'A promise needs a title.',
     titleTooLong: 'A title holds up to {{title}} characters.',

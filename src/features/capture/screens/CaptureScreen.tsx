@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useLayoutEffect, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, type ReactElement } from 'react';
 import { useWords } from '@/components/Appearance';
 import { Chips } from '@/components/Chip';
 import { DiscardGuard } from '@/components/DiscardGuard';
+import { showNotice } from '@/components/notices';
 import { Unread } from '@/components/Placeholders';
 import { useParams } from '@/components/routes';
 import { Screen } from '@/components/Screen';
@@ -13,6 +14,7 @@ import { DictateChip } from '@/features/outside';
 import { HandwriteChip, ScanChip } from '@/features/scan';
 import { useStored } from '@/hooks/useStored';
 import { core } from '@/services/core/live';
+import { openLink } from '@/services/links';
 import { readPendingCapture } from '@/services/outside/pendingCaptures';
 import { SaveButton } from '../components/SaveButton';
 import { SentenceCard } from '../components/SentenceCard';
@@ -28,6 +30,13 @@ function CaptureView(start: CaptureStart): ReactElement {
   useLayoutEffect(() => {
     if (saved) navigation.goBack();
   }, [saved, navigation]);
+
+  // The screen underneath may not list the new promise, so this says where it went.
+  const { direction } = fields.draft;
+  useEffect(() => {
+    const action = { label: t('capture.show'), onPress: () => openLink(`ledger?direction=${direction}`) };
+    if (saved) showNotice({ message: t(`capture.added.${direction}`), action });
+  }, [saved, direction, t]);
 
   return (
     <Screen kind="form" title={t('item.add')} footer={<SaveButton form={form} />}>

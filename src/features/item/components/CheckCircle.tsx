@@ -1,16 +1,19 @@
 import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '@/components/Appearance';
 import { Icon } from '@/components/Icon';
-import type { Tone } from '@/theme/colors';
+import type { Item } from '@/domain/records';
+import { DIRECTION_HUE } from '@/theme/colors';
 import { radius } from '@/theme/metrics';
 
-export function CheckCircle({ tone, checked }: { tone: Tone; checked: boolean }): ReactElement {
-  const color = useColors()[tone];
+export function CheckCircle({ status, direction }: Pick<Item, 'status' | 'direction'>): ReactElement {
+  const color = useColors()[status === 'cancelled' ? 'muted' : DIRECTION_HUE[direction]];
   return (
-    <View style={[styles.circle, { borderColor: color }, checked && { backgroundColor: color }]}>
-      {checked && <Icon glyph={Check} size={16} tone="onHue" />}
+    <View style={[styles.circle, { borderColor: color }, status === 'done' && { backgroundColor: color }]}>
+      {status === 'done' && <Icon glyph={Check} size={16} tone="onHue" />}
+      {status === 'cancelled' && <Icon glyph={X} size={16} />}
     </View>
   );
 }

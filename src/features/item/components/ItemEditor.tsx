@@ -8,7 +8,7 @@ import { DiscardGuard } from '@/components/DiscardGuard';
 import { FieldError } from '@/components/Field';
 import { RoundButton } from '@/components/RoundButton';
 import { Screen } from '@/components/Screen';
-import type { Item, Postponement } from '@/domain/records';
+import type { Item } from '@/domain/records';
 import { ItemNudges } from '@/features/nudges';
 import { draftFaultText } from '@/i18n/wording/item';
 import { useItemEditor, type ItemEditorModel } from '../hooks/useItemEditor';
@@ -37,7 +37,7 @@ function MainAction({ editor, isOpen }: { editor: ItemEditorModel; isOpen: boole
   );
 }
 
-export function ItemEditor({ item, postponements }: { item: Item; postponements: Postponement[] }): ReactElement {
+export function ItemEditor({ item }: { item: Item }): ReactElement {
   const { t } = useWords();
   const editor = useItemEditor(item);
   const { draft, edit, canAct, close } = editor;
@@ -55,7 +55,7 @@ export function ItemEditor({ item, postponements }: { item: Item; postponements:
       {item.completedAt !== null && <CompletionRow itemId={item.id} completedAt={item.completedAt} />}
       <DraftFields draft={draft} onEdit={edit} stored={item} />
       {isOpen && <ItemNudges itemId={item.id} />}
-      <Postponements postponements={postponements} />
+      <Postponements itemId={item.id} />
       <DiscardGuard unsaved={editor.unsaved} />
     </Screen>
   );

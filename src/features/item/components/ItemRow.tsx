@@ -2,15 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors, useLargeText, useWords } from '@/components/Appearance';
-import { Tag } from '@/components/Chip';
 import { Touchable } from '@/components/Touchable';
 import type { Item } from '@/domain/records';
-import { DIRECTION_HUE } from '@/theme/colors';
 import { space } from '@/theme/metrics';
 import { useItemActions } from '../hooks/useItemActions';
 import { useItemSummary } from '../hooks/useItemSummary';
 import { CheckCircle } from './CheckCircle';
 import { ItemLines } from './ItemLines';
+import { UrgentMark } from './UrgentMark';
 
 interface Props {
   item: Item;
@@ -36,12 +35,10 @@ export function ItemRow({ item, trailing, ignoresTaps }: Props): ReactElement {
       <Touchable
         label={t('item.actionOn', { action: t(isOpen ? 'item.done' : 'item.reopen'), title: item.title })}
         onPress={() => ignoresTaps || (isOpen ? finish : reopen)([item.id])}
+        once
         style={styles.check}
       >
-        <CheckCircle
-          tone={item.status === 'cancelled' ? 'muted' : DIRECTION_HUE[item.direction]}
-          checked={item.status === 'done'}
-        />
+        <CheckCircle status={item.status} direction={item.direction} />
       </Touchable>
       <View style={[styles.body, !stacked && styles.across]}>
         <Touchable
@@ -53,7 +50,7 @@ export function ItemRow({ item, trailing, ignoresTaps }: Props): ReactElement {
         </Touchable>
         {(urgent || !!trailing) && (
           <View style={[styles.trailing, stacked && styles.below]}>
-            {urgent && <Tag label={t('item.urgent')} hue="late" />}
+            {urgent && <UrgentMark besideTitle={!stacked} />}
             {trailing}
           </View>
         )}

@@ -2,21 +2,26 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
 import { useWords } from '@/components/Appearance';
 import { RowGroup, SectionTitle } from '@/components/Card';
+import { ReadFailure } from '@/components/Placeholders';
 import { Row } from '@/components/Row';
-import type { Postponement } from '@/domain/records';
 import { useCore } from '@/hooks/useCore';
+import { useStored } from '@/hooks/useStored';
 import { shortMoment } from '@/i18n/wording/dates';
 import { postponementText } from '@/i18n/wording/item';
+import { core } from '@/services/core/live';
+import { readPostponements } from '@/services/items/reading';
 
-export function Postponements({ postponements }: { postponements: Postponement[] }): ReactElement | null {
+export function Postponements({ itemId }: { itemId: string }): ReactElement | null {
   const words = useWords();
   const today = useCore((state) => state.today);
-  if (!postponements.length) return null;
+  const { data, isError, refetch } = useStored(['postponements', itemId], () => readPostponements(core, itemId));
+  if (isError) return <ReadFailure onRetry={refetch} />;
+  if (!data?.length) return null;
   return (
     <>
       <SectionTitle>{words.t('item.detail.postponements')}</SectionTitle>
       <RowGroup>
-        {postponements.map((move) => (
+        {data.map((move) => (
           <Row
             key={move.id}
             glyph={CalendarClock}

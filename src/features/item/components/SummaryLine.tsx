@@ -1,6 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useWords } from '@/components/Appearance';
+import { useLargeText, useWords } from '@/components/Appearance';
 import { Icon } from '@/components/Icon';
 import { Span, Text } from '@/components/Text';
 import type { Direction } from '@/domain/records';
@@ -13,10 +13,14 @@ import type { Phrase } from '../hooks/useItemSummary';
 
 const ARROW_SIZE = 14;
 
-/** Where a promise stands, after its ledger's arrow. */
+/** A line may break between phrases, but not inside "2 days late". */
+const unbroken = (phrase: string): string => phrase.replaceAll(' ', '\u00A0');
+
+/** Where a promise stands, after its ledger's arrow. Large text gives each phrase a line. */
 export function SummaryLine({ direction, summary }: { direction: Direction; summary: Phrase[] }): ReactElement {
   const words = useWords();
   const scale = useTextScale();
+  const stacked = useLargeText();
   return (
     <View style={styles.summary}>
       <View style={{ paddingTop: space.xs * scale }}>
@@ -25,8 +29,8 @@ export function SummaryLine({ direction, summary }: { direction: Direction; summ
       <Text variant="caption" tone="muted" style={styles.phrases}>
         {summary.map(({ text, tone }, index) => (
           <Fragment key={index}>
-            {index > 0 && separator(words)}
-            <Span tone={tone}>{text}</Span>
+            {index > 0 && (stacked ? '\n' : separator(words))}
+            <Span tone={tone}>{index > 0 && !stacked ? unbroken(text) : text}</Span>
           </Fragment>
         ))}
       </Text>

@@ -4,21 +4,22 @@ import { useWords } from '@/components/Appearance';
 import { Blank, Unread } from '@/components/Placeholders';
 import { useParams } from '@/components/routes';
 import { Screen } from '@/components/Screen';
+import { useCore } from '@/hooks/useCore';
 import { useStored } from '@/hooks/useStored';
 import { core } from '@/services/core/live';
-import { readItems, readPostponements } from '@/services/items/reading';
+import { readItems } from '@/services/items/reading';
 import { ItemEditor } from '../components/ItemEditor';
 
 export function ItemScreen(): ReactElement {
   const { t } = useWords();
   const { id } = useParams<'Item'>();
-  const query = useStored(['itemDetail', id], () => Promise.all([readItems(core, [id]), readPostponements(core, id)]));
-  const { data } = query;
-  const item = data?.[0][0];
-  if (data && item) return <ItemEditor key={id} item={item} postponements={data[1]} />;
+  const stored = useStored(['item', id], () => readItems(core, [id]));
+  // An open item is in memory, so it shows without waiting for the read.
+  const item = useCore(({ open }) => open.find((each) => each.id === id)) ?? stored.data?.[0];
+  if (item) return <ItemEditor key={id} item={item} />;
   return (
     <Screen title={t('item.detail.title')}>
-      {data ? <Blank glyph={SearchX} title={t('item.detail.missing')} /> : <Unread query={query} />}
+      {stored.data ? <Blank glyph={SearchX} title={t('item.detail.missing')} /> : <Unread query={stored} />}
     </Screen>
   );
 }

@@ -67,6 +67,7 @@ export function SwipeRow({ item }: { item: Item }): ReactElement {
             trailing={
               <RoundButton
                 bare
+                once
                 label={t('item.actionOn', { action: t('item.snooze'), title: item.title })}
                 glyph={AlarmClock}
                 onPress={() => swipe ?? actions.snooze([item.id])}

@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import History from 'lucide-react-native/icons/history';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { AddButton } from '@/components/AddButton';
-import { useWords } from '@/components/Appearance';
+import { useLargeText, useWords } from '@/components/Appearance';
 import { GroupedList } from '@/components/GroupedList';
 import { Blank } from '@/components/Placeholders';
 import { RoundButton } from '@/components/RoundButton';
@@ -28,6 +29,20 @@ export function LedgerScreen(): ReactElement {
   const [query, setQuery] = useState<string | null>(null);
   const { direction, sections, countOf, show } = useLedger(query ?? '');
   const searching = query !== null;
+  // With large text the switch scrolls with the list, which would otherwise have little room left.
+  const largeText = useLargeText();
+  const sides = (
+    <Segmented
+      label={t('ledger.which')}
+      value={direction}
+      onChange={show}
+      options={DIRECTIONS.map((value) => ({
+        value,
+        label: countedTitle(words, t(`item.direction.${value}`), countOf(value)),
+        hue: DIRECTION_HUE[value],
+      }))}
+    />
+  );
   return (
     <GestureHandlerRootView>
       <Screen
@@ -38,7 +53,7 @@ export function LedgerScreen(): ReactElement {
           <>
             <RoundButton
               label={t('common.search')}
-              glyph={Search}
+              glyph={searching ? SearchX : Search}
               selected={searching}
               onPress={() => setQuery(searching ? null : '')}
             />
@@ -48,20 +63,10 @@ export function LedgerScreen(): ReactElement {
         floating={<AddButton label={t('item.add')} onPress={() => navigation.navigate('Capture')} />}
       >
         {searching && <SearchField autoFocus label={t('ledger.search')} value={query} onChangeText={setQuery} />}
-        <View style={styles.sides}>
-          <Segmented
-            label={t('ledger.which')}
-            value={direction}
-            onChange={show}
-            options={DIRECTIONS.map((value) => ({
-              value,
-              label: countedTitle(words, t(`item.direction.${value}`), countOf(value)),
-              hue: DIRECTION_HUE[value],
-            }))}
-          />
-        </View>
+        {!largeText && <View style={styles.sides}>{sides}</View>}
         <GroupedList
           subject={`${direction} ${query}`}
+          header={largeText && sides}
           groups={SECTIONS.map((section) => ({
             title: countedTitle(words, t(`item.section.${section}`), sections[section].length),
             tone: section === 'late' ? 'late' : undefined,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useWords } from '@/components/Appearance';
+import { StyleSheet, View } from 'react-native';
+import { useNarrow, useWords } from '@/components/Appearance';
 import { DayDisc } from '@/components/DayDisc';
 import { showNotice } from '@/components/notices';
 import { Text } from '@/components/Text';
@@ -8,13 +8,11 @@ import { WEEKDAYS } from '@/domain/workingTime';
 import { useSettings } from '@/hooks/useSettings';
 import { space } from '@/theme/metrics';
 
-/** On a narrower screen seven days in a line are too small for a thumb. */
-const ONE_LINE_FROM = 360;
-
 export function WorkingDays(): ReactElement {
   const { t, weekday } = useWords();
   const [{ workingDays }, change] = useSettings();
-  const narrow = useWindowDimensions().width < ONE_LINE_FROM;
+  // Seven days in a line would then be too small for a thumb.
+  const narrow = useNarrow();
   const toggle = (toggled: number): void => {
     const days = WEEKDAYS.filter((day) => workingDays.includes(day) !== (day === toggled));
     if (days.length) void change({ workingDays: days });

@@ -4,7 +4,7 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLargeText, useWords } from '@/components/Appearance';
+import { useLargeText, useNarrow, useWords } from '@/components/Appearance';
 import { RowGroup } from '@/components/Card';
 import { RoundButton } from '@/components/RoundButton';
 import { Row } from '@/components/Row';
@@ -18,6 +18,8 @@ function RowActions({ item, late }: { item: Item; late?: boolean }): ReactElemen
   const navigation = useNavigation();
   const { snooze } = useItemActions();
   const [offering, setOffering] = useState(false);
+  const largeText = useLargeText();
+  const hasRoom = (!useNarrow() && item.urgency !== 'high') || largeText;
   const { id, title } = item;
   const followUp = (): void => {
     setOffering(false);
@@ -28,8 +30,8 @@ function RowActions({ item, late }: { item: Item; late?: boolean }): ReactElemen
     void snooze([id]);
   };
   return (
-    <View style={[styles.actions, !useLargeText() && styles.atEdge]}>
-      {late && item.urgency !== 'high' && (
+    <View style={[styles.actions, !largeText && styles.atEdge]}>
+      {late && hasRoom && (
         <RoundButton
           selected
           glyph={MessageCircle}
@@ -55,7 +57,7 @@ function RowActions({ item, late }: { item: Item; late?: boolean }): ReactElemen
   );
 }
 
-/** Every row offers Snooze and Follow up. A late one has Follow up at hand, unless its Urgent tag takes the room. */
+/** Every row offers Snooze and Follow up. A late one has Follow up at hand, where there is room. */
 export function BriefRow({ item, late }: { item: Item; late?: boolean }): ReactElement {
   return <ItemRow item={item} trailing={<RowActions item={item} late={late} />} />;
 }

@@ -5,7 +5,7 @@ import { useColors } from '@/components/Appearance';
 import { ringsClosedSince, type RingName, type Rings } from '@/domain/rings';
 import { feelSuccess } from '@/platform/haptics';
 import { RING_HUES } from '@/theme/colors';
-import { glide } from '../hooks/motion';
+import { glide } from '../glide';
 
 const SPARKS = 14;
 const BURST_MS = 1100;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { ThreeRings } from '@/components/ThreeRings';
 import { ringShare, type Rings } from '@/domain/rings';
-import { useEased } from '../hooks/motion';
+import { useEased } from '../hooks/useEased';
 import { Celebration } from './Celebration';
 
 function FillingRings({ rings, size }: { rings: Rings; size: number }): ReactElement {

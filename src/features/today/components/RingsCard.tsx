@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { useLargeText, useWords } from '@/components/Appearance';
+import { useLargeText, useNarrow, useWords } from '@/components/Appearance';
 import { Card } from '@/components/Card';
 import { RING_NAMES } from '@/domain/rings';
 import { radius, space } from '@/theme/metrics';
@@ -11,13 +11,11 @@ import { RingLabel } from './RingLabel';
 import { RingStack } from './RingStack';
 import { WeekStrip } from './WeekStrip';
 
-const NARROW = 360;
-
 export function RingsCard({ model }: { model: TodayModel }): ReactElement {
   const { t } = useWords();
   const { today, rings, moved, mood, pastWeek } = model;
   const stacked = useLargeText();
-  const narrow = useWindowDimensions().width < NARROW && !stacked;
+  const narrow = useNarrow() && !stacked;
   return (
     <Card style={styles.card}>
       <View style={[styles.top, !stacked && styles.across, narrow && styles.tight]}>

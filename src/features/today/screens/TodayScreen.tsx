@@ -52,7 +52,7 @@ export function TodayScreen(): ReactElement {
   const part = useCore(({ now }) => partOfDay(new Date(now).getHours()));
   const largeText = useLargeText();
   const twoColumns = useWindowDimensions().width >= TWO_COLUMNS_FROM && !largeText;
-  // The header does not scroll, so with large text it keeps to what fits on two lines.
+  // With large text the header keeps to two lines, so that the rings show without scrolling.
   const dateStyle = largeText ? 'short' : 'long';
   return (
     <Screen

@@ -1,13 +1,8 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, Animated, Easing } from 'react-native';
+import { Animated } from 'react-native';
+import { glide } from '../glide';
 
 const FILL_MS = 450;
-
-/** Jumps straight to the end for someone who asked for less motion. */
-export async function glide(value: Animated.Value, toValue: number, duration: number): Promise<void> {
-  if (await AccessibilityInfo.isReduceMotionEnabled()) return value.setValue(toValue);
-  Animated.timing(value, { toValue, duration, easing: Easing.out(Easing.cubic), useNativeDriver: false }).start();
-}
 
 /** Starts at `target`, and eases to each new one. */
 export function useEased(target: number): number {
