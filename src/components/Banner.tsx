@@ -6,6 +6,7 @@ import { useColors } from './Appearance';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
   message: string;
@@ -17,6 +18,7 @@ interface Props {
 /** Something that the user should know, with what they can do about it. */
 export function Banner({ message, glyph, hue = 'warning', actions = [] }: Props): ReactElement {
   const colors = useColors();
+  useAnnouncement(message);
   return (
     <View style={[styles.banner, actions.length > 0 && styles.withActions, { backgroundColor: colors[`${hue}Soft`] }]}>
       <Icon glyph={glyph} tone={hue} />

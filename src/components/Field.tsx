@@ -5,6 +5,7 @@ import { radius, space } from '@/theme/metrics';
 import { mostScaleOf, textStyle, type TextVariant } from '@/theme/textStyles';
 import { useColors, useWords } from './Appearance';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface InputProps extends TextInputProps {
   label: string;
@@ -74,11 +75,14 @@ export function Field({ hint, error, style, ...props }: FieldProps): ReactElemen
   );
 }
 
-export const FieldError = ({ children }: { children: string }): ReactElement => (
-  <Text role="alert" variant="caption" tone="late">
-    {children}
-  </Text>
-);
+export function FieldError({ children }: { children: string }): ReactElement {
+  useAnnouncement(children);
+  return (
+    <Text role="alert" aria-live="assertive" variant="caption" tone="late">
+      {children}
+    </Text>
+  );
+}
 
 const styles = StyleSheet.create({
   bare: { padding: 0, outlineWidth: 0, outlineStyle: 'solid' },
