@@ -18,6 +18,10 @@ export async function upsertRows<T extends SQLiteTable>(
   const columns = Object.entries<SQLiteColumn>(getTableColumns(table));
   const names = sql.raw(columns.map(([, { name }]) => `"${name}"`).join());
   const cells = sql.raw(columns.map((_, index) => `cells ->> '$[${index}]'`).join());
+  // REPLACE would move the row and its key, and so write more pages.
+  const updates = sql.raw(
+    columns.flatMap(([, { name, primary }]) => (primary ? [] : `"${name}" = excluded."${name}"`)).join(),
+  );
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
     const batch = rows
       .slice(start, start + ROWS_PER_STATEMENT)
@@ -28,8 +32,8 @@ export async function upsertRows<T extends SQLiteTable>(
     const parsed = (): SQL =>
       sql`SELECT jsonb(value) AS cells FROM json_each(${JSON.stringify(batch)}) LIMIT -1 OFFSET 0`;
     // A lone row may be a whole PDF or notebook, which JSON would copy several times over.
-    const values = batch.length === 1 ? sql`VALUES ${batch[0]}` : sql`SELECT ${cells} FROM (${parsed()})`;
-    await db.run(sql`INSERT OR REPLACE INTO ${table} (${names}) ${values}`);
+    const values = batch.length === 1 ? sql`VALUES ${batch[0]}` : sql`SELECT ${cells} FROM (${parsed()}) WHERE true`;
+    await db.run(sql`INSERT INTO ${table} (${names}) ${values} ON CONFLICT DO UPDATE SET ${updates}`);
   }
 }
 

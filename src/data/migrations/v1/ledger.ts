@@ -7,7 +7,7 @@ CREATE TABLE items (
   search_text TEXT NOT NULL
 );
 CREATE INDEX items_by_due ON items (status, due_at);
-CREATE INDEX items_by_completion ON items (status, completed_at);
+CREATE INDEX items_by_completion ON items (status, completed_at) WHERE completed_at IS NOT NULL;
 -- It holds what a search reads, so that one which finds little need not visit every row.
 CREATE INDEX items_by_closing ON items (
   coalesce(completed_at, cancelled_at, updated_at), id, person_id, search_text
