@@ -1,8 +1,12 @@
 import { readdirSync, readFileSync } from 'node:fs';
+import { migrate } from '@/data/migrations';
 import { findMarkers } from '@/data/records';
+import { openMemorySqlite } from '@/platform/sqlite/memory';
 import { startDevice } from '@/testing/device';
+import { dump } from '@/testing/faults';
 import { exportedText, startHousehold } from '@/testing/syncing';
-import { importBackup, readBackup } from './importing';
+import { createCore } from '../core/createCore';
+import { importBackup, readBackup, readSafetyCopy } from './importing';
 
 // Every later release must open these files as they are.
 
@@ -26,11 +30,38 @@ test('a version 1 backup opens whole', async () => {
   expect(await expectWhole(core)).toMatchObject({ nudges, webhooks: [{ url: 'https://example.com/hook' }] });
 });
 
-test('a version 1 sync folder opens whole, its deletion included', async () => {
+test('a version 1 sync folder opens whole, its deletion and its merge included', async () => {
   const names = readdirSync('fixtures/v1/sync');
   const files = new Map(names.map((name) => [name, readFileSync(`fixtures/v1/sync/${name}`, 'utf8')]));
   const [device] = (await startHousehold(['tablet'], files)).devices;
   expect(await device.sync()).toEqual([]);
   await expectWhole(device.core);
   expect(await device.core.read((db) => findMarkers(db, 'item', ['gone']))).toHaveLength(1);
+  expect(await device.core.read((db) => findMarkers(db, 'person', ['sami']))).toMatchObject([{ heirId: 'sam' }]);
+});
+
+describe('a version 1 database', () => {
+  const openFixture = () => openMemorySqlite(new Uint8Array(readFileSync('fixtures/v1/promises.db')));
+  const rowCounts = async (connection) =>
+    Object.fromEntries(Object.entries(await dump(connection)).map(([table, rows]) => [table, rows.length]));
+
+  test('opens whole, with the rows of every table', async () => {
+    const connection = await openFixture();
+    const before = await rowCounts(connection);
+    expect(Object.values(before)).not.toContain(0);
+    const core = createCore({ ...(await startDevice()).platform, openSqlite: async () => connection });
+    expect(await expectWhole(core)).toMatchObject({ nudges, webhooks: [{ url: 'https://example.com/hook' }] });
+    expect((await readSafetyCopy(core)).records.item).toMatchObject([{ title: 'Book the room' }]);
+    expect(await rowCounts(connection)).toMatchObject(before);
+  });
+
+  test('ends with the tables and indexes of a new one, so no released migration was edited', async () => {
+    const [old, fresh] = await Promise.all(
+      [await openFixture(), await openMemorySqlite()].map(async (connection) => {
+        await migrate(connection);
+        return connection.query('SELECT name, sql FROM sqlite_schema ORDER BY name', []);
+      }),
+    );
+    expect(old).toEqual(fresh);
+  });
 });
