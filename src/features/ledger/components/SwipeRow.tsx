@@ -27,7 +27,7 @@ function Underlay({ swipe }: { swipe: Swipe }): ReactElement {
     <View aria-hidden style={[StyleSheet.absoluteFill, { alignItems, backgroundColor: useColors()[hue] }]}>
       <View style={styles.action}>
         <Icon glyph={glyph} tone="onHue" />
-        <Text variant="caption" tone="onHue" centered>
+        <Text variant="tab" tone="onHue" centered>
           {useWords().t(label)}
         </Text>
       </View>
@@ -82,5 +82,5 @@ export function SwipeRow({ item }: { item: Item }): ReactElement {
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
-  action: { flex: 1, minWidth: ACTING_DISTANCE, alignItems: 'center', justifyContent: 'center' },
+  action: { flex: 1, width: ACTING_DISTANCE, alignItems: 'center', justifyContent: 'center' },
 });

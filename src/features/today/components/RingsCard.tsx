@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useLargeText, useNarrow, useWords } from '@/components/Appearance';
 import { Card } from '@/components/Card';
@@ -11,15 +11,19 @@ import { RingLabel } from './RingLabel';
 import { RingStack } from './RingStack';
 import { WeekStrip } from './WeekStrip';
 
+/** From here the card's own column has room for larger rings. */
+const ROOMY_FROM = 1000;
+
 export function RingsCard({ model }: { model: TodayModel }): ReactElement {
   const { t } = useWords();
   const { today, rings, moved, mood, pastWeek } = model;
   const stacked = useLargeText();
   const narrow = useNarrow() && !stacked;
+  const fullSize = useWindowDimensions().width >= ROOMY_FROM ? 208 : 148;
   return (
     <Card style={styles.card}>
       <View style={[styles.top, !stacked && styles.across, narrow && styles.tight]}>
-        <RingStack key={today} rings={rings} size={narrow ? 112 : 148} finished={mood === 'finished'} />
+        <RingStack key={today} rings={rings} size={narrow ? 112 : fullSize} finished={mood === 'finished'} />
         <View style={stacked ? styles.whole : styles.fill}>
           {RING_NAMES.map((name) => (
             <RingLabel
