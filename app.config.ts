@@ -10,6 +10,7 @@ import { APP_ID, ICLOUD_CONTAINER, SCHEME } from './plugins/identifiers';
 import { withIosApp } from './plugins/iosApp';
 import { APP_PRIVACY } from './plugins/iosPrivacy';
 import { withShareExtension } from './plugins/iosShareExtension';
+import { withSrgbWidgetColors } from './plugins/iosWidgetColors';
 import { SYSTEM_TEXT } from './plugins/systemText';
 import { APP_GROUP } from './src/domain/widgets/snapshotFormat';
 import { DARK, LIGHT } from './src/theme/colors';
@@ -91,6 +92,7 @@ const config: ExpoConfig = {
 const OWN_PLUGINS = [
   withIosApp,
   withShareExtension,
+  withSrgbWidgetColors,
   withAndroidPermissions,
   withAndroidPrivacy,
   withAndroidBackup,

@@ -85,11 +85,14 @@ describe('the iOS project', () => {
     assert.notEqual(info.RCTAsyncStorageExcludeFromBackup, false);
   });
 
-  test('has a colour set for each colour that the widgets name', () => {
+  test('has a light and a dark sRGB colour for each colour that the widgets name', () => {
     const names = matches(swift, /Color\("(\w+)"\)/g);
     assert.notEqual(names.length, 0);
-    for (const name of names)
-      assert.match(generated(`targets/widgets/Assets.xcassets/${name}.colorset/Contents.json`), /"dark"/);
+    for (const name of names) {
+      const colorSet = generated(`targets/widgets/Assets.xcassets/${name}.colorset/Contents.json`);
+      assert.match(colorSet, /"dark"/);
+      assert.deepEqual(matches(colorSet, /"color-space": "(.+)"/g), ['srgb', 'srgb']);
+    }
   });
 
   test("has Arabic for each of Swift's own strings and Siri phrases", () => {
