@@ -1,5 +1,5 @@
 import { requireNativeModule, type NativeModule } from 'expo';
-import type { Billing, Offer, PurchaseOutcome } from './types';
+import type { Billing, Offer, PurchaseOutcome, RestoreOutcome } from './types';
 
 /** The non-consumable product, in both App Store Connect and the Play Console. */
 const PRODUCT_ID = 'app.promises.tracker.pro';
@@ -7,7 +7,7 @@ const PRODUCT_ID = 'app.promises.tracker.pro';
 declare class StoreBilling extends NativeModule<{ onPurchasesChanged(): void }> {
   offer(productId: string): Promise<Offer>;
   purchase(productId: string): Promise<PurchaseOutcome>;
-  restore(productId: string): Promise<boolean>;
+  restore(productId: string): Promise<RestoreOutcome>;
   owns(productId: string): Promise<boolean>;
 }
 

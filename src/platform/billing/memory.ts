@@ -6,6 +6,7 @@ interface StoreAccount {
   owned: boolean | null;
   /** As after a reinstall: the purchase shows only once it is restored. */
   needsRestore: boolean;
+  cancelsSignIn: boolean;
   nextPurchase: PurchaseOutcome;
   reachable: boolean;
   familyShareable: boolean;
@@ -19,6 +20,7 @@ const KEY = 'stand-in-store-account';
 const NEW_ACCOUNT: StoreAccount = {
   owned: null,
   needsRestore: false,
+  cancelsSignIn: false,
   nextPurchase: 'purchased',
   reachable: true,
   familyShareable: true,
@@ -45,9 +47,10 @@ export function createSettableBilling(storage: TextStore): SettableBilling {
       return nextPurchase;
     },
     async restore() {
-      const { owned } = await reach();
+      const { owned, cancelsSignIn } = await reach();
+      if (cancelsSignIn) return 'cancelled';
       await save({ needsRestore: false });
-      return owned === true;
+      return owned ? 'restored' : 'nothingToRestore';
     },
     async isPro() {
       const { owned, needsRestore } = await reach();

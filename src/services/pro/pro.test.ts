@@ -36,6 +36,12 @@ test('acceptance check 10: Restore Purchases unlocks Pro after a reinstall', asy
   expect([hasPro(), await purchases.restore(), hasPro()]).toEqual([false, 'restored', true]);
 });
 
+test.each([true, false])('cancelling the sign-in for Restore Purchases leaves Pro as %s', async (hadPro) => {
+  const { purchases, resume, hasPro } = await shopper({ owned: true, needsRestore: !hadPro, cancelsSignIn: true });
+  await resume();
+  expect([await purchases.restore(), hasPro()]).toEqual(['cancelled', hadPro]);
+});
+
 test('a slow answer from before a purchase does not take it back', async () => {
   const { billing, purchases, resume, hasPro } = await shopper();
   billing.isPro = () => purchases.buy().then(() => false);

@@ -1,8 +1,8 @@
-import type { Billing, PurchaseOutcome } from '@/platform/billing/types';
+import type { Billing, PurchaseOutcome, RestoreOutcome } from '@/platform/billing/types';
 import { opensApp } from '../core/news';
 import type { Core } from '../core/types';
 
-export type StoreOutcome = PurchaseOutcome | 'restored' | 'nothingToRestore' | 'unreachable';
+export type StoreOutcome = PurchaseOutcome | RestoreOutcome | 'unreachable';
 
 export interface Purchases {
   buy(): Promise<StoreOutcome>;
@@ -39,10 +39,10 @@ export function createPurchases(core: Core, billing: Billing): Purchases {
     },
 
     async restore() {
-      const owned = await billing.restore().catch(() => null);
-      if (owned === null) return 'unreachable';
-      await (owned ? grant() : record(false));
-      return owned ? 'restored' : 'nothingToRestore';
+      const outcome = await billing.restore().catch(() => 'unreachable' as const);
+      if (outcome === 'restored') await grant();
+      if (outcome === 'nothingToRestore') await record(false);
+      return outcome;
     },
 
     follow() {
