@@ -58,6 +58,32 @@ for (const [language, forward] of [
   });
 }
 
+test('a swipe never acts on the promise that takes the place of one finished meanwhile', async ({ app, page }) => {
+  const item = Array.from({ length: 40 }, (_, index) =>
+    anItem({ id: `${index}`, title: `Task ${index}`, createdAt: index }),
+  );
+  await app.start({ path: 'ledger', records: { item } });
+  await app.button(/^Task 0/).hover();
+  const { x, y, width } = await app.button(/^Task 0/).boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + 150, y, { steps: 12 });
+  await page.evaluate(() => window.standIns.core.write('sync', (writer) => writer.remove('item', ['0'])));
+  await expect(page.getByRole('radio', { name: 'I owe · 39' })).toBeVisible();
+  await page.mouse.up();
+  await app.button('Snooze 1 day: Task 1').click();
+  await expect(app.text('Snoozed for a day')).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'I owe · 39' })).toBeVisible();
+});
+
+test('the Ledger keeps its side across tabs, and shows what changed while it was covered', async ({ app, page }) => {
+  await app.start({ path: 'ledger', records: typicalDay('en') });
+  await page.getByRole('radio', { name: 'Owed to me · 3' }).click();
+  await app.tab('Today');
+  await app.button('Done: Signed contract').click();
+  await app.tab('Ledger');
+  await expect(page.getByRole('radio', { name: 'Owed to me · 2' })).toBeChecked();
+});
+
 test('a double tap finishes one promise, not also the one that takes its place', async ({ app, page }) => {
   const item = ['Ladder', 'Recipe'].map((title, createdAt) => anItem({ title, createdAt }));
   await app.start({ path: 'ledger', records: { item } });

@@ -41,18 +41,23 @@ export function SwipeRow({ item }: { item: Item }): ReactElement {
   const actions = useItemActions();
   const [offset] = useState(() => new Animated.Value(0));
   const [swipe, setSwipe] = useState<Swipe | null>(null);
+  // If its promise goes while it is held, the list hands this row another.
+  const [heldId, setHeldId] = useState<string | null>(null);
   const swipeOf = (distance: number): Swipe => ((rightToLeft ? -distance : distance) > 0 ? 'finish' : 'snooze');
 
   const pan = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-SLOP, SLOP])
     .failOffsetY([-SLOP, SLOP])
+    .onStart(() => setHeldId(item.id))
     .onUpdate(({ translationX }) => {
       offset.setValue(translationX);
       setSwipe(swipeOf(translationX));
     })
     .onEnd(({ translationX }, completed) => {
-      if (completed && Math.abs(translationX) >= ACTING_DISTANCE) void actions[swipeOf(translationX)]([item.id]);
+      const acts = completed && Math.abs(translationX) >= ACTING_DISTANCE;
+      if (acts) void actions[swipeOf(translationX)]([heldId ?? item.id]);
+      setHeldId(null);
       Animated.timing(offset, { toValue: 0, duration: 150, useNativeDriver: false }).start(() => setSwipe(null));
     });
 
