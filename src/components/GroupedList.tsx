@@ -3,7 +3,8 @@ import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'reac
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/theme/colors';
 import { space } from '@/theme/metrics';
-import { ListCell, SectionTitle } from './Card';
+import { ListCell } from './RowGroup';
+import { SectionTitle } from './SectionTitle';
 
 interface Props<T> {
   /** Empty groups are left out. */

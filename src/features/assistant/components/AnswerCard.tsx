@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '@/components/Appearance';
-import { RowGroup } from '@/components/Card';
+import { RowGroup } from '@/components/RowGroup';
 import { Text } from '@/components/Text';
 import type { Question } from '@/domain/assistant/question';
 import { ItemRow } from '@/features/item';

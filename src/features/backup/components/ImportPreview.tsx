@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useWords } from '@/components/Appearance';
 import { Button } from '@/components/Button';
-import { RowGroup } from '@/components/Card';
 import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import type { Backup, ImportMode } from '@/domain/backup/backup';

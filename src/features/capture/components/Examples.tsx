@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useWords } from '@/components/Appearance';
-import { RowGroup, SectionTitle } from '@/components/Card';
 import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
+import { SectionTitle } from '@/components/SectionTitle';
 import { DIRECTIONS } from '@/domain/records';
 import { DIRECTION_ARROWS } from '@/features/item';
 import { DIRECTION_HUE } from '@/theme/colors';

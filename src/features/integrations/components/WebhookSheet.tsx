@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useWords } from '@/components/Appearance';
 import { Button } from '@/components/Button';
-import { RowGroup } from '@/components/Card';
 import { FieldError } from '@/components/Field';
 import { SwitchRow } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { ITEM_EVENTS, type ItemEvent } from '@/domain/integrations/webhooks';

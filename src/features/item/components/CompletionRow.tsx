@@ -1,8 +1,8 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useState, type ReactElement } from 'react';
 import { useWords } from '@/components/Appearance';
-import { RowGroup } from '@/components/Card';
 import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
 import { dayOf, endOfDay, type Day, type Instant } from '@/domain/days';
 import { attempt } from '@/hooks/useAttempt';
 import { useCore } from '@/hooks/useCore';

@@ -1,8 +1,8 @@
 import Folder from 'lucide-react-native/icons/folder';
 import type { ReactElement } from 'react';
 import { useWords } from '@/components/Appearance';
-import { RowGroup } from '@/components/Card';
 import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
 import { Text } from '@/components/Text';
 import { branchesFrom, placesFor, type NoteTree } from '@/domain/notes/tree';
 import type { Entry } from '../entries';

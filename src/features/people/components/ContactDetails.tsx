@@ -3,8 +3,8 @@ import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useWords } from '@/components/Appearance';
-import { RowGroup } from '@/components/Card';
 import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
 import type { Person } from '@/domain/records';
 import { phoneText } from '@/i18n/wording/people';
 

@@ -5,9 +5,9 @@ import Plug from 'lucide-react-native/icons/plug';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import type { ReactElement } from 'react';
 import { useWords } from '@/components/Appearance';
-import { RowGroup } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
 
 const TOOLS = [
   ['notes', NotebookPen, 'accent'],

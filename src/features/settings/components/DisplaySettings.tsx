@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useWords } from '@/components/Appearance';
-import { Card, RowGroup, SectionTitle } from '@/components/Card';
+import { Card } from '@/components/Card';
 import { SwitchRow } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
+import { SectionTitle } from '@/components/SectionTitle';
 import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
 import { THEME_CHOICES } from '@/domain/settings';

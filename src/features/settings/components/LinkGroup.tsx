@@ -10,8 +10,9 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Webhook from 'lucide-react-native/icons/webhook';
 import type { ReactElement, ReactNode } from 'react';
 import { useWords } from '@/components/Appearance';
-import { RowGroup, SectionTitle } from '@/components/Card';
 import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
+import { SectionTitle } from '@/components/SectionTitle';
 
 const GROUPS = {
   onTrack: [

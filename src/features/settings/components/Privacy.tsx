@@ -6,8 +6,9 @@ import Webhook from 'lucide-react-native/icons/webhook';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '@/components/Appearance';
-import { Card, SectionTitle } from '@/components/Card';
+import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { SectionTitle } from '@/components/SectionTitle';
 import { Text } from '@/components/Text';
 import { space } from '@/theme/metrics';
 

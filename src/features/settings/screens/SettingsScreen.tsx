@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWords } from '@/components/Appearance';
-import { SectionTitle } from '@/components/Card';
 import { Screen } from '@/components/Screen';
+import { SectionTitle } from '@/components/SectionTitle';
 import { ProSettings } from '@/features/pro';
 import { SyncBanner, SyncRow } from '@/features/sync';
 import { DisplaySettings } from '../components/DisplaySettings';

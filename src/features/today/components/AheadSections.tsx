@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWords } from '@/components/Appearance';
-import { Card, SectionTitle } from '@/components/Card';
+import { Card } from '@/components/Card';
+import { SectionTitle } from '@/components/SectionTitle';
 import { Text } from '@/components/Text';
 import type { Day } from '@/domain/days';
 import type { DaysAhead } from '@/domain/dayView';

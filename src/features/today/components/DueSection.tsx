@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useWords } from '@/components/Appearance';
 import { Button } from '@/components/Button';
-import { RowGroup, SectionTitle } from '@/components/Card';
+import { RowGroup } from '@/components/RowGroup';
+import { SectionTitle } from '@/components/SectionTitle';
 import type { Item } from '@/domain/records';
 import { countedTitle } from '@/i18n/wording/punctuation';
 import { BriefRow } from './BriefRow';
