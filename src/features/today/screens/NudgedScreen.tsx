@@ -1,14 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useWords } from '@/components/Appearance';
 import { Button } from '@/components/Button';
+import { GroupedList } from '@/components/GroupedList';
 import { Blank } from '@/components/Placeholders';
-import { ListCell } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
-import { space } from '@/theme/metrics';
 import { NudgedRow } from '../components/NudgedRow';
 import { useNudgedItems } from '../hooks/useNudgedItems';
 
@@ -28,19 +25,8 @@ export function NudgedScreen(): ReactElement {
           />
         </Blank>
       ) : (
-        <FlashList
-          data={items}
-          keyExtractor={({ id }) => id}
-          contentContainerStyle={styles.list}
-          renderItem={({ item, index }) => (
-            <ListCell first={index === 0} last={index === items.length - 1}>
-              <NudgedRow item={item} />
-            </ListCell>
-          )}
-        />
+        <GroupedList groups={[{ rows: items }]} renderRow={(item) => <NudgedRow item={item} />} />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ list: { paddingHorizontal: space.lg, paddingBottom: space.xl } });
