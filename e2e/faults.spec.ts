@@ -142,6 +142,25 @@ test.describe('a damaged database', () => {
     await app.button('Continue').click();
     await expect(app.button(/^Promise 5\d\d/).first()).toBeVisible();
   });
+
+  for (const [language, typed] of [
+    ['en', "I'll call Marwan tomorrow"],
+    ['ar', 'سأتصل بسامي غدًا'],
+  ] as const) {
+    test(`that fails a save keeps the text, and asks before a repair clears it (${language})`, async ({ app }) => {
+      await app.startCramped({ language, records: MINE });
+      await new StoragePage(app).damageIndex('items_by_person');
+      await app.open('capture');
+      await sentence(app).fill(typed);
+      await save(app);
+      await app.button(app.t('recovery.repair')).click();
+      await expect(app.page.getByRole('alert')).toContainText(app.t('recovery.unsavedWork'));
+      await expect(sentence(app)).toHaveValue(typed);
+      await app.expectFits(app.button(app.t('recovery.discardAndRepair')));
+      await app.button(app.t('recovery.discardAndRepair')).click();
+      await expect(app.text(app.t('recovery.outcomes.whole.title'))).toBeVisible();
+    });
+  }
 });
 
 test('a second tab is told so, and works once the first is closed', async ({ app, page }) => {

@@ -3,7 +3,8 @@ import { AppPage } from './AppPage';
 
 const PAGE_SIZE = 4096;
 
-export type Damage = 'a bad header' | 'a file cut short' | 'an emptied file' | { pageHolding: string };
+export type Damage =
+  'a bad header' | 'a file cut short' | 'an emptied file' | { pageHolding: string } | { page: number };
 
 /** Runs in the page. SQLite's files have random names there, and start with one page that holds the real one. */
 async function damageFile([damage, pageSize]: [Damage, number]) {
@@ -12,8 +13,8 @@ async function damageFile([damage, pageSize]: [Damage, number]) {
     const bytes = new Uint8Array(await (await handle.getFile()).arrayBuffer());
     const text = new TextDecoder('latin1').decode(bytes);
     if (!/^[^\0]*promises\.db\0/.test(text)) continue;
-    const page = Math.floor(text.lastIndexOf(damage.pageHolding) / pageSize);
-    if (damage.pageHolding) bytes.fill(0xa5, page * pageSize, (page + 1) * pageSize);
+    const page = damage.page ?? Math.floor(text.lastIndexOf(damage.pageHolding) / pageSize);
+    if (typeof damage === 'object') bytes.fill(0xa5, page * pageSize, (page + 1) * pageSize);
     if (damage === 'a bad header') bytes.fill(0xa5, pageSize, pageSize + 100);
     const length = { 'a file cut short': bytes.length - 10 * pageSize, 'an emptied file': pageSize }[damage];
     const file = await handle.createWritable();
@@ -62,6 +63,11 @@ export class StoragePage {
     // The closed page lets go of its files a moment later.
     await expect(() => page.evaluate(damageFile, [damage, PAGE_SIZE])).toPass();
     await page.goto(origin);
+  }
+
+  async damageIndex(name: string) {
+    const [[page]] = await this.sql(`SELECT rootpage FROM sqlite_schema WHERE name = '${name}'`);
+    await this.damage({ page });
   }
 
   /** Closes the page just before it would commit the statement that holds `text`, and gives a new one. */

@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useState, type ReactElement } from 'react';
 import { useWords } from './Appearance';
 import { ConfirmSheet } from './Sheet';
+import { useUnsavedWork } from './unsavedWork';
 
 /** Asks before typed text is thrown away. */
 export function DiscardSheet(props: { title?: string; onConfirm: () => void; onClose: () => void }): ReactElement {
@@ -21,6 +22,7 @@ export function DiscardGuard({ unsaved, title }: { unsaved: boolean; title?: str
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   usePreventRemove(unsaved, ({ data }) => setLeaving(data.action));
+  useUnsavedWork(unsaved);
   return (
     leaving && (
       <DiscardSheet title={title} onConfirm={() => navigation.dispatch(leaving)} onClose={() => setLeaving(null)} />

@@ -1,13 +1,11 @@
 import { useEffect, useState } from 'react';
-import { showNotice } from '@/components/notices';
 import { LANGUAGES, type Language } from '@/domain/records';
 import { useCore } from '@/hooks/useCore';
 import { preferences } from '@/platform/storage/preferences';
 import { core } from '@/services/core/live';
-import { wordsIn } from '@/services/core/words';
 import { databaseFile } from '@/services/recovery/live';
 import { changeSettings } from '@/services/settings';
-import { repairAndRestart } from '../repairing';
+import { offerRepair } from '../repairing';
 
 export interface Start {
   started: boolean;
@@ -33,12 +31,6 @@ async function startCore(): Promise<Start> {
     core.state.setState(({ settings }) => ({ settings: { ...settings, uiLanguage } }));
     return { started: false, failure: { error } };
   }
-}
-
-function offerRepair(): void {
-  const { t } = wordsIn(core.state.getState());
-  const action = { label: t('recovery.repair'), onPress: repairAndRestart };
-  showNotice({ message: t('recovery.damageMet'), action, failure: true });
 }
 
 /** Starts the core, and offers a repair whenever damage is met after that. */
