@@ -5,10 +5,12 @@ import { AppPage } from '../pages/AppPage';
 export { expect };
 export { anItem, aPerson } from '../../src/testing/records';
 
-export const test = base.extend<{ app: AppPage }, { origin: string }>({
+export const test = base.extend<{ app: AppPage }, { build: string; origin: string }>({
+  build: ['dist-test', { scope: 'worker', option: true }],
+
   origin: [
-    async ({ browserName: _ }, provide) => {
-      const server = await serve('dist-test');
+    async ({ build }, provide) => {
+      const server = await serve(build);
       await provide(server.url);
       server.close();
     },
