@@ -1,4 +1,4 @@
-import { LANGUAGES } from '../src/domain/records';
+import { LANGUAGES } from '../src/domain/records/types';
 import { createTelegram } from '../src/testing/outsideServices';
 import { test } from './support/network';
 import { busyUser, buttonFor, SCENES } from './support/scenes';

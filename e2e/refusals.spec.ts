@@ -1,5 +1,5 @@
 import { truncateSync, writeFileSync } from 'node:fs';
-import { LIMITS } from '../src/domain/limits';
+import { LIMITS } from '../src/domain/records/limits';
 import { AlertsPage } from './pages/AlertsPage';
 import { BackupPage } from './pages/BackupPage';
 import { anItem, aPerson, expect, test } from './support/fixtures';

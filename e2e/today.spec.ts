@@ -1,4 +1,4 @@
-import { addDays } from '../src/domain/days';
+import { addDays } from '../src/domain/time/days';
 import { doneAt, inRiyadh, TodayPage, typicalDay } from './pages/TodayPage';
 import { anItem, expect, test } from './support/fixtures';
 

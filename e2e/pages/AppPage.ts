@@ -1,8 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Locator, type Page } from '@playwright/test';
-import type { RecordKind, Records } from '../../src/domain/recordKinds';
-import type { Language } from '../../src/domain/records';
-import type { DeviceSettings, Settings } from '../../src/domain/settings';
+import type { RecordKind, Records } from '../../src/domain/records/kinds';
+import type { Language } from '../../src/domain/records/types';
+import type { DeviceSettings, Settings } from '../../src/domain/records/settings';
 import { wordsFor, type StringKey } from '../../src/i18n/words';
 
 export interface Start {

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
-import type { Item } from '../../src/domain/records';
-import type { RingName } from '../../src/domain/rings';
+import type { Item } from '../../src/domain/records/types';
+import type { RingName } from '../../src/domain/today/rings';
 import { anItem, aPerson } from '../../src/testing/records';
 import type { AppPage } from './AppPage';
 

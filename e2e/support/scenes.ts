@@ -1,4 +1,4 @@
-import type { Language } from '../../src/domain/records';
+import type { Language } from '../../src/domain/records/types';
 import type { StringKey } from '../../src/i18n/words';
 import { aFolder, aNotebook } from '../../src/testing/notes';
 import { anItem, aPerson } from '../../src/testing/records';

@@ -1,6 +1,6 @@
 import { readFileSync, statSync } from 'node:fs';
 import { parseArgs } from 'node:util';
-import { LIMITS } from '@/domain/limits';
+import { LIMITS } from '@/domain/records/limits';
 import { createMemoryCalendar } from '@/platform/calendar/memory';
 import { textOf } from '@/platform/files/textOf';
 import { createMemoryScheduler } from '@/platform/scheduler/memory';

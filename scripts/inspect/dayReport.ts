@@ -1,10 +1,10 @@
-import { tallyEveryone } from '@/data/people';
-import { briefFor } from '@/domain/brief';
-import { idsOf } from '@/domain/collections';
-import { instantAt } from '@/domain/days';
-import { groupLedgers, SECTIONS, type Ledger } from '@/domain/ledger';
-import { balancesByPerson, NO_BALANCE, onTimeRecord } from '@/domain/personRecord';
-import { ringsFor } from '@/domain/rings';
+import { tallyEveryone } from '@/data/ledger/people';
+import { briefFor } from '@/domain/today/brief';
+import { idsOf } from '@/domain/common/collections';
+import { instantAt } from '@/domain/time/days';
+import { groupLedgers, SECTIONS, type Ledger } from '@/domain/ledger/sections';
+import { balancesByPerson, NO_BALANCE, onTimeRecord } from '@/domain/people/personRecord';
+import { ringsFor } from '@/domain/today/rings';
 import { viewOf } from '@/domain/widgets/view';
 import type { Alert } from '@/platform/scheduler/types';
 import type { Core, CoreState } from '@/services/core/types';

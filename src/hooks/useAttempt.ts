@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { showNotice } from '@/components/notices';
+import { showNotice } from '@/components/feedback/notices';
 import { storageTroubleIn } from '@/platform/sqlite/errors';
 import { core } from '@/services/core/live';
 import type { Undo } from '@/services/core/types';

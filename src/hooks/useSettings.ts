@@ -1,4 +1,4 @@
-import type { DeviceSettings, Settings } from '@/domain/settings';
+import type { DeviceSettings, Settings } from '@/domain/records/settings';
 import { core } from '@/services/core/live';
 import { changeSettings } from '@/services/settings';
 import { attempt } from './useAttempt';

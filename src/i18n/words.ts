@@ -1,8 +1,8 @@
 import './pluralRules';
 import { createInstance } from 'i18next';
-import { weekdayOf, type Day } from '@/domain/days';
-import type { Language } from '@/domain/records';
-import { isolate, toArabicDigits } from '@/domain/text';
+import { weekdayOf, type Day } from '@/domain/time/days';
+import type { Language } from '@/domain/records/types';
+import { isolate, toArabicDigits } from '@/domain/common/text';
 import { ar } from './ar';
 import { en } from './en';
 

@@ -4,7 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { Appearance } from '@/components/Appearance';
+import { Appearance } from '@/components/core/Appearance';
 import { RepairReport, StartFailure, useStart } from '@/features/recovery';
 import { useCore } from '@/hooks/useCore';
 import { applyLanguage } from '@/platform/display/adapter';

@@ -7,8 +7,8 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { useColors, useWords } from '@/components/Appearance';
-import { useNotices } from '@/components/notices';
+import { useColors, useWords } from '@/components/core/Appearance';
+import { useNotices } from '@/components/feedback/notices';
 import { WelcomeScreen } from '@/features/capture';
 import { useCore } from '@/hooks/useCore';
 import { onResume } from '@/platform/device';

@@ -6,10 +6,10 @@ import Sun from 'lucide-react-native/icons/sun';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors, useWords } from '@/components/Appearance';
-import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { useColors, useWords } from '@/components/core/Appearance';
+import { Icon } from '@/components/core/Icon';
+import { Text } from '@/components/core/Text';
+import { Touchable } from '@/components/core/Touchable';
 import { COLUMN_WIDTH, space } from '@/theme/metrics';
 
 const GLYPHS = { Today: Sun, Ledger: ListChecks, People: Users, Notes: NotebookPen, Settings };

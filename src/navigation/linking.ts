@@ -1,6 +1,6 @@
 import { findFocusedRoute, getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { Linking } from 'react-native';
-import { appLink, pathOfLink } from '@/domain/appLinks';
+import { appLink, pathOfLink } from '@/domain/web/appLinks';
 import { openLink } from '@/services/links';
 import { STACK_ROUTES } from './stackRoutes';
 

@@ -1,4 +1,4 @@
-import type { Route } from '@/components/routes';
+import type { Route } from '@/components/layout/routes';
 import { aiRoutes } from '@/features/ai';
 import { assistantRoutes } from '@/features/assistant';
 import { backupRoutes } from '@/features/backup';

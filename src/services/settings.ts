@@ -1,5 +1,5 @@
-import type { Unversioned } from '@/domain/recordKinds';
-import type { Settings } from '@/domain/settings';
+import type { Unversioned } from '@/domain/records/kinds';
+import type { Settings } from '@/domain/records/settings';
 import type { Core } from './core/types';
 
 export async function changeSettings(core: Core, changed: Partial<Settings>): Promise<void> {

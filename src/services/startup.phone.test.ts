@@ -7,7 +7,7 @@ jest.mock('@/platform/device', () => ({ onResume: jest.fn() }));
 jest.mock('./core/live', () => ({ core: { now: () => 0, wake: jest.fn() } }));
 jest.mock('./integrations/live', () => ({ startIntegrations() {} }));
 jest.mock('./nudges/live', () => ({ async startNudges() {} }));
-jest.mock('./outside/live', () => ({ startOutside() {} }));
+jest.mock('./capture/live', () => ({ startReceivingShares() {} }));
 jest.mock('./pro/live', () => ({ startPro: jest.fn() }));
 jest.mock('./reminders/live', () => ({ startReminders() {} }));
 jest.mock('./sync/live', () => ({ startSync() {} }));

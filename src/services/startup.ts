@@ -1,10 +1,10 @@
-import { MINUTE } from '@/domain/days';
+import { MINUTE } from '@/domain/time/days';
 import { onResume } from '@/platform/device';
 import { core } from './core/live';
 import { startIntegrations } from './integrations/live';
 import { startNudges } from './nudges/live';
 import type { Nudger } from './nudges/nudger';
-import { startOutside } from './outside/live';
+import { startReceivingShares } from './capture/live';
 import { startPro } from './pro/live';
 import { startReminders } from './reminders/live';
 import { startSync } from './sync/live';
@@ -20,7 +20,7 @@ function startEach(): Promise<Nudger> {
   startIntegrations();
   startSync();
   startWidgets();
-  startOutside();
+  startReceivingShares();
   return startNudges();
 }
 

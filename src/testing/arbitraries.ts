@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { addDays } from '@/domain/days';
-import { WEEKDAYS } from '@/domain/workingTime';
+import { addDays } from '@/domain/time/days';
+import { WEEKDAYS } from '@/domain/time/workingTime';
 
 export const anyDay = fc.integer({ min: 0, max: 730 }).map((offset) => addDays('2027-01-01', offset));
 

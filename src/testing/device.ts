@@ -1,4 +1,4 @@
-import type { ItemDraft } from '@/domain/itemDraft';
+import type { ItemDraft } from '@/domain/ledger/itemDraft';
 import { createCore } from '@/services/core/createCore';
 import { createMemoryPlatform } from '@/services/core/memory';
 import { captureItem } from '@/services/items/saving';

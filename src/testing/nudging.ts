@@ -1,5 +1,5 @@
 import type { CalendarEvent } from '@/domain/nudges/gaps';
-import { clockTimeOf, dayOf } from '@/domain/days';
+import { clockTimeOf, dayOf } from '@/domain/time/days';
 import { createMemoryCalendar } from '@/platform/calendar/memory';
 import { createMemoryScheduler } from '@/platform/scheduler/memory';
 import { createNudger } from '@/services/nudges/nudger';

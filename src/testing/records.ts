@@ -1,4 +1,4 @@
-import type { Item, Person } from '@/domain/records';
+import type { Item, Person } from '@/domain/records/types';
 
 const CREATED = Date.parse('2027-01-01T09:00Z');
 export const version = { updatedAt: CREATED, updatedBy: 'test' };

@@ -1,4 +1,4 @@
-import { selectRecords } from '@/data/records';
+import { selectRecords } from '@/data/records/storage';
 import { KINDS_IN_ORDER } from '@/domain/backup/batches';
 import { createMemorySyncStore } from '@/platform/syncStore/memory';
 import type { SyncStore } from '@/platform/syncStore/types';

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
-import { addDays, instantAt, type Day } from '@/domain/days';
-import { makeDue } from '@/domain/due';
-import { inLedgerOrder } from '@/domain/ledger';
-import { DIRECTIONS, URGENCIES, type Item, type Person } from '@/domain/records';
-import { DEFAULT_DEVICE_SETTINGS, DEFAULT_SETTINGS } from '@/domain/settings';
+import { addDays, instantAt, type Day } from '@/domain/time/days';
+import { makeDue } from '@/domain/time/due';
+import { inLedgerOrder } from '@/domain/ledger/sections';
+import { DIRECTIONS, URGENCIES, type Item, type Person } from '@/domain/records/types';
+import { DEFAULT_DEVICE_SETTINGS, DEFAULT_SETTINGS } from '@/domain/records/settings';
 import { INBOX_VERSION, type ItemAction } from '@/domain/widgets/inboxFormat';
 import type { CoreState } from '@/services/core/types';
 import { anItem } from './records';

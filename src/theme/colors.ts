@@ -1,5 +1,5 @@
-import type { Direction } from '@/domain/records';
-import type { RingName } from '@/domain/rings';
+import type { Direction } from '@/domain/records/types';
+import type { RingName } from '@/domain/today/rings';
 
 /** Colours that carry meaning. Each has a `…Soft` ground for chips and ring tracks. */
 export const HUES = ['accent', 'iOwe', 'owedToMe', 'late', 'warning'] as const;

@@ -1,14 +1,14 @@
 // Holds the Swift that runs while the app is closed to the TypeScript readers, on files that each side wrote.
 import assert from 'node:assert/strict';
 import { before, describe, test } from 'node:test';
-import { addDays, dayOf, startOfDay } from '@/domain/days';
+import { addDays, dayOf, startOfDay } from '@/domain/time/days';
 import { alertsAfter } from '@/domain/widgets/alerts';
 import { spokenAnswer } from '@/domain/widgets/answers';
 import { countText } from '@/domain/widgets/countText';
 import { outcomesOf } from '@/domain/widgets/outcomes';
 import { SCOPES } from '@/domain/widgets/snapshotFormat';
 import { viewOf } from '@/domain/widgets/view';
-import { responseKey } from '@/services/taps';
+import { responseKey } from '@/services/items/alertAndWidgetTaps';
 import { compile, COUNTS, play, type Played } from './program';
 import { storiesFrom, type Step, type Story } from './stories';
 

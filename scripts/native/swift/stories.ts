@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { addDays, HOUR, instantAt, MINUTE, type Day, type Instant } from '@/domain/days';
-import { makeDue } from '@/domain/due';
-import { LIMITS } from '@/domain/limits';
-import { DIRECTIONS, LANGUAGES } from '@/domain/records';
+import { addDays, HOUR, instantAt, MINUTE, type Day, type Instant } from '@/domain/time/days';
+import { makeDue } from '@/domain/time/due';
+import { LIMITS } from '@/domain/records/limits';
+import { DIRECTIONS, LANGUAGES } from '@/domain/records/types';
 import type { Snapshot } from '@/domain/widgets/snapshotFormat';
 import { ALERT_ACTIONS, ITEM_CATEGORY, type Alert } from '@/platform/scheduler/types';
 import { createCore } from '@/services/core/createCore';

@@ -1,6 +1,6 @@
 import { StorageError } from '@/platform/sqlite/errors';
 import type { SqlConnection } from '@/platform/sqlite/types';
-import { inTransaction } from '../transactions';
+import { inTransaction } from '../database/transactions';
 import { INTEGRATION_TABLES } from './v1/integrations';
 import { LEDGER_TABLES } from './v1/ledger';
 import { NOTE_TABLES } from './v1/notes';

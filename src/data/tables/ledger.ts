@@ -1,6 +1,6 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import type { RecordKind, Setting } from '@/domain/recordKinds';
-import { DIRECTIONS, LANGUAGES, SOURCES, STATUSES, URGENCIES } from '@/domain/records';
+import type { RecordKind, Setting } from '@/domain/records/kinds';
+import { DIRECTIONS, LANGUAGES, SOURCES, STATUSES, URGENCIES } from '@/domain/records/types';
 import { versioned } from './columns';
 
 export const items = sqliteTable('items', {

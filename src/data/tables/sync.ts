@@ -1,5 +1,5 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import type { RecordKind } from '@/domain/recordKinds';
+import type { RecordKind } from '@/domain/records/kinds';
 
 export const syncOutbox = sqliteTable('sync_outbox', {
   kind: text('kind').$type<RecordKind>().notNull(),

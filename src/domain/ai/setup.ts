@@ -1,4 +1,4 @@
-import { withoutUnseen } from '../text';
+import { withoutUnseen } from '../common/text';
 import { httpsAddress } from '../web/https';
 
 export const AI_PROVIDERS = ['openai', 'anthropic', 'compatible'] as const;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { SEEDED } from '@/testing/clock';
 import { anItem, aPerson } from '@/testing/records';
-import { DEFAULT_SETTINGS } from '../settings';
+import { DEFAULT_SETTINGS } from '../records/settings';
 import { itemsFor, readMessage } from './question';
 
 const NAMES = {

@@ -1,8 +1,8 @@
-import { addDays, weekdayFrom, type Day } from '../days';
-import { dueDay } from '../due';
-import type { Direction, Item, Person } from '../records';
-import { fold } from '../text';
-import { lastDayOfThisWeek, startOfNextWeek, type WorkingWeek } from '../workingTime';
+import { addDays, weekdayFrom, type Day } from '../time/days';
+import { dueDay } from '../time/due';
+import type { Direction, Item, Person } from '../records/types';
+import { fold } from '../common/text';
+import { lastDayOfThisWeek, startOfNextWeek, type WorkingWeek } from '../time/workingTime';
 import { recognise, splitWords } from './questionWords';
 import { ASKING, MAYBE_ASKING, TOPIC_OF, WEEKDAY_WORDS, type Topic } from './vocabulary';
 

@@ -1,6 +1,6 @@
-import { idsOf } from '../collections';
-import type { Person } from '../records';
-import { foldedName } from '../search';
+import { idsOf } from '../common/collections';
+import type { Person } from '../records/types';
+import { foldedName } from '../ledger/search';
 import { BEFORE_A_NAME, KNOWN_WORDS } from './vocabulary';
 
 /** Stands where a stored person's name was. */

@@ -1,4 +1,4 @@
-import { fold } from '../text';
+import { fold } from '../common/text';
 
 // Questions are matched after folding, so spellings that differ only in hamza or diacritics need one entry.
 

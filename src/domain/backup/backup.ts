@@ -1,7 +1,7 @@
-import type { Instant } from '../days';
+import type { Instant } from '../time/days';
 import type { Webhook } from '../integrations/webhooks';
 import type { Nudge } from '../nudges/records';
-import type { RecordKind } from '../recordKinds';
+import type { RecordKind } from '../records/kinds';
 import type { Filed } from './recordSchemas';
 
 export const BACKUP_VERSION = 1;

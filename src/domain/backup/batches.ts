@@ -1,4 +1,4 @@
-import type { RecordKind } from '../recordKinds';
+import type { RecordKind } from '../records/kinds';
 
 /** Each kind comes after those it points at, but for PDFs, which are large and must not hold up the rest. */
 export const KINDS_IN_ORDER: RecordKind[] = ['setting', 'person', 'item', 'postponement', 'folder', 'note', 'pdf'];

@@ -1,4 +1,4 @@
-import { LIMITS } from '../limits';
+import { LIMITS } from '../records/limits';
 
 export const FIELD_PROBLEMS = [
   'missing',

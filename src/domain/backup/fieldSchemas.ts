@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { toWesternDigits } from '../text';
+import { toWesternDigits } from '../common/text';
 import type { FieldFault } from './faults';
 import { dueFrom, readIsoText, type WrittenTime } from './isoText';
 

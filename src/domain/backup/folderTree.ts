@@ -1,4 +1,4 @@
-import { LIMITS } from '../limits';
+import { LIMITS } from '../records/limits';
 import type { Folder } from '../notes/records';
 
 type Placed = Pick<Folder, 'id' | 'parentId' | 'updatedAt'>;

@@ -1,6 +1,6 @@
-import { idsOf } from '../collections';
-import type { Instant } from '../days';
-import type { DeletionMarker, RecordKind } from '../recordKinds';
+import { idsOf } from '../common/collections';
+import type { Instant } from '../time/days';
+import type { DeletionMarker, RecordKind } from '../records/kinds';
 import type { Backup, ImportMode } from './backup';
 import type { Filed } from './recordSchemas';
 

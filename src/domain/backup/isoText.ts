@@ -1,5 +1,5 @@
-import { dayOf, instantAt, isoTextOf, isRealDay, type Day, type Instant } from '../days';
-import type { Due } from '../due';
+import { dayOf, instantAt, isoTextOf, isRealDay, type Day, type Instant } from '../time/days';
+import type { Due } from '../time/due';
 
 const ISO =
   /^(\d{4}-\d\d-\d\d)(?:[T ]([01]\d|2[0-3]):([0-5]\d)(?::([0-5]\d)(?:[.,](\d+))?)? ?(Z|[+-](?:[01]\d|2[0-3])(?::?[0-5]\d)?)?)?$/i;

@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import type { Instant } from '../days';
+import type { Instant } from '../time/days';
 import { ITEM_EVENTS } from '../integrations/webhooks';
 import { importedNudges } from '../nudges/imported';
 import { NUDGE_KINDS } from '../nudges/records';
-import { DEFAULT_SETTINGS, type Settings } from '../settings';
+import { DEFAULT_SETTINGS, type Settings } from '../records/settings';
 import { BACKUP_VERSION, type Backup } from './backup';
 import { checked, checkedList, isObject } from './checking';
 import { BackupError } from './faults';

@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { isoTextOf } from '../days';
-import { hasTime } from '../due';
-import { LIMITS } from '../limits';
+import { isoTextOf } from '../time/days';
+import { hasTime } from '../time/due';
+import { LIMITS } from '../records/limits';
 import { NOTE_KINDS, PAPERS } from '../notes/records';
-import type { RecordKind, Records } from '../recordKinds';
-import { DIRECTIONS, LANGUAGES, SOURCES, STATUSES, URGENCIES } from '../records';
-import type { Settings } from '../settings';
-import { languageOf } from '../text';
+import type { RecordKind, Records } from '../records/kinds';
+import { DIRECTIONS, LANGUAGES, SOURCES, STATUSES, URGENCIES } from '../records/types';
+import type { Settings } from '../records/settings';
+import { languageOf } from '../common/text';
 import { clockTime, count, due, id, instant, problem, requiredText, withDefault, writtenTime } from './fieldSchemas';
 import { dueFrom } from './isoText';
 

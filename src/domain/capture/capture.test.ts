@@ -1,6 +1,6 @@
 import { at, moveTo, WEDNESDAY_10AM, ZONES } from '@/testing/clock';
-import { LIMITS } from '../limits';
-import { DEFAULT_SETTINGS } from '../settings';
+import { LIMITS } from '../records/limits';
+import { DEFAULT_SETTINGS } from '../records/settings';
 import { indexPeople, parsePromise } from '.';
 
 function parse(text, { now = WEDNESDAY_10AM, locale = 'en-GB', week = DEFAULT_SETTINGS, people = [] } = {}) {

@@ -1,6 +1,6 @@
-import { dayOf } from '../days';
-import { LIMITS } from '../limits';
-import { languageOf } from '../text';
+import { dayOf } from '../time/days';
+import { LIMITS } from '../records/limits';
+import { languageOf } from '../common/text';
 import { readText } from './longText';
 import type { Mention } from './people/mentions';
 import type { CaptureContext, ParsedPromise } from './types';

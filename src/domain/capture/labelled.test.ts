@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { readdirSync, readFileSync } from 'node:fs';
 import { at, SEEDED } from '@/testing/clock';
-import { isRealDay } from '../days';
-import { LIMITS } from '../limits';
-import { DEFAULT_SETTINGS } from '../settings';
-import { fold, toArabicDigits, toWesternDigits } from '../text';
+import { isRealDay } from '../time/days';
+import { LIMITS } from '../records/limits';
+import { DEFAULT_SETTINGS } from '../records/settings';
+import { fold, toArabicDigits, toWesternDigits } from '../common/text';
 import { indexPeople, parsePromise } from '.';
 
 const FIXTURES = 'fixtures/capture';

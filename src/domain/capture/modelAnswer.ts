@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../records/limits';
 import { tokenise, tokensOf, type Token } from './grammar/tokens';
 import { storedAt } from './people/names';
 import type { CaptureContext, ParsedPromise } from './types';

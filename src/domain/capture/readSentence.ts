@@ -1,4 +1,4 @@
-import type { Urgency } from '../records';
+import type { Urgency } from '../records/types';
 import { isCueWording, type Cue } from './cues/cue';
 import { cuesOfPromise, findCues, mainCue, partyOfCues } from './cues/mainCue';
 import { chain, covers, tokensOf, type Span } from './grammar/tokens';

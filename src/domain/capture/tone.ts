@@ -1,4 +1,4 @@
-import type { Urgency } from '../records';
+import type { Urgency } from '../records/types';
 import { startsAt } from './grammar/phrases';
 import { maybe, oneOf, rule, scan, token, when, type Found } from './grammar/terms';
 import { isWord, type Span, type Token } from './grammar/tokens';

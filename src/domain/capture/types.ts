@@ -1,6 +1,6 @@
-import type { ClockTime, Day, Instant } from '../days';
-import type { Direction, Language, Urgency } from '../records';
-import type { WorkingWeek } from '../workingTime';
+import type { ClockTime, Day, Instant } from '../time/days';
+import type { Direction, Language, Urgency } from '../records/types';
+import type { WorkingWeek } from '../time/workingTime';
 
 export interface StoredPerson {
   id: string;

@@ -1,4 +1,4 @@
-import type { Instant } from '../days';
+import type { Instant } from '../time/days';
 
 /** Its token lives in secure storage. */
 export interface BotLink {

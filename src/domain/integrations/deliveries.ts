@@ -1,4 +1,4 @@
-import { MINUTE, type Instant } from '../days';
+import { MINUTE, type Instant } from '../time/days';
 import type { ItemEvent } from './webhooks';
 
 /** One call in the queue. It leaves the queue only by succeeding, or by being removed. */

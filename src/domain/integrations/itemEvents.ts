@@ -1,8 +1,8 @@
-import { isoTextOf, type Day, type Instant } from '../days';
-import { dueDay, hasTime } from '../due';
-import { isLate } from '../ledger';
-import { netEdits, type Edit } from '../recordKinds';
-import type { Item } from '../records';
+import { isoTextOf, type Day, type Instant } from '../time/days';
+import { dueDay, hasTime } from '../time/due';
+import { isLate } from '../ledger/sections';
+import { netEdits, type Edit } from '../records/kinds';
+import type { Item } from '../records/types';
 import type { ItemEvent } from './webhooks';
 
 export interface Happening {

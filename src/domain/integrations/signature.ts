@@ -2,7 +2,7 @@ import { hmac } from '@noble/hashes/hmac.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { fromByteArray, toByteArray } from 'base64-js';
-import type { Instant } from '../days';
+import type { Instant } from '../time/days';
 
 const SECRET_PREFIX = 'whsec_';
 

@@ -1,5 +1,5 @@
-import { HOUR, MINUTE, type Instant } from '../days';
-import { withoutUnseen } from '../text';
+import { HOUR, MINUTE, type Instant } from '../time/days';
+import { withoutUnseen } from '../common/text';
 import { listAt, textAt, valueAt } from '../web/json';
 import type { BotLink } from './botLink';
 

@@ -1,4 +1,4 @@
-import type { Version } from '../records';
+import type { Version } from '../records/types';
 
 export const PAPERS = ['ruled', 'grid', 'dotted', 'blank'] as const;
 export const NOTE_KINDS = ['notebook', 'pdf'] as const;

@@ -1,5 +1,5 @@
-import { LIMITS } from '../limits';
-import { fold } from '../text';
+import { LIMITS } from '../records/limits';
+import { fold } from '../common/text';
 import type { Folder, Note } from './records';
 
 /** What a list needs of a note. */

@@ -1,5 +1,5 @@
-import { groupBy } from '../collections';
-import { dayOf } from '../days';
+import { groupBy } from '../common/collections';
+import { dayOf } from '../time/days';
 import { singleOrGroup, type PlannedNotification } from './notifications';
 import { startOfMinute } from './outlook';
 

@@ -1,5 +1,15 @@
-import { dayOf, daysFrom, endOfDay, instantAt, MINUTE, startOfDay, addDays, type Day, type Instant } from '../days';
-import { isWorkingDay, type WorkingWeek } from '../workingTime';
+import {
+  dayOf,
+  daysFrom,
+  endOfDay,
+  instantAt,
+  MINUTE,
+  startOfDay,
+  addDays,
+  type Day,
+  type Instant,
+} from '../time/days';
+import { isWorkingDay, type WorkingWeek } from '../time/workingTime';
 
 /** From `start` up to, but not including, `end`. */
 export interface Interval {

@@ -1,8 +1,8 @@
-import { groupBy } from '../collections';
-import { startOfDay } from '../days';
-import { deadlineOf, dueDay, type Due } from '../due';
-import type { Item, Postponement } from '../records';
-import { previousWorkingDay, type WorkingWeek } from '../workingTime';
+import { groupBy } from '../common/collections';
+import { startOfDay } from '../time/days';
+import { deadlineOf, dueDay, type Due } from '../time/due';
+import type { Item, Postponement } from '../records/types';
+import { previousWorkingDay, type WorkingWeek } from '../time/workingTime';
 import type { Nudge } from './records';
 
 /** A backup need hold no more than this about a nudge. */

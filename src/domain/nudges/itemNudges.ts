@@ -1,5 +1,5 @@
-import { dayOf, HOUR, instantAt, MINUTE, type Instant } from '../days';
-import type { Due } from '../due';
+import { dayOf, HOUR, instantAt, MINUTE, type Instant } from '../time/days';
+import type { Due } from '../time/due';
 import { SHORTEST_GAP, stretchAt } from './gaps';
 import { CHASES, startOfMinute, type DueTimes, type Outlook } from './outlook';
 import type { Nudge, NudgeKind } from './records';

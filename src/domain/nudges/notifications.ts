@@ -1,8 +1,8 @@
-import { groupBy, idsOf } from '../collections';
-import { addDays, daysFrom, instantAt, type Instant } from '../days';
-import { dueBetween, dueBy } from '../dueRanges';
-import type { Item } from '../records';
-import { isWorkingDay } from '../workingTime';
+import { groupBy, idsOf } from '../common/collections';
+import { addDays, daysFrom, instantAt, type Instant } from '../time/days';
+import { dueBetween, dueBy } from '../time/dueRanges';
+import type { Item } from '../records/types';
+import { isWorkingDay } from '../time/workingTime';
 import { PLAN_DAYS, startOfMinute, type Outlook } from './outlook';
 import { byTime, type Nudge } from './records';
 

@@ -1,8 +1,8 @@
-import { remembering } from '../collections';
-import { addDays, dayOf, instantAt, MINUTE, startOfDay, type Day, type Instant } from '../days';
-import { deadlineOf, dueDay, hasTime, type Due } from '../due';
-import type { Settings } from '../settings';
-import { isWorkingDay, isWorkingTime, nextWorkingDay, previousWorkingDay } from '../workingTime';
+import { remembering } from '../common/collections';
+import { addDays, dayOf, instantAt, MINUTE, startOfDay, type Day, type Instant } from '../time/days';
+import { deadlineOf, dueDay, hasTime, type Due } from '../time/due';
+import type { Settings } from '../records/settings';
+import { isWorkingDay, isWorkingTime, nextWorkingDay, previousWorkingDay } from '../time/workingTime';
 import { freeTime, type Interval } from './gaps';
 
 export const PLAN_DAYS = 14;

@@ -1,8 +1,8 @@
 import { at, moveTo, WEDNESDAY_10AM } from '@/testing/clock';
 import { meeting, shown } from '@/testing/nudging';
 import { anItem } from '@/testing/records';
-import { makeDue } from '../due';
-import { DEFAULT_SETTINGS } from '../settings';
+import { makeDue } from '../time/due';
+import { DEFAULT_SETTINGS } from '../records/settings';
 import { busyTimes, nextFreeGap } from './gaps';
 import { importedNudges } from './imported';
 import { outlookAt } from './outlook';

@@ -1,6 +1,6 @@
-import { byId, groupBy } from '../collections';
-import { HOUR } from '../days';
-import type { Item } from '../records';
+import { byId, groupBy } from '../common/collections';
+import { HOUR } from '../time/days';
+import type { Item } from '../records/types';
 import { fitBudget } from './budget';
 import { hasFired, nudgesAhead } from './itemNudges';
 import { notificationsFor, type PlannedNotification } from './notifications';

@@ -1,5 +1,5 @@
-import type { Instant } from '../days';
-import type { Due } from '../due';
+import type { Instant } from '../time/days';
+import type { Due } from '../time/due';
 import { nudgesAhead } from './itemNudges';
 import type { Outlook } from './outlook';
 import { byTime, type Nudge } from './records';

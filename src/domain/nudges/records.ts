@@ -1,5 +1,5 @@
-import type { Instant } from '../days';
-import type { Due } from '../due';
+import type { Instant } from '../time/days';
+import type { Due } from '../time/due';
 
 export const NUDGE_KINDS = ['pre_due', 'last_call', 'late_chase'] as const;
 export const NUDGE_STATES = ['scheduled', 'fired', 'acted', 'cancelled'] as const;

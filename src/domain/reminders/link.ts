@@ -1,4 +1,4 @@
-import { appLink, itemPath } from '../appLinks';
+import { appLink, itemPath } from '../web/appLinks';
 
 /**
  * Ties a reminder to its item, as a link in its notes. The system's own ids differ from device to device, so `copy`

@@ -1,5 +1,5 @@
-import { HOUR, type Instant } from '../days';
-import type { Item } from '../records';
+import { HOUR, type Instant } from '../time/days';
+import type { Item } from '../records/types';
 
 /** Long enough to untick a mistake, and short enough that the list does not grow with history. */
 const DONE_KEPT = 30 * 24 * HOUR;

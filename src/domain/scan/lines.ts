@@ -1,5 +1,5 @@
-import { groupBy } from '../collections';
-import { withoutUnseen } from '../text';
+import { groupBy } from '../common/collections';
+import { withoutUnseen } from '../common/text';
 
 const WORD_LEVEL = '5';
 /** Out of 100. Below this, a line is usually an icon, an edge or a scribble. */

@@ -1,5 +1,5 @@
-import type { DeletionMarker, RecordKind } from '../recordKinds';
-import { isLaterVersion, type Version } from '../records';
+import type { DeletionMarker, RecordKind } from '../records/kinds';
+import { isLaterVersion, type Version } from '../records/types';
 import { fileNameOf, keyOf, type RemoteFile } from './fileNames';
 
 export interface Comparison {

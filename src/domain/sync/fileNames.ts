@@ -1,8 +1,8 @@
 import { sha256 } from '@noble/hashes/sha2';
 import { bytesToHex } from '@noble/hashes/utils';
 import { KINDS_IN_ORDER } from '../backup/batches';
-import type { Instant } from '../days';
-import type { DeletionMarker, RecordKind } from '../recordKinds';
+import type { Instant } from '../time/days';
+import type { DeletionMarker, RecordKind } from '../records/kinds';
 
 export interface RemoteFile {
   name: string;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { id, instant } from '../backup/fieldSchemas';
 import { RECORD_SCHEMAS, spellForFile } from '../backup/recordSchemas';
-import type { DeletionMarker, RecordKind, Records } from '../recordKinds';
+import type { DeletionMarker, RecordKind, Records } from '../records/kinds';
 import type { Drawings } from './drawings';
 import { fileNameOf } from './fileNames';
 

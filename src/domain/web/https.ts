@@ -1,4 +1,4 @@
-import { withoutUnseen } from '../text';
+import { withoutUnseen } from '../common/text';
 
 const MOST_ADDRESS_LENGTH = 2000;
 

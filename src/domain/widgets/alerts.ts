@@ -1,4 +1,4 @@
-import type { Instant } from '../days';
+import type { Instant } from '../time/days';
 import type { InboxAction } from './inboxFormat';
 import { outcomesOf } from './outcomes';
 import type { Snapshot, SnapshotAlert } from './snapshotFormat';

@@ -1,4 +1,4 @@
-import type { Instant } from '../days';
+import type { Instant } from '../time/days';
 import { countText } from './countText';
 import type { InboxAction } from './inboxFormat';
 import type { Snapshot } from './snapshotFormat';

@@ -1,8 +1,8 @@
-import { appLink, itemPath } from '../appLinks';
-import { idsOf, remembering } from '../collections';
-import { daysFrom, type ClockTime, type Day } from '../days';
-import { dueDay, type Due } from '../due';
-import type { Item } from '../records';
+import { appLink, itemPath } from '../web/appLinks';
+import { idsOf, remembering } from '../common/collections';
+import { daysFrom, type ClockTime, type Day } from '../time/days';
+import { dueDay, type Due } from '../time/due';
+import type { Item } from '../records/types';
 import { pagesFrom, SNAPSHOT_DAYS } from './pages';
 import {
   SNAPSHOT_VERSION,

@@ -1,4 +1,4 @@
-import type { Instant } from '../days';
+import type { Instant } from '../time/days';
 
 // What native code did while no JavaScript ran: one action to a file, written atomically and never changed. The app
 // applies the files, rewrites the snapshot, and only then removes them. Readers order actions by `at`, then by `id`.

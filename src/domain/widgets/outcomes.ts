@@ -1,4 +1,4 @@
-import { dayOf, type Instant } from '../days';
+import { dayOf, type Instant } from '../time/days';
 import type { InboxAction } from './inboxFormat';
 import type { Snapshot, SnapshotItem, SnoozeChoice } from './snapshotFormat';
 

@@ -1,8 +1,8 @@
-import type { Day } from '../days';
-import { dueDay } from '../due';
-import { dueBefore, dueBetween } from '../dueRanges';
-import type { Item } from '../records';
-import { countsFrom, ringsFor } from '../rings';
+import type { Day } from '../time/days';
+import { dueDay } from '../time/due';
+import { dueBefore, dueBetween } from '../time/dueRanges';
+import type { Item } from '../records/types';
+import { countsFrom, ringsFor } from '../today/rings';
 import type { Page, Scope } from './snapshotFormat';
 
 export const SNAPSHOT_DAYS = 14;

@@ -1,6 +1,6 @@
-import type { Day, Instant } from '../days';
-import type { Direction, Language } from '../records';
-import type { RingName, Rings } from '../rings';
+import type { Day, Instant } from '../time/days';
+import type { Direction, Language } from '../records/types';
+import type { RingName, Rings } from '../today/rings';
 
 // All that native code shows or does while the app is closed. Only the app writes it; `view.ts`, `answers.ts` and
 // `alerts.ts` are the reference readers. Instants are whole milliseconds since 1970. No key is ever left out.

@@ -1,6 +1,6 @@
-import { instantAt, startOfDay, type ClockTime, type Day, type Instant } from '../days';
-import { deadlineOf, dueDay, dueTime, type Due } from '../due';
-import { snoozedDue } from '../moving';
+import { instantAt, startOfDay, type ClockTime, type Day, type Instant } from '../time/days';
+import { deadlineOf, dueDay, dueTime, type Due } from '../time/due';
+import { snoozedDue } from '../ledger/moving';
 import { LAST_CALL_NOTICE } from '../nudges/itemNudges';
 
 /** Where Snooze takes an item, and when its one replacement alert rings. The app plans in full when it next runs. */

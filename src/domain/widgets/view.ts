@@ -1,5 +1,5 @@
-import { dayOf, type Day, type Instant } from '../days';
-import { RING_OF_LEDGER, type Rings } from '../rings';
+import { dayOf, type Day, type Instant } from '../time/days';
+import { RING_OF_LEDGER, type Rings } from '../today/rings';
 import type { InboxAction } from './inboxFormat';
 import { outcomesOf, type Outcome } from './outcomes';
 import { inWidgetOrder } from './pages';

@@ -1,4 +1,4 @@
-import { lazyView } from '@/components/lazyView';
+import { lazyView } from '@/components/layout/lazyView';
 
 export { aiRoutes } from './routes';
 

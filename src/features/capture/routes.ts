@@ -1,8 +1,8 @@
-import { lazyView } from '@/components/lazyView';
-import type { Route } from '@/components/routes';
-import type { Source } from '@/domain/records';
+import { lazyView } from '@/components/layout/lazyView';
+import type { Route } from '@/components/layout/routes';
+import type { Source } from '@/domain/records/types';
 
-declare module '@/components/routes' {
+declare module '@/components/layout/routes' {
   interface RouteParams {
     Capture: { text?: string; source?: Source; pendingId?: string } | undefined;
   }

@@ -1,4 +1,4 @@
-import { lazyView } from '@/components/lazyView';
+import { lazyView } from '@/components/layout/lazyView';
 
 export const AlertsBanner = lazyView(() => import('./components/AlertsBanner').then((m) => m.AlertsBanner));
 export const ItemNudges = lazyView(() => import('./components/ItemNudges').then((m) => m.ItemNudges));

@@ -1,5 +1,5 @@
-import { showNotice } from '@/components/notices';
-import { hasUnsavedWork } from '@/components/unsavedWork';
+import { showNotice } from '@/components/feedback/notices';
+import { hasUnsavedWork } from '@/components/forms/unsavedWork';
 import { attempt } from '@/hooks/useAttempt';
 import { restartApp } from '@/platform/display/adapter';
 import { core } from '@/services/core/live';

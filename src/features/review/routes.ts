@@ -1,7 +1,7 @@
-import { lazyView } from '@/components/lazyView';
-import type { Route } from '@/components/routes';
+import { lazyView } from '@/components/layout/lazyView';
+import type { Route } from '@/components/layout/routes';
 
-declare module '@/components/routes' {
+declare module '@/components/layout/routes' {
   interface RouteParams {
     Review: undefined;
   }

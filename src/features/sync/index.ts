@@ -1,4 +1,4 @@
-import { lazyView } from '@/components/lazyView';
+import { lazyView } from '@/components/layout/lazyView';
 
 export const SyncBanner = lazyView(() => import('./components/SyncBanner').then((m) => m.SyncBanner));
 export const SyncRow = lazyView(() => import('./components/SyncRow').then((m) => m.SyncRow));

@@ -1,8 +1,8 @@
-import { lazyView } from '@/components/lazyView';
-import type { Route } from '@/components/routes';
-import type { RingName } from '@/domain/rings';
+import { lazyView } from '@/components/layout/lazyView';
+import type { Route } from '@/components/layout/routes';
+import type { RingName } from '@/domain/today/rings';
 
-declare module '@/components/routes' {
+declare module '@/components/layout/routes' {
   interface RouteParams {
     Ring: { name: RingName };
     CatchUp: undefined;

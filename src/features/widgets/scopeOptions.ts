@@ -1,4 +1,4 @@
-import { directionOptions } from '@/components/directionOptions';
+import { directionOptions } from '@/components/forms/directionOptions';
 import type { Scope } from '@/domain/widgets/snapshotFormat';
 import type { Words } from '@/i18n/words';
 import type { Hue } from '@/theme/colors';

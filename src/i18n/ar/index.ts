@@ -10,7 +10,7 @@ import { item } from './item';
 import { ledger } from './ledger';
 import { notes } from './notes';
 import { nudges } from './nudges';
-import { outside } from './outside';
+import { incomingText } from './incomingText';
 import { people } from './people';
 import { pro } from './pro';
 import { recovery } from './recovery';
@@ -35,7 +35,7 @@ export const ar = {
   ledger,
   notes,
   nudges,
-  outside,
+  incomingText,
   people,
   pro,
   recovery,

@@ -1,7 +1,7 @@
 import { itemsFor, type Ledgers, type Period, type Question } from '@/domain/assistant/question';
-import type { Day } from '@/domain/days';
-import { isLate } from '@/domain/ledger';
-import { DIRECTIONS, type Item } from '@/domain/records';
+import type { Day } from '@/domain/time/days';
+import { isLate } from '@/domain/ledger/sections';
+import { DIRECTIONS, type Item } from '@/domain/records/types';
 import type { Words } from '../words';
 import { shortDay } from './dates';
 import { separator } from './punctuation';

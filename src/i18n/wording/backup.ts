@@ -1,5 +1,5 @@
 import type { BackupFault } from '@/domain/backup/faults';
-import { LIMITS, MEGABYTE } from '@/domain/limits';
+import { LIMITS, MEGABYTE } from '@/domain/records/limits';
 import type { Words } from '../words';
 
 const LONGEST_SHOWN_ID = 60;

@@ -1,5 +1,5 @@
-import { clockTimeOf, dayOf, daysBetween, weekdayOf, type Day, type Instant } from '@/domain/days';
-import { dueDay, dueTime, type Due } from '@/domain/due';
+import { clockTimeOf, dayOf, daysBetween, weekdayOf, type Day, type Instant } from '@/domain/time/days';
+import { dueDay, dueTime, type Due } from '@/domain/time/due';
 import type { Words } from '../words';
 import { separator } from './punctuation';
 

@@ -1,8 +1,8 @@
-import { daysBetween, type Day } from '@/domain/days';
-import { dueDay, dueTime, type Due } from '@/domain/due';
-import type { DraftFault } from '@/domain/itemDraft';
-import { LIMITS } from '@/domain/limits';
-import type { Direction, Postponement } from '@/domain/records';
+import { daysBetween, type Day } from '@/domain/time/days';
+import { dueDay, dueTime, type Due } from '@/domain/time/due';
+import type { DraftFault } from '@/domain/ledger/itemDraft';
+import { LIMITS } from '@/domain/records/limits';
+import type { Direction, Postponement } from '@/domain/records/types';
 import type { Words } from '../words';
 import { plainDue, shortDay } from './dates';
 import { separator } from './punctuation';

@@ -1,12 +1,12 @@
-import { briefFor } from '@/domain/brief';
-import { groupBy } from '@/domain/collections';
-import { clockTimeOf, dayOf, daysBetween, HOUR, MINUTE, type Day, type Instant } from '@/domain/days';
-import { dueDay, hasTime, type Due } from '@/domain/due';
-import { dueBy } from '@/domain/dueRanges';
+import { briefFor } from '@/domain/today/brief';
+import { groupBy } from '@/domain/common/collections';
+import { clockTimeOf, dayOf, daysBetween, HOUR, MINUTE, type Day, type Instant } from '@/domain/time/days';
+import { dueDay, hasTime, type Due } from '@/domain/time/due';
+import { dueBy } from '@/domain/time/dueRanges';
 import { stretchAt, type Interval } from '@/domain/nudges/gaps';
 import type { PlannedNotification } from '@/domain/nudges/notifications';
 import type { Nudge } from '@/domain/nudges/records';
-import type { Item, Person } from '@/domain/records';
+import type { Item, Person } from '@/domain/records/types';
 import type { Words } from '../words';
 import { dayInSentence } from './dates';
 import { briefSentence } from './today';

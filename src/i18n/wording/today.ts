@@ -1,8 +1,8 @@
-import type { Brief } from '@/domain/brief';
-import { clockTimeOf, type Day, type Instant } from '@/domain/days';
-import type { DayMood, DaysAhead } from '@/domain/dayView';
+import type { Brief } from '@/domain/today/brief';
+import { clockTimeOf, type Day, type Instant } from '@/domain/time/days';
+import type { DayMood, DaysAhead } from '@/domain/today/dayView';
 import type { Interval } from '@/domain/nudges/gaps';
-import type { Wait } from '@/domain/waits';
+import type { Wait } from '@/domain/today/waits';
 import type { Words } from '../words';
 import { dayInSentence } from './dates';
 

@@ -1,13 +1,13 @@
-import type { ClockTime } from '@/domain/days';
-import { LIMITS } from '@/domain/limits';
-import type { Person } from '@/domain/records';
-import type { RingName } from '@/domain/rings';
+import type { ClockTime } from '@/domain/time/days';
+import { LIMITS } from '@/domain/records/limits';
+import type { Person } from '@/domain/records/types';
+import type { RingName } from '@/domain/today/rings';
 import type { SnapshotWording } from '@/domain/widgets/buildSnapshot';
 import { PLURAL_STEPS } from '@/domain/widgets/countText';
 import type { CountText, Labels, Voice } from '@/domain/widgets/snapshotFormat';
 import type { StringKey, Words } from '../words';
 import { partyText, rowDueText } from './item';
-import { tooLongText } from './outside';
+import { tooLongText } from './incomingText';
 import { separator } from './punctuation';
 
 const MOST_SPOKEN = 5;

@@ -8,9 +8,9 @@ import {
   type ExpoCalendarEvent,
 } from 'expo-calendar';
 import { Linking } from 'react-native';
-import type { Instant } from '@/domain/days';
+import type { Instant } from '@/domain/time/days';
 import type { CalendarEvent } from '@/domain/nudges/gaps';
-import { toWesternDigits } from '@/domain/text';
+import { toWesternDigits } from '@/domain/common/text';
 import { permissionIn } from '../permission';
 import type { Calendar } from './types';
 

@@ -1,6 +1,6 @@
 import type { SkCanvas, SkPicture, SkSurface } from '@shopify/react-native-skia';
 import { PixelRatio } from 'react-native';
-import { remembering } from '@/domain/collections';
+import { remembering } from '@/domain/common/collections';
 import { boxAround, overlap, type Box } from '@/domain/notes/boxes';
 import { PAGE_WIDTH, paperMarks, type Pen } from '@/domain/notes/page';
 import type { Paper } from '@/domain/notes/records';

@@ -1,6 +1,6 @@
 import { reloadAppAsync } from 'expo';
 import { I18nManager, useWindowDimensions } from 'react-native';
-import type { Language } from '@/domain/records';
+import type { Language } from '@/domain/records/types';
 
 /** The phone enlarges text by itself. */
 export const FONT_MULTIPLIER: number = 1;

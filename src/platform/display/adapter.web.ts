@@ -1,4 +1,4 @@
-import type { Language } from '@/domain/records';
+import type { Language } from '@/domain/records/types';
 
 const USUAL_FONT_SIZE = 16;
 

@@ -1,4 +1,4 @@
-import type { Language } from '@/domain/records';
+import type { Language } from '@/domain/records/types';
 
 /** The language model built into the phone. Text given to it stays on the device. */
 export interface OnDeviceModel {

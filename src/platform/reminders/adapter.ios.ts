@@ -7,8 +7,8 @@ import {
   type ExpoCalendar,
   type ExpoCalendarReminder,
 } from 'expo-calendar';
-import { instantAt } from '@/domain/days';
-import { hasTime, type Due } from '@/domain/due';
+import { instantAt } from '@/domain/time/days';
+import { hasTime, type Due } from '@/domain/time/due';
 import type { Reminder, ReminderFields, ReminderList, Reminders } from './types';
 
 type Details = Parameters<ExpoCalendarReminder['update']>[0];

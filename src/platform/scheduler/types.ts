@@ -1,5 +1,5 @@
-import type { Instant } from '@/domain/days';
-import type { Due } from '@/domain/due';
+import type { Instant } from '@/domain/time/days';
+import type { Due } from '@/domain/time/due';
 import type { NotificationKind } from '@/domain/nudges/notifications';
 import type { Permission } from '../permission';
 

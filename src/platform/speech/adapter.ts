@@ -1,6 +1,6 @@
 import { ExpoSpeechRecognitionModule as recognition } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
-import type { Language } from '@/domain/records';
+import type { Language } from '@/domain/records/types';
 import { deviceLocale } from '../device';
 import type { Recogniser, Speech } from './types';
 import { reportError, USUAL_LOCALE } from './webSpeechTerms';

@@ -1,4 +1,4 @@
-import type { Language } from '@/domain/records';
+import type { Language } from '@/domain/records/types';
 
 export type SpeechFailure = 'denied' | 'unavailable' | 'silence' | 'offline' | 'failed';
 

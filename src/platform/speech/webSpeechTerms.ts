@@ -1,4 +1,4 @@
-import type { Language } from '@/domain/records';
+import type { Language } from '@/domain/records/types';
 import type { SpeechListener, SpeechFailure } from './types';
 
 // The phone library follows the Web Speech API, so both adapters share its terms.

@@ -1,4 +1,4 @@
-import { groupBy } from '@/domain/collections';
+import { groupBy } from '@/domain/common/collections';
 import { SyncStoreError, type FolderFiles, type SyncStore } from './types';
 
 type Listing = Map<string, { uri: string }[]>;

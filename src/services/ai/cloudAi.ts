@@ -1,8 +1,8 @@
-import { localValue } from '@/data/localValues';
+import { localValue } from '@/data/database/localValues';
 import { DIALECTS, modelsIn } from '@/domain/ai/dialects';
 import type { Prompt } from '@/domain/ai/prompts';
 import { baseUrlOf, endpointOf, keyIn, type AiFault, type AiForm, type AiSetup } from '@/domain/ai/setup';
-import { withoutUnseen } from '@/domain/text';
+import { withoutUnseen } from '@/domain/common/text';
 import { isSuccess } from '@/domain/web/https';
 import type { Http } from '@/platform/http/types';
 import type { Core } from '../core/types';

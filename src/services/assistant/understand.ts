@@ -1,6 +1,6 @@
 import { readMessage, type Question } from '@/domain/assistant/question';
 import type { ParsedPromise } from '@/domain/capture';
-import { dayOf } from '@/domain/days';
+import { dayOf } from '@/domain/time/days';
 import type { Core } from '../core/types';
 
 export type Meaning =

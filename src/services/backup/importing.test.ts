@@ -1,5 +1,5 @@
-import { findUnversioned } from '@/data/backup';
-import { closedAt } from '@/data/items';
+import { findUnversioned } from '@/data/sync/backup';
+import { closedAt } from '@/data/ledger/items';
 import { at, moveTo, ZONES } from '@/testing/clock';
 import { startDevice } from '@/testing/device';
 import { everything, exportedText, stored } from '@/testing/syncing';

@@ -5,18 +5,18 @@ import {
   forgetNudges,
   keepSafetyCopy,
   storeUnversioned,
-} from '@/data/backup';
-import { withLargeCache } from '@/data/bulk';
-import { findVersions, type StoredVersion } from '@/data/versions';
-import type { Writer } from '@/data/writer';
+} from '@/data/sync/backup';
+import { withLargeCache } from '@/data/database/bulk';
+import { findVersions, type StoredVersion } from '@/data/records/versions';
+import type { Writer } from '@/data/records/writer';
 import type { Backup, ImportMode } from '@/domain/backup/backup';
 import { inBatches, KINDS_IN_ORDER } from '@/domain/backup/batches';
 import { BackupError, refuseIfTooLarge } from '@/domain/backup/faults';
 import { planImport, withKnownLinks } from '@/domain/backup/importPlan';
 import { parseBackup } from '@/domain/backup/parseBackup';
 import type { Filed } from '@/domain/backup/recordSchemas';
-import type { Instant } from '@/domain/days';
-import type { RecordKind, Records } from '@/domain/recordKinds';
+import type { Instant } from '@/domain/time/days';
+import type { RecordKind, Records } from '@/domain/records/kinds';
 import { describeFault } from '@/i18n/wording/backup';
 import { wordsFor } from '@/i18n/words';
 import type { Core } from '../core/types';

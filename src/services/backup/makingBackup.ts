@@ -1,10 +1,10 @@
-import { findUnversioned, sizeOfEmbeddedPdfs } from '@/data/backup';
-import type { Db } from '@/data/database';
-import { selectRecords } from '@/data/records';
+import { findUnversioned, sizeOfEmbeddedPdfs } from '@/data/sync/backup';
+import type { Db } from '@/data/database/open';
+import { selectRecords } from '@/data/records/storage';
 import { BACKUP_VERSION } from '@/domain/backup/backup';
 import { refuseIfTooLarge } from '@/domain/backup/faults';
 import { spellForFile } from '@/domain/backup/recordSchemas';
-import { isoTextOf } from '@/domain/days';
+import { isoTextOf } from '@/domain/time/days';
 import type { Core } from '../core/types';
 
 /** Reads through `db`, so that it can be a step of a larger transaction. */

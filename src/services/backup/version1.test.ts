@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { migrate } from '@/data/migrations';
-import { findMarkers } from '@/data/records';
+import { findMarkers } from '@/data/records/storage';
 import { openMemorySqlite } from '@/platform/sqlite/memory';
 import { startDevice } from '@/testing/device';
 import { dump } from '@/testing/faults';

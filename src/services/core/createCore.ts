@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
-import { openDatabase, type Database } from '@/data/database';
-import { createWriter } from '@/data/writer';
-import { dayOf } from '@/domain/days';
-import { DEFAULT_DEVICE_SETTINGS, DEFAULT_SETTINGS } from '@/domain/settings';
+import { openDatabase, type Database } from '@/data/database/open';
+import { createWriter } from '@/data/records/writer';
+import { dayOf } from '@/domain/time/days';
+import { DEFAULT_DEVICE_SETTINGS, DEFAULT_SETTINGS } from '@/domain/records/settings';
 import { createNewsroom } from './newsroom';
 import { fillOutboxes } from './outboxes';
 import { loadThisDevice, saveDeviceSettings } from './thisDevice';

@@ -1,5 +1,5 @@
-import type { RecordKind } from '@/domain/recordKinds';
-import type { DeviceSettings } from '@/domain/settings';
+import type { RecordKind } from '@/domain/records/kinds';
+import type { DeviceSettings } from '@/domain/records/settings';
 import type { News } from './types';
 
 export const changesRecords = (news: News, ...kinds: RecordKind[]): boolean =>

@@ -1,5 +1,5 @@
-import { queueForSync } from '@/data/syncOutbox';
-import type { Writer } from '@/data/writer';
+import { queueForSync } from '@/data/sync/outbox';
+import type { Writer } from '@/data/records/writer';
 import { queueItemEvents } from '../integrations/outbox';
 import type { CoreState, Origin } from './types';
 

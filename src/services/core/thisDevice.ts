@@ -1,4 +1,4 @@
-import { DEFAULT_DEVICE_SETTINGS, type DeviceSettings } from '@/domain/settings';
+import { DEFAULT_DEVICE_SETTINGS, type DeviceSettings } from '@/domain/records/settings';
 import type { CorePlatform, CoreState } from './types';
 
 const SETTINGS_KEY = 'device-settings';

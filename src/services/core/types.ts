@@ -1,10 +1,10 @@
 import type { StoreApi } from 'zustand/vanilla';
-import type { Db } from '@/data/database';
-import type { Writer } from '@/data/writer';
-import type { Day, Instant } from '@/domain/days';
-import type { Edit } from '@/domain/recordKinds';
-import type { Item, Person } from '@/domain/records';
-import type { DeviceSettings, Settings } from '@/domain/settings';
+import type { Db } from '@/data/database/open';
+import type { Writer } from '@/data/records/writer';
+import type { Day, Instant } from '@/domain/time/days';
+import type { Edit } from '@/domain/records/kinds';
+import type { Item, Person } from '@/domain/records/types';
+import type { DeviceSettings, Settings } from '@/domain/records/settings';
 import type { SqlConnection } from '@/platform/sqlite/types';
 import type { TextStore } from '@/platform/storage/types';
 

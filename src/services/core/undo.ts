@@ -1,5 +1,5 @@
-import type { Writer } from '@/data/writer';
-import { editsOf, netEdits, type Edit, type RecordKind, type Records } from '@/domain/recordKinds';
+import type { Writer } from '@/data/records/writer';
+import { editsOf, netEdits, type Edit, type RecordKind, type Records } from '@/domain/records/kinds';
 import type { Core, Undo } from './types';
 
 type AnyRecord = Records[RecordKind];

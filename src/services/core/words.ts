@@ -1,4 +1,4 @@
-import type { Language } from '@/domain/records';
+import type { Language } from '@/domain/records/types';
 import { wordsFor, type Words } from '@/i18n/words';
 import type { CoreState } from './types';
 

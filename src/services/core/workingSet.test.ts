@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { byId } from '@/domain/collections';
-import { addDays } from '@/domain/days';
-import { makeDue } from '@/domain/due';
+import { byId } from '@/domain/common/collections';
+import { addDays } from '@/domain/time/days';
+import { makeDue } from '@/domain/time/due';
 import { moveTo, SEEDED, ZONES } from '@/testing/clock';
 import { startDevice } from '@/testing/device';
 import { cancelItems, deleteItems, finishItems, reopenItems, snoozeItems } from '../items/changes';

@@ -1,13 +1,13 @@
-import type { Db } from '@/data/database';
-import { findDoneSince, findOpenItems } from '@/data/items';
-import { selectRecords } from '@/data/records';
-import { byId } from '@/domain/collections';
-import { addDays, type Day } from '@/domain/days';
-import { inLedgerOrder, mergedInLedgerOrder } from '@/domain/ledger';
-import { editsOf, type Edit } from '@/domain/recordKinds';
-import type { Item } from '@/domain/records';
-import { countsFrom } from '@/domain/rings';
-import { DEFAULT_SETTINGS } from '@/domain/settings';
+import type { Db } from '@/data/database/open';
+import { findDoneSince, findOpenItems } from '@/data/ledger/items';
+import { selectRecords } from '@/data/records/storage';
+import { byId } from '@/domain/common/collections';
+import { addDays, type Day } from '@/domain/time/days';
+import { inLedgerOrder, mergedInLedgerOrder } from '@/domain/ledger/sections';
+import { editsOf, type Edit } from '@/domain/records/kinds';
+import type { Item } from '@/domain/records/types';
+import { countsFrom } from '@/domain/today/rings';
+import { DEFAULT_SETTINGS } from '@/domain/records/settings';
 import type { WorkingSet } from './types';
 
 const firstRecentDay = (today: Day): Day => addDays(today, -6);

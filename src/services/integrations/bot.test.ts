@@ -1,9 +1,9 @@
-import { HOUR, MINUTE } from '@/domain/days';
+import { HOUR, MINUTE } from '@/domain/time/days';
 import { standInNetwork } from '@/testing/network';
 import { BOT_TOKEN, createTelegram, OWNER_CHAT } from '@/testing/outsideServices';
 import { startProDevice } from '@/testing/proDevice';
 import { anItem } from '@/testing/records';
-import { listPendingCaptures } from '../outside/pendingCaptures';
+import { listPendingCaptures } from '../capture/pendingCaptures';
 
 const network = standInNetwork();
 const STRANGER = { id: 7, type: 'private', first_name: 'Eve' };

@@ -1,6 +1,6 @@
-import { clearLane, findBacklog, type Backlog } from '@/data/deliveries';
-import { botLink } from '@/data/integrations';
-import type { Instant } from '@/domain/days';
+import { clearLane, findBacklog, type Backlog } from '@/data/integrations/deliveries';
+import { botLink } from '@/data/integrations/connections';
+import type { Instant } from '@/domain/time/days';
 import { openCode, type BotLink } from '@/domain/integrations/botLink';
 import { CALL_TIMEOUT_MS, LONGEST_WAIT } from '@/domain/integrations/deliveries';
 import {

@@ -1,15 +1,15 @@
-import { botLink, queueCalls } from '@/data/integrations';
-import type { Writer } from '@/data/writer';
+import { botLink, queueCalls } from '@/data/integrations/connections';
+import type { Writer } from '@/data/records/writer';
 import { readMessage } from '@/domain/assistant/question';
-import { dayOf } from '@/domain/days';
+import { dayOf } from '@/domain/time/days';
 import { openCode, type BotLink } from '@/domain/integrations/botLink';
 import { replyBody, type BotMessage } from '@/domain/integrations/telegram';
-import { directionOf, languageOf, toWesternDigits } from '@/domain/text';
+import { directionOf, languageOf, toWesternDigits } from '@/domain/common/text';
 import { answerMessage } from '@/i18n/wording/bot';
 import { wordsFor, type StringKey } from '@/i18n/words';
 import type { Core } from '../core/types';
 import { wordsIn } from '../core/words';
-import { addPendingCapture } from '../outside/pendingCaptures';
+import { addPendingCapture } from '../capture/pendingCaptures';
 
 const COMMANDS = new Map<string, StringKey>([
   ['today', 'assistant.examples.today'],

@@ -1,13 +1,13 @@
-import { deleteFailed, requeueFailed, type Lane } from '@/data/deliveries';
-import { findLiveWebhooks } from '@/data/integrations';
-import type { Instant } from '@/domain/days';
+import { deleteFailed, requeueFailed, type Lane } from '@/data/integrations/deliveries';
+import { findLiveWebhooks } from '@/data/integrations/connections';
+import type { Instant } from '@/domain/time/days';
 import { takingTurns } from '../core/turns';
 import { createBot, type Bot } from './bot';
 import { sendDue } from './queue';
 import type { IntegrationNeeds } from './types';
 import { createWebhooks, type Webhooks } from './webhooks';
 
-export type { Backlog, Lane } from '@/data/deliveries';
+export type { Backlog, Lane } from '@/data/integrations/deliveries';
 
 export interface Integrations {
   bot: Bot;

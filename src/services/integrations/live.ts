@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
-import { hasIntegrations } from '@/data/integrations';
-import { MINUTE } from '@/domain/days';
+import { hasIntegrations } from '@/data/integrations/connections';
+import { MINUTE } from '@/domain/time/days';
 import { http } from '@/platform/http/adapter';
 import { randomBytes } from '@/platform/random';
 import { core } from '../core/live';

@@ -1,9 +1,9 @@
-import { findLiveWebhooks, lateSweptTo, queueCalls } from '@/data/integrations';
-import { findRecords } from '@/data/records';
-import type { Writer } from '@/data/writer';
+import { findLiveWebhooks, lateSweptTo, queueCalls } from '@/data/integrations/connections';
+import { findRecords } from '@/data/records/storage';
+import type { Writer } from '@/data/records/writer';
 import { happeningsIn, payloadOf, type Happening } from '@/domain/integrations/itemEvents';
 import type { Webhook } from '@/domain/integrations/webhooks';
-import { editsOf } from '@/domain/recordKinds';
+import { editsOf } from '@/domain/records/kinds';
 import type { Origin } from '../core/types';
 
 /** These repeat or take back changes that were reported where they were made. */

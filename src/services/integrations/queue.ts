@@ -7,9 +7,9 @@ import {
   holdLane,
   releaseBeyond,
   type Lane,
-} from '@/data/deliveries';
-import type { Db } from '@/data/database';
-import type { Instant } from '@/domain/days';
+} from '@/data/integrations/deliveries';
+import type { Db } from '@/data/database/open';
+import type { Instant } from '@/domain/time/days';
 import { hasRetriesLeft, LONGEST_WAIT, NO_ANSWER, waitAfter, type Delivery } from '@/domain/integrations/deliveries';
 import { isSuccess } from '@/domain/web/https';
 import type { HttpReply } from '@/platform/http/types';

@@ -1,5 +1,5 @@
 import { Webhook } from 'standardwebhooks';
-import { HOUR, MINUTE } from '@/domain/days';
+import { HOUR, MINUTE } from '@/domain/time/days';
 import { ITEM_EVENTS } from '@/domain/integrations/webhooks';
 import { at, moveTo, ZONES } from '@/testing/clock';
 import { standInNetwork } from '@/testing/network';

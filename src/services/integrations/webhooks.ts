@@ -6,10 +6,10 @@ import {
   findWebhooks,
   storeWebhook,
   type Backlog,
-} from '@/data/deliveries';
-import { findLiveWebhooks, lateSweptTo } from '@/data/integrations';
-import type { Writer } from '@/data/writer';
-import { addDays, dayOf } from '@/domain/days';
+} from '@/data/integrations/deliveries';
+import { findLiveWebhooks, lateSweptTo } from '@/data/integrations/connections';
+import type { Writer } from '@/data/records/writer';
+import { addDays, dayOf } from '@/domain/time/days';
 import { CALL_TIMEOUT_MS } from '@/domain/integrations/deliveries';
 import { turnedLate } from '@/domain/integrations/itemEvents';
 import { SECRET_BYTES, secretFrom, signedHeaders } from '@/domain/integrations/signature';

@@ -1,5 +1,5 @@
 import { indexPeople, parsePromise } from '@/domain/capture';
-import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { DEFAULT_SETTINGS } from '@/domain/records/settings';
 import { at, WEDNESDAY_10AM } from '@/testing/clock';
 import { MODEL_TIME_LIMIT_MS, refinerOn } from './refine';
 

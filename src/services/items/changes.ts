@@ -1,11 +1,11 @@
-import { findPostponements } from '@/data/items';
-import type { Writer } from '@/data/writer';
-import { idsOf } from '@/domain/collections';
-import { dayOf, type Instant } from '@/domain/days';
-import type { Due } from '@/domain/due';
-import { isPostponement, snoozedDue } from '@/domain/moving';
-import type { Unversioned } from '@/domain/recordKinds';
-import type { Item } from '@/domain/records';
+import { findPostponements } from '@/data/ledger/items';
+import type { Writer } from '@/data/records/writer';
+import { idsOf } from '@/domain/common/collections';
+import { dayOf, type Instant } from '@/domain/time/days';
+import type { Due } from '@/domain/time/due';
+import { isPostponement, snoozedDue } from '@/domain/ledger/moving';
+import type { Unversioned } from '@/domain/records/kinds';
+import type { Item } from '@/domain/records/types';
 
 // Steps inside a transaction. Each skips the items that it does not apply to, and returns those that it changed.
 

@@ -1,4 +1,4 @@
-import { groupLedgers } from '@/domain/ledger';
+import { groupLedgers } from '@/domain/ledger/sections';
 import { moveTo } from '@/testing/clock';
 import { startDevice } from '@/testing/device';
 import { anItem } from '@/testing/records';

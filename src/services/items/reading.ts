@@ -1,7 +1,7 @@
-import { findHistory, findPostponements } from '@/data/items';
-import { findRecords } from '@/data/records';
-import type { Item, Postponement } from '@/domain/records';
-import { searchPeople, searchTerms } from '@/domain/search';
+import { findHistory, findPostponements } from '@/data/ledger/items';
+import { findRecords } from '@/data/records/storage';
+import type { Item, Postponement } from '@/domain/records/types';
+import { searchPeople, searchTerms } from '@/domain/ledger/search';
 import type { Core } from '../core/types';
 
 export const HISTORY_PAGE_SIZE = 50;

@@ -1,8 +1,8 @@
-import type { Writer } from '@/data/writer';
-import { faultIn, type ItemDraft, type PersonChoice } from '@/domain/itemDraft';
-import type { Item, Source } from '@/domain/records';
-import { foldedName } from '@/domain/search';
-import { fold, languageOf } from '@/domain/text';
+import type { Writer } from '@/data/records/writer';
+import { faultIn, type ItemDraft, type PersonChoice } from '@/domain/ledger/itemDraft';
+import type { Item, Source } from '@/domain/records/types';
+import { foldedName } from '@/domain/ledger/search';
+import { fold, languageOf } from '@/domain/common/text';
 import type { Core } from '../core/types';
 import { moveItems } from './changes';
 

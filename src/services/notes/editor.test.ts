@@ -1,4 +1,4 @@
-import { findRecords } from '@/data/records';
+import { findRecords } from '@/data/records/storage';
 import { startDevice } from '@/testing/device';
 import { aNotebook } from '@/testing/notes';
 import { createNoteEditor } from './editor';

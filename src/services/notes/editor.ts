@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { findRecords } from '@/data/records';
+import { findRecords } from '@/data/records/storage';
 import { changePages, reversed, type PageChange } from '@/domain/notes/pageChanges';
 import type { Note } from '@/domain/notes/records';
 import { applyChange, readStrokes, type Stroke, type StrokeChange } from '@/domain/notes/strokes';
-import { editsOf } from '@/domain/recordKinds';
+import { editsOf } from '@/domain/records/kinds';
 import { takingTurns } from '../core/turns';
 import type { Core } from '../core/types';
 

@@ -1,4 +1,4 @@
-import { selectRecords } from '@/data/records';
+import { selectRecords } from '@/data/records/storage';
 import { startDevice } from '@/testing/device';
 import { aFolder, aNotebook } from '@/testing/notes';
 import { createFolder, createNotebook, deleteFolder, deleteNote, moveFolder, readTree } from './filing';

@@ -1,7 +1,7 @@
-import type { Db } from '@/data/database';
-import { listNotes } from '@/data/notes';
-import { selectRecords } from '@/data/records';
-import type { Writer } from '@/data/writer';
+import type { Db } from '@/data/database/open';
+import { listNotes } from '@/data/notes/summaries';
+import { selectRecords } from '@/data/records/storage';
+import type { Writer } from '@/data/records/writer';
 import { NoteError } from '@/domain/notes/problems';
 import type { Paper } from '@/domain/notes/records';
 import { branchesFrom, canHoldFolder, growTree, placesFor, type NoteTree } from '@/domain/notes/tree';

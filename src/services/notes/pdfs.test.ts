@@ -1,5 +1,5 @@
 import { degrees, PDFDocument } from 'pdf-lib/cjs';
-import { LIMITS } from '@/domain/limits';
+import { LIMITS } from '@/domain/records/limits';
 import { startDevice } from '@/testing/device';
 import { aNotebook } from '@/testing/notes';
 import { readTree } from './filing';

@@ -1,8 +1,8 @@
 // This module brings in pdf-lib, so screens reach it only through `import()`.
 import { fromByteArray, toByteArray } from 'base64-js';
 import type { PDFDocument } from 'pdf-lib/cjs';
-import { findRecords } from '@/data/records';
-import { LIMITS } from '@/domain/limits';
+import { findRecords } from '@/data/records/storage';
+import { LIMITS } from '@/domain/records/limits';
 import { INK, pagesIn, paperMarks } from '@/domain/notes/page';
 import { NoteError } from '@/domain/notes/problems';
 import { pathOf, readStrokes } from '@/domain/notes/strokes';

@@ -1,5 +1,5 @@
-import { addDays, clockTime } from '@/domain/days';
-import { makeDue } from '@/domain/due';
+import { addDays, clockTime } from '@/domain/time/days';
+import { makeDue } from '@/domain/time/due';
 import { meeting, startNudgingDevice } from '@/testing/nudging';
 import { changeSettings } from '../settings';
 

@@ -1,5 +1,5 @@
-import { byId } from '@/domain/collections';
-import type { Instant } from '@/domain/days';
+import { byId } from '@/domain/common/collections';
+import type { Instant } from '@/domain/time/days';
 import type { Interval } from '@/domain/nudges/gaps';
 import type { PlannedNotification } from '@/domain/nudges/notifications';
 import { alertText } from '@/i18n/wording/nudges';

@@ -1,6 +1,6 @@
-import { idsOf } from '@/domain/collections';
-import { HOUR, type Instant } from '@/domain/days';
-import type { Item } from '@/domain/records';
+import { idsOf } from '@/domain/common/collections';
+import { HOUR, type Instant } from '@/domain/time/days';
+import type { Item } from '@/domain/records/types';
 import type { Alert, HeldAlert, Scheduler } from '@/platform/scheduler/types';
 
 /** How late Android may deliver an alert when exact alarms are off. */

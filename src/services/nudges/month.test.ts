@@ -1,10 +1,10 @@
 import fc from 'fast-check';
-import { findNudges } from '@/data/nudges';
-import { groupBy } from '@/domain/collections';
-import { addDays, clockTime, dayOf, daysFrom, MINUTE } from '@/domain/days';
-import { deadlineOf, dueDay, makeDue } from '@/domain/due';
-import { DEFAULT_SETTINGS } from '@/domain/settings';
-import { isWorkingDay } from '@/domain/workingTime';
+import { findNudges } from '@/data/nudges/plan';
+import { groupBy } from '@/domain/common/collections';
+import { addDays, clockTime, dayOf, daysFrom, MINUTE } from '@/domain/time/days';
+import { deadlineOf, dueDay, makeDue } from '@/domain/time/due';
+import { DEFAULT_SETTINGS } from '@/domain/records/settings';
+import { isWorkingDay } from '@/domain/time/workingTime';
 import { at, SEEDED } from '@/testing/clock';
 import { startNudgingDevice } from '@/testing/nudging';
 import { finishItems } from '../items/changes';

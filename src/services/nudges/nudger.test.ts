@@ -1,5 +1,5 @@
-import { findNudges } from '@/data/nudges';
-import { makeDue } from '@/domain/due';
+import { findNudges } from '@/data/nudges/plan';
+import { makeDue } from '@/domain/time/due';
 import { at, moveTo } from '@/testing/clock';
 import { meeting, shown, startNudgingDevice } from '@/testing/nudging';
 import { writeUndoably } from '../core/undo';

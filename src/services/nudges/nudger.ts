@@ -1,4 +1,4 @@
-import { editsOf } from '@/domain/recordKinds';
+import { editsOf } from '@/domain/records/kinds';
 import type { Permission } from '@/platform/permission';
 import type { AlertResponse } from '@/platform/scheduler/types';
 import type { Core, News } from '../core/types';

@@ -1,5 +1,5 @@
-import { findNudges, removeNudges, storeNudges } from '@/data/nudges';
-import { dayOf } from '@/domain/days';
+import { findNudges, removeNudges, storeNudges } from '@/data/nudges/plan';
+import { dayOf } from '@/domain/time/days';
 import { busyTimes, calendarRange, type Interval } from '@/domain/nudges/gaps';
 import { outlookAt } from '@/domain/nudges/outlook';
 import { differences, planNudges } from '@/domain/nudges/plan';

@@ -1,7 +1,7 @@
 import type { AlertResponse, Scheduler } from '@/platform/scheduler/types';
 import type { Core } from '../core/types';
 import { openLink } from '../links';
-import { applyTap, responseKey } from '../taps';
+import { applyTap, responseKey } from '../items/alertAndWidgetTaps';
 
 function linkFor({ action, data: { kind, itemIds } }: AlertResponse): string {
   if (kind === 'group') return `nudged?ids=${encodeURIComponent(JSON.stringify(itemIds))}`;

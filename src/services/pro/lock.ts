@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { MINUTE } from '@/domain/days';
+import { MINUTE } from '@/domain/time/days';
 import type { OwnerCheck } from '@/platform/lock/types';
 import type { Core } from '../core/types';
 import { wordsIn } from '../core/words';

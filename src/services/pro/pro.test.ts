@@ -1,4 +1,4 @@
-import { MINUTE } from '@/domain/days';
+import { MINUTE } from '@/domain/time/days';
 import { createSettableBilling } from '@/platform/billing/memory';
 import { createMemoryTextStore } from '@/platform/storage/memory';
 import { startDevice } from '@/testing/device';

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { byId, idsOf } from '@/domain/collections';
+import { byId, idsOf } from '@/domain/common/collections';
 import { storageTroubleIn } from '@/platform/sqlite/errors';
 import { openMemorySqlite } from '@/platform/sqlite/memory';
 import { createMemoryTextStore } from '@/platform/storage/memory';

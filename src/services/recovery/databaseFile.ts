@@ -1,5 +1,5 @@
 import { migrate, versionOf } from '@/data/migrations';
-import { nullIfDamaged, READ_LENIENTLY, rescue, type Rescued } from '@/data/rescue';
+import { nullIfDamaged, READ_LENIENTLY, rescue, type Rescued } from '@/data/database/rescue';
 import { StorageError, storageTroubleIn } from '@/platform/sqlite/errors';
 import type { SqlConnection, SqliteFiles } from '@/platform/sqlite/types';
 import type { TextStore } from '@/platform/storage/types';

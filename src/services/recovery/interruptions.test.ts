@@ -7,7 +7,7 @@ import { importBackup, readBackup } from '../backup/importing';
 import { createCore } from '../core/createCore';
 import { snoozeItems } from '../items/changes';
 import { captureItem } from '../items/saving';
-import { mergePeople } from '../people';
+import { mergePeople } from '../people/changes';
 import { reconcile } from '../sync/reconciling';
 
 const LONG = 'Longer than a page. '.repeat(900);

@@ -1,8 +1,8 @@
-import { localValue } from '@/data/localValues';
-import { findMarkers, findRecords } from '@/data/records';
-import type { Writer } from '@/data/writer';
-import { groupBy, idsOf } from '@/domain/collections';
-import { LANGUAGES, type Item } from '@/domain/records';
+import { localValue } from '@/data/database/localValues';
+import { findMarkers, findRecords } from '@/data/records/storage';
+import type { Writer } from '@/data/records/writer';
+import { groupBy, idsOf } from '@/domain/common/collections';
+import { LANGUAGES, type Item } from '@/domain/records/types';
 import { linkIn, linkText } from '@/domain/reminders/link';
 import { belongsInReminders, changeFromReminders, needsNewReminder, type Agreed } from '@/domain/reminders/mirror';
 import { partyText } from '@/i18n/wording/item';

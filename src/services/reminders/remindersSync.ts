@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { localValue } from '@/data/localValues';
+import { localValue } from '@/data/database/localValues';
 import type { Reminders } from '@/platform/reminders/types';
 import { changesDevice, changesRecords } from '../core/news';
 import { takingTurns } from '../core/turns';

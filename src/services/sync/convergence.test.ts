@@ -1,12 +1,12 @@
 import fc from 'fast-check';
-import { findVersions } from '@/data/versions';
-import { HOUR } from '@/domain/days';
-import { isLaterVersion } from '@/domain/records';
+import { findVersions } from '@/data/records/versions';
+import { HOUR } from '@/domain/time/days';
+import { isLaterVersion } from '@/domain/records/types';
 import { SEEDED } from '@/testing/clock';
 import { everything, startHousehold } from '@/testing/syncing';
 import { deleteItems, finishItems, snoozeItems } from '../items/changes';
 import { editItem } from '../items/saving';
-import { deletePerson, mergePeople } from '../people';
+import { deletePerson, mergePeople } from '../people/changes';
 
 const pick = (list, number) => list[number % list.length]?.id;
 const onItem = (step) => async (device, number) => {

@@ -1,12 +1,12 @@
-import { findNotesInDeletedFolders, takeBrokenLinks, takeRestoredLinks } from '@/data/brokenLinks';
-import { findRecords, selectRecords } from '@/data/records';
-import { queueForSync } from '@/data/syncOutbox';
-import { findVersions } from '@/data/versions';
-import type { Writer } from '@/data/writer';
+import { findNotesInDeletedFolders, takeBrokenLinks, takeRestoredLinks } from '@/data/sync/brokenLinks';
+import { findRecords, selectRecords } from '@/data/records/storage';
+import { queueForSync } from '@/data/sync/outbox';
+import { findVersions } from '@/data/records/versions';
+import type { Writer } from '@/data/records/writer';
 import { misplacedFolders } from '@/domain/backup/folderTree';
-import type { RecordKind, Records, Setting } from '@/domain/recordKinds';
-import { isLaterVersion } from '@/domain/records';
-import { DEFAULT_SETTINGS } from '@/domain/settings';
+import type { RecordKind, Records, Setting } from '@/domain/records/kinds';
+import { isLaterVersion } from '@/domain/records/types';
+import { DEFAULT_SETTINGS } from '@/domain/records/settings';
 
 /** When a later change to one end of the working day crosses the other, the other gives way. */
 async function crossedHours({ db }: Writer): Promise<Setting[]> {

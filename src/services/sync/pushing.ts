@@ -1,11 +1,11 @@
-import type { Db } from '@/data/database';
-import { findDrawings, storeDrawings } from '@/data/noteDrawings';
-import { findMarkers, findRecords } from '@/data/records';
-import { dequeue, findQueued } from '@/data/syncOutbox';
-import { findVersions } from '@/data/versions';
+import type { Db } from '@/data/database/open';
+import { findDrawings, storeDrawings } from '@/data/sync/noteDrawings';
+import { findMarkers, findRecords } from '@/data/records/storage';
+import { dequeue, findQueued } from '@/data/sync/outbox';
+import { findVersions } from '@/data/records/versions';
 import { inBatches, KINDS_IN_ORDER } from '@/domain/backup/batches';
-import type { RecordKind } from '@/domain/recordKinds';
-import { isLaterVersion } from '@/domain/records';
+import type { RecordKind } from '@/domain/records/kinds';
+import { isLaterVersion } from '@/domain/records/types';
 import { withOwnDrawing } from '@/domain/sync/drawings';
 import { fileNameOf } from '@/domain/sync/fileNames';
 import { revisionText, type Revision } from '@/domain/sync/syncFile';

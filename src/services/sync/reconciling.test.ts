@@ -1,10 +1,10 @@
-import { HOUR } from '@/domain/days';
+import { HOUR } from '@/domain/time/days';
 import { at } from '@/testing/clock';
 import { everything, exportedText, startHousehold } from '@/testing/syncing';
 import { importBackup, readBackup } from '../backup/importing';
 import { finishItems, snoozeItems } from '../items/changes';
 import { editItem } from '../items/saving';
-import { deletePerson, mergePeople } from '../people';
+import { deletePerson, mergePeople } from '../people/changes';
 import { changeSettings } from '../settings';
 
 const SAM = { id: null, name: 'Sam' };

@@ -1,8 +1,8 @@
-import { queueForSync } from '@/data/syncOutbox';
-import { findVersions } from '@/data/versions';
+import { queueForSync } from '@/data/sync/outbox';
+import { findVersions } from '@/data/records/versions';
 import { inBatches, KINDS_IN_ORDER } from '@/domain/backup/batches';
-import type { RecordKind } from '@/domain/recordKinds';
-import { isLaterVersion, type Version } from '@/domain/records';
+import type { RecordKind } from '@/domain/records/kinds';
+import { isLaterVersion, type Version } from '@/domain/records/types';
 import { compare } from '@/domain/sync/comparing';
 import { fileNameOf, groupFiles, namesAskedFor, resendRequestFor, type RemoteFile } from '@/domain/sync/fileNames';
 import { parseRevision, type Revision } from '@/domain/sync/syncFile';

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { localValue } from '@/data/localValues';
-import { MINUTE, type Instant } from '@/domain/days';
+import { localValue } from '@/data/database/localValues';
+import { MINUTE, type Instant } from '@/domain/time/days';
 import type { SyncPlace } from '@/domain/sync/places';
 import { SyncStoreError, type StoreTrouble, type SyncStore } from '@/platform/syncStore/types';
 import { takingTurns } from '../core/turns';

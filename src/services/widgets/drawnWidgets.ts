@@ -1,13 +1,13 @@
-import { localValue } from '@/data/localValues';
-import { inLedgerOrder } from '@/domain/ledger';
-import type { Item } from '@/domain/records';
+import { localValue } from '@/data/database/localValues';
+import { inLedgerOrder } from '@/domain/ledger/sections';
+import type { Item } from '@/domain/records/types';
 import { UNDO_MILLISECONDS } from '@/domain/widgets/buildSnapshot';
 import { INBOX_VERSION, type ItemAction } from '@/domain/widgets/inboxFormat';
 import type { Scope, Snapshot } from '@/domain/widgets/snapshotFormat';
 import { viewOf, type WidgetView } from '@/domain/widgets/view';
 import type { Core, CoreState } from '../core/types';
 import { wordsIn } from '../core/words';
-import { applyTap } from '../taps';
+import { applyTap } from '../items/alertAndWidgetTaps';
 import { snapshotOf } from './snapshot';
 
 /** By widget id. A widget that is not listed shows both ledgers. */

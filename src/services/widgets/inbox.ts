@@ -1,11 +1,11 @@
-import { idsOf } from '@/domain/collections';
-import { LIMITS } from '@/domain/limits';
+import { idsOf } from '@/domain/common/collections';
+import { LIMITS } from '@/domain/records/limits';
 import { INBOX_VERSION, type InboxAction } from '@/domain/widgets/inboxFormat';
 import { inActionOrder } from '@/domain/widgets/outcomes';
 import type { SharedFolder } from '@/platform/sharedFolder/types';
 import type { Core } from '../core/types';
-import { addPendingCapture } from '../outside/pendingCaptures';
-import { applyTap } from '../taps';
+import { addPendingCapture } from '../capture/pendingCaptures';
+import { applyTap } from '../items/alertAndWidgetTaps';
 
 export interface AppliedInbox {
   /** Safe to remove once the snapshot is rewritten. Damaged files are among them. */

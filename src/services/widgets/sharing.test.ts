@@ -1,6 +1,6 @@
-import { findPostponements } from '@/data/items';
-import { makeDue } from '@/domain/due';
-import { wasOnTime } from '@/domain/personRecord';
+import { findPostponements } from '@/data/ledger/items';
+import { makeDue } from '@/domain/time/due';
+import { wasOnTime } from '@/domain/people/personRecord';
 import { alertsAfter } from '@/domain/widgets/alerts';
 import { viewOf } from '@/domain/widgets/view';
 import { createMemorySharedFolder } from '@/platform/sharedFolder/memory';
@@ -10,7 +10,7 @@ import { anItem } from '@/testing/records';
 import { anAction } from '@/testing/widgets';
 import { reopenItems } from '../items/changes';
 import { createNudger } from '../nudges/nudger';
-import { listPendingCaptures } from '../outside/pendingCaptures';
+import { listPendingCaptures } from '../capture/pendingCaptures';
 import { changeSettings } from '../settings';
 import { shareWithNativeCode } from './sharing';
 

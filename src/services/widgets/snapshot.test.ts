@@ -1,9 +1,9 @@
 import fc from 'fast-check';
-import { addDays, instantAt } from '@/domain/days';
-import { dueDay, makeDue } from '@/domain/due';
-import { inLedgerOrder } from '@/domain/ledger';
-import { snoozedDue } from '@/domain/moving';
-import { ringsFor } from '@/domain/rings';
+import { addDays, instantAt } from '@/domain/time/days';
+import { dueDay, makeDue } from '@/domain/time/due';
+import { inLedgerOrder } from '@/domain/ledger/sections';
+import { snoozedDue } from '@/domain/ledger/moving';
+import { ringsFor } from '@/domain/today/rings';
 import { spokenAnswer } from '@/domain/widgets/answers';
 import { countText } from '@/domain/widgets/countText';
 import { SCOPES } from '@/domain/widgets/snapshotFormat';

@@ -1,4 +1,4 @@
-import type { Direction } from '../../records';
+import type { Direction } from '../../records/types';
 import type { Match } from '../grammar/phrases';
 import type { Found, Term } from '../grammar/terms';
 import { covers, type Span, type Token } from '../grammar/tokens';

@@ -1,4 +1,4 @@
-import { fold } from '../../text';
+import { fold } from '../../common/text';
 import { canStart, type Starts } from './starts';
 import type { Token } from './tokens';
 

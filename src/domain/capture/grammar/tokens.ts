@@ -1,4 +1,4 @@
-import { fold } from '../../text';
+import { fold } from '../../common/text';
 import { asMeant } from './slips';
 
 /** A word, number or mark. Tokens form a chain with an edge token at each end, so a neighbour always exists. */

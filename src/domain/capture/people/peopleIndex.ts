@@ -1,4 +1,4 @@
-import { remembering } from '../../collections';
+import { remembering } from '../../common/collections';
 import { longest } from '../grammar/terms';
 import { tokenise, tokensOf, type Token } from '../grammar/tokens';
 import { startsAt } from '../grammar/phrases';

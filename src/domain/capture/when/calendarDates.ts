@@ -1,4 +1,4 @@
-import { addDays, addMonths, isRealDay, lastDayOfMonth, weekdayFrom, type Day } from '../../days';
+import { addDays, addMonths, isRealDay, lastDayOfMonth, weekdayFrom, type Day } from '../../time/days';
 import { startsAt } from '../grammar/phrases';
 import { maybe, oneOf, rule, token, type Place, type Term } from '../grammar/terms';
 import { tokensOf } from '../grammar/tokens';

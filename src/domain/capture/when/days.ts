@@ -1,4 +1,4 @@
-import { addDays, weekdayFrom, weekdayOf, type Day } from '../../days';
+import { addDays, weekdayFrom, weekdayOf, type Day } from '../../time/days';
 import { startsAt } from '../grammar/phrases';
 import { maybe, oneOf, rule, type Term } from '../grammar/terms';
 import type { Situation } from '../types';

@@ -1,5 +1,5 @@
-import { addDays, addMonths, clockTimeOf, dayOf, instantAt, MINUTE, type Day } from '../../days';
-import { nextWorkingDay, previousWorkingDay } from '../../workingTime';
+import { addDays, addMonths, clockTimeOf, dayOf, instantAt, MINUTE, type Day } from '../../time/days';
+import { nextWorkingDay, previousWorkingDay } from '../../time/workingTime';
 import { startsAt } from '../grammar/phrases';
 import { maybe, oneOf, rule, type Place, type Term } from '../grammar/terms';
 import type { Situation } from '../types';

@@ -1,5 +1,5 @@
-import { addDays, addMonths, daysFrom, lastDayOfMonth, type Day } from '../../days';
-import { isWorkingDay, previousWorkingDay, startOfWeek } from '../../workingTime';
+import { addDays, addMonths, daysFrom, lastDayOfMonth, type Day } from '../../time/days';
+import { isWorkingDay, previousWorkingDay, startOfWeek } from '../../time/workingTime';
 import { maybe, oneOf, rule, when, type Term } from '../grammar/terms';
 import type { Situation } from '../types';
 import { calendar } from '../vocabulary';

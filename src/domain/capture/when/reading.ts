@@ -1,4 +1,4 @@
-import type { ClockTime, Day } from '../../days';
+import type { ClockTime, Day } from '../../time/days';
 
 export interface DayReading {
   day: Day;

@@ -1,4 +1,4 @@
-import { addDays, clockTime, clockTimeOf, type ClockTime, type Day } from '../../days';
+import { addDays, clockTime, clockTimeOf, type ClockTime, type Day } from '../../time/days';
 import type { Situation } from '../types';
 import type { When } from './reading';
 

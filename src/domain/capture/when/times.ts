@@ -1,4 +1,4 @@
-import { addDays, type ClockTime } from '../../days';
+import { addDays, type ClockTime } from '../../time/days';
 import { startsAt } from '../grammar/phrases';
 import { oneOf, rule, type Place, type Term } from '../grammar/terms';
 import type { Situation } from '../types';

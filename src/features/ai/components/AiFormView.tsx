@@ -1,15 +1,15 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { Chip, Chips } from '@/components/Chip';
-import { Screen } from '@/components/Screen';
-import { Segmented } from '@/components/Segmented';
-import { ConfirmSheet } from '@/components/Sheet';
-import { Text } from '@/components/Text';
+import { useWords } from '@/components/core/Appearance';
+import { Banner } from '@/components/feedback/Banner';
+import { Button } from '@/components/core/Button';
+import { Chip, Chips } from '@/components/core/Chip';
+import { Screen } from '@/components/layout/Screen';
+import { Segmented } from '@/components/forms/Segmented';
+import { ConfirmSheet } from '@/components/layout/Sheet';
+import { Text } from '@/components/core/Text';
 import { AI_PROVIDERS, type AiFault } from '@/domain/ai/setup';
-import { CodeField } from '@/components/CodeField';
+import { CodeField } from '@/components/forms/CodeField';
 import type { AiFormModel } from '../hooks/useAiForm';
 
 /** Some providers list hundreds. Typing narrows them. */

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Text } from '@/components/Text';
+import { useWords } from '@/components/core/Appearance';
+import { Text } from '@/components/core/Text';
 import { questionPrompt } from '@/domain/ai/prompts';
 import { core } from '@/services/core/live';
 import { useAiRequest } from '../hooks/useAiRequest';

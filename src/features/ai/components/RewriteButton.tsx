@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { showNotice } from '@/components/notices';
+import { useWords } from '@/components/core/Appearance';
+import { showNotice } from '@/components/feedback/notices';
 import { rewritePrompt, type Draft } from '@/domain/ai/prompts';
 import { useAiRequest } from '../hooks/useAiRequest';
 import { AiButton } from './AiButton';

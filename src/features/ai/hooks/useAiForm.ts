@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useWords } from '@/components/Appearance';
-import { showNotice } from '@/components/notices';
+import { useWords } from '@/components/core/Appearance';
+import { showNotice } from '@/components/feedback/notices';
 import { baseUrlOf, type AiFault, type AiForm, type AiSetup } from '@/domain/ai/setup';
 import { usePro } from '@/features/pro';
 import { attempt, useAttempt } from '@/hooks/useAttempt';

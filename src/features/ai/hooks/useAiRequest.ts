@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useWords } from '@/components/Appearance';
+import { useWords } from '@/components/core/Appearance';
 import type { Prompt } from '@/domain/ai/prompts';
 import { usePro } from '@/features/pro';
 import { useAttempt } from '@/hooks/useAttempt';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
+import { useWords } from '@/components/core/Appearance';
 import { ProGate, UnreadScreen } from '@/features/pro';
 import { useStored } from '@/hooks/useStored';
 import { cloudAi } from '@/services/ai/live';

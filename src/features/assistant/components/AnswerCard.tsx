@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useWords } from '@/components/Appearance';
-import { RowGroup } from '@/components/RowGroup';
-import { Text } from '@/components/Text';
+import { useWords } from '@/components/core/Appearance';
+import { RowGroup } from '@/components/lists/RowGroup';
+import { Text } from '@/components/core/Text';
 import type { Question } from '@/domain/assistant/question';
 import { ItemRow } from '@/features/item';
 import { useCore } from '@/hooks/useCore';

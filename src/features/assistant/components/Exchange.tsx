@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors, useWords } from '@/components/Appearance';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Text } from '@/components/Text';
+import { useColors, useWords } from '@/components/core/Appearance';
+import { Button } from '@/components/core/Button';
+import { Card } from '@/components/core/Card';
+import { Text } from '@/components/core/Text';
 import { AskAi } from '@/features/ai';
 import { radius, space } from '@/theme/metrics';
 import type { Turn } from '../hooks/useConversation';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useWords } from '@/components/Appearance';
-import { Span, Text } from '@/components/Text';
+import { useWords } from '@/components/core/Appearance';
+import { Span, Text } from '@/components/core/Text';
 import type { ParsedPromise } from '@/domain/capture';
-import { makeDue } from '@/domain/due';
+import { makeDue } from '@/domain/time/due';
 import { useCore } from '@/hooks/useCore';
 import { fullDue } from '@/i18n/wording/dates';
 import { partyText } from '@/i18n/wording/item';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useWords } from '@/components/Appearance';
-import { LIMITS } from '@/domain/limits';
-import { editsOf } from '@/domain/recordKinds';
+import { useWords } from '@/components/core/Appearance';
+import { LIMITS } from '@/domain/records/limits';
+import { editsOf } from '@/domain/records/kinds';
 import { attempt } from '@/hooks/useAttempt';
 import { understand, type Meaning } from '@/services/assistant/understand';
 import { core } from '@/services/core/live';

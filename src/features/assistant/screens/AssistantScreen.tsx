@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
+import { useWords } from '@/components/core/Appearance';
 import { ProGate } from '@/features/pro';
 import { AssistantView } from '../components/AssistantView';
 import { useConversation } from '../hooks/useConversation';

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Button } from '@/components/Button';
-import { Row } from '@/components/Row';
-import { RowGroup } from '@/components/RowGroup';
-import { Sheet } from '@/components/Sheet';
-import { Text } from '@/components/Text';
+import { useWords } from '@/components/core/Appearance';
+import { Button } from '@/components/core/Button';
+import { Row } from '@/components/lists/Row';
+import { RowGroup } from '@/components/lists/RowGroup';
+import { Sheet } from '@/components/layout/Sheet';
+import { Text } from '@/components/core/Text';
 import type { Backup, ImportMode } from '@/domain/backup/backup';
 import { useCore } from '@/hooks/useCore';
 import { shortMoment } from '@/i18n/wording/dates';

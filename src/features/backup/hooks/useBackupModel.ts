@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useWords } from '@/components/Appearance';
-import { showNotice } from '@/components/notices';
+import { useWords } from '@/components/core/Appearance';
+import { showNotice } from '@/components/feedback/notices';
 import type { Backup, ImportMode } from '@/domain/backup/backup';
 import { BackupError, refuseIfTooLarge } from '@/domain/backup/faults';
-import type { Instant } from '@/domain/days';
+import type { Instant } from '@/domain/time/days';
 import { useAttempt } from '@/hooks/useAttempt';
 import { refreshStored, useStored } from '@/hooks/useStored';
 import { BACKUP_MEGABYTES, describeFault } from '@/i18n/wording/backup';

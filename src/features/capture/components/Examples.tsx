@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Row } from '@/components/Row';
-import { RowGroup } from '@/components/RowGroup';
-import { SectionTitle } from '@/components/SectionTitle';
-import { DIRECTIONS } from '@/domain/records';
+import { useWords } from '@/components/core/Appearance';
+import { Row } from '@/components/lists/Row';
+import { RowGroup } from '@/components/lists/RowGroup';
+import { SectionTitle } from '@/components/layout/SectionTitle';
+import { DIRECTIONS } from '@/domain/records/types';
 import { DIRECTION_ARROWS } from '@/features/item';
 import { DIRECTION_HUE } from '@/theme/colors';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Button } from '@/components/Button';
-import { FieldError } from '@/components/Field';
+import { useWords } from '@/components/core/Appearance';
+import { Button } from '@/components/core/Button';
+import { FieldError } from '@/components/forms/Field';
 import type { CaptureForm } from '../hooks/useCaptureForm';
 
 /** The reason for a refusal sits on it, where the keyboard cannot hide it. */

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useWords } from '@/components/Appearance';
-import { Card } from '@/components/Card';
-import { BareInput } from '@/components/Field';
+import { useWords } from '@/components/core/Appearance';
+import { Card } from '@/components/core/Card';
+import { BareInput } from '@/components/forms/Field';
 import type { CaptureForm } from '../hooks/useCaptureForm';
 
 interface Props {

@@ -1,15 +1,15 @@
 import { useState } from 'react';
-import { useWords } from '@/components/Appearance';
-import { makeDue } from '@/domain/due';
-import { faultIn, type ItemDraft, type PersonChoice } from '@/domain/itemDraft';
-import { LIMITS } from '@/domain/limits';
-import type { Source } from '@/domain/records';
+import { useWords } from '@/components/core/Appearance';
+import { makeDue } from '@/domain/time/due';
+import { faultIn, type ItemDraft, type PersonChoice } from '@/domain/ledger/itemDraft';
+import { LIMITS } from '@/domain/records/limits';
+import type { Source } from '@/domain/records/types';
 import { useAttempt } from '@/hooks/useAttempt';
 import { draftFaultText } from '@/i18n/wording/item';
-import { tooLongText } from '@/i18n/wording/outside';
+import { tooLongText } from '@/i18n/wording/incomingText';
 import { core } from '@/services/core/live';
 import { addItem } from '@/services/items/saving';
-import { removePendingCapture } from '@/services/outside/pendingCaptures';
+import { removePendingCapture } from '@/services/capture/pendingCaptures';
 import { useReading } from './useReading';
 
 export interface CaptureStart {

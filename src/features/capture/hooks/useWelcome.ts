@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import type { Direction, Language } from '@/domain/records';
+import type { Direction, Language } from '@/domain/records/types';
 import { attempt } from '@/hooks/useAttempt';
 import { core } from '@/services/core/live';
 import { openLink } from '@/services/links';
-import { finishWelcome, switchWelcomeLanguage, type WelcomeDraft } from '@/services/welcome';
+import { finishWelcome, switchWelcomeLanguage, type WelcomeDraft } from '@/services/capture/welcome';
 import { useCaptureForm, type CaptureForm } from './useCaptureForm';
 
 export interface WelcomeModel {

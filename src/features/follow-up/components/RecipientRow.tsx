@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useLargeText, useWords } from '@/components/Appearance';
-import { Avatar } from '@/components/Avatar';
-import { Row } from '@/components/Row';
-import type { Person } from '@/domain/records';
+import { useLargeText, useWords } from '@/components/core/Appearance';
+import { Avatar } from '@/components/core/Avatar';
+import { Row } from '@/components/lists/Row';
+import type { Person } from '@/domain/records/types';
 import { phoneText } from '@/i18n/wording/people';
 
 /** Who the message is for. A press edits their details. */

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useWords } from '@/components/Appearance';
-import type { DraftTone } from '@/domain/followUps';
-import type { Message } from '@/domain/messageLinks';
-import type { Item, Language } from '@/domain/records';
+import { useWords } from '@/components/core/Appearance';
+import type { DraftTone } from '@/domain/followUp/tones';
+import type { Message } from '@/domain/followUp/messageLinks';
+import type { Item, Language } from '@/domain/records/types';
 import { useCore } from '@/hooks/useCore';
 import { draftMessage } from '@/i18n/wording/followUp';
 import { wordsFor } from '@/i18n/words';

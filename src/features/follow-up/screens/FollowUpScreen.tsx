@@ -1,9 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Blank, Unread } from '@/components/Placeholders';
-import { useParams } from '@/components/routes';
-import { Screen } from '@/components/Screen';
+import { useWords } from '@/components/core/Appearance';
+import { Blank, Unread } from '@/components/feedback/Placeholders';
+import { useParams } from '@/components/layout/routes';
+import { Screen } from '@/components/layout/Screen';
 import { useStored } from '@/hooks/useStored';
 import { core } from '@/services/core/live';
 import { readItems } from '@/services/items/reading';

@@ -1,10 +1,10 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Banner } from '@/components/Banner';
-import { Row } from '@/components/Row';
-import { RowGroup } from '@/components/RowGroup';
-import { Text } from '@/components/Text';
+import { useWords } from '@/components/core/Appearance';
+import { Banner } from '@/components/feedback/Banner';
+import { Row } from '@/components/lists/Row';
+import { RowGroup } from '@/components/lists/RowGroup';
+import { Text } from '@/components/core/Text';
 import { statusText } from '@/i18n/wording/deliveries';
 import { separator } from '@/i18n/wording/punctuation';
 import type { Backlog as Calls, Lane } from '@/services/integrations/integrations';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Button } from '@/components/Button';
-import { CodeField } from '@/components/CodeField';
+import { useWords } from '@/components/core/Appearance';
+import { Button } from '@/components/core/Button';
+import { CodeField } from '@/components/forms/CodeField';
 import type { BotToken } from '../hooks/useBotToken';
 
 export function BotTokenForm({ token, fault, busy, type, connect }: BotToken): ReactElement {

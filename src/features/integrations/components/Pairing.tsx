@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
-import { useWords } from '@/components/Appearance';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Text } from '@/components/Text';
+import { useWords } from '@/components/core/Appearance';
+import { Button } from '@/components/core/Button';
+import { Card } from '@/components/core/Card';
+import { Text } from '@/components/core/Text';
 import { openCode, type BotLink } from '@/domain/integrations/botLink';
 import { attempt } from '@/hooks/useAttempt';
 import { useCore } from '@/hooks/useCore';

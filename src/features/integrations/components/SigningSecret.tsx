@@ -2,10 +2,10 @@ import { setStringAsync } from 'expo-clipboard';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import { useState, type ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Text } from '@/components/Text';
+import { useWords } from '@/components/core/Appearance';
+import { Button } from '@/components/core/Button';
+import { Card } from '@/components/core/Card';
+import { Text } from '@/components/core/Text';
 
 export function SigningSecret({ secret }: { secret: string }): ReactElement {
   const { t } = useWords();

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useWords } from '@/components/Appearance';
-import { showNotice } from '@/components/notices';
+import { useWords } from '@/components/core/Appearance';
+import { showNotice } from '@/components/feedback/notices';
 import { ITEM_EVENTS, type Webhook } from '@/domain/integrations/webhooks';
 import { usePro } from '@/features/pro';
 import type { WebhookFault, WebhookForm, WebhookReport } from '@/services/integrations/webhooks';

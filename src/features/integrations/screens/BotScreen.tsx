@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Screen } from '@/components/Screen';
-import { Text } from '@/components/Text';
+import { useWords } from '@/components/core/Appearance';
+import { Screen } from '@/components/layout/Screen';
+import { Text } from '@/components/core/Text';
 import { ProGate, UnreadScreen } from '@/features/pro';
 import { BotTokenForm } from '../components/BotTokenForm';
 import { LinkedBot } from '../components/LinkedBot';

@@ -1,11 +1,11 @@
 import WebhookGlyph from 'lucide-react-native/icons/webhook';
 import { Fragment, type ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Button } from '@/components/Button';
-import { Blank } from '@/components/Placeholders';
-import { Row } from '@/components/Row';
-import { RowGroup } from '@/components/RowGroup';
-import { Screen } from '@/components/Screen';
+import { useWords } from '@/components/core/Appearance';
+import { Button } from '@/components/core/Button';
+import { Blank } from '@/components/feedback/Placeholders';
+import { Row } from '@/components/lists/Row';
+import { RowGroup } from '@/components/lists/RowGroup';
+import { Screen } from '@/components/layout/Screen';
 import { ProGate, UnreadScreen } from '@/features/pro';
 import { statusText } from '@/i18n/wording/deliveries';
 import { Backlog } from '../components/Backlog';

@@ -2,9 +2,9 @@ import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '@/components/Appearance';
-import { Icon } from '@/components/Icon';
-import type { Item } from '@/domain/records';
+import { useColors } from '@/components/core/Appearance';
+import { Icon } from '@/components/core/Icon';
+import type { Item } from '@/domain/records/types';
 import { DIRECTION_HUE } from '@/theme/colors';
 import { radius } from '@/theme/metrics';
 

@@ -1,9 +1,9 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useState, type ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Row } from '@/components/Row';
-import { RowGroup } from '@/components/RowGroup';
-import { dayOf, endOfDay, type Day, type Instant } from '@/domain/days';
+import { useWords } from '@/components/core/Appearance';
+import { Row } from '@/components/lists/Row';
+import { RowGroup } from '@/components/lists/RowGroup';
+import { dayOf, endOfDay, type Day, type Instant } from '@/domain/time/days';
 import { attempt } from '@/hooks/useAttempt';
 import { useCore } from '@/hooks/useCore';
 import { fullDue } from '@/i18n/wording/dates';

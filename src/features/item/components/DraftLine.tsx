@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLargeText } from '@/components/Appearance';
-import { BareInput, type InputProps } from '@/components/Field';
-import { Icon, type Glyph } from '@/components/Icon';
-import { Text } from '@/components/Text';
+import { useLargeText } from '@/components/core/Appearance';
+import { BareInput, type InputProps } from '@/components/forms/Field';
+import { Icon, type Glyph } from '@/components/core/Icon';
+import { Text } from '@/components/core/Text';
 import { space } from '@/theme/metrics';
 
 interface Props {

@@ -1,9 +1,9 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import { deadlineOf, type Due } from '@/domain/due';
+import { useWords } from '@/components/core/Appearance';
+import { Text } from '@/components/core/Text';
+import { Touchable } from '@/components/core/Touchable';
+import { deadlineOf, type Due } from '@/domain/time/due';
 import { useCore } from '@/hooks/useCore';
 import { fullDue } from '@/i18n/wording/dates';
 import { DraftLine } from './DraftLine';

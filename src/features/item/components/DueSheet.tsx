@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Button } from '@/components/Button';
-import { FieldError } from '@/components/Field';
-import { Sheet } from '@/components/Sheet';
-import { dueDay, dueTime, makeDue, type Due } from '@/domain/due';
-import { readTypedTime } from '@/domain/typedTime';
+import { useWords } from '@/components/core/Appearance';
+import { Button } from '@/components/core/Button';
+import { FieldError } from '@/components/forms/Field';
+import { Sheet } from '@/components/layout/Sheet';
+import { dueDay, dueTime, makeDue, type Due } from '@/domain/time/due';
+import { readTypedTime } from '@/domain/time/typedTime';
 import { timeFaultText } from '@/i18n/wording/dates';
 import { MonthGrid } from './MonthGrid';
 import { TimeChoice } from './TimeChoice';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Text } from '@/components/Text';
-import type { Item } from '@/domain/records';
+import { Text } from '@/components/core/Text';
+import type { Item } from '@/domain/records/types';
 import type { Phrase } from '../hooks/useItemSummary';
 import { SummaryLine } from './SummaryLine';
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors, useLargeText, useWords } from '@/components/Appearance';
-import { Touchable } from '@/components/Touchable';
-import type { Item } from '@/domain/records';
+import { useColors, useLargeText, useWords } from '@/components/core/Appearance';
+import { Touchable } from '@/components/core/Touchable';
+import type { Item } from '@/domain/records/types';
 import { space } from '@/theme/metrics';
 import { useItemActions } from '../hooks/useItemActions';
 import { useItemSummary } from '../hooks/useItemSummary';

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useWords } from '@/components/Appearance';
-import { DayDisc, SEVENTH } from '@/components/DayDisc';
-import { Stepper } from '@/components/Stepper';
-import { Text } from '@/components/Text';
-import { addMonths, daysFrom, weekdayOf, type Day } from '@/domain/days';
-import { startOfWeek } from '@/domain/workingTime';
+import { useWords } from '@/components/core/Appearance';
+import { DayDisc, SEVENTH } from '@/components/forms/DayDisc';
+import { Stepper } from '@/components/forms/Stepper';
+import { Text } from '@/components/core/Text';
+import { addMonths, daysFrom, weekdayOf, type Day } from '@/domain/time/days';
+import { startOfWeek } from '@/domain/time/workingTime';
 import { useCore } from '@/hooks/useCore';
 import { space } from '@/theme/metrics';
 

@@ -1,12 +1,12 @@
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useWords } from '@/components/Appearance';
-import { Chip, Chips, Tag } from '@/components/Chip';
-import { faultIn, type PersonChoice } from '@/domain/itemDraft';
-import type { Direction } from '@/domain/records';
-import { foldedName, searchPeople } from '@/domain/search';
-import { fold } from '@/domain/text';
+import { useWords } from '@/components/core/Appearance';
+import { Chip, Chips, Tag } from '@/components/core/Chip';
+import { faultIn, type PersonChoice } from '@/domain/ledger/itemDraft';
+import type { Direction } from '@/domain/records/types';
+import { foldedName, searchPeople } from '@/domain/ledger/search';
+import { fold } from '@/domain/common/text';
 import { useCore } from '@/hooks/useCore';
 import { space } from '@/theme/metrics';
 import { DraftInput, DraftLine } from './DraftLine';

@@ -1,10 +1,10 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { ReadFailure } from '@/components/Placeholders';
-import { Row } from '@/components/Row';
-import { RowGroup } from '@/components/RowGroup';
-import { SectionTitle } from '@/components/SectionTitle';
+import { useWords } from '@/components/core/Appearance';
+import { ReadFailure } from '@/components/feedback/Placeholders';
+import { Row } from '@/components/lists/Row';
+import { RowGroup } from '@/components/lists/RowGroup';
+import { SectionTitle } from '@/components/layout/SectionTitle';
 import { useCore } from '@/hooks/useCore';
 import { useStored } from '@/hooks/useStored';
 import { shortMoment } from '@/i18n/wording/dates';

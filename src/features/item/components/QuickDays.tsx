@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Chip, Chips } from '@/components/Chip';
-import { addDays } from '@/domain/days';
-import { dueDay, onDay, type Due } from '@/domain/due';
-import { startOfNextWeek } from '@/domain/workingTime';
+import { useWords } from '@/components/core/Appearance';
+import { Chip, Chips } from '@/components/core/Chip';
+import { addDays } from '@/domain/time/days';
+import { dueDay, onDay, type Due } from '@/domain/time/due';
+import { startOfNextWeek } from '@/domain/time/workingTime';
 import { useCore } from '@/hooks/useCore';
 
 /** The usual due days, one tap each. They keep the clock time. */

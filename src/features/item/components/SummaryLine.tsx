@@ -1,9 +1,9 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLargeText, useWords } from '@/components/Appearance';
-import { Icon } from '@/components/Icon';
-import { Span, Text } from '@/components/Text';
-import type { Direction } from '@/domain/records';
+import { useLargeText, useWords } from '@/components/core/Appearance';
+import { Icon } from '@/components/core/Icon';
+import { Span, Text } from '@/components/core/Text';
+import type { Direction } from '@/domain/records/types';
 import { separator } from '@/i18n/wording/punctuation';
 import { useTextScale } from '@/platform/display/adapter';
 import { DIRECTION_HUE } from '@/theme/colors';

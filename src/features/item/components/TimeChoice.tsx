@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useWords } from '@/components/Appearance';
-import { Chip, Chips } from '@/components/Chip';
-import { Field } from '@/components/Field';
-import { readTypedTime } from '@/domain/typedTime';
+import { useWords } from '@/components/core/Appearance';
+import { Chip, Chips } from '@/components/core/Chip';
+import { Field } from '@/components/forms/Field';
+import { readTypedTime } from '@/domain/time/typedTime';
 import { useCore } from '@/hooks/useCore';
 
 const NOON = '12:00';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { useWords } from '@/components/Appearance';
-import { Card } from '@/components/Card';
-import { BareInput } from '@/components/Field';
-import type { ItemDraft } from '@/domain/itemDraft';
-import type { Item } from '@/domain/records';
+import { useWords } from '@/components/core/Appearance';
+import { Card } from '@/components/core/Card';
+import { BareInput } from '@/components/forms/Field';
+import type { ItemDraft } from '@/domain/ledger/itemDraft';
+import type { Item } from '@/domain/records/types';
 import { space, TOUCH } from '@/theme/metrics';
 import { useItemSummary } from '../hooks/useItemSummary';
 import { SummaryLine } from './SummaryLine';

@@ -1,8 +1,8 @@
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
-import { useNarrow, useWords } from '@/components/Appearance';
-import { Tag } from '@/components/Chip';
-import { Icon } from '@/components/Icon';
+import { useNarrow, useWords } from '@/components/core/Appearance';
+import { Tag } from '@/components/core/Chip';
+import { Icon } from '@/components/core/Icon';
 
 /** On a narrow screen a flag stands for the word, which would squeeze the title beside it. */
 export function UrgentMark({ besideTitle }: { besideTitle: boolean }): ReactElement {

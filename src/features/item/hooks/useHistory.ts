@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import type { Item } from '@/domain/records';
+import type { Item } from '@/domain/records/types';
 import { queryClient } from '@/hooks/useStored';
 import { core } from '@/services/core/live';
 import { HISTORY_PAGE_SIZE, readHistoryPage, type HistoryFilter } from '@/services/items/reading';

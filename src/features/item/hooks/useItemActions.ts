@@ -1,6 +1,6 @@
-import { useWords } from '@/components/Appearance';
-import type { Day } from '@/domain/days';
-import { onDay, type Due } from '@/domain/due';
+import { useWords } from '@/components/core/Appearance';
+import type { Day } from '@/domain/time/days';
+import { onDay, type Due } from '@/domain/time/due';
 import { attemptUndoably } from '@/hooks/useAttempt';
 import { feelTick } from '@/platform/haptics';
 import { core } from '@/services/core/live';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useWords } from '@/components/Appearance';
-import { showNotice } from '@/components/notices';
-import { faultIn, type DraftFault, type ItemDraft } from '@/domain/itemDraft';
-import type { Item } from '@/domain/records';
+import { useWords } from '@/components/core/Appearance';
+import { showNotice } from '@/components/feedback/notices';
+import { faultIn, type DraftFault, type ItemDraft } from '@/domain/ledger/itemDraft';
+import type { Item } from '@/domain/records/types';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useCore } from '@/hooks/useCore';
 import { refreshStored } from '@/hooks/useStored';

@@ -1,7 +1,7 @@
-import { useWords } from '@/components/Appearance';
-import { dayOf } from '@/domain/days';
-import { isLate, isPastItsTime } from '@/domain/ledger';
-import type { Item } from '@/domain/records';
+import { useWords } from '@/components/core/Appearance';
+import { dayOf } from '@/domain/time/days';
+import { isLate, isPastItsTime } from '@/domain/ledger/sections';
+import type { Item } from '@/domain/records/types';
 import { useCore } from '@/hooks/useCore';
 import { dayInSentence } from '@/i18n/wording/dates';
 import { movedText, partyText, rowDueText } from '@/i18n/wording/item';

@@ -1,9 +1,9 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Blank, Unread } from '@/components/Placeholders';
-import { useParams } from '@/components/routes';
-import { Screen } from '@/components/Screen';
+import { useWords } from '@/components/core/Appearance';
+import { Blank, Unread } from '@/components/feedback/Placeholders';
+import { useParams } from '@/components/layout/routes';
+import { Screen } from '@/components/layout/Screen';
 import { useCore } from '@/hooks/useCore';
 import { useStored } from '@/hooks/useStored';
 import { core } from '@/services/core/live';

@@ -3,11 +3,11 @@ import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useColors, useWords } from '@/components/Appearance';
-import { Icon } from '@/components/Icon';
-import { RoundButton } from '@/components/RoundButton';
-import { Text } from '@/components/Text';
-import type { Item } from '@/domain/records';
+import { useColors, useWords } from '@/components/core/Appearance';
+import { Icon } from '@/components/core/Icon';
+import { RoundButton } from '@/components/core/RoundButton';
+import { Text } from '@/components/core/Text';
+import type { Item } from '@/domain/records/types';
 import { ItemRow, useItemActions } from '@/features/item';
 import { DIRECTION_HUE } from '@/theme/colors';
 

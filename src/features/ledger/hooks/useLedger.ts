@@ -1,8 +1,8 @@
 import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useState } from 'react';
-import { groupLedgers, type Ledger } from '@/domain/ledger';
-import { DIRECTIONS, type Direction } from '@/domain/records';
-import { searchItems } from '@/domain/search';
+import { groupLedgers, type Ledger } from '@/domain/ledger/sections';
+import { DIRECTIONS, type Direction } from '@/domain/records/types';
+import { searchItems } from '@/domain/ledger/search';
 import { useCore } from '@/hooks/useCore';
 
 type Params = { Ledger: { direction?: string } | undefined };

@@ -1,11 +1,11 @@
 import History from 'lucide-react-native/icons/history';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { GroupedList } from '@/components/GroupedList';
-import { Blank, ReadFailure, Waiting } from '@/components/Placeholders';
-import { Screen } from '@/components/Screen';
-import { SearchField } from '@/components/SearchField';
+import { useWords } from '@/components/core/Appearance';
+import { GroupedList } from '@/components/lists/GroupedList';
+import { Blank, ReadFailure, Waiting } from '@/components/feedback/Placeholders';
+import { Screen } from '@/components/layout/Screen';
+import { SearchField } from '@/components/forms/SearchField';
 import { ItemRow, useHistory } from '@/features/item';
 
 export function HistoryScreen(): ReactElement {

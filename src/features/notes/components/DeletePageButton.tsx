@@ -1,8 +1,8 @@
 import FileMinus from 'lucide-react-native/icons/file-minus';
 import { useState, type ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { RoundButton } from '@/components/RoundButton';
-import { ConfirmSheet } from '@/components/Sheet';
+import { useWords } from '@/components/core/Appearance';
+import { RoundButton } from '@/components/core/RoundButton';
+import { ConfirmSheet } from '@/components/layout/Sheet';
 import { usePro } from '@/features/pro';
 import type { EditorModel } from '../hooks/useNoteEditor';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { FieldSheet } from '@/components/FieldSheet';
-import { toWesternDigits } from '@/domain/text';
+import { useWords } from '@/components/core/Appearance';
+import { FieldSheet } from '@/components/forms/FieldSheet';
+import { toWesternDigits } from '@/domain/common/text';
 import type { EditorModel } from '../hooks/useNoteEditor';
 
 interface Props extends Pick<EditorModel, 'pageCount' | 'turnTo'> {

@@ -1,8 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Button } from '@/components/Button';
-import { Field } from '@/components/Field';
-import { LIMITS } from '@/domain/limits';
+import { useWords } from '@/components/core/Appearance';
+import { Button } from '@/components/core/Button';
+import { Field } from '@/components/forms/Field';
+import { LIMITS } from '@/domain/records/limits';
 
 interface Props {
   name: string;

@@ -1,9 +1,9 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Button } from '@/components/Button';
-import { lazyView } from '@/components/lazyView';
-import { Blank, ReadFailure, Waiting } from '@/components/Placeholders';
+import { useWords } from '@/components/core/Appearance';
+import { Button } from '@/components/core/Button';
+import { lazyView } from '@/components/layout/lazyView';
+import { Blank, ReadFailure, Waiting } from '@/components/feedback/Placeholders';
 import { INK, NOTEBOOK_HEIGHT } from '@/domain/notes/page';
 import type { Note } from '@/domain/notes/records';
 import { loadCanvas } from '@/platform/canvas/load';

@@ -1,9 +1,9 @@
 import Folder from 'lucide-react-native/icons/folder';
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Row } from '@/components/Row';
-import { RowGroup } from '@/components/RowGroup';
-import { Text } from '@/components/Text';
+import { useWords } from '@/components/core/Appearance';
+import { Row } from '@/components/lists/Row';
+import { RowGroup } from '@/components/lists/RowGroup';
+import { Text } from '@/components/core/Text';
 import { branchesFrom, placesFor, type NoteTree } from '@/domain/notes/tree';
 import type { Entry } from '../entries';
 

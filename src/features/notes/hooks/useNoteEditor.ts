@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
-import { useWords } from '@/components/Appearance';
+import { useWords } from '@/components/core/Appearance';
 import type { StrokeChange } from '@/domain/notes/strokes';
 import type { Tool } from '@/domain/notes/touches';
 import { usePro } from '@/features/pro';

@@ -1,6 +1,6 @@
-import { useWords } from '@/components/Appearance';
-import { showNotice } from '@/components/notices';
-import { LIMITS, MEGABYTE } from '@/domain/limits';
+import { useWords } from '@/components/core/Appearance';
+import { showNotice } from '@/components/feedback/notices';
+import { LIMITS, MEGABYTE } from '@/domain/records/limits';
 import { NoteError, type NoteProblem } from '@/domain/notes/problems';
 import { useAttempt } from '@/hooks/useAttempt';
 import type { Words } from '@/i18n/words';

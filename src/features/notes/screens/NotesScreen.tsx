@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { useParams } from '@/components/routes';
+import { useWords } from '@/components/core/Appearance';
+import { useParams } from '@/components/layout/routes';
 import { ProLock } from '@/features/pro';
 import { FolderView } from '../components/FolderView';
 

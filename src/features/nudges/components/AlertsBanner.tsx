@@ -1,8 +1,8 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Banner } from '@/components/Banner';
+import { useWords } from '@/components/core/Appearance';
+import { Banner } from '@/components/feedback/Banner';
 import { core } from '@/services/core/live';
 import { troubleWith } from '@/services/nudges/planStore';
 import { useNudger, usePlan } from '../hooks/usePlan';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Text } from '@/components/Text';
+import { Text } from '@/components/core/Text';
 import { space } from '@/theme/metrics';
 
 /** A quiet line under a section's title. */

@@ -1,8 +1,8 @@
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState, type ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { FieldSheet } from '@/components/FieldSheet';
-import { Row } from '@/components/Row';
+import { useWords } from '@/components/core/Appearance';
+import { FieldSheet } from '@/components/forms/FieldSheet';
+import { Row } from '@/components/lists/Row';
 import { useDeviceSettings } from '@/hooks/useSettings';
 
 const LONGEST_NAME = 40;

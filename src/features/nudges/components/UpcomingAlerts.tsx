@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useWords } from '@/components/Appearance';
-import { Button } from '@/components/Button';
-import { RowGroup } from '@/components/RowGroup';
-import { SectionTitle } from '@/components/SectionTitle';
-import { Text } from '@/components/Text';
+import { useWords } from '@/components/core/Appearance';
+import { Button } from '@/components/core/Button';
+import { RowGroup } from '@/components/lists/RowGroup';
+import { SectionTitle } from '@/components/layout/SectionTitle';
+import { Text } from '@/components/core/Text';
 import { useCore } from '@/hooks/useCore';
 import { shortMoment } from '@/i18n/wording/dates';
 import { separator } from '@/i18n/wording/punctuation';

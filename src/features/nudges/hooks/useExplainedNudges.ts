@@ -1,4 +1,4 @@
-import type { Due } from '@/domain/due';
+import type { Due } from '@/domain/time/due';
 import { outlookAt } from '@/domain/nudges/outlook';
 import { explainNudges, type ExplainedNudge } from '@/domain/nudges/reasons';
 import { useCore } from '@/hooks/useCore';

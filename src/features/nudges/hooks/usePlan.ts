@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { useWords } from '@/components/Appearance';
+import { useWords } from '@/components/core/Appearance';
 import { attempt } from '@/hooks/useAttempt';
 import { plan, startNudges } from '@/services/nudges/live';
 import type { Nudger } from '@/services/nudges/nudger';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Screen } from '@/components/Screen';
+import { useWords } from '@/components/core/Appearance';
+import { Screen } from '@/components/layout/Screen';
 import { AlertsBanner } from '../components/AlertsBanner';
 import { DeviceAlertSettings } from '../components/DeviceAlertSettings';
 import { TimingSettings } from '../components/TimingSettings';

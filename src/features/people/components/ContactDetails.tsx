@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Row } from '@/components/Row';
-import { RowGroup } from '@/components/RowGroup';
-import type { Person } from '@/domain/records';
+import { useWords } from '@/components/core/Appearance';
+import { Row } from '@/components/lists/Row';
+import { RowGroup } from '@/components/lists/RowGroup';
+import type { Person } from '@/domain/records/types';
 import { phoneText } from '@/i18n/wording/people';
 
 /** A person's phone and email, which a press edits. */

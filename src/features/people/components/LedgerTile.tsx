@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors, useLargeText, useWords } from '@/components/Appearance';
-import { Text } from '@/components/Text';
-import type { OnTimeRecord } from '@/domain/personRecord';
-import type { Direction } from '@/domain/records';
+import { useColors, useLargeText, useWords } from '@/components/core/Appearance';
+import { Text } from '@/components/core/Text';
+import type { OnTimeRecord } from '@/domain/people/personRecord';
+import type { Direction } from '@/domain/records/types';
 import { percentText } from '@/i18n/wording/people';
 import { DIRECTION_HUE } from '@/theme/colors';
 import { radius, space } from '@/theme/metrics';

@@ -1,13 +1,13 @@
 import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { GroupedList } from '@/components/GroupedList';
-import { Blank } from '@/components/Placeholders';
-import { SearchField } from '@/components/SearchField';
-import { balancesByPerson, NO_BALANCE } from '@/domain/personRecord';
-import type { Person } from '@/domain/records';
-import { foldedName, searchPeople } from '@/domain/search';
+import { useWords } from '@/components/core/Appearance';
+import { GroupedList } from '@/components/lists/GroupedList';
+import { Blank } from '@/components/feedback/Placeholders';
+import { SearchField } from '@/components/forms/SearchField';
+import { balancesByPerson, NO_BALANCE } from '@/domain/people/personRecord';
+import type { Person } from '@/domain/records/types';
+import { foldedName, searchPeople } from '@/domain/ledger/search';
 import { useCore } from '@/hooks/useCore';
 import { PersonRow } from './PersonRow';
 

@@ -3,13 +3,13 @@ import Merge from 'lucide-react-native/icons/merge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Chip, Chips } from '@/components/Chip';
-import { ConfirmSheet } from '@/components/Sheet';
-import type { Person } from '@/domain/records';
+import { useWords } from '@/components/core/Appearance';
+import { Chip, Chips } from '@/components/core/Chip';
+import { ConfirmSheet } from '@/components/layout/Sheet';
+import type { Person } from '@/domain/records/types';
 import { attemptUndoably } from '@/hooks/useAttempt';
 import { core } from '@/services/core/live';
-import { deletePerson } from '@/services/people';
+import { deletePerson } from '@/services/people/changes';
 
 export function PersonActions({ person }: { person: Person }): ReactElement {
   const { t, quote } = useWords();

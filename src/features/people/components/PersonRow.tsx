@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLargeText, useWords } from '@/components/Appearance';
-import { Avatar } from '@/components/Avatar';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import type { Balance } from '@/domain/personRecord';
-import { DIRECTIONS, type Person } from '@/domain/records';
+import { useLargeText, useWords } from '@/components/core/Appearance';
+import { Avatar } from '@/components/core/Avatar';
+import { Text } from '@/components/core/Text';
+import { Touchable } from '@/components/core/Touchable';
+import type { Balance } from '@/domain/people/personRecord';
+import { DIRECTIONS, type Person } from '@/domain/records/types';
 import { percentText } from '@/i18n/wording/people';
 import { DIRECTION_HUE, type Tone } from '@/theme/colors';
 import { space } from '@/theme/metrics';

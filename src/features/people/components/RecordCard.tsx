@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLargeText, useWords } from '@/components/Appearance';
-import { Card } from '@/components/Card';
-import { Figures } from '@/components/Figures';
-import { Unread } from '@/components/Placeholders';
-import type { Balance } from '@/domain/personRecord';
-import { DIRECTIONS } from '@/domain/records';
+import { useLargeText, useWords } from '@/components/core/Appearance';
+import { Card } from '@/components/core/Card';
+import { Figures } from '@/components/charts/Figures';
+import { Unread } from '@/components/feedback/Placeholders';
+import type { Balance } from '@/domain/people/personRecord';
+import { DIRECTIONS } from '@/domain/records/types';
 import { percentText } from '@/i18n/wording/people';
 import { space } from '@/theme/metrics';
 import { usePersonRecord } from '../hooks/usePersonRecord';

@@ -1,10 +1,10 @@
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Blank } from '@/components/Placeholders';
-import { useParams } from '@/components/routes';
-import { Screen } from '@/components/Screen';
-import type { Person } from '@/domain/records';
+import { useWords } from '@/components/core/Appearance';
+import { Blank } from '@/components/feedback/Placeholders';
+import { useParams } from '@/components/layout/routes';
+import { Screen } from '@/components/layout/Screen';
+import type { Person } from '@/domain/records/types';
 import { useCore } from '@/hooks/useCore';
 
 /** Draws a screen for the person that the route names, or says that they are gone. */

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useWords } from '@/components/Appearance';
-import { showNotice } from '@/components/notices';
-import { personFaults, type PersonFields } from '@/domain/contactDetails';
-import type { Person } from '@/domain/records';
+import { useWords } from '@/components/core/Appearance';
+import { showNotice } from '@/components/feedback/notices';
+import { personFaults, type PersonFields } from '@/domain/people/contactDetails';
+import type { Person } from '@/domain/records/types';
 import { attempt, useAttempt } from '@/hooks/useAttempt';
 import { contacts } from '@/platform/contacts/adapter';
 import { core } from '@/services/core/live';
-import { editPerson } from '@/services/people';
+import { editPerson } from '@/services/people/changes';
 
 export interface PersonForm {
   fields: PersonFields;

@@ -1,12 +1,12 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Screen } from '@/components/Screen';
-import { ConfirmSheet } from '@/components/Sheet';
-import type { Person } from '@/domain/records';
+import { useWords } from '@/components/core/Appearance';
+import { Screen } from '@/components/layout/Screen';
+import { ConfirmSheet } from '@/components/layout/Sheet';
+import type { Person } from '@/domain/records/types';
 import { attemptUndoably } from '@/hooks/useAttempt';
 import { core } from '@/services/core/live';
-import { mergePeople } from '@/services/people';
+import { mergePeople } from '@/services/people/changes';
 import { PeopleList } from '../components/PeopleList';
 import { WithPerson } from '../components/WithPerson';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Screen } from '@/components/Screen';
+import { useWords } from '@/components/core/Appearance';
+import { Screen } from '@/components/layout/Screen';
 import { PeopleList } from '../components/PeopleList';
 
 export function PeopleScreen(): ReactElement {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { GroupedList } from '@/components/GroupedList';
-import { ReadFailure } from '@/components/Placeholders';
-import { Screen } from '@/components/Screen';
-import { balancesByPerson, NO_BALANCE } from '@/domain/personRecord';
-import type { Person } from '@/domain/records';
+import { useWords } from '@/components/core/Appearance';
+import { GroupedList } from '@/components/lists/GroupedList';
+import { ReadFailure } from '@/components/feedback/Placeholders';
+import { Screen } from '@/components/layout/Screen';
+import { balancesByPerson, NO_BALANCE } from '@/domain/people/personRecord';
+import type { Person } from '@/domain/records/types';
 import { ItemRow, useHistory } from '@/features/item';
 import { useCore } from '@/hooks/useCore';
 import { ContactDetails } from '../components/ContactDetails';

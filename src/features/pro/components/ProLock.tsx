@@ -1,10 +1,10 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { useWords } from '@/components/Appearance';
-import { Button } from '@/components/Button';
-import { Blank } from '@/components/Placeholders';
-import { Screen } from '@/components/Screen';
+import { useWords } from '@/components/core/Appearance';
+import { Button } from '@/components/core/Button';
+import { Blank } from '@/components/feedback/Placeholders';
+import { Screen } from '@/components/layout/Screen';
 import { attempt } from '@/hooks/useAttempt';
 import { useCore } from '@/hooks/useCore';
 import { lock } from '@/services/pro/live';

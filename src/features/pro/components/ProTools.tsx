@@ -4,10 +4,10 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plug from 'lucide-react-native/icons/plug';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { IconTile } from '@/components/IconTile';
-import { Row } from '@/components/Row';
-import { RowGroup } from '@/components/RowGroup';
+import { useWords } from '@/components/core/Appearance';
+import { IconTile } from '@/components/core/IconTile';
+import { Row } from '@/components/lists/Row';
+import { RowGroup } from '@/components/lists/RowGroup';
 
 const TOOLS = [
   ['notes', NotebookPen, 'accent'],

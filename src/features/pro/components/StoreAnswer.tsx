@@ -1,8 +1,8 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Banner } from '@/components/Banner';
+import { useWords } from '@/components/core/Appearance';
+import { Banner } from '@/components/feedback/Banner';
 import type { StoreCall } from '../hooks/useStoreCall';
 
 export function StoreAnswer({ outcome, repeat }: Pick<StoreCall, 'outcome' | 'repeat'>): ReactElement | null {

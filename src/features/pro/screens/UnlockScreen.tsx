@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useLargeText, useWords } from '@/components/Appearance';
-import { Button } from '@/components/Button';
-import { showNotice } from '@/components/notices';
-import { Screen } from '@/components/Screen';
-import { Text } from '@/components/Text';
+import { useLargeText, useWords } from '@/components/core/Appearance';
+import { Button } from '@/components/core/Button';
+import { showNotice } from '@/components/feedback/notices';
+import { Screen } from '@/components/layout/Screen';
+import { Text } from '@/components/core/Text';
 import { useStored } from '@/hooks/useStored';
 import { readOffer, soldHere } from '@/services/pro/live';
 import { ProTools } from '../components/ProTools';

@@ -1,9 +1,9 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { useColors } from '@/components/Appearance';
-import { NoticeBar } from '@/components/NoticeBar';
-import { Blank } from '@/components/Placeholders';
+import { useColors } from '@/components/core/Appearance';
+import { NoticeBar } from '@/components/feedback/NoticeBar';
+import { Blank } from '@/components/feedback/Placeholders';
 import { COLUMN_WIDTH } from '@/theme/metrics';
 
 /** A message in place of the whole app, so it cannot navigate. */

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { LANGUAGES, type Language } from '@/domain/records';
+import { LANGUAGES, type Language } from '@/domain/records/types';
 import { useCore } from '@/hooks/useCore';
 import { preferences } from '@/platform/storage/preferences';
 import { core } from '@/services/core/live';

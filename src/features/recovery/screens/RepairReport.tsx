@@ -1,7 +1,7 @@
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useState, type ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Button } from '@/components/Button';
+import { useWords } from '@/components/core/Appearance';
+import { Button } from '@/components/core/Button';
 import { databaseFile } from '@/services/recovery/live';
 import { WholeScreen } from '../components/WholeScreen';
 

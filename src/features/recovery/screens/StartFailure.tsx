@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Button } from '@/components/Button';
+import { useWords } from '@/components/core/Appearance';
+import { Button } from '@/components/core/Button';
 import { restartApp } from '@/platform/display/adapter';
 import { storageTroubleIn } from '@/platform/sqlite/errors';
 import { WholeScreen } from '../components/WholeScreen';

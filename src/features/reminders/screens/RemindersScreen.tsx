@@ -1,8 +1,8 @@
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Banner } from '@/components/Banner';
-import { Screen } from '@/components/Screen';
+import { useWords } from '@/components/core/Appearance';
+import { Banner } from '@/components/feedback/Banner';
+import { Screen } from '@/components/layout/Screen';
 import { remindersSync } from '@/services/reminders/live';
 import { RemindersSettings } from '../components/RemindersSettings';
 

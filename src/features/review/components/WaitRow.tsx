@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Avatar } from '@/components/Avatar';
-import { Row } from '@/components/Row';
-import type { Wait } from '@/domain/waits';
+import { useWords } from '@/components/core/Appearance';
+import { Avatar } from '@/components/core/Avatar';
+import { Row } from '@/components/lists/Row';
+import type { Wait } from '@/domain/today/waits';
 import { useCore } from '@/hooks/useCore';
 import { waitText } from '@/i18n/wording/today';
 

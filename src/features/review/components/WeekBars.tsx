@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { useColors, useWords } from '@/components/Appearance';
-import { Text } from '@/components/Text';
-import type { Day } from '@/domain/days';
+import { useColors, useWords } from '@/components/core/Appearance';
+import { Text } from '@/components/core/Text';
+import type { Day } from '@/domain/time/days';
 import { space } from '@/theme/metrics';
 
 const WIDTH = 22;

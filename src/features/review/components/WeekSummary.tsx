@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Card } from '@/components/Card';
-import { Figures } from '@/components/Figures';
-import { Stepper } from '@/components/Stepper';
-import { Text } from '@/components/Text';
-import { addDays } from '@/domain/days';
+import { useWords } from '@/components/core/Appearance';
+import { Card } from '@/components/core/Card';
+import { Figures } from '@/components/charts/Figures';
+import { Stepper } from '@/components/forms/Stepper';
+import { Text } from '@/components/core/Text';
+import { addDays } from '@/domain/time/days';
 import { percentText } from '@/i18n/wording/people';
 import type { ReviewModel } from '../hooks/useReview';
 import { WeekBars } from './WeekBars';

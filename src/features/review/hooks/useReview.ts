@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import type { Day } from '@/domain/days';
-import { REVIEW_WEEKS, reviewWeeks, type WeekReview } from '@/domain/review';
-import { longestWaits, type Wait } from '@/domain/waits';
+import type { Day } from '@/domain/time/days';
+import { REVIEW_WEEKS, reviewWeeks, type WeekReview } from '@/domain/history/review';
+import { longestWaits, type Wait } from '@/domain/today/waits';
 import { useCore } from '@/hooks/useCore';
 import { useStored } from '@/hooks/useStored';
 import { core } from '@/services/core/live';
-import { readClosedCounts, readWeekReview } from '@/services/periods';
+import { readClosedCounts, readWeekReview } from '@/services/history/pastDays';
 
 export interface ReviewModel {
   /** The first day of each week, and how many items it closed. */

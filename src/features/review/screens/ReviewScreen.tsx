@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { GroupedList } from '@/components/GroupedList';
-import { ReadFailure } from '@/components/Placeholders';
-import { Screen } from '@/components/Screen';
-import type { Item } from '@/domain/records';
-import type { Wait } from '@/domain/waits';
+import { useWords } from '@/components/core/Appearance';
+import { GroupedList } from '@/components/lists/GroupedList';
+import { ReadFailure } from '@/components/feedback/Placeholders';
+import { Screen } from '@/components/layout/Screen';
+import type { Item } from '@/domain/records/types';
+import type { Wait } from '@/domain/today/waits';
 import { ItemRow } from '@/features/item';
 import { ProGate } from '@/features/pro';
 import { countedTitle } from '@/i18n/wording/punctuation';

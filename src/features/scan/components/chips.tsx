@@ -2,9 +2,9 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { useWords } from '@/components/Appearance';
-import { Chip } from '@/components/Chip';
-import { lazyView } from '@/components/lazyView';
+import { useWords } from '@/components/core/Appearance';
+import { Chip } from '@/components/core/Chip';
+import { lazyView } from '@/components/layout/lazyView';
 import type { Stroke } from '@/domain/notes/strokes';
 import { usePro } from '@/features/pro';
 

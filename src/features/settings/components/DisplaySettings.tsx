@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Card } from '@/components/Card';
-import { SwitchRow } from '@/components/Row';
-import { RowGroup } from '@/components/RowGroup';
-import { SectionTitle } from '@/components/SectionTitle';
-import { Segmented } from '@/components/Segmented';
-import { Text } from '@/components/Text';
-import { THEME_CHOICES } from '@/domain/settings';
+import { useWords } from '@/components/core/Appearance';
+import { Card } from '@/components/core/Card';
+import { SwitchRow } from '@/components/lists/Row';
+import { RowGroup } from '@/components/lists/RowGroup';
+import { SectionTitle } from '@/components/layout/SectionTitle';
+import { Segmented } from '@/components/forms/Segmented';
+import { Text } from '@/components/core/Text';
+import { THEME_CHOICES } from '@/domain/records/settings';
 import { useDeviceSettings, useSettings } from '@/hooks/useSettings';
 
 const LANGUAGE_CHOICES = ['system', 'en', 'ar'] as const;

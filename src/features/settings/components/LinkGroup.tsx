@@ -9,10 +9,10 @@ import Send from 'lucide-react-native/icons/send';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Webhook from 'lucide-react-native/icons/webhook';
 import type { ReactElement, ReactNode } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Row } from '@/components/Row';
-import { RowGroup } from '@/components/RowGroup';
-import { SectionTitle } from '@/components/SectionTitle';
+import { useWords } from '@/components/core/Appearance';
+import { Row } from '@/components/lists/Row';
+import { RowGroup } from '@/components/lists/RowGroup';
+import { SectionTitle } from '@/components/layout/SectionTitle';
 
 const GROUPS = {
   onTrack: [

@@ -5,11 +5,11 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Webhook from 'lucide-react-native/icons/webhook';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useWords } from '@/components/Appearance';
-import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
-import { SectionTitle } from '@/components/SectionTitle';
-import { Text } from '@/components/Text';
+import { useWords } from '@/components/core/Appearance';
+import { Card } from '@/components/core/Card';
+import { Icon } from '@/components/core/Icon';
+import { SectionTitle } from '@/components/layout/SectionTitle';
+import { Text } from '@/components/core/Text';
 import { space } from '@/theme/metrics';
 
 const WAYS_OUT = [

@@ -1,10 +1,10 @@
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Sunset from 'lucide-react-native/icons/sunset';
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { RowGroup } from '@/components/RowGroup';
-import { SectionTitle } from '@/components/SectionTitle';
-import { TimeRow } from '@/components/TimeRow';
+import { useWords } from '@/components/core/Appearance';
+import { RowGroup } from '@/components/lists/RowGroup';
+import { SectionTitle } from '@/components/layout/SectionTitle';
+import { TimeRow } from '@/components/forms/TimeRow';
 import { useSettings } from '@/hooks/useSettings';
 import { WorkingDays } from './WorkingDays';
 

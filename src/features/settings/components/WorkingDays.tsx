@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useNarrow, useWords } from '@/components/Appearance';
-import { DayDisc } from '@/components/DayDisc';
-import { showNotice } from '@/components/notices';
-import { Text } from '@/components/Text';
-import { WEEKDAYS } from '@/domain/workingTime';
+import { useNarrow, useWords } from '@/components/core/Appearance';
+import { DayDisc } from '@/components/forms/DayDisc';
+import { showNotice } from '@/components/feedback/notices';
+import { Text } from '@/components/core/Text';
+import { WEEKDAYS } from '@/domain/time/workingTime';
 import { useSettings } from '@/hooks/useSettings';
 import { space } from '@/theme/metrics';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Screen } from '@/components/Screen';
-import { SectionTitle } from '@/components/SectionTitle';
+import { useWords } from '@/components/core/Appearance';
+import { Screen } from '@/components/layout/Screen';
+import { SectionTitle } from '@/components/layout/SectionTitle';
 import { ProSettings } from '@/features/pro';
 import { SyncBanner, SyncRow } from '@/features/sync';
 import { DisplaySettings } from '../components/DisplaySettings';

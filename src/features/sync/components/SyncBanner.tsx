@@ -1,7 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Banner } from '@/components/Banner';
+import { useWords } from '@/components/core/Appearance';
+import { Banner } from '@/components/feedback/Banner';
 import { liveSyncer } from '@/services/sync/live';
 import { useSyncStatus } from '../hooks/useSyncStatus';
 

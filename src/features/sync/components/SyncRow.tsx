@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Row } from '@/components/Row';
+import { useWords } from '@/components/core/Appearance';
+import { Row } from '@/components/lists/Row';
 import { useCore } from '@/hooks/useCore';
 import { shortMoment } from '@/i18n/wording/dates';
 import { useSyncStatus } from '../hooks/useSyncStatus';

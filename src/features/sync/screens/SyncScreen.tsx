@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Screen } from '@/components/Screen';
+import { useWords } from '@/components/core/Appearance';
+import { Screen } from '@/components/layout/Screen';
 import { useCore } from '@/hooks/useCore';
 import { SyncProgress } from '../components/SyncProgress';
 import { SyncSetup } from '../components/SyncSetup';

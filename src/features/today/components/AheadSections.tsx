@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Card } from '@/components/Card';
-import { SectionTitle } from '@/components/SectionTitle';
-import { Text } from '@/components/Text';
-import type { Day } from '@/domain/days';
-import type { DaysAhead } from '@/domain/dayView';
+import { useWords } from '@/components/core/Appearance';
+import { Card } from '@/components/core/Card';
+import { SectionTitle } from '@/components/layout/SectionTitle';
+import { Text } from '@/components/core/Text';
+import type { Day } from '@/domain/time/days';
+import type { DaysAhead } from '@/domain/today/dayView';
 import { shortDay } from '@/i18n/wording/dates';
 import { DueSection } from './DueSection';
 

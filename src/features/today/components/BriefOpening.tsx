@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { useWords } from '@/components/Appearance';
-import { Span, Text } from '@/components/Text';
+import { useWords } from '@/components/core/Appearance';
+import { Span, Text } from '@/components/core/Text';
 import { nextFreeGap } from '@/domain/nudges/gaps';
 import { useCore } from '@/hooks/useCore';
 import { daySentences } from '@/i18n/wording/today';

@@ -4,12 +4,12 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLargeText, useNarrow, useWords } from '@/components/Appearance';
-import { RoundButton } from '@/components/RoundButton';
-import { Row } from '@/components/Row';
-import { RowGroup } from '@/components/RowGroup';
-import { Sheet } from '@/components/Sheet';
-import type { Item } from '@/domain/records';
+import { useLargeText, useNarrow, useWords } from '@/components/core/Appearance';
+import { RoundButton } from '@/components/core/RoundButton';
+import { Row } from '@/components/lists/Row';
+import { RowGroup } from '@/components/lists/RowGroup';
+import { Sheet } from '@/components/layout/Sheet';
+import type { Item } from '@/domain/records/types';
 import { ItemRow, useItemActions } from '@/features/item';
 import { space } from '@/theme/metrics';
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Animated, StyleSheet } from 'react-native';
-import { useColors } from '@/components/Appearance';
-import { ringsClosedSince, type RingName, type Rings } from '@/domain/rings';
+import { useColors } from '@/components/core/Appearance';
+import { ringsClosedSince, type RingName, type Rings } from '@/domain/today/rings';
 import { feelSuccess } from '@/platform/haptics';
 import { RING_HUES } from '@/theme/colors';
 import { glide } from '../glide';

@@ -2,10 +2,10 @@ import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors, useWords } from '@/components/Appearance';
-import { Icon } from '@/components/Icon';
-import { Touchable } from '@/components/Touchable';
-import type { Item } from '@/domain/records';
+import { useColors, useWords } from '@/components/core/Appearance';
+import { Icon } from '@/components/core/Icon';
+import { Touchable } from '@/components/core/Touchable';
+import type { Item } from '@/domain/records/types';
 import { ItemLines, useItemSummary } from '@/features/item';
 import { space } from '@/theme/metrics';
 

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Button } from '@/components/Button';
-import { RowGroup } from '@/components/RowGroup';
-import { SectionTitle } from '@/components/SectionTitle';
-import type { Item } from '@/domain/records';
+import { useWords } from '@/components/core/Appearance';
+import { Button } from '@/components/core/Button';
+import { RowGroup } from '@/components/lists/RowGroup';
+import { SectionTitle } from '@/components/layout/SectionTitle';
+import type { Item } from '@/domain/records/types';
 import { countedTitle } from '@/i18n/wording/punctuation';
 import { BriefRow } from './BriefRow';
 

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Row } from '@/components/Row';
-import { RowGroup } from '@/components/RowGroup';
-import { SectionTitle } from '@/components/SectionTitle';
-import { lateThatMatterMost } from '@/domain/dayView';
-import type { Item } from '@/domain/records';
+import { useWords } from '@/components/core/Appearance';
+import { Row } from '@/components/lists/Row';
+import { RowGroup } from '@/components/lists/RowGroup';
+import { SectionTitle } from '@/components/layout/SectionTitle';
+import { lateThatMatterMost } from '@/domain/today/dayView';
+import type { Item } from '@/domain/records/types';
 import { countedTitle } from '@/i18n/wording/punctuation';
 import { BriefRow } from './BriefRow';
 

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Avatar } from '@/components/Avatar';
-import { Chip } from '@/components/Chip';
-import { Row } from '@/components/Row';
-import { RowGroup } from '@/components/RowGroup';
-import { SectionTitle } from '@/components/SectionTitle';
-import { isAwaited, oldestAwaited, type Wait } from '@/domain/waits';
+import { useWords } from '@/components/core/Appearance';
+import { Avatar } from '@/components/core/Avatar';
+import { Chip } from '@/components/core/Chip';
+import { Row } from '@/components/lists/Row';
+import { RowGroup } from '@/components/lists/RowGroup';
+import { SectionTitle } from '@/components/layout/SectionTitle';
+import { isAwaited, oldestAwaited, type Wait } from '@/domain/today/waits';
 import { useCore } from '@/hooks/useCore';
 import { waitText } from '@/i18n/wording/today';
 

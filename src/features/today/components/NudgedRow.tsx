@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useWords } from '@/components/Appearance';
-import { Chip, Chips } from '@/components/Chip';
-import type { Item } from '@/domain/records';
+import { useWords } from '@/components/core/Appearance';
+import { Chip, Chips } from '@/components/core/Chip';
+import type { Item } from '@/domain/records/types';
 import { ItemRow, useItemActions } from '@/features/item';
 import { space } from '@/theme/metrics';
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useWords } from '@/components/Appearance';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import type { Ring, RingName } from '@/domain/rings';
+import { useWords } from '@/components/core/Appearance';
+import { Text } from '@/components/core/Text';
+import { Touchable } from '@/components/core/Touchable';
+import type { Ring, RingName } from '@/domain/today/rings';
 import { RING_HUES } from '@/theme/colors';
 import { space } from '@/theme/metrics';
 

@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/components/Icon';
-import { ThreeRings } from '@/components/ThreeRings';
-import { ringShare, type Rings } from '@/domain/rings';
+import { Icon } from '@/components/core/Icon';
+import { ThreeRings } from '@/components/charts/ThreeRings';
+import { ringShare, type Rings } from '@/domain/today/rings';
 import { useEased } from '../hooks/useEased';
 import { Celebration } from './Celebration';
 

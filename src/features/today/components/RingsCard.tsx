@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { useLargeText, useNarrow, useWords } from '@/components/Appearance';
-import { Card } from '@/components/Card';
-import { RING_NAMES } from '@/domain/rings';
+import { useLargeText, useNarrow, useWords } from '@/components/core/Appearance';
+import { Card } from '@/components/core/Card';
+import { RING_NAMES } from '@/domain/today/rings';
 import { radius, space } from '@/theme/metrics';
 import type { TodayModel } from '../hooks/useToday';
 import { BriefOpening } from './BriefOpening';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
-import { useWords } from '@/components/Appearance';
-import { Arc } from '@/components/Arc';
-import { Text } from '@/components/Text';
-import { weekdayOf, type Day } from '@/domain/days';
-import type { DayRing } from '@/domain/dayView';
-import { ringShare } from '@/domain/rings';
+import { useWords } from '@/components/core/Appearance';
+import { Arc } from '@/components/charts/Arc';
+import { Text } from '@/components/core/Text';
+import { weekdayOf, type Day } from '@/domain/time/days';
+import type { DayRing } from '@/domain/today/dayView';
+import { ringShare } from '@/domain/today/rings';
 
 const SIDE = 24;
 const WIDTH = 4.5;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { briefFor } from '@/domain/brief';
-import { idsOf } from '@/domain/collections';
-import type { Item } from '@/domain/records';
+import { briefFor } from '@/domain/today/brief';
+import { idsOf } from '@/domain/common/collections';
+import type { Item } from '@/domain/records/types';
 import { useCore } from '@/hooks/useCore';
 
 export interface CatchUp {

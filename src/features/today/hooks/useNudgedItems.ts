@@ -1,5 +1,5 @@
-import { useParams } from '@/components/routes';
-import type { Item } from '@/domain/records';
+import { useParams } from '@/components/layout/routes';
+import type { Item } from '@/domain/records/types';
 import { useCore } from '@/hooks/useCore';
 
 /** Any app can open the link, so a list that cannot be read is an empty one. */

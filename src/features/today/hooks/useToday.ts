@@ -1,5 +1,5 @@
-import { briefFor, type Brief } from '@/domain/brief';
-import type { Day } from '@/domain/days';
+import { briefFor, type Brief } from '@/domain/today/brief';
+import type { Day } from '@/domain/time/days';
 import {
   countMovedOff,
   daysAhead,
@@ -8,12 +8,12 @@ import {
   type DayMood,
   type DayRing,
   type DaysAhead,
-} from '@/domain/dayView';
-import { ringsFor, type Rings } from '@/domain/rings';
+} from '@/domain/today/dayView';
+import { ringsFor, type Rings } from '@/domain/today/rings';
 import { useCore } from '@/hooks/useCore';
 import { useStored } from '@/hooks/useStored';
 import { core } from '@/services/core/live';
-import { readMovesSince } from '@/services/periods';
+import { readMovesSince } from '@/services/history/pastDays';
 
 export interface TodayModel {
   today: Day;

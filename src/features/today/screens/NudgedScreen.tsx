@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
-import { useWords } from '@/components/Appearance';
-import { Button } from '@/components/Button';
-import { GroupedList } from '@/components/GroupedList';
-import { Blank } from '@/components/Placeholders';
-import { Screen } from '@/components/Screen';
+import { useWords } from '@/components/core/Appearance';
+import { Button } from '@/components/core/Button';
+import { GroupedList } from '@/components/lists/GroupedList';
+import { Blank } from '@/components/feedback/Placeholders';
+import { Screen } from '@/components/layout/Screen';
 import { NudgedRow } from '../components/NudgedRow';
 import { useNudgedItems } from '../hooks/useNudgedItems';
 

@@ -2,7 +2,7 @@
 
 import type { ReactElement } from 'react';
 import { FlexWidget, type ClickActionProps } from 'react-native-android-widget';
-import { RING_NAMES } from '@/domain/rings';
+import { RING_NAMES } from '@/domain/today/rings';
 import { countText, figure } from '@/domain/widgets/countText';
 import type { Snapshot } from '@/domain/widgets/snapshotFormat';
 import type { WidgetView } from '@/domain/widgets/view';

@@ -1,5 +1,5 @@
-import type { Direction } from '@/domain/records';
-import { arcLength, RING_NAMES, ringShare, type Rings } from '@/domain/rings';
+import type { Direction } from '@/domain/records/types';
+import { arcLength, RING_NAMES, ringShare, type Rings } from '@/domain/today/rings';
 import { RING_HUES, type ColorRoles } from '@/theme/colors';
 
 // A widget draws SVG from text. Only colours and numbers go into it, never the user's words.

@@ -1,6 +1,6 @@
 import { registerWidgetConfigurationScreen, registerWidgetTaskHandler } from 'react-native-android-widget';
 import { createElement } from 'react';
-import { lazyView } from '@/components/lazyView';
+import { lazyView } from '@/components/layout/lazyView';
 import { core } from '@/services/core/live';
 
 // Android may start the app's code for a widget alone, so this runs from the entry file.

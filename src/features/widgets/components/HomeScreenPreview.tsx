@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '@/components/Appearance';
+import { useColors } from '@/components/core/Appearance';
 import { WIDGET_NAMES } from '@/platform/widgets/types';
 import { DARK } from '@/theme/colors';
 import { radius, space } from '@/theme/metrics';

@@ -1,4 +1,4 @@
-import { pathOfLink } from '@/domain/appLinks';
+import { pathOfLink } from '@/domain/web/appLinks';
 import { UNDO_MILLISECONDS } from '@/domain/widgets/buildSnapshot';
 import { useStored } from '@/hooks/useStored';
 import { openLink } from '@/services/links';

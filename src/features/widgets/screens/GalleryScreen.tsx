@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors, useWords } from '@/components/Appearance';
-import { Screen } from '@/components/Screen';
-import { Segmented } from '@/components/Segmented';
+import { useColors, useWords } from '@/components/core/Appearance';
+import { Screen } from '@/components/layout/Screen';
+import { Segmented } from '@/components/forms/Segmented';
 import type { Scope } from '@/domain/widgets/snapshotFormat';
 import { WIDGET_NAMES } from '@/platform/widgets/types';
 import { radius, space } from '@/theme/metrics';

@@ -1,0 +1,44 @@
+import { eq, sql } from 'drizzle-orm';
+import type { Instant } from '@/domain/time/days';
+import type { Webhook } from '@/domain/integrations/webhooks';
+import type { Nudge } from '@/domain/nudges/records';
+import { upsertRows } from '../database/bulk';
+import type { Db } from '../database/open';
+import { webhooks } from '../tables/integrations';
+import { notes, pdfFiles } from '../tables/notes';
+import { nudges } from '../tables/nudges';
+import { safetyCopy } from '../tables/sync';
+
+// What a backup holds besides versioned records, and the copy that Replace keeps.
+
+export const findUnversioned = async (db: Db): Promise<{ nudges: Nudge[]; webhooks: Webhook[] }> => ({
+  nudges: await db.select().from(nudges),
+  webhooks: await db.select().from(webhooks),
+});
+
+export async function storeUnversioned(db: Db, imported: { nudges: Nudge[]; webhooks: Webhook[] }): Promise<void> {
+  await upsertRows(db, nudges, imported.nudges);
+  await upsertRows(db, webhooks, imported.webhooks);
+}
+
+export async function forgetNudges(db: Db): Promise<void> {
+  await db.delete(nudges);
+}
+
+export async function keepSafetyCopy(db: Db, savedAt: Instant, text: string): Promise<void> {
+  await db.delete(safetyCopy);
+  await db.insert(safetyCopy).values({ savedAt, text });
+}
+
+export const findSafetyCopyTime = async (db: Db): Promise<Instant | null> =>
+  (await db.select({ savedAt: safetyCopy.savedAt }).from(safetyCopy))[0]?.savedAt ?? null;
+
+export const findSafetyCopy = async (db: Db): Promise<string | null> =>
+  (await db.select().from(safetyCopy))[0]?.text ?? null;
+
+/** What the PDFs would take up in a backup, without reading them. */
+export async function sizeOfEmbeddedPdfs(db: Db): Promise<number> {
+  const size = sql<number>`total(octet_length(${pdfFiles.base64}))`;
+  const [found] = await db.select({ size }).from(notes).innerJoin(pdfFiles, eq(notes.pdfPath, pdfFiles.id));
+  return found?.size ?? 0;
+}

@@ -1,0 +1,59 @@
+import type { Instant } from '../time/days';
+import type { Due } from '../time/due';
+
+export const LANGUAGES = ['en', 'ar'] as const;
+export const DIRECTIONS = ['i_owe', 'owed_to_me'] as const;
+export const URGENCIES = ['low', 'normal', 'high'] as const;
+export const STATUSES = ['open', 'done', 'cancelled'] as const;
+export const SOURCES = ['typed', 'voice', 'share', 'assistant', 'handwriting', 'scan', 'bot'] as const;
+
+export type Language = (typeof LANGUAGES)[number];
+export type Direction = (typeof DIRECTIONS)[number];
+export type Urgency = (typeof URGENCIES)[number];
+type Status = (typeof STATUSES)[number];
+export type Source = (typeof SOURCES)[number];
+
+/** Says which of two copies of a record is the later one. */
+export interface Version {
+  updatedAt: Instant;
+  /** The id of the device that made the change. It breaks ties. */
+  updatedBy: string;
+}
+
+export const isLaterVersion = (a: Version, b: Version): boolean =>
+  a.updatedAt === b.updatedAt ? a.updatedBy > b.updatedBy : a.updatedAt > b.updatedAt;
+
+export interface Item extends Version {
+  id: string;
+  title: string;
+  personId: string | null;
+  direction: Direction;
+  dueAt: Due | null;
+  urgency: Urgency;
+  status: Status;
+  createdAt: Instant;
+  /** Set only while the status is done. */
+  completedAt: Instant | null;
+  /** Set only while the status is cancelled. */
+  cancelledAt: Instant | null;
+  postponeCount: number;
+  source: Source;
+  language: Language;
+  note: string;
+}
+
+export interface Person extends Version {
+  id: string;
+  name: string;
+  phone: string | null;
+  email: string | null;
+  createdAt: Instant;
+}
+
+export interface Postponement extends Version {
+  id: string;
+  itemId: string;
+  fromDueAt: Due | null;
+  toDueAt: Due;
+  at: Instant;
+}

@@ -1,0 +1,72 @@
+import { createStore } from 'zustand/vanilla';
+import type { Db } from '@/data/database/open';
+import { localValue } from '@/data/database/localValues';
+import type { Writer } from '@/data/records/writer';
+import type { Instant } from '@/domain/time/days';
+import { LIMITS } from '@/domain/records/limits';
+import type { Core, Undo } from '../core/types';
+
+/** Text that came from outside the app. It becomes an item only when the user confirms it in Capture. */
+export interface PendingCapture {
+  id: string;
+  text: string;
+  source: 'share' | 'assistant' | 'bot';
+  at: Instant;
+}
+
+type Incoming = Omit<PendingCapture, 'at'>;
+
+/** Tell the user with `tooLongText`. */
+export class CaptureTooLong extends Error {
+  constructor() {
+    super(`Captured text is limited to ${LIMITS.capturedTextLength} characters.`);
+  }
+}
+
+/** How many ids are remembered after their capture left, so that a repeated delivery does not bring it back. */
+const REMEMBERED = 200;
+
+// Each text is a value of its own, so that adding one never rewrites the others.
+const waitingIds = localValue<string[]>('pendingCaptures', []);
+const settledIds = localValue<string[]>('settledCaptures', []);
+const stored = (id: string) => localValue<PendingCapture | null>(`pendingCapture:${id}`, null);
+
+/** Moves on with every change. A read that follows it waits its turn, so it sees the finished transaction. */
+export const pendingRevision = createStore<number>(() => 0);
+const announce = (): void => pendingRevision.setState((revision) => revision + 1);
+
+export const readPendingCapture = (db: Db, id: string): Promise<PendingCapture | null> => stored(id).read(db);
+
+/** Newest first. */
+export async function listPendingCaptures(db: Db): Promise<PendingCapture[]> {
+  const captures = await Promise.all((await waitingIds.read(db)).map((id) => readPendingCapture(db, id)));
+  return captures.filter((capture) => capture !== null).sort((a, b) => b.at - a.at);
+}
+
+async function keepPendingCapture({ db }: Writer, capture: PendingCapture): Promise<void> {
+  await stored(capture.id).write(db, capture);
+  await waitingIds.write(db, [...new Set([capture.id, ...(await waitingIds.read(db))])]);
+  announce();
+}
+
+/** Says whether it was added: blank text and an id seen before are not. Throws CaptureTooLong past the limit. */
+export async function addPendingCapture(writer: Writer, { id, text, source }: Incoming): Promise<boolean> {
+  if (text.length > LIMITS.capturedTextLength) throw new CaptureTooLong();
+  if (!text.trim() || (await readPendingCapture(writer.db, id))) return false;
+  if ((await settledIds.read(writer.db)).includes(id)) return false;
+  await keepPendingCapture(writer, { id, text: text.trim(), source, at: writer.now });
+  return true;
+}
+
+export async function removePendingCapture({ db }: Writer, id: string): Promise<void> {
+  const remaining = (await waitingIds.read(db)).filter((each) => each !== id);
+  await stored(id).write(db, null);
+  await waitingIds.write(db, remaining);
+  await settledIds.write(db, [id, ...(await settledIds.read(db))].slice(0, REMEMBERED));
+  announce();
+}
+
+export async function discardPendingCapture(core: Core, capture: PendingCapture): Promise<Undo> {
+  await core.write('app', (writer) => removePendingCapture(writer, capture.id));
+  return () => core.write('undo', (writer) => keepPendingCapture(writer, capture));
+}

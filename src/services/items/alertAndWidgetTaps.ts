@@ -1,0 +1,40 @@
+import { markActed } from '@/data/nudges/plan';
+import { findRecords } from '@/data/records/storage';
+import { rememberTap, wasApplied, wasFinishedByTap } from '@/data/nudges/appliedTaps';
+import type { Writer } from '@/data/records/writer';
+import type { Instant } from '@/domain/time/days';
+import type { Item } from '@/domain/records/types';
+import type { Core } from '../core/types';
+import { finishItems, reopenItems, snoozeItems } from './changes';
+
+/** A button pressed outside the app. */
+export interface Tap {
+  /** The same however often, and by whatever route, this one tap arrives. */
+  key: string;
+  /** `undo` reopens only an item that a tap finished. */
+  action: 'done' | 'snooze' | 'undo';
+  itemId: string;
+  at: Instant;
+  origin: 'notification' | 'widget';
+}
+
+/** iOS can report one tap both through the inbox and to JavaScript, so both make its key with this. */
+export const responseKey = (notificationId: string, action: Tap['action']): string => `${notificationId}:${action}`;
+
+async function act(writer: Writer, { action, itemId, at }: Tap): Promise<Item[]> {
+  if (action === 'done') return finishItems(writer, [itemId], at);
+  if (action === 'snooze') return snoozeItems(writer, [itemId], at);
+  const [item] = await findRecords(writer.db, 'item', [itemId]);
+  return item && (await wasFinishedByTap(writer.db, item)) ? reopenItems(writer, [itemId]) : [];
+}
+
+/** Resolves to whether the item changed. */
+export const applyTap = (core: Core, tap: Tap): Promise<boolean> =>
+  core.write(tap.origin, async (writer) => {
+    const { key, itemId, at, origin } = tap;
+    if (await wasApplied(writer.db, key)) return false;
+    const [changed] = await act(writer, tap);
+    await rememberTap(writer.db, { key, itemId, appliedAt: writer.now, completedAt: changed?.completedAt ?? null });
+    if (changed && origin === 'notification') await markActed(writer.db, itemId, at);
+    return changed !== undefined;
+  });
