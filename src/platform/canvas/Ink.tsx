@@ -1,11 +1,10 @@
-import type { SkPicture } from '@shopify/react-native-skia';
+import { SkiaPictureView, type SkPicture } from '@shopify/react-native-skia';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { pathOf, type Stroke } from '@/domain/notes/strokes';
 import { placePage, WHOLE_PAGE, type Zoom } from '@/domain/notes/viewport';
 import { createDryInk, type DryInk, type InkLook } from './dryInk';
 import { drawPaths, placeOn, record } from './painting';
-import { SkiaPictureView } from './skia';
 
 interface Props extends InkLook {
   strokes: readonly Stroke[];

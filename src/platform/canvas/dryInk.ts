@@ -1,4 +1,12 @@
-import type { SkCanvas, SkPicture, SkSurface } from '@shopify/react-native-skia';
+import {
+  ClipOp,
+  FilterMode,
+  MipmapMode,
+  Skia,
+  type SkCanvas,
+  type SkPicture,
+  type SkSurface,
+} from '@shopify/react-native-skia';
 import { PixelRatio } from 'react-native';
 import { remembering } from '@/domain/common/collections';
 import { boxAround, overlap, type Box } from '@/domain/notes/boxes';
@@ -7,7 +15,6 @@ import type { Paper } from '@/domain/notes/records';
 import { pathOf, type Stroke } from '@/domain/notes/strokes';
 import { placePage, type Frame, type Zoom } from '@/domain/notes/viewport';
 import { drawPaths, newSurface, placeOn, record } from './painting';
-import { ClipOp, FilterMode, MipmapMode, Skia } from './skia';
 
 export interface InkLook {
   frame: Frame;

@@ -1,7 +1,15 @@
-import type { SkCanvas, SkPicture, SkSurface } from '@shopify/react-native-skia';
+import {
+  ClipOp,
+  PaintStyle,
+  Skia,
+  StrokeCap,
+  StrokeJoin,
+  type SkCanvas,
+  type SkPicture,
+  type SkSurface,
+} from '@shopify/react-native-skia';
 import { PAGE_WIDTH, type Pen } from '@/domain/notes/page';
 import type { Frame, Placement } from '@/domain/notes/viewport';
-import { ClipOp, PaintStyle, Skia, StrokeCap, StrokeJoin } from './skia';
 
 // Skia's objects are not collected on the web, so each is disposed of by hand.
 

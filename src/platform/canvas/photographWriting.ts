@@ -2,7 +2,7 @@ import { PAPER_COLOR } from '@/domain/notes/page';
 import { pathOf, type Stroke } from '@/domain/notes/strokes';
 import { frameWriting } from '@/domain/scan/handwriting';
 import { drawPaths, newSurface } from './painting';
-import { Skia } from './skia';
+import { Skia } from '@shopify/react-native-skia';
 
 /** The strokes in black on white, as a PNG in base64, for the text reader. */
 export function photographWriting(strokes: readonly Stroke[]): string {
