@@ -68,6 +68,16 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/{features,hooks,navigation}/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { object: 'core', property: 'write', message: 'A service opens the transaction.' },
+      ],
+    },
+  },
+  {
     files: WITHOUT_REACT.map((layer) => `src/${layer}/**`),
     ignores: TESTS,
     rules: { 'no-restricted-imports': ['error', { patterns: FRAMEWORKS }] },

@@ -11,6 +11,10 @@ const STOCK_I18N_MANAGER = /react-native-web[\\/]dist[\\/]exports[\\/]I18nManage
 /** Zod's messages in some fifty languages. The app words its own. */
 const ZOD_LOCALES = /zod[\\/]v4[\\/]locales[\\/]index\.c?js$/;
 
+// A module first runs when something of it is used, so a start pays only for its first screen.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 config.resolver.assetExts.push('wasm');
 // An escaped Arabic letter takes six bytes in place of two.
 config.transformer.minifierConfig.output.ascii_only = false;

@@ -5,7 +5,6 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  retries: process.env.CI ? 2 : 0,
   workers: process.env.CI ? '50%' : 1,
   timeout: 90_000,
   expect: { timeout: 15_000 },

@@ -6,10 +6,14 @@ export const queryClient = new QueryClient({
   defaultOptions: { queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 30_000 } },
 });
 
-/** For writes that change no synced record, and so are not announced. */
-export const refreshStored = (key?: QueryKey): Promise<void> => queryClient.invalidateQueries({ queryKey: key });
+let rereading = Promise.resolve();
 
-core.listen(({ type }) => void ((type === 'records' || type === 'wake') && refreshStored()));
+core.listen(({ type }) => {
+  if (type !== 'plan' && type !== 'device') rereading = queryClient.invalidateQueries();
+});
+
+/** Resolves once the screens hold the last write, so that a form can let go of its edits without a flicker. */
+export const storedIsCurrent = (): Promise<void> => rereading;
 
 /** Reads what is not held in memory, and reads it again after each change while its screen is in front. */
 export function useStored<T>(key: QueryKey, read: () => Promise<T>): UseQueryResult<T> {

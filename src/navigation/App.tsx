@@ -9,6 +9,7 @@ import { RepairReport, StartFailure, useStart } from '@/features/recovery';
 import { useCore } from '@/hooks/useCore';
 import { applyLanguage } from '@/platform/display/adapter';
 import { wordsIn } from '@/services/core/words';
+import { startFollowing } from '@/services/startup';
 import { FONT_FILES } from '@/theme/fonts';
 import { Navigation } from './Navigation';
 
@@ -30,7 +31,7 @@ export function App(): ReactElement | null {
     if (started || failure) applyLanguage(words.language);
   }, [started, failure, words.language]);
   useEffect(() => {
-    if (started) void import('@/services/startup').then(({ startFollowing }) => startFollowing());
+    if (started) void startFollowing();
   }, [started]);
 
   if (!ready) return null;

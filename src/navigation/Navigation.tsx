@@ -16,8 +16,8 @@ import { wantedLink } from '@/services/links';
 import { COVERING_OPTIONS } from './covering';
 import { linking } from './linking';
 import { takeUpNewTimeZone } from './newTimeZone';
+import { STACK } from './routes';
 import { sceneLayout } from './Scene';
-import { STACK_ROUTES } from './stackRoutes';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator();
@@ -63,11 +63,11 @@ export function Navigation(): ReactElement {
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
         )}
         {welcomed &&
-          STACK_ROUTES.map(({ name, screen, form }) => (
+          Object.entries(STACK).map(([name, { screen, form }]) => (
             <Stack.Screen
               key={name}
               name={name}
-              component={screen}
+              getComponent={screen}
               options={form ? { animation: 'slide_from_bottom' } : {}}
             />
           ))}

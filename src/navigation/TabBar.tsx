@@ -11,11 +11,12 @@ import { Icon } from '@/components/core/Icon';
 import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
 import { COLUMN_WIDTH, space } from '@/theme/metrics';
+import type { TabName } from './routes';
 
 const GLYPHS = { Today: Sun, Ledger: ListChecks, People: Users, Notes: NotebookPen, Settings };
 
 interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
-  name: keyof typeof GLYPHS;
+  name: TabName;
   selected: boolean;
 }
 
@@ -43,7 +44,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     <View role="navigation" style={{ backgroundColor: useColors().card, paddingBottom: insets.bottom }}>
       <View role="tablist" style={styles.tabs}>
         {state.routes.map(({ name }, index) => (
-          <Tab key={name} name={name as TabProps['name']} selected={index === state.index} navigation={navigation} />
+          <Tab key={name} name={name as TabName} selected={index === state.index} navigation={navigation} />
         ))}
       </View>
     </View>

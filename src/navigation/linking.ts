@@ -2,12 +2,15 @@ import { findFocusedRoute, getPathFromState, getStateFromPath, type LinkingOptio
 import { Linking } from 'react-native';
 import { appLink, pathOfLink } from '@/domain/web/appLinks';
 import { openLink } from '@/services/links';
-import { STACK_ROUTES } from './stackRoutes';
+import { STACK, TABS } from './routes';
 
 /** On the web a screen's path sits in the query, as in `/?/item/42`, so that any static server can serve it. */
 const WEB_PREFIX = '/?';
 
 type Params = ReactNavigation.RootParamList;
+
+const pathsOf = (routes: Record<string, { path: string }>): Record<string, string> =>
+  Object.fromEntries(Object.entries(routes).map(([name, { path }]) => [name, path]));
 
 // In place of navigation's own listener: after a background launch, a link arrives before there is any screen.
 Linking.addEventListener('url', ({ url }) => openLink(pathOfLink(url)));
@@ -19,10 +22,7 @@ export const linking: Required<
   subscribe: () => undefined,
   config: {
     initialRouteName: 'Tabs',
-    screens: {
-      Tabs: { screens: { Today: 'today', Ledger: 'ledger', People: 'people', Notes: 'notes', Settings: 'settings' } },
-      ...Object.fromEntries(STACK_ROUTES.map(({ name, path }) => [name, path])),
-    },
+    screens: { Tabs: { screens: pathsOf(TABS) }, ...pathsOf(STACK) },
   },
   getStateFromPath(path, config) {
     const state = getStateFromPath(path.replace(/^\/\?/, ''), config);

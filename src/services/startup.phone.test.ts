@@ -6,7 +6,7 @@ import { startFollowers, startFollowing } from './startup';
 jest.mock('@/platform/device', () => ({ onResume: jest.fn() }));
 jest.mock('./core/live', () => ({ core: { now: () => 0, wake: jest.fn() } }));
 jest.mock('./integrations/live', () => ({ startIntegrations() {} }));
-jest.mock('./nudges/live', () => ({ async startNudges() {} }));
+jest.mock('./nudges/live', () => ({ startNudges: () => ({}) }));
 jest.mock('./capture/live', () => ({ startReceivingShares() {} }));
 jest.mock('./pro/live', () => ({ startPro: jest.fn() }));
 jest.mock('./reminders/live', () => ({ startReminders() {} }));
@@ -15,7 +15,7 @@ jest.mock('./widgets/live', () => ({ startWidgets() {} }));
 jest.useFakeTimers();
 
 test('opening the app again after background work is a launch, but starts nothing twice', async () => {
-  await startFollowers();
+  startFollowers();
   await startFollowing();
   await startFollowing();
   expect(core.wake.mock.calls).toEqual([['launch'], ['launch']]);

@@ -14,7 +14,7 @@ function tickEachMinute(): void {
   setTimeout(() => void core.wake().finally(tickEachMinute), MINUTE - (core.now() % MINUTE));
 }
 
-function startEach(): Promise<Nudger> {
+function startEach(): Nudger {
   startPro();
   startReminders();
   startIntegrations();
@@ -24,11 +24,11 @@ function startEach(): Promise<Nudger> {
   return startNudges();
 }
 
-let followers: Promise<Nudger> | undefined;
+let followers: Nudger | undefined;
 let watchingClock = false;
 
 /** Starts all that reacts to a change, with or without a screen. Calling it again does no harm. */
-export const startFollowers = (): Promise<Nudger> => (followers ??= startEach());
+export const startFollowers = (): Nudger => (followers ??= startEach());
 
 /** Everything that can wait until the first screen shows. Android can show a first screen many times in one run. */
 export async function startFollowing(): Promise<void> {
@@ -37,6 +37,6 @@ export async function startFollowing(): Promise<void> {
     onResume(() => void core.wake('resume'));
     tickEachMinute();
   }
-  await startFollowers();
+  startFollowers();
   await core.wake('launch');
 }

@@ -7,7 +7,7 @@ import { startDevice } from './device';
 export async function startProDevice(http: Http) {
   const device = await startDevice();
   await device.core.setDevice({ proUnlocked: true });
-  const connect = () => createIntegrations({ core: device.core, http, randomBytes, onChange: () => undefined });
+  const connect = () => createIntegrations({ core: device.core, http, randomBytes });
   const pro = Object.assign(device, {
     integrations: connect(),
     /** Moves the clock on, and lets the bot and the queue work. */

@@ -1,6 +1,3 @@
-import { lazyView } from '@/components/layout/lazyView';
-
-export { aiRoutes } from './routes';
-
-export const RewriteButton = lazyView(() => import('./views').then((m) => m.RewriteButton));
-export const AskAi = lazyView(() => import('./views').then((m) => m.AskAi));
+export { AskAi } from './components/AskAi';
+export { RewriteButton } from './components/RewriteButton';
+export { AiScreen } from './screens/AiScreen';

@@ -1,1 +1,1 @@
-export { assistantRoutes } from './routes';
+export { AssistantScreen } from './screens/AssistantScreen';

@@ -1,1 +1,1 @@
-export { backupRoutes } from './routes';
+export { BackupScreen } from './screens/BackupScreen';

@@ -1,5 +1,2 @@
-import { lazyView } from '@/components/layout/lazyView';
-
-export { captureRoutes } from './routes';
-
-export const WelcomeScreen = lazyView(() => import('./screens/WelcomeScreen').then((m) => m.WelcomeScreen));
+export { CaptureScreen } from './screens/CaptureScreen';
+export { WelcomeScreen } from './screens/WelcomeScreen';

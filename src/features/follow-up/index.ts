@@ -1,1 +1,1 @@
-export { followUpRoutes } from './routes';
+export { FollowUpScreen } from './screens/FollowUpScreen';

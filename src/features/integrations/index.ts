@@ -1,1 +1,2 @@
-export { integrationRoutes } from './routes';
+export { BotScreen } from './screens/BotScreen';
+export { WebhooksScreen } from './screens/WebhooksScreen';

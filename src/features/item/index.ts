@@ -5,4 +5,4 @@ export { DIRECTION_ARROWS } from './directionArrows';
 export { useHistory } from './hooks/useHistory';
 export { useItemActions } from './hooks/useItemActions';
 export { useItemSummary } from './hooks/useItemSummary';
-export { itemRoutes } from './routes';
+export { ItemScreen } from './screens/ItemScreen';

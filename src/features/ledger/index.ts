@@ -1,5 +1,2 @@
-import { lazyView } from '@/components/layout/lazyView';
-
-export { ledgerRoutes } from './routes';
-
-export const LedgerScreen = lazyView(() => import('./screens/LedgerScreen').then((m) => m.LedgerScreen));
+export { HistoryScreen } from './screens/HistoryScreen';
+export { LedgerScreen } from './screens/LedgerScreen';

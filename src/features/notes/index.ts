@@ -1,1 +1,2 @@
-export { noteRoutes, NotesScreen } from './routes';
+export { NoteScreen } from './screens/NoteScreen';
+export { FolderScreen, NotesScreen } from './screens/NotesScreen';

@@ -1,3 +1,1 @@
-import { lazyView } from '@/components/layout/lazyView';
-
-export const PendingCaptures = lazyView(() => import('./components/PendingCaptures').then((m) => m.PendingCaptures));
+export { PendingCaptures } from './components/PendingCaptures';

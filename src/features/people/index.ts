@@ -1,5 +1,4 @@
-import { lazyView } from '@/components/layout/lazyView';
-
-export { peopleRoutes } from './routes';
-
-export const PeopleScreen = lazyView(() => import('./views').then((m) => m.PeopleScreen));
+export { EditPersonScreen } from './screens/EditPersonScreen';
+export { MergePersonScreen } from './screens/MergePersonScreen';
+export { PeopleScreen } from './screens/PeopleScreen';
+export { PersonScreen } from './screens/PersonScreen';

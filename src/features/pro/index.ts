@@ -1,9 +1,6 @@
-import { lazyView } from '@/components/layout/lazyView';
-
 export { ProGate } from './components/ProGate';
 export { ProLock } from './components/ProLock';
+export { ProSettings } from './components/ProSettings';
 export { UnreadScreen } from './components/UnreadScreen';
 export { usePro } from './hooks/usePro';
-export { proRoutes } from './routes';
-
-export const ProSettings = lazyView(() => import('./components/ProSettings').then((m) => m.ProSettings));
+export { UnlockScreen } from './screens/UnlockScreen';

@@ -1,1 +1,1 @@
-export { reminderRoutes } from './routes';
+export { RemindersScreen } from './screens/RemindersScreen';

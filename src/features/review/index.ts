@@ -1,1 +1,1 @@
-export { reviewRoutes } from './routes';
+export { ReviewScreen } from './screens/ReviewScreen';

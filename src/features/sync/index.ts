@@ -1,5 +1,3 @@
-import { lazyView } from '@/components/layout/lazyView';
-
-export const SyncBanner = lazyView(() => import('./components/SyncBanner').then((m) => m.SyncBanner));
-export const SyncRow = lazyView(() => import('./components/SyncRow').then((m) => m.SyncRow));
-export { syncRoutes } from './routes';
+export { SyncBanner } from './components/SyncBanner';
+export { SyncRow } from './components/SyncRow';
+export { SyncScreen } from './screens/SyncScreen';

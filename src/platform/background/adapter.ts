@@ -1,5 +1,5 @@
 import * as BackgroundTask from 'expo-background-task';
-import type { NotificationTaskPayload } from 'expo-notifications';
+import { registerTaskAsync, type NotificationTaskPayload } from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 import { actsInBackground, readResponse } from '../scheduler/reading';
@@ -25,6 +25,6 @@ export async function workInBackground({ refresh, respond }: BackgroundWork): Pr
     const response = 'actionIdentifier' in data && readResponse(data);
     if (response && actsInBackground(response)) await respond(response);
   });
-  if (Platform.OS === 'android') await (await import('expo-notifications')).registerTaskAsync(RESPONSE_TASK);
+  if (Platform.OS === 'android') await registerTaskAsync(RESPONSE_TASK);
   await BackgroundTask.registerTaskAsync(REFRESH_TASK, { minimumInterval: REFRESH_MINUTES });
 }

@@ -1,5 +1,5 @@
 import { readMessage, type Question } from '@/domain/assistant/question';
-import type { ParsedPromise } from '@/domain/capture';
+import { indexPeople, parsePromise, type ParsedPromise } from '@/domain/capture';
 import { dayOf } from '@/domain/time/days';
 import type { Core } from '../core/types';
 
@@ -13,7 +13,6 @@ export async function understand(core: Core, text: string): Promise<Meaning> {
   if (question === 'unclear') return { kind: 'unclear' };
   if (question !== 'promise') return { kind: 'question', question };
 
-  const { indexPeople, parsePromise } = await import('@/domain/capture');
   const context = { now, locale: state.locale, week: state.settings, people: indexPeople(state.people.values()) };
   return { kind: 'promise', promise: parsePromise(text, context) };
 }

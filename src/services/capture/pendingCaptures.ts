@@ -1,4 +1,3 @@
-import { createStore } from 'zustand/vanilla';
 import type { Db } from '@/data/database/open';
 import { localValue } from '@/data/database/localValues';
 import type { Writer } from '@/data/records/writer';
@@ -31,10 +30,6 @@ const waitingIds = localValue<string[]>('pendingCaptures', []);
 const settledIds = localValue<string[]>('settledCaptures', []);
 const stored = (id: string) => localValue<PendingCapture | null>(`pendingCapture:${id}`, null);
 
-/** Moves on with every change. A read that follows it waits its turn, so it sees the finished transaction. */
-export const pendingRevision = createStore<number>(() => 0);
-const announce = (): void => pendingRevision.setState((revision) => revision + 1);
-
 export const readPendingCapture = (db: Db, id: string): Promise<PendingCapture | null> => stored(id).read(db);
 
 /** Newest first. */
@@ -46,7 +41,6 @@ export async function listPendingCaptures(db: Db): Promise<PendingCapture[]> {
 async function keepPendingCapture({ db }: Writer, capture: PendingCapture): Promise<void> {
   await stored(capture.id).write(db, capture);
   await waitingIds.write(db, [...new Set([capture.id, ...(await waitingIds.read(db))])]);
-  announce();
 }
 
 /** Says whether it was added: blank text and an id seen before are not. Throws CaptureTooLong past the limit. */
@@ -63,7 +57,6 @@ export async function removePendingCapture({ db }: Writer, id: string): Promise<
   await stored(id).write(db, null);
   await waitingIds.write(db, remaining);
   await settledIds.write(db, [id, ...(await settledIds.read(db))].slice(0, REMEMBERED));
-  announce();
 }
 
 export async function discardPendingCapture(core: Core, capture: PendingCapture): Promise<Undo> {

@@ -68,7 +68,7 @@ export function createCore(platform: CorePlatform): Core {
         if (writer.edits.length) {
           state.setState((current) => applyEdits(current, writer.edits, current.today));
           newsroom.announce({ type: 'records', origin, edits: writer.edits });
-        }
+        } else newsroom.announce({ type: 'local' });
         return result;
       }),
 

@@ -33,6 +33,8 @@ type WakeReason = 'launch' | 'resume' | 'background' | 'clock';
 
 export type News =
   | { type: 'records'; origin: Origin; edits: readonly Edit[] }
+  /** A write that changed no record, only what stays on this device. */
+  | { type: 'local' }
   | { type: 'device'; changed: Partial<DeviceSettings> }
   /** `clock` is a change of day or time zone. */
   | { type: 'wake'; reason: WakeReason }
@@ -50,7 +52,7 @@ export interface Core {
   start(): Promise<void>;
   /** Reads and writes take turns, so never await one inside another. */
   read<T>(query: (db: Db) => Promise<T>): Promise<T>;
-  /** One transaction. Once it is saved, `state` changes and any edits are announced. */
+  /** One transaction. Once it is saved, `state` changes and the write is announced. */
   write<T>(origin: Origin, work: (writer: Writer) => Promise<T>): Promise<T>;
   setDevice(changed: Partial<DeviceSettings>): Promise<void>;
   /** Catches `state` up with the clock. It announces `reason`, or else only a change of day or zone. */

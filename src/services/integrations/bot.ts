@@ -43,7 +43,7 @@ function problemIn(reply: HttpReply | null): BotLink['problem'] {
   return reply?.status === 200 ? null : 'unreachable';
 }
 
-export function createBot({ core, http, randomBytes, onChange }: IntegrationNeeds): Bot {
+export function createBot({ core, http, randomBytes }: IntegrationNeeds): Bot {
   const unpaired = () => ({ chatId: null, chatName: '', pairing: pairingFrom(randomBytes(CODE_BYTES), core.now()) });
   let quietUntil = 0;
 
@@ -69,7 +69,6 @@ export function createBot({ core, http, randomBytes, onChange }: IntegrationNeed
         const current = await botLink.read(writer.db);
         if (current?.username === link.username) await takeMessages(core, writer, { ...current, problem }, messages);
       });
-      onChange();
     }
     if (problem) return problem === 'rejected' ? null : core.now() + WAITS.afterProblem;
     return core.now() + (messages.length === UPDATES_PER_POLL ? 0 : link.chatId ? WAITS.listening : WAITS.pairing);

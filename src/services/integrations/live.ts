@@ -1,4 +1,3 @@
-import { createStore } from 'zustand/vanilla';
 import { hasIntegrations } from '@/data/integrations/connections';
 import { MINUTE } from '@/domain/time/days';
 import { http } from '@/platform/http/adapter';
@@ -6,19 +5,12 @@ import { randomBytes } from '@/platform/random';
 import { core } from '../core/live';
 import { changesDevice, changesRecords } from '../core/news';
 import type { News } from '../core/types';
-import type { Integrations } from './integrations';
-
-/** Moves on when the queue or the bot changes by itself. */
-export const integrationsRevision = createStore<number>(() => 0);
+import { createIntegrations, type Integrations } from './integrations';
 
 let integrations: Integrations | undefined;
 let timer: ReturnType<typeof setTimeout> | undefined;
 
-export async function loadIntegrations(): Promise<Integrations> {
-  const { createIntegrations } = await import('./integrations');
-  const onChange = (): void => integrationsRevision.setState((revision) => revision + 1);
-  return (integrations ??= createIntegrations({ core, http, randomBytes, onChange }));
-}
+export const liveIntegrations = (): Integrations => (integrations ??= createIntegrations({ core, http, randomBytes }));
 
 function runIn(waitMs: number | null): void {
   clearTimeout(timer);
@@ -29,7 +21,7 @@ async function run(): Promise<void> {
   if (!core.state.getState().device.proUnlocked || !(await core.read(hasIntegrations))) return;
   // In case this run fails.
   runIn(MINUTE);
-  const nextAt = await (await loadIntegrations()).run();
+  const nextAt = await liveIntegrations().run();
   runIn(nextAt === null ? null : nextAt - core.now());
 }
 

@@ -37,7 +37,7 @@ async function record(db: Db, delivery: Delivery, reply: HttpReply | null, now: 
  * since the user may have just changed it.
  */
 export async function sendDue(
-  { core, onChange }: IntegrationNeeds,
+  { core }: IntegrationNeeds,
   lane: Lane,
   findReceiver: () => Promise<Receiver | null>,
 ): Promise<Instant | null> {
@@ -54,7 +54,6 @@ export async function sendDue(
     if (!receiver) return null;
     const reply = await receiver(delivery);
     await core.write('app', ({ db, now }) => record(db, delivery, reply, now));
-    onChange();
   }
   return nextTime();
 }

@@ -6,8 +6,6 @@ export interface IntegrationNeeds {
   core: Core;
   http: Http;
   randomBytes(count: number): Uint8Array;
-  /** Told when what the screens show may have changed. */
-  onChange(): void;
 }
 
 /** Makes one call to a webhook or the bot. */

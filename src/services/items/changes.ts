@@ -24,9 +24,6 @@ export const reopenItems = (writer: Writer, ids: Ids): Promise<Item[]> =>
     status === 'open' ? null : { status: 'open', completedAt: null, cancelledAt: null },
   );
 
-export const correctCompletion = (writer: Writer, id: string, completedAt: Instant): Promise<Item[]> =>
-  writer.update('item', [id], ({ status }) => (status === 'done' ? { completedAt } : null));
-
 interface Move {
   to: (item: Item) => Due | null;
   at?: Instant;

@@ -3,6 +3,8 @@ import { faultIn, type ItemDraft, type PersonChoice } from '@/domain/ledger/item
 import type { Item, Source } from '@/domain/records/types';
 import { foldedName } from '@/domain/ledger/search';
 import { fold, languageOf } from '@/domain/common/text';
+import { endOfDay, type Day } from '@/domain/time/days';
+import { removePendingCapture } from '../capture/pendingCaptures';
 import type { Core } from '../core/types';
 import { moveItems } from './changes';
 
@@ -50,9 +52,25 @@ export async function addItem(core: Core, writer: Writer, draft: ItemDraft, sour
   return id;
 }
 
-/** Gives the new item's id. */
-export const captureItem = (core: Core, draft: ItemDraft, source: Source = 'typed'): Promise<string> =>
-  core.write('app', (writer) => addItem(core, writer, draft, source));
+/** Gives the new item's id. The waiting text that it was read from, if any, goes in the same transaction. */
+export const captureItem = (
+  core: Core,
+  draft: ItemDraft,
+  source: Source = 'typed',
+  pendingId?: string,
+): Promise<string> =>
+  core.write('app', async (writer) => {
+    if (pendingId) await removePendingCapture(writer, pendingId);
+    return addItem(core, writer, draft, source);
+  });
+
+/** For a promise that was kept on another day than it was ticked off. */
+export const correctCompletion = (core: Core, id: string, day: Day): Promise<Item[]> =>
+  core.write('app', (writer) =>
+    writer.update('item', [id], ({ status }) =>
+      status === 'done' ? { completedAt: Math.min(endOfDay(day), writer.now) } : null,
+    ),
+  );
 
 /** Saves only the given fields, so that a change made elsewhere meanwhile is kept. */
 export const editItem = (core: Core, id: string, edits: Partial<ItemDraft>): Promise<void> =>

@@ -24,7 +24,7 @@ test('with no screen, a refresh schedules alerts and Done takes them away', asyn
   const tasks = Object.fromEntries(defineTask.mock.calls);
   await captureItem(core, draftOf({ dueAt: new Date(Date.now() + 3_600_000).toISOString() }));
   const scheduler = createMemoryScheduler(core.now);
-  startFollowers.mockResolvedValue(
+  startFollowers.mockReturnValue(
     createNudger(core, { scheduler, calendar: createMemoryCalendar() }, createPlanStore()),
   );
   await tasks.refresh();

@@ -5,7 +5,7 @@ import type { Nudger } from './nudger';
 
 /** The system may have started the app for this alone, and may end it as soon as this resolves. */
 async function headless(work?: (nudger: Nudger) => Promise<void>): Promise<void> {
-  const nudger = await startFollowers();
+  const nudger = startFollowers();
   await core.wake('background');
   await work?.(nudger);
   await core.settled();

@@ -1,7 +1,4 @@
 import { workInBackground } from '@/platform/background/adapter';
+import { backgroundWork } from './backgroundWork';
 
-// The entry file imports this, so the work itself loads only when the system asks for it.
-workInBackground({
-  refresh: async () => (await import('./backgroundWork')).backgroundWork.refresh(),
-  respond: async (response) => (await import('./backgroundWork')).backgroundWork.respond(response),
-}).catch(console.error);
+workInBackground(backgroundWork).catch(console.error);

@@ -1,22 +1,18 @@
+import { calendar } from '@/platform/calendar/adapter';
+import { scheduler } from '@/platform/scheduler/adapter';
 import { core } from '../core/live';
-import type { Nudger } from './nudger';
+import { createNudger, type Nudger } from './nudger';
 import { createPlanStore } from './planStore';
 
 export const plan = createPlanStore();
 
-// Screens read `plan` from the first frame, so all else is loaded only once it is needed.
-async function load(): Promise<Nudger> {
-  const [{ createNudger }, { scheduler }, { calendar }] = await Promise.all([
-    import('./nudger'),
-    import('@/platform/scheduler/adapter'),
-    import('@/platform/calendar/adapter'),
-  ]);
-  const nudger = createNudger(core, { scheduler, calendar }, plan);
-  scheduler.onResponse((response) => void nudger.respond(response).catch(console.error));
-  return nudger;
+function start(): Nudger {
+  const started = createNudger(core, { scheduler, calendar }, plan);
+  scheduler.onResponse((response) => void started.respond(response).catch(console.error));
+  return started;
 }
 
-let loading: Promise<Nudger> | undefined;
+let nudger: Nudger | undefined;
 
 /** Starts nudging, once. */
-export const startNudges = (): Promise<Nudger> => (loading ??= load());
+export const startNudges = (): Nudger => (nudger ??= start());

@@ -3,6 +3,6 @@ import { createSyncer, type Syncer } from './syncer';
 
 let syncer: Syncer | undefined;
 
-export const liveSyncer = (): Syncer => (syncer ??= createSyncer(core, () => import('../backup/onDemand.live')));
+export const liveSyncer = (): Syncer => (syncer ??= createSyncer(core, () => import('./engine')));
 
 export const startSync = (): void => void liveSyncer();

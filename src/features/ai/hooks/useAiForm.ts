@@ -4,11 +4,9 @@ import { showNotice } from '@/components/feedback/notices';
 import { baseUrlOf, type AiFault, type AiForm, type AiSetup } from '@/domain/ai/setup';
 import { usePro } from '@/features/pro';
 import { attempt, useAttempt } from '@/hooks/useAttempt';
-import { refreshStored } from '@/hooks/useStored';
+import { storedIsCurrent } from '@/hooks/useStored';
 import type { AiFailure } from '@/services/ai/cloudAi';
 import { cloudAi } from '@/services/ai/live';
-
-export const AI_SETUP_KEY = ['ai-setup'];
 
 export interface AiFormModel {
   form: AiForm;
@@ -49,7 +47,7 @@ export function useAiForm(stored: AiSetup | null): AiFormModel {
   }
 
   async function finish(message: string): Promise<void> {
-    await refreshStored(AI_SETUP_KEY);
+    await storedIsCurrent();
     show(null);
     showNotice({ message });
   }

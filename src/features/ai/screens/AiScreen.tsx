@@ -4,11 +4,11 @@ import { ProGate, UnreadScreen } from '@/features/pro';
 import { useStored } from '@/hooks/useStored';
 import { cloudAi } from '@/services/ai/live';
 import { AiFormView } from '../components/AiFormView';
-import { AI_SETUP_KEY, useAiForm } from '../hooks/useAiForm';
+import { useAiForm } from '../hooks/useAiForm';
 
 export function AiScreen(): ReactElement {
   const title = useWords().t('ai.title');
-  const setup = useStored(AI_SETUP_KEY, cloudAi.readSetup);
+  const setup = useStored(['aiSetup'], cloudAi.readSetup);
   // Held outside the gate, so that the lock shutting while the user fetches a key loses nothing.
   const model = useAiForm(setup.data ?? null);
   if (setup.data === undefined) return <UnreadScreen title={title} query={setup} />;

@@ -5,9 +5,11 @@ import type { Backup, ImportMode } from '@/domain/backup/backup';
 import { BackupError, refuseIfTooLarge } from '@/domain/backup/faults';
 import type { Instant } from '@/domain/time/days';
 import { useAttempt } from '@/hooks/useAttempt';
-import { refreshStored, useStored } from '@/hooks/useStored';
+import { useStored } from '@/hooks/useStored';
 import { BACKUP_MEGABYTES, describeFault } from '@/i18n/wording/backup';
 import { pickFile, shareFile } from '@/platform/files/adapter';
+import { importBackup, readBackup, readSafetyCopy, safetyCopyTime } from '@/services/backup/importing';
+import { exportBackup } from '@/services/backup/makingBackup';
 import { core } from '@/services/core/live';
 
 export interface BackupModel {
@@ -29,20 +31,16 @@ export interface BackupModel {
 const JSON_TYPE = 'application/json';
 // Android and some chat apps label a .json file as plain text or plain bytes.
 const PICKABLE_TYPES = [JSON_TYPE, 'text/plain', 'application/octet-stream'];
-const SAFETY_COPY = ['safetyCopy'];
-
-const loadTools = (): Promise<typeof import('@/services/backup/onDemand.live')> =>
-  import('@/services/backup/onDemand.live');
 
 async function pickBackup(): Promise<Backup | null> {
   const file = await pickFile(PICKABLE_TYPES);
   if (!file) return null;
   refuseIfTooLarge(file.size);
-  return (await loadTools()).readBackup(await file.text());
+  return readBackup(await file.text());
 }
 
 async function shareBackup(): Promise<void> {
-  const bytes = await (await loadTools()).exportBackup(core);
+  const bytes = await exportBackup(core);
   await shareFile(`promises-backup-${core.state.getState().today}.json`, JSON_TYPE, bytes);
 }
 
@@ -53,7 +51,7 @@ export function useBackupModel(): BackupModel {
   const [refusal, setRefusal] = useState<string | null>(null);
   const [offered, setOffered] = useState<Backup | null>(null);
   const [progress, setProgress] = useState<number | null>(null);
-  const safetyCopy = useStored(SAFETY_COPY, async () => (await loadTools()).safetyCopyTime(core));
+  const safetyCopy = useStored(['safetyCopy'], () => safetyCopyTime(core));
 
   function step(work: () => Promise<void>, failure: string, explain: (error: BackupError) => string): void {
     setRefusal(null);
@@ -72,9 +70,8 @@ export function useBackupModel(): BackupModel {
   async function importOffered(backup: Backup, mode: ImportMode): Promise<void> {
     setOffered(null);
     setProgress(0);
-    const taken = await (await loadTools()).importBackup(core, backup, mode, setProgress);
+    const taken = await importBackup(core, backup, mode, setProgress);
     showNotice({ message: t(taken || mode === 'replace' ? 'backup.imported' : 'backup.nothingNew') });
-    await refreshStored(SAFETY_COPY);
   }
 
   return {
@@ -86,7 +83,7 @@ export function useBackupModel(): BackupModel {
     exportFile: () =>
       step(shareBackup, t('backup.exportFailed'), () => t('backup.exportTooLarge', { megabytes: BACKUP_MEGABYTES })),
     chooseFile: () => offer(pickBackup),
-    offerSafetyCopy: () => offer(async () => (await loadTools()).readSafetyCopy(core)),
+    offerSafetyCopy: () => offer(() => readSafetyCopy(core)),
     take: (mode) => void (offered && run(() => importOffered(offered, mode).finally(() => setProgress(null)))),
     decline: () => setOffered(null),
   };

@@ -8,8 +8,7 @@ import { useAttempt } from '@/hooks/useAttempt';
 import { draftFaultText } from '@/i18n/wording/item';
 import { tooLongText } from '@/i18n/wording/incomingText';
 import { core } from '@/services/core/live';
-import { addItem } from '@/services/items/saving';
-import { removePendingCapture } from '@/services/capture/pendingCaptures';
+import { captureItem } from '@/services/items/saving';
 import { useReading } from './useReading';
 
 export interface CaptureStart {
@@ -49,12 +48,6 @@ export function useCaptureForm(start: CaptureStart): CaptureForm {
   const draft = { title, person, direction, dueAt: day && makeDue(day, time), urgency, note, ...edits };
   const fault = faultIn(draft);
 
-  const store = (): Promise<void> =>
-    core.write('app', async (writer) => {
-      await addItem(core, writer, draft, source);
-      if (start.pendingId) await removePendingCapture(writer, start.pendingId);
-    });
-
   return {
     text,
     edits,
@@ -72,7 +65,7 @@ export function useCaptureForm(start: CaptureStart): CaptureForm {
     async save() {
       if (stage === 'saved') return;
       if (fault || tooLong) setStage('refused');
-      else if (await run(store)) setStage('saved');
+      else if (await run(() => captureItem(core, draft, source, start.pendingId))) setStage('saved');
     },
   };
 }

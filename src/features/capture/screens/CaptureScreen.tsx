@@ -5,7 +5,7 @@ import { Chips } from '@/components/core/Chip';
 import { DiscardGuard } from '@/components/forms/DiscardGuard';
 import { showNotice } from '@/components/feedback/notices';
 import { Unread } from '@/components/feedback/Placeholders';
-import { useParams } from '@/components/layout/routes';
+import { useParams } from '@/components/layout/useParams';
 import { Screen } from '@/components/layout/Screen';
 import { SOURCES } from '@/domain/records/types';
 import { DraftFields } from '@/features/item';

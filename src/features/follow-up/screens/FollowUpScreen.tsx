@@ -2,7 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useWords } from '@/components/core/Appearance';
 import { Blank, Unread } from '@/components/feedback/Placeholders';
-import { useParams } from '@/components/layout/routes';
+import { useParams } from '@/components/layout/useParams';
 import { Screen } from '@/components/layout/Screen';
 import { useStored } from '@/hooks/useStored';
 import { core } from '@/services/core/live';

@@ -3,12 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useWords } from '@/components/core/Appearance';
 import { Row } from '@/components/lists/Row';
 import { RowGroup } from '@/components/lists/RowGroup';
-import { dayOf, endOfDay, type Day, type Instant } from '@/domain/time/days';
+import { dayOf, type Day, type Instant } from '@/domain/time/days';
 import { attempt } from '@/hooks/useAttempt';
 import { useCore } from '@/hooks/useCore';
 import { fullDue } from '@/i18n/wording/dates';
 import { core } from '@/services/core/live';
-import { correctCompletion } from '@/services/items/changes';
+import { correctCompletion } from '@/services/items/saving';
 import { DueSheet } from './DueSheet';
 
 /** The day a promise was kept, which can be corrected when it was ticked off later. */
@@ -18,10 +18,7 @@ export function CompletionRow({ itemId, completedAt }: { itemId: string; complet
   const today = useCore((state) => state.today);
   const [correcting, setCorrecting] = useState(false);
   const title = t('item.detail.completed');
-  const correct = (day: Day): Promise<boolean> =>
-    attempt(() =>
-      core.write('app', (writer) => correctCompletion(writer, itemId, Math.min(endOfDay(day), writer.now))),
-    );
+  const correct = (day: Day): Promise<boolean> => attempt(() => correctCompletion(core, itemId, day));
   return (
     <>
       <RowGroup>

@@ -6,7 +6,7 @@ import { faultIn, type DraftFault, type ItemDraft } from '@/domain/ledger/itemDr
 import type { Item } from '@/domain/records/types';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useCore } from '@/hooks/useCore';
-import { refreshStored } from '@/hooks/useStored';
+import { storedIsCurrent } from '@/hooks/useStored';
 import { core } from '@/services/core/live';
 import { editItem } from '@/services/items/saving';
 import { useItemActions } from './useItemActions';
@@ -63,7 +63,7 @@ export function useItemEditor(item: Item): ItemEditorModel {
     canAct: !unsaved && stage === 'ready',
     edit: (changed) => setEdits(differing({ ...edits, ...changed }, stored)),
     async save() {
-      if (!(await act(() => run(() => editItem(core, item.id, edits).then(() => refreshStored()))))) return;
+      if (!(await act(() => run(() => editItem(core, item.id, edits).then(storedIsCurrent))))) return;
       // What was typed while it was being saved stays.
       setEdits((latest) => (latest === edits ? {} : latest));
       showNotice({ message: t('item.detail.saved') });

@@ -2,7 +2,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useWords } from '@/components/core/Appearance';
 import { Blank, Unread } from '@/components/feedback/Placeholders';
-import { useParams } from '@/components/layout/routes';
+import { useParams } from '@/components/layout/useParams';
 import { Screen } from '@/components/layout/Screen';
 import { useCore } from '@/hooks/useCore';
 import { useStored } from '@/hooks/useStored';

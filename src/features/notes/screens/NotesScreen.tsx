@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWords } from '@/components/core/Appearance';
-import { useParams } from '@/components/layout/routes';
+import { useParams } from '@/components/layout/useParams';
 import { ProLock } from '@/features/pro';
 import { FolderView } from '../components/FolderView';
 

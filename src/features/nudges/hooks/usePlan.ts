@@ -10,5 +10,5 @@ export const usePlan = <T>(select: (current: Plan) => T): T => useStore(plan, se
 /** Asks something of the system, and tells the user if it fails. */
 export function useNudger(): (request: (nudger: Nudger) => Promise<unknown>) => void {
   const { t } = useWords();
-  return (request) => void attempt(() => startNudges().then(request), t('nudges.banner.actionFailed'));
+  return (request) => void attempt(() => request(startNudges()), t('nudges.banner.actionFailed'));
 }

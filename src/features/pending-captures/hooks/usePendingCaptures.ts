@@ -2,19 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWords } from '@/components/core/Appearance';
 import { attemptUndoably } from '@/hooks/useAttempt';
-import { refreshStored, useStored } from '@/hooks/useStored';
+import { useStored } from '@/hooks/useStored';
 import { core } from '@/services/core/live';
-import {
-  discardPendingCapture,
-  listPendingCaptures,
-  pendingRevision,
-  type PendingCapture,
-} from '@/services/capture/pendingCaptures';
+import { discardPendingCapture, listPendingCaptures, type PendingCapture } from '@/services/capture/pendingCaptures';
 
-const KEY = ['pendingCaptures'];
 const PAGE = 3;
-
-pendingRevision.subscribe(() => void refreshStored(KEY));
 
 interface PendingCapturesModel {
   captures: PendingCapture[];
@@ -31,7 +23,7 @@ export function usePendingCaptures(): PendingCapturesModel {
   const navigation = useNavigation();
   const { t } = useWords();
   const [shown, setShown] = useState(PAGE);
-  const { data = [], isError, refetch } = useStored(KEY, () => core.read(listPendingCaptures));
+  const { data = [], isError, refetch } = useStored(['pendingCaptures'], () => core.read(listPendingCaptures));
   return {
     captures: data.slice(0, shown),
     total: data.length,

@@ -2,7 +2,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { useWords } from '@/components/core/Appearance';
 import { Blank } from '@/components/feedback/Placeholders';
-import { useParams } from '@/components/layout/routes';
+import { useParams } from '@/components/layout/useParams';
 import { Screen } from '@/components/layout/Screen';
 import type { Person } from '@/domain/records/types';
 import { useCore } from '@/hooks/useCore';

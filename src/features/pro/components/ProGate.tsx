@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { usePro } from '../hooks/usePro';
-import { Unlock } from '../routes';
+import { UnlockScreen } from '../screens/UnlockScreen';
 import { ProLock } from './ProLock';
 
 interface Props {
@@ -12,5 +12,9 @@ interface Props {
 
 /** Wraps a whole Pro-only screen. Without Pro, the offer stands in its place, under the same title. */
 export function ProGate({ title, holdsData, children }: Props): ReactElement {
-  return usePro().unlocked || holdsData ? <ProLock title={title}>{children}</ProLock> : <Unlock inPlaceOf={title} />;
+  return usePro().unlocked || holdsData ? (
+    <ProLock title={title}>{children}</ProLock>
+  ) : (
+    <UnlockScreen inPlaceOf={title} />
+  );
 }

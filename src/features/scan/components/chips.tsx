@@ -4,18 +4,15 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { useWords } from '@/components/core/Appearance';
 import { Chip } from '@/components/core/Chip';
-import { lazyView } from '@/components/layout/lazyView';
 import type { Stroke } from '@/domain/notes/strokes';
 import { usePro } from '@/features/pro';
+import { HandwriteSheet } from './HandwriteSheet';
+import { ScanSheet } from './ScanSheet';
 
 interface Props {
   /** Called once, with what was read. */
   onText: (text: string) => void;
 }
-
-const loadSheets = () => import('../views');
-const HandwriteSheet = lazyView(() => loadSheets().then((m) => m.HandwriteSheet));
-const ScanSheet = lazyView(() => loadSheets().then((m) => m.ScanSheet));
 
 function useProSheet(): { isOpen: boolean; open(): void; close(): void } {
   const { requirePro } = usePro();

@@ -1,4 +1,4 @@
-import { useParams } from '@/components/layout/routes';
+import { useParams } from '@/components/layout/useParams';
 import type { Item } from '@/domain/records/types';
 import { useCore } from '@/hooks/useCore';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useWords } from '@/components/core/Appearance';
 import { GroupedList } from '@/components/lists/GroupedList';
 import { Blank } from '@/components/feedback/Placeholders';
-import { useParams } from '@/components/layout/routes';
+import { useParams } from '@/components/layout/useParams';
 import { Screen } from '@/components/layout/Screen';
 import { inLedgerOrder } from '@/domain/ledger/sections';
 import { isInRing, RING_NAMES } from '@/domain/today/rings';

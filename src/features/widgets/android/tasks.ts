@@ -26,7 +26,7 @@ export async function redrawWidgets(): Promise<void> {
 
 async function press(button: 'done' | 'undo', itemId: string): Promise<void> {
   // First, so that the item's alerts follow the change. If the data cannot be opened, the press says so.
-  await startFollowers().catch(console.warn);
+  startFollowers();
   await drawnWidgets.press(button, itemId);
   const undoOver = new Promise((resolve) => setTimeout(resolve, UNDO_MILLISECONDS));
   await redrawWidgets();
