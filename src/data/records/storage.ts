@@ -6,7 +6,7 @@ import type { Item, Version } from '@/domain/records/types';
 import { searchTextOf } from '@/domain/ledger/search';
 import { among, upsertRows } from '../database/bulk';
 import type { Db } from '../database/open';
-import { deletionMarkers, items, people, postponements, settings } from '../tables/ledger';
+import { deletionMarkers, followUps, items, pastStates, people, postponements, settings } from '../tables/ledger';
 import { folders, notes, pdfFiles } from '../tables/notes';
 
 export type RecordTable = SQLiteTable & Record<'id' | keyof Version, SQLiteColumn>;
@@ -15,6 +15,8 @@ export const RECORD_TABLES: Record<RecordKind, RecordTable> = {
   item: items,
   person: people,
   postponement: postponements,
+  followUp: followUps,
+  pastState: pastStates,
   setting: settings,
   folder: folders,
   note: notes,

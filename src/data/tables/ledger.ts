@@ -1,6 +1,7 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { RecordKind, Setting } from '@/domain/records/kinds';
-import { DIRECTIONS, LANGUAGES, SOURCES, STATUSES, URGENCIES } from '@/domain/records/types';
+import { CHANNELS, DIRECTIONS, DRAFT_TONES, LANGUAGES, SOURCES, STATUSES, URGENCIES } from '@/domain/records/types';
+import type { Turn } from '@/domain/repeats/types';
 import { versioned } from './columns';
 
 export const items = sqliteTable('items', {
@@ -18,6 +19,10 @@ export const items = sqliteTable('items', {
   source: text('source', { enum: SOURCES }).notNull(),
   language: text('language', { enum: LANGUAGES }).notNull(),
   note: text('note').notNull(),
+  typedText: text('typed_text').notNull(),
+  remindAt: integer('remind_at'),
+  turn: text('turn', { mode: 'json' }).$type<Turn>(),
+  revisitedAt: integer('revisited_at'),
   searchText: text('search_text').notNull(),
 });
 
@@ -26,6 +31,9 @@ export const people = sqliteTable('people', {
   name: text('name').notNull(),
   phone: text('phone'),
   email: text('email'),
+  aliases: text('aliases', { mode: 'json' }).$type<readonly string[]>().notNull(),
+  otherPhones: text('other_phones', { mode: 'json' }).$type<readonly string[]>().notNull(),
+  otherEmails: text('other_emails', { mode: 'json' }).$type<readonly string[]>().notNull(),
   createdAt: integer('created_at').notNull(),
 });
 
@@ -35,6 +43,24 @@ export const postponements = sqliteTable('postponements', {
   fromDueAt: text('from_due_at'),
   toDueAt: text('to_due_at').notNull(),
   at: integer('at').notNull(),
+});
+
+export const followUps = sqliteTable('follow_ups', {
+  ...versioned,
+  itemId: text('item_id').notNull(),
+  at: integer('at').notNull(),
+  tone: text('tone', { enum: DRAFT_TONES }).notNull(),
+  language: text('language', { enum: LANGUAGES }).notNull(),
+  channel: text('channel', { enum: CHANNELS }).notNull(),
+});
+
+export const pastStates = sqliteTable('past_states', {
+  ...versioned,
+  itemId: text('item_id').notNull(),
+  at: integer('at').notNull(),
+  dueAt: text('due_at'),
+  status: text('status', { enum: STATUSES }).notNull(),
+  closedAt: integer('closed_at'),
 });
 
 export const settings = sqliteTable('settings', {

@@ -1,7 +1,6 @@
 import type { Ledgers } from '../assistant/question';
 import { dueDay, dueTime } from '../time/due';
-import type { DraftTone } from '../followUp/tones';
-import type { Language } from '../records/types';
+import type { DraftTone, Language } from '../records/types';
 
 /** All that is sent, and so all that the consent sheet shows. */
 export interface Prompt {

@@ -1,7 +1,17 @@
 import type { RecordKind } from '../records/kinds';
 
 /** Each kind comes after those it points at, but for PDFs, which are large and must not hold up the rest. */
-export const KINDS_IN_ORDER: RecordKind[] = ['setting', 'person', 'item', 'postponement', 'folder', 'note', 'pdf'];
+export const KINDS_IN_ORDER: RecordKind[] = [
+  'setting',
+  'person',
+  'item',
+  'postponement',
+  'followUp',
+  'pastState',
+  'folder',
+  'note',
+  'pdf',
+];
 
 const HEAVY_BATCH_SIZES: Partial<Record<RecordKind, number>> = { note: 20, pdf: 1 };
 

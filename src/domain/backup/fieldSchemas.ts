@@ -21,6 +21,8 @@ export const instant = timeAs((time) => time.instant);
 
 export const due = timeAs(dueFrom);
 
+export const day = timeAs((time) => time.day);
+
 export const clockTime = z
   .string()
   .transform((text) => toWesternDigits(text).padStart('HH:mm'.length, '0'))

@@ -106,6 +106,8 @@ export function parseBackup(text: string): Backup {
       item: items,
       person: checkedList(file, 'people', RECORD_SCHEMAS.person),
       postponement: postponements,
+      followUp: checkedList(file, 'followUps', RECORD_SCHEMAS.followUp),
+      pastState: checkedList(file, 'pastStates', RECORD_SCHEMAS.pastState),
       setting: asRecords(settings, exportedAt ?? 0),
       folder: foldersIn(file),
       ...notesIn(file),

@@ -4,10 +4,22 @@ import { hasTime } from '../time/due';
 import { LIMITS } from '../records/limits';
 import { NOTE_KINDS, PAPERS } from '../notes/records';
 import type { RecordKind, Records } from '../records/kinds';
-import { DIRECTIONS, LANGUAGES, SOURCES, STATUSES, URGENCIES } from '../records/types';
+import { CHANNELS, DIRECTIONS, DRAFT_TONES, LANGUAGES, SOURCES, STATUSES, URGENCIES } from '../records/types';
 import type { Settings } from '../records/settings';
 import { languageOf } from '../common/text';
-import { clockTime, count, due, id, instant, problem, requiredText, withDefault, writtenTime } from './fieldSchemas';
+import { turnSchema } from '../repeats/schema';
+import {
+  clockTime,
+  count,
+  day,
+  due,
+  id,
+  instant,
+  problem,
+  requiredText,
+  withDefault,
+  writtenTime,
+} from './fieldSchemas';
 import { dueFrom } from './isoText';
 
 // How records are spelled in files, both backups and sync. Fields that are not listed are dropped.
@@ -17,6 +29,7 @@ export type Filed<K extends RecordKind> = Omit<Records[K], 'updatedBy'> & { id: 
 
 const optionalText = withDefault(z.string(), null);
 const optionalInstant = withDefault(instant, null);
+const textList = withDefault(z.array(z.string()), []);
 
 const item = z
   .object({
@@ -36,6 +49,10 @@ const item = z
     source: withDefault(z.enum(SOURCES), 'typed'),
     language: z.enum(LANGUAGES).nullish(),
     note: withDefault(z.string(), ''),
+    typedText: withDefault(z.string(), ''),
+    remindAt: optionalInstant,
+    turn: withDefault(turnSchema, null),
+    revisitedAt: optionalInstant,
   })
   .transform(({ hasTime: timed, ...fields }) => {
     const { dueAt, status, completedAt, cancelledAt } = fields;
@@ -55,6 +72,9 @@ const person = z
     name: requiredText(LIMITS.nameLength),
     phone: optionalText,
     email: optionalText,
+    aliases: textList,
+    otherPhones: textList,
+    otherEmails: textList,
     createdAt: withDefault(instant, 0),
     updatedAt: optionalInstant,
   })
@@ -62,6 +82,30 @@ const person = z
 
 const postponement = z
   .object({ id, itemId: id, fromDueAt: withDefault(due, null), toDueAt: due, at: instant, updatedAt: optionalInstant })
+  .transform((fields) => ({ ...fields, updatedAt: fields.updatedAt ?? fields.at }));
+
+const followUp = z
+  .object({
+    id,
+    itemId: id,
+    at: instant,
+    tone: z.enum(DRAFT_TONES),
+    language: z.enum(LANGUAGES),
+    channel: z.enum(CHANNELS),
+    updatedAt: optionalInstant,
+  })
+  .transform((fields) => ({ ...fields, updatedAt: fields.updatedAt ?? fields.at }));
+
+const pastState = z
+  .object({
+    id,
+    itemId: id,
+    at: instant,
+    dueAt: withDefault(due, null),
+    status: z.enum(STATUSES),
+    closedAt: optionalInstant,
+    updatedAt: optionalInstant,
+  })
   .transform((fields) => ({ ...fields, updatedAt: fields.updatedAt ?? fields.at }));
 
 const folder = z.object({ id, name: z.string(), parentId: optionalText, updatedAt: withDefault(instant, 0) });
@@ -96,11 +140,16 @@ const SETTING_VALUES: { [Name in keyof Settings]: z.ZodType<Settings[Name]> } = 
     .transform((days) => [...new Set(days)].sort()),
   workStart: clockTime,
   workEnd: clockTime,
+  timeOff: z.array(
+    z.object({ from: day, to: day, hours: z.object({ workStart: clockTime, workEnd: clockTime }).optional() }),
+  ),
   morningBriefAt: clockTime,
   morningBriefEnabled: z.boolean(),
   earlyNudges: z.boolean(),
   uiLanguage: z.enum(LANGUAGES).nullable(),
   arabicDigits: z.boolean(),
+  showHijri: z.boolean(),
+  ownNames: z.array(requiredText(LIMITS.nameLength)),
 };
 
 export const SETTING_NAMES = Object.keys(SETTING_VALUES) as (keyof Settings)[];
@@ -115,13 +164,25 @@ export const RECORD_SCHEMAS: { [K in RecordKind]: z.ZodType<Filed<K>> } = {
   item,
   person,
   postponement,
+  followUp,
+  pastState,
   setting,
   folder,
   note,
   pdf: z.object({ id, base64: pdfBase64, updatedAt: instant }),
 };
 
-const INSTANT_FIELDS = ['createdAt', 'completedAt', 'cancelledAt', 'updatedAt', 'at', 'fireAt'];
+const INSTANT_FIELDS = [
+  'createdAt',
+  'completedAt',
+  'cancelledAt',
+  'updatedAt',
+  'at',
+  'fireAt',
+  'remindAt',
+  'revisitedAt',
+  'closedAt',
+];
 
 /** The reverse of the schemas. */
 export function spellForFile(record: object): Record<string, unknown> {

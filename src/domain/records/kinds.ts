@@ -1,5 +1,5 @@
 import type { Folder, Note, PdfFile } from '../notes/records';
-import type { Item, Person, Postponement, Version } from './types';
+import type { FollowUp, Item, PastState, Person, Postponement, Version } from './types';
 import type { Settings } from './settings';
 
 /** Each setting is a record of its own, so that two devices can change different ones without a conflict. */
@@ -13,6 +13,8 @@ export interface Records {
   item: Item;
   person: Person;
   postponement: Postponement;
+  followUp: FollowUp;
+  pastState: PastState;
   setting: Setting;
   folder: Folder;
   note: Note;

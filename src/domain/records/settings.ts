@@ -10,17 +10,23 @@ export interface Settings extends WorkingWeek {
   /** Null follows the phone. */
   uiLanguage: Language | null;
   arabicDigits: boolean;
+  showHijri: boolean;
+  /** The names under which the user appears in chats. */
+  ownNames: readonly string[];
 }
 
 export const DEFAULT_SETTINGS: Settings = {
   workingDays: [0, 1, 2, 3, 4],
   workStart: '09:00',
   workEnd: '17:00',
+  timeOff: [],
   morningBriefAt: '08:00',
   morningBriefEnabled: true,
   earlyNudges: true,
   uiLanguage: null,
   arabicDigits: false,
+  showHijri: false,
+  ownNames: [],
 };
 
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;

@@ -1,3 +1,4 @@
+import type { Turn } from '../repeats/types';
 import type { Instant } from '../time/days';
 import type { Due } from '../time/due';
 
@@ -6,12 +7,16 @@ export const DIRECTIONS = ['i_owe', 'owed_to_me'] as const;
 export const URGENCIES = ['low', 'normal', 'high'] as const;
 export const STATUSES = ['open', 'done', 'cancelled'] as const;
 export const SOURCES = ['typed', 'voice', 'share', 'assistant', 'handwriting', 'scan', 'bot'] as const;
+export const DRAFT_TONES = ['friendly', 'firm', 'formal'] as const;
+export const CHANNELS = ['copy', 'chat', 'mail', 'share'] as const;
 
 export type Language = (typeof LANGUAGES)[number];
 export type Direction = (typeof DIRECTIONS)[number];
 export type Urgency = (typeof URGENCIES)[number];
 type Status = (typeof STATUSES)[number];
 export type Source = (typeof SOURCES)[number];
+export type DraftTone = (typeof DRAFT_TONES)[number];
+export type Channel = (typeof CHANNELS)[number];
 
 /** Says which of two copies of a record is the later one. */
 export interface Version {
@@ -40,6 +45,13 @@ export interface Item extends Version {
   source: Source;
   language: Language;
   note: string;
+  /** The words that it was captured from, as they were typed. Empty for a promise from before they were kept. */
+  typedText: string;
+  /** The user's own reminder. */
+  remindAt: Instant | null;
+  turn: Turn | null;
+  /** When the user last chose to keep waiting on it. */
+  revisitedAt: Instant | null;
 }
 
 export interface Person extends Version {
@@ -47,6 +59,10 @@ export interface Person extends Version {
   name: string;
   phone: string | null;
   email: string | null;
+  /** These three hold what came from people who were merged into this one. */
+  aliases: readonly string[];
+  otherPhones: readonly string[];
+  otherEmails: readonly string[];
   createdAt: Instant;
 }
 
@@ -56,4 +72,24 @@ export interface Postponement extends Version {
   fromDueAt: Due | null;
   toDueAt: Due;
   at: Instant;
+}
+
+/** A draft that was handed over or copied. */
+export interface FollowUp extends Version {
+  id: string;
+  itemId: string;
+  at: Instant;
+  tone: DraftTone;
+  language: Language;
+  channel: Channel;
+}
+
+/** How an item stood until `at`, when it changed in a way that neither it nor a postponement would show afterwards. */
+export interface PastState extends Version {
+  id: string;
+  itemId: string;
+  at: Instant;
+  dueAt: Due | null;
+  status: Status;
+  closedAt: Instant | null;
 }

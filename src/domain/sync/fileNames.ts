@@ -11,7 +11,7 @@ export interface RemoteFile {
   updatedBy: string | null;
 }
 
-const NAME = /^([a-z]+)\.([a-z0-9_-]+)\.(-?\d{1,15})\.([a-z0-9_-]*)\.json$/;
+const NAME = /^([a-zA-Z]+)\.([a-z0-9_-]+)\.(-?\d{1,15})\.([a-z0-9_-]*)\.json$/;
 
 export const fingerprint = (text: string): string => bytesToHex(sha256(text)).slice(0, 32);
 

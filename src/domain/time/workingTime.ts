@@ -1,10 +1,18 @@
 import { addDays, clockTimeOf, dayOf, weekdayOf, type ClockTime, type Day, type Instant } from './days';
 
+/** Both days are included. With `hours` the user works those; without, not at all. */
+export interface TimeOff {
+  from: Day;
+  to: Day;
+  hours?: { workStart: ClockTime; workEnd: ClockTime };
+}
+
 export interface WorkingWeek {
   /** 0 is Sunday. Never empty. */
   workingDays: readonly number[];
   workStart: ClockTime;
   workEnd: ClockTime;
+  timeOff: readonly TimeOff[];
 }
 type WorkingDays = Pick<WorkingWeek, 'workingDays'>;
 

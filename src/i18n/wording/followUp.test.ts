@@ -1,6 +1,5 @@
 import { makeDue } from '@/domain/time/due';
-import { DRAFT_TONES } from '@/domain/followUp/tones';
-import { DIRECTIONS, LANGUAGES } from '@/domain/records/types';
+import { DRAFT_TONES, DIRECTIONS, LANGUAGES } from '@/domain/records/types';
 import { at, WEDNESDAY_10AM } from '@/testing/clock';
 import { anItem } from '@/testing/records';
 import { wordsFor } from '../words';

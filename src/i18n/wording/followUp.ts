@@ -1,8 +1,8 @@
 import { dayOf, daysBetween, type Day, type Instant } from '@/domain/time/days';
 import { dueDay, dueTime, type Due } from '@/domain/time/due';
-import { timingOf, type DraftTone } from '@/domain/followUp/tones';
+import { timingOf } from '@/domain/followUp/timing';
 import type { Message } from '@/domain/followUp/messageLinks';
-import type { Item } from '@/domain/records/types';
+import type { DraftTone, Item } from '@/domain/records/types';
 import type { Words } from '../words';
 import { dayInSentence, isOtherYear } from './dates';
 

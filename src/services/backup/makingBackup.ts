@@ -19,6 +19,8 @@ export async function backupText(core: Core, db: Db): Promise<string> {
     items: (await selectRecords(db, 'item')).map(spellForFile),
     people: (await selectRecords(db, 'person')).map(spellForFile),
     postponements: (await selectRecords(db, 'postponement')).map(spellForFile),
+    followUps: (await selectRecords(db, 'followUp')).map(spellForFile),
+    pastStates: (await selectRecords(db, 'pastState')).map(spellForFile),
     nudges: nudges.map((nudge) =>
       spellForFile(nudge.state === 'scheduled' && nudge.fireAt <= now ? { ...nudge, state: 'fired' } : nudge),
     ),

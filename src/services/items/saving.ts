@@ -17,7 +17,9 @@ async function personIdFor(core: Core, writer: Writer, choice: PersonChoice | nu
   const known = [...people.values()].find((person) => foldedName(person) === folded);
   if (known) return known.id;
   const id = core.newId();
-  await writer.add('person', [{ id, name, phone: null, email: null, createdAt: writer.now }]);
+  await writer.add('person', [
+    { id, name, phone: null, email: null, aliases: [], otherPhones: [], otherEmails: [], createdAt: writer.now },
+  ]);
   return id;
 }
 
@@ -47,6 +49,10 @@ export async function addItem(core: Core, writer: Writer, draft: ItemDraft, sour
       source,
       language: languageOf(title),
       note,
+      typedText: '',
+      remindAt: null,
+      turn: null,
+      revisitedAt: null,
     },
   ]);
   return id;

@@ -1,5 +1,6 @@
 import { HOUR } from '@/domain/time/days';
 import { at } from '@/testing/clock';
+import { aPerson } from '@/testing/records';
 import { everything, exportedText, startHousehold } from '@/testing/syncing';
 import { importBackup, readBackup } from '../backup/importing';
 import { finishItems, snoozeItems } from '../items/changes';
@@ -208,7 +209,7 @@ describe('a promise edited offline while its person is merged elsewhere', () => 
   async function afterMerges() {
     const home = await withFiveItems();
     const { phone, tablet, ids, sam } = home;
-    const others = ['sami', 'samuel'].map((id) => ({ id, name: id, phone: null, email: null, createdAt: 0 }));
+    const others = ['sami', 'samuel'].map((id) => aPerson({ id, name: id }));
     await phone.change((writer) => writer.add('person', others));
     const undo = await mergePeople(phone.core, sam, 'sami');
     tablet.clock.now += HOUR;

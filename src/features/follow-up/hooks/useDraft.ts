@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useWords } from '@/components/core/Appearance';
-import type { DraftTone } from '@/domain/followUp/tones';
 import type { Message } from '@/domain/followUp/messageLinks';
-import type { Item, Language } from '@/domain/records/types';
+import type { DraftTone, Item, Language } from '@/domain/records/types';
 import { useCore } from '@/hooks/useCore';
 import { draftMessage } from '@/i18n/wording/followUp';
 import { wordsFor } from '@/i18n/words';

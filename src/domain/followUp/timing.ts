@@ -2,9 +2,5 @@ import type { Instant } from '../time/days';
 import { deadlineOf } from '../time/due';
 import type { Item } from '../records/types';
 
-export const DRAFT_TONES = ['friendly', 'firm', 'formal'] as const;
-
-export type DraftTone = (typeof DRAFT_TONES)[number];
-
 export const timingOf = ({ dueAt }: Pick<Item, 'dueAt'>, now: Instant): 'undated' | 'ahead' | 'late' =>
   dueAt === null ? 'undated' : deadlineOf(dueAt) < now ? 'late' : 'ahead';

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { clockTime, day, id, withDefault } from '../backup/fieldSchemas';
+import type { Turn } from './types';
+
+const every = z.int().min(1).max(999);
+const weekday = z.int().min(0).max(6);
+const dayOfMonth = z.int().min(1).max(31);
+
+const pattern = z.discriminatedUnion('unit', [
+  z.object({ unit: z.literal('day'), every }),
+  z.object({ unit: z.literal('workingDay') }),
+  z.object({ unit: z.literal('week'), every, weekdays: z.array(weekday).min(1).max(7) }),
+  z.object({ unit: z.literal('month'), every, day: dayOfMonth }),
+  z.object({ unit: z.literal('monthWeekday'), every, weekday, nth: z.literal([1, 2, 3, 4, -1]) }),
+  z.object({ unit: z.literal('year'), every, month: z.int().min(1).max(12), day: dayOfMonth }),
+]);
+
+export const turnSchema: z.ZodType<Turn> = z.object({
+  seriesId: id,
+  repeat: z.object({ pattern, until: withDefault(day, null), count: withDefault(z.int().min(1), null) }),
+  time: withDefault(clockTime, null),
+  day,
+  number: z.int().min(1),
+});
