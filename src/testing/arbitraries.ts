@@ -12,4 +12,6 @@ export const dayNearAClockChange = fc
   )
   .map(([date, offset]) => addDays(`2027-${date}`, offset));
 
-export const anyWorkingDays = fc.subarray([...WEEKDAYS], { minLength: 1 }).map((workingDays) => ({ workingDays }));
+export const anyWorkingDays = fc
+  .subarray([...WEEKDAYS], { minLength: 1 })
+  .map((workingDays) => ({ workingDays, timeOff: [] }));

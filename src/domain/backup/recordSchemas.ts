@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { isoTextOf } from '../time/days';
 import { hasTime } from '../time/due';
+import { timeOffSchema, workEndSchema } from '../time/workingTimeSchemas';
 import { LIMITS } from '../records/limits';
 import { NOTE_KINDS, PAPERS } from '../notes/records';
 import type { RecordKind, Records } from '../records/kinds';
@@ -8,18 +9,7 @@ import { CHANNELS, DIRECTIONS, DRAFT_TONES, LANGUAGES, SOURCES, STATUSES, URGENC
 import type { Settings } from '../records/settings';
 import { languageOf } from '../common/text';
 import { turnSchema } from '../repeats/schema';
-import {
-  clockTime,
-  count,
-  day,
-  due,
-  id,
-  instant,
-  problem,
-  requiredText,
-  withDefault,
-  writtenTime,
-} from './fieldSchemas';
+import { clockTime, count, due, id, instant, problem, requiredText, withDefault, writtenTime } from './fieldSchemas';
 import { dueFrom } from './isoText';
 
 // How records are spelled in files, both backups and sync. Fields that are not listed are dropped.
@@ -139,10 +129,8 @@ const SETTING_VALUES: { [Name in keyof Settings]: z.ZodType<Settings[Name]> } = 
     .min(1, problem('missing'))
     .transform((days) => [...new Set(days)].sort()),
   workStart: clockTime,
-  workEnd: clockTime,
-  timeOff: z.array(
-    z.object({ from: day, to: day, hours: z.object({ workStart: clockTime, workEnd: clockTime }).optional() }),
-  ),
+  workEnd: workEndSchema,
+  timeOff: timeOffSchema,
   morningBriefAt: clockTime,
   morningBriefEnabled: z.boolean(),
   earlyNudges: z.boolean(),

@@ -79,7 +79,7 @@ describe('dates and times', () => {
   });
 
   test("the user's working week and hours decide", () => {
-    const week = { workingDays: [1, 2, 3, 4, 5], workStart: '08:00', workEnd: '16:30' };
+    const week = { workingDays: [1, 2, 3, 4, 5], workStart: '08:00', workEnd: '16:30', timeOff: [] };
     expect(parse('report next week', { week }).day).toBe('2027-01-11');
     expect(parse('report end of the week', { week }).day).toBe('2027-01-08');
     expect(parse('report this weekend', { week }).day).toBe('2027-01-09');

@@ -1,15 +1,5 @@
-import {
-  dayOf,
-  daysFrom,
-  endOfDay,
-  instantAt,
-  MINUTE,
-  startOfDay,
-  addDays,
-  type Day,
-  type Instant,
-} from '../time/days';
-import { isWorkingDay, type WorkingWeek } from '../time/workingTime';
+import { dayOf, daysFrom, endOfDay, MINUTE, startOfDay, addDays, type Day, type Instant } from '../time/days';
+import { isWorkingDay, workEndOn, workStartOn, type WorkingWeek } from '../time/workingTime';
 
 /** From `start` up to, but not including, `end`. */
 export interface Interval {
@@ -46,8 +36,8 @@ function freeTimeOn(days: readonly Day[], busy: readonly Interval[], week: Worki
   let next = 0;
   let freeFrom = -Infinity;
   for (const day of days.filter((each) => isWorkingDay(each, week))) {
-    const closing = instantAt(day, week.workEnd);
-    freeFrom = Math.max(freeFrom, instantAt(day, week.workStart));
+    const closing = workEndOn(day, week);
+    freeFrom = Math.max(freeFrom, workStartOn(day, week));
     for (let event = busy[next]; event && event.start < closing; event = busy[++next]) {
       if (event.start > freeFrom) free.push({ start: freeFrom, end: event.start });
       freeFrom = Math.max(freeFrom, event.end);

@@ -7,4 +7,5 @@ export const LIMITS = {
   backupBytes: 200 * MEGABYTE,
   pdfBytes: 50 * MEGABYTE,
   folderDepth: 20,
+  timeOffPeriods: 100,
 } as const;

@@ -1,5 +1,5 @@
 import { addDays, addMonths, daysFrom, lastDayOfMonth, type Day } from '../../time/days';
-import { isWorkingDay, previousWorkingDay, startOfWeek } from '../../time/workingTime';
+import { isWeekend, previousWorkingDay, startOfWeek } from '../../time/workingTime';
 import { maybe, oneOf, rule, when, type Term } from '../grammar/terms';
 import type { Situation } from '../types';
 import { calendar } from '../vocabulary';
@@ -36,7 +36,7 @@ const midweek = (situation: Situation, offset: number): Day =>
 
 function weekend(situation: Situation, offset: number): Day | undefined {
   const from = offset === 0 ? situation.today : weekStart(situation, offset);
-  return daysFrom(from, 7).find((day) => !isWorkingDay(day, situation.week));
+  return daysFrom(from, 7).find((day) => isWeekend(day, situation.week));
 }
 
 const relativeMonth = rule`${numeric(calendar.relativeMonths)}`((offset, { situation }) =>

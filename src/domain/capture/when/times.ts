@@ -1,4 +1,5 @@
 import { addDays, type ClockTime } from '../../time/days';
+import { closingTime } from '../../time/workingTime';
 import { startsAt } from '../grammar/phrases';
 import { oneOf, rule, type Place, type Term } from '../grammar/terms';
 import type { Situation } from '../types';
@@ -22,7 +23,7 @@ const PART_TIMES: Record<string, ClockTime> = {
 };
 
 const timeOfPart = (part: string, { week }: Situation): ClockTime =>
-  PART_TIMES[part] ?? (part === 'workStart' ? week.workStart : week.workEnd);
+  PART_TIMES[part] ?? (part === 'workStart' ? week.workStart : closingTime(week));
 
 /** صباح and فجر are names where a person is expected. */
 const isPartAName = ({ first }: Place): boolean =>
