@@ -5,7 +5,8 @@ import { fold } from '../common/text';
 /** Something matches when it holds every term, in any order. */
 export const searchTerms = (query: string): string[] => fold(query).split(' ').filter(Boolean);
 
-export const searchTextOf = ({ title, note }: Pick<Item, 'title' | 'note'>): string => fold(`${title} ${note}`);
+export const searchTextOf = ({ title, note, typedText }: Pick<Item, 'title' | 'note' | 'typedText'>): string =>
+  fold(`${title} ${note} ${typedText}`);
 
 // Records are never changed in place, so each is folded once however many keys are typed.
 const foldedItem = remembering<Item, string>(searchTextOf, new WeakMap());

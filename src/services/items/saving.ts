@@ -29,7 +29,13 @@ function refuseFaults(draft: Partial<ItemDraft>): void {
 }
 
 /** A step inside a transaction. It adds the person too, if the name is new. */
-export async function addItem(core: Core, writer: Writer, draft: ItemDraft, source: Source): Promise<string> {
+export async function addItem(
+  core: Core,
+  writer: Writer,
+  draft: ItemDraft,
+  source: Source,
+  typedText = '',
+): Promise<string> {
   refuseFaults(draft);
   const { title, person, direction, dueAt, urgency, note } = draft;
   const id = core.newId();
@@ -49,7 +55,7 @@ export async function addItem(core: Core, writer: Writer, draft: ItemDraft, sour
       source,
       language: languageOf(title),
       note,
-      typedText: '',
+      typedText,
       remindAt: null,
       turn: null,
       revisitedAt: null,
