@@ -6,7 +6,7 @@ import { AiScreen } from '@/features/ai';
 import { AssistantScreen } from '@/features/assistant';
 import { BackupScreen } from '@/features/backup';
 import { CaptureScreen } from '@/features/capture';
-import { FollowUpScreen } from '@/features/follow-up';
+import { FollowUpPersonScreen, FollowUpScreen } from '@/features/follow-up';
 import { BotScreen, WebhooksScreen } from '@/features/integrations';
 import { ItemScreen } from '@/features/item';
 import { HistoryScreen, LedgerScreen } from '@/features/ledger';
@@ -41,6 +41,8 @@ interface StackParams {
   Nudged: { ids?: string } | undefined;
 
   FollowUp: { id: string };
+  /** One message about several of a person's promises. */
+  FollowUpPerson: { id: string };
   Person: { id: string };
   EditPerson: { id: string };
   MergePerson: { id: string };
@@ -108,6 +110,7 @@ export const STACK: Record<keyof StackParams, Route> = {
   Nudged: { path: 'nudged', screen: () => NudgedScreen },
 
   FollowUp: { path: 'follow-up/:id', screen: () => FollowUpScreen, form: true },
+  FollowUpPerson: { path: 'person/:id/follow-up', screen: () => FollowUpPersonScreen, form: true },
   Person: { path: 'person/:id', screen: () => PersonScreen },
   EditPerson: { path: 'person/:id/edit', screen: () => EditPersonScreen, form: true },
   MergePerson: { path: 'person/:id/merge', screen: () => MergePersonScreen, form: true },

@@ -11,6 +11,7 @@ import { anItem } from './records';
 export const stateWith = (items: Item[], today: Day = '2027-01-06', people: Person[] = []): CoreState => ({
   open: inLedgerOrder(items.filter(({ status }) => status === 'open')),
   done: items.filter(({ status }) => status === 'done'),
+  followUps: new Map(),
   people: new Map(people.map((person) => [person.id, person])),
   settings: DEFAULT_SETTINGS,
   device: DEFAULT_DEVICE_SETTINGS,

@@ -52,6 +52,8 @@ export const followUps = sqliteTable('follow_ups', {
   tone: text('tone', { enum: DRAFT_TONES }).notNull(),
   language: text('language', { enum: LANGUAGES }).notNull(),
   channel: text('channel', { enum: CHANNELS }).notNull(),
+  dueAt: text('due_at'),
+  noAnswerAt: integer('no_answer_at'),
 });
 
 export const pastStates = sqliteTable('past_states', {

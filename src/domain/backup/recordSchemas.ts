@@ -82,6 +82,8 @@ const followUp = z
     tone: z.enum(DRAFT_TONES),
     language: z.enum(LANGUAGES),
     channel: z.enum(CHANNELS),
+    dueAt: withDefault(due, null),
+    noAnswerAt: withDefault(instant, null),
     updatedAt: optionalInstant,
   })
   .transform((fields) => ({ ...fields, updatedAt: fields.updatedAt ?? fields.at }));
@@ -164,6 +166,7 @@ const INSTANT_FIELDS = [
   'createdAt',
   'completedAt',
   'cancelledAt',
+  'noAnswerAt',
   'updatedAt',
   'at',
   'fireAt',

@@ -1,8 +1,8 @@
 import { dialled, isEmail } from '../people/contactDetails';
 import { international } from '../people/phoneNumbers';
-import type { Person } from '../records/types';
+import type { Channel, Person } from '../records/types';
 
-export type Channel = 'whatsApp' | 'sms' | 'mail';
+export type LinkChannel = Exclude<Channel, 'copy' | 'share'>;
 
 export interface Message {
   subject: string;
@@ -22,7 +22,7 @@ const encode = (text: string): string => encodeURIComponent(text.replace(/[\ud80
 
 /** A link into an installed app. None is a web address, which would hand the text to a server. */
 export function messageLink(
-  channel: Channel,
+  channel: LinkChannel,
   { subject, body }: Message,
   person: Pick<Person, 'phone' | 'email'> | undefined,
   locale: string,

@@ -8,7 +8,7 @@ export const URGENCIES = ['low', 'normal', 'high'] as const;
 export const STATUSES = ['open', 'done', 'cancelled'] as const;
 export const SOURCES = ['typed', 'voice', 'share', 'assistant', 'handwriting', 'scan', 'bot'] as const;
 export const DRAFT_TONES = ['friendly', 'firm', 'formal'] as const;
-export const CHANNELS = ['copy', 'chat', 'mail', 'share'] as const;
+export const CHANNELS = ['whatsApp', 'sms', 'mail', 'copy', 'share'] as const;
 
 export type Language = (typeof LANGUAGES)[number];
 export type Direction = (typeof DIRECTIONS)[number];
@@ -82,6 +82,10 @@ export interface FollowUp extends Version {
   tone: DraftTone;
   language: Language;
   channel: Channel;
+  /** The due date that it was about. A new one answers it. */
+  dueAt: Due | null;
+  /** When the user last said that no answer had come. */
+  noAnswerAt: Instant | null;
 }
 
 /** How an item stood until `at`, when it changed in a way that neither it nor a postponement would show afterwards. */

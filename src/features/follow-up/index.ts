@@ -1,1 +1,2 @@
+export { FollowUpPersonScreen } from './screens/FollowUpPersonScreen';
 export { FollowUpScreen } from './screens/FollowUpScreen';

@@ -25,6 +25,7 @@ export const followUp = {
   },
   editContact: 'تعديل بيانات الاتصال',
   chooseThere: 'اختيار المستلم في التطبيق',
+  chased: { owed_to_me: 'تابعته {{day}}', i_owe: 'راسلت بشأنه {{day}}' },
   closed: 'هذا الوعد مغلق.',
   gone: 'حُذف هذا الوعد',
   // The recipient's gender is not known, so these avoid verbs and titles that would show it.

@@ -25,6 +25,7 @@ export const followUp = {
   },
   editContact: 'Edit contact details',
   chooseThere: 'Choose the recipient in the app',
+  chased: { owed_to_me: 'Chased {{day}}', i_owe: 'Messaged {{day}}' },
   closed: 'This promise is already closed.',
   gone: 'This promise was deleted',
   draft: {

@@ -8,7 +8,7 @@ import { fillOutboxes } from './outboxes';
 import { loadThisDevice, saveDeviceSettings } from './thisDevice';
 import { takingTurns } from './turns';
 import type { Core, CorePlatform, CoreState } from './types';
-import { applyEdits, loadWorkingSet } from './workingSet';
+import { applyEdits, loadWorkingSet, rereadFollowUps } from './workingSet';
 
 export function createCore(platform: CorePlatform): Core {
   const newsroom = createNewsroom(platform.reportFailure);
@@ -19,6 +19,7 @@ export function createCore(platform: CorePlatform): Core {
     ...readClock(),
     open: [],
     done: [],
+    followUps: new Map(),
     people: new Map(),
     settings: DEFAULT_SETTINGS,
     device: DEFAULT_DEVICE_SETTINGS,
@@ -60,13 +61,13 @@ export function createCore(platform: CorePlatform): Core {
     write: (origin, work) =>
       inTurn(async ({ db, transaction }) => {
         const writer = createWriter(db, platform.now(), state.getState().deviceId);
-        const result = await transaction(async () => {
+        const [result, reread] = await transaction(async () => {
           const value = await work(writer);
           if (writer.edits.length) await fillOutboxes(writer, origin, state.getState());
-          return value;
+          return [value, await rereadFollowUps(db, writer.edits)] as const;
         });
         if (writer.edits.length) {
-          state.setState((current) => applyEdits(current, writer.edits, current.today));
+          state.setState((current) => ({ ...applyEdits(current, writer.edits, current.today), ...reread }));
           newsroom.announce({ type: 'records', origin, edits: writer.edits });
         } else newsroom.announce({ type: 'local' });
         return result;

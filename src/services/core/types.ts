@@ -3,7 +3,7 @@ import type { Db } from '@/data/database/open';
 import type { Writer } from '@/data/records/writer';
 import type { Day, Instant } from '@/domain/time/days';
 import type { Edit } from '@/domain/records/kinds';
-import type { Item, Person } from '@/domain/records/types';
+import type { FollowUp, Item, Person } from '@/domain/records/types';
 import type { DeviceSettings, Settings } from '@/domain/records/settings';
 import type { SqlConnection } from '@/platform/sqlite/types';
 import type { TextStore } from '@/platform/storage/types';
@@ -14,6 +14,8 @@ export interface WorkingSet {
   open: readonly Item[];
   /** At least every done item that was completed or due in the last seven days, or is due later. */
   done: readonly Item[];
+  /** By item id, the latest follow-up of at least every open item. */
+  followUps: ReadonlyMap<string, FollowUp>;
   people: ReadonlyMap<string, Person>;
   settings: Settings;
 }

@@ -1,4 +1,5 @@
 import type { Db } from '@/data/database/open';
+import { findLatestFollowUps } from '@/data/ledger/followUps';
 import { findDoneSince, findOpenItems } from '@/data/ledger/items';
 import { selectRecords } from '@/data/records/storage';
 import { byId } from '@/domain/common/collections';
@@ -20,9 +21,19 @@ export async function loadWorkingSet(db: Db, today: Day): Promise<WorkingSet> {
   return {
     open: inLedgerOrder(open),
     done,
+    followUps: await findLatestFollowUps(db),
     people: byId(people),
     settings: { ...DEFAULT_SETTINGS, ...Object.fromEntries(settings.map(({ id, value }) => [id, value])) },
   };
+}
+
+const mayReopen = ({ before, after }: Edit<'item'>): boolean =>
+  after?.status === 'open' && before !== null && before?.status !== 'open';
+
+/** Edits cannot tell which follow-up is the latest once one is removed, nor which ones a reopened item has. */
+export async function rereadFollowUps(db: Db, edits: readonly Edit[]): Promise<Partial<WorkingSet>> {
+  const outdated = edits.some(({ kind }) => kind === 'followUp') || editsOf('item', edits).some(mayReopen);
+  return outdated ? { followUps: await findLatestFollowUps(db) } : {};
 }
 
 function withItemEdits({ open, done }: WorkingSet, edits: Edit<'item'>[], today: Day): Partial<WorkingSet> {

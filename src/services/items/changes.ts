@@ -1,3 +1,4 @@
+import { findFollowUps } from '@/data/ledger/followUps';
 import { findPostponements } from '@/data/ledger/items';
 import type { Writer } from '@/data/records/writer';
 import { idsOf } from '@/domain/common/collections';
@@ -57,5 +58,6 @@ export const snoozeItems = (writer: Writer, ids: Ids, at: Instant = writer.now):
 export async function deleteItems(writer: Writer, ids: Ids): Promise<void> {
   const postponements = await findPostponements(writer.db, ids);
   await writer.remove('postponement', idsOf(postponements));
+  await writer.remove('followUp', idsOf(await findFollowUps(writer.db, ids)));
   await writer.remove('item', ids);
 }

@@ -10,7 +10,8 @@ ALTER TABLE people ADD COLUMN other_emails TEXT NOT NULL DEFAULT '[]';
 
 CREATE TABLE follow_ups (
   id TEXT PRIMARY KEY NOT NULL, updated_at INTEGER NOT NULL, updated_by TEXT NOT NULL,
-  item_id TEXT NOT NULL, at INTEGER NOT NULL, tone TEXT NOT NULL, language TEXT NOT NULL, channel TEXT NOT NULL
+  item_id TEXT NOT NULL, at INTEGER NOT NULL, tone TEXT NOT NULL, language TEXT NOT NULL, channel TEXT NOT NULL,
+  due_at TEXT, no_answer_at INTEGER
 );
 CREATE INDEX follow_ups_by_item ON follow_ups (item_id);
 CREATE INDEX follow_ups_by_time ON follow_ups (at);

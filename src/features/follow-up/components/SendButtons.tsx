@@ -14,7 +14,12 @@ import { Row } from '@/components/lists/Row';
 import { RowGroup } from '@/components/lists/RowGroup';
 import { Sheet } from '@/components/layout/Sheet';
 import { Text } from '@/components/core/Text';
-import { messageLink, type Channel, type Message, type MessageLink } from '@/domain/followUp/messageLinks';
+import {
+  messageLink,
+  type LinkChannel as Channel,
+  type Message,
+  type MessageLink,
+} from '@/domain/followUp/messageLinks';
 import type { Person } from '@/domain/records/types';
 import { attempt } from '@/hooks/useAttempt';
 import { useCore } from '@/hooks/useCore';
