@@ -33,6 +33,7 @@ test('prints every part of the day', async () => {
     people: [{ id: 'p1', iOwe: 0, owedToMe: 1, closed: 1, onTimePercent: 100 }],
     rings: { dueToday: { done: 1, total: 2 }, iOwe: { done: 1, total: 1 }, owedToMe: { done: 0, total: 1 } },
     brief: { late: [], today: ['today'], longestWait: { personId: 'p1', days: 9 } },
+    startWith: 'today',
   });
   expect(day.nudges[0]).toEqual({ itemId: 'today', kind: 'pre_due', fireAt: '2027-01-06T12:00', silent: false });
   expect(day.notifications[0]).toEqual({ fireAt: '2027-01-06T12:00', kind: 'single', itemIds: ['today'] });

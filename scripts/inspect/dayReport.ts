@@ -4,6 +4,7 @@ import { idsOf } from '@/domain/common/collections';
 import { instantAt } from '@/domain/time/days';
 import { groupLedgers, SECTIONS, type Ledger } from '@/domain/ledger/sections';
 import { balancesByPerson, NO_BALANCE, onTimeRecord } from '@/domain/people/personRecord';
+import { startWith } from '@/domain/today/priority';
 import { ringsFor } from '@/domain/today/rings';
 import { viewOf } from '@/domain/widgets/view';
 import type { Alert } from '@/platform/scheduler/types';
@@ -52,6 +53,7 @@ export async function dayReport(core: Core, { nudges }: Plan, pending: readonly 
     people: await peopleReport(core),
     rings: ringsFor(open, done, today),
     brief: { late: idsOf(brief.late), today: idsOf(brief.today), longestWait: brief.longestWait },
+    startWith: startWith(open, state.now)?.item.id ?? null,
     nudges: nudges.map(({ itemId, kind, fireAt, silent }) => ({ itemId, kind, fireAt: printWallTime(fireAt), silent })),
     notifications: pending.map(({ fireAt, data: { kind, itemIds } }) => ({
       fireAt: printWallTime(fireAt),

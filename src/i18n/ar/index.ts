@@ -1,6 +1,7 @@
 import { ai } from './ai';
 import { assistant } from './assistant';
 import { backup } from './backup';
+import { briefing } from './briefing';
 import { calendar } from './calendar';
 import { capture } from './capture';
 import { common } from './common';
@@ -26,6 +27,7 @@ export const ar = {
   ai,
   assistant,
   backup,
+  briefing,
   calendar,
   capture,
   common,
