@@ -1,8 +1,5 @@
-import { readFileSync, statSync } from 'node:fs';
 import { parseArgs } from 'node:util';
-import { LIMITS } from '@/domain/records/limits';
 import { createMemoryCalendar } from '@/platform/calendar/memory';
-import { textOf } from '@/platform/files/textOf';
 import { createMemoryScheduler } from '@/platform/scheduler/memory';
 import { importBackup, readBackup } from '@/services/backup/importing';
 import { createCore } from '@/services/core/createCore';
@@ -11,7 +8,7 @@ import { createNudger } from '@/services/nudges/nudger';
 import { createPlanStore } from '@/services/nudges/planStore';
 import { readBusyFile } from './busyFile';
 import { dayReport } from './dayReport';
-import { messageOf } from './errors';
+import { readFile } from './files';
 import { readWallTime } from './wallTime';
 
 const OPTIONS = {
@@ -19,16 +16,6 @@ const OPTIONS = {
   busy: { type: 'string' },
   ring: { type: 'string', default: 'on' },
 } as const;
-
-/** Any error names the file. */
-function readFile<T>(path: string, read: (text: string) => T): T {
-  try {
-    if (statSync(path).size > LIMITS.backupBytes) throw new Error('The file is too large: the limit is 200 MB.');
-    return read(textOf(readFileSync(path)));
-  } catch (error) {
-    throw new Error(`${path}: ${messageOf(error)}`);
-  }
-}
 
 /** Imports a backup into an empty app, opens it at each `--now` in turn, and gives its state after the last. */
 export async function inspectDay(args: string[]): Promise<object> {

@@ -18,7 +18,7 @@ const WIDGET_ROWS = 3;
 const sectionIds = (ledger: Ledger): object =>
   Object.fromEntries(SECTIONS.map((section) => [section, idsOf(ledger[section])]));
 
-async function peopleReport(core: Core): Promise<object[]> {
+async function peopleReport(core: Core): Promise<{ id: string }[]> {
   const { open, people, today } = core.state.getState();
   const balances = balancesByPerson(open, today);
   const tallies = await core.read(tallyEveryone);
@@ -42,8 +42,10 @@ function widgetReport(state: CoreState): object[] {
     }));
 }
 
+type DayReport = Record<string, unknown> & { people: { id: string }[] };
+
 /** What the screens, the scheduler and the widgets hold. */
-export async function dayReport(core: Core, { nudges }: Plan, pending: readonly Alert[]): Promise<object> {
+export async function dayReport(core: Core, { nudges }: Plan, pending: readonly Alert[]): Promise<DayReport> {
   const state = core.state.getState();
   const { open, done, today, settings } = state;
   const ledgers = groupLedgers(open, today, settings);

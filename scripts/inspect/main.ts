@@ -1,11 +1,13 @@
-// Runs the app's own services without a screen. docs/formats.md describes both commands.
+// Runs the app's own services without a screen. docs/formats.md describes the commands.
 import { messageOf } from './errors';
 
-const USAGE = 'usage: inspect parse | inspect day BACKUP.json --now TIME [--now TIME …] [--busy FILE] [--ring off]';
+const USAGE =
+  'usage: inspect parse | inspect day BACKUP.json --now TIME [--now TIME …] [--busy FILE] [--ring off] | inspect story STORY.json';
 
 const COMMANDS: Record<string, () => Promise<{ run: (args: string[]) => Promise<void> }>> = {
   parse: () => import('./parse'),
   day: () => import('./day'),
+  story: () => import('./story/play'),
 };
 
 async function main([name = '', ...args]: string[]): Promise<void> {

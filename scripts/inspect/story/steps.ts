@@ -1,0 +1,13 @@
+import { captureSteps } from './steps/capture';
+import { deviceSteps } from './steps/devices';
+import { itemSteps } from './steps/items';
+import { peopleSteps } from './steps/people';
+import type { Step } from './step';
+
+/** By the name that `do` gives. */
+export const STEPS: Record<string, Step> = {
+  ...captureSteps,
+  ...itemSteps,
+  ...peopleSteps,
+  ...deviceSteps,
+};

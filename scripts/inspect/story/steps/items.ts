@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import type { Writer } from '@/data/records/writer';
+import { due } from '@/domain/backup/fieldSchemas';
+import { DIRECTIONS, URGENCIES } from '@/domain/records/types';
+import { writeUndoably } from '@/services/core/undo';
+import { applyTap } from '@/services/items/alertAndWidgetTaps';
+import { cancelItems, deleteItems, finishItems, reopenItems, snoozeItems } from '@/services/items/changes';
+import { editItem } from '@/services/items/saving';
+import { idOfPromise } from '../stage';
+import { itemStep, step, wallTime, type Step } from '../step';
+
+const button = (change: (writer: Writer, ids: string[]) => Promise<unknown>): Step =>
+  itemStep({}, async ({ core, device }, id) => {
+    device.lastUndo = await writeUndoably(core, (writer) => change(writer, [id]));
+  });
+
+const edits = z
+  .strictObject({
+    title: z.string(),
+    note: z.string(),
+    urgency: z.enum(URGENCIES),
+    direction: z.enum(DIRECTIONS),
+    dueAt: due.nullable(),
+    remindAt: wallTime('remindAt').nullable(),
+  })
+  .partial();
+
+const tap = { item: z.string(), action: z.enum(['done', 'snooze']), tappedAt: wallTime('tappedAt').optional() };
+
+export const itemSteps = {
+  done: button(finishItems),
+  snooze: button(snoozeItems),
+  cancel: button(cancelItems),
+  delete: button(deleteItems),
+  reopen: button(reopenItems),
+  undo: step({}, async ({ device }) => {
+    await device.lastUndo?.();
+    device.lastUndo = null;
+  }),
+  edit: itemStep({ set: edits }, ({ core }, id, { set }) => editItem(core, id, set)),
+  tap: step(tap, ({ stage, device, core }, { item, action, tappedAt: at = core.now() }) =>
+    applyTap(core, {
+      key: `${item}:${action}:${at}`,
+      action,
+      itemId: idOfPromise(stage, device, item),
+      at,
+      origin: 'notification',
+    }),
+  ),
+};
