@@ -1,6 +1,6 @@
 import './pluralRules';
 import { createInstance } from 'i18next';
-import { weekdayOf, type Day } from '@/domain/time/days';
+import { weekdayOf, type ClockTime, type Day } from '@/domain/time/days';
 import type { Language } from '@/domain/records/types';
 import { isolate, toArabicDigits } from '@/domain/common/text';
 import { ar } from './ar';
@@ -29,8 +29,12 @@ export interface Words {
   arabicDigits: boolean;
   /** `count` picks the plural form. Numbers take the digit script; strings are inserted untouched. */
   t(key: StringKey, values?: Record<string, string | number>): string;
-  /** A number, or a clock time such as `09:30`, in the digit script. Never for users' text. */
+  /** A number in the digit script. Never for users' text. */
   digits(value: number | string): string;
+  /** `15:00` or `3:00 PM`, as the device's clock has it. */
+  time(time: ClockTime): string;
+  /** The same digits and clock, in another language. */
+  in(language: Language): Words;
   /** Users' text, made safe to place inside a sentence of this language. */
   quote(text: string): string;
   /** "A, B and C". */
@@ -54,7 +58,8 @@ void i18next.init({
 const WEEKDAY_KEYS = { long: 'weekdays', short: 'shortWeekdays', letter: 'weekdayLetters' } as const;
 const MONTH_KEYS = { long: 'months', short: 'shortMonths' } as const;
 
-function createWords(language: Language, arabicDigits: boolean): Words {
+function createWords(language: Language, wantsArabicDigits: boolean, twelveHours: boolean): Words {
+  const arabicDigits = wantsArabicDigits && language === 'ar';
   const translate = i18next.getFixedT(language);
   const { calendar, common } = { en, ar }[language];
   const rightToLeft = language === 'ar';
@@ -82,6 +87,12 @@ function createWords(language: Language, arabicDigits: boolean): Words {
     digits,
     weekday,
     month,
+    time(time) {
+      if (!twelveHours) return digits(time);
+      const hour = Number(time.slice(0, 2)) % 24;
+      return digits(`${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? calendar.am : calendar.pm}`);
+    },
+    in: (other) => wordsFor(other, wantsArabicDigits, twelveHours),
     quote: (text) => isolate(text, rightToLeft ? 'rtl' : 'ltr'),
     list(parts) {
       const [first, last = ''] = [
@@ -105,10 +116,9 @@ function createWords(language: Language, arabicDigits: boolean): Words {
 const made = new Map<string, Words>();
 
 /** Arabic-Indic digits apply to Arabic only. */
-export function wordsFor(language: Language, wantsArabicDigits = false): Words {
-  const arabicDigits = wantsArabicDigits && language === 'ar';
-  const key = `${language} ${arabicDigits}`;
-  const words = made.get(key) ?? createWords(language, arabicDigits);
+export function wordsFor(language: Language, arabicDigits = false, twelveHours = false): Words {
+  const key = `${language} ${arabicDigits} ${twelveHours}`;
+  const words = made.get(key) ?? createWords(language, arabicDigits, twelveHours);
   made.set(key, words);
   return words;
 }

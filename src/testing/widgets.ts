@@ -19,6 +19,7 @@ export const stateWith = (items: Item[], today: Day = '2027-01-06', people: Pers
   today,
   deviceId: 'test',
   locale: 'en-GB',
+  twelveHours: false,
 });
 
 /** What native code leaves in the inbox. */

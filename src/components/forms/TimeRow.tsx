@@ -27,7 +27,7 @@ export function TimeRow({ title, glyph, value, refuse, onChange }: Props): React
   };
   return (
     <>
-      <Row title={title} glyph={glyph} value={words.digits(value)} onPress={() => setEditing(true)} />
+      <Row title={title} glyph={glyph} value={words.time(value)} onPress={() => setEditing(true)} />
       {editing && (
         <FieldSheet
           title={title}

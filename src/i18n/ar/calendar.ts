@@ -13,6 +13,8 @@ export const calendar = {
   nextWeek: 'الأسبوع القادم',
   previousMonth: 'الشهر السابق',
   nextMonth: 'الشهر التالي',
+  am: 'ص',
+  pm: 'م',
   time: 'الوقت',
   anyTime: 'أي وقت',
   timeFault: 'اكتب وقتًا مثل {{example}}.',

@@ -11,6 +11,8 @@ export const calendar = {
   nextWeek: 'Next week',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
+  am: 'AM',
+  pm: 'PM',
   time: 'Time',
   anyTime: 'Any time',
   timeFault: 'Type a time such as {{example}}.',

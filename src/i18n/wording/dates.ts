@@ -32,7 +32,7 @@ export function plainDue(words: Words, due: Due, today: Day): string {
   const day = dueDay(due);
   const time = dueTime(due);
   const date = words.date(day, { weekday: 'short', year: isOtherYear(day, today) });
-  return time ? date + separator(words) + words.digits(time) : date;
+  return time ? date + separator(words) + words.time(time) : date;
 }
 
 /** "Tomorrow, Thu 7 Jan · 15:00". */
@@ -41,7 +41,6 @@ export const fullDue = (words: Words, due: Due, today: Day): string =>
 
 /** "Tomorrow · 15:00". */
 export const shortMoment = (words: Words, instant: Instant, today: Day): string =>
-  shortDay(words, dayOf(instant), today) + separator(words) + words.digits(clockTimeOf(instant));
+  shortDay(words, dayOf(instant), today) + separator(words) + words.time(clockTimeOf(instant));
 
-export const timeFaultText = (words: Words): string =>
-  words.t('calendar.timeFault', { example: words.digits('09:30') });
+export const timeFaultText = (words: Words): string => words.t('calendar.timeFault', { example: words.time('09:30') });

@@ -19,7 +19,7 @@ function duePhrase(words: Words, due: Due, today: Day, tone: DraftTone): string 
   const date = words.date(day, { weekday: 'long', month: 'long', year: isOtherYear(day, today) });
   const isNear = tone !== 'formal' && Math.abs(daysBetween(today, day)) <= 1;
   const when = isNear ? dayInSentence(words, day, today) : words.t('followUp.draft.onDate', { date });
-  return time ? words.t('followUp.draft.atTime', { when, time: words.digits(time) }) : when;
+  return time ? words.t('followUp.draft.atTime', { when, time: words.time(time) }) : when;
 }
 
 /** `words` is the draft's language, which need not be the app's. */

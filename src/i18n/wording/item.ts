@@ -17,7 +17,7 @@ export function rowDueText(words: Words, due: Due | null, today: Day): string {
   const day = dueDay(due);
   if (day < today) return words.t('item.late', { count: daysBetween(day, today) });
   const time = dueTime(due);
-  return [day !== today && shortDay(words, day, today), time && words.digits(time)]
+  return [day !== today && shortDay(words, day, today), time && words.time(time)]
     .filter(Boolean)
     .join(separator(words));
 }

@@ -34,7 +34,7 @@ export interface AlertFacts {
 export const momentInSentence = (words: Words, instant: Instant, today: Day): string =>
   words.t('nudges.dayAndTime', {
     day: dayInSentence(words, dayOf(instant), today),
-    time: words.digits(clockTimeOf(instant)),
+    time: words.time(clockTimeOf(instant)),
   });
 
 const dueInSentence = (words: Words, due: Due, today: Day): string =>
@@ -73,7 +73,7 @@ function lastCallLines(nudges: readonly Nudge[], facts: AlertFacts): string[] {
   const lastCalls = nudges.filter(({ kind }) => kind === 'last_call');
   return [...groupBy(lastCalls, ({ fireAt, dueAt }) => `${fireAt} ${dueAt}`).values()].map((calls) => {
     const { fireAt, dueAt } = calls[0] as Nudge;
-    const time = words.digits(clockTimeOf(fireAt));
+    const time = words.time(clockTimeOf(fireAt));
     const when = dueInSentence(words, dueAt, dayOf(fireAt));
     const itemIds = calls.map(({ itemId }) => itemId);
     return joined(': ', [words.t('nudges.alert.lastCallAt', { time, when }), titleList(itemIds, facts)]);

@@ -16,10 +16,10 @@ export function briefSentence(words: Words, { counts }: Pick<Brief, 'counts'>): 
   return parts.length ? `${words.list(parts)}.` : words.t('today.brief.nothing');
 }
 
-function gapSentence({ t, digits }: Words, { start, end }: Interval, now: Instant): string {
+function gapSentence({ t, time }: Words, { start, end }: Interval, now: Instant): string {
   return start > now
-    ? t('today.brief.gap', { time: digits(clockTimeOf(start)) })
-    : t('today.brief.freeUntil', { time: digits(clockTimeOf(end)) });
+    ? t('today.brief.gap', { time: time(clockTimeOf(start)) })
+    : t('today.brief.freeUntil', { time: time(clockTimeOf(end)) });
 }
 
 interface DayFacts {

@@ -74,8 +74,6 @@ export function snapshotWording(words: Words, people: ReadonlyMap<string, Person
 
 /** What the alert says that rings on the day to which an item was snoozed. */
 export function snoozedText(words: Words, party: string, time: ClockTime | null): string {
-  const when = time
-    ? words.t('widgets.snoozed.timed', { time: words.digits(time) })
-    : words.t('widgets.snoozed.untimed');
+  const when = time ? words.t('widgets.snoozed.timed', { time: words.time(time) }) : words.t('widgets.snoozed.untimed');
   return party + separator(words) + when;
 }

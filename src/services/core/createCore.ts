@@ -13,6 +13,10 @@ import { applyEdits, loadWorkingSet, rereadFollowUps } from './workingSet';
 export function createCore(platform: CorePlatform): Core {
   const newsroom = createNewsroom(platform.reportFailure);
   const readClock = (): Pick<CoreState, 'now' | 'today'> => ({ now: platform.now(), today: dayOf(platform.now()) });
+  const readRegion = (): Pick<CoreState, 'locale' | 'twelveHours'> => ({
+    locale: platform.locale(),
+    twelveHours: platform.twelveHours(),
+  });
   const dayAndZone = (): string => `${dayOf(platform.now())} ${new Date(platform.now()).getTimezoneOffset()}`;
 
   const state = createStore<CoreState>(() => ({
@@ -24,7 +28,7 @@ export function createCore(platform: CorePlatform): Core {
     settings: DEFAULT_SETTINGS,
     device: DEFAULT_DEVICE_SETTINGS,
     deviceId: '',
-    locale: platform.locale(),
+    ...readRegion(),
   }));
 
   let loadedFor = '';
@@ -85,7 +89,7 @@ export function createCore(platform: CorePlatform): Core {
       inTurn(async (database) => {
         const turnedOver = loadedFor !== dayAndZone();
         if (turnedOver) await load(database);
-        state.setState({ ...readClock(), locale: platform.locale() });
+        state.setState({ ...readClock(), ...readRegion() });
         if (reason || turnedOver) newsroom.announce({ type: 'wake', reason: reason ?? 'clock' });
       }),
   };

@@ -1,3 +1,4 @@
+import { usesTwelveHours } from '@/platform/clock/adapter';
 import { deviceLocale } from '@/platform/device';
 import { newId } from '@/platform/random';
 import { preferences } from '@/platform/storage/preferences';
@@ -13,5 +14,6 @@ export const core: Core = createCore({
   newId,
   now: () => Date.now(),
   locale: deviceLocale,
+  twelveHours: usesTwelveHours,
   reportFailure: (error) => console.error(error),
 });

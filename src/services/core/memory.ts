@@ -13,6 +13,7 @@ export function createMemoryPlatform(now: () => number, name = 'device'): CorePl
     now,
     newId: () => `${name}-${++lastId}`,
     locale: () => 'en-GB',
+    twelveHours: () => false,
     reportFailure(error) {
       throw error;
     },

@@ -27,6 +27,7 @@ export interface CoreState extends WorkingSet {
   device: DeviceSettings;
   deviceId: string;
   locale: string;
+  twelveHours: boolean;
 }
 
 export type Origin = 'app' | 'undo' | 'notification' | 'widget' | 'reminders' | 'sync' | 'import';
@@ -75,6 +76,7 @@ export interface CorePlatform {
   now(): Instant;
   newId(): string;
   locale(): string;
+  twelveHours(): boolean;
   /** Told when a follower's job throws. */
   reportFailure(error: unknown): void;
 }

@@ -6,7 +6,7 @@ import { openCode, type BotLink } from '@/domain/integrations/botLink';
 import { replyBody, type BotMessage } from '@/domain/integrations/telegram';
 import { directionOf, languageOf, toWesternDigits } from '@/domain/common/text';
 import { answerMessage } from '@/i18n/wording/bot';
-import { wordsFor, type StringKey } from '@/i18n/words';
+import { type StringKey } from '@/i18n/words';
 import type { Core } from '../core/types';
 import { wordsIn } from '../core/words';
 import { addPendingCapture } from '../capture/pendingCaptures';
@@ -21,8 +21,7 @@ const COMMANDS = new Map<string, StringKey>([
 async function replyTo(core: Core, writer: Writer, id: string, text: string): Promise<string> {
   const state = core.state.getState();
   const command = /^\/(\w+)/.exec(text)?.[1]?.toLowerCase();
-  const words =
-    command || !directionOf(text) ? wordsIn(state) : wordsFor(languageOf(text), state.settings.arabicDigits);
+  const words = command || !directionOf(text) ? wordsIn(state) : wordsIn(state).in(languageOf(text));
   const question = command && COMMANDS.get(command);
   if (!text || (command && !question)) return words.t('integrations.bot.says.help');
 
