@@ -1,19 +1,13 @@
-import {
-  createNavigationContainerRef,
-  DefaultTheme,
-  getActionFromState,
-  NavigationContainer,
-} from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, type NavigationState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useState, type ReactElement } from 'react';
-import { useStore } from 'zustand';
+import { useState, type ReactElement } from 'react';
 import { useColors, useWords } from '@/components/core/Appearance';
-import { useNotices } from '@/components/feedback/notices';
+import { leaveNoticeBehind, useNotices } from '@/components/feedback/notices';
 import { WelcomeScreen } from '@/features/capture';
 import { useCore } from '@/hooks/useCore';
 import { onResume } from '@/platform/device';
-import { wantedLink } from '@/services/links';
 import { COVERING_OPTIONS } from './covering';
+import { container, showsOnlyTabs, useFollowingLinks } from './followingLinks';
 import { linking } from './linking';
 import { takeUpNewTimeZone } from './newTimeZone';
 import { STACK } from './routes';
@@ -21,30 +15,26 @@ import { sceneLayout } from './Scene';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator();
-const container = createNavigationContainerRef();
 
-function follow(path: string): void {
-  wantedLink.setState({ path: null });
-  const state = linking.getStateFromPath(path, linking.config);
-  const action = state && getActionFromState(state, linking.config);
-  if (action) container.dispatch(action);
-}
-
-const isIdle = (): boolean =>
-  container.isReady() && container.getRootState()?.index === 0 && useNotices.getState().openSheets === 0;
+const isIdle = (): boolean => showsOnlyTabs() && useNotices.getState().openSheets === 0;
 const checkTimeZone = (): void => void takeUpNewTimeZone(isIdle);
 onResume(checkTimeZone);
+
+let front = { key: '', depth: 0 };
+
+function onMove(state?: NavigationState): void {
+  const [left, key, depth] = [front, container.getCurrentRoute()?.key ?? '', state?.index ?? 0];
+  front = { key, depth };
+  if (key !== left.key) leaveNoticeBehind({ goingBack: depth < left.depth });
+  checkTimeZone();
+}
 
 export function Navigation(): ReactElement {
   const { t, rightToLeft } = useWords();
   const { page } = useColors();
   const welcomed = useCore(({ device }) => device.welcomed);
   const [ready, setReady] = useState(false);
-  const path = useStore(wantedLink, (link) => link.path);
-
-  useEffect(() => {
-    if (ready && welcomed && path !== null) follow(path);
-  }, [ready, welcomed, path]);
+  useFollowingLinks(ready && welcomed);
 
   return (
     <NavigationContainer
@@ -53,8 +43,11 @@ export function Navigation(): ReactElement {
       direction={rightToLeft ? 'rtl' : 'ltr'}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}
       documentTitle={{ formatter: () => t('common.appName') }}
-      onStateChange={checkTimeZone}
-      onReady={() => setReady(true)}
+      onStateChange={onMove}
+      onReady={() => {
+        onMove(container.getRootState());
+        setReady(true);
+      }}
     >
       <Stack.Navigator screenLayout={sceneLayout} screenOptions={{ headerShown: false, ...COVERING_OPTIONS }}>
         {welcomed ? (

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
+import { InFront } from '@/components/layout/inFront';
 import { ShownState } from '@/hooks/useCore';
 import { core } from '@/services/core/live';
 import type { CoreState } from '@/services/core/types';
@@ -34,7 +35,9 @@ function Scene({ children }: { children: ReactElement }): ReactElement {
   const inFront = useIsFocused();
   return (
     <ShownState value={useScreenState(inFront)}>
-      <View style={[styles.fill, !inFront && COVERED_STYLE]}>{children}</View>
+      <InFront value={inFront}>
+        <View style={[styles.fill, !inFront && COVERED_STYLE]}>{children}</View>
+      </InFront>
     </ShownState>
   );
 }

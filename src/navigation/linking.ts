@@ -1,6 +1,6 @@
 import { findFocusedRoute, getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
-import { Linking } from 'react-native';
 import { appLink, pathOfLink } from '@/domain/web/appLinks';
+import { onLink } from '@/platform/links/adapter';
 import { openLink } from '@/services/links';
 import { STACK, TABS } from './routes';
 
@@ -12,13 +12,17 @@ type Params = ReactNavigation.RootParamList;
 const pathsOf = (routes: Record<string, { path: string }>): Record<string, string> =>
   Object.fromEntries(Object.entries(routes).map(([name, { path }]) => [name, path]));
 
-// In place of navigation's own listener: after a background launch, a link arrives before there is any screen.
-Linking.addEventListener('url', ({ url }) => openLink(pathOfLink(url)));
+// In place of navigation's own listening, which gives a launch link 150 ms and needs a screen to be there.
+onLink((link) => openLink(pathOfLink(link)));
 
 export const linking: Required<
-  Pick<LinkingOptions<Params>, 'prefixes' | 'subscribe' | 'config' | 'getStateFromPath' | 'getPathFromState'>
+  Pick<
+    LinkingOptions<Params>,
+    'prefixes' | 'subscribe' | 'getInitialURL' | 'config' | 'getStateFromPath' | 'getPathFromState'
+  >
 > = {
   prefixes: [appLink('')],
+  getInitialURL: () => null,
   subscribe: () => undefined,
   config: {
     initialRouteName: 'Tabs',

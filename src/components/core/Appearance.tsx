@@ -6,6 +6,7 @@ import { useTextScale } from '@/platform/display/adapter';
 import { DARK, LIGHT, type ColorRoles } from '@/theme/colors';
 import { LARGE_TEXT, NARROW_WIDTH } from '@/theme/metrics';
 import { PAPER_THEMES } from '@/theme/paperTheme';
+import { TapShield } from './TapShield';
 
 const WordsContext = createContext(wordsFor('en'));
 const ColorsContext = createContext(LIGHT);
@@ -33,6 +34,7 @@ export function Appearance({ words, scheme, children }: Props): ReactElement {
         <ThemeProvider theme={PAPER_THEMES[scheme]}>
           <View {...{ dir: words.rightToLeft ? 'rtl' : 'ltr' }} style={{ flex: 1, backgroundColor: colors.page }}>
             {children}
+            <TapShield />
           </View>
         </ThemeProvider>
       </ColorsContext>

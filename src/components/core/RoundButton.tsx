@@ -12,7 +12,7 @@ interface Props {
   directional?: boolean;
   selected?: boolean;
   disabled?: boolean;
-  once?: boolean;
+  repeats?: boolean;
   /** With no disc behind it. */
   bare?: boolean;
 }

@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
     minHeight: 52,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'flex-end',
     columnGap: space.md,

@@ -17,4 +17,17 @@ interface Notices {
 
 export const useNotices = create<Notices>(() => ({ current: null, openSheets: 0, height: 0 }));
 
-export const showNotice = (current: Notice | null): void => useNotices.setState({ current });
+/** A notice this fresh reports on what closed the screen, such as Done. */
+const RAISED_BY_LEAVING_MS = 600;
+let shownAt = 0;
+
+export function showNotice(current: Notice | null): void {
+  shownAt = Date.now();
+  useNotices.setState({ current });
+}
+
+/** A notice belongs to its screen. Only a failure follows the user to the next. */
+export function leaveNoticeBehind({ goingBack }: { goingBack: boolean }): void {
+  const { current } = useNotices.getState();
+  if (current && !current.failure && !(goingBack && Date.now() - shownAt < RAISED_BY_LEAVING_MS)) showNotice(null);
+}

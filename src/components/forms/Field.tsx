@@ -6,6 +6,7 @@ import { mostScaleOf, textStyle, type TextVariant } from '@/theme/textStyles';
 import { useColors, useWords } from '../core/Appearance';
 import { Text } from '../core/Text';
 import { useAnnouncement } from '../feedback/useAnnouncement';
+import { useUnsavedWork } from './unsavedWork';
 
 export interface InputProps extends TextInputProps {
   label: string;
@@ -47,6 +48,8 @@ interface FieldProps extends InputProps {
 export function Field({ hint, error, style, ...props }: FieldProps): ReactElement {
   const colors = useColors();
   const [focused, setFocused] = useState(false);
+  const [initial] = useState(props.value);
+  useUnsavedWork(props.value !== initial && props.value !== '');
   const borderColor = error ? colors.late : focused ? colors.accent : colors.inset;
   return (
     <View style={styles.field}>

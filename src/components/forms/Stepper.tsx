@@ -16,11 +16,11 @@ interface Step {
 export function Stepper({ title, previous, next }: { title: string; previous: Step; next: Step }): ReactElement {
   return (
     <View style={styles.stepper}>
-      <RoundButton {...previous} glyph={ChevronLeft} directional />
+      <RoundButton {...previous} glyph={ChevronLeft} directional repeats />
       <Text variant="heading" centered aria-live="polite" style={styles.title}>
         {title}
       </Text>
-      <RoundButton {...next} glyph={ChevronRight} directional />
+      <RoundButton {...next} glyph={ChevronRight} directional repeats />
     </View>
   );
 }

@@ -1,14 +1,13 @@
 import { useEffect } from 'react';
+import { create } from 'zustand';
 
-let unsavedScreens = 0;
-
-/** Whether a restart would throw away something that is on an open screen. */
-export const hasUnsavedWork = (): boolean => unsavedScreens > 0;
+/** How many open forms and fields hold something that closing their screen would throw away. */
+export const useUnsavedCount = create<number>(() => 0);
 
 export function useUnsavedWork(unsaved: boolean): void {
   useEffect(() => {
     if (!unsaved) return;
-    unsavedScreens += 1;
-    return () => void (unsavedScreens -= 1);
+    useUnsavedCount.setState((count) => count + 1);
+    return () => useUnsavedCount.setState((count) => count - 1);
   }, [unsaved]);
 }

@@ -1,7 +1,7 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ADD_BUTTON_CLEARANCE, COLUMN_WIDTH, space, WIDE_COLUMN_WIDTH } from '@/theme/metrics';
@@ -11,6 +11,7 @@ import { NoticeBar } from '../feedback/NoticeBar';
 import { useNotices } from '../feedback/notices';
 import { RoundButton } from '../core/RoundButton';
 import { Text } from '../core/Text';
+import { InFront } from './inFront';
 
 interface Props {
   title: string;
@@ -66,7 +67,7 @@ function Header({ title, typed, overline, kind, actions }: Omit<Props, 'children
 /** Apart from `Screen`, so that a change of focus redraws only this. */
 function FocusedNoticeBar(): ReactElement | null {
   const covered = useNotices(({ openSheets }) => openSheets > 0);
-  return useIsFocused() && !covered ? <NoticeBar /> : null;
+  return use(InFront) && !covered ? <NoticeBar /> : null;
 }
 
 /** The frame of every screen: safe areas, title, scrolling, the keyboard and notices. */

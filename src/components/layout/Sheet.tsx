@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Hue } from '@/theme/colors';
@@ -10,6 +10,8 @@ import { FormScroll } from '../forms/FormScroll';
 import { NoticeBar } from '../feedback/NoticeBar';
 import { useNotices } from '../feedback/notices';
 import { RoundButton } from '../core/RoundButton';
+import { shieldSpot, TapShield } from '../core/TapShield';
+import { InFront } from './inFront';
 import { Text } from '../core/Text';
 
 interface Props {
@@ -35,13 +37,18 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
   const floats = Math.min(width, height) >= TABLET_SIDE;
   const failed = useNotices(({ current }) => current?.failure);
 
+  // A link may open another screen over this one, and the sheet then waits with it.
+  const inFront = use(InFront);
+
   useEffect(() => {
+    if (!inFront) return;
     countSheet(1);
     return () => countSheet(-1);
-  }, []);
+  }, [inFront]);
 
   return (
     <Modal
+      visible={inFront}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -57,7 +64,15 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
           floats && styles.centred,
         ]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={(event) => {
+            shieldSpot(event);
+            onClose();
+          }}
+          style={StyleSheet.absoluteFill}
+        />
         <View
           style={[
             styles.panel,
@@ -76,6 +91,7 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
           {failed && <NoticeBar />}
         </View>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

@@ -1,5 +1,4 @@
 import { showNotice } from '@/components/feedback/notices';
-import { hasUnsavedWork } from '@/components/forms/unsavedWork';
 import { attempt } from '@/hooks/useAttempt';
 import { restartApp } from '@/platform/display/adapter';
 import { core } from '@/services/core/live';
@@ -8,16 +7,8 @@ import { databaseFile } from '@/services/recovery/live';
 
 export const repairAndRestart = (): void => void attempt(() => databaseFile.askForRepair().then(restartApp));
 
-/** A notice and not a sheet, so that the text underneath can still be copied. */
-function repairOrAskFirst(): void {
-  if (!hasUnsavedWork()) return repairAndRestart();
-  const { t } = wordsIn(core.state.getState());
-  const action = { label: t('recovery.discardAndRepair'), onPress: repairAndRestart };
-  showNotice({ message: t('recovery.unsavedWork'), action, failure: true });
-}
-
 export function offerRepair(): void {
   const { t } = wordsIn(core.state.getState());
-  const action = { label: t('recovery.repair'), onPress: repairOrAskFirst };
+  const action = { label: t('recovery.repair'), onPress: repairAndRestart };
   showNotice({ message: t('recovery.damageMet'), action, failure: true });
 }

@@ -27,10 +27,7 @@ export const recovery = {
     },
   },
   damageMet: 'Some of your data is damaged. Repair restarts the app and deletes nothing.',
-  unsavedWork: 'What you just wrote is not saved. Copy it first, as the restart will clear it.',
-  discardAndRepair: 'Discard and repair',
   full: 'Storage is full, so nothing was saved. Free some space, then try again.',
   repair: 'Repair',
   restart: 'Restart',
-  continue: 'Continue',
 };

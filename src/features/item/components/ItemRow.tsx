@@ -35,7 +35,6 @@ export function ItemRow({ item, trailing, ignoresTaps }: Props): ReactElement {
       <Touchable
         label={t('item.actionOn', { action: t(isOpen ? 'item.done' : 'item.reopen'), title: item.title })}
         onPress={() => ignoresTaps || (isOpen ? finish : reopen)([item.id])}
-        once
         style={styles.check}
       >
         <CheckCircle status={item.status} direction={item.direction} />

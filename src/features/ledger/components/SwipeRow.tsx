@@ -72,7 +72,6 @@ export function SwipeRow({ item }: { item: Item }): ReactElement {
             trailing={
               <RoundButton
                 bare
-                once
                 label={t('item.actionOn', { action: t('item.snooze'), title: item.title })}
                 glyph={AlarmClock}
                 onPress={() => swipe ?? actions.snooze([item.id])}

@@ -45,11 +45,19 @@ export function EditorTools(model: EditorModel & { canAddPage: boolean }): React
             </Touchable>
           ))}
         </View>
-        <RoundButton label={t('common.undo')} glyph={Undo} directional disabled={!model.canUndo} onPress={model.undo} />
+        <RoundButton
+          label={t('common.undo')}
+          glyph={Undo}
+          directional
+          repeats
+          disabled={!model.canUndo}
+          onPress={model.undo}
+        />
       </View>
       <View style={styles.pages}>
         <RoundButton
           label={t('notes.previousPage')}
+          repeats
           glyph={ChevronLeft}
           directional
           disabled={page === 0}
@@ -67,6 +75,7 @@ export function EditorTools(model: EditorModel & { canAddPage: boolean }): React
         ) : (
           <RoundButton
             label={t('notes.nextPage')}
+            repeats={page + 2 < pageCount}
             glyph={ChevronRight}
             directional
             disabled={onLastPage}

@@ -3,6 +3,7 @@ import { LANGUAGES, type Language } from '@/domain/records/types';
 import { useCore } from '@/hooks/useCore';
 import { preferences } from '@/platform/storage/preferences';
 import { core } from '@/services/core/live';
+import { keptDrafts } from '@/services/drafts/live';
 import { databaseFile } from '@/services/recovery/live';
 import { changeSettings } from '@/services/settings';
 import { offerRepair } from '../repairing';
@@ -22,7 +23,7 @@ async function keptLanguage(): Promise<Language | null> {
 
 async function startCore(): Promise<Start> {
   try {
-    await core.start();
+    await Promise.all([core.start(), keptDrafts.load().catch(console.warn)]);
     const uiLanguage = databaseFile.rescued() && (await keptLanguage());
     if (uiLanguage) await changeSettings(core, { uiLanguage });
     return { started: true, failure: null };

@@ -15,7 +15,7 @@ export function RepairReport({ children }: { children: ReactElement }): ReactEle
   const key = `recovery.outcomes.${outcome}` as const;
   return (
     <WholeScreen glyph={Wrench} title={t(`${key}.title`)} hint={t(`${key}.hint`, { items })}>
-      <Button label={t('recovery.continue')} onPress={() => setRescued(null)} />
+      <Button label={t('common.continue')} onPress={() => setRescued(null)} />
     </WholeScreen>
   );
 }
