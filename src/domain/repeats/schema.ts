@@ -1,19 +1,29 @@
 import { z } from 'zod';
 import { clockTime, day, id, withDefault } from '../backup/fieldSchemas';
+import { DIRECTIONS, LANGUAGES, URGENCIES } from '../records/types';
 import type { Turn } from './types';
 
 const every = z.int().min(1).max(999);
 const weekday = z.int().min(0).max(6);
 const dayOfMonth = z.int().min(1).max(31);
+const hijri = z.boolean().optional();
 
 const pattern = z.discriminatedUnion('unit', [
   z.object({ unit: z.literal('day'), every }),
   z.object({ unit: z.literal('workingDay') }),
   z.object({ unit: z.literal('week'), every, weekdays: z.array(weekday).min(1).max(7) }),
-  z.object({ unit: z.literal('month'), every, day: dayOfMonth }),
+  z.object({ unit: z.literal('month'), every, day: dayOfMonth, hijri }),
   z.object({ unit: z.literal('monthWeekday'), every, weekday, nth: z.literal([1, 2, 3, 4, -1]) }),
-  z.object({ unit: z.literal('year'), every, month: z.int().min(1).max(12), day: dayOfMonth }),
+  z.object({ unit: z.literal('year'), every, month: z.int().min(1).max(12), day: dayOfMonth, hijri }),
 ]);
+
+const inherited = z.object({
+  title: z.string().min(1),
+  language: z.enum(LANGUAGES),
+  personId: id.nullable(),
+  direction: z.enum(DIRECTIONS),
+  urgency: z.enum(URGENCIES),
+});
 
 export const turnSchema: z.ZodType<Turn> = z.object({
   seriesId: id,
@@ -21,4 +31,7 @@ export const turnSchema: z.ZodType<Turn> = z.object({
   time: withDefault(clockTime, null),
   day,
   number: z.int().min(1),
+  usual: inherited.partial().optional(),
+  settledDays: z.array(day).optional(),
+  endedAt: z.int().optional(),
 });

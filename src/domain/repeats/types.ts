@@ -1,14 +1,16 @@
-import type { ClockTime, Day } from '../time/days';
+import type { Item } from '../records/types';
+import type { ClockTime, Day, Instant } from '../time/days';
 
 /** Weekdays count from 0 for Sunday. A `day` that a month lacks falls on its last, so 31 is always the last day. */
 export type Pattern =
   | { unit: 'day'; every: number }
   | { unit: 'workingDay' }
+  /** The weekdays are in the order of the user's week, so weeks are left out after the last of them. */
   | { unit: 'week'; every: number; weekdays: readonly number[] }
-  | { unit: 'month'; every: number; day: number }
+  | { unit: 'month'; every: number; day: number; hijri?: boolean }
   /** An `nth` of -1 is the last such weekday. */
   | { unit: 'monthWeekday'; every: number; weekday: number; nth: number }
-  | { unit: 'year'; every: number; month: number; day: number };
+  | { unit: 'year'; every: number; month: number; day: number; hijri?: boolean };
 
 export interface Repeat {
   pattern: Pattern;
@@ -18,6 +20,9 @@ export interface Repeat {
   count: number | null;
 }
 
+/** What a turn hands on to the next. */
+export type Inherited = Pick<Item, 'title' | 'language' | 'personId' | 'direction' | 'urgency'>;
+
 /** What makes an item one turn of a series. */
 export interface Turn {
   seriesId: string;
@@ -26,6 +31,17 @@ export interface Turn {
   time: ClockTime | null;
   /** The turn's own day in the series. Moving the item leaves it as it is. */
   day: Day;
-  /** 1 for the first turn. */
+  /** 1 for the first turn. Days that were passed over count too. */
   number: number;
+  /** What the following turns take instead, where only this one was edited. */
+  usual?: Partial<Inherited>;
+  /** Later days of the series that were dealt with before this one. */
+  settledDays?: readonly Day[];
+  /** When the user ended the series with this turn. */
+  endedAt?: Instant;
 }
+
+export type TurnItem = Item & { turn: Turn };
+
+/** How far an edit or a deletion reaches: this turn, or the rest too. */
+export type Scope = 'one' | 'rest';

@@ -6,6 +6,7 @@ import { calendar } from './calendar';
 import { capture } from './capture';
 import { common } from './common';
 import { followUp } from './followUp';
+import { hijri } from './hijri';
 import { integrations } from './integrations';
 import { item } from './item';
 import { ledger } from './ledger';
@@ -32,6 +33,7 @@ export const ar = {
   capture,
   common,
   followUp,
+  hijri,
   integrations,
   item,
   ledger,
