@@ -11,6 +11,8 @@ export const draftOf = (fields: Partial<ItemDraft> = {}): ItemDraft => ({
   dueAt: null,
   urgency: 'normal',
   note: '',
+  repeat: null,
+  remindAt: null,
   ...fields,
 });
 

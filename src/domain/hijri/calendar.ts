@@ -1,4 +1,10 @@
-import { CalendarDate, GregorianCalendar, IslamicUmalquraCalendar, parseDate, toCalendar } from '@internationalized/date';
+import {
+  CalendarDate,
+  GregorianCalendar,
+  IslamicUmalquraCalendar,
+  parseDate,
+  toCalendar,
+} from '@internationalized/date';
 import type { Day } from '../time/days';
 
 /** By the Umm al-Qura calendar. Month 1 is Muharram. */

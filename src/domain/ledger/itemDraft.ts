@@ -1,3 +1,5 @@
+import type { Repeat } from '../repeats/types';
+import type { Instant } from '../time/days';
 import type { Due } from '../time/due';
 import { LIMITS } from '../records/limits';
 import type { Direction, Urgency } from '../records/types';
@@ -16,6 +18,8 @@ export interface ItemDraft {
   dueAt: Due | null;
   urgency: Urgency;
   note: string;
+  repeat: Repeat | null;
+  remindAt: Instant | null;
 }
 
 export type DraftFault = 'titleMissing' | 'titleTooLong' | 'nameTooLong' | 'noteTooLong';

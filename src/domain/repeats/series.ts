@@ -2,7 +2,7 @@ import type { Item } from '../records/types';
 import type { Day } from '../time/days';
 import { dueDay, dueTime, makeDue, type Due } from '../time/due';
 import type { WorkingWeek } from '../time/workingTime';
-import { dayAfter } from './patternDays';
+import { dayAfter, firstDayFrom } from './patternDays';
 import { turnId } from './turnIds';
 import type { Repeat, Turn, TurnItem } from './types';
 
@@ -12,20 +12,23 @@ export const isTurn = (item: Item): item is TurnItem => item.turn !== null;
 export const passesOverDays = ({ pattern: { unit }, count }: Repeat): boolean =>
   count === null && (unit === 'day' || unit === 'workingDay' || unit === 'week');
 
-export const firstTurn = (seriesId: string, repeat: Repeat, due: Due): Turn => ({
-  seriesId,
-  repeat,
-  time: dueTime(due),
-  day: dueDay(due),
-  number: 1,
-});
+/** What makes an item the first turn of a series. With no date of its own it is due on the series' first day. */
+export function firstTurn(
+  seriesId: string,
+  { repeat, dueAt }: { repeat: Repeat; dueAt: Due | null },
+  today: Day,
+  week: WorkingWeek,
+): { dueAt: Due; turn: Turn } {
+  const due = dueAt ?? firstDayFrom(today, repeat.pattern, week);
+  return { dueAt: due, turn: { seriesId, repeat, time: dueTime(due), day: dueDay(due), number: 1 } };
+}
 
 /** Null after the series' last turn. */
 export function turnAfter(turn: Turn, week: WorkingWeek): Turn | null {
-  const { seriesId, repeat, time, settledDays } = turn;
+  const { seriesId, repeat, time, edition, settledDays } = turn;
   const [day, number] = [dayAfter(turn.day, repeat.pattern, week), turn.number + 1];
   if ((repeat.count !== null && number > repeat.count) || (repeat.until !== null && day > repeat.until)) return null;
-  const next = { seriesId, repeat, time, day, number };
+  const next = { seriesId, repeat, time, day, number, edition };
   if (!settledDays?.some((settled) => settled >= day)) return next;
   const ahead = { ...next, settledDays: settledDays.filter((settled) => settled > day) };
   return settledDays.includes(day) ? turnAfter(ahead, week) : ahead;
@@ -47,7 +50,7 @@ export function daysAfter(turn: Turn, most: number, week: WorkingWeek): Day[] {
 
 /** A later turn of `item`'s series, as it is when it opens. */
 export const itemForTurn = (item: TurnItem, turn: Turn): TurnItem => ({
-  id: turnId(turn.seriesId, turn.day),
+  id: turnId(turn),
   title: item.title,
   language: item.language,
   personId: item.personId,

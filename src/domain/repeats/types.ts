@@ -33,6 +33,8 @@ export interface Turn {
   day: Day;
   /** 1 for the first turn. Days that were passed over count too. */
   number: number;
+  /** From 2 up once the series was moved back, so that days which it has had can come again under new ids. */
+  edition?: number;
   /** What the following turns take instead, where only this one was edited. */
   usual?: Partial<Inherited>;
   /** Later days of the series that were dealt with before this one. */

@@ -4,7 +4,7 @@ import { at, moveTo, ZONES } from '@/testing/clock';
 import { startDevice } from '@/testing/device';
 import { everything, exportedText, stored } from '@/testing/syncing';
 import { cancelItems } from '../items/changes';
-import { editItem } from '../items/saving';
+import { editItem } from '../items/editing';
 import { changeSettings } from '../settings';
 import { importBackup, readBackup, readSafetyCopy } from './importing';
 

@@ -34,6 +34,15 @@ export function previewCapture(state: CoreState, { text, writtenAt, source = 'ty
     people: indexPeople(state.people.values()),
   };
   const { title, person, direction, day, time, urgency, note } = parsePromise(text, context);
-  const draft = { title, person, direction, dueAt: day && makeDue(day, time), urgency, note };
+  const draft = {
+    title,
+    person,
+    direction,
+    dueAt: day && makeDue(day, time),
+    urgency,
+    note,
+    repeat: null,
+    remindAt: null,
+  };
   return { source, rows: [{ text, draft, ticked: true }] };
 }

@@ -1,14 +1,13 @@
 import type { Writer } from '@/data/records/writer';
 import { faultIn, type ItemDraft, type PersonChoice } from '@/domain/ledger/itemDraft';
-import type { Item, Source } from '@/domain/records/types';
+import type { Source } from '@/domain/records/types';
 import { foldedName } from '@/domain/ledger/search';
 import { fold, languageOf } from '@/domain/common/text';
-import { endOfDay, type Day } from '@/domain/time/days';
+import { firstTurn } from '@/domain/repeats/series';
 import { removePendingCapture } from '../capture/pendingCaptures';
 import type { Core } from '../core/types';
-import { moveItems } from './changes';
 
-async function personIdFor(core: Core, writer: Writer, choice: PersonChoice | null): Promise<string | null> {
+export async function personIdFor(core: Core, writer: Writer, choice: PersonChoice | null): Promise<string | null> {
   const name = choice?.name.trim();
   if (!choice || !name) return null;
   const { people } = core.state.getState();
@@ -23,7 +22,7 @@ async function personIdFor(core: Core, writer: Writer, choice: PersonChoice | nu
   return id;
 }
 
-function refuseFaults(draft: Partial<ItemDraft>): void {
+export function refuseFaults(draft: Partial<ItemDraft>): void {
   const fault = faultIn(draft);
   if (fault) throw new RangeError(fault);
 }
@@ -37,7 +36,8 @@ export async function addItem(
   typedText = '',
 ): Promise<string> {
   refuseFaults(draft);
-  const { title, person, direction, dueAt, urgency, note } = draft;
+  const { title, person, direction, dueAt, urgency, note, repeat, remindAt } = draft;
+  const { today, settings } = core.state.getState();
   const id = core.newId();
   await writer.add('item', [
     {
@@ -56,9 +56,10 @@ export async function addItem(
       language: languageOf(title),
       note,
       typedText,
-      remindAt: null,
+      remindAt,
       turn: null,
       revisitedAt: null,
+      ...(repeat && firstTurn(id, { repeat, dueAt }, today, settings)),
     },
   ]);
   return id;
@@ -74,27 +75,4 @@ export const captureItem = (
   core.write('app', async (writer) => {
     if (pendingId) await removePendingCapture(writer, pendingId);
     return addItem(core, writer, draft, source);
-  });
-
-/** For a promise that was kept on another day than it was ticked off. */
-export const correctCompletion = (core: Core, id: string, day: Day): Promise<Item[]> =>
-  core.write('app', (writer) =>
-    writer.update('item', [id], ({ status }) =>
-      status === 'done' ? { completedAt: Math.min(endOfDay(day), writer.now) } : null,
-    ),
-  );
-
-/** Saves only the given fields, so that a change made elsewhere meanwhile is kept. */
-export const editItem = (core: Core, id: string, edits: Partial<ItemDraft>): Promise<void> =>
-  core.write('app', async (writer) => {
-    refuseFaults(edits);
-    const { person, title, dueAt, ...plain } = edits;
-    const fields: Partial<Item> = plain;
-    if (title !== undefined) Object.assign(fields, { title: title.trim(), language: languageOf(title) });
-    if (person !== undefined) fields.personId = await personIdFor(core, writer, person);
-    if (dueAt !== undefined) {
-      await moveItems(writer, [id], { to: () => dueAt });
-      fields.dueAt = dueAt;
-    }
-    await writer.update('item', [id], () => fields);
   });

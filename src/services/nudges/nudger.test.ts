@@ -5,7 +5,7 @@ import { meeting, shown, startNudgingDevice } from '@/testing/nudging';
 import { writeUndoably } from '../core/undo';
 import { cancelItems, deleteItems, finishItems, snoozeItems } from '../items/changes';
 import { readItems } from '../items/reading';
-import { editItem } from '../items/saving';
+import { editItem } from '../items/editing';
 import { wantedLink } from '../links';
 import { troubleWith } from './planStore';
 

@@ -5,7 +5,7 @@ import { isLaterVersion } from '@/domain/records/types';
 import { SEEDED } from '@/testing/clock';
 import { everything, startHousehold } from '@/testing/syncing';
 import { deleteItems, finishItems, snoozeItems } from '../items/changes';
-import { editItem } from '../items/saving';
+import { editItem } from '../items/editing';
 import { deletePerson, mergePeople } from '../people/changes';
 
 const pick = (list, number) => list[number % list.length]?.id;

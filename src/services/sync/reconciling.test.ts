@@ -4,7 +4,7 @@ import { aPerson } from '@/testing/records';
 import { everything, exportedText, startHousehold } from '@/testing/syncing';
 import { importBackup, readBackup } from '../backup/importing';
 import { finishItems, snoozeItems } from '../items/changes';
-import { editItem } from '../items/saving';
+import { editItem } from '../items/editing';
 import { deletePerson, mergePeople } from '../people/changes';
 import { changeSettings } from '../settings';
 

@@ -17,7 +17,16 @@ export const captureSteps = {
       week: settings,
       people: indexPeople([...people.values()]),
     });
-    const id = await captureItem(core, { title, person, direction, dueAt: day && makeDue(day, time), urgency, note });
+    const id = await captureItem(core, {
+      title,
+      person,
+      direction,
+      dueAt: day && makeDue(day, time),
+      urgency,
+      note,
+      repeat: null,
+      remindAt: null,
+    });
     if (given.as) await namePromise(stage, device, given.as, id);
   }),
 };

@@ -5,7 +5,7 @@ import { DIRECTIONS, URGENCIES } from '@/domain/records/types';
 import { writeUndoably } from '@/services/core/undo';
 import { applyTap } from '@/services/items/alertAndWidgetTaps';
 import { cancelItems, deleteItems, finishItems, reopenItems, snoozeItems } from '@/services/items/changes';
-import { editItem } from '@/services/items/saving';
+import { editItem } from '@/services/items/editing';
 import { idOfPromise } from '../stage';
 import { itemStep, step, wallTime, type Step } from '../step';
 

@@ -45,7 +45,17 @@ export function useCaptureForm(start: CaptureStart): CaptureForm {
   const { busy, run } = useAttempt();
   const tooLong = text.length > LIMITS.capturedTextLength;
   const { title, person, direction, day, time, urgency, note, ...reading } = useReading(tooLong ? '' : text);
-  const draft = { title, person, direction, dueAt: day && makeDue(day, time), urgency, note, ...edits };
+  const draft = {
+    title,
+    person,
+    direction,
+    dueAt: day && makeDue(day, time),
+    urgency,
+    note,
+    repeat: null,
+    remindAt: null,
+    ...edits,
+  };
   const fault = faultIn(draft);
 
   return {

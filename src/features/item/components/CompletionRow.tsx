@@ -8,7 +8,7 @@ import { attempt } from '@/hooks/useAttempt';
 import { useCore } from '@/hooks/useCore';
 import { fullDue } from '@/i18n/wording/dates';
 import { core } from '@/services/core/live';
-import { correctCompletion } from '@/services/items/saving';
+import { correctCompletion } from '@/services/items/editing';
 import { DueSheet } from './DueSheet';
 
 /** The day a promise was kept, which can be corrected when it was ticked off later. */

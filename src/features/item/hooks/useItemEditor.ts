@@ -8,7 +8,7 @@ import { useAttempt } from '@/hooks/useAttempt';
 import { useCore } from '@/hooks/useCore';
 import { storedIsCurrent } from '@/hooks/useStored';
 import { core } from '@/services/core/live';
-import { editItem } from '@/services/items/saving';
+import { editItem } from '@/services/items/editing';
 import { useItemActions } from './useItemActions';
 
 /** Done takes the place of Save and of Reopen, so it waits out the second half of a double tap. */
@@ -39,7 +39,7 @@ export function useItemEditor(item: Item): ItemEditorModel {
   const person = useCore(({ people }) => people.get(item.personId ?? '') ?? null);
   const [edits, setEdits] = useState<Partial<ItemDraft>>({});
   const [stage, setStage] = useState<'ready' | 'acting' | 'resting'>('ready');
-  const stored: ItemDraft = { ...item, person };
+  const stored: ItemDraft = { ...item, person, repeat: item.turn?.repeat ?? null };
   const unsaved = Object.keys(edits).length > 0;
 
   useEffect(() => {

@@ -1,0 +1,41 @@
+import type { Item } from '../records/types';
+import { dueDay, dueTime } from '../time/due';
+import type { WorkingWeek } from '../time/workingTime';
+import { patternOn } from './patternOn';
+import type { Inherited, Repeat, Scope, Turn, TurnItem } from './types';
+
+const INHERITED = ['title', 'language', 'personId', 'direction', 'urgency'] as const;
+
+export interface TurnEdit {
+  fields: Partial<Item>;
+  repeat?: Repeat;
+  /** Left out, new words reach the following turns and a new date does not. */
+  scope?: Scope;
+}
+
+function usualAfter(item: TurnItem, { fields, scope }: TurnEdit): Turn['usual'] {
+  const kept = INHERITED.flatMap((field) => {
+    const value = fields[field];
+    if (value !== undefined && scope !== 'one') return [];
+    const usual = { ...item, ...item.turn.usual }[field];
+    return usual === (value === undefined ? item[field] : value) ? [] : [[field, usual]];
+  });
+  return kept.length ? (Object.fromEntries(kept) as Partial<Inherited>) : undefined;
+}
+
+/** The series moves with the turn only when the edit is for the rest too, or brings a new pattern. */
+export function editedTurn(item: TurnItem, edit: TurnEdit, week: WorkingWeek): Turn {
+  const { fields, repeat = item.turn.repeat, scope } = edit;
+  const turn = { ...item.turn, repeat, usual: usualAfter(item, edit) };
+  const newPattern = JSON.stringify(repeat.pattern) !== JSON.stringify(item.turn.repeat.pattern);
+  if (!fields.dueAt || !(scope === 'rest' || newPattern)) return turn;
+  const [day, time] = [dueDay(fields.dueAt), dueTime(fields.dueAt)];
+  if (!newPattern && item.dueAt && day === dueDay(item.dueAt)) return { ...turn, time };
+  return {
+    ...turn,
+    repeat: newPattern ? repeat : { ...repeat, pattern: patternOn(day, repeat.pattern, week) },
+    day,
+    time,
+    edition: day < turn.day ? (turn.edition ?? 1) + 1 : turn.edition,
+  };
+}

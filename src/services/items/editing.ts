@@ -1,0 +1,40 @@
+import { languageOf } from '@/domain/common/text';
+import type { ItemDraft } from '@/domain/ledger/itemDraft';
+import type { Item } from '@/domain/records/types';
+import { editedTurn, type TurnEdit } from '@/domain/repeats/editing';
+import { firstTurn, isTurn } from '@/domain/repeats/series';
+import type { Scope } from '@/domain/repeats/types';
+import { endOfDay, type Day } from '@/domain/time/days';
+import type { Core } from '../core/types';
+import { moveItems } from './changes';
+import { personIdFor, refuseFaults } from './saving';
+
+/** For a promise that was kept on another day than it was ticked off. */
+export const correctCompletion = (core: Core, id: string, day: Day): Promise<Item[]> =>
+  core.write('app', (writer) =>
+    writer.update('item', [id], ({ status }) =>
+      status === 'done' ? { completedAt: Math.min(endOfDay(day), writer.now) } : null,
+    ),
+  );
+
+function seriesFields(core: Core, item: Item, { fields, repeat, scope }: TurnEdit): Partial<Item> {
+  const { today, settings } = core.state.getState();
+  if (isTurn(item)) return { turn: editedTurn(item, { fields, repeat, scope }, settings) };
+  return repeat ? firstTurn(core.newId(), { repeat, dueAt: { ...item, ...fields }.dueAt }, today, settings) : {};
+}
+
+/** Saves only the given fields, so that a change made elsewhere meanwhile is kept. */
+export const editItem = (core: Core, id: string, edits: Partial<ItemDraft>, scope?: Scope): Promise<void> =>
+  core.write('app', async (writer) => {
+    refuseFaults(edits);
+    const { person, title, repeat, ...plain } = edits;
+    const fields: Partial<Item> = plain;
+    if (title !== undefined) Object.assign(fields, { title: title.trim(), language: languageOf(title) });
+    if (person !== undefined) fields.personId = await personIdFor(core, writer, person);
+    const { dueAt } = fields;
+    if (dueAt !== undefined) await moveItems(writer, [id], { to: () => dueAt });
+    await writer.update('item', [id], (item) => ({
+      ...fields,
+      ...(repeat === null ? { turn: null } : seriesFields(core, item, { fields, repeat, scope })),
+    }));
+  });
