@@ -15,14 +15,21 @@ describe.each(ZONES)('in %s', (zone) => {
     expect(parse("I'll send Sam the file tomorrow")).toEqual({
       title: 'Send Sam the file',
       person: { id: null, name: 'Sam' },
+      personFound: null,
       personChoices: [],
       direction: 'i_owe',
       directionGuessed: false,
       day: '2027-01-07',
       time: null,
+      zone: null,
+      otherDay: null,
       urgency: 'normal',
       language: 'en',
       note: '',
+      marks: [
+        { field: 'person', start: 10, end: 13 },
+        { field: 'due', start: 23, end: 31 },
+      ],
     });
   });
 

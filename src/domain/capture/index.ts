@@ -2,11 +2,14 @@ import { dayOf } from '../time/days';
 import { LIMITS } from '../records/limits';
 import { languageOf } from '../common/text';
 import { readText } from './longText';
+import { inOrder, markOf } from './marks';
 import type { Mention } from './people/mentions';
 import type { CaptureContext, ParsedPromise } from './types';
 
 export { indexPeople } from './people/peopleIndex';
-export type { CaptureContext, ParsedPromise, PeopleIndex } from './types';
+export { inOtherScript } from './people/scripts';
+export { readTypedDue } from './typedDue';
+export type { CaptureContext, Mark, ParsedPromise, PeopleIndex } from './types';
 
 /** Cuts at a space where there is one, and never through a surrogate pair. */
 function shortened(text: string, limit: number): string {
@@ -17,11 +20,11 @@ function shortened(text: string, limit: number): string {
 }
 
 const personOf = ({ stored, name }: Mention): ParsedPromise['person'] =>
-  stored ?? { id: null, name: shortened(name, LIMITS.nameLength) };
+  stored?.person ?? { id: null, name: shortened(name, LIMITS.nameLength) };
 
 /** Reads a promise from what the user typed, said or shared. Text that says nothing else becomes the title. */
 export function parsePromise(text: string, context: CaptureContext): ParsedPromise {
-  const { title, person, cue, day, time, urgency, isExcerpt } = readText(text, {
+  const { title, person, cue, schedule, scheduleMarks, urgency, urgencyMarks, isExcerpt } = readText(text, {
     ...context,
     today: dayOf(context.now),
   });
@@ -29,13 +32,14 @@ export function parsePromise(text: string, context: CaptureContext): ParsedPromi
   return {
     title: shortened(fullTitle, LIMITS.titleLength),
     person: person ? personOf(person) : null,
+    personFound: person?.stored && person.stored.by !== 'name' ? { by: person.stored.by, typed: person.name } : null,
     personChoices: person && person.fits.length > 1 ? person.fits : [],
     direction: cue?.direction ?? 'i_owe',
     directionGuessed: !cue,
-    day,
-    time,
+    ...schedule,
     urgency,
     language: languageOf(text),
     note: isExcerpt || fullTitle.length > LIMITS.titleLength ? text.trim() : '',
+    marks: inOrder([...scheduleMarks, ...urgencyMarks, ...(person ? [markOf('person', person)] : [])]),
   };
 }

@@ -1,6 +1,7 @@
 import { findCues } from './cues/mainCue';
 import { chain, isWord, tokenise, tokensOf, type Span, type Token } from './grammar/tokens';
 import { startsAt } from './grammar/phrases';
+import { verbatimRanges } from './grammar/verbatim';
 import { readSentence, type SentenceReading } from './readSentence';
 import type { Situation } from './types';
 import { calendar, parties } from './vocabulary';
@@ -36,11 +37,11 @@ function sentencesOf(tokens: Token[], text: string): Token[][] {
 const FIRM_CUE = 3;
 const DATED = 2;
 
-function scoreOf({ cue, day, title }: SentenceReading): number {
+function scoreOf({ cue, schedule, title }: SentenceReading): number {
   if (!title) return 0;
   // "Note that" and "see you" are commands too, but rarely the promise of a message.
   const isFirm = cue && cue.weight !== 'hint' && (!cue.kept || cue.party);
-  return (isFirm ? FIRM_CUE : cue ? 1 : 0.5) + (day ? DATED : 0);
+  return (isFirm ? FIRM_CUE : cue ? 1 : 0.5) + (schedule.day ? DATED : 0);
 }
 
 /** The cheapest test that a sentence must pass to beat the score so far. */
@@ -57,14 +58,15 @@ function readMessage(sentences: Token[][], situation: Situation): SentenceReadin
   // "It's due Friday." or "Urgent!" may follow as a sentence of its own, and "he" was named in the one before.
   const following = read(chosenAt + 1);
   const afterthought = following.title ? chosen : following;
-  const { day, time } = chosen.day ? chosen : afterthought;
-  const urgency = chosen.urgency === 'normal' ? afterthought.urgency : chosen.urgency;
-  return { ...chosen, day, time, urgency, person: chosen.person ?? read(chosenAt - 1).person };
+  const { schedule, scheduleMarks } = chosen.schedule.day ? chosen : afterthought;
+  const { urgency, urgencyMarks } = chosen.urgency === 'normal' ? afterthought : chosen;
+  const person = chosen.person ?? read(chosenAt - 1).person;
+  return { ...chosen, schedule, scheduleMarks, urgency, urgencyMarks, person };
 }
 
 /** Reads a short text whole, and a long one by its promise sentence. */
 export function readText(text: string, situation: Situation): SentenceReading & { isExcerpt: boolean } {
-  const whole = tokenise(text);
+  const whole = tokenise(text, verbatimRanges(text, situation.declined));
   const tokens = tokensOf(whole);
   if (tokens.length <= LONGEST_SENTENCE && tokens.filter(isWord).length <= LONGEST_PROMISE) {
     return { ...readSentence(whole, situation), isExcerpt: false };

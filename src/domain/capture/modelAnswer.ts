@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../records/limits';
 import { tokenise, tokensOf, type Token } from './grammar/tokens';
-import { storedAt } from './people/names';
+import { storedAt } from './people/peopleIndex';
 import type { CaptureContext, ParsedPromise } from './types';
 import { englishVerb } from './words/englishVerbs';
 import { isContent } from './words/wordClasses';
@@ -30,7 +30,7 @@ function personNamed(name: string, { people }: CaptureContext): Pick<ParsedPromi
   const whole = tokenise(name);
   const match = storedAt(whole.first, people);
   const { fits = [], stored } = match?.next === whole.next ? match.value : {};
-  return { person: stored ?? { id: null, name }, personChoices: fits.length > 1 ? fits : [] };
+  return { person: stored?.person ?? { id: null, name }, personChoices: fits.length > 1 ? fits : [] };
 }
 
 /**

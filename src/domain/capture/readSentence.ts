@@ -1,26 +1,36 @@
 import type { Urgency } from '../records/types';
-import { isCueWording, type Cue } from './cues/cue';
-import { cuesOfPromise, findCues, mainCue, partyOfCues } from './cues/mainCue';
-import { chain, covers, tokensOf, type Span } from './grammar/tokens';
-import { findMentions, likeliestParty } from './people/choosePerson';
+import { CLAIMANTS, type Claim, type Schedule } from './claims';
+import type { Cue } from './cues/cue';
+import { cuesOfPromise, findCues, mainCue } from './cues/mainCue';
+import { covers, tokensOf, without, type Span } from './grammar/tokens';
+import { markOf } from './marks';
+import { choosePerson } from './people/choosePerson';
 import type { Mention } from './people/mentions';
 import { buildTitle } from './title/buildTitle';
 import { chooseUrgency, findFillers, findUrgencies } from './tone';
-import type { Situation } from './types';
+import type { Mark, Situation } from './types';
 import { chooseDue } from './when/chooseDue';
 import { findWhenPhrases } from './when/phrases';
-import type { DueMoment } from './when/resolve';
 
-export interface SentenceReading extends DueMoment {
+export interface SentenceReading {
   title: string;
   person: Mention | undefined;
   cue: Cue | undefined;
+  schedule: Schedule;
+  scheduleMarks: Mark[];
   urgency: Urgency;
+  urgencyMarks: Mark[];
 }
 
 /** Recognises each kind of span, then decides what each one means for the promise. */
-export function readSentence(sentence: Span, situation: Situation): SentenceReading {
-  const tokens = tokensOf(sentence);
+export function readSentence(whole: Span, situation: Situation): SentenceReading {
+  const claims: Claim[] = [];
+  let sentence = whole;
+  for (const findClaims of CLAIMANTS) {
+    const found = findClaims(sentence, situation);
+    claims.push(...found);
+    if (found.length > 0) sentence = without(sentence, found);
+  }
   const urgencies = findUrgencies(sentence, situation);
   const whens = findWhenPhrases(sentence, situation);
   const fillers = findFillers(sentence, situation).filter(
@@ -28,22 +38,27 @@ export function readSentence(sentence: Span, situation: Situation): SentenceRead
   );
 
   // Cues and people are read with these out of the way: "Sam promised (yesterday) to send it".
-  const asides = [...urgencies, ...fillers, ...whens];
-  const core = chain(tokens.filter((token) => !asides.some((span) => covers(span, token))));
+  const core = without(sentence, [...urgencies, ...fillers, ...whens]);
   const cues = findCues(core, situation);
   const main = mainCue(cues);
-  const person =
-    partyOfCues(cues, main) ??
-    likeliestParty(
-      findMentions(core, situation).filter(({ first }) => !cues.some((cue) => isCueWording(first, cue))),
-    ) ??
-    cues.map(({ value }) => value.party?.mention).find(Boolean);
+  const person = choosePerson(core, cues, main, situation);
 
-  const { day, time, spans } = chooseDue(whens, { cues, main, situation });
-  const title = buildTitle(tokens, {
+  const due = chooseDue(whens, { cues, main, situation });
+  const title = buildTitle(tokensOf(sentence), {
     cues: cuesOfPromise(cues, main, person),
-    dropped: [...urgencies, ...fillers, ...spans],
+    dropped: [...urgencies, ...fillers, ...due.dropped],
     person,
   });
-  return { title, person, cue: main?.value, day, time, urgency: chooseUrgency(urgencies) };
+  return {
+    title,
+    person,
+    cue: main?.value,
+    schedule: claims.reduce<Schedule>((schedule, claim) => claim.settle(schedule, due.when), due.moment),
+    scheduleMarks: [
+      ...claims.map((claim) => markOf(claim.field, claim)),
+      ...due.phrases.map((span) => markOf('due', span)),
+    ],
+    urgency: chooseUrgency(urgencies),
+    urgencyMarks: urgencies.map((span) => markOf('urgency', span)),
+  };
 }

@@ -1,8 +1,9 @@
 import type { Urgency } from '../records/types';
 import { startsAt } from './grammar/phrases';
-import { maybe, oneOf, rule, scan, token, when, type Found } from './grammar/terms';
+import { maybe, oneOf, rule, said, scan, skip, token, when, type Found } from './grammar/terms';
 import { isWord, type Span, type Token } from './grammar/tokens';
-import { isUnknownWord, storedAt } from './people/names';
+import { isUnknownWord } from './people/names';
+import { storedAt } from './people/peopleIndex';
 import type { Situation } from './types';
 import { links, tone } from './vocabulary';
 import { isContent, isGivenName, isPause, opensClause } from './words/wordClasses';
@@ -17,19 +18,21 @@ const after = maybe(tone.veryAfter);
 const urgency = oneOf<Urgency>(
   rule`${itIs} ${tone.not} ${very} ${very} ${oneOf(tone.urgent, tone.urgentAside)} ${after}`(() => 'low' as const),
   rule`${itIs} ${tone.relaxed}`(() => 'low' as const),
-  rule`${tone.whenever} ${token(isWord)}`(
-    (_, __, { next }) => (!isContent(next) || startsAt(tone.relaxed, next) || startsAt(tone.not, next)) && 'low',
+  rule`${tone.whenever} ${skip(token(isWord))}`(
+    ({ next }) => (!isContent(next) || startsAt(tone.relaxed, next) || startsAt(tone.not, next)) && 'low',
   ),
   rule`${tone.relaxedAside}`(
-    (_, place) => isApart(place) && !/^(i|he|she|they|we|you|the|it)$/.test(place.next.key) && 'low',
+    (place) => isApart(place) && !/^(i|he|she|they|we|you|the|it)$/.test(place.next.key) && 'low',
   ),
-  rule`${itIs} ${very} ${tone.urgent} ${after}`((_, __, ___, ____, place) => !isNamePart(place) && 'high'),
-  rule`${itIs} ${very} ${tone.urgentAside} ${after}`((subject, degree, _, degreeAfter, place) => {
-    const isStressed = subject ?? degree ?? degreeAfter;
-    return (
-      isApart(place) && (Boolean(isStressed) || (opensClause(place.first) && place.first.key !== 'مهمه')) && 'high'
-    );
-  }),
+  rule`${itIs} ${very} ${tone.urgent} ${after}`((place) => !isNamePart(place) && 'high'),
+  rule`${said(tone.itIs)} ${said(tone.very)} ${tone.urgentAside} ${said(tone.veryAfter)}`(
+    (subject, degree, degreeAfter, place) => {
+      const isStressed = subject ?? degree ?? degreeAfter;
+      return (
+        isApart(place) && (Boolean(isStressed) || (opensClause(place.first) && place.first.key !== 'مهمه')) && 'high'
+      );
+    },
+  ),
   rule`! ! !? !? !?|!!|🚨`(() => 'high' as const),
 );
 
@@ -45,11 +48,11 @@ export function chooseUrgency(found: Found<Urgency>[]): Urgency {
 const filler = oneOf(
   // هلا is "now" at the end of a clause, and Hala elsewhere. A stored name is never a filler.
   rule`${tone.fillers}`(
-    (_, { first, next, situation }) => (first.raw !== 'هلا' || isPause(next)) && !storedAt(first, situation.people),
+    ({ first, next, situation }) => (first.raw !== 'هلا' || isPause(next)) && !storedAt(first, situation.people),
   ),
   rule`umm`(({ next }) => !isGivenName(next.key) && !isUnknownWord(next)),
   rule`${tone.closers} ${when((next) => isPause(next) || startsAt(links.conjunction, next))}`(
-    (_, __, { first }) => first.previous.kind !== 'edge' && !/^(say|send|for|a)$/.test(first.previous.key),
+    ({ first }) => first.previous.kind !== 'edge' && !/^(say|send|for|a)$/.test(first.previous.key),
   ),
 );
 

@@ -11,6 +11,9 @@ export interface Match<Value> {
 /** Finds every listed phrase that starts at a token. */
 export type Phrases<Value> = ((at: Token) => readonly Match<Value>[]) & { starts: Starts };
 
+/** Phrases with no meaning of their own. A rule matches them and passes no value on. */
+export type Wording = Phrases<true> & { isSkipped: true };
+
 export const NO_MATCH: readonly Match<never>[] = [];
 
 interface State<Value> {
@@ -68,7 +71,8 @@ export function meanings<Value>(entries: Iterable<readonly [Value, string]>): Ph
   return Object.assign((at: Token) => (canStart(starts, at) ? follow(start, at, NO_MATCH) : NO_MATCH), { starts });
 }
 
-export const phrases = (pattern: string): Phrases<true> => meanings([[true, pattern]]);
+export const phrases = (pattern: string): Wording =>
+  Object.assign(meanings<true>([[true, pattern]]), { isSkipped: true as const });
 
 export const startsAt = (list: Phrases<unknown>, at: Token): boolean => list(at).length > 0;
 

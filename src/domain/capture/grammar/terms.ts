@@ -7,10 +7,17 @@ import type { Span, Token } from './tokens';
 export interface Term<Value> {
   (at: Token, situation: Situation): readonly Match<Value>[];
   starts?: Starts;
+  isSkipped?: boolean;
 }
+
+/** A term that must match but gives a rule no value: a list of words, a test, or any term inside `skip`. */
+export type Skipped = Term<unknown> & { isSkipped: true };
 
 const startingWith = <Value>(starts: Starts | undefined, term: Term<Value>): Term<Value> =>
   Object.assign(term, { starts });
+
+const madeOf = <Value>(parts: Term<unknown>[], starts: Starts | undefined, term: Term<Value>): Term<Value> =>
+  Object.assign(term, { starts, isSkipped: parts.every(({ isSkipped }) => isSkipped) });
 
 export interface Found<Value> extends Span {
   value: Value;
@@ -21,29 +28,23 @@ export interface Place extends Span {
   situation: Situation;
 }
 
-type ValuesOf<Terms> = { [Position in keyof Terms]: Terms[Position] extends Term<infer Value> ? Value : never };
+type ValuesOf<Terms> = Terms extends [infer First, ...infer Rest]
+  ? [...(First extends Skipped ? [] : First extends Term<infer Value> ? [Value] : never), ...ValuesOf<Rest>]
+  : [];
 type Refusal = null | undefined | false;
 
-interface Step {
-  term: Term<unknown>;
-  captured: boolean;
-}
-
 /**
- * A sequence of fixed words (see `meanings`) and terms. `read` gets each term's value and then the place, and
- * returns the meaning, or null, undefined or false to refuse the match:
+ * A sequence of fixed words (see `meanings`) and terms. `read` gets the value of each term that is not skipped, then
+ * the place, and returns the meaning, or null, undefined or false to refuse the match:
  *
  *     rule`${dayNumber} of? ${month}`((day, month, { situation }) => …)
  */
 export function rule<Terms extends Term<unknown>[]>(patterns: TemplateStringsArray, ...terms: Terms) {
-  const steps = patterns.flatMap((pattern, position): Step[] => {
-    const term = terms[position];
-    return [
-      ...(pattern.trim() ? [{ term: phrases(pattern), captured: false }] : []),
-      ...(term ? [{ term, captured: true }] : []),
-    ];
-  });
-  const starts = startsOfSequence(steps.map(({ term }) => term.starts));
+  const steps = patterns.flatMap((pattern, position): Term<unknown>[] => [
+    ...(pattern.trim() ? [phrases(pattern)] : []),
+    ...terms.slice(position, position + 1),
+  ]);
+  const starts = startsOfSequence(steps.map((step) => step.starts));
   return <Value>(read: (...args: [...ValuesOf<Terms>, Place]) => Value | Refusal): Term<Value> => {
     const values: unknown[] = [];
     function walk(position: number, first: Token, at: Token, situation: Situation): readonly Match<Value>[] {
@@ -52,13 +53,13 @@ export function rule<Terms extends Term<unknown>[]>(patterns: TemplateStringsArr
         const value = read(...(values as ValuesOf<Terms>), { first, next: at, situation });
         return value === null || value === undefined || value === false ? NO_MATCH : [{ value, next: at }];
       }
-      const readings = step.term(at, situation);
+      const readings = step(at, situation);
       let matches: readonly Match<Value>[] = NO_MATCH;
       if (readings.length === 0) return matches;
       for (const { value, next } of readings) {
-        if (step.captured) values.push(value);
+        if (!step.isSkipped) values.push(value);
         matches = joined(matches, walk(position + 1, first, next, situation));
-        if (step.captured) values.pop();
+        if (!step.isSkipped) values.pop();
       }
       return matches;
     }
@@ -80,26 +81,44 @@ export function cached<Value, Rest extends unknown[]>(
 }
 
 /** Of two readings of the same length, the one listed first wins. */
+export function oneOf(...terms: Skipped[]): Skipped;
+export function oneOf<Value>(...terms: Term<Value>[]): Term<Value>;
 export function oneOf<Value>(...terms: Term<Value>[]): Term<Value> {
   const starts = startsOfChoice(terms.map((term) => term.starts));
   const read = cached((at, situation: Situation) =>
     terms.reduce<readonly Match<Value>[]>((matches, term) => joined(matches, term(at, situation)), NO_MATCH),
   );
-  return startingWith(starts, (at, situation) => (canStart(starts, at) ? read(at, situation) : NO_MATCH));
+  return madeOf(terms, starts, (at, situation) => (canStart(starts, at) ? read(at, situation) : NO_MATCH));
 }
 
-export const maybe = <Value>(term: Term<Value>): Term<Value | undefined> =>
-  startingWith(startsOfChoice([term.starts, EMPTY]), (at, situation) =>
+export function maybe(term: Skipped): Skipped;
+export function maybe<Value>(term: Term<Value>): Term<Value | undefined>;
+export function maybe<Value>(term: Term<Value>): Term<Value | undefined> {
+  return madeOf([term], startsOfChoice([term.starts, EMPTY]), (at, situation) =>
     joined<Match<Value | undefined>>(term(at, situation), [{ value: undefined, next: at }]),
   );
+}
 
 /** Matches without taking any token. */
-export const ahead = <Value>(term: Term<Value>): Term<Value> =>
-  startingWith(term.starts, (at, situation) => term(at, situation).map(({ value }) => ({ value, next: at })));
+export function ahead(term: Skipped): Skipped;
+export function ahead<Value>(term: Term<Value>): Term<Value>;
+export function ahead<Value>(term: Term<Value>): Term<Value> {
+  return madeOf([term], term.starts, (at, situation) => term(at, situation).map(({ value }) => ({ value, next: at })));
+}
+
+/** The same term, for a rule that has no use for its value. */
+export const skip = (term: Term<unknown>): Skipped =>
+  Object.assign(
+    startingWith(term.starts, (at, situation) => term(at, situation)),
+    { isSkipped: true as const },
+  );
+
+/** Optional wording, for a rule that must know whether it was there. */
+export const said = (wording: Skipped): Term<true | undefined> => maybe(rule`${wording}`(() => true as const));
 
 /** Matches, without taking it, a token that passes the test. */
-export const when = (test: (at: Token) => boolean): Term<true> =>
-  startingWith(EMPTY, (at) => (test(at) ? [{ value: true, next: at }] : NO_MATCH));
+export const when = (test: (at: Token) => boolean): Skipped =>
+  skip(startingWith(EMPTY, (at) => (test(at) ? [{ value: true, next: at }] : NO_MATCH)));
 
 /** Takes one token that passes the test. */
 export const token =

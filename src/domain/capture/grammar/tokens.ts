@@ -1,9 +1,11 @@
 import { fold } from '../../common/text';
 import { asMeant } from './slips';
+import { overlap, type TextRange } from './verbatim';
 
 /** A word, number or mark. Tokens form a chain with an edge token at each end, so a neighbour always exists. */
 export interface Token {
-  kind: 'latin' | 'arabic' | 'number' | 'mark' | 'address' | 'edge';
+  /** `verbatim` is an address, a quoted word or a declined one: no rule matches it. */
+  kind: 'latin' | 'arabic' | 'number' | 'mark' | 'verbatim' | 'edge';
   /** As typed. */
   raw: string;
   /** Folded for matching. */
@@ -42,12 +44,13 @@ const TOKEN = new RegExp(
   `(${ADDRESS.source})|(${ARABIC.source})|(${DIGITS.source})|(${WORD})|[\\ud800-\\udbff][\\udc00-\\udfff]|\\S`,
   'g',
 );
-const KINDS = ['address', 'arabic', 'number', 'latin'] as const;
+const KINDS = ['verbatim', 'arabic', 'number', 'latin'] as const;
 const SAME_MARK: Record<string, string> = { '،': ',', '؛': ';', '؟': '?', '–': '-', '—': '-', '٫': '.', '\\': '/' };
 
 function keyOf(raw: string, kind: Token['kind']): string {
   if (kind === 'mark') return SAME_MARK[raw] ?? fold(raw);
   if (kind === 'number') return fold(raw);
+  if (kind === 'verbatim') return fold(raw) && `"${fold(raw)}`;
   // A letter typed three times or more is emphasis: "urgenttt", "ضروررري".
   return asMeant(fold(raw.replace(/[ʼ`´]/, "'")).replace(/(.)\1{2,}/g, '$1'));
 }
@@ -60,24 +63,22 @@ function arabicForms(key: string): string[] {
   return /....ا$/.test(key) ? [...forms, `${key.slice(0, -1)}ي`, `${key.slice(0, -1)}ه`] : forms;
 }
 
-function splitIntoTokens(text: string): Unlinked[] {
+function formsOf(key: string, kind: Token['kind']): string[] {
+  if (kind === 'verbatim') return [];
+  return kind === 'arabic' ? arabicForms(key) : kind === 'number' ? [key, ANY_DIGITS] : [key];
+}
+
+function splitIntoTokens(text: string, verbatim: TextRange[]): Unlinked[] {
   const tokens: Unlinked[] = [];
   let end = -1;
   for (const match of text.matchAll(TOKEN)) {
     const [raw] = match;
-    const kind = KINDS.find((_, group) => match[group + 1]) ?? 'mark';
+    const isVerbatim = verbatim.some((range) => overlap(range, { start: match.index, end: match.index + raw.length }));
+    const kind = isVerbatim ? 'verbatim' : (KINDS.find((_, group) => match[group + 1]) ?? 'mark');
     const key = keyOf(raw, kind);
     const glued = match.index === end;
     const last = tokens[tokens.length - 1];
-    if (key)
-      tokens.push({
-        kind,
-        raw,
-        key,
-        forms: kind === 'arabic' ? arabicForms(key) : kind === 'number' ? [key, ANY_DIGITS] : [key],
-        start: match.index,
-        glued,
-      });
+    if (key) tokens.push({ kind, raw, key, forms: formsOf(key, kind), start: match.index, glued });
     else if (glued && last) last.raw += raw;
     if (key || glued) end = match.index + raw.length;
   }
@@ -102,7 +103,7 @@ export function chain(tokens: readonly Unlinked[]): Span {
   return { first: head.next, next };
 }
 
-export const tokenise = (text: string): Span => chain(splitIntoTokens(text));
+export const tokenise = (text: string, verbatim: TextRange[] = []): Span => chain(splitIntoTokens(text, verbatim));
 
 export function tokensOf({ first, next }: Span): Token[] {
   const tokens: Token[] = [];
@@ -112,6 +113,15 @@ export function tokensOf({ first, next }: Span): Token[] {
 
 export const covers = ({ first, next }: Span, token: Token): boolean =>
   token.start >= first.start && token.start <= next.previous.start;
+
+export const rangeOf = ({ first, next: { previous: last } }: Span): TextRange => ({
+  start: first.start,
+  end: last.start + last.raw.length,
+});
+
+/** A new chain of the tokens that none of the spans covers. */
+export const without = (span: Span, taken: readonly Span[]): Span =>
+  chain(tokensOf(span).filter((token) => !taken.some((other) => covers(other, token))));
 
 export const isWord = ({ kind }: Token): boolean => kind === 'latin' || kind === 'arabic';
 

@@ -1,5 +1,8 @@
-import { best, maybe, oneOf, rule, scan, token, type Term } from '../grammar/terms';
+import { isCueWording, type FoundCue } from '../cues/cue';
+import { partyOfCues } from '../cues/mainCue';
+import { best, oneOf, rule, said, scan, token, type Term } from '../grammar/terms';
 import { withoutPrefix, type Span } from '../grammar/tokens';
+import { isDeclined } from '../marks';
 import type { Situation } from '../types';
 import { parties } from '../vocabulary';
 import { verbClassOf } from '../words/verbs';
@@ -11,7 +14,7 @@ import { party, toParty } from './party';
 import { positionOf, POSITIONS } from './position';
 
 /** "The wholesaler", الفران: a trade that no list has counts only where an organisation would. */
-const trade = rule`${maybe(parties.article)} ${token(isUnknownWord)}`((article, word, { first, next }) => {
+const trade = rule`${said(parties.article)} ${token(isUnknownWord)}`((article, word, { first, next }) => {
   const isTrade = article
     ? /(er|or|ist|ian|ant|man)s?$/.test(word.key) && !isContent(next)
     : word.key.startsWith('ال') && verbClassOf(word.previous) === 'contact';
@@ -35,13 +38,23 @@ const candidate: Term<Mention> = oneOf(
   rule`${oneOf(toParty, party)}`((value) => value.mention),
 );
 
-export const findMentions = (sentence: Span, situation: Situation): Mention[] =>
-  scan(candidate, sentence, situation).map(({ value }) => value);
+function scoreOf(found: Mention): number {
+  const position = positionOf(found);
+  const certainty = certaintyOf(found, position);
+  return certainty && certainty + POSITIONS[position];
+}
 
-/** The likeliest other party, when no cue names one. */
-export const likeliestParty = (mentions: Mention[]): Mention | undefined =>
-  best(mentions, (found) => {
-    const position = positionOf(found);
-    const certainty = certaintyOf(found, position);
-    return certainty && certainty + POSITIONS[position];
-  });
+/** The party that the main cue names, or else the likeliest one in the sentence. */
+export function choosePerson(
+  sentence: Span,
+  cues: FoundCue[],
+  main: FoundCue | undefined,
+  situation: Situation,
+): Mention | undefined {
+  const others = scan(candidate, sentence, situation)
+    .map(({ value }) => value)
+    .filter(({ first }) => !cues.some((cue) => isCueWording(first, cue)));
+  const person =
+    partyOfCues(cues, main) ?? best(others, scoreOf) ?? cues.map(({ value }) => value.party?.mention).find(Boolean);
+  return person && !isDeclined(person, situation) ? person : undefined;
+}

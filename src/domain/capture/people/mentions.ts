@@ -6,15 +6,8 @@ import { parties } from '../vocabulary';
 import { knownArabicVerb } from '../words/arabicVerbs';
 import { isBaseVerb } from '../words/englishVerbs';
 import { isCapitalised, isEverydayWord, isFunctionWord, isGivenName, isWordlikeName } from '../words/wordClasses';
-import {
-  afterKunya,
-  isListedName,
-  isPrepositionLookalike,
-  isUnknownWord,
-  storedAt,
-  withFamilyNames,
-  type StoredMatch,
-} from './names';
+import { afterKunya, isListedName, isPrepositionLookalike, isUnknownWord, withFamilyNames } from './names';
+import { storedAt, type StoredMatch } from './peopleIndex';
 import { role, type RoleKind } from './roles';
 
 /** Words that may name a party. */

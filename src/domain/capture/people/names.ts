@@ -1,7 +1,6 @@
-import { startsAt, wordSet, type Match } from '../grammar/phrases';
+import { startsAt, wordSet } from '../grammar/phrases';
 import { longest } from '../grammar/terms';
 import { isWord, type Token } from '../grammar/tokens';
-import type { PeopleIndex, StoredPerson } from '../types';
 import { parties } from '../vocabulary';
 import * as ARABIC_CUES from '../vocabulary/ar/cues';
 import * as ENGLISH_CUES from '../vocabulary/en/cues';
@@ -17,9 +16,6 @@ import {
   isPause,
   isWordlikeName,
 } from '../words/wordClasses';
-import { namePart } from './peopleIndex';
-
-const LONGEST_NAME = 7;
 
 export const isProductOrPlace = wordSet(PRODUCTS_AND_PLACES);
 
@@ -57,31 +53,6 @@ export function isPrepositionLookalike(word: Token): boolean {
 
 export const isListedName = (word: Token): boolean =>
   (isGivenName(word.key) || isWordlikeName(word.key)) && !isPrepositionLookalike(word) && !knownArabicVerb(word);
-
-export interface StoredMatch {
-  /** The stored people who fit, those with exactly this name first. */
-  fits: StoredPerson[];
-  /** The one of them that the name means, if that is clear. */
-  stored?: StoredPerson;
-}
-
-/** The longest stored name that starts here. */
-export function storedAt(first: Token, people: PeopleIndex): Match<StoredMatch> | undefined {
-  let found: Match<StoredMatch> | undefined;
-  let key = '';
-  for (let word = first, count = 0; word.kind !== 'edge' && count < LONGEST_NAME; word = word.next, count++) {
-    if (word.kind === 'mark' && !/[.'-]/.test(word.key)) break;
-    key += namePart(word);
-    const entry = word.kind === 'mark' ? undefined : people.get(key);
-    if (!entry) continue;
-    const fits = [...entry.exact, ...entry.partial];
-    found = {
-      value: { fits, stored: entry.exact.length === 1 || fits.length === 1 ? fits[0] : undefined },
-      next: word.next,
-    };
-  }
-  return found;
-}
 
 /** A family name: "Qasim", "Al Harbi", العتيبي، عبد الله. Returns the token after it. */
 function afterFamilyName(word: Token): Token | undefined {

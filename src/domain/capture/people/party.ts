@@ -1,5 +1,5 @@
 import { phrases, startsAt } from '../grammar/phrases';
-import { maybe, oneOf, rule, token, type Term } from '../grammar/terms';
+import { maybe, oneOf, rule, skip, token, type Term } from '../grammar/terms';
 import { withoutPrefix, type Span, type Token } from '../grammar/tokens';
 import { parties } from '../vocabulary';
 import { arabicVerbs, isBaNoun } from '../words/arabicVerbs';
@@ -44,7 +44,7 @@ const surname = latin((word) => isUnknownWord(word) || isListedName(word));
 export const subject: Term<Party> = oneOf(
   listed,
   pronoun,
-  rule`${unknown}`((_, place) => guess(place)),
+  rule`${skip(unknown)}`((place) => guess(place)),
   // The IT team in lower case, unless it reads as "it needs to be done".
   rule`it`(({ next }): Party | false => (!startsAt(aboutAThing, next) || next.next.key.endsWith('ing')) && {}),
   rule`${listed} ${latin(isUnknownWord)}`((who, word, place) => {
@@ -53,21 +53,21 @@ export const subject: Term<Party> = oneOf(
       who.mention.kind !== 'name' || isCapitalised(word) || !(isCapitalised(place.first) || who.mention.stored);
     return !isGivenName(word.key) && (isSurname ? guess(place) : who);
   }),
-  rule`${latin(isListedName)} ${surname}`((_, __, place) => guess(place)),
-  rule`${latin(isUnknownWord)} ${latin((word) => isUnknownWord(word) && !isGivenName(word.key))}`((_, __, place) =>
+  rule`${skip(latin(isListedName))} ${skip(surname)}`((place) => guess(place)),
+  rule`${skip(latin(isUnknownWord))} ${skip(latin((word) => isUnknownWord(word) && !isGivenName(word.key)))}`((place) =>
     guess(place),
   ),
-  rule`${parties.article} ${maybe(latin(isContent))} ${latin(isUnknownWord)}`(
-    (_, __, word, place) => !isGivenName(word.key) && guess(place),
+  rule`${parties.article} ${skip(maybe(latin(isContent)))} ${latin(isUnknownWord)}`(
+    (word, place) => !isGivenName(word.key) && guess(place),
   ),
   // A name that reads as "I will…" is still the subject of a "he will…" right after it: بودي هيجيب.
-  rule`${token((word) => opensClause(word) && arabicVerbs(word).some(({ future, object }) => future && !object))}`(
-    (_, place) =>
+  rule`${skip(token((word) => opensClause(word) && arabicVerbs(word).some(({ future, object }) => future && !object)))}`(
+    (place) =>
       arabicVerbs(place.next).some(({ future, firstPerson, known }) => known && future && !firstPerson) &&
       arabicVerbs(place.first).every(({ firstPerson }) => firstPerson) &&
       guess(place),
   ),
-  rule`${listed} 's ${role}`((owner, _, place) => (owner.mention.stored ? owner : guess(place))),
+  rule`${listed} 's ${skip(role)}`((owner, place) => (owner.mention.stored ? owner : guess(place))),
   rule`${listed} ${parties.affiliation} ${token(isContent)} ${maybe(token((word) => startsAt(parties.role, word) || startsAt(parties.organisation, word)))}`(
     (value) => value.mention.kind !== 'organisation' && value,
   ),

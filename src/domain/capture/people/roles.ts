@@ -1,5 +1,5 @@
 import { startsAt, wordsIn } from '../grammar/phrases';
-import { maybe, oneOf, rule, token, type Term } from '../grammar/terms';
+import { maybe, oneOf, rule, skip, token, type Term } from '../grammar/terms';
 import { isWord, type Token } from '../grammar/tokens';
 import { links, parties } from '../vocabulary';
 import { ORGANISATION_HEADS, PARTY_HEADS } from '../vocabulary/ar/parties';
@@ -32,20 +32,22 @@ const ownsPrevious = (head: Token): boolean =>
 /** A party named by what they are: "Mum", "the landlord", "HR", فريق المبيعات. */
 export const role: Term<RoleKind> = oneOf<RoleKind>(
   rule`${article} ${parties.relation}`(() => 'relation' as const),
-  rule`${article} ${parties.role}`((_, __, { next }) => !describesNext(next) && 'role'),
-  rule`${parties.article} ${modifier} ${maybe(modifier)} ${parties.role}`(
-    (_, __, ___, ____, { next }) => !describesNext(next) && 'role',
+  rule`${article} ${parties.role}`(({ next }) => !describesNext(next) && 'role'),
+  rule`${parties.article} ${skip(modifier)} ${skip(maybe(modifier))} ${parties.role}`(
+    ({ next }) => !describesNext(next) && 'role',
   ),
   rule`${modifier} ${parties.role}`(
-    (word, _, { next }) => !isBaseVerb(word) && startsAt(parties.team, word) && !describesNext(next) && 'role',
+    (word, { next }) => !isBaseVerb(word) && startsAt(parties.team, word) && !describesNext(next) && 'role',
   ),
-  rule`${oneOf(
-    parties.team,
-    rule`it`((place) => place.first.raw === 'IT'),
-  )} (team|dept|department)?`((_, { next }) => !describesNext(next) && 'team'),
-  rule`${article} ${parties.organisation}`((_, __, { next }) => !describesNext(next) && 'organisation'),
-  rule`${parties.article} ${modifier} ${parties.organisation}`(
-    (_, __, ___, { next }) => !describesNext(next) && 'organisation',
+  rule`${skip(
+    oneOf(
+      parties.team,
+      rule`it`((place) => place.first.raw === 'IT'),
+    ),
+  )} (team|dept|department)?`(({ next }) => !describesNext(next) && 'team'),
+  rule`${article} ${parties.organisation}`(({ next }) => !describesNext(next) && 'organisation'),
+  rule`${parties.article} ${skip(modifier)} ${parties.organisation}`(
+    ({ next }) => !describesNext(next) && 'organisation',
   ),
   rule`${token(({ key }) => isPartyHead(key))} ${oneOf(
     parties.team,

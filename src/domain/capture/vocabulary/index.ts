@@ -1,4 +1,4 @@
-import { meanings, phrases, type Phrases } from '../grammar/phrases';
+import { meanings, phrases, type Phrases, type Wording } from '../grammar/phrases';
 import { CALENDAR as arabicCalendar } from './ar/calendar';
 import { CLOCK as arabicClock } from './ar/clock';
 import { LINKS as arabicLinks } from './ar/links';
@@ -7,10 +7,10 @@ import { PARTIES as arabicParties } from './ar/parties';
 import { TONE as arabicTone } from './ar/tone';
 import { ENGLISH, type Vocabulary } from './classes';
 
-type Compiled<Classes> = { [Class in keyof Classes]: Phrases<Classes[Class] extends string ? true : string> };
+type Compiled<Classes> = { [Class in keyof Classes]: Classes[Class] extends string ? Wording : Phrases<string> };
 
 /** Both languages share one automaton per class, so a sentence can mix them freely. */
-function compile<Classes extends Record<string, string | Record<string, string>>>(
+export function compile<Classes extends Record<string, string | Record<string, string>>>(
   ...languages: Classes[]
 ): Compiled<Classes> {
   const classes = Object.keys(languages[0] ?? {}).map((name) => {

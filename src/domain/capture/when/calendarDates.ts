@@ -1,6 +1,6 @@
 import { addDays, addMonths, isRealDay, lastDayOfMonth, weekdayFrom, type Day } from '../../time/days';
-import { startsAt } from '../grammar/phrases';
-import { maybe, oneOf, rule, token, type Place, type Term } from '../grammar/terms';
+import { phrases, startsAt } from '../grammar/phrases';
+import { maybe, oneOf, rule, skip, token, type Place, type Term } from '../grammar/terms';
 import { tokensOf } from '../grammar/tokens';
 import type { Situation } from '../types';
 import { calendar } from '../vocabulary';
@@ -38,13 +38,13 @@ function dateOf(date: number, monthNumber: number, said: number | undefined, { t
 export const dayOfMonth = (date: number, { today }: Situation): DayReading | null =>
   nextOccurrence((step) => onDate(addMonths(onDate(today, 1), step), date), MONTHS_AHEAD, today);
 
-const gap = rule`(-|/|.|,|. ,)?`(() => true);
+const gap = phrases('(-|/|.|,|. ,)?');
 const anyDate = oneOf(ordinalNumber, number);
 const yearAfter = maybe(
   oneOf(
-    rule`${gap} ${maybe(calendar.yearWord)} ${year}`((_, __, value) => value),
+    rule`${gap} ${maybe(calendar.yearWord)} ${year}`((value) => value),
     rule`${numeric(calendar.years)}`((offset, { situation }) => yearOf(situation.today) + offset),
-    rule`${token(({ key, glued }) => glued && /^[-/]$/.test(key))} ${digits(2, 2)}`((_, value) => value),
+    rule`${skip(token(({ key, glued }) => glued && /^[-/]$/.test(key)))} ${digits(2, 2)}`((value) => value),
   ),
 );
 
@@ -60,22 +60,22 @@ const withMonthName: Term<DayReading> = oneOf(
   rule`${monthName} (-|/|.|,|,? on? the)? ${anyDate} ${yearAfter}`(
     (monthNumber, date, said, place) => !isMonthALookalike(place) && dateOf(date, monthNumber, said, place.situation),
   ),
-  rule`${calendar.inMonth} ${monthName} ,? on? the ${anyDate}`((_, monthNumber, date, { situation }) =>
+  rule`${calendar.inMonth} ${monthName} ,? on? the ${anyDate}`((monthNumber, date, { situation }) =>
     dateOf(date, monthNumber, undefined, situation),
   ),
-  rule`${year} ${gap} ${monthName} ${gap} ${anyDate}`((said, _, monthNumber, __, date, { situation }) =>
+  rule`${year} ${gap} ${monthName} ${gap} ${anyDate}`((said, monthNumber, date, { situation }) =>
     dateOf(date, monthNumber, said, situation),
   ),
-  rule`${year} ${gap} ${anyDate} ${gap} ${monthName}`((said, _, date, __, monthNumber, { situation }) =>
+  rule`${year} ${gap} ${anyDate} ${gap} ${monthName}`((said, date, monthNumber, { situation }) =>
     dateOf(date, monthNumber, said, situation),
   ),
-  rule`${monthName} ${gap} ${year} -|/ ${anyDate}`((monthNumber, _, said, date, { situation }) =>
+  rule`${monthName} ${gap} ${year} -|/ ${anyDate}`((monthNumber, said, date, { situation }) =>
     dateOf(date, monthNumber, said, situation),
   ),
-  rule`${anyDate} -|/ ${year} ${gap} ${monthName}`((date, said, _, monthNumber, { situation }) =>
+  rule`${anyDate} -|/ ${year} ${gap} ${monthName}`((date, said, monthNumber, { situation }) =>
     dateOf(date, monthNumber, said, situation),
   ),
-  rule`${anyDate} من? ${calendar.monthWord} ${number}`((date, _, monthNumber, { situation }) =>
+  rule`${anyDate} من? ${calendar.monthWord} ${number}`((date, monthNumber, { situation }) =>
     dateOf(date, monthNumber, undefined, situation),
   ),
 );
@@ -98,7 +98,7 @@ const withinMonth: Term<DayReading> = oneOf(
       : !startsAt(calendar.months, place.next.previous) && exactly(onDate(first, date));
   }),
   rule`the? ${position} ${maybe(calendar.dayWord)} ${weekdayName} ${calendar.of} ${month}`(
-    (nth, _, weekday, __, first) => nth <= 5 && { day: nthWeekday(first, nth, weekday) },
+    (nth, weekday, first) => nth <= 5 && { day: nthWeekday(first, nth, weekday) },
   ),
   rule`the? ${position} week of ${month} .? ,? on? ${weekdayName}`(
     (nth, first, weekday) => nth <= 5 && { day: nthWeekday(first, nth, weekday) },
@@ -124,7 +124,7 @@ const inDigits: Term<DayReading> = oneOf(
     (a, mark, b, secondMark, said, { situation }) =>
       mark.key === secondMark.key && (said >= 15 || mark.key !== '.') && inLocaleOrder(a, b, said, situation),
   ),
-  rule`${year} ${gap} ${part} ${gap} ${part}`((said, _, monthNumber, __, date, { situation }) =>
+  rule`${year} ${gap} ${part} ${gap} ${part}`((said, monthNumber, date, { situation }) =>
     dateOf(date, monthNumber, said, situation),
   ),
   rule`${digits(8, 8)}`((value, { situation }) => {
@@ -148,8 +148,8 @@ const inDigits: Term<DayReading> = oneOf(
 );
 
 const withoutMonth: Term<DayReading> = oneOf(
-  rule`${calendar.onDate} ال? ${anyDate}`((_, date, place) => !runsOn(place) && dayOfMonth(date, place.situation)),
-  rule`${calendar.onOrdinal} ${ordinalNumber}`((_, date, place) => {
+  rule`${calendar.onDate} ال? ${anyDate}`((date, place) => !runsOn(place) && dayOfMonth(date, place.situation)),
+  rule`${calendar.onOrdinal} ${ordinalNumber}`((date, place) => {
     // "The first" and "في الأول" are rarely dates.
     const isVague =
       place.next.previous.kind === 'arabic'

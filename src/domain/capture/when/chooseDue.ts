@@ -4,11 +4,16 @@ import type { Span } from '../grammar/tokens';
 import { clock } from '../vocabulary';
 import { looksBack, roleOf, ROLES, type Sentence } from './dateRoles';
 import type { WhenPhrase } from './phrases';
+import type { When } from './reading';
 import { resolveWhen, type DueMoment } from './resolve';
 
-interface ChosenDue extends DueMoment {
+interface ChosenDue {
+  when: When;
+  moment: DueMoment;
+  /** The words that gave it. */
+  phrases: Span[];
   /** The words that leave the title. */
-  spans: Span[];
+  dropped: Span[];
 }
 
 /** Picks the due date among a sentence's dates and times, and joins a day and a time that stand apart. */
@@ -23,7 +28,7 @@ export function chooseDue(phrases: WhenPhrase[], sentence: Sentence): ChosenDue 
   const outranksDay = timed && dated && dated.role === 'landmark';
   const chosen = [outranksDay ? undefined : dated, timed].flatMap((item) => item ?? []);
   const when = { ...chosen[1]?.phrase.value, ...chosen[0]?.phrase.value };
-  const spans = roled.flatMap((item) => {
+  const dropped = roled.flatMap((item) => {
     const { phrase, role } = item;
     if (role === 'ruledOut' || role === 'corrected') {
       return { first: phraseBefore(clock[role], phrase.first) ?? phrase.first, next: phrase.next };
@@ -31,12 +36,6 @@ export function chooseDue(phrases: WhenPhrase[], sentence: Sentence): ChosenDue 
     const isReplaced = dated?.role === 'corrected' && ROLES[role] >= ROLES.past;
     return role === 'made' || isReplaced || (chosen.includes(item) && role !== 'landmark') ? phrase : [];
   });
-  return {
-    ...resolveWhen(
-      when,
-      chosen.some(({ phrase }) => looksBack(phrase)),
-      sentence.situation,
-    ),
-    spans,
-  };
+  const used = chosen.map(({ phrase }) => phrase);
+  return { when, moment: resolveWhen(when, used.some(looksBack), sentence.situation), phrases: used, dropped };
 }

@@ -1,5 +1,5 @@
 import { phraseBefore, startsAt } from '../grammar/phrases';
-import { maybe, oneOf, rule, token, type Place, type Term } from '../grammar/terms';
+import { maybe, oneOf, rule, skip, token, type Place, type Term } from '../grammar/terms';
 import { calendar, clock, numbers } from '../vocabulary';
 import { runsOn } from './boundary';
 import { and, digits, number, numeric, spelledNumber } from './numbers';
@@ -17,20 +17,20 @@ const hour = oneOf(digits(1, 2), spelledHour, numeric(numbers.hourOrdinals));
 const fraction = numeric(clock.fractions);
 const minutes = rule`${oneOf(fraction, number)} ${maybe(clock.minuteWord)}`((value) => value);
 const adjustment = oneOf(
-  rule`${and} ${minutes}`((_, value) => value),
-  rule`${clock.less} ${minutes}`((_, value) => -value),
+  rule`${and} ${minutes}`((value) => value),
+  rule`${clock.less} ${minutes}`((value) => -value),
 );
 
 /** Shapes that nothing but a time has: "4:30", "half past four", "quarter to five", تسعة إلا ربع. */
 const unmistakable = oneOf(
   rule`${digits(1, 2)} : ${digits(2, 2)} (: 00)?`(reading),
-  rule`${minutes} ${clock.past} ${maybe(clock.hourWord)} ${hour}`((minute, _, __, value, place) => {
+  rule`${minutes} ${clock.past} ${maybe(clock.hourWord)} ${hour}`((minute, value, place) => {
     // In "chapter 3 after 5" the first number is not minutes.
     const isCount = place.first.kind === 'number' && /^(after|بعد)$/.test(place.first.next.key);
     return !isCount && !runsOn(place) && reading(value, minute, place);
   }),
-  rule`${fraction} ${clock.to} ${hour}`((minute, _, value, place) => reading(value, -minute, place)),
-  rule`${hour} ${clock.less} ${minutes}`((value, _, minute, place) => reading(value, -minute, place)),
+  rule`${fraction} ${clock.to} ${hour}`((minute, value, place) => reading(value, -minute, place)),
+  rule`${hour} ${clock.less} ${minutes}`((value, minute, place) => reading(value, -minute, place)),
 );
 
 /** Shapes that are a time only beside a word that says so: "4", "2.30", "five thirty", ١٠ ونص, "half 4". */
@@ -39,7 +39,7 @@ export const face: Term<ClockReading> = oneOf(
   rule`${hour}`((value, place) => reading(value, 0, place)),
   rule`${digits(1, 2)} .? ${digits(2, 2)}`(reading),
   rule`${hour} (-|oh)? ${spelledNumber} ${maybe(clock.minuteWord)}`(
-    (value, minute, _, place) => minute >= 5 && reading(value, minute, place),
+    (value, minute, place) => minute >= 5 && reading(value, minute, place),
   ),
   rule`${hour} ${adjustment} ${maybe(adjustment)}`((value, minute, extra, place) =>
     reading(value, minute + (extra ?? 0), place),
@@ -80,17 +80,15 @@ function isNotAnHour({ hour: value }: ClockReading, { first, next }: Place): boo
 export const clockTime: Term<ClockReading> = oneOf(
   unmistakable,
   rule`${maybe(clock.hourWord)} ${oneOf(face, compact)} ${maybe(clock.oClock)} ${half}`(
-    (_, time, __, said, place) => !isUnitOrSuffix(place) && inHalf(time, said),
+    (time, said, place) => !isUnitOrSuffix(place) && inHalf(time, said),
   ),
-  rule`${clock.hourWord} ${face} ${maybe(clock.oClock)}`((_, time) => time),
-  rule`${clock.atHour} ${face}`((_, time, place) => !isNotAnHour(time, place) && !runsOn(place) && time),
-  rule`${face} ${clock.oClock}`((time, _, { next }) => !startsAt(clock.units, next.previous) && time),
+  rule`${clock.hourWord} ${face} ${maybe(clock.oClock)}`((time) => time),
+  rule`${clock.atHour} ${face}`((time, place) => !isNotAnHour(time, place) && !runsOn(place) && time),
+  rule`${face} ${clock.oClock}`((time, { next }) => !startsAt(clock.units, next.previous) && time),
   // عالخمسة, "at 1530"
   rule`${face}`((time, { first }) => first.key.startsWith('عال') && time),
   rule`at|by|@ ${compact} hrs?`((time, place) => time.minute % 15 === 0 && time.hour >= 7 && !runsOn(place) && time),
   // A range gives its start.
-  rule`between|from? ${face} -|to|and ${face} ${half}`((from, _, said) => inHalf(from, said)),
-  rule`between|بين ${maybe(clock.hourWord)} ${face} ${and} ${face}`(
-    (_, from, __, ___, place) => !runsOn(place) && from,
-  ),
+  rule`between|from? ${face} -|to|and ${skip(face)} ${half}`((from, said) => inHalf(from, said)),
+  rule`between|بين ${maybe(clock.hourWord)} ${face} ${and} ${skip(face)}`((from, place) => !runsOn(place) && from),
 );

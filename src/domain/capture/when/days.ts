@@ -1,6 +1,6 @@
 import { addDays, weekdayFrom, weekdayOf, type Day } from '../../time/days';
 import { startsAt } from '../grammar/phrases';
-import { maybe, oneOf, rule, type Term } from '../grammar/terms';
+import { maybe, oneOf, rule, skip, type Term } from '../grammar/terms';
 import type { Situation } from '../types';
 import { calendar, links } from '../vocabulary';
 import { runsOn } from './boundary';
@@ -34,18 +34,18 @@ const byWeekday: Term<DayReading> = oneOf(
       ? todayOrComing(situation, day)
       : { day: coming(situation, day), earlier: latest(situation, day) },
   ),
-  rule`${calendar.thisBefore} ${weekday}`((_, day, { situation }) => todayOrComing(situation, day)),
+  rule`${calendar.thisBefore} ${weekday}`((day, { situation }) => todayOrComing(situation, day)),
   rule`${weekday} ${calendar.thisAfter}`(
-    (day, _, { next, situation }) => !startsAt(calendar.theWeek, next) && todayOrComing(situation, day),
+    (day, { next, situation }) => !startsAt(calendar.theWeek, next) && todayOrComing(situation, day),
   ),
-  rule`${calendar.nextBefore} ${weekday}`((_, day, { situation }) => inWeek(situation, 1, day)),
-  rule`${calendar.comingBefore} ${weekday}`((_, day, { situation }) => ({ day: coming(situation, day) })),
-  rule`${weekday} ${calendar.comingAfter}`((day, _, { situation }) => ({ day: coming(situation, day) })),
-  rule`${calendar.lastBefore} ${weekday}`((_, day, { situation }) => ({ day: latest(situation, day) })),
-  rule`${weekday} ${calendar.lastAfter}`((day, _, { situation }) => ({ day: latest(situation, day) })),
-  rule`the? ${weekday} ${calendar.weekAfter}`((day, _, { situation }) => ({ day: addDays(coming(situation, day), 7) })),
-  rule`${maybe(calendar.thisBefore)} ${weekday} ${maybe(calendar.of)} ${weekOffset}`(
-    (_, day, __, offset, { situation }) => inWeek(situation, offset, day),
+  rule`${calendar.nextBefore} ${weekday}`((day, { situation }) => inWeek(situation, 1, day)),
+  rule`${calendar.comingBefore} ${weekday}`((day, { situation }) => ({ day: coming(situation, day) })),
+  rule`${weekday} ${calendar.comingAfter}`((day, { situation }) => ({ day: coming(situation, day) })),
+  rule`${calendar.lastBefore} ${weekday}`((day, { situation }) => ({ day: latest(situation, day) })),
+  rule`${weekday} ${calendar.lastAfter}`((day, { situation }) => ({ day: latest(situation, day) })),
+  rule`the? ${weekday} ${calendar.weekAfter}`((day, { situation }) => ({ day: addDays(coming(situation, day), 7) })),
+  rule`${maybe(calendar.thisBefore)} ${weekday} ${maybe(calendar.of)} ${weekOffset}`((day, offset, { situation }) =>
+    inWeek(situation, offset, day),
   ),
   rule`${numeric(calendar.countedWeekdays)} ${weekOffset}`((day, offset, { situation }) =>
     inWeek(situation, offset, day),
@@ -62,7 +62,7 @@ const relativeDay: Term<DayReading> = oneOf(
   rule`${numeric(calendar.relativeDays)}`((offset, { first, next, situation }) => {
     // اليوم is also "the day", as in اليوم الوطني and اليوم الأول.
     const isTheDay = first.key === 'اليوم' && /^ال(وطني|عالمي|مفتوح|اول|ثاني|ثالث|اخير|دراسي|رياضي)$/.test(next.key);
-    return !isTheDay && { day: addDays(situation.today, offset) };
+    return !isTheDay && { day: addDays(situation.today, offset), countsNights: offset > 0 };
   }),
   rule`${numeric(calendar.looseRelativeDays)}`(
     (offset, place) =>
@@ -74,7 +74,7 @@ const falls = (date: DayReading | null, day: number): DayReading | false =>
   date !== null && weekdayOf(date.day) === day && date;
 const namedWeekday =
   rule`${maybe(oneOf(calendar.thisBefore, calendar.nextBefore))} ${weekday} ${maybe(calendar.comingAfter)}`(
-    (_, day) => day,
+    (day) => day,
   );
 
 /** A phrase that names one day. Where a weekday comes with a date, the date decides. */
@@ -84,9 +84,9 @@ export const day: Term<DayReading> = oneOf(
   calendarDate,
   rule`${period}`((value) => ({ day: value })),
   rule`next ${calendarDate}`((date) => date),
-  rule`${namedWeekday} (,|-|الموافق)? ${calendarDate}`((_, date) => date),
-  rule`${namedWeekday} ,? the? ${ordinalNumber}`(
-    (_, date, place) => !runsOn(place) && dayOfMonth(date, place.situation),
+  rule`${skip(namedWeekday)} (,|-|الموافق)? ${calendarDate}`((date) => date),
+  rule`${skip(namedWeekday)} ,? the? ${ordinalNumber}`(
+    (date, place) => !runsOn(place) && dayOfMonth(date, place.situation),
   ),
   rule`${namedWeekday} ${number}`(
     (value, date, place) => !runsOn(place) && falls(dayOfMonth(date, place.situation), value),

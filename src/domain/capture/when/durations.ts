@@ -1,7 +1,7 @@
 import { addDays, addMonths, clockTimeOf, dayOf, instantAt, MINUTE, type Day } from '../../time/days';
 import { nextWorkingDay, previousWorkingDay } from '../../time/workingTime';
 import { startsAt } from '../grammar/phrases';
-import { maybe, oneOf, rule, type Place, type Term } from '../grammar/terms';
+import { maybe, oneOf, rule, skip, type Place, type Term } from '../grammar/terms';
 import type { Situation } from '../types';
 import { clock } from '../vocabulary';
 import { runsOn } from './boundary';
@@ -31,7 +31,7 @@ const count = oneOf(
   rule`${number} ${clock.andAHalf}`((whole) => whole + 0.5),
   rule`${digits(1, 2)} . 5`((whole) => whole + 0.5),
   // Of "2 or 3 days", the later is the deadline.
-  rule`${number} -|to|or|أو|إلى ${number}`((_, most) => most),
+  rule`${skip(number)} -|to|or|أو|إلى ${number}`((most) => most),
 );
 
 const plainAmount = oneOf<Amount>(
@@ -42,14 +42,14 @@ const plainAmount = oneOf<Amount>(
   rule`${clock.twoUnits} أو? ${spelledNumber}`(
     (unit, most, place) => most === 3 && !runsOn(place) && { count: most, unit },
   ),
-  rule`${clock.oneUnit} أو|ولا ${clock.twoUnits}`((_, unit) => ({ count: 2, unit })),
+  rule`${skip(clock.oneUnit)} أو|ولا ${clock.twoUnits}`((unit) => ({ count: 2, unit })),
 );
 const amount = oneOf(
   plainAmount,
   rule`${plainAmount} ${clock.andAHalf}`(({ count: whole, unit }) => ({ count: whole + 0.5, unit })),
   rule`${plainAmount} or two`(({ unit }) => ({ count: 2, unit })),
 );
-const more = maybe(rule`,? ${maybe(and)} ${amount}`((_, value) => value));
+const more = maybe(rule`,? ${maybe(and)} ${amount}`((value) => value));
 const duration = oneOf(
   rule`${amount} ${more} ${more} ${more}`((a, b, c, d) => [a, b, c, d].flatMap((value) => value ?? [])),
 );
@@ -90,16 +90,16 @@ function isNotFromNow(place: Place): boolean {
 /** A length of time counted from now or from another day. */
 export const offset: Term<When> = oneOf(
   rule`${clock.within} ${duration} ${maybe(clock.fromNow)}`(
-    (_, amounts, __, place) => !isNotFromNow(place) && fromToday(amounts, 1, place),
+    (amounts, place) => !isNotFromNow(place) && fromToday(amounts, 1, place),
   ),
   rule`within the hour`((place) => fromToday([{ count: 1, unit: 'hour' }], 1, place)),
-  rule`${duration} ${clock.fromNow}`((amounts, _, place) => fromToday(amounts, 1, place)),
-  rule`${duration} ${clock.ago}`((amounts, _, place) => fromToday(amounts, -1, place)),
-  rule`${clock.since} ${duration}`((_, amounts, place) => !isNotFromNow(place) && fromToday(amounts, -1, place)),
-  rule`${maybe(clock.within)} ${duration} ${clock.afterDay} ${day}`((_, amounts, __, from, { situation }) =>
+  rule`${duration} ${clock.fromNow}`((amounts, place) => fromToday(amounts, 1, place)),
+  rule`${duration} ${clock.ago}`((amounts, place) => fromToday(amounts, -1, place)),
+  rule`${clock.since} ${duration}`((amounts, place) => !isNotFromNow(place) && fromToday(amounts, -1, place)),
+  rule`${maybe(clock.within)} ${duration} ${clock.afterDay} ${day}`((amounts, from, { situation }) =>
     shift(from.day, amounts, 1, situation),
   ),
-  rule`${duration} ${clock.beforeDay} ${day}`((amounts, _, from, { situation }) =>
+  rule`${duration} ${clock.beforeDay} ${day}`((amounts, from, { situation }) =>
     shift(from.day, amounts, -1, situation),
   ),
   rule`in? ${count} (week|weeks) on? ${day}`((weeks, from, { situation }) =>

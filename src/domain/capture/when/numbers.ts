@@ -10,13 +10,10 @@ const anyDigits = phrases(ANY_DIGITS);
 
 /** Digits, with their count limited so that an order number is never read as part of a date. */
 export const digits = (fewest: number, most: number): Term<number> =>
-  rule`${anyDigits}`((_, { first: { key } }) => key.length >= fewest && key.length <= most && Number(key));
+  rule`${anyDigits}`(({ first: { key } }) => key.length >= fewest && key.length <= most && Number(key));
 
 /** "And", as a word of its own or attached to the next one. */
-export const and = oneOf(
-  rule`and|و`(() => true),
-  when(hasConjunction),
-);
+export const and = oneOf(phrases('and|و'), when(hasConjunction));
 
 const cardinal = numeric(numbers.cardinals);
 const ordinal = numeric(numbers.ordinals);
@@ -26,7 +23,7 @@ const sum = (tens: number, units: number): number | null =>
 export const spelledNumber = oneOf(
   cardinal,
   rule`${cardinal} -? ${cardinal}`(sum),
-  rule`${cardinal} ${and} ${cardinal}`((units, _, tens) => sum(tens, units)),
+  rule`${cardinal} ${and} ${cardinal}`((units, tens) => sum(tens, units)),
 );
 
 export const number = oneOf(digits(1, 3), spelledNumber);
@@ -35,12 +32,12 @@ export const ordinalNumber = oneOf(
   ordinal,
   rule`${digits(1, 2)} st|nd|rd|th`((value) => value),
   rule`${cardinal} -? ${ordinal}`(sum),
-  rule`${oneOf(ordinal, numeric(numbers.hourOrdinals))} ${and} ${ordinal}`((units, _, tens) => sum(tens, units)),
+  rule`${oneOf(ordinal, numeric(numbers.hourOrdinals))} ${and} ${ordinal}`((units, tens) => sum(tens, units)),
 );
 
 export const year = oneOf(
   rule`${digits(4, 4)}`((value) => value >= 1990 && value <= 2100 && value),
-  rule`${numbers.twoThousand} ${maybe(and)} ${spelledNumber}`((_, __, value) => value >= 10 && 2000 + value),
+  rule`${numbers.twoThousand} ${maybe(and)} ${spelledNumber}`((value) => value >= 10 && 2000 + value),
 );
 
 /** "Room 5", "الفصل ٤". */

@@ -18,7 +18,7 @@ export const weekStart = ({ today, week }: Situation, offset: number): Day =>
   addDays(startOfWeek(today, week), 7 * offset);
 
 export const weekOffset = numeric(calendar.weeks);
-export const monthName = rule`${maybe(calendar.monthWord)} ${numeric(calendar.months)}`((_, month) => month);
+export const monthName = rule`${maybe(calendar.monthWord)} ${numeric(calendar.months)}`((month) => month);
 
 /** A part of this week that has passed means the same part of the next. */
 const inComingWeek = (day: Day, offset: number, { today }: Situation): Day =>
@@ -52,7 +52,7 @@ const namedMonth = rule`${monthName} ${maybe(year)}`((month, said, { situation: 
 export const month: Term<Day> = oneOf(
   relativeMonth,
   namedMonth,
-  rule`${calendar.theMonth}`((_, { situation }) => onDate(situation.today, 1)),
+  rule`${calendar.theMonth}`(({ situation }) => onDate(situation.today, 1)),
 );
 
 const inMonth = oneOf(
@@ -78,28 +78,28 @@ export const period: Term<Day> = oneOf(
   rule`${weekOffset}`((offset, { situation }) =>
     offset > 0 ? weekStart(situation, offset) : lastWorkingDay(situation, offset),
   ),
-  rule`${calendar.endOf} ${anyWeek}`((_, offset, { situation }) => lastWorkingDay(situation, offset)),
-  rule`${calendar.endOfWeek}`((_, { situation }) => lastWorkingDay(situation, 0)),
-  rule`${calendar.startOf} ${anyWeek}`((_, offset, { situation }) =>
+  rule`${calendar.endOf} ${anyWeek}`((offset, { situation }) => lastWorkingDay(situation, offset)),
+  rule`${calendar.endOfWeek}`(({ situation }) => lastWorkingDay(situation, 0)),
+  rule`${calendar.startOf} ${anyWeek}`((offset, { situation }) =>
     inComingWeek(weekStart(situation, offset), offset, situation),
   ),
-  rule`${calendar.middleOf} ${anyWeek}`((_, offset, { situation }) => midweek(situation, offset)),
+  rule`${calendar.middleOf} ${anyWeek}`((offset, { situation }) => midweek(situation, offset)),
   rule`midweek`(({ situation }) => midweek(situation, 0)),
   rule`${numeric(calendar.weekends)}`((offset, { situation }) => weekend(situation, offset)),
   rule`${relativeMonth}`((first, { situation }) => (first > situation.today ? first : lastDayOfMonth(first))),
   rule`${inMonth} ${namedMonth}`(
-    (_, first, place) => !runsOn(place) && (first > place.situation.today ? first : lastDayOfMonth(first)),
+    (first, place) => !runsOn(place) && (first > place.situation.today ? first : lastDayOfMonth(first)),
   ),
-  rule`${calendar.endOf} ${month}`((_, first) => lastDayOfMonth(first)),
-  rule`${calendar.endOfMonth}`((_, { situation }) => lastDayOfMonth(situation.today)),
-  rule`${calendar.startOf} ${month}`((_, first, { situation }) => notPast(first, situation)),
-  rule`${calendar.middleOf} ${month}`((_, first, { situation }) => notPast(onDate(first, 15), situation)),
-  rule`${calendar.endOf} ${calendar.theQuarter}`((_, __, { situation: { today } }) =>
+  rule`${calendar.endOf} ${month}`((first) => lastDayOfMonth(first)),
+  rule`${calendar.endOfMonth}`(({ situation }) => lastDayOfMonth(situation.today)),
+  rule`${calendar.startOf} ${month}`((first, { situation }) => notPast(first, situation)),
+  rule`${calendar.middleOf} ${month}`((first, { situation }) => notPast(onDate(first, 15), situation)),
+  rule`${calendar.endOf} ${calendar.theQuarter}`(({ situation: { today } }) =>
     lastDayOfMonth(dayFrom(yearOf(today), Math.ceil(Number(today.slice(5, 7)) / 3) * 3, 1)),
   ),
-  rule`${calendar.endOf} ${anyYear}`((_, offset, { situation }) => dayFrom(yearOf(situation.today) + offset, 12, 31)),
-  rule`${calendar.endOfYear}`((_, { situation }) => dayFrom(yearOf(situation.today), 12, 31)),
+  rule`${calendar.endOf} ${anyYear}`((offset, { situation }) => dayFrom(yearOf(situation.today) + offset, 12, 31)),
+  rule`${calendar.endOfYear}`(({ situation }) => dayFrom(yearOf(situation.today), 12, 31)),
   rule`${maybe(calendar.startOf)} ${numeric(calendar.years)}`(
-    (_, offset, { situation }) => offset > 0 && dayFrom(yearOf(situation.today) + offset, 1, 1),
+    (offset, { situation }) => offset > 0 && dayFrom(yearOf(situation.today) + offset, 1, 1),
   ),
 );

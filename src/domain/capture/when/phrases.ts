@@ -1,5 +1,5 @@
 import { startsAt } from '../grammar/phrases';
-import { ahead, maybe, oneOf, rule, scan, type Found } from '../grammar/terms';
+import { ahead, maybe, oneOf, rule, scan, skip, type Found } from '../grammar/terms';
 import type { Span, Token } from '../grammar/tokens';
 import { isListedName } from '../people/names';
 import type { Situation } from '../types';
@@ -10,6 +10,7 @@ import { isContent } from '../words/wordClasses';
 import { cutsCode } from './boundary';
 import { day } from './days';
 import { offset } from './durations';
+import { zone } from './namedZones';
 import { isLabelled } from './numbers';
 import type { When } from './reading';
 import { time } from './times';
@@ -33,13 +34,22 @@ const atom = oneOf<When>(
   )}`((value, place) => !cutsCode(place) && !isLabelled(place.first) && !startsWithName(place) && value),
 );
 
+const withZone = oneOf(
+  atom,
+  rule`${atom} ${zone}`((value, named): When => ({
+    ...value,
+    ...named,
+    leansOn: value.clock ? undefined : value.leansOn,
+  })),
+);
+
 const piece = oneOf(
-  rule`${clock.lead} ${atom} ${maybe(clock.tail)}`(
-    (_, value, __, place) => !startsWithName(place) && !startsWithObject(place) && value,
+  rule`${clock.lead} ${withZone} ${maybe(clock.tail)}`(
+    (value, place) => !startsWithName(place) && !startsWithObject(place) && value,
   ),
   // Of "Monday or Tuesday", the later is the deadline.
-  rule`${clock.lead} ${ahead(day)} ${atom} ${clock.or} ${clock.lead} ${atom} ${maybe(clock.tail)}`(
-    (_, __, ___, ____, _____, value) => value.date && value,
+  rule`${clock.lead} ${skip(ahead(day))} ${skip(atom)} ${clock.or} ${clock.lead} ${atom} ${maybe(clock.tail)}`(
+    (value) => value.date && value,
   ),
 );
 

@@ -40,7 +40,7 @@ export const time: Term<When> = oneOf<When>(
     date: { day: situation.today },
     partOfDay: timeOfPart(part, situation),
   })),
-  rule`${clock.lastNight}`((_, { situation }) => ({
+  rule`${clock.lastNight}`(({ situation }) => ({
     date: { day: addDays(situation.today, -1) },
     partOfDay: timeOfPart('night', situation),
   })),

@@ -40,7 +40,7 @@ export function isEverydayWord(key: string): boolean {
 
 /** A noun, verb, adjective, name or number: something that a title must keep. */
 export const isContent = (token: Token): boolean =>
-  token.kind === 'number' || token.kind === 'address' || (isWord(token) && !isFunctionWord(token));
+  token.kind === 'number' || token.kind === 'verbatim' || (isWord(token) && !isFunctionWord(token));
 
 export const isCapitalised = ({ raw }: Token): boolean => /^[A-Z\u00c0-\u00de][^A-Z]/.test(raw);
 

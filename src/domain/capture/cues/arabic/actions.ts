@@ -1,5 +1,5 @@
 import { phraseBefore, phrases, startsAt } from '../../grammar/phrases';
-import { maybe, oneOf, rule, token, type Place, type Term } from '../../grammar/terms';
+import { maybe, oneOf, rule, said, token, type Place, type Term } from '../../grammar/terms';
 import { isWord, type Token } from '../../grammar/tokens';
 import { mention } from '../../people/mentions';
 import { isCueWord } from '../../people/names';
@@ -16,7 +16,7 @@ import { iDo, iShallDo, theyDo, theyShallDo } from './verbs';
 const weightOf = ({ reading }: CueVerb): Cue['weight'] =>
   reading.verbClass === 'background' && !reading.toMe ? 'hint' : 'plain';
 
-function subjectFirst(who: Party, modal: true | undefined, _: unknown, verb: CueVerb, { first }: Place): Cue | null {
+function subjectFirst(who: Party, modal: true | undefined, verb: CueVerb, { first }: Place): Cue | null {
   const isGuess = who.mention?.kind === 'unknown';
   const continuesNoun = isGuess && isContent(first.previous) && !isCueWord(first.previous) && !hasConjunction(first);
   if (continuesNoun || hasConjunction(verb.word)) return null;
@@ -37,7 +37,7 @@ const hasEarlierSubject = (first: Token): boolean =>
   [first.previous, first].some((word) => startsAt(links.complement, word)) ||
   hasConjunction(first);
 
-function verbFirst(_: unknown, verb: CueVerb, who: Party | undefined, { first }: Place): Cue | null {
+function verbFirst(verb: CueVerb, who: Party | undefined, { first }: Place): Cue | null {
   const { future, toMe, stem, known } = verb.reading;
   if (who && !toMe && hasEarlierSubject(first)) return null;
   // سيتم تسليم… says nothing of who will.
@@ -60,8 +60,8 @@ const onTheWay = phrases(say.ON_THE_WAY);
 /** Cues in which the person of the verb gives the direction. */
 export const actionCue: Term<Cue> = oneOf(
   // خالد بيرسل، فرح كان لازم تبعتلي
-  rule`${subject} (-|:|,)? (هو|هي)? (اللي|من|الذي)? ${maybe(modal)} ${that} ${theyDo}`(subjectFirst),
-  rule`${subject} ${modal} ${that} ${theyShallDo}`((who, _, __, verb) => theirs('plain', { party: who, verb })),
+  rule`${subject} (-|:|,)? (هو|هي)? (اللي|من|الذي)? ${said(modal)} ${that} ${theyDo}`(subjectFirst),
+  rule`${subject} ${modal} ${that} ${theyShallDo}`((who, verb) => theirs('plain', { party: who, verb })),
   // خالد جايب الأوراق
   rule`${topic} ${onTheWay}`((who) => theirs('plain', { party: who })),
   rule`أنا ${onTheWay}`(() => mine('plain')),
@@ -70,20 +70,19 @@ export const actionCue: Term<Cue> = oneOf(
     mine(verb.reading.future && first.key !== 'انا' ? weightOf(verb) : 'plain', { verb }),
   ),
   // لازم ارسل، بدي ابعت، ذكرني أن أرسل
-  rule`أنا? ${oneOf(must, iWant, remindMe)} ${that} ${iShallDo}`((_, __, verb) => mine('plain', { verb })),
+  rule`أنا? ${oneOf(must, iWant, remindMe)} ${that} ${iShallDo}`((verb) => mine('plain', { verb })),
   // سيرسل لي أحمد
   rule`${that} ${theyDo} ${lateSubject}`(verbFirst),
   // المفروض يسلمني المقاول
-  rule`${oneOf(must, phrases(say.HE_INTENDS))} ${that} ${theyShallDo} ${lateSubject}`((_, __, verb, who) =>
+  rule`${oneOf(must, phrases(say.HE_INTENDS))} ${that} ${theyShallDo} ${lateSubject}`((verb, who) =>
     theirs('plain', { party: who, verb }),
   ),
   // ابغى فهد يرسل، على خالد أن يسلم
   rule`${oneOf(must, iWant, phrases(say.HAVE_THEM))} من? ${that} ${subject} ${that} ${theyShallDo}`(
-    (_, __, who, ___, verb, { first }) =>
-      (first.key !== 'علي' || opensClause(first)) && theirs('plain', { party: who, verb }),
+    (who, verb, { first }) => (first.key !== 'علي' || opensClause(first)) && theirs('plain', { party: who, verb }),
   ),
   // A verb that the vocabulary lacks, before its object.
-  rule`${opening} أنا? ${token(isWord)}`((_, word, place) => {
+  rule`${opening} أنا? ${token(isWord)}`((word, place) => {
     const reading = guessedDialectVerb(word);
     const isVerb = reading && startsObject(place) && !isCueWord(word) && mention(word, place.situation).length === 0;
     return isVerb && mine('hint', { verb: { word, reading } });

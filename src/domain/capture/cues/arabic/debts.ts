@@ -1,5 +1,5 @@
 import { phrases, wordSet } from '../../grammar/phrases';
-import { ahead, maybe, oneOf, rule, token, when, type Term } from '../../grammar/terms';
+import { ahead, maybe, oneOf, rule, skip, token, when, type Term } from '../../grammar/terms';
 import { party, source, subject, toParty } from '../../people/party';
 import * as say from '../../vocabulary/ar/cues';
 import { verbalNounClass } from '../../words/arabicVerbs';
@@ -15,7 +15,7 @@ const task = token((word) => verbalNounClass(word.key) !== undefined && !isThing
 /** Cues with no verb of action: debts, and tasks named by a verbal noun. */
 export const debtCue: Term<Cue> = oneOf(
   // ليا عند رمضان، خالد مدين لي، خالد عليه
-  rule`${when(opensClause)} ${phrases(say.I_HAVE_DUE)} ${party}`((_, __, who) => theirs('explicit', { party: who })),
+  rule`${when(opensClause)} ${phrases(say.I_HAVE_DUE)} ${party}`((who) => theirs('explicit', { party: who })),
   rule`(ما زال|ما زالت|لا يزال|لا تزال)? ${subject} ${phrases(say.THEY_OWE_ME)}`((who) =>
     theirs('explicit', { party: who }),
   ),
@@ -23,20 +23,18 @@ export const debtCue: Term<Cue> = oneOf(
   rule`${topic} عليه|عليها`((who) => theirs('plain', { party: who })),
   // هيثم واخد مني، استعار مني أنس
   rule`${topic} ${borrowed}`((who) => theirs('hint', { party: who })),
-  rule`${opening} ${borrowed} ${party}`((_, __, who) => theirs('hint', { party: who })),
+  rule`${opening} ${borrowed} ${party}`((who) => theirs('hint', { party: who })),
   // In the Gulf, أطلب فلان with an amount is "he owes me".
-  rule`${opening} أطلب ${party} ${when(({ kind }) => kind === 'number')}`((_, who) =>
-    theirs('explicit', { party: who }),
-  ),
+  rule`${opening} أطلب ${party} ${when(({ kind }) => kind === 'number')}`((who) => theirs('explicit', { party: who })),
   // أدين لخالد، لفهد عندي
-  rule`${opening} ${phrases(say.I_OWE)} ${toParty}`((_, __, who) => mine('explicit', { party: who })),
-  rule`${opening} ${oneOf(toParty, subject)} ${phrases(say.WITH_ME)}`((_, who) => mine('explicit', { party: who })),
+  rule`${opening} ${phrases(say.I_OWE)} ${toParty}`((who) => mine('explicit', { party: who })),
+  rule`${opening} ${oneOf(toParty, subject)} ${phrases(say.WITH_ME)}`((who) => mine('explicit', { party: who })),
   // يجب على سامر إرسال، علي إرسال، تجديد الجواز
-  rule`${opening} ${maybe(must)} على ${subject} ${ahead(task)}`((_, __, who) => theirs('plain', { party: who })),
-  rule`${opening} (علي|عليا|علينا)? ${task}`((_, word) => mine('plain', { kept: only(word) })),
+  rule`${opening} ${maybe(must)} على ${subject} ${ahead(task)}`((who) => theirs('plain', { party: who })),
+  rule`${opening} (علي|عليا|علينا)? ${task}`((word) => mine('plain', { kept: only(word) })),
   // تسليم الشحنة من المورد، التقرير من خالد
   rule`${opening} (سيتم|يتم|هيتم|بيتم)? ${ahead(task)} ${thing} من قبل? ${source}`(
-    (_, word, kept, who) => !isFetching(word) && who.mention !== undefined && theirs('plain', { party: who, kept }),
+    (word, kept, who) => !isFetching(word) && who.mention !== undefined && theirs('plain', { party: who, kept }),
   ),
-  rule`من ${ahead(source)}`((_, place) => theirs('hint', { kept: place })),
+  rule`من ${skip(ahead(source))}`((place) => theirs('hint', { kept: place })),
 );

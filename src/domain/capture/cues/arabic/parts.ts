@@ -8,7 +8,7 @@ import type { Cue, CueVerb } from '../cue';
 export const opening = when((word) => opensClause(word) || hasConjunction(word));
 
 /** A party that opens its clause. Later on, an unknown word is likelier to be a noun. */
-export const topic = oneOf(rule`${opening} ${subject}`((_, who) => who));
+export const topic = oneOf(rule`${opening} ${subject}`((who) => who));
 
 export const that = maybe(phrases(say.THAT));
 export const must = phrases(say.MUST);

@@ -23,44 +23,40 @@ const myPart = maybe(iDo);
 /** Cues in which one side asks, wants or waits, and so the other side owes. */
 export const requestCue: Term<Cue> = oneOf(
   // ريم تبي مني، ريم تبي الملخص مني، المدير يبغى التقرير
-  rule`${subject} ${theySeek} ${fromMe} ${that} ${myPart}`((who, _, __, ___, action) =>
-    mine('explicit', spoken(who, action)),
-  ),
-  rule`${subject} ${theySeek} ${thing} ${fromMe}`((who, _, kept) => mine('explicit', { party: who, kept })),
+  rule`${subject} ${theySeek} ${fromMe} ${that} ${myPart}`((who, action) => mine('explicit', spoken(who, action))),
+  rule`${subject} ${theySeek} ${thing} ${fromMe}`((who, kept) => mine('explicit', { party: who, kept })),
   rule`${topic} ${theySeek}`((who) => mine('plain', { party: who })),
   // طلب مني ماجد، كلفني المدير، ينتظر المدير التقرير
-  rule`${theySeek} ${someone} ${fromMe} ${someone} ${that} ${myPart}`((_, before, __, after, ___, action) =>
+  rule`${theySeek} ${someone} ${fromMe} ${someone} ${that} ${myPart}`((before, after, action) =>
     mine('explicit', spoken(before ?? after, action)),
   ),
-  rule`${subject} ${theyTaskMe} ${that} ${myPart}`((who, _, __, action) => mine('explicit', spoken(who, action))),
-  rule`${theyTaskMe} ${someone} ${that} ${myPart}`((_, who, __, action) => mine('explicit', spoken(who, action))),
-  rule`${maybe(subject)} ${theySaid} ${someone} ${phrases(say.AND_ASKED)}`((before, _, after) =>
+  rule`${subject} ${theyTaskMe} ${that} ${myPart}`((who, action) => mine('explicit', spoken(who, action))),
+  rule`${theyTaskMe} ${someone} ${that} ${myPart}`((who, action) => mine('explicit', spoken(who, action))),
+  rule`${maybe(subject)} ${theySaid} ${someone} ${phrases(say.AND_ASKED)}`((before, after) =>
     mine('plain', spoken(before ?? after)),
   ),
-  rule`${opening} ينتظر|تنتظر|يريد|تريد|يحتاج|تحتاج ${source}`((_, who) => mine('plain', { party: who })),
+  rule`${opening} ينتظر|تنتظر|يريد|تريد|يحتاج|تحتاج ${source}`((who) => mine('plain', { party: who })),
   // طلبت من عمر، مستني رد من هاني، كلفت ياسر
-  rule`${oneOf(iSeek, phrases('مطلوب|المطلوب'))} ${fromParty} ${that} ${maybe(theyDo)}`((_, who, __, action) =>
+  rule`${oneOf(iSeek, phrases('مطلوب|المطلوب'))} ${fromParty} ${that} ${maybe(theyDo)}`((who, action) =>
     theirs('explicit', spoken(who, action)),
   ),
-  rule`${iSeek} ${thing} ${fromParty}`((_, kept, who, { first }) => {
+  rule`${iSeek} ${thing} ${fromParty}`((kept, who, { first }) => {
     // بدي اخذ المفتاح من خالد is the user's own errand.
     const isErrand = arabicVerbs(kept.first).some(({ firstPerson, known }) => firstPerson && known);
     return !isErrand && first.key !== 'طالب' && theirs('explicit', { party: who, kept });
   }),
-  rule`${phrases(say.I_TASKED)} ${party} (عن|على)? ${that} ${maybe(theyDo)}`((_, who, __, action) =>
+  rule`${phrases(say.I_TASKED)} ${party} (عن|على)? ${that} ${maybe(theyDo)}`((who, action) =>
     theirs('explicit', spoken(who, action)),
   ),
   // محتاج توقيع المدير
-  rule`${iWant} ${token(wordSet(OWNED_NOUNS))} ${ahead(source)}`((_, word) => theirs('plain', { kept: only(word) })),
+  rule`${iWant} ${token(wordSet(OWNED_NOUNS))} ${ahead(source)}`((word) => theirs('plain', { kept: only(word) })),
   // بانتظار رد منى، ناطرة لارا تبعتلي
   rule`${iWait} ${that}`(() => theirs('explicit')),
-  rule`${iWait} ${that} ${subject} ${that} ${theyShallDo}`((_, __, who, ___, verb) =>
-    theirs('explicit', { party: who, verb }),
-  ),
-  rule`${iWait} ${party}`((_, who) => who.mention?.kind !== 'unknown' && theirs('explicit', { party: who })),
+  rule`${iWait} ${that} ${subject} ${that} ${theyShallDo}`((who, verb) => theirs('explicit', { party: who, verb })),
+  rule`${iWait} ${party}`((who) => who.mention?.kind !== 'unknown' && theirs('explicit', { party: who })),
   // With no verb after them, these only leave the title. علي and أبي may be people.
   rule`لازم|يجب أن?|بدي`(() => mine('hint')),
   rule`${opening} عندي|عندنا`(() => mine('hint')),
-  rule`${remindMe}`((_, { first }) => first.key !== 'تذكير' && mine('hint')),
-  rule`${opening} ${oneOf(must, iWant)}`((_, __, { first }) => !/^(علي|ابي|ممكن)$/.test(first.key) && mine('hint')),
+  rule`${remindMe}`(({ first }) => first.key !== 'تذكير' && mine('hint')),
+  rule`${opening} ${oneOf(must, iWant)}`(({ first }) => !/^(علي|ابي|ممكن)$/.test(first.key) && mine('hint')),
 );

@@ -1,5 +1,5 @@
 import { phrases } from '../../grammar/phrases';
-import { ahead, maybe, oneOf, rule, token, type Term } from '../../grammar/terms';
+import { ahead, maybe, oneOf, rule, skip, token, type Term } from '../../grammar/terms';
 import { mention } from '../../people/mentions';
 import { party, source, subject, toParty } from '../../people/party';
 import * as say from '../../vocabulary/ar/cues';
@@ -34,52 +34,48 @@ const recipient = oneOf(
 export const speechCue: Term<Cue> = oneOf(
   // نورة وعدتني تجيب، ليلى وعدت بإرسال
   rule`${subject} (كان|كانت)? ${oneOf(promisedMe, hePromised, iPromised)} ${that} ${theirPart}`(
-    (who, _, __, action, { first }) => !first.next.key.startsWith('اتفق') && theirs('explicit', spoken(who, action)),
+    (who, action, { first }) => !first.next.key.startsWith('اتفق') && theirs('explicit', spoken(who, action)),
   ),
   // وعدني ياسر، تعهد سامر
-  rule`${promisedMe} ${maybe(party)} ${that} ${theirPart}`((_, who, __, action) =>
-    theirs('explicit', spoken(who, action)),
-  ),
-  rule`${oneOf(hePromised, phrases('تعهدت|التزمت|تكفلت'))} ${party} ${that} ${theirPart}`((_, who, __, action) =>
+  rule`${promisedMe} ${maybe(party)} ${that} ${theirPart}`((who, action) => theirs('explicit', spoken(who, action))),
+  rule`${oneOf(hePromised, phrases('تعهدت|التزمت|تكفلت'))} ${party} ${that} ${theirPart}`((who, action) =>
     theirs('explicit', spoken(who, action)),
   ),
   rule`أخذ|أخذت ${party} على (عاتقه|عاتقها) ${that}`((who) => theirs('explicit', spoken(who))),
   rule`وعد من ${party}`((who) => theirs('explicit', spoken(who))),
   rule`وعد ${toParty}`((who) => mine('explicit', spoken(who))),
-  rule`عطيت|أعطيت|اديت ${maybe(addressee)} كلمة|كلمتي|وعد|وعدا ${that} ${maybe(iDo)}`((who, _, action) =>
+  rule`عطيت|أعطيت|اديت ${maybe(addressee)} كلمة|كلمتي|وعد|وعدا ${that} ${maybe(iDo)}`((who, action) =>
     mine('explicit', spoken(who, action)),
   ),
   // Where the promiser is unclear, the next verb tells: اتفقت مع سعد اجيب، اتفقت مع سعد يجيب
-  rule`${oneOf(iPromised, phrases('وعدنا|واعد|واعدة'))} ${maybe(addressee)} على? ${that} ${iShallDo}`(
-    (_, who, __, action) => mine('explicit', spoken(who, action)),
+  rule`${oneOf(iPromised, phrases('وعدنا|واعد|واعدة'))} ${maybe(addressee)} على? ${that} ${iShallDo}`((who, action) =>
+    mine('explicit', spoken(who, action)),
   ),
-  rule`${oneOf(iPromised, iSaid)} ${addressee} على? ${that} ${theyShallDo}`((_, who, __, action) =>
+  rule`${oneOf(iPromised, iSaid)} ${addressee} على? ${that} ${theyShallDo}`((who, action) =>
     theirs('explicit', spoken(who, action)),
   ),
-  rule`اتفقنا ${phrases(say.THAT)} ${theyShallDo} ${party}`((_, action, who) =>
-    theirs('explicit', spoken(who, action)),
-  ),
+  rule`اتفقنا ${phrases(say.THAT)} ${theyShallDo} ${party}`((action, who) => theirs('explicit', spoken(who, action))),
   // وعدت ليلى بمراجعة، خالد وعدته
-  rule`${iPromised} ${maybe(addressee)} ${that}`((_, who) => mine('explicit', spoken(who))),
-  rule`${maybe(topic)} ${phrases(say.I_PROMISED_THEM)} ${that} ${maybe(iShallDo)}`((who, _, __, action) =>
+  rule`${iPromised} ${maybe(addressee)} ${that}`((who) => mine('explicit', spoken(who))),
+  rule`${maybe(topic)} ${phrases(say.I_PROMISED_THEM)} ${that} ${maybe(iShallDo)}`((who, action) =>
     mine('explicit', spoken(who, action)),
   ),
   // Reported speech keeps its own "I": قال برسل لك الملف
   rule`${maybe(subject)} ${theySaid} ${verb}`(
-    (who, _, action) => action.reading.future && action.reading.firstPerson && theirs('plain', spoken(who, action)),
+    (who, action) => action.reading.future && action.reading.firstPerson && theirs('plain', spoken(who, action)),
   ),
   // These name the party, and leave the direction to what was said: قلت لكريم إني، قال حسام إنه
-  rule`${iSaid} ${addressee} ${ahead(theySaid)}`((_, who) => theirs('hint', spoken(who))),
-  rule`${iSaid} ${maybe(addressee)} ${that}`((_, who) => mine('hint', spoken(who))),
+  rule`${iSaid} ${addressee} ${ahead(theySaid)}`((who) => theirs('hint', spoken(who))),
+  rule`${iSaid} ${maybe(addressee)} ${that}`((who) => mine('hint', spoken(who))),
   rule`${subject} ${theySaid} ${that}`((who) => theirs('hint', spoken(who))),
   rule`${opening} ${theySaid} ${maybe(party)} ${that}`(
-    (_, __, who, ___, { first }) => !/^و?رد$/.test(first.key) && theirs('hint', spoken(who)),
+    (who, { first }) => !/^و?رد$/.test(first.key) && theirs('hint', spoken(who)),
   ),
   // معتز لسا ما رجعلي، محمود مبعتليش، ما عطاني سلمان
   rule`${topic} ${yet} ${hasNotForMe}`((who) => theirs('hint', { party: who })),
-  rule`${opening} ${yet} ${hasNotForMe} ${maybe(party)}`((_, __, ___, who) => theirs('hint', { party: who })),
+  rule`${opening} ${yet} ${skip(hasNotForMe)} ${maybe(party)}`((who) => theirs('hint', { party: who })),
   // With no subject and someone else to receive it, the one who has not is the user: ما بعت لسامر، مردتش على داليا
-  rule`${opening} ${hasNot} ${ahead(recipient)}`((_, __, who) => mine('hint', { party: who })),
+  rule`${opening} ${hasNot} ${ahead(recipient)}`((who) => mine('hint', { party: who })),
   rule`${maybe(subject)} ${hasNot}`((who) => theirs('hint', { party: who })),
-  rule`${opening} ${hasNot} ${maybe(onMe)} ${source}`((_, __, ___, who) => theirs('hint', { party: who })),
+  rule`${opening} ${hasNot} ${skip(maybe(onMe))} ${source}`((who) => theirs('hint', { party: who })),
 );

@@ -1,5 +1,5 @@
 import { phrases, startsAt, wordSet } from '../../grammar/phrases';
-import { oneOf, rule, token, type Term } from '../../grammar/terms';
+import { oneOf, rule, skip, token, type Term } from '../../grammar/terms';
 import type { Token } from '../../grammar/tokens';
 import * as say from '../../vocabulary/ar/cues';
 import { arabicVerbs, bareStemVerbs, guessedBareStem, knownArabicVerb, type ArabicVerb } from '../../words/arabicVerbs';
@@ -25,7 +25,7 @@ function isSure({ word, reading }: CueVerb): boolean {
 /** A verb with any future particle before it. After a particle, any word of the right shape is a verb. */
 export const verb: Term<CueVerb> = oneOf(
   rule`${anyVerb}`((value) => isSure(value) && value),
-  rule`${phrases(say.WILL)} ${oneOf(bareStem, anyVerb, readAs(guessedBareStem))}`((_, { word, reading }) => ({
+  rule`${phrases(say.WILL)} ${oneOf(bareStem, anyVerb, readAs(guessedBareStem))}`(({ word, reading }) => ({
     word,
     reading: { ...reading, future: true },
   })),
@@ -40,9 +40,9 @@ const governed = oneOf(
 
 /** No one sends to themselves, so these make a verb someone else's whatever its prefix. */
 const onlyMe = phrases(say.ONLY_ME);
-const me = oneOf<unknown>(
+const me = oneOf(
   phrases(say.ME),
-  token(({ key, next, raw }) => key === 'علي' && !raw.includes('ى') && !isContent(next)),
+  skip(token(({ key, next, raw }) => key === 'علي' && !raw.includes('ى') && !isContent(next))),
 );
 
 const myVerb = (term: Term<CueVerb>): Term<CueVerb> =>

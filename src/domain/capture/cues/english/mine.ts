@@ -16,7 +16,7 @@ const isAlsoNoun = wordSet(VERBS_THAT_ARE_NOUNS);
 const isChasing = wordSet(CHASING_VERBS);
 const followsCommand = wordSet(AFTER_COMMAND);
 
-function willDo(_: unknown, __: unknown, { first, next }: Place): Cue | false {
+function willDo({ first, next }: Place): Cue | false {
   const hasAction = first.next !== next || isBaseVerb(next) || isFunctionWord(next) || isUnknownWord(next);
   // After a clause with a subject of its own, "will do" may be about that subject.
   const mayBeTheirs =
@@ -25,7 +25,7 @@ function willDo(_: unknown, __: unknown, { first, next }: Place): Cue | false {
 }
 
 /** "Draft the memo" is a task, but "draft from Sam" is a thing. */
-function command(_: unknown, word: Token, place: Place): Cue | false {
+function command(word: Token, place: Place): Cue | false {
   const { next, situation } = place;
   const hasObject =
     startsAt(links.determiner, next) ||
@@ -46,35 +46,35 @@ export const myCue: Term<Cue> = oneOf(
   rule`${me} ${phrases(say.I_WILL)}`(willDo),
   rule`${me} (need|have|got|want|going|promised) 2 ${beforeVerb}`(() => mine('plain')),
   rule`${phrases(say.I_WILL_UNPUNCTUATED)} ${beforeVerb}`(() => mine('plain')),
-  rule`${phrases(say.I_AM)} ${beforeForm('ing')}`((_, { verbClass }) =>
+  rule`${phrases(say.I_AM)} ${beforeForm('ing')}`(({ verbClass }) =>
     mine(verbClass === 'background' ? 'hint' : 'plain'),
   ),
   // What was agreed may fall to the other side: agreed with Pieter that he'd
-  rule`${me} ${phrases(say.I_AGREED)} ${maybe(party)} that? ${ahead(phrases(say.THEY))}`((_, __, who) =>
+  rule`${me} ${phrases(say.I_AGREED)} ${maybe(party)} that? ${ahead(phrases(say.THEY))}`((who) =>
     mine('hint', { party: who, spoken: true }),
   ),
 
   // I owe Tariq, promised Layla, owed to Sam
-  rule`${me} owe|owed ${maybe(party)}`((_, who) => mine('explicit', { party: who })),
-  rule`${me} ${promised} ${maybe(party)} (that|to)?`((_, __, who) => mine('explicit', { party: who, spoken: true })),
-  rule`${me} ${oneOf(promised, iSaid)} ${subject} that? ${ahead(namesMe)}`((_, __, who) =>
+  rule`${me} owe|owed ${maybe(party)}`((who) => mine('explicit', { party: who })),
+  rule`${me} ${promised} ${maybe(party)} (that|to)?`((who) => mine('explicit', { party: who, spoken: true })),
+  rule`${me} ${oneOf(promised, iSaid)} ${subject} that? ${ahead(namesMe)}`((who) =>
     mine('hint', { party: who, spoken: true }),
   ),
   rule`(owed|promised|due) to ${party}`((who) => mine('explicit', { party: who })),
   // These name the party, and leave the direction to what follows: told Priya, spoke to Ann
-  rule`${me} ${iSaid} ${maybe(party)} that?`((_, __, who) => mine('hint', { party: who, spoken: true })),
-  rule`${me} ${phrases(say.I_MET)} ${party}`((_, __, who) => mine('hint', { party: who, spoken: true })),
+  rule`${me} ${iSaid} ${maybe(party)} that?`((who) => mine('hint', { party: who, spoken: true })),
+  rule`${me} ${phrases(say.I_MET)} ${party}`((who) => mine('hint', { party: who, spoken: true })),
   // remind me to, was asked to, Dana asked me for
-  rule`${phrases(say.REMIND_ME)}`((_, { next }) => mine(isBaseVerb(next) ? 'plain' : 'hint')),
+  rule`${phrases(say.REMIND_ME)}`(({ next }) => mine(isBaseVerb(next) ? 'plain' : 'hint')),
   rule`${opening} waiting (on|for) ${toMe} (to|for)?`(() => mine('explicit')),
   rule`${them} ${promised} that? ${ahead(namesMe)}`((who) => mine('hint', { party: who, spoken: true })),
   rule`${phrases(say.I_WAS_ASKED)}`(() => mine('explicit')),
   rule`${them} ${phrases(say.ASKS_ME)}`((who) => mine('explicit', { party: who, spoken: true })),
   // Bilal needs the results (from me); Raj called, wants the slides
   rule`${them} ${wants}`(
-    (who, _, { next }) => next.key !== 'to' && mine(isBaseVerb(next.previous) ? 'hint' : 'plain', { party: who }),
+    (who, { next }) => next.key !== 'to' && mine(isBaseVerb(next.previous) ? 'hint' : 'plain', { party: who }),
   ),
-  rule`${them} ${wants} ${thing} from ${toMe}`((who, _, kept) => mine('explicit', { party: who, kept })),
-  rule`${laterClause} wants|needs|is? asking for`((_, { next }) => next.key !== 'to' && mine('plain')),
+  rule`${them} ${wants} ${thing} from ${toMe}`((who, kept) => mine('explicit', { party: who, kept })),
+  rule`${laterClause} wants|needs|is? asking for`(({ next }) => next.key !== 'to' && mine('plain')),
   rule`${opening} ${token(isCommand)}`(command),
 );

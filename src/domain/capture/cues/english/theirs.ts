@@ -1,5 +1,5 @@
 import { phrases, startsAt } from '../../grammar/phrases';
-import { ahead, maybe, oneOf, rule, token, type Place, type Term } from '../../grammar/terms';
+import { ahead, maybe, oneOf, rule, skip, token, type Place, type Term } from '../../grammar/terms';
 import type { Token } from '../../grammar/tokens';
 import { party, source, subject, type Party } from '../../people/party';
 import { links } from '../../vocabulary';
@@ -17,7 +17,7 @@ function weightOf(action: Token): Cue['weight'] {
 }
 
 /** "Majed to send", as in minutes; but not "hope to send" or "mockups to review". */
-function actionItem(_: unknown, who: Party, { first, next }: Place): Cue | false {
+function actionItem(who: Party, { first, next }: Place): Cue | false {
   const { kind, stored } = who.mention ?? {};
   const isWord = !stored && (first.key === 'hope' || (kind === 'unknown' && /[^iu]s$/.test(first.key)));
   return !isWord && (isBaseVerb(next) || (kind === 'name' && isContent(next))) && theirs('plain', { party: who });
@@ -32,12 +32,12 @@ const iWait = phrases(say.I_WAIT);
 /** Cues that put the promise on someone else. */
 export const theirCue: Term<Cue> = oneOf(
   // Omar will, Farah is sending, Farah sends the, Majed to send
-  rule`${them} ${phrases(say.THEY_WILL)}`((who, _, { next }) => theirs(weightOf(next), { party: who })),
+  rule`${them} ${phrases(say.THEY_WILL)}`((who, { next }) => theirs(weightOf(next), { party: who })),
   rule`${phrases(say.THEY_WILL_UNPUNCTUATED)} ${beforeVerb}`(() => theirs('plain')),
-  rule`${them} ${phrases(say.THEY_ARE)} ${beforeForm('ing')}`((who, _, __, { next }) =>
+  rule`${them} ${phrases(say.THEY_ARE)} ${skip(beforeForm('ing'))}`((who, { next }) =>
     theirs(weightOf(next), { party: who }),
   ),
-  rule`${opening} ${them} ${oneOf(beforeForm('ing'), beforeForm('s'))}`((_, who, { verbClass }, { next }) => {
+  rule`${opening} ${them} ${oneOf(beforeForm('ing'), beforeForm('s'))}`((who, { verbClass }, { next }) => {
     const hasObject = startsAt(links.determiner, next.next) || startsAt(toMe, next.next);
     return (hasObject || (verbClass !== 'other' && !next.key.endsWith('s'))) && theirs(weightOf(next), { party: who });
   }),
@@ -46,7 +46,7 @@ export const theirCue: Term<Cue> = oneOf(
   rule`${them} owes|owe|owed ${maybe(toMe)}`((who) => theirs('explicit', { party: who })),
   rule`${opening} owes|owe ${toMe}`(() => theirs('explicit')),
   rule`${them} ${promised} ${maybe(toMe)} (that|to)?`(
-    (who, _, __, { next }) => !startsAt(namesMe, next) && theirs('explicit', { party: who, spoken: true }),
+    (who, { next }) => !startsAt(namesMe, next) && theirs('explicit', { party: who, spoken: true }),
   ),
   rule`promised|promises ${toMe} (that|to)?`(() => theirs('explicit', { spoken: true })),
   rule`(got|have|had)? a? promise from ${party} (that|to)?`((who) => theirs('explicit', { party: who, spoken: true })),
@@ -58,36 +58,35 @@ export const theirCue: Term<Cue> = oneOf(
     theirs('plain', { party: who, kept: only(word) }),
   ),
   // asked Meera to, need Sam's signature
-  rule`${me} ${phrases(say.I_ASKED)} ${subject} ${phrases(say.ASKED_FOR)}`((_, __, who) =>
+  rule`${me} ${phrases(say.I_ASKED)} ${subject} ${phrases(say.ASKED_FOR)}`((who) =>
     theirs('explicit', { party: who, spoken: true }),
   ),
-  rule`${me} ${iDelegated} ${thing} to ${party}`((_, __, kept, who) => theirs('explicit', { party: who, kept })),
-  rule`${me} ${iDelegated} ${party} ${ahead(links.determiner)}`((_, __, who) => theirs('explicit', { party: who })),
+  rule`${me} ${iDelegated} ${thing} to ${party}`((kept, who) => theirs('explicit', { party: who, kept })),
+  rule`${me} ${iDelegated} ${party} ${ahead(links.determiner)}`((who) => theirs('explicit', { party: who })),
   // Having someone act: get Felix to sign, have Monica review, make sure Irene sends
-  rule`${opening} get ${party} to ${beforeVerb}`((_, who) => isSomeone(who) && theirs('plain', { party: who })),
-  rule`${opening} have ${party} ${beforeVerb}`((_, who) => isSomeone(who) && theirs('plain', { party: who })),
+  rule`${opening} get ${party} to ${beforeVerb}`((who) => isSomeone(who) && theirs('plain', { party: who })),
+  rule`${opening} have ${party} ${beforeVerb}`((who) => isSomeone(who) && theirs('plain', { party: who })),
   rule`${opening} (make sure|ensure) that? ${party} ${beforeForm('s')}`(
-    (_, who, { base }) => isSomeone(who) && !/^(get|receive|know|see)$/.test(base) && theirs('plain', { party: who }),
+    (who, { base }) => isSomeone(who) && !/^(get|receive|know|see)$/.test(base) && theirs('plain', { party: who }),
   ),
-  rule`${me} asked|chased|reminded ${party}`((_, who) => theirs('plain', { party: who, spoken: true })),
-  rule`${me} need|want ${party} 's ${ahead(phrases(say.RESPONSES))}`((_, who) => theirs('plain', { party: who })),
+  rule`${me} asked|chased|reminded ${party}`((who) => theirs('plain', { party: who, spoken: true })),
+  rule`${me} need|want ${party} 's ${ahead(phrases(say.RESPONSES))}`((who) => theirs('plain', { party: who })),
   // waiting on Charlotte for, need the schedule from Vikram
-  rule`${me} ${iWait}`((_, __, { next }) => !/^(rooms?|list)$/.test(next.key) && theirs('explicit')),
-  rule`${me} ${iWait} from? ${subject} for|to|on|about|re|'s|-|:`((_, __, who) => theirs('explicit', { party: who })),
+  rule`${me} ${iWait}`(({ next }) => !/^(rooms?|list)$/.test(next.key) && theirs('explicit')),
+  rule`${me} ${iWait} from? ${subject} for|to|on|about|re|'s|-|:`((who) => theirs('explicit', { party: who })),
   rule`${me} ${iWait} from? ${party}`(
-    (_, __, who, { next }) =>
-      (who.mention?.kind !== 'unknown' || !isContent(next)) && theirs('explicit', { party: who }),
+    (who, { next }) => (who.mention?.kind !== 'unknown' || !isContent(next)) && theirs('explicit', { party: who }),
   ),
   rule`${me} ${oneOf(iWait, phrases(say.I_EXPECT))} ${thing} from ${party}`(
-    (_, __, kept, who) => kept.first.key !== 'to' && theirs('explicit', { party: who, kept }),
+    (kept, who) => kept.first.key !== 'to' && theirs('explicit', { party: who, kept }),
   ),
   // Hints: Sam said, Sam hasn't sent, Sam has my drill, lent Sam, the parcel will arrive, quote from Sam
   rule`${them} ${phrases(say.THEY_SAID)}`((who) => theirs('hint', { party: who, spoken: true })),
   rule`${them} ${phrases(say.THEY_HAVE_NOT)}`((who) => theirs('hint', { party: who })),
   rule`${them} ${phrases(say.THEY_HOLD)} ${ahead(links.determiner)}`((who) => theirs('hint', { party: who })),
-  rule`${me} lent|loaned`((_, { next }) => theirs('hint', { kept: only(next.previous) })),
+  rule`${me} lent|loaned`(({ next }) => theirs('hint', { kept: only(next.previous) })),
   rule`will|'ll|should|is going to ${beforeVerb}`(
-    (_, { first, next }) => !opensClause(first) && !/^(be|need)$/.test(next.key) && theirs('hint'),
+    ({ first, next }) => !opensClause(first) && !/^(be|need)$/.test(next.key) && theirs('hint'),
   ),
-  rule`from ${ahead(source)}`((_, place) => theirs('hint', { kept: place })),
+  rule`from ${skip(ahead(source))}`((place) => theirs('hint', { kept: place })),
 );
