@@ -1,6 +1,7 @@
 import type { Item } from '../records/types';
 import { dueDay, dueTime } from '../time/due';
 import type { WorkingWeek } from '../time/workingTime';
+import { patternKey } from './comparing';
 import { patternOn } from './patternOn';
 import type { Inherited, Repeat, Scope, Turn, TurnItem } from './types';
 
@@ -27,7 +28,7 @@ function usualAfter(item: TurnItem, { fields, scope }: TurnEdit): Turn['usual'] 
 export function editedTurn(item: TurnItem, edit: TurnEdit, week: WorkingWeek): Turn {
   const { fields, repeat = item.turn.repeat, scope } = edit;
   const turn = { ...item.turn, repeat, usual: usualAfter(item, edit) };
-  const newPattern = JSON.stringify(repeat.pattern) !== JSON.stringify(item.turn.repeat.pattern);
+  const newPattern = patternKey(repeat.pattern) !== patternKey(item.turn.repeat.pattern);
   if (!fields.dueAt || !(scope === 'rest' || newPattern)) return turn;
   const [day, time] = [dueDay(fields.dueAt), dueTime(fields.dueAt)];
   if (!newPattern && item.dueAt && day === dueDay(item.dueAt)) return { ...turn, time };

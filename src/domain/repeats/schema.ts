@@ -31,6 +31,7 @@ export const turnSchema: z.ZodType<Turn> = z.object({
   time: withDefault(clockTime, null),
   day,
   number: z.int().min(1),
+  passedOver: z.int().min(1).optional(),
   edition: z.int().min(2).optional(),
   usual: inherited.partial().optional(),
   settledDays: z.array(day).optional(),

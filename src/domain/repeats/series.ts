@@ -24,7 +24,7 @@ export function firstTurn(
 }
 
 /** Null after the series' last turn. */
-export function turnAfter(turn: Turn, week: WorkingWeek): Turn | null {
+function turnAfter(turn: Turn, week: WorkingWeek): Turn | null {
   const { seriesId, repeat, time, edition, settledDays } = turn;
   const [day, number] = [dayAfter(turn.day, repeat.pattern, week), turn.number + 1];
   if ((repeat.count !== null && number > repeat.count) || (repeat.until !== null && day > repeat.until)) return null;
@@ -34,12 +34,12 @@ export function turnAfter(turn: Turn, week: WorkingWeek): Turn | null {
   return settledDays.includes(day) ? turnAfter(ahead, week) : ahead;
 }
 
-/** The turn that opens when this one is closed on `today`, and how many days are passed over on the way. */
-export function nextTurn(closed: Turn, today: Day, week: WorkingWeek): { turn: Turn | null; passedOver: number } {
+/** The turn that opens when this one is closed on `today`. */
+export function nextTurn(closed: Turn, today: Day, week: WorkingWeek): Turn | null {
   let [turn, passedOver] = [turnAfter(closed, week), 0];
   while (turn && turn.day < today && passesOverDays(turn.repeat))
     [turn, passedOver] = [turnAfter(turn, week), passedOver + 1];
-  return { turn, passedOver };
+  return turn && passedOver ? { ...turn, passedOver } : turn;
 }
 
 /** The days of up to `most` turns after this one. */
@@ -80,7 +80,7 @@ export const itemForTurn = (item: TurnItem, turn: Turn): TurnItem => ({
 export function comingTurns(item: Item, today: Day, lastDay: Day, week: WorkingWeek): TurnItem[] {
   if (!isTurn(item)) return [];
   const coming: TurnItem[] = [];
-  for (let { turn } = nextTurn(item.turn, today, week); turn && turn.day <= lastDay; turn = turnAfter(turn, week))
+  for (let turn = nextTurn(item.turn, today, week); turn && turn.day <= lastDay; turn = turnAfter(turn, week))
     coming.push(itemForTurn(item, turn));
   return coming;
 }

@@ -33,6 +33,8 @@ export interface Turn {
   day: Day;
   /** 1 for the first turn. Days that were passed over count too. */
   number: number;
+  /** How many days before this one got no turn, being past when the turn before them closed. */
+  passedOver?: number;
   /** From 2 up once the series was moved back, so that days which it has had can come again under new ids. */
   edition?: number;
   /** What the following turns take instead, where only this one was edited. */

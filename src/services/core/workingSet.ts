@@ -1,6 +1,7 @@
 import type { Db } from '@/data/database/open';
 import { findLatestFollowUps } from '@/data/ledger/followUps';
 import { findDoneSince, findOpenItems } from '@/data/ledger/items';
+import { findSettings } from '@/data/ledger/settings';
 import { selectRecords } from '@/data/records/storage';
 import { byId } from '@/domain/common/collections';
 import { addDays, type Day } from '@/domain/time/days';
@@ -17,13 +18,12 @@ export async function loadWorkingSet(db: Db, today: Day): Promise<WorkingSet> {
   const open = await findOpenItems(db);
   const done = await findDoneSince(db, firstRecentDay(today));
   const people = await selectRecords(db, 'person');
-  const settings = await selectRecords(db, 'setting');
   return {
     open: inLedgerOrder(open),
     done,
     followUps: await findLatestFollowUps(db),
     people: byId(people),
-    settings: { ...DEFAULT_SETTINGS, ...Object.fromEntries(settings.map(({ id, value }) => [id, value])) },
+    settings: await findSettings(db),
   };
 }
 

@@ -1,5 +1,6 @@
 import { findFollowUps } from '@/data/ledger/followUps';
 import { findPostponements } from '@/data/ledger/items';
+import { findRecords } from '@/data/records/storage';
 import type { Writer } from '@/data/records/writer';
 import { idsOf } from '@/domain/common/collections';
 import { dayOf, type Instant } from '@/domain/time/days';
@@ -7,33 +8,56 @@ import type { Due } from '@/domain/time/due';
 import { isPostponement, snoozedDue } from '@/domain/ledger/moving';
 import type { Unversioned } from '@/domain/records/kinds';
 import type { Item } from '@/domain/records/types';
+import type { Scope } from '@/domain/repeats/types';
+import { withComingTurns } from './comingTurns';
+import { stepBackTo } from './seriesMending';
+import { markEnded, openNextTurns } from './turns';
 
 // Steps inside a transaction. Each skips the items that it does not apply to, and returns those that it changed.
 
 type Ids = readonly string[];
 
+/** Closes open items. A turn's series goes on with its next. */
+const closeItems = (writer: Writer, ids: Ids, at: Instant, closing: Partial<Item>): Promise<Item[]> =>
+  withComingTurns(writer, ids, at, async (some) => {
+    const closed = await writer.update('item', some, ({ status }) => (status === 'open' ? closing : null));
+    await openNextTurns(writer, closed, at);
+    return closed;
+  });
+
 export const finishItems = (writer: Writer, ids: Ids, at: Instant = writer.now): Promise<Item[]> =>
-  writer.update('item', ids, ({ status }) => (status === 'open' ? { status: 'done', completedAt: at } : null));
+  closeItems(writer, ids, at, { status: 'done', completedAt: at });
 
+/** Cancels a turn, and not its series. */
+export const skipItems = (writer: Writer, ids: Ids): Promise<Item[]> =>
+  closeItems(writer, ids, writer.now, { status: 'cancelled', cancelledAt: writer.now });
+
+/** A turn's series ends with it. */
 export const cancelItems = (writer: Writer, ids: Ids): Promise<Item[]> =>
-  writer.update('item', ids, ({ status }) =>
-    status === 'open' ? { status: 'cancelled', cancelledAt: writer.now } : null,
+  writer.update('item', ids, ({ status, turn }) =>
+    status === 'open'
+      ? { status: 'cancelled', cancelledAt: writer.now, turn: turn && { ...turn, endedAt: writer.now } }
+      : null,
   );
 
-export const reopenItems = (writer: Writer, ids: Ids): Promise<Item[]> =>
-  writer.update('item', ids, ({ status }) =>
-    status === 'open' ? null : { status: 'open', completedAt: null, cancelledAt: null },
+export async function reopenItems(writer: Writer, ids: Ids): Promise<Item[]> {
+  const reopened = await writer.update('item', ids, ({ status, turn }) =>
+    status === 'open'
+      ? null
+      : { status: 'open', completedAt: null, cancelledAt: null, turn: turn && { ...turn, endedAt: undefined } },
   );
+  await stepBackTo(writer, reopened);
+  return reopened;
+}
 
 interface Move {
   to: (item: Item) => Due | null;
   at?: Instant;
-  /** Snoozing puts off even an item that had no date. */
+  /** Snooze and Postpone put off even an item that had no date. */
   alwaysPostpones?: boolean;
 }
 
-/** Changes the due date of open items, and records each move to a later one. */
-export async function moveItems(
+async function moveStoredItems(
   writer: Writer,
   ids: Ids,
   { to, at = writer.now, alwaysPostpones }: Move,
@@ -52,12 +76,25 @@ export async function moveItems(
   return moved;
 }
 
+/** Changes the due date of open items, and records each move to a later one. */
+export const moveItems = (writer: Writer, ids: Ids, move: Move): Promise<Item[]> =>
+  withComingTurns(writer, ids, move.at ?? writer.now, (some) => moveStoredItems(writer, some, move));
+
 export const snoozeItems = (writer: Writer, ids: Ids, at: Instant = writer.now): Promise<Item[]> =>
   moveItems(writer, ids, { to: ({ dueAt }) => snoozedDue(dueAt, dayOf(at)), at, alwaysPostpones: true });
 
-export async function deleteItems(writer: Writer, ids: Ids): Promise<void> {
+/** A series goes on without its open turn, unless `scope` takes the rest too. */
+export async function deleteItems(writer: Writer, ids: Ids, scope: Scope = 'one'): Promise<void> {
+  const deleted = await findRecords(writer.db, 'item', ids);
   const postponements = await findPostponements(writer.db, ids);
   await writer.remove('postponement', idsOf(postponements));
   await writer.remove('followUp', idsOf(await findFollowUps(writer.db, ids)));
   await writer.remove('item', ids);
+  if (scope === 'one')
+    await openNextTurns(
+      writer,
+      deleted.filter(({ status }) => status === 'open'),
+      writer.now,
+    );
+  await markEnded(writer, deleted);
 }

@@ -1,3 +1,4 @@
+import { findRecords } from '@/data/records/storage';
 import { languageOf } from '@/domain/common/text';
 import type { ItemDraft } from '@/domain/ledger/itemDraft';
 import type { Item } from '@/domain/records/types';
@@ -8,6 +9,7 @@ import { endOfDay, type Day } from '@/domain/time/days';
 import type { Core } from '../core/types';
 import { moveItems } from './changes';
 import { personIdFor, refuseFaults } from './saving';
+import { markEnded } from './turns';
 
 /** For a promise that was kept on another day than it was ticked off. */
 export const correctCompletion = (core: Core, id: string, day: Day): Promise<Item[]> =>
@@ -19,8 +21,12 @@ export const correctCompletion = (core: Core, id: string, day: Day): Promise<Ite
 
 function seriesFields(core: Core, item: Item, { fields, repeat, scope }: TurnEdit): Partial<Item> {
   const { today, settings } = core.state.getState();
-  if (isTurn(item)) return { turn: editedTurn(item, { fields, repeat, scope }, settings) };
-  return repeat ? firstTurn(core.newId(), { repeat, dueAt: { ...item, ...fields }.dueAt }, today, settings) : {};
+  const isOpen = item.status === 'open';
+  if (isTurn(item))
+    return { turn: editedTurn(item, isOpen ? { fields, repeat, scope } : { fields, scope: 'one' }, settings) };
+  return repeat && isOpen
+    ? firstTurn(core.newId(), { repeat, dueAt: { ...item, ...fields }.dueAt }, today, settings)
+    : {};
 }
 
 /** Saves only the given fields, so that a change made elsewhere meanwhile is kept. */
@@ -32,9 +38,10 @@ export const editItem = (core: Core, id: string, edits: Partial<ItemDraft>, scop
     if (title !== undefined) Object.assign(fields, { title: title.trim(), language: languageOf(title) });
     if (person !== undefined) fields.personId = await personIdFor(core, writer, person);
     const { dueAt } = fields;
+    const [item] = await findRecords(writer.db, 'item', [id]);
+    if (!item) return;
     if (dueAt !== undefined) await moveItems(writer, [id], { to: () => dueAt });
-    await writer.update('item', [id], (item) => ({
-      ...fields,
-      ...(repeat === null ? { turn: null } : seriesFields(core, item, { fields, repeat, scope })),
-    }));
+    const series = repeat === null ? { turn: null } : seriesFields(core, item, { fields, repeat, scope });
+    await writer.update('item', [id], () => ({ ...fields, ...series }));
+    if (repeat === null) await markEnded(writer, [item]);
   });

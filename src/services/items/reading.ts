@@ -3,11 +3,20 @@ import { findRecords } from '@/data/records/storage';
 import type { Item, Postponement } from '@/domain/records/types';
 import { searchPeople, searchTerms } from '@/domain/ledger/search';
 import type { Core } from '../core/types';
+import { findComingTurn } from './comingTurns';
 
 export const HISTORY_PAGE_SIZE = 50;
 
+/** For a turn that is still to come, it gives the open one before it. */
 export const readItems = (core: Core, ids: readonly string[]): Promise<Item[]> =>
-  core.read((db) => findRecords(db, 'item', ids));
+  core.read(async (db) => {
+    const found = await findRecords(db, 'item', ids);
+    for (const id of ids) {
+      const turns = await findComingTurn(db, id);
+      if (turns) found.push(turns.open);
+    }
+    return found;
+  });
 
 export const readPostponements = (core: Core, itemId: string): Promise<Postponement[]> =>
   core.read((db) => findPostponements(db, [itemId]));

@@ -4,7 +4,7 @@ import { due } from '@/domain/backup/fieldSchemas';
 import { DIRECTIONS, URGENCIES } from '@/domain/records/types';
 import { writeUndoably } from '@/services/core/undo';
 import { applyTap } from '@/services/items/alertAndWidgetTaps';
-import { cancelItems, deleteItems, finishItems, reopenItems, snoozeItems } from '@/services/items/changes';
+import { cancelItems, deleteItems, finishItems, reopenItems, skipItems, snoozeItems } from '@/services/items/changes';
 import { editItem } from '@/services/items/editing';
 import { idOfPromise } from '../stage';
 import { itemStep, step, wallTime, type Step } from '../step';
@@ -25,19 +25,24 @@ const edits = z
   })
   .partial();
 
+const scope = z.enum(['one', 'rest']).optional();
+
 const tap = { item: z.string(), action: z.enum(['done', 'snooze']), tappedAt: wallTime('tappedAt').optional() };
 
 export const itemSteps = {
   done: button(finishItems),
+  skip: button(skipItems),
   snooze: button(snoozeItems),
   cancel: button(cancelItems),
-  delete: button(deleteItems),
+  delete: itemStep({ scope }, async ({ core, device }, id, given) => {
+    device.lastUndo = await writeUndoably(core, (writer) => deleteItems(writer, [id], given.scope));
+  }),
   reopen: button(reopenItems),
   undo: step({}, async ({ device }) => {
     await device.lastUndo?.();
     device.lastUndo = null;
   }),
-  edit: itemStep({ set: edits }, ({ core }, id, { set }) => editItem(core, id, set)),
+  edit: itemStep({ set: edits, scope }, ({ core }, id, given) => editItem(core, id, given.set, given.scope)),
   tap: step(tap, ({ stage, device, core }, { item, action, tappedAt: at = core.now() }) =>
     applyTap(core, {
       key: `${item}:${action}:${at}`,

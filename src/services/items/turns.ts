@@ -1,0 +1,74 @@
+import { findClosedTurns, findOpenTurns } from '@/data/ledger/series';
+import { findSettings } from '@/data/ledger/settings';
+import { findMarkers, findRecords } from '@/data/records/storage';
+import type { Writer } from '@/data/records/writer';
+import { idsOf } from '@/domain/common/collections';
+import type { Item } from '@/domain/records/types';
+import { isTurn, itemForTurn, nextTurn } from '@/domain/repeats/series';
+import type { TurnItem } from '@/domain/repeats/types';
+import { dayOf, type Instant } from '@/domain/time/days';
+
+// Steps inside a transaction, which keep a series at one open turn.
+
+export const seriesIdsOf = (items: readonly Item[]): string[] => [
+  ...new Set(items.filter(isTurn).map(({ turn }) => turn.seriesId)),
+];
+
+/** Stores turns that the app made. A person who was set aside for them may since have been merged or deleted. */
+export async function storeTurns(writer: Writer, made: readonly Item[]): Promise<void> {
+  if (!made.length) return;
+  const gone = await findMarkers(
+    writer.db,
+    'person',
+    made.flatMap(({ personId }) => personId ?? []),
+  );
+  const heirs = new Map<string | null, string | null>(gone.map(({ id, heirId }) => [id, heirId ?? null]));
+  const linked = made.map((item) =>
+    heirs.has(item.personId) ? { ...item, personId: heirs.get(item.personId) ?? null } : item,
+  );
+  await writer.put('item', linked);
+}
+
+async function openTurnsAfter(writer: Writer, closed: readonly TurnItem[], at: Instant): Promise<void> {
+  if (!closed.length) return;
+  const week = await findSettings(writer.db);
+  const next = closed.flatMap((item) => {
+    const turn = nextTurn(item.turn, dayOf(at), week);
+    return turn ? { ...itemForTurn(item, turn), createdAt: at } : [];
+  });
+  const taken = new Set(idsOf(await findRecords(writer.db, 'item', idsOf(next))));
+  await storeTurns(
+    writer,
+    next.filter(({ id }) => !taken.has(id)),
+  );
+  await openTurnsAfter(
+    writer,
+    next.filter(({ id }) => taken.has(id)),
+    at,
+  );
+}
+
+/** Opens the turn after each of these, which closed at `at`, unless its series has one open. */
+export async function openNextTurns(writer: Writer, closed: readonly Item[], at: Instant): Promise<void> {
+  const seriesIds = seriesIdsOf(closed);
+  if (!seriesIds.length) return;
+  const running = new Set(seriesIdsOf(await findOpenTurns(writer.db, seriesIds)));
+  const lastOfEach = new Map(closed.filter(isTurn).map((item) => [item.turn.seriesId, item]));
+  await openTurnsAfter(
+    writer,
+    [...lastOfEach.values()].filter(({ turn }) => !running.has(turn.seriesId)),
+    at,
+  );
+}
+
+/** Where the user left a series without an open turn, its history says so, or syncing would open one. */
+export async function markEnded(writer: Writer, left: readonly Item[]): Promise<void> {
+  for (const seriesId of seriesIdsOf(left)) {
+    if ((await findOpenTurns(writer.db, [seriesId])).length) continue;
+    const latest = (await findClosedTurns(writer.db, seriesId)).slice(0, 1);
+    await writer.update('item', idsOf(latest), ({ turn, completedAt, cancelledAt }) => {
+      const endedAt = Math.max(writer.now, (completedAt ?? cancelledAt ?? 0) + 1);
+      return turn && { turn: { ...turn, endedAt } };
+    });
+  }
+}
