@@ -19,6 +19,7 @@ describe.each(ZONES)('in %s', (zone) => {
       personChoices: [],
       direction: 'i_owe',
       directionGuessed: false,
+      cue: 'stated',
       day: '2027-01-07',
       time: null,
       zone: null,

@@ -1,6 +1,7 @@
 import { dayOf } from '../time/days';
 import { LIMITS } from '../records/limits';
 import { languageOf } from '../common/text';
+import { kindOf } from './cues/cue';
 import { readText } from './longText';
 import { inOrder, markOf } from './marks';
 import type { Mention } from './people/mentions';
@@ -36,6 +37,7 @@ export function parsePromise(text: string, context: CaptureContext): ParsedPromi
     personChoices: person && person.fits.length > 1 ? person.fits : [],
     direction: cue?.direction ?? 'i_owe',
     directionGuessed: !cue,
+    cue: cue ? kindOf(cue) : null,
     ...schedule,
     urgency,
     language: languageOf(text),

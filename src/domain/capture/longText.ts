@@ -1,3 +1,4 @@
+import { kindOf } from './cues/cue';
 import { findCues } from './cues/mainCue';
 import { chain, isWord, tokenise, tokensOf, type Span, type Token } from './grammar/tokens';
 import { startsAt } from './grammar/phrases';
@@ -40,7 +41,7 @@ const DATED = 2;
 function scoreOf({ cue, schedule, title }: SentenceReading): number {
   if (!title) return 0;
   // "Note that" and "see you" are commands too, but rarely the promise of a message.
-  const isFirm = cue && cue.weight !== 'hint' && (!cue.kept || cue.party);
+  const isFirm = cue && kindOf(cue) === 'stated';
   return (isFirm ? FIRM_CUE : cue ? 1 : 0.5) + (schedule.day ? DATED : 0);
 }
 

@@ -54,6 +54,8 @@ export interface ParsedPromise extends Schedule {
   direction: Direction;
   /** Nothing in the text gave the direction. */
   directionGuessed: boolean;
+  /** What shows that the text is a promise: words that say who will act, a bare command, or only a hint. */
+  cue: 'stated' | 'command' | 'hint' | null;
   urgency: Urgency;
   language: Language;
   /** The whole text when the title comes from only part of it, else empty. */

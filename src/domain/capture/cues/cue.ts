@@ -30,6 +30,11 @@ export interface Cue {
 
 export type FoundCue = Found<Cue>;
 
+export function kindOf({ weight, kept, party }: Cue): 'stated' | 'command' | 'hint' {
+  if (weight === 'hint') return 'hint';
+  return kept && !party ? 'command' : 'stated';
+}
+
 /** The token is the cue's own wording, rather than part of what is promised. */
 export const isCueWording = (token: Token, cue: FoundCue): boolean =>
   covers(cue, token) &&

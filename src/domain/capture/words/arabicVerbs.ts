@@ -52,11 +52,12 @@ const ENDINGS = /^(?:ون|وا|و)?(ني|نا|ها|هم|هو|كم|ه|ك)?(ل(?:�
 // The stems فعل، فاعل، فعلل and استفعل, whose shapes few nouns share: not حقوق, بنود or حوافز.
 const DIALECT_FUTURE = /^[بهح](و[^اوي]{2}|[^اوي](ا?[^اوي]{2}|[^اوي]{3}|ا?[^اوي]و?ي|او[^اوي])|ست...)(ل(ه|ها|هم|ك))?$/;
 const SHORTEST_STEM = 2;
+const LONGEST_STEM = 8;
 const UNLISTED = { noun: '', verbClass: 'other', object: '', known: false } as const;
 
 function readingsOf(rest: string, firstPerson: boolean, future: boolean): ArabicVerb[] {
   const readings: ArabicVerb[] = [];
-  for (let length = rest.length; length >= SHORTEST_STEM; length--) {
+  for (let length = Math.min(rest.length, LONGEST_STEM); length >= SHORTEST_STEM; length--) {
     const typed = rest.slice(0, length);
     const hasEnding = length < rest.length;
     // Before an ending, a final weak letter may drop and a long vowel shorten: يعطوني، يجبلي.
