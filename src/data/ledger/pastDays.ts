@@ -1,31 +1,42 @@
-import { and, between, count, eq, gte, or, type SQL } from 'drizzle-orm';
+import { and, between, count, eq, gte, inArray, sql } from 'drizzle-orm';
+import { postponementAsChange, type Change } from '@/domain/history/trail';
+import { STATUSES, type Item } from '@/domain/records/types';
 import { addDays, endOfDay, startOfDay, type Day } from '@/domain/time/days';
-import type { Move } from '@/domain/today/dayView';
-import type { Item } from '@/domain/records/types';
 import type { Db } from '../database/open';
 import { selectRecords } from '../records/storage';
-import { items, postponements } from '../tables/ledger';
+import { items, pastStates, postponements } from '../tables/ledger';
 
 // Each reads one stretch of an index, so older history costs nothing. Both days of a period are included.
 
-const isDone = eq(items.status, 'done');
-
-const completedBetween = (first: Day, last: Day): SQL | undefined =>
-  and(isDone, between(items.completedAt, startOfDay(first), endOfDay(last)));
-
 export async function countDoneBetween(db: Db, first: Day, last: Day): Promise<number> {
-  const [row] = await db.select({ done: count() }).from(items).where(completedBetween(first, last));
+  const [row] = await db
+    .select({ done: count() })
+    .from(items)
+    .where(and(eq(items.status, 'done'), between(items.completedAt, startOfDay(first), endOfDay(last))));
   return row?.done ?? 0;
 }
 
-/** Done items that were completed or due in the period. It may add a day at each end, as timed dates are kept in UTC. */
-export const findDoneAround = (db: Db, first: Day, last: Day): Promise<Item[]> =>
+/** Items of any status that are due in the period. It may add a day at each end, as timed dates are kept in UTC. */
+export const findDueAround = (db: Db, first: Day, last: Day): Promise<Item[]> =>
   selectRecords(db, 'item', {
-    where: or(completedBetween(first, last), and(isDone, between(items.dueAt, addDays(first, -1), addDays(last, 2)))),
+    where: and(inArray(items.status, STATUSES), between(items.dueAt, addDays(first, -1), addDays(last, 2))),
   });
 
-export const findMovesSince = (db: Db, day: Day): Promise<Move[]> =>
-  db
-    .select({ itemId: postponements.itemId, fromDueAt: postponements.fromDueAt })
-    .from(postponements)
-    .where(gte(postponements.at, startOfDay(day)));
+export const findClosedSince = (db: Db, day: Day): Promise<Item[]> =>
+  selectRecords(db, 'item', {
+    // Spelt as the index of closed items is, so that SQLite picks it.
+    where: sql`${items.status} != 'open' AND coalesce(${items.completedAt}, ${items.cancelledAt}, ${items.updatedAt}) >= ${startOfDay(day)}`,
+  });
+
+export const findPastStatesSince = (db: Db, day: Day): Promise<Change[]> =>
+  selectRecords(db, 'pastState', { where: gte(pastStates.at, startOfDay(day)) });
+
+/** Oldest first. Within one millisecond a past state comes before a postponement. */
+export async function findChangesSince(db: Db, day: Day): Promise<Change[]> {
+  const states = await findPastStatesSince(db, day);
+  const moves = await selectRecords(db, 'postponement', { where: gte(postponements.at, startOfDay(day)) });
+  const rank = ({ postponed, dueAt }: Change): string => (postponed ? `1${dueAt ?? ''}` : '0');
+  return [...states, ...moves.map(postponementAsChange)].sort(
+    (a, b) => a.at - b.at || Number(rank(a) > rank(b)) - Number(rank(a) < rank(b)),
+  );
+}

@@ -3,7 +3,7 @@ import { groupBy } from '../common/collections';
 import { addDays, daysFrom, type Day } from '../time/days';
 import { dueDay } from '../time/due';
 import { dueBetween } from '../time/dueRanges';
-import type { Item, Postponement } from '../records/types';
+import type { Item } from '../records/types';
 import { RING_NAMES, ringsFor, type Ring, type Rings } from './rings';
 import { isWorkingDay, nextWorkingDay, type WorkingWeek } from '../time/workingTime';
 
@@ -71,12 +71,3 @@ export function daysAhead(open: readonly Item[], { late, today }: Brief, day: Da
   };
 }
 
-export type Move = Pick<Postponement, 'itemId' | 'fromDueAt'>;
-
-/** Items that left the day's rings through one of `moves`, and have been neither moved back nor closed. */
-export function countMovedOff(open: readonly Item[], moves: readonly Move[], day: Day): number {
-  const ids = new Set(
-    moves.filter(({ fromDueAt }) => fromDueAt && dueDay(fromDueAt) <= day).map(({ itemId }) => itemId),
-  );
-  return open.filter(({ id, dueAt }) => ids.has(id) && (!dueAt || dueDay(dueAt) > day)).length;
-}

@@ -3,6 +3,7 @@ import { openDatabase, type Database } from '@/data/database/open';
 import { createWriter } from '@/data/records/writer';
 import { dayOf } from '@/domain/time/days';
 import { DEFAULT_DEVICE_SETTINGS, DEFAULT_SETTINGS } from '@/domain/records/settings';
+import { keepThePast } from '../history/keepingThePast';
 import { createNewsroom } from './newsroom';
 import { fillOutboxes } from './outboxes';
 import { loadThisDevice, saveDeviceSettings } from './thisDevice';
@@ -67,6 +68,7 @@ export function createCore(platform: CorePlatform): Core {
         const writer = createWriter(db, platform.now(), state.getState().deviceId);
         const [result, reread] = await transaction(async () => {
           const value = await work(writer);
+          await keepThePast(writer, origin, platform.newId);
           if (writer.edits.length) await fillOutboxes(writer, origin, state.getState());
           return [value, await rereadFollowUps(db, writer.edits)] as const;
         });

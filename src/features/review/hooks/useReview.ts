@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import type { Day } from '@/domain/time/days';
-import { REVIEW_WEEKS, reviewWeeks, type WeekReview } from '@/domain/history/review';
-import { longestWaits, type Wait } from '@/domain/today/waits';
+import { reviewWeeks, weekToOpenOn, type WeekReview } from '@/domain/history/review';
 import { useCore } from '@/hooks/useCore';
 import { useStored } from '@/hooks/useStored';
 import { core } from '@/services/core/live';
@@ -15,7 +14,6 @@ export interface ReviewModel {
   chosen: number;
   firstDay: Day;
   review: WeekReview | undefined;
-  waits: Wait[];
   failed: boolean;
   choose(index: number): void;
   retry(): void;
@@ -23,9 +21,8 @@ export interface ReviewModel {
 
 export function useReview(): ReviewModel {
   const today = useCore((state) => state.today);
-  const open = useCore((state) => state.open);
   const settings = useCore((state) => state.settings);
-  const [chosen, choose] = useState(REVIEW_WEEKS - 1);
+  const [chosen, choose] = useState(() => weekToOpenOn(today, settings));
   const weeks = reviewWeeks(today, settings);
   const firstDay = weeks[chosen] ?? today;
   const counts = useStored(['closed-counts', weeks], () => readClosedCounts(core, weeks));
@@ -36,7 +33,6 @@ export function useReview(): ReviewModel {
     chosen,
     firstDay,
     review: review.data,
-    waits: longestWaits(open, today),
     failed: counts.isError || review.isError,
     choose,
     retry: () => void Promise.all([counts.refetch(), review.refetch()]),

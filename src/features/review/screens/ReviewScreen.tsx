@@ -17,7 +17,7 @@ function Review(): ReactElement {
   const { t } = words;
   const model = useReview();
   const { mostPostponed = [], slipped = [] } = model.review ?? {};
-  const waits = model.review ? model.waits.map((wait) => ({ ...wait, id: wait.personId })) : [];
+  const waits = model.review ? model.review.waits.map((wait) => ({ ...wait, id: wait.personId })) : [];
   return (
     <Screen title={t('review.title')} scrolls={false}>
       {model.failed ? (
@@ -26,9 +26,9 @@ function Review(): ReactElement {
         <GroupedList<Item | (Wait & { id: string })>
           header={<WeekSummary {...model} />}
           groups={[
-            { title: t('review.mostPostponed'), rows: mostPostponed },
+            { title: t('review.mostPostponed'), rows: mostPostponed.map(({ item }) => item) },
             { title: t('review.longestWaits'), rows: waits },
-            { title: countedTitle(words, t('review.slipped'), slipped.length), rows: slipped },
+            { title: countedTitle(words, t('review.slipped'), slipped.length), rows: slipped.flatMap(({ item }) => item ?? []) },
           ]}
           renderRow={(row) => ('days' in row ? <WaitRow wait={row} /> : <ItemRow item={row} />)}
         />

@@ -1,7 +1,7 @@
 import { briefFor, type Brief } from '@/domain/today/brief';
+import { movedOff } from '@/domain/history/dayRecord';
 import type { Day } from '@/domain/time/days';
 import {
-  countMovedOff,
   daysAhead,
   moodOf,
   pastWeekRings,
@@ -13,7 +13,7 @@ import { ringsFor, type Rings } from '@/domain/today/rings';
 import { useCore } from '@/hooks/useCore';
 import { useStored } from '@/hooks/useStored';
 import { core } from '@/services/core/live';
-import { readMovesSince } from '@/services/history/pastDays';
+import { readChangesSince } from '@/services/history/pastDays';
 
 export interface TodayModel {
   today: Day;
@@ -32,8 +32,8 @@ export function useToday(): TodayModel {
   const open = useCore((state) => state.open);
   const done = useCore((state) => state.done);
   const settings = useCore((state) => state.settings);
-  const { data: moves } = useStored(['moves', today], () => readMovesSince(core, today));
-  const moved = moves ? countMovedOff(open, moves, today) : 0;
+  const { data: moves } = useStored(['moves', today], () => readChangesSince(core, today));
+  const moved = moves ? movedOff(open, moves, today).length : 0;
   const brief = briefFor(open, today);
   const rings = ringsFor([...brief.late, ...brief.today], done, today);
   return {
