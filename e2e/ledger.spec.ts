@@ -23,7 +23,7 @@ for (const [language, forward] of [
   ['en', 1],
   ['ar', -1],
 ] as const) {
-  test(`a swipe along the line finishes, one against it snoozes, and each has a button (${language})`, async ({
+  test(`a swipe along the line finishes, one against it snoozes, and a long press gives the menu (${language})`, async ({
     app,
     page,
   }) => {
@@ -49,7 +49,8 @@ for (const [language, forward] of [
     await swipe(-150 * forward);
     await expect(snoozed).toBeVisible();
     await undo();
-    await app.actionOn('item.snooze', 'Ladder').press('Enter');
+    await row.click({ delay: 700 });
+    await app.button(app.t('item.snooze')).click();
     await expect(snoozed).toBeVisible();
     await undo();
     await swipe(150 * forward);
@@ -70,7 +71,8 @@ test('a swipe never acts on the promise that takes the place of one finished mea
   await page.evaluate(() => window.standIns.core.write('sync', (writer) => writer.remove('item', ['0'])));
   await expect(page.getByRole('radio', { name: 'I owe · 39' })).toBeVisible();
   await page.mouse.up();
-  await app.button('Snooze 1 day: Task 1').click();
+  await app.button('More: Task 1').click();
+  await app.button('Snooze 1 day').click();
   await expect(app.text('Snoozed for a day')).toBeVisible();
   await expect(page.getByRole('radio', { name: 'I owe · 39' })).toBeVisible();
 });

@@ -11,6 +11,7 @@ import { Icon } from '@/components/core/Icon';
 import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
 import { COLUMN_WIDTH, space } from '@/theme/metrics';
+import { AddButton } from './AddButton';
 import type { TabName } from './routes';
 
 const GLYPHS = { Today: Sun, Ledger: ListChecks, People: Users, Notes: NotebookPen, Settings };
@@ -42,16 +43,20 @@ function Tab({ name, selected, navigation }: TabProps): ReactElement {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   return (
     <View role="navigation" style={{ backgroundColor: useColors().card, paddingBottom: insets.bottom }}>
-      <View role="tablist" style={styles.tabs}>
-        {state.routes.map(({ name }, index) => (
-          <Tab key={name} name={name as TabName} selected={index === state.index} navigation={navigation} />
-        ))}
+      <View style={styles.bar}>
+        <View role="tablist" style={styles.tabs}>
+          {state.routes.map(({ name }, index) => (
+            <Tab key={name} name={name as TabName} selected={index === state.index} navigation={navigation} />
+          ))}
+        </View>
+        <AddButton onPress={() => navigation.navigate('Capture')} />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tabs: { flexDirection: 'row', width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  tabs: { flex: 1, flexDirection: 'row' },
+  bar: { flexDirection: 'row', alignItems: 'center', width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 10, paddingBottom: space.sm },
 });

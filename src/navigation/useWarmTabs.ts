@@ -1,4 +1,5 @@
 import { startTransition, useEffect, useState } from 'react';
+import { allowMotion } from '@/components/motion/readiness';
 import { core } from '@/services/core/live';
 import { STACK, type TabName } from './routes';
 
@@ -15,6 +16,7 @@ async function lull(): Promise<void> {
 async function warmUp(draw: (tab: TabName) => void): Promise<void> {
   // Notes is not drawn ahead, since it may ask for a fingerprint.
   const steps = [
+    allowMotion,
     () => draw('Ledger'),
     STACK.Capture.screen,
     STACK.Item.screen,

@@ -12,8 +12,12 @@ export const NARROW_WIDTH = 360;
 export const COLUMN_WIDTH = 680;
 export const WIDE_COLUMN_WIDTH = 1100;
 
-/** Leaves the end of a list clear of the floating add button. */
-export const ADD_BUTTON_CLEARANCE = 96;
+/** Where a promise's title starts in its row, past the circle. */
+export const ROW_TITLE_INSET = 54;
+
+/** A finished row shows its tick, and then the list closes over it. */
+export const TICK_SHOWN_MS = 380;
+export const CLOSE_UP_MS = 200;
 
 /** Past this text scale, rows stack their parts instead of squeezing them. */
 export const LARGE_TEXT = 1.4;

@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { use, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ADD_BUTTON_CLEARANCE, COLUMN_WIDTH, space, WIDE_COLUMN_WIDTH } from '@/theme/metrics';
+import { COLUMN_WIDTH, space, WIDE_COLUMN_WIDTH } from '@/theme/metrics';
 import { useColors, useLargeText, useWords } from '../core/Appearance';
 import { FormScroll } from '../forms/FormScroll';
 import { NoticeBar } from '../feedback/NoticeBar';
@@ -25,8 +25,6 @@ interface Props {
   actions?: ReactNode;
   /** Pinned under the content, and above the keyboard. */
   footer?: ReactNode;
-  /** Floats over the content, as the add button does. */
-  floating?: ReactNode;
   /** False when the content is a list that scrolls by itself. It then gets no padding. */
   scrolls?: boolean;
   /** Uses a tablet's width. */
@@ -71,15 +69,7 @@ function FocusedNoticeBar(): ReactElement | null {
 }
 
 /** The frame of every screen: safe areas, title, scrolling, the keyboard and notices. */
-export function Screen({
-  kind = 'page',
-  scrolls = true,
-  wide,
-  footer,
-  floating,
-  children,
-  ...header
-}: Props): ReactElement {
+export function Screen({ kind = 'page', scrolls = true, wide, footer, children, ...header }: Props): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
   // The tab bar keeps a tab clear of the home bar. Welcome has a footer in its place.
   const safeArea = {
@@ -99,14 +89,13 @@ export function Screen({
         {!headerScrolls && heading}
         <View style={styles.fill}>
           {scrolls ? (
-            <FormScroll style={[styles.content, !!floating && styles.clearOfFloating]}>
+            <FormScroll style={styles.content}>
               {headerScrolls && <View style={styles.scrollingHeader}>{heading}</View>}
               {children}
             </FormScroll>
           ) : (
             children
           )}
-          {floating}
           <FocusedNoticeBar />
         </View>
         {!!footer && <View style={styles.footer}>{footer}</View>}
@@ -121,6 +110,5 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.lg, paddingBottom: space.md },
   scrollingHeader: { marginHorizontal: -space.lg, marginBottom: -space.md },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.xl },
-  clearOfFloating: { paddingBottom: ADD_BUTTON_CLEARANCE },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.lg },
 });

@@ -1,6 +1,5 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Divider } from 'react-native-paper';
 import { radius } from '@/theme/metrics';
 import { useColors } from '../core/Appearance';
 
@@ -9,13 +8,15 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
+const Line = (): ReactElement => <View style={[styles.line, { backgroundColor: useColors().line }]} />;
+
 /** A few rows on one surface, with lines between them. Long lists use `GroupedList`. */
 export function RowGroup({ children, style }: Props): ReactElement {
   return (
     <View style={[styles.cell, styles.first, styles.last, { backgroundColor: useColors().card }, style]}>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={isValidElement(row) ? row.key : index}>
-          {index > 0 && <Divider style={styles.line} />}
+          {index > 0 && <Line />}
           {row}
         </Fragment>
       ))}
@@ -35,7 +36,7 @@ export function ListCell({
 }): ReactElement {
   return (
     <View style={[styles.cell, first && styles.first, last && styles.last, { backgroundColor: useColors().card }]}>
-      {!first && <Divider style={styles.line} />}
+      {!first && <Line />}
       {children}
     </View>
   );

@@ -36,7 +36,10 @@ export function dayRecordOf(trails: readonly Trail[], day: Day): DayRecord {
   return record;
 }
 
-export const ringOfDay = ({ kept, missed }: DayRecord): Ring => ({ done: kept.length, total: kept.length + missed.length });
+export const ringOfDay = ({ kept, missed }: DayRecord): Ring => ({
+  done: kept.length,
+  total: kept.length + missed.length,
+});
 
 /** The open items that today's `changes` took off today, and that have not come back. */
 export function movedOff(open: readonly Item[], changes: readonly Change[], today: Day): Item[] {

@@ -34,7 +34,8 @@ export interface WeekReview extends OnTimeRecord {
 /** Gives a test of whether a standing at the week's end is that of a promise done in the week. */
 export function doneInWeek(firstDay: Day): (standing: Standing | null) => boolean {
   const [start, end] = [startOfDay(firstDay), endOfDay(lastDayOfWeek(firstDay))];
-  return (standing) => standing?.status === 'done' && (standing.closedAt ?? 0) >= start && (standing.closedAt ?? 0) <= end;
+  return (standing) =>
+    standing?.status === 'done' && (standing.closedAt ?? 0) >= start && (standing.closedAt ?? 0) <= end;
 }
 
 /** `trails` reach back to the week's start, and hold all that was open at any time since. */
@@ -48,12 +49,16 @@ export function reviewOf(trails: readonly Trail[], firstDay: Day, today: Day): W
     return { ...trail, ...standing, completedAt: standing.closedAt };
   });
   const closed = inPlay.filter(({ status }) => status === 'done');
-  const missed = daysFrom(firstDay, Math.min(7, daysBetween(firstDay, today))).flatMap((day) => dayRecordOf(inPlay, day).missed);
+  const missed = daysFrom(firstDay, Math.min(7, daysBetween(firstDay, today))).flatMap(
+    (day) => dayRecordOf(inPlay, day).missed,
+  );
   const finishedLate = closed.filter((each) => each.dueAt && !wasOnTime(each));
   const slips = byId<Entry>([...missed, ...finishedLate].reverse());
   return {
     ...onTimeRecord(tallyOf(closed)),
-    slipped: Array.from(slips.values(), ({ id, item, dueAt }) => ({ id, item, dueAt })).sort((a, b) => `${a.dueAt} ${a.id}` < `${b.dueAt} ${b.id}` ? -1 : 1),
+    slipped: Array.from(slips.values(), ({ id, item, dueAt }) => ({ id, item, dueAt })).sort((a, b) =>
+      `${a.dueAt} ${a.id}` < `${b.dueAt} ${b.id}` ? -1 : 1,
+    ),
     mostPostponed: inPlay
       .flatMap(({ item, changes }) => {
         const times = (item?.postponeCount ?? 0) - changes.filter(({ postponed, at }) => postponed && at > end).length;

@@ -70,4 +70,3 @@ export function daysAhead(open: readonly Item[], { late, today }: Brief, day: Da
     next: nextDay ? { day: nextDay, count: dueBetween(open, nextDay, nextDay).length } : null,
   };
 }
-

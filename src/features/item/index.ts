@@ -1,8 +1,11 @@
 export { DraftFields } from './components/DraftFields';
 export { ItemLines } from './components/ItemLines';
 export { ItemRow } from './components/ItemRow';
+export { LeavingRow } from './components/LeavingRow';
+export { PickDateSheet } from './components/PickDateSheet';
 export { DIRECTION_ARROWS } from './directionArrows';
 export { useHistory } from './hooks/useHistory';
 export { useItemActions } from './hooks/useItemActions';
 export { useItemSummary } from './hooks/useItemSummary';
+export { countStaying, useLeaving } from './hooks/useLeaving';
 export { ItemScreen } from './screens/ItemScreen';

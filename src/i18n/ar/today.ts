@@ -53,6 +53,8 @@ export const today = {
   counted: '{{title}} ({{total}})',
   showMore: 'عرض المزيد ({{more}})',
   more: 'المزيد',
+  pickDate: 'اختيار موعد',
+  setDate: 'تحديد الموعد',
   waitingLongest: 'أطول انتظار',
   sinceToday: 'منذ اليوم',
   ...forms(

@@ -33,6 +33,8 @@ export const today = {
   counted: '{{title}} · {{total}}',
   showMore: 'Show {{more}} more',
   more: 'More',
+  pickDate: 'Pick a date',
+  setDate: 'Set the date',
   waitingLongest: 'Waiting longest',
   sinceToday: 'Since today',
   open_one: '{{count}} open',

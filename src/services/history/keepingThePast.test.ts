@@ -52,41 +52,45 @@ const anyStep = fc.record({
   undone: fc.constantFrom(false, false, false, true),
 });
 
-test.each(['Africa/Cairo', 'America/Los_Angeles'])('nothing done later changes a day or a week, in %s', async (zone) => {
-  moveTo(zone);
-  const nineDays = fc.array(fc.array(anyStep, { minLength: 2, maxLength: 6 }), { minLength: 9, maxLength: 9 });
-  const holds = fc.asyncProperty(nineDays, async (days) => {
-    const device = await startDevice({ time: `${SUNDAY}T08:00` });
-    const { core } = device;
-    const week = async () => {
-      const { closed, onTimePercent, slipped } = await readWeekReview(core, SUNDAY);
-      return { closed, onTimePercent, slipped: idsOf(slipped), bars: await readClosedCounts(core, [SUNDAY]) };
-    };
-    const [ids, ended] = [[], []];
-    let weekAsItEnded;
-    for (const [index, steps] of days.entries()) {
-      const day = addDays(SUNDAY, index);
-      await device.openAt(`${day}T09:00`);
-      if (index === 7) weekAsItEnded = await week();
-      for (const { act, pick, offset, time, undone } of steps) {
-        device.clock.now += pick % 2;
-        const dueAt = offset === null ? null : makeDue(addDays(day, offset), time);
-        const chosen = [ids[pick % ids.length]];
-        if (act === 'capture' || !ids.length) ids.push(await device.capture({ dueAt }));
-        else {
-          const change = ACTS[act] ?? ((writer) => moveItems(writer, chosen, { to: () => dueAt }));
-          const undo = await writeUndoably(core, (writer) => change(writer, chosen));
-          if (undone) await undo?.();
+test.each(['Africa/Cairo', 'America/Los_Angeles'])(
+  'nothing done later changes a day or a week, in %s',
+  async (zone) => {
+    moveTo(zone);
+    const nineDays = fc.array(fc.array(anyStep, { minLength: 2, maxLength: 6 }), { minLength: 9, maxLength: 9 });
+    const holds = fc.asyncProperty(nineDays, async (days) => {
+      const device = await startDevice({ time: `${SUNDAY}T08:00` });
+      const { core } = device;
+      const week = async () => {
+        const { closed, onTimePercent, slipped } = await readWeekReview(core, SUNDAY);
+        return { closed, onTimePercent, slipped: idsOf(slipped), bars: await readClosedCounts(core, [SUNDAY]) };
+      };
+      const [ids, ended] = [[], []];
+      let weekAsItEnded;
+      for (const [index, steps] of days.entries()) {
+        const day = addDays(SUNDAY, index);
+        await device.openAt(`${day}T09:00`);
+        if (index === 7) weekAsItEnded = await week();
+        for (const { act, pick, offset, time, undone } of steps) {
+          device.clock.now += pick % 2;
+          const dueAt = offset === null ? null : makeDue(addDays(day, offset), time);
+          const chosen = [ids[pick % ids.length]];
+          if (act === 'capture' || !ids.length) ids.push(await device.capture({ dueAt }));
+          else {
+            const change = ACTS[act] ?? ((writer) => moveItems(writer, chosen, { to: () => dueAt }));
+            const undo = await writeUndoably(core, (writer) => change(writer, chosen));
+            if (undone) await undo?.();
+          }
         }
+        device.clock.now = at(`${day}T23:59`);
+        const { open, done } = device.state();
+        const { kept, missed } = await dayOf(core, day);
+        expect(ringOfDay({ kept, missed })).toEqual(ringsFor(open, done, day).dueToday);
+        ended.push({ kept, missed });
       }
-      device.clock.now = at(`${day}T23:59`);
-      const { open, done } = device.state();
-      const { kept, missed } = await dayOf(core, day);
-      expect(ringOfDay({ kept, missed })).toEqual(ringsFor(open, done, day).dueToday);
-      ended.push({ kept, missed });
-    }
-    for (const [index, record] of ended.entries()) expect(await dayOf(core, addDays(SUNDAY, index))).toMatchObject(record);
-    expect(await week()).toEqual({ ...weekAsItEnded, bars: [weekAsItEnded.closed] });
-  });
-  await fc.assert(holds, { ...SEEDED, numRuns: 15 });
-});
+      for (const [index, record] of ended.entries())
+        expect(await dayOf(core, addDays(SUNDAY, index))).toMatchObject(record);
+      expect(await week()).toEqual({ ...weekAsItEnded, bars: [weekAsItEnded.closed] });
+    });
+    await fc.assert(holds, { ...SEEDED, numRuns: 15 });
+  },
+);

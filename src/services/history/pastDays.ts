@@ -1,5 +1,11 @@
 import type { Db } from '@/data/database/open';
-import { countDoneBetween, findChangesSince, findClosedSince, findDueAround, findPastStatesSince } from '@/data/ledger/pastDays';
+import {
+  countDoneBetween,
+  findChangesSince,
+  findClosedSince,
+  findDueAround,
+  findPastStatesSince,
+} from '@/data/ledger/pastDays';
 import { findRecords } from '@/data/records/storage';
 import { byId, groupBy } from '@/domain/common/collections';
 import { dayRecordOf, type DayRecord } from '@/domain/history/dayRecord';
@@ -23,7 +29,8 @@ async function trailsOf(db: Db, items: readonly Item[], changes: readonly Change
   ];
 }
 
-export const readChangesSince = (core: Core, day: Day): Promise<Change[]> => core.read((db) => findChangesSince(db, day));
+export const readChangesSince = (core: Core, day: Day): Promise<Change[]> =>
+  core.read((db) => findChangesSince(db, day));
 
 export const readDays = (core: Core, first: Day, count: number): Promise<DayRecord[]> =>
   core.read(async (db) => {
@@ -36,7 +43,11 @@ export const readDays = (core: Core, first: Day, count: number): Promise<DayReco
 export const readClosedCounts = (core: Core, firstDays: readonly Day[]): Promise<number[]> =>
   core.read(async (db) => {
     const states = firstDays[0] ? await findPastStatesSince(db, firstDays[0]) : [];
-    const rewritten = await trailsOf(db, [], states.sort((a, b) => a.at - b.at));
+    const rewritten = await trailsOf(
+      db,
+      [],
+      states.sort((a, b) => a.at - b.at),
+    );
     return Promise.all(
       firstDays.map(async (first) => {
         const [last, isDone] = [lastDayOfWeek(first), doneInWeek(first)];

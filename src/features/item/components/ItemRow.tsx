@@ -1,70 +1,102 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors, useLargeText, useWords } from '@/components/core/Appearance';
+import { useColors, useLargeText, useNarrow, useWords } from '@/components/core/Appearance';
+import { RoundButton } from '@/components/core/RoundButton';
 import { Touchable } from '@/components/core/Touchable';
+import { isLate } from '@/domain/ledger/sections';
 import type { Item } from '@/domain/records/types';
-import { space } from '@/theme/metrics';
+import { isUrgent } from '@/domain/today/priority';
+import { useCore } from '@/hooks/useCore';
+import { radius, ROW_TITLE_INSET, space } from '@/theme/metrics';
 import { useItemActions } from '../hooks/useItemActions';
 import { useItemSummary } from '../hooks/useItemSummary';
 import { CheckCircle } from './CheckCircle';
 import { ItemLines } from './ItemLines';
-import { UrgentMark } from './UrgentMark';
+import { RowMenu } from './RowMenu';
 
 interface Props {
   item: Item;
-  /** Controls at the end of the row, or under it when text is large. */
-  trailing?: ReactNode;
+  /** Said in place of where it stands today, in a list about another time. */
+  remark?: string;
+  /** Follow up is offered beside the row, so the row need not. */
+  followedUpBeside?: boolean;
+  /** Shows the tick on an item that is drawn as it was when open. */
+  ticked?: boolean;
   /** While it is being swiped, so that letting go is not taken for a tap. */
   ignoresTaps?: boolean;
 }
 
-/** The circle finishes an open item and reopens a closed one. The rest opens it. */
-export function ItemRow({ item, trailing, ignoresTaps }: Props): ReactElement {
+/** Three dots from one view. */
+function Dots(): ReactElement {
+  const { muted } = useColors();
+  return <View style={[styles.dot, { backgroundColor: muted, boxShadow: `0 -7px ${muted}, 0 7px ${muted}` }]} />;
+}
+
+/** The one row of every list. The circle finishes or reopens, a tap opens, and a long press or the dots give the menu. */
+export const ItemRow = memo(function ItemRow({ item, remark, followedUpBeside, ticked, ignoresTaps }: Props) {
   const { t } = useWords();
   const navigation = useNavigation();
   const { finish, reopen } = useItemActions();
-  const summary = useItemSummary(item);
+  const summary = useItemSummary(item, remark);
+  const late = useCore(({ today }) => isLate(item, today));
   const stacked = useLargeText();
-  const isOpen = item.status === 'open';
-  const urgent = isOpen && item.urgency === 'high';
-  const spoken = [item.title, ...summary.map(({ text }) => text), ...(urgent ? [t('item.urgent')] : [])];
+  const narrow = useNarrow();
+  // The id, since a list may hand this row another promise while its menu is open.
+  const [menuFor, setMenuFor] = useState<string | null>(null);
+  const { id, title, status } = item;
+  const isOpen = status === 'open';
+  const chases = isOpen && late && !followedUpBeside && !stacked && (!narrow || isUrgent(item));
+  const openMenu = (): unknown => ignoresTaps || setMenuFor(id);
 
   return (
-    <View style={[styles.row, { backgroundColor: useColors().card }]}>
+    <View style={styles.row}>
       <Touchable
-        label={t('item.actionOn', { action: t(isOpen ? 'item.done' : 'item.reopen'), title: item.title })}
-        onPress={() => ignoresTaps || (isOpen ? finish : reopen)([item.id])}
+        label={t('item.actionOn', { action: t(isOpen ? 'item.done' : 'item.reopen'), title })}
+        onPress={() => ignoresTaps || (isOpen ? finish : reopen)([id])}
         style={styles.check}
       >
-        <CheckCircle status={item.status} direction={item.direction} />
+        <CheckCircle status={ticked ? 'done' : status} direction={item.direction} />
       </Touchable>
-      <View style={[styles.body, !stacked && styles.across]}>
+      <View style={styles.body}>
         <Touchable
-          label={spoken.join(t('common.comma'))}
-          onPress={() => ignoresTaps || navigation.navigate('Item', { id: item.id })}
-          style={[styles.lines, !stacked && styles.fill]}
+          label={[title, ...summary.map(({ text }) => text)].join(t('common.comma'))}
+          onPress={() => ignoresTaps || navigation.navigate('Item', { id })}
+          onLongPress={isOpen ? openMenu : undefined}
+          style={isOpen ? styles.lines : styles.wholeLines}
         >
           <ItemLines item={item} summary={summary} />
         </Touchable>
-        {(urgent || !!trailing) && (
-          <View style={[styles.trailing, stacked && styles.below]}>
-            {urgent && <UrgentMark besideTitle={!stacked} />}
-            {trailing}
-          </View>
+        {chases && (
+          <RoundButton
+            selected
+            glyph={MessageCircle}
+            label={t('item.actionOn', { action: t('item.followUp'), title })}
+            onPress={() => ignoresTaps || navigation.navigate('FollowUp', { id })}
+          />
+        )}
+        {isOpen && (
+          <Touchable
+            label={t('item.actionOn', { action: t('today.more'), title })}
+            onPress={openMenu}
+            style={styles.more}
+          >
+            <Dots />
+          </Touchable>
         )}
       </View>
+      {menuFor !== null && <RowMenu id={menuFor} onClose={() => setMenuFor(null)} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  check: { width: 54, alignItems: 'center' },
-  body: { flex: 1, paddingEnd: space.md },
-  across: { flexDirection: 'row', gap: space.sm },
-  fill: { flex: 1 },
-  lines: { paddingVertical: 10 },
-  trailing: { flexDirection: 'row', alignItems: 'center', columnGap: space.xs },
-  below: { flexWrap: 'wrap', paddingBottom: space.sm },
+  check: { width: ROW_TITLE_INSET, alignItems: 'center' },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  lines: { flex: 1, paddingVertical: 9, paddingEnd: space.xs },
+  wholeLines: { flex: 1, paddingVertical: 9, paddingEnd: space.md },
+  more: { alignSelf: 'stretch', alignItems: 'center' },
+  dot: { width: 4, height: 4, borderRadius: radius.pill },
 });

@@ -1,17 +1,12 @@
 import { Fragment, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useLargeText, useWords } from '@/components/core/Appearance';
-import { Icon } from '@/components/core/Icon';
 import { Span, Text } from '@/components/core/Text';
 import type { Direction } from '@/domain/records/types';
 import { separator } from '@/i18n/wording/punctuation';
-import { useTextScale } from '@/platform/display/adapter';
-import { DIRECTION_HUE } from '@/theme/colors';
-import { space } from '@/theme/metrics';
-import { DIRECTION_ARROWS } from '../directionArrows';
 import type { Phrase } from '../hooks/useItemSummary';
 
-const ARROW_SIZE = 14;
+// The typeface's own arrows cost a row no views. The selector keeps iOS from drawing them as emoji.
+const ARROWS: Record<Direction, string> = { i_owe: '↗\uFE0E\u00A0', owed_to_me: '↙\uFE0E\u00A0' };
 
 /** A line may break between phrases, but not inside "2 days late". */
 const unbroken = (phrase: string): string => phrase.replaceAll(' ', '\u00A0');
@@ -19,26 +14,24 @@ const unbroken = (phrase: string): string => phrase.replaceAll(' ', '\u00A0');
 /** Where a promise stands, after its ledger's arrow. Large text gives each phrase a line. */
 export function SummaryLine({ direction, summary }: { direction: Direction; summary: Phrase[] }): ReactElement {
   const words = useWords();
-  const scale = useTextScale();
   const stacked = useLargeText();
   return (
-    <View style={styles.summary}>
-      <View style={{ paddingTop: space.xs * scale }}>
-        <Icon glyph={DIRECTION_ARROWS[direction]} size={ARROW_SIZE * scale} tone={DIRECTION_HUE[direction]} />
-      </View>
-      <Text variant="caption" tone="muted" style={styles.phrases}>
-        {summary.map(({ text, tone }, index) => (
+    <Text variant="caption" tone="muted">
+      {summary.map(({ text, tone, strong }, index) => {
+        const shown = index === 0 ? ARROWS[direction] + text : stacked ? text : unbroken(text);
+        return (
           <Fragment key={index}>
             {index > 0 && (stacked ? '\n' : separator(words))}
-            <Span tone={tone}>{index > 0 && !stacked ? unbroken(text) : text}</Span>
+            {tone === 'muted' ? (
+              shown
+            ) : (
+              <Span tone={tone} strong={strong}>
+                {shown}
+              </Span>
+            )}
           </Fragment>
-        ))}
-      </Text>
-    </View>
+        );
+      })}
+    </Text>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', gap: space.xs },
-  phrases: { flex: 1 },
-});

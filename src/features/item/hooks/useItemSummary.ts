@@ -2,7 +2,9 @@ import { useWords } from '@/components/core/Appearance';
 import { dayOf } from '@/domain/time/days';
 import { isLate, isPastItsTime } from '@/domain/ledger/sections';
 import type { Item } from '@/domain/records/types';
+import { isUrgent } from '@/domain/today/priority';
 import { useCore } from '@/hooks/useCore';
+import { chasedText } from '@/i18n/wording/chased';
 import { dayInSentence } from '@/i18n/wording/dates';
 import { movedText, partyText, rowDueText } from '@/i18n/wording/item';
 import { DIRECTION_HUE, type Tone } from '@/theme/colors';
@@ -10,13 +12,16 @@ import { DIRECTION_HUE, type Tone } from '@/theme/colors';
 export interface Phrase {
   text: string;
   tone: Tone;
+  strong?: boolean;
 }
 
-/** The second line of a row: who, when, and how often it moved. */
-export function useItemSummary(item: Item): Phrase[] {
+/** The second line of a row: who, when, and what else matters. A `remark` takes the place of all but who. */
+export function useItemSummary(item: Item, remark?: string): Phrase[] {
   const words = useWords();
   const today = useCore((state) => state.today);
   const name = useCore(({ people }) => people.get(item.personId ?? '')?.name);
+  const isOpen = item.status === 'open';
+  const followUp = useCore(({ followUps }) => (isOpen ? followUps.get(item.id) : undefined));
   const overdue = useCore(({ now }) => isPastItsTime(item, now));
 
   const when = (): Phrase => {
@@ -32,10 +37,14 @@ export function useItemSummary(item: Item): Phrase[] {
     return overdue ? { text: words.t('item.pastItsTime', { time: text }), tone: 'warning' } : { text, tone: 'muted' };
   };
 
+  const party: Phrase = { text: partyText(words, item.direction, name), tone: DIRECTION_HUE[item.direction] };
+  if (remark) return [party, { text: remark, tone: 'muted' }];
   const phrases: Phrase[] = [
-    { text: partyText(words, item.direction, name), tone: DIRECTION_HUE[item.direction] },
+    party,
     when(),
+    { text: followUp ? chasedText(words, item.direction, followUp, today) : '', tone: 'muted' },
     { text: item.postponeCount ? movedText(words, item.postponeCount) : '', tone: 'muted' },
+    { text: isOpen && isUrgent(item) ? words.t('item.urgent') : '', tone: 'late', strong: true },
   ];
   return phrases.filter(({ text }) => text);
 }

@@ -1,90 +1,69 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Check from 'lucide-react-native/icons/check';
-import { useState, type ReactElement } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useStore } from 'zustand';
 import { useColors, useWords } from '@/components/core/Appearance';
 import { Icon } from '@/components/core/Icon';
-import { RoundButton } from '@/components/core/RoundButton';
 import { Text } from '@/components/core/Text';
 import type { Item } from '@/domain/records/types';
-import { ItemRow, useItemActions } from '@/features/item';
+import { ItemRow } from '@/features/item';
 import { DIRECTION_HUE } from '@/theme/colors';
-
-const SLOP = 14;
-const ACTING_DISTANCE = 96;
+import { ACTING_DISTANCE, heldRow, swipeOffset } from '../swipe';
 
 const SWIPES = {
-  finish: { label: 'item.done', glyph: Check, hue: DIRECTION_HUE.owed_to_me, alignItems: 'flex-start' },
-  snooze: { label: 'item.snooze', glyph: AlarmClock, hue: 'accent', alignItems: 'flex-end' },
+  finish: { label: 'item.done', glyph: Check, hue: DIRECTION_HUE.owed_to_me, alignItems: 'flex-start', sign: 1 },
+  snooze: { label: 'item.snooze', glyph: AlarmClock, hue: 'accent', alignItems: 'flex-end', sign: -1 },
 } as const;
 
-type Swipe = keyof typeof SWIPES;
-
-function Underlay({ swipe }: { swipe: Swipe }): ReactElement {
-  const { label, glyph, hue, alignItems } = SWIPES[swipe];
+function Underlay({ swipe }: { swipe: keyof typeof SWIPES }): ReactElement {
+  const { t, rightToLeft } = useWords();
+  const { label, glyph, hue, alignItems, sign } = SWIPES[swipe];
+  const side = rightToLeft ? -sign : sign;
+  const showing = useAnimatedStyle(() => ({ opacity: swipeOffset.get() * side > 0 ? 1 : 0 }));
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, { alignItems, backgroundColor: useColors()[hue] }]}>
+    <Animated.View style={[StyleSheet.absoluteFill, { alignItems, backgroundColor: useColors()[hue] }, showing]}>
       <View style={styles.action}>
         <Icon glyph={glyph} tone="onHue" />
         <Text variant="tab" tone="onHue" centered>
-          {useWords().t(label)}
+          {t(label)}
         </Text>
       </View>
+    </Animated.View>
+  );
+}
+
+/** A picture of the row that follows the finger. The row itself stays where the touch began. */
+function Sliding({ item }: { item: Item }): ReactElement {
+  const following = useAnimatedStyle(() => ({ transform: [{ translateX: swipeOffset.get() }] }));
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.cover]}>
+      <Underlay swipe="finish" />
+      <Underlay swipe="snooze" />
+      <Animated.View style={[{ backgroundColor: useColors().card }, following]}>
+        <ItemRow item={item} ignoresTaps />
+      </Animated.View>
     </View>
   );
 }
 
-/** A swipe in the reading direction finishes the item, and one against it snoozes. */
+/** A row in a `SwipeArea`. Only the one being swiped has anything animated in it. */
 export function SwipeRow({ item }: { item: Item }): ReactElement {
-  const { t, rightToLeft } = useWords();
-  const actions = useItemActions();
-  const [offset] = useState(() => new Animated.Value(0));
-  const [swipe, setSwipe] = useState<Swipe | null>(null);
-  // If its promise goes while it is held, the list hands this row another.
-  const [heldId, setHeldId] = useState<string | null>(null);
-  const swipeOf = (distance: number): Swipe => ((rightToLeft ? -distance : distance) > 0 ? 'finish' : 'snooze');
-
-  const pan = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-SLOP, SLOP])
-    .failOffsetY([-SLOP, SLOP])
-    .onStart(() => setHeldId(item.id))
-    .onUpdate(({ translationX }) => {
-      offset.setValue(translationX);
-      setSwipe(swipeOf(translationX));
-    })
-    .onEnd(({ translationX }, completed) => {
-      const acts = completed && Math.abs(translationX) >= ACTING_DISTANCE;
-      if (acts) void actions[swipeOf(translationX)]([heldId ?? item.id]);
-      setHeldId(null);
-      Animated.timing(offset, { toValue: 0, duration: 150, useNativeDriver: false }).start(() => setSwipe(null));
-    });
-
+  const swiped = useStore(heldRow, ({ id, swiping }) => swiping && id === item.id);
+  const hold = (): boolean => {
+    heldRow.setState({ id: item.id });
+    return false;
+  };
   return (
-    <GestureDetector gesture={pan} touchAction="pan-y">
-      <View collapsable={false} style={styles.frame}>
-        {swipe && <Underlay swipe={swipe} />}
-        <Animated.View style={{ transform: [{ translateX: offset }] }}>
-          <ItemRow
-            item={item}
-            ignoresTaps={swipe !== null}
-            trailing={
-              <RoundButton
-                bare
-                label={t('item.actionOn', { action: t('item.snooze'), title: item.title })}
-                glyph={AlarmClock}
-                onPress={() => swipe ?? actions.snooze([item.id])}
-              />
-            }
-          />
-        </Animated.View>
-      </View>
-    </GestureDetector>
+    <View onStartShouldSetResponderCapture={hold}>
+      <ItemRow item={item} ignoresTaps={swiped} />
+      {swiped && <Sliding item={item} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden' },
+  cover: { overflow: 'hidden', pointerEvents: 'none' },
   action: { flex: 1, width: ACTING_DISTANCE, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,40 +1,59 @@
 import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useState } from 'react';
-import { groupLedgers, type Ledger } from '@/domain/ledger/sections';
-import { DIRECTIONS, type Direction } from '@/domain/records/types';
 import { searchItems } from '@/domain/ledger/search';
+import { groupLedgers, mergedInLedgerOrder, type Ledger } from '@/domain/ledger/sections';
+import { DIRECTIONS, type Direction, type Item } from '@/domain/records/types';
+import { useLeaving } from '@/features/item';
 import { useCore } from '@/hooks/useCore';
 
 type Params = { Ledger: { direction?: string } | undefined };
 
-interface LedgerModel {
+interface View {
   direction: Direction;
-  sections: Ledger;
-  countOf(direction: Direction): number;
-  show(direction: Direction): void;
+  /** Null while the search is closed. */
+  query: string | null;
 }
 
-/** The ledger that a tap or a link chose last. Writing a tap to the route would redraw every navigator. */
-function useChosenDirection(): [Direction, (direction: Direction) => void] {
+interface LedgerModel extends View {
+  /** They still hold the rows that are `leaving`. */
+  sections: Ledger;
+  leaving: readonly Item[];
+  countOf(direction: Direction): number;
+  show(view: Partial<View>): void;
+}
+
+/**
+ * What a tap or a link chose last. Writing a tap to the route would redraw every navigator. A link to a ledger closes
+ * the search, which could hide what it came to show.
+ */
+function useView(): [View, LedgerModel['show']] {
   const { params } = useRoute<RouteProp<Params, 'Ledger'>>();
   const linked = DIRECTIONS.find((known) => known === params?.direction);
-  const [chosen, choose] = useState({ direction: linked ?? 'i_owe', params });
-  if (chosen.params !== params) choose({ direction: linked ?? chosen.direction, params });
-  return [chosen.direction, (direction) => choose({ direction, params })];
+  const [seen, setSeen] = useState(params);
+  const [view, setView] = useState<View>({ direction: linked ?? 'i_owe', query: null });
+  if (seen !== params) {
+    setSeen(params);
+    if (linked) setView({ direction: linked, query: null });
+  }
+  return [view, (changed) => setView((current) => ({ ...current, ...changed }))];
 }
 
-/** The open items that match a search. */
-export function useLedger(query: string): LedgerModel {
-  const [direction, show] = useChosenDirection();
+/** The open items that match the search. */
+export function useLedger(): LedgerModel {
+  const [{ direction, query }, show] = useView();
   const open = useCore((state) => state.open);
   const people = useCore((state) => state.people);
   const today = useCore((state) => state.today);
   const settings = useCore((state) => state.settings);
-  const ledgers = groupLedgers(searchItems(open, people, query), today, settings);
+  const leaving = useLeaving();
+  const found = searchItems(open, people, query ?? '');
+  const ledgers = groupLedgers(mergedInLedgerOrder(found, leaving), today, settings);
   return {
     direction,
+    query,
     sections: ledgers[direction],
-    countOf: (side) => Object.values(ledgers[side]).reduce((total, rows) => total + rows.length, 0),
+    leaving,
+    countOf: (side) => found.filter((item) => item.direction === side).length,
     show,
   };
 }

@@ -3,10 +3,9 @@ import History from 'lucide-react-native/icons/history';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { AddButton } from '@/components/core/AddButton';
 import { useLargeText, useWords } from '@/components/core/Appearance';
 import { GroupedList } from '@/components/lists/GroupedList';
 import { Blank } from '@/components/feedback/Placeholders';
@@ -16,9 +15,11 @@ import { SearchField } from '@/components/forms/SearchField';
 import { Segmented } from '@/components/forms/Segmented';
 import { SECTIONS } from '@/domain/ledger/sections';
 import { DIRECTIONS } from '@/domain/records/types';
+import { countStaying, LeavingRow } from '@/features/item';
 import { countedTitle } from '@/i18n/wording/punctuation';
 import { DIRECTION_HUE } from '@/theme/colors';
-import { ADD_BUTTON_CLEARANCE, space } from '@/theme/metrics';
+import { space } from '@/theme/metrics';
+import { SwipeArea } from '../components/SwipeArea';
 import { SwipeRow } from '../components/SwipeRow';
 import { useLedger } from '../hooks/useLedger';
 
@@ -26,8 +27,7 @@ export function LedgerScreen(): ReactElement {
   const words = useWords();
   const { t } = words;
   const navigation = useNavigation();
-  const [query, setQuery] = useState<string | null>(null);
-  const { direction, sections, countOf, show } = useLedger(query ?? '');
+  const { direction, query, sections, leaving, countOf, show } = useLedger();
   const searching = query !== null;
   // With large text the switch scrolls with the list, which would otherwise have little room left.
   const largeText = useLargeText();
@@ -35,7 +35,7 @@ export function LedgerScreen(): ReactElement {
     <Segmented
       label={t('ledger.which')}
       value={direction}
-      onChange={show}
+      onChange={(side) => show({ direction: side })}
       options={DIRECTIONS.map((value) => ({
         value,
         label: countedTitle(words, t(`item.direction.${value}`), countOf(value)),
@@ -55,32 +55,38 @@ export function LedgerScreen(): ReactElement {
               label={t('common.search')}
               glyph={searching ? SearchX : Search}
               selected={searching}
-              onPress={() => setQuery(searching ? null : '')}
+              onPress={() => show({ query: searching ? null : '' })}
             />
             <RoundButton label={t('ledger.history')} glyph={History} onPress={() => navigation.navigate('History')} />
           </>
         }
-        floating={<AddButton label={t('item.add')} onPress={() => navigation.navigate('Capture')} />}
       >
-        {searching && <SearchField autoFocus label={t('ledger.search')} value={query} onChangeText={setQuery} />}
+        {searching && (
+          <SearchField
+            autoFocus
+            label={t('ledger.search')}
+            value={query}
+            onChangeText={(typed) => show({ query: typed })}
+          />
+        )}
         {!largeText && <View style={styles.sides}>{sides}</View>}
-        <GroupedList
-          subject={`${direction} ${query}`}
-          header={largeText && sides}
-          groups={SECTIONS.map((section) => ({
-            title: countedTitle(words, t(`item.section.${section}`), sections[section].length),
-            tone: section === 'late' ? 'late' : undefined,
-            rows: sections[section],
-          }))}
-          renderRow={(item) => <SwipeRow item={item} />}
-          footer={
-            <View style={styles.end}>
-              {!countOf(direction) && (
+        <SwipeArea>
+          <GroupedList
+            subject={`${direction} ${query}`}
+            header={largeText && sides}
+            groups={SECTIONS.map((section) => ({
+              title: countedTitle(words, t(`item.section.${section}`), countStaying(sections[section], leaving)),
+              tone: section === 'late' ? 'late' : undefined,
+              rows: sections[section],
+            }))}
+            renderRow={(item) => (leaving.includes(item) ? <LeavingRow item={item} /> : <SwipeRow item={item} />)}
+            footer={
+              countOf(direction) || leaving.length ? null : (
                 <Blank glyph={query ? Search : ListChecks} title={t(query ? 'ledger.noMatch' : 'ledger.empty')} />
-              )}
-            </View>
-          }
-        />
+              )
+            }
+          />
+        </SwipeArea>
       </Screen>
     </GestureHandlerRootView>
   );
@@ -88,5 +94,4 @@ export function LedgerScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   sides: { paddingHorizontal: space.lg, paddingBottom: space.xs },
-  end: { paddingBottom: ADD_BUTTON_CLEARANCE },
 });

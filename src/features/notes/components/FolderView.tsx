@@ -1,13 +1,14 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import FilePlus from 'lucide-react-native/icons/file-plus';
 import FolderX from 'lucide-react-native/icons/folder-x';
 import Lock from 'lucide-react-native/icons/lock';
 import Notebook from 'lucide-react-native/icons/notebook-pen';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AddButton } from '@/components/core/AddButton';
 import { useWords } from '@/components/core/Appearance';
 import { Banner } from '@/components/feedback/Banner';
 import { Button } from '@/components/core/Button';
+import { RoundButton } from '@/components/core/RoundButton';
 import { GroupedList } from '@/components/lists/GroupedList';
 import { Blank, Unread } from '@/components/feedback/Placeholders';
 import { Screen } from '@/components/layout/Screen';
@@ -15,7 +16,7 @@ import { usePro } from '@/features/pro';
 import { useStored } from '@/hooks/useStored';
 import { core } from '@/services/core/live';
 import { readTree } from '@/services/notes/filing';
-import { ADD_BUTTON_CLEARANCE, space } from '@/theme/metrics';
+import { space } from '@/theme/metrics';
 import { entriesOf, type Entry } from '../entries';
 import { AddSheet } from './AddSheet';
 import { EntryRow } from './EntryRow';
@@ -65,12 +66,11 @@ export function FolderView({ folderId }: { folderId: string | null }): ReactElem
       title={branch?.folder?.name ?? t('common.tabs.Notes')}
       typed={!!branch?.folder}
       scrolls={false}
-      floating={branch && <AddButton label={t('notes.add')} onPress={add} />}
+      actions={branch && <RoundButton selected glyph={FilePlus} label={t('notes.add')} onPress={add} />}
     >
       <GroupedList
         groups={[{ rows: entries }]}
         header={entries.length ? readOnly : placeholder()}
-        footer={<View style={styles.clearance} />}
         renderRow={(entry) => <EntryRow entry={entry} onOpen={open} onMore={({ id }) => setChosenId(id)} />}
       />
       {adding && (
@@ -88,6 +88,5 @@ export function FolderView({ folderId }: { folderId: string | null }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  clearance: { height: ADD_BUTTON_CLEARANCE },
   banner: { paddingBottom: space.md },
 });

@@ -28,7 +28,10 @@ function Review(): ReactElement {
           groups={[
             { title: t('review.mostPostponed'), rows: mostPostponed.map(({ item }) => item) },
             { title: t('review.longestWaits'), rows: waits },
-            { title: countedTitle(words, t('review.slipped'), slipped.length), rows: slipped.flatMap(({ item }) => item ?? []) },
+            {
+              title: countedTitle(words, t('review.slipped'), slipped.length),
+              rows: slipped.flatMap(({ item }) => item ?? []),
+            },
           ]}
           renderRow={(row) => ('days' in row ? <WaitRow wait={row} /> : <ItemRow item={row} />)}
         />

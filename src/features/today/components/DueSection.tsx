@@ -5,7 +5,7 @@ import { RowGroup } from '@/components/lists/RowGroup';
 import { SectionTitle } from '@/components/layout/SectionTitle';
 import type { Item } from '@/domain/records/types';
 import { countedTitle } from '@/i18n/wording/punctuation';
-import { BriefRow } from './BriefRow';
+import { ItemRow } from '@/features/item';
 
 const ROWS_PER_PRESS = 20;
 
@@ -28,7 +28,7 @@ export function DueSection({ title, items, firstRows }: Props): ReactElement | n
       <SectionTitle>{countedTitle(words, title, items.length)}</SectionTitle>
       <RowGroup>
         {shown.map((item) => (
-          <BriefRow key={item.id} item={item} />
+          <ItemRow key={item.id} item={item} />
         ))}
         {more > 0 && (
           <Button look="plain" label={words.t('today.showMore', { more })} onPress={() => setLimit(limit + more)} />

@@ -8,7 +8,7 @@ import { SectionTitle } from '@/components/layout/SectionTitle';
 import { lateThatMatterMost } from '@/domain/today/dayView';
 import type { Item } from '@/domain/records/types';
 import { countedTitle } from '@/i18n/wording/punctuation';
-import { BriefRow } from './BriefRow';
+import { ItemRow } from '@/features/item';
 
 export function LateSection({ late }: { late: Item[] }): ReactElement | null {
   const words = useWords();
@@ -21,7 +21,7 @@ export function LateSection({ late }: { late: Item[] }): ReactElement | null {
       <SectionTitle tone="late">{countedTitle(words, t('item.section.late'), late.length)}</SectionTitle>
       <RowGroup>
         {shown.map((item) => (
-          <BriefRow key={item.id} item={item} late />
+          <ItemRow key={item.id} item={item} />
         ))}
         {shown.length < late.length && (
           <Row

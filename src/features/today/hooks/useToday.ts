@@ -1,14 +1,7 @@
 import { briefFor, type Brief } from '@/domain/today/brief';
 import { movedOff } from '@/domain/history/dayRecord';
 import type { Day } from '@/domain/time/days';
-import {
-  daysAhead,
-  moodOf,
-  pastWeekRings,
-  type DayMood,
-  type DayRing,
-  type DaysAhead,
-} from '@/domain/today/dayView';
+import { daysAhead, moodOf, pastWeekRings, type DayMood, type DayRing, type DaysAhead } from '@/domain/today/dayView';
 import { ringsFor, type Rings } from '@/domain/today/rings';
 import { useCore } from '@/hooks/useCore';
 import { useStored } from '@/hooks/useStored';

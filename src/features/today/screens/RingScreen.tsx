@@ -11,7 +11,6 @@ import { ItemRow } from '@/features/item';
 import { useCore } from '@/hooks/useCore';
 import { countedTitle } from '@/i18n/wording/punctuation';
 import { RING_HUES } from '@/theme/colors';
-import { BriefRow } from '../components/BriefRow';
 
 /** The items behind one ring's numbers. */
 export function RingScreen(): ReactElement {
@@ -31,9 +30,7 @@ export function RingScreen(): ReactElement {
           { title: countedTitle(words, t('today.stillOpen'), open.length), rows: open },
           { title: countedTitle(words, t('today.done'), done.length), rows: done },
         ]}
-        renderRow={(item) =>
-          item.status === 'open' ? <BriefRow key={item.id} item={item} /> : <ItemRow item={item} />
-        }
+        renderRow={(item) => <ItemRow item={item} />}
         footer={total ? null : <Blank glyph={CircleDashed} hue={RING_HUES[name]} title={t('today.ringEmpty')} />}
       />
     </Screen>

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AddButton } from '@/components/core/AddButton';
 import { useLargeText, useWords } from '@/components/core/Appearance';
 import { RoundButton } from '@/components/core/RoundButton';
 import { Screen } from '@/components/layout/Screen';
@@ -65,7 +64,6 @@ export function TodayScreen(): ReactElement {
           <RoundButton label={t('review.title')} glyph={ChartColumn} onPress={() => navigation.navigate('Review')} />
         )
       }
-      floating={<AddButton label={t('item.add')} onPress={() => navigation.navigate('Capture')} />}
     >
       <Day twoColumns={twoColumns} />
     </Screen>

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Ban from 'lucide-react-native/icons/ban';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useWords } from '@/components/core/Appearance';
+import { Sheet } from '@/components/layout/Sheet';
+import { Row } from '@/components/lists/Row';
+import { RowGroup } from '@/components/lists/RowGroup';
+import { useCore } from '@/hooks/useCore';
+import { useItemActions } from '../hooks/useItemActions';
+import { PickDateSheet } from './PickDateSheet';
+
+/** A choice that needs a sheet of its own, which takes the menu's place. */
+type Step = 'date';
+
+/** All that can be done to an open promise from a list. It closes if the promise does. */
+export function RowMenu({ id, onClose }: { id: string; onClose: () => void }): ReactElement | null {
+  const { t, quote } = useWords();
+  const navigation = useNavigation();
+  const actions = useItemActions();
+  const item = useCore(({ open }) => open).find((each) => each.id === id);
+  const [step, setStep] = useState<Step | null>(null);
+  useEffect(() => {
+    if (!item) onClose();
+  }, [item, onClose]);
+  const closingTo = (act: () => unknown) => (): void => {
+    onClose();
+    act();
+  };
+
+  if (!item) return null;
+  if (step === 'date') return <PickDateSheet item={item} onClose={onClose} />;
+  return (
+    <Sheet title={quote(item.title)} onClose={onClose}>
+      <RowGroup>
+        <Row title={t('item.snooze')} glyph={AlarmClock} onPress={closingTo(() => actions.snooze([id]))} />
+        <Row title={t('today.pickDate')} glyph={CalendarDays} onPress={() => setStep('date')} />
+        <Row
+          title={t('item.followUp')}
+          glyph={MessageCircle}
+          onPress={closingTo(() => navigation.navigate('FollowUp', { id }))}
+        />
+        {!item.turn && (
+          <Row
+            title={t('item.detail.cancel')}
+            glyph={Ban}
+            tone="late"
+            onPress={closingTo(() => actions.cancel([id]))}
+          />
+        )}
+      </RowGroup>
+    </Sheet>
+  );
+}
