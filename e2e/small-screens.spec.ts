@@ -39,7 +39,7 @@ const VISITS: Record<string, Visit> = {
   },
   Ledger: {
     path: 'ledger',
-    reach: (app, title) => [app.actionOn('item.done', title).first(), app.actionOn('item.snooze', title).first()],
+    reach: (app, title) => [app.actionOn('item.done', title).first(), app.actionOn('today.more', title).first()],
   },
   History: { path: 'history', reach: (app, title) => [app.actionOn('item.reopen', title)] },
   Capture: { path: 'capture', reach: typeSentence },

@@ -28,11 +28,7 @@ export function NoticeBar(): ReactElement | null {
   );
   return (
     <View style={styles.anchor}>
-      <View
-        role={notice.failure ? 'alert' : 'status'}
-        onLayout={({ nativeEvent }) => useNotices.setState({ height: nativeEvent.layout.height })}
-        style={[styles.bar, { backgroundColor: colors.notice }]}
-      >
+      <View role={notice.failure ? 'alert' : 'status'} style={[styles.bar, { backgroundColor: colors.notice }]}>
         <Text variant="caption" tone="onNotice" style={styles.message}>
           {notice.message}
         </Text>

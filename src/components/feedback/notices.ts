@@ -11,11 +11,9 @@ interface Notices {
   current: Notice | null;
   /** A sheet covers the app's own notice bar, so it shows the notice in its place. */
   openSheets: number;
-  /** Lets the add button move out of the way. */
-  height: number;
 }
 
-export const useNotices = create<Notices>(() => ({ current: null, openSheets: 0, height: 0 }));
+export const useNotices = create<Notices>(() => ({ current: null, openSheets: 0 }));
 
 /** A notice this fresh reports on what closed the screen, such as Done. */
 const RAISED_BY_LEAVING_MS = 600;
