@@ -27,6 +27,11 @@ test('every counted string has all six Arabic forms', () => {
   expect(wanted.filter((key) => !arabic.has(key))).toEqual([]);
 });
 
+test('Arabic counts by its last two digits', () => {
+  const counted = [0, 10, 99, 102, 103, 111].map((count) => wordsFor('ar').t('common.days', { count }));
+  expect(counted).toEqual(['0 يوم', '10 أيام', '99 يومًا', '102 يوم', '103 أيام', '111 يومًا']);
+});
+
 test('waits read correctly in Arabic, the dual included', () => {
   const { t } = wordsFor('ar', true);
   const waits = [1, 2, 3, 11, 100].map((count) => t('common.days', { count }));

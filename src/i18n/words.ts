@@ -1,20 +1,9 @@
-import './pluralRules';
-import { createInstance } from 'i18next';
 import { weekdayOf, type ClockTime, type Day } from '@/domain/time/days';
 import type { Language } from '@/domain/records/types';
 import { isolate, toArabicDigits } from '@/domain/common/text';
-import { ar } from './ar';
-import { en } from './en';
+import { templateOf, type StringKey } from './templates';
 
-type KeysOf<T> = {
-  [K in keyof T & string]: T[K] extends string
-    ? K extends `${infer Base}_${'zero' | 'one' | 'other'}`
-      ? Base
-      : K
-    : `${K}.${KeysOf<T[K]>}`;
-}[keyof T & string];
-
-export type StringKey = KeysOf<typeof en>;
+export type { StringKey };
 
 interface DateStyle {
   weekday?: 'long' | 'short';
@@ -47,33 +36,21 @@ export interface Words {
   date(day: Day, style?: DateStyle): string;
 }
 
-const i18next = createInstance();
-void i18next.init({
-  resources: { en: { translation: en }, ar: { translation: ar } },
-  initAsync: false,
-  lng: 'en',
-  interpolation: { escapeValue: false },
-});
-
 const WEEKDAY_KEYS = { long: 'weekdays', short: 'shortWeekdays', letter: 'weekdayLetters' } as const;
 const MONTH_KEYS = { long: 'months', short: 'shortMonths' } as const;
 
 function createWords(language: Language, wantsArabicDigits: boolean, twelveHours: boolean): Words {
   const arabicDigits = wantsArabicDigits && language === 'ar';
-  const translate = i18next.getFixedT(language);
-  const { calendar, common } = { en, ar }[language];
+  const names = (key: StringKey): string[] => templateOf(language, key).split(' ');
   const rightToLeft = language === 'ar';
   const digits: Words['digits'] = (value) => (arabicDigits ? toArabicDigits(String(value)) : String(value));
-  const weekday: Words['weekday'] = (index, style = 'long') => calendar[WEEKDAY_KEYS[style]].split(' ')[index] ?? '';
-  const month: Words['month'] = (index, style = 'long') => calendar[MONTH_KEYS[style]].split(' ')[index - 1] ?? '';
+  const weekday: Words['weekday'] = (index, style = 'long') => names(`calendar.${WEEKDAY_KEYS[style]}`)[index] ?? '';
+  const month: Words['month'] = (index, style = 'long') => names(`calendar.${MONTH_KEYS[style]}`)[index - 1] ?? '';
 
-  // i18next picks the string. Values go in afterwards, in one pass, so that braces in users' text stay text.
-  const templates = new Map<string, string>();
+  // Values go in in one pass, so that braces in users' text stay text.
   const t: Words['t'] = (key, values = {}) => {
     const count = typeof values.count === 'number' ? values.count : undefined;
-    const template = templates.get(`${key} ${count}`) ?? translate(key, { count, skipInterpolation: true });
-    templates.set(`${key} ${count}`, template);
-    return template.replace(/\{\{(\w+)\}\}/g, (_, name: string) => {
+    return templateOf(language, key, count).replace(/\{\{(\w+)\}\}/g, (_, name: string) => {
       const value = values[name] ?? '';
       return typeof value === 'number' ? digits(value) : value;
     });
@@ -90,13 +67,13 @@ function createWords(language: Language, wantsArabicDigits: boolean, twelveHours
     time(time) {
       if (!twelveHours) return digits(time);
       const hour = Number(time.slice(0, 2)) % 24;
-      return digits(`${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? calendar.am : calendar.pm}`);
+      return digits(`${hour % 12 || 12}${time.slice(2)} ${t(hour < 12 ? 'calendar.am' : 'calendar.pm')}`);
     },
     in: (other) => wordsFor(other, wantsArabicDigits, twelveHours),
     quote: (text) => isolate(text, rightToLeft ? 'rtl' : 'ltr'),
     list(parts) {
       const [first, last = ''] = [
-        parts.slice(0, -1).join(rightToLeft ? `${common.comma}و` : common.comma),
+        parts.slice(0, -1).join(rightToLeft ? `${t('common.comma')}و` : t('common.comma')),
         parts.at(-1),
       ];
       return first ? t('common.and', { first, last }) : last;

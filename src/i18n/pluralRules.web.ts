@@ -1,2 +1,0 @@
-// Browsers have Intl.PluralRules, so the web build leaves the polyfill out.
-export {};
