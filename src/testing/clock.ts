@@ -1,3 +1,5 @@
+import { instantAt } from '@/domain/time/days';
+
 export const ZONES = [
   'Asia/Riyadh',
   'Africa/Cairo',
@@ -11,7 +13,8 @@ export const ZONES = [
 export const moveTo = (zone: string): void => globalThis.setTimeZone(zone);
 
 /** The instant of a wall time such as `2027-01-06T10:00` in the current zone. */
-export const at = (wallTime: string): number => new Date(wallTime).getTime();
+export const at = (wallTime: string): number =>
+  instantAt(wallTime.slice(0, 10), wallTime.slice(11, 16)) + Math.round(Number(wallTime.slice(17)) * 1000);
 
 export const WEDNESDAY_10AM = '2027-01-06T10:00';
 

@@ -1,10 +1,9 @@
-import { dayOf, instantAt, isoTextOf, isRealDay, type Day, type Instant } from '../time/days';
+import { dayOf, HOUR, instantAt, isoTextOf, isRealDay, MINUTE, utcStartOf, type Day, type Instant } from '../time/days';
 import type { Due } from '../time/due';
 
 const ISO =
   /^(\d{4}-\d\d-\d\d)(?:[T ]([01]\d|2[0-3]):([0-5]\d)(?::([0-5]\d)(?:[.,](\d+))?)? ?(Z|[+-](?:[01]\d|2[0-3])(?::?[0-5]\d)?)?)?$/i;
-const AS_EXPORTED = /^[12]\d{3}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
-const [FIRST, LAST] = [Date.parse('0001-01-02'), Date.parse('9999-12-31T23:59:59.999Z')];
+const [FIRST, LAST] = [utcStartOf('0001-01-02'), utcStartOf('9999-12-31') + 24 * HOUR - 1];
 
 /** A date, or a date and time, as a file spelled it. With no offset it is local. */
 export interface WrittenTime {
@@ -14,24 +13,20 @@ export interface WrittenTime {
   inUtc: boolean;
 }
 
-/** The quick way, for the form that the app itself writes. */
-function readExported(text: string): WrittenTime | null {
-  const date = new Date(text);
-  if (date.getUTCDate() !== Number(text.slice(8, 10))) return null;
-  return { day: text.slice(0, 10), instant: date.getTime(), hasClock: true, inUtc: true };
-}
+const spanOf = (hours: string, minutes: string): number => Number(hours) * HOUR + Number(minutes) * MINUTE;
 
 /** Null for anything else, and for dates such as 30 February, which `Date` would roll over. */
 export function readIsoText(text: string): WrittenTime | null {
-  if (AS_EXPORTED.test(text)) return readExported(text);
-  const [, day, hour, minute, second = '00', fraction = '', zone = ''] = ISO.exec(text) ?? [];
+  const [, day, hour, minute = '00', second = '00', fraction = '', zone] = ISO.exec(text) ?? [];
   if (!day || !isRealDay(day)) return null;
-  const offset =
-    zone.length > 1 ? `${zone.slice(0, 3)}:${zone.length > 3 ? zone.slice(-2) : '00'}` : zone.toUpperCase();
-  const clock = `${hour ?? '00'}:${minute ?? '00'}:${second}.${fraction.padEnd(3, '0').slice(0, 3)}`;
-  const instant = instantAt(day, clock + offset);
+  const offset = zone && (zone[0] === '-' ? -1 : 1) * spanOf(zone.slice(1, 3), zone.slice(3).slice(-2));
+  const toTheMinute =
+    typeof offset === 'number'
+      ? utcStartOf(day) + spanOf(hour ?? '', minute) - offset
+      : instantAt(day, `${hour ?? '00'}:${minute}`);
+  const instant = toTheMinute + Number(second + fraction.padEnd(3, '0').slice(0, 3));
   if (!(instant >= FIRST && instant <= LAST)) return null;
-  return { day, instant, hasClock: hour !== undefined, inUtc: offset === 'Z' || offset === '+00:00' };
+  return { day, instant, hasClock: hour !== undefined, inUtc: offset === 0 };
 }
 
 /**
