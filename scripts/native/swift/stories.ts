@@ -71,7 +71,16 @@ function alertsFor(ids: string[], now: Instant): Alert[] {
   return groups.map((itemIds, index) => {
     const fireAt = now + (index + 1) * 7 * HOUR;
     const data = { kind: itemIds.length === 1 ? 'single' : 'group', itemIds, fireAt } as const;
-    return { id: `alert-${index}`, fireAt, title: 'عنوان', body: '', silent: false, category: ITEM_CATEGORY, data };
+    return {
+      id: `alert-${index}`,
+      fireAt,
+      title: 'عنوان',
+      body: '',
+      silent: false,
+      timeSensitive: index === 2,
+      category: ITEM_CATEGORY,
+      data,
+    };
   });
 }
 

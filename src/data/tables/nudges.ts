@@ -8,10 +8,16 @@ export const nudges = sqliteTable('nudges', {
   kind: text('kind', { enum: NUDGE_KINDS }).notNull(),
   state: text('state', { enum: NUDGE_STATES }).notNull(),
   osNotificationId: text('os_notification_id'),
-  dueAt: text('due_at').notNull(),
+  dueAt: text('due_at'),
   inGap: integer('in_gap', { mode: 'boolean' }).notNull(),
   silent: integer('silent', { mode: 'boolean' }).notNull(),
   hours: text('hours'),
+});
+
+export const briefs = sqliteTable('briefs', {
+  day: text('day').primaryKey(),
+  fireAt: integer('fire_at').notNull(),
+  dueIds: text('due_ids', { mode: 'json' }).$type<string[]>().notNull(),
 });
 
 /** Taps on notifications and widgets that were applied, so that a repeat changes nothing. */

@@ -2,6 +2,7 @@ import { groupBy } from '../common/collections';
 import { dayOf } from '../time/days';
 import { singleOrGroup, type PlannedNotification } from './notifications';
 import { startOfMinute } from './outlook';
+import { byTime, isReminder } from './records';
 
 /** iOS holds 64. The rest is room for what a Snooze schedules while the app is closed. */
 const MOST_PENDING = 60;
@@ -12,16 +13,23 @@ interface Saving {
   keyOf(notification: PlannedNotification): string | number;
 }
 
-/** Ways to hold fewer notifications, from the mildest on. */
+const minuteOf = ({ fireAt }: PlannedNotification): number => startOfMinute(fireAt);
+const itsDay = ({ fireAt }: PlannedNotification): string => dayOf(fireAt);
+const isOwn = ({ nudges }: PlannedNotification): boolean => nudges.some(isReminder);
+
+/** Ways to hold fewer notifications, from the mildest on. The user's own reminders go last. */
 const SAVINGS: Saving[] = [
-  { applies: ({ kind, silent }) => kind === 'single' && !silent, keyOf: ({ fireAt }) => startOfMinute(fireAt) },
-  { applies: ({ silent }) => !silent, keyOf: ({ fireAt }) => dayOf(fireAt) },
-  { applies: ({ silent }) => silent, keyOf: ({ fireAt }) => dayOf(fireAt) },
+  { applies: (each) => each.kind === 'single' && !each.silent && !isOwn(each), keyOf: minuteOf },
+  { applies: (each) => !each.silent && !isOwn(each), keyOf: itsDay },
+  { applies: ({ silent }) => silent, keyOf: itsDay },
+  { applies: isOwn, keyOf: minuteOf },
+  { applies: ({ silent }) => !silent, keyOf: itsDay },
 ];
 
 function absorb(earliest: PlannedNotification, rest: PlannedNotification[]): PlannedNotification {
   const itemIds = [...new Set(earliest.itemIds.concat(...rest.map((each) => each.itemIds)))];
-  const merged = { ...earliest, itemIds, nudges: earliest.nudges.concat(...rest.map(({ nudges }) => nudges)) };
+  const nudges = earliest.nudges.concat(...rest.map((each) => each.nudges)).sort(byTime);
+  const merged = { ...earliest, itemIds, nudges };
   return earliest.kind === 'brief' ? merged : singleOrGroup(merged);
 }
 

@@ -37,7 +37,8 @@ export function importedNudges(fired: readonly BackedUpNudge[], { items, postpon
   return fired.flatMap((nudge) => {
     const { id, itemId, fireAt, kind, state, inGap = false } = nudge;
     const dueAt = nudge.dueAt ?? dueWhenFired(nudge);
-    if (!dueAt || !dueDates.has(itemId)) return [];
+    // A reminder's own time says whether it has rung.
+    if (!dueAt || kind === 'reminder' || !dueDates.has(itemId)) return [];
     const eveStart = startOfDay(previousWorkingDay(dueDay(dueAt), week));
     const silent = nudge.silent ?? (kind === 'pre_due' && fireAt < eveStart);
     return { id, itemId, fireAt, kind, state, dueAt, inGap, silent, osNotificationId: null, hours: null };

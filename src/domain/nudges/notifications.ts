@@ -1,10 +1,9 @@
-import { groupBy, idsOf } from '../common/collections';
-import { addDays, daysFrom, instantAt, type Instant } from '../time/days';
-import { dueBetween, dueBy } from '../time/dueRanges';
+import { groupBy } from '../common/collections';
 import type { Item } from '../records/types';
-import { isWorkingDay } from '../time/workingTime';
-import { PLAN_DAYS, startOfMinute, type Outlook } from './outlook';
-import { byTime, type Nudge } from './records';
+import { addDays, type Instant } from '../time/days';
+import { workStartOn } from '../time/workingTime';
+import { startOfMinute, type Outlook } from './outlook';
+import { byTime, isReminder, type Nudge } from './records';
 
 const MOST_IN_A_MINUTE = 3;
 
@@ -37,37 +36,31 @@ function covering(nudges: Nudge[]): PlannedNotification {
   return singleOrGroup({ fireAt, silent, nudges, itemIds: [...new Set(nudges.map(({ itemId }) => itemId))] });
 }
 
-function briefs(open: readonly Item[], { today, now, settings }: Outlook): PlannedNotification[] {
-  if (!settings.morningBriefEnabled) return [];
-  const ids = idsOf(open);
-  return daysFrom(today, PLAN_DAYS).flatMap((day) => {
-    const fireAt = instantAt(day, settings.morningBriefAt);
-    const itemIds = ids.slice(0, dueBy(open, day).length);
-    const hasNews = isWorkingDay(day, settings) ? itemIds.length > 0 : dueBetween(open, day, day).length > 0;
-    if (fireAt <= now || !hasNews) return [];
-    return { id: `brief-${day}`, fireAt, kind: 'brief', itemIds, silent: false, nudges: [] };
-  });
+export function reopenNotice(open: readonly Item[], { lastDay, horizon, settings }: Outlook): PlannedNotification[] {
+  if (!open.some(({ dueAt, remindAt }) => dueAt !== null || (remindAt !== null && remindAt >= horizon))) return [];
+  const fireAt = workStartOn(addDays(lastDay, 1), settings);
+  return [{ id: 'reopen', fireAt, kind: 'reopen', itemIds: [], silent: false, nudges: [] }];
 }
 
-function reopenNotice(open: readonly Item[], { today, settings }: Outlook): PlannedNotification[] {
-  if (!open.some(({ dueAt }) => dueAt !== null)) return [];
-  const fireAt = instantAt(addDays(today, PLAN_DAYS), settings.workStart);
-  return [{ id: 'reopen', fireAt, kind: 'reopen', itemIds: [], silent: false, nudges: [] }];
+/** All single if they fit. Failing that, only the user's own reminders are. Failing that, none. */
+function ringingIn(nudges: Nudge[], room: number): Nudge[][] {
+  // An item's pre-due nudge and last call can share a minute. They need only one notification.
+  const singles = [...groupBy(nudges, ({ itemId }) => itemId).values()];
+  if (singles.length <= room) return singles;
+  const own = singles.filter((single) => single.some(isReminder));
+  if (own.length === 0 || own.length >= room) return [nudges];
+  return [...own, nudges.filter(({ itemId }) => !own.some((single) => single[0]?.itemId === itemId))];
 }
 
 function inOneMinute(nudges: Nudge[], room: number): PlannedNotification[] {
   const early = nudges.filter(({ silent }) => silent);
   const ringing = nudges.filter(({ silent }) => !silent);
-  const shared = early.length ? [covering(early)] : [];
-  // An item's pre-due nudge and last call can share a minute. They need only one notification.
-  const singles = groupBy(ringing, ({ itemId }) => itemId);
-  const fit = singles.size + shared.length <= room;
-  return [...(fit ? Array.from(singles.values(), covering) : [covering(ringing)]), ...shared];
+  const shared = early.length ? [early] : [];
+  return [...ringingIn(ringing, room - shared.length), ...shared].map(covering);
 }
 
-/** Every notification that the plan calls for, by time, before the budget is applied. */
-export function notificationsFor(open: readonly Item[], upcoming: Nudge[], outlook: Outlook): PlannedNotification[] {
-  const fixed = [...briefs(open, outlook), ...reopenNotice(open, outlook)];
+/** `fixed`, and a notification for every nudge, by time, before the budget is applied. */
+export function notificationsFor(upcoming: Nudge[], fixed: PlannedNotification[]): PlannedNotification[] {
   const taken = new Set(fixed.map(({ fireAt }) => fireAt));
   const forNudges = [...groupBy(upcoming, ({ fireAt }) => startOfMinute(fireAt))].flatMap(([minute, nudges]) =>
     inOneMinute(nudges, MOST_IN_A_MINUTE - Number(taken.has(minute))),

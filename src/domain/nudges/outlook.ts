@@ -1,9 +1,11 @@
 import { remembering } from '../common/collections';
+import type { Settings } from '../records/settings';
+import type { FollowUp } from '../records/types';
 import { addDays, dayOf, instantAt, MINUTE, startOfDay, type Day, type Instant } from '../time/days';
 import { deadlineOf, dueDay, hasTime, type Due } from '../time/due';
-import type { Settings } from '../records/settings';
-import { isWorkingDay, isWorkingTime, nextWorkingDay, previousWorkingDay } from '../time/workingTime';
+import { isWorkingDay, isWorkingTime, nextWorkingDay, previousWorkingDay, workStartOn } from '../time/workingTime';
 import { freeTime, type Interval } from './gaps';
+import type { StoredBrief } from './records';
 
 export const PLAN_DAYS = 14;
 export const CHASES = 3;
@@ -13,9 +15,17 @@ const BREATHING_TIME = 30 * MINUTE;
 
 interface DayTimes {
   day: Day;
-  /** `workStart` on the last working day before the due day. */
+  midnight: Instant;
+  /** `workStart` on the due day, even if that is a day off. */
+  dayStart: Instant;
+  /** The last working day before the due day. */
+  eve: Day;
   eveStart: Instant;
+  /** Whether the due day's brief is still to come. */
+  hasBriefAhead: boolean;
   chases: { day: Day; fireAt: Instant }[];
+  /** Differs once the working hours from the eve to the due day have changed. */
+  hours: string;
 }
 
 export interface DueTimes extends DayTimes {
@@ -23,11 +33,25 @@ export interface DueTimes extends DayTimes {
   deadline: Instant;
 }
 
+/** What has happened of late that quiets a nudge. */
+export interface Lately {
+  /** The items that were postponed today. */
+  putOff: ReadonlySet<string>;
+  /** Each item's latest. */
+  followUps: ReadonlyMap<string, Pick<FollowUp, 'at'>>;
+  sentBriefs: readonly StoredBrief[];
+}
+
+export const NOTHING_LATELY: Lately = { putOff: new Set(), followUps: new Map(), sentBriefs: [] };
+
 /** All that is the same for every item in one plan, worked out once. */
-export interface Outlook {
+export interface Outlook extends Lately {
   now: Instant;
   today: Day;
+  /** The first instant of tomorrow. */
+  tomorrow: Instant;
   settings: Settings;
+  lastDay: Day;
   /** The first instant that the plan no longer covers. */
   horizon: Instant;
   /** Empty without calendar access. */
@@ -36,44 +60,57 @@ export interface Outlook {
   soon: Instant;
   nextWorkingSlot: Instant;
   timesOf(due: Due): DueTimes;
-  /** Differs once the working hours, or the time zone at `instant`, have changed. */
-  hoursAt(instant: Instant): string;
+  /** The time zone's offset at an instant. */
+  zoneAt(instant: Instant): number;
 }
 
 export const startOfMinute = (instant: Instant): Instant => instant - (instant % MINUTE);
 
-export function outlookAt(now: Instant, settings: Settings, busy: readonly Interval[] | null): Outlook {
-  const { workingDays, workStart, workEnd } = settings;
+function dayTimes(day: Day, now: Instant, settings: Settings, { sentBriefs }: Lately): DayTimes {
+  const { workingDays, workStart, workEnd, timeOff, morningBriefEnabled, morningBriefAt } = settings;
+  const eve = previousWorkingDay(day, settings);
+  const periods = timeOff.filter(({ from, to }) => to >= eve && from <= day).map((period) => JSON.stringify(period));
+  let chaseDay = day;
+  return {
+    day,
+    midnight: startOfDay(day),
+    dayStart: workStartOn(day, settings),
+    eve,
+    eveStart: workStartOn(eve, settings),
+    hasBriefAhead:
+      morningBriefEnabled && instantAt(day, morningBriefAt) > now && !sentBriefs.some((sent) => sent.day === day),
+    chases: Array.from({ length: CHASES }, () => {
+      chaseDay = nextWorkingDay(chaseDay, settings);
+      return { day: chaseDay, fireAt: workStartOn(chaseDay, settings) };
+    }),
+    hours: `${[...workingDays].sort().join('')} ${workStart}-${workEnd}${periods.join('')}`,
+  };
+}
+
+export function outlookAt(
+  now: Instant,
+  settings: Settings,
+  busy: readonly Interval[] | null,
+  lately: Lately = NOTHING_LATELY,
+): Outlook {
   const today = dayOf(now);
   const soon = startOfMinute(now) + BREATHING_TIME;
-  const hours = `${[...workingDays].sort().join('')} ${workStart}-${workEnd}`;
-  const startsLaterToday = isWorkingDay(today, settings) && instantAt(today, workStart) > now;
-  const nextWorkStart = instantAt(startsLaterToday ? today : nextWorkingDay(today, settings), workStart);
-
-  const timesOfDay = remembering((day: Day): DayTimes => {
-    let chaseDay = day;
-    return {
-      day,
-      eveStart: instantAt(previousWorkingDay(day, settings), workStart),
-      chases: Array.from({ length: CHASES }, () => {
-        chaseDay = nextWorkingDay(chaseDay, settings);
-        return { day: chaseDay, fireAt: instantAt(chaseDay, workStart) };
-      }),
-    };
-  });
+  const startsLaterToday = isWorkingDay(today, settings) && workStartOn(today, settings) > now;
+  const nextWorkStart = workStartOn(startsLaterToday ? today : nextWorkingDay(today, settings), settings);
+  const timesOfDay = remembering((day: Day) => dayTimes(day, now, settings, lately));
 
   return {
+    ...lately,
     now,
     today,
+    tomorrow: startOfDay(addDays(today, 1)),
     settings,
     soon,
+    lastDay: addDays(today, PLAN_DAYS - 1),
     horizon: startOfDay(addDays(today, PLAN_DAYS)),
     free: busy ? freeTime(busy, today, settings) : [],
     nextWorkingSlot: isWorkingTime(soon, settings) ? soon : nextWorkStart,
-    timesOf: remembering((due) => {
-      const { day, eveStart, chases } = timesOfDay(dueDay(due));
-      return { day, eveStart, chases, timed: hasTime(due), deadline: deadlineOf(due) };
-    }),
-    hoursAt: (instant) => `${hours} ${new Date(instant).getTimezoneOffset()}`,
+    timesOf: remembering((due) => ({ ...timesOfDay(dueDay(due)), timed: hasTime(due), deadline: deadlineOf(due) })),
+    zoneAt: remembering((instant) => new Date(instant).getTimezoneOffset()),
   };
 }

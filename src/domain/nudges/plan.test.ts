@@ -5,22 +5,27 @@ import { makeDue } from '../time/due';
 import { DEFAULT_SETTINGS } from '../records/settings';
 import { busyTimes, nextFreeGap } from './gaps';
 import { importedNudges } from './imported';
-import { outlookAt } from './outlook';
+import { NOTHING_LATELY, outlookAt } from './outlook';
 import { planNudges } from './plan';
 
 const [WED, THU] = ['2027-01-06', '2027-01-07'];
 
 /** Plans one item at each step in turn. A step keeps the date, settings and events of the one before. */
 function planned(...steps) {
-  let scene = { now: WEDNESDAY_10AM, events: null, settings: {}, stored: [] };
+  let scene = { now: WEDNESDAY_10AM, events: null, settings: {}, stored: [], briefs: [] };
   let plan;
   for (const step of steps) {
     scene = { ...scene, ...step };
     if (step.zone) moveTo(step.zone);
     const busy = scene.events && busyTimes(scene.events);
-    const outlook = outlookAt(at(scene.now), { ...DEFAULT_SETTINGS, ...scene.settings }, busy);
+    const sentBriefs = scene.briefs.filter(({ fireAt }) => fireAt <= at(scene.now));
+    const outlook = outlookAt(at(scene.now), { ...DEFAULT_SETTINGS, ...scene.settings }, busy, {
+      ...NOTHING_LATELY,
+      sentBriefs,
+    });
     plan = planNudges([anItem({ id: 'a', dueAt: scene.dueAt })], scene.stored, outlook);
     scene.stored = [...plan.fired, ...plan.upcoming];
+    scene.briefs = [...sentBriefs, ...plan.briefs];
   }
   const times = (wanted) =>
     plan.upcoming.filter(({ kind }) => kind === wanted).map((n) => shown(n.fireAt) + (n.silent ? ' silent' : ''));
@@ -67,10 +72,11 @@ describe('pre-due nudges with a calendar', () => {
     expect(planned({ dueAt: '2027-01-14', events }).pre).toEqual(['01-06 10:30 silent', '01-13 09:00']);
   });
 
-  test('a nudge in a gap keeps its time until that time is taken', () => {
+  test('a nudge in a gap keeps its time until that time is taken, or too little is left of the gap', () => {
     const first = { dueAt: THU, events: [meeting(WED, '09:00', '12:00')] };
     expect(planned(first, { now: `${WED}T11:00`, events: [] }).pre).toEqual(['01-06 12:00']);
     expect(planned(first, { events: [meeting(WED, '09:00', '14:00')] }).pre).toEqual(['01-06 14:00']);
+    expect(planned(first, { events: [...first.events, meeting(WED, '12:05', '14:00')] }).pre).toEqual(['01-06 14:00']);
     expect(planned(first, { events: null }).pre).toEqual(['01-06 10:30']);
   });
 });
@@ -160,6 +166,59 @@ describe('late chases', () => {
     const later = planned({ dueAt: THU }, { zone: 'America/Los_Angeles', now: '2027-01-09T23:00' });
     expect(later.chases).toEqual(['01-11 09:00', '01-12 09:00']);
     moveTo('Asia/Riyadh');
+  });
+});
+
+describe('never unannounced', () => {
+  const SAT = '2027-01-09';
+  const late = { dueAt: SAT, now: `${THU}T16:40` };
+  const briefOff = { settings: { morningBriefEnabled: false } };
+
+  test('with the brief off, what has no room for a nudge rings at the start of work on its day, once', () => {
+    expect(planned({ ...late, ...briefOff }).pre).toEqual(['01-09 09:00']);
+    expect(planned({ ...late, ...briefOff }, { now: `${SAT}T08:45` })).toMatchObject({
+      pre: ['01-09 09:00'],
+      last: [],
+    });
+    expect(planned({ ...late, ...briefOff }, { now: `${SAT}T09:30` })).toMatchObject({ pre: [], last: [] });
+    expect(planned({ dueAt: SAT, now: `${SAT}T07:00`, ...briefOff }).pre).toEqual(['01-09 09:00']);
+  });
+
+  test('a brief, sent or to come, is announcement enough, and so is a nudge on the eve', () => {
+    expect(planned(late).pre).toEqual([]);
+    expect(planned(late, { now: `${SAT}T08:30` })).toMatchObject({ pre: [], last: [] });
+    expect(planned({ dueAt: SAT, ...briefOff }, { now: `${THU}T12:00` }).pre).toEqual([]);
+  });
+
+  test('a brief that is switched off, or moved into the past, is made up for', () => {
+    expect(planned(late, briefOff).pre).toEqual(['01-09 09:00']);
+    expect(planned(late, { now: `${SAT}T07:30`, settings: { morningBriefAt: '07:00' } }).last).toEqual(['01-09 08:30']);
+  });
+});
+
+describe('time off', () => {
+  const away = { timeOff: [{ from: '2027-01-10', to: '2027-01-14' }] };
+
+  test('nudges and chases keep out of it, and what is due inside is announced by its brief', () => {
+    const plan = planned({ dueAt: '2027-01-12', settings: away });
+    expect(plan).toMatchObject({ pre: ['01-07 09:00'], chases: ['01-17 09:00', '01-18 09:00', '01-19 09:00'] });
+    expect(plan.briefs.map(({ day }) => day.slice(8))).toEqual(['12', '17', '18', '19']);
+  });
+
+  test('setting it, and taking it back, moves a nudge that was already placed', () => {
+    expect(planned({ dueAt: '2027-01-17' }, { settings: away }).pre).toEqual(['01-07 09:00']);
+    expect(planned({ dueAt: '2027-01-17', settings: away }, { settings: {} }).pre).toEqual(['01-14 09:00']);
+  });
+
+  test('other hours hold for their days alone', () => {
+    const timeOff = [{ from: THU, to: '2027-01-10', hours: { workStart: '21:00', workEnd: '24:00' } }];
+    const scene = { dueAt: '2027-01-08', settings: { timeOff } };
+    expect(planned(scene)).toMatchObject({
+      pre: ['01-07 21:00'],
+      chases: ['01-10 21:00', '01-11 09:00', '01-12 09:00'],
+    });
+    const events = [meeting(THU, '21:00', '23:45')];
+    expect(planned({ ...scene, events }).pre).toEqual(['01-06 10:30 silent', '01-07 23:45']);
   });
 });
 

@@ -1,20 +1,26 @@
 import { byId, groupBy } from '../common/collections';
-import { HOUR } from '../time/days';
 import type { Item } from '../records/types';
+import { HOUR } from '../time/days';
+import { agendaFor, type Agenda } from './agenda';
+import { briefNotification, briefsAhead } from './briefs';
 import { fitBudget } from './budget';
-import { hasFired, nudgesAhead } from './itemNudges';
-import { notificationsFor, type PlannedNotification } from './notifications';
+import { nudgesAhead } from './itemNudges';
+import { laterTurnNudges } from './laterTurns';
+import { notificationsFor, reopenNotice, type PlannedNotification } from './notifications';
 import type { Outlook } from './outlook';
-import { byTime, type Nudge } from './records';
+import { byTime, hasFired, type Nudge, type StoredBrief } from './records';
 
 /** How long past its due date a fired nudge waits for an Undo or a reopening to bring that date back. */
 const GRACE = 14 * 24 * HOUR;
 
 export interface NudgePlan {
+  agenda: Agenda;
   /** Still to fire, by time. */
   upcoming: Nudge[];
   /** Those that have fired and must be remembered, so that they never fire again. */
   fired: Nudge[];
+  /** Still to come. */
+  briefs: StoredBrief[];
   /** By time. */
   notifications: PlannedNotification[];
 }
@@ -22,33 +28,38 @@ export interface NudgePlan {
 /** `open` is in ledger order, which also orders the items of one notification. */
 export function planNudges(open: readonly Item[], stored: readonly Nudge[], outlook: Outlook): NudgePlan {
   const { now, horizon } = outlook;
+  const agenda = agendaFor(open, outlook);
   const storedByItem = groupBy(stored, ({ itemId }) => itemId);
-  const currentDue = new Map<string, string>();
+  const nudgesOf = (item: Item): Nudge[] => nudgesAhead(item, storedByItem.get(item.id) ?? [], outlook);
   const upcoming: Nudge[] = [];
 
-  for (const { id, dueAt } of open) {
-    if (dueAt === null) continue;
-    currentDue.set(id, dueAt);
-    const own = storedByItem.get(id)?.filter((nudge) => nudge.dueAt === dueAt) ?? [];
-    for (const nudge of nudgesAhead(id, dueAt, own, outlook)) if (nudge.fireAt < horizon) upcoming.push(nudge);
+  for (const item of open) {
+    const turns = agenda.laterTurns.get(item.id);
+    const ahead = nudgesOf(item);
+    if (turns) ahead.push(...laterTurnNudges(turns, ahead, nudgesOf, outlook));
+    for (const nudge of ahead) if (nudge.fireAt < horizon) upcoming.push(nudge);
   }
   upcoming.sort(byTime);
 
   const matters = ({ itemId, dueAt, fireAt }: Nudge): boolean =>
-    currentDue.get(itemId) === dueAt || Math.max(fireAt, Date.parse(dueAt)) + GRACE > now;
+    fireAt + GRACE > now ||
+    (dueAt !== null && (agenda.items.get(itemId)?.dueAt === dueAt || Date.parse(dueAt) + GRACE > now));
   const fired = stored
     .filter((nudge) => hasFired(nudge, now) && matters(nudge))
     .map((nudge): Nudge => (nudge.state === 'scheduled' ? { ...nudge, state: 'fired' } : nudge));
 
-  const notifications = fitBudget(notificationsFor(open, upcoming, outlook));
+  const briefs = briefsAhead(agenda, outlook);
+  const fixed = [...briefs.map((brief) => briefNotification(brief, agenda)), ...reopenNotice(open, outlook)];
+  const notifications = fitBudget(notificationsFor(upcoming, fixed));
   for (const { id, nudges } of notifications) for (const nudge of nudges) nudge.osNotificationId = id;
-  return { upcoming, fired, notifications };
+  return { agenda, upcoming, fired, briefs, notifications };
 }
 
 const isSame = (a: Nudge, b: Nudge): boolean =>
   a.fireAt === b.fireAt &&
   a.state === b.state &&
   a.osNotificationId === b.osNotificationId &&
+  a.dueAt === b.dueAt &&
   a.inGap === b.inGap &&
   a.hours === b.hours;
 

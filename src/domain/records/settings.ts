@@ -1,4 +1,4 @@
-import type { ClockTime } from '../time/days';
+import type { ClockTime, Day } from '../time/days';
 import type { Language } from './types';
 import type { WorkingWeek } from '../time/workingTime';
 
@@ -37,6 +37,10 @@ export interface DeviceSettings {
   theme: (typeof THEME_CHOICES)[number];
   name: string;
   ringEnabled: boolean;
+  /** Today has said that this device does not ring, and the user wants it so. */
+  quietOnPurpose: boolean;
+  /** The first day of the latest feast for which time off was offered and answered. */
+  feastOffered: Day | null;
   hideInAlerts: boolean;
   hideInWidgets: boolean;
   syncEnabled: boolean;
@@ -50,6 +54,8 @@ export const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
   theme: 'system',
   name: '',
   ringEnabled: true,
+  quietOnPurpose: false,
+  feastOffered: null,
   hideInAlerts: false,
   hideInWidgets: false,
   syncEnabled: false,

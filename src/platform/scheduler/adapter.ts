@@ -49,6 +49,8 @@ export const scheduler: Scheduler = {
   access: async () => ({
     permission: permissionIn(await Notifications.getPermissionsAsync()),
     exact: exactAlarms?.areAllowed() ?? true,
+    muted:
+      onAndroid && (await Notifications.getNotificationChannelAsync('ringing'))?.importance === AndroidImportance.NONE,
   }),
 
   requestPermission: async () => void (await Notifications.requestPermissionsAsync()),
@@ -58,7 +60,7 @@ export const scheduler: Scheduler = {
     else await Linking.openSettings();
   },
 
-  async schedule({ id, fireAt, title, body, silent, category, data }) {
+  async schedule({ id, fireAt, title, body, silent, timeSensitive, category, data }) {
     // iOS counts down in whole seconds, and refuses a countdown of none.
     const date = Math.max(fireAt, Date.now() + 2000);
     await Notifications.scheduleNotificationAsync({
@@ -68,7 +70,7 @@ export const scheduler: Scheduler = {
         body,
         data: { ...data },
         sound: !silent,
-        interruptionLevel: silent ? 'passive' : 'active',
+        interruptionLevel: silent ? 'passive' : timeSensitive ? 'timeSensitive' : 'active',
         ...(category && { categoryIdentifier: category }),
       },
       trigger: { type: SchedulableTriggerInputTypes.DATE, date, channelId: silent ? 'silent' : 'ringing' },

@@ -28,6 +28,7 @@ export const scheduler: Scheduler = {
   access: async () => ({
     permission: 'Notification' in window ? PERMISSIONS[Notification.permission] : 'unavailable',
     exact: true,
+    muted: false,
   }),
   requestPermission: async () => void (await Notification.requestPermission()),
   async schedule(alert) {

@@ -16,7 +16,13 @@ export interface MemoryScheduler extends Scheduler {
 
 /** A system that delivers each alert once `now` reaches its time. */
 export function createMemoryScheduler(now: () => number): MemoryScheduler {
-  const system: MemoryScheduler['system'] = { permission: 'granted', exact: true, answer: 'granted', calls: [] };
+  const system: MemoryScheduler['system'] = {
+    permission: 'granted',
+    exact: true,
+    muted: false,
+    answer: 'granted',
+    calls: [],
+  };
   const pending = new Map<string, Alert>();
   const showing = new Map<string, Alert>();
   const history: Alert[] = [];
@@ -41,7 +47,7 @@ export function createMemoryScheduler(now: () => number): MemoryScheduler {
     press: (response) => listeners.forEach((listener) => listener(response)),
 
     prepare: async (labels) => void (system.labels = labels),
-    access: async () => ({ permission: system.permission, exact: system.exact }),
+    access: async () => ({ permission: system.permission, exact: system.exact, muted: system.muted }),
     async requestPermission() {
       system.calls.push('ask');
       system.permission = system.answer;

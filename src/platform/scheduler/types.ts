@@ -16,6 +16,8 @@ export interface AlertData {
   fireAt: Instant;
   /** The due date that a single alert speaks of. */
   dueAt?: Due;
+  /** In its place, on the single alert of the user's own reminder, which outlasts a Snooze. */
+  remindAt?: Instant;
 }
 
 /** A notification, worded and ready for the system. */
@@ -25,6 +27,8 @@ export interface Alert {
   title: string;
   body: string;
   silent: boolean;
+  /** Breaks through Focus and the Scheduled Summary on iOS. */
+  timeSensitive: boolean;
   category: typeof ITEM_CATEGORY | null;
   data: AlertData;
 }
@@ -45,6 +49,8 @@ export interface AlertAccess {
   permission: Permission;
   /** False while Android may deliver alerts up to an hour late. */
   exact: boolean;
+  /** Android's channel for ringing alerts is switched off, though the app itself may notify. */
+  muted: boolean;
 }
 
 export interface Scheduler {

@@ -5,6 +5,7 @@ import { BACKUP_VERSION } from '@/domain/backup/backup';
 import { refuseIfTooLarge } from '@/domain/backup/faults';
 import { spellForFile } from '@/domain/backup/recordSchemas';
 import { isoTextOf } from '@/domain/time/days';
+import { hasFired } from '@/domain/nudges/records';
 import type { Core } from '../core/types';
 
 /** Reads through `db`, so that it can be a step of a larger transaction. */
@@ -22,7 +23,7 @@ export async function backupText(core: Core, db: Db): Promise<string> {
     followUps: (await selectRecords(db, 'followUp')).map(spellForFile),
     pastStates: (await selectRecords(db, 'pastState')).map(spellForFile),
     nudges: nudges.map((nudge) =>
-      spellForFile(nudge.state === 'scheduled' && nudge.fireAt <= now ? { ...nudge, state: 'fired' } : nudge),
+      spellForFile(nudge.state === 'scheduled' && hasFired(nudge, now) ? { ...nudge, state: 'fired' } : nudge),
     ),
     folders: (await selectRecords(db, 'folder')).map(spellForFile),
     notes: (await selectRecords(db, 'note')).map((note) =>

@@ -23,7 +23,7 @@ test('each alert says who, what and when, as of its own day', async () => {
   expect((await wordedFor([deck])).slice(0, 4)).toEqual([
     'Send the deck | You promised this to Dana. Due today at 17:00. You are free for 45 minutes.',
     'Send the deck | You promised this to Dana. Last call: due today at 17:00.',
-    'Your morning brief | 1 late.\nSend the deck (Dana)',
+    'Your morning brief | Start with “Send the deck” for Dana in your free gap at 09:00: it’s 1 day late.',
     'Send the deck | You promised this to Dana. Was due 1 day ago. Finish it, or agree a new date.',
   ]);
 });
@@ -36,9 +36,10 @@ test('alerts and their buttons follow the app’s language', async () => {
   expect(worded.labels.actions.done).toBe('تم');
 });
 
-test('a group names its first three items', async () => {
-  const [first] = await wordedFor(['A', 'B', 'C', 'D', 'E'].map((title) => ({ title, dueAt: WED })));
-  expect(first).toBe('5 promises need you | A, B, C and 2 more\nYou are free for 45 minutes.');
+test('a group names three of its items, urgent ones first', async () => {
+  const drafts = ['A', 'B', 'C', 'D'].map((title) => ({ title, dueAt: WED }));
+  const [first] = await wordedFor([...drafts, { title: 'E', dueAt: '2027-01-07', urgency: 'high' }]);
+  expect(first).toBe('5 promises need you | E, A, B and 2 more\nYou are free for 45 minutes.');
 });
 
 const crowd = Array.from({ length: 65 }, (_, index) => ({

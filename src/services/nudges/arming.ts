@@ -3,12 +3,13 @@ import { HOUR, type Instant } from '@/domain/time/days';
 import type { Item } from '@/domain/records/types';
 import type { Alert, HeldAlert, Scheduler } from '@/platform/scheduler/types';
 
-/** How late Android may deliver an alert when exact alarms are off. */
-const LONGEST_DELAY = HOUR;
+/** Android holds an inexact alarm back for an hour, or for many while it saves battery. Later than this it is lost. */
+const LONGEST_DELAY = 12 * HOUR;
 
 interface Wanted {
   alerts: readonly Alert[];
-  open: readonly Item[];
+  /** The open items and their coming turns. */
+  items: ReadonlyMap<string, Item>;
   now: Instant;
   ringing: boolean;
 }
@@ -31,21 +32,21 @@ const sameIds = (a: readonly string[], b: readonly string[]): boolean =>
 
 const isSame = (a: Alert, b: Alert): boolean =>
   a.fireAt === b.fireAt &&
+  a.timeSensitive === b.timeSensitive &&
   a.title === b.title &&
   a.body === b.body &&
   a.data.dueAt === b.data.dueAt &&
   sameIds(a.data.itemIds, b.data.itemIds);
 
-function isOutdated({ data: { kind, itemIds, dueAt } }: HeldAlert, open: readonly Item[]): boolean {
+function isOutdated({ data: { kind, itemIds, dueAt } }: HeldAlert, items: Wanted['items']): boolean {
   if (kind === 'test') return false;
-  const listed = new Set(itemIds);
-  return !open.some((item) => listed.has(item.id) && (!dueAt || dueAt === item.dueAt));
+  return !itemIds.some((id) => items.has(id) && (!dueAt || dueAt === items.get(id)?.dueAt));
 }
 
 export function createArming(scheduler: Scheduler): Arming {
   const armed = new Map<string, Alert>();
 
-  async function arm({ alerts, open, now, ringing }: Wanted): Promise<void> {
+  async function arm({ alerts, items, now, ringing }: Wanted): Promise<void> {
     const held = await scheduler.listScheduled();
     const heldIds = new Set(idsOf(held));
     const wantedIds = new Set(idsOf(alerts));
@@ -53,21 +54,25 @@ export function createArming(scheduler: Scheduler): Arming {
 
     // The plan counts such an alert as fired, so cancelling it would lose it.
     const isOnItsWay = (alert: HeldAlert): boolean =>
-      ringing && alert.data.fireAt <= now && alert.data.fireAt > now - LONGEST_DELAY && !isOutdated(alert, open);
+      ringing && alert.data.fireAt <= now && alert.data.fireAt > now - LONGEST_DELAY && !isOutdated(alert, items);
     const unwanted = held.filter((alert) => !wantedIds.has(alert.id) && !isOnItsWay(alert));
     const differing = alerts.filter((alert) => {
       const before = armed.get(alert.id);
       return !before || !isSame(before, alert);
     });
 
-    // Cancelling comes first, so that iOS's limit is never passed on the way.
-    await finishAll(unwanted.map(({ id }) => scheduler.cancel(id))).finally(() =>
-      finishAll(differing.map((alert) => scheduler.schedule(alert).then(() => armed.set(alert.id, alert)))),
-    );
+    const schedule = (some: readonly Alert[]): Promise<void> =>
+      finishAll(some.map((alert) => scheduler.schedule(alert).then(() => armed.set(alert.id, alert))));
+
+    // Cancelling comes first, so that iOS's limit is never passed on the way. What is new comes next, since Android
+    // may freeze the app before it has gone over all the rest.
+    await finishAll(unwanted.map(({ id }) => scheduler.cancel(id)))
+      .finally(() => schedule(differing.filter(({ id }) => !heldIds.has(id))))
+      .finally(() => schedule(differing.filter(({ id }) => heldIds.has(id))));
   }
 
-  async function clearOutdated({ open }: Wanted): Promise<void> {
-    const outdated = (await scheduler.listDelivered()).filter((alert) => isOutdated(alert, open));
+  async function clearOutdated({ items }: Wanted): Promise<void> {
+    const outdated = (await scheduler.listDelivered()).filter((alert) => isOutdated(alert, items));
     await finishAll(outdated.map(({ id }) => scheduler.dismiss(id)));
   }
 

@@ -5,14 +5,15 @@ import { createMemoryScheduler } from '@/platform/scheduler/memory';
 import { draftOf } from '@/testing/device';
 import { core } from '../core/live';
 import { captureItem } from '../items/saving';
-import { startFollowers } from '../startup';
 import { backgroundWork } from './backgroundWork';
+import { startNudges } from './live';
 import { createNudger } from './nudger';
 import { createPlanStore } from './planStore';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => ({ registerTaskAsync: jest.fn(), BackgroundTaskResult: {} }));
 jest.mock('../startup', () => ({ startFollowers: jest.fn() }));
+jest.mock('./live', () => ({ startNudges: jest.fn() }));
 jest.mock('../core/live', () => {
   const { createCore } = jest.requireActual('../core/createCore');
   const { createMemoryPlatform } = jest.requireActual('../core/memory');
@@ -24,9 +25,7 @@ test('with no screen, a refresh schedules alerts and Done takes them away', asyn
   const tasks = Object.fromEntries(defineTask.mock.calls);
   await captureItem(core, draftOf({ dueAt: new Date(Date.now() + 3_600_000).toISOString() }));
   const scheduler = createMemoryScheduler(core.now);
-  startFollowers.mockReturnValue(
-    createNudger(core, { scheduler, calendar: createMemoryCalendar() }, createPlanStore()),
-  );
+  startNudges.mockReturnValue(createNudger(core, { scheduler, calendar: createMemoryCalendar() }, createPlanStore()));
   await tasks.refresh();
   const { id, data } = scheduler.pending().find((alert) => alert.data.kind === 'single');
 

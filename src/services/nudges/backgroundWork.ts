@@ -1,17 +1,21 @@
 import type { BackgroundWork } from '@/platform/background/adapter';
 import { core } from '../core/live';
 import { startFollowers } from '../startup';
-import type { Nudger } from './nudger';
+import { startNudges } from './live';
 
-/** The system may have started the app for this alone, and may end it as soon as this resolves. */
-async function headless(work?: (nudger: Nudger) => Promise<void>): Promise<void> {
-  const nudger = startFollowers();
+// The system may have started the app for this alone, and may end it as soon as the work resolves.
+
+async function refresh(): Promise<void> {
+  startFollowers();
   await core.wake('background');
-  await work?.(nudger);
   await core.settled();
 }
 
 export const backgroundWork: BackgroundWork = {
-  refresh: () => headless(),
-  respond: (response) => headless((nudger) => nudger.respond(response)),
+  refresh,
+  async respond(response) {
+    // The tap and its alert come before sync and widgets, in case Android cuts the work short.
+    await startNudges().respond(response);
+    await refresh();
+  },
 };

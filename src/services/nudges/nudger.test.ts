@@ -7,6 +7,7 @@ import { cancelItems, deleteItems, finishItems, snoozeItems } from '../items/cha
 import { readItems } from '../items/reading';
 import { editItem } from '../items/editing';
 import { wantedLink } from '../links';
+import { createNudger } from './nudger';
 import { troubleWith } from './planStore';
 
 const THURSDAY = '2027-01-07';
@@ -49,6 +50,27 @@ describe('closing and moving', () => {
     await phone.press('snooze');
     expect(await phone.item()).toMatchObject({ dueAt: '2027-01-08', postponeCount: 1 });
     expect(shown(phone.singles()[0].fireAt)).toBe('01-07 09:00');
+  });
+
+  test('a Done that cannot be saved says so, in an alert that takes another try', async () => {
+    const phone = await withItem();
+    phone.clock.now = at('2027-01-06T10:35');
+    jest.spyOn(phone.core, 'write').mockRejectedValueOnce(new Error('disk full'));
+    await expect(phone.press('done')).rejects.toThrow('disk full');
+    expect(phone.scheduler.showing()).toMatchObject([{ title: 'Done was not saved', category: 'promise' }]);
+    await phone.press('done');
+    expect([(await phone.item()).status, phone.scheduler.showing()]).toEqual(['done', []]);
+  });
+
+  test('after a Snooze with the app killed, its new alerts are armed before the old ones', async () => {
+    const phone = await withItem();
+    await phone.after(phone.capture({ dueAt: '2027-01-12' }));
+    await phone.openAt('2027-01-06T10:35');
+    await phone.restart();
+    phone.nudger = createNudger(phone.core, phone, phone.plan);
+    phone.scheduler.system.calls.length = 0;
+    await phone.press('snooze');
+    expect(phone.scheduler.system.calls.find((call) => call.startsWith('schedule ringing'))).toContain(phone.id);
   });
 
   test('after a snooze and an edit, only the new plan exists', async () => {
@@ -106,9 +128,9 @@ describe('what the system holds', () => {
     const [delayed] = phone.scheduler.pending();
     const { listScheduled } = phone.scheduler;
     phone.scheduler.listScheduled = async () => [delayed, ...(await listScheduled())];
-    await phone.openAt('2027-01-06T10:50');
+    await phone.openAt('2027-01-06T15:00');
     expect(phone.scheduler.system.calls).not.toContain(`cancel ${delayed.id}`);
-    await phone.openAt('2027-01-06T12:00');
+    await phone.openAt('2027-01-06T23:00');
     expect(phone.scheduler.system.calls).toContain(`cancel ${delayed.id}`);
   });
 
@@ -167,6 +189,41 @@ describe('permissions', () => {
     Object.assign(system, { exact: true, calls: [] });
     await phone.openAt('2027-01-06T10:02');
     expect(system.calls).toHaveLength(phone.scheduler.pending().length);
+  });
+
+  test.each([{ permission: 'refused' }, { muted: true }])(
+    'with %j, a nudge that passed has not fired',
+    async (refusal) => {
+      const phone = await withItem();
+      const { system } = phone.scheduler;
+      Object.assign(system, refusal);
+      await phone.openAt('2027-01-06T10:10');
+      expect([troubleWith(phone.plan.getState()), await phone.nudger.sendTestAlert()]).toEqual([
+        refusal.muted ? 'muted' : 'off',
+        false,
+      ]);
+      phone.clock.now = at('2027-01-06T12:00');
+      Object.assign(system, { permission: 'granted', muted: false });
+      await phone.relaunch();
+      expect([phone.nudges()[0], phone.plan.getState().fired]).toEqual(['pre_due 01-06 12:30', []]);
+    },
+  );
+
+  test('a calendar that hangs holds up one plan for three seconds, and no other', async () => {
+    const phone = await withItem({ events: [] });
+    jest.useFakeTimers();
+    const read = jest.spyOn(phone.calendar, 'read').mockReturnValue(new Promise(() => undefined));
+    const opened = phone.openAt('2027-01-06T10:10');
+    await jest.advanceTimersByTimeAsync(3000);
+    await opened;
+    jest.useRealTimers();
+    expect(phone.plan.getState().access.calendar).toBe('failed');
+    await phone.after(phone.core.setDevice({ ringEnabled: false }));
+    expect(phone.scheduler.pending()).toEqual([]);
+
+    read.mockRestore();
+    await phone.after(phone.nudger.allowCalendar());
+    expect(phone.plan.getState().access.calendar).toBe('granted');
   });
 
   test.each([

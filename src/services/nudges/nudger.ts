@@ -1,27 +1,33 @@
 import { editsOf } from '@/domain/records/kinds';
+import type { Item } from '@/domain/records/types';
 import type { Permission } from '@/platform/permission';
 import type { AlertResponse } from '@/platform/scheduler/types';
 import type { Core, News } from '../core/types';
 import { wordsIn } from '../core/words';
 import { alertLabels, testAlert } from './alerts';
-import type { PlanStore } from './planStore';
+import { canRing, type PlanStore } from './planStore';
 import { keepPlanning, type NudgePlatform } from './replanning';
-import { respond } from './responses';
+import { takeResponse } from './responses';
 
 export interface Nudger {
   respond(response: AlertResponse): Promise<void>;
   /** Asks, or opens the system's page when it will not ask. */
   allowNotifications(): Promise<void>;
   allowExactAlarms(): Promise<void>;
+  /** Asks, or tries again after a read that failed. */
   allowCalendar(): Promise<void>;
   /** Resolves to whether the system allowed it. */
   sendTestAlert(): Promise<boolean>;
 }
 
-const capturesDatedItem = (news: News): boolean =>
+const isNudged = (item: Item | null | undefined): boolean => Boolean(item?.dueAt ?? item?.remindAt);
+
+const asksForANudge = (news: News): boolean =>
   news.type === 'records' &&
   news.origin === 'app' &&
-  editsOf('item', news.edits).some(({ before, after }) => after?.dueAt && !before?.dueAt && after.source !== 'bot');
+  editsOf('item', news.edits).some(
+    ({ before, after }) => isNudged(after) && !isNudged(before) && after?.source !== 'bot',
+  );
 
 /** Starts nudging for one device. */
 export function createNudger(core: Core, platform: NudgePlatform, plan: PlanStore): Nudger {
@@ -39,7 +45,7 @@ export function createNudger(core: Core, platform: NudgePlatform, plan: PlanStor
 
   let asked = false;
   core.follow(
-    (news) => !asked && core.state.getState().device.ringEnabled && capturesDatedItem(news),
+    (news) => !asked && core.state.getState().device.ringEnabled && asksForANudge(news),
     async () => {
       if (asked) return;
       asked = true;
@@ -48,24 +54,29 @@ export function createNudger(core: Core, platform: NudgePlatform, plan: PlanStor
   );
 
   return {
-    respond: (response) => respond(core, scheduler, response),
+    async respond(response) {
+      await takeResponse(core, scheduler, response);
+      // Timers stop in the background, so the replan cannot wait for one.
+      await core.settled();
+    },
 
     async allowNotifications() {
       const before = await permission();
       await askIfUnasked();
-      if (before !== 'granted' && before === (await permission())) await scheduler.openSettings?.('notifications');
+      if (before === (await permission()) && !canRing(await scheduler.access()))
+        await scheduler.openSettings?.('notifications');
     },
 
     allowExactAlarms: async () => scheduler.openSettings?.('exactAlarms'),
 
     async allowCalendar() {
-      await calendar.requestPermission();
+      if (plan.getState().access?.calendar !== 'failed') await calendar.requestPermission();
       await core.wake('resume');
     },
 
     async sendTestAlert() {
       await askIfUnasked();
-      const allowed = (await permission()) === 'granted';
+      const allowed = canRing(await scheduler.access());
       if (allowed) await scheduler.schedule(testAlert(wordsIn(core.state.getState()), core.now()));
       return allowed;
     },

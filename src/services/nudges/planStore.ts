@@ -1,11 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Interval } from '@/domain/nudges/gaps';
 import type { PlannedNotification } from '@/domain/nudges/notifications';
+import { NOTHING_LATELY, type Lately } from '@/domain/nudges/outlook';
 import type { Nudge } from '@/domain/nudges/records';
-import type { Permission } from '@/platform/permission';
 import type { Alert, AlertAccess } from '@/platform/scheduler/types';
+import type { CalendarReading } from './calendarReading';
 
-export interface Plan {
+export interface Plan extends Pick<Lately, 'putOff' | 'sentBriefs'> {
   /** Still to fire, by time. */
   nudges: readonly Nudge[];
   /** Those that will not fire again. */
@@ -17,7 +18,7 @@ export interface Plan {
   /** Null without calendar access. */
   busy: readonly Interval[] | null;
   /** Null until the first plan is made. */
-  access: (AlertAccess & { calendar: Permission; hasSettings: boolean }) | null;
+  access: (AlertAccess & { calendar: CalendarReading['state']; hasSettings: boolean }) | null;
   /** The last plan could not be stored or scheduled in full. */
   failed: boolean;
 }
@@ -28,6 +29,8 @@ export const createPlanStore = (): PlanStore =>
   createStore<Plan>(() => ({
     nudges: [],
     fired: [],
+    putOff: NOTHING_LATELY.putOff,
+    sentBriefs: [],
     notifications: [],
     alerts: [],
     busy: null,
@@ -35,10 +38,23 @@ export const createPlanStore = (): PlanStore =>
     failed: false,
   }));
 
-/** What keeps planned alerts from arriving on time, if anything. */
-export function troubleWith({ alerts, access, failed }: Plan): 'off' | 'blocked' | 'inexact' | 'failed' | null {
-  if (failed) return 'failed';
-  if (!access || alerts.length === 0 || access.permission === 'unavailable') return null;
-  if (access.permission === 'granted') return access.exact ? null : 'inexact';
-  return access.permission === 'refused' && !access.hasSettings ? 'blocked' : 'off';
+export const canRing = ({ permission, muted }: AlertAccess): boolean => permission === 'granted' && !muted;
+
+type Refusal = 'off' | 'blocked' | 'muted' | 'unavailable';
+
+/** Why the system would show no alert. Until there is one to show, a permission that can be asked for is no obstacle. */
+export function refusalIn({ alerts, access }: Plan): Refusal | null {
+  if (!access) return null;
+  const { permission, muted, hasSettings } = access;
+  if (permission === 'granted') return muted ? 'muted' : null;
+  if (permission === 'unasked') return alerts.length ? 'off' : null;
+  return permission === 'unavailable' ? permission : hasSettings ? 'off' : 'blocked';
+}
+
+/** What keeps planned alerts from arriving on time, if it can be cured. */
+export function troubleWith(plan: Plan): Exclude<Refusal, 'unavailable'> | 'inexact' | 'failed' | null {
+  if (plan.failed) return 'failed';
+  const refusal = refusalIn(plan);
+  if (plan.alerts.length === 0 || refusal === 'unavailable') return null;
+  return refusal ?? (plan.access?.exact === false ? 'inexact' : null);
 }

@@ -1,57 +1,42 @@
-import { findNudges, removeNudges, storeNudges } from '@/data/nudges/plan';
-import { dayOf } from '@/domain/time/days';
-import { busyTimes, calendarRange, type Interval } from '@/domain/nudges/gaps';
+import { findPutOff } from '@/data/nudges/plan';
 import { outlookAt } from '@/domain/nudges/outlook';
-import { differences, planNudges } from '@/domain/nudges/plan';
-import type { Nudge } from '@/domain/nudges/records';
+import { planNudges } from '@/domain/nudges/plan';
+import { withoutNotification } from '@/domain/nudges/records';
+import { addDays, dayOf } from '@/domain/time/days';
 import type { Words } from '@/i18n/words';
 import type { Calendar } from '@/platform/calendar/types';
-import type { Permission } from '@/platform/permission';
 import type { Scheduler } from '@/platform/scheduler/types';
 import { changesDevice, changesRecords } from '../core/news';
 import type { Core, News } from '../core/types';
 import { wordsIn } from '../core/words';
 import { alertLabels, alertsFor } from './alerts';
 import { createArming, finishAll } from './arming';
-import type { PlanStore } from './planStore';
+import { calendarReader } from './calendarReading';
+import { canRing, type PlanStore } from './planStore';
+import { planTables } from './storedPlan';
 
 export interface NudgePlatform {
   scheduler: Scheduler;
   calendar: Calendar;
 }
 
+const isWake = (news: News): boolean => news.type === 'wake';
+
 const changesThePlan = (news: News): boolean =>
-  news.type === 'wake' ||
-  changesRecords(news, 'item', 'person', 'setting') ||
+  isWake(news) ||
+  changesRecords(news, 'item', 'person', 'setting', 'postponement', 'followUp') ||
   changesDevice(news, 'ringEnabled', 'hideInAlerts');
 
 /** Imports and taps write nudges too. */
 const outdatesStored = (news: News): boolean =>
   news.type === 'records' && (news.origin === 'import' || news.origin === 'notification');
 
-async function readCalendar(calendar: Calendar, range: Interval): Promise<[Permission, Interval[] | null]> {
-  const permission = await calendar.permission().catch((): Permission => 'unavailable');
-  // A calendar that cannot be read is no reason to go without nudges: they fall back to working hours.
-  return [permission, permission === 'granted' ? await calendar.read(range).then(busyTimes, () => null) : null];
-}
-
 /** Keeps the stored nudges, the system's alerts and `plan` in step with the ledger, one run at a time. */
 export function keepPlanning(core: Core, { scheduler, calendar }: NudgePlatform, plan: PlanStore): void {
   const arming = createArming(scheduler);
-  /** A copy of the table, which is slow to read after every change. */
-  let known: Nudge[] | undefined;
+  const tables = planTables(core);
+  const readCalendar = calendarReader(calendar);
   let labelledIn: Words | undefined;
-
-  async function store(stored: Nudge[], planned: Nudge[]): Promise<void> {
-    const { changed, droppedIds } = differences(stored, planned);
-    if (changed.length + droppedIds.length > 0) {
-      await core.write('app', async ({ db }) => {
-        await removeNudges(db, droppedIds);
-        await storeNudges(db, changed);
-      });
-    }
-    known = planned;
-  }
 
   async function label(words: Words): Promise<void> {
     if (words !== labelledIn) await scheduler.prepare(alertLabels(words));
@@ -59,33 +44,47 @@ export function keepPlanning(core: Core, { scheduler, calendar }: NudgePlatform,
   }
 
   async function replan(news: News[]): Promise<void> {
-    if (news.some(outdatesStored)) known = undefined;
-    const [stored, access, [calendarPermission, busy]] = await Promise.all([
-      known ?? core.read(findNudges),
+    if (news.some(outdatesStored)) tables.distrust();
+    const [stored, access, { state: calendarState, busy }] = await Promise.all([
+      tables.read(),
       scheduler.access(),
-      readCalendar(calendar, calendarRange(dayOf(core.now()))),
+      readCalendar(dayOf(core.now()), news.some(isWake)),
     ]);
     const launched = news.some((each) => each.type === 'wake' && each.reason === 'launch');
     if (launched || access.exact !== plan.getState().access?.exact) arming.distrust();
 
-    const state = core.state.getState();
-    const outlook = outlookAt(core.now(), state.settings, busy);
-    const { upcoming, fired, notifications: planned } = planNudges(state.open, stored, outlook);
-    const notifications = state.device.ringEnabled ? planned : [];
-    const alerts = alertsFor(notifications, state, outlook.free);
+    // Read together, so that no write comes between the items and their postponements.
+    const [state, putOff] = await core.read(
+      async (db) => [core.state.getState(), await findPutOff(db, dayOf(core.now()))] as const,
+    );
+    const now = core.now();
+    // A device that is set not to ring leaves that to another, so there time alone counts.
+    const refused = state.device.ringEnabled && !canRing(access);
+    const yesterday = addDays(dayOf(now), -1);
+    const sentBriefs = refused ? [] : stored.briefs.filter(({ day, fireAt }) => fireAt <= now && day >= yesterday);
+    const outlook = outlookAt(now, state.settings, busy, { putOff, followUps: state.followUps, sentBriefs });
+    const planned = planNudges(state.open, refused ? stored.nudges.map(withoutNotification) : stored.nudges, outlook);
+    const { agenda, upcoming, fired, briefs } = planned;
+    const notifications = state.device.ringEnabled ? planned.notifications : [];
+    const alerts = alertsFor(notifications, agenda, state, outlook.free);
     plan.setState({
       nudges: upcoming,
       fired,
+      putOff,
+      sentBriefs,
       notifications,
       alerts,
       busy,
-      access: { ...access, calendar: calendarPermission, hasSettings: 'openSettings' in scheduler },
+      access: { ...access, calendar: calendarState, hasSettings: 'openSettings' in scheduler },
     });
 
     const ringing = state.device.ringEnabled && access.permission === 'granted';
-    const wanted = { alerts: ringing ? alerts : [], open: state.open, now: outlook.now, ringing };
+    const wanted = { alerts: ringing ? alerts : [], items: agenda.items, now, ringing };
     await finishAll([
-      store(stored, fired.concat(upcoming)),
+      tables.save(stored, {
+        nudges: fired.concat(refused ? upcoming.map(withoutNotification) : upcoming),
+        briefs: refused ? [] : sentBriefs.concat(briefs),
+      }),
       label(wordsIn(state)).then(() => arming.bringInLine(wanted)),
     ]);
   }

@@ -30,6 +30,7 @@ export function notificationsOf(state: CoreState, alerts: readonly Alert[]): Sna
           title,
           body: snoozedText(words, party, time),
           silent: false,
+          timeSensitive: time !== null,
           category: ITEM_CATEGORY,
           data: { kind: 'single', itemIds: [item.id], fireAt, dueAt: due },
         });

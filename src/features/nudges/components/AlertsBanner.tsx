@@ -1,30 +1,25 @@
-import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
 import { useWords } from '@/components/core/Appearance';
 import { Banner } from '@/components/feedback/Banner';
-import { core } from '@/services/core/live';
-import { troubleWith } from '@/services/nudges/planStore';
-import { useNudger, usePlan } from '../hooks/usePlan';
+import { useDeviceSettings } from '@/hooks/useSettings';
+import { usePlan } from '../hooks/usePlan';
+import { TroubleBanner } from './TroubleBanner';
 
-/** Says what keeps planned alerts from arriving on time, and leads to the cure. */
-export function AlertsBanner(): ReactElement | null {
+/** Says why nudges will not come, if they will not. */
+export function AlertsBanner(): ReactElement {
   const { t } = useWords();
-  const trouble = usePlan(troubleWith);
-  const ask = useNudger();
-  if (!trouble) return null;
-
-  const actions = {
-    off: [{ label: t('nudges.banner.turnOn'), onPress: () => ask((nudger) => nudger.allowNotifications()) }],
-    blocked: [],
-    inexact: [{ label: t('nudges.banner.allowExact'), onPress: () => ask((nudger) => nudger.allowExactAlarms()) }],
-    failed: [{ label: t('common.tryAgain'), onPress: () => ask(() => core.wake('resume')) }],
-  }[trouble];
+  const [{ ringEnabled, quietOnPurpose }, changeDevice] = useDeviceSettings();
+  const hasNudges = usePlan(({ nudges }) => nudges.length > 0);
+  if (ringEnabled || quietOnPurpose || !hasNudges) return <TroubleBanner />;
   return (
     <Banner
-      glyph={trouble === 'inexact' ? AlarmClock : BellOff}
-      message={t(`nudges.banner.${trouble}`)}
-      actions={actions}
+      glyph={BellOff}
+      message={t('nudges.banner.notRinging')}
+      actions={[
+        { label: t('nudges.banner.turnOnRinging'), onPress: () => changeDevice({ ringEnabled: true }) },
+        { label: t('nudges.banner.keepQuiet'), onPress: () => changeDevice({ quietOnPurpose: true }) },
+      ]}
     />
   );
 }

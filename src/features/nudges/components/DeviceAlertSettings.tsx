@@ -30,7 +30,7 @@ export function DeviceAlertSettings(): ReactElement {
           title={t('nudges.settings.ring')}
           hint={t('nudges.settings.ringHint')}
           on={device.ringEnabled}
-          onChange={(ringEnabled) => changeDevice({ ringEnabled })}
+          onChange={(ringEnabled) => changeDevice({ ringEnabled, quietOnPurpose: false })}
         />
         <DeviceNameRow />
         <SwitchRow

@@ -7,34 +7,41 @@ import { useWords } from '@/components/core/Appearance';
 import { Banner } from '@/components/feedback/Banner';
 import { Icon } from '@/components/core/Icon';
 import { Text } from '@/components/core/Text';
+import type { Instant } from '@/domain/time/days';
 import type { Due } from '@/domain/time/due';
 import { useCore } from '@/hooks/useCore';
 import { momentInSentence } from '@/i18n/wording/nudges';
 import { space } from '@/theme/metrics';
 import { useExplainedNudges } from '../hooks/useExplainedNudges';
 import { useNudger, usePlan } from '../hooks/usePlan';
+import { useSilence } from '../hooks/useSilence';
+
+interface Props {
+  dueAt: Due | null;
+  remindAt?: Instant | null;
+}
 
 /** When a promise saved with this date would first be nudged, and why. */
-export function NextNudge({ dueAt }: { dueAt: Due | null }): ReactElement {
+export function NextNudge({ dueAt, remindAt = null }: Props): ReactElement {
   const words = useWords();
   const { t } = words;
   const today = useCore((state) => state.today);
-  const rings = useCore(({ device }) => device.ringEnabled);
+  const silence = useSilence();
   const calendar = usePlan(({ access }) => access?.calendar);
   const ask = useNudger();
-  const [first] = useExplainedNudges(dueAt);
+  const [first] = useExplainedNudges({ id: '', dueAt, remindAt, turn: null });
 
   const sentence = first
     ? t('nudges.first', { when: momentInSentence(words, first.fireAt, today), why: t(`nudges.why.${first.reason}`) })
     : t(dueAt ? 'nudges.noneLeft' : 'nudges.noDate');
-  const calendarWouldHelp = rings && calendar === 'unasked' && (first?.reason === 'eve' || first?.reason === 'slot');
+  const calendarWouldHelp = !silence && calendar === 'unasked' && (first?.reason === 'eve' || first?.reason === 'slot');
 
   return (
     <View style={styles.block}>
       <View style={styles.line}>
-        <Icon glyph={first && rings ? Bell : BellOff} size={18} />
+        <Icon glyph={first && !silence ? Bell : BellOff} size={18} />
         <Text variant="caption" tone="muted" style={styles.sentence}>
-          {first && !rings ? t('nudges.notRinging') : sentence}
+          {(first && silence) ?? sentence}
         </Text>
       </View>
       {calendarWouldHelp && (

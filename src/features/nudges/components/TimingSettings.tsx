@@ -27,6 +27,7 @@ export function TimingSettings(): ReactElement {
           glyph={CalendarClock}
           title={t('nudges.settings.calendar')}
           value={calendar && t(`nudges.settings.calendarState.${calendar}`)}
+          hint={calendar === 'failed' ? t('nudges.settings.calendarFailed') : undefined}
           onPress={calendar && calendar !== 'unavailable' ? () => ask((nudger) => nudger.allowCalendar()) : undefined}
         />
         <SwitchRow

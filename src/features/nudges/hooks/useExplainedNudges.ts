@@ -1,14 +1,16 @@
-import type { Due } from '@/domain/time/due';
 import { outlookAt } from '@/domain/nudges/outlook';
 import { explainNudges, type ExplainedNudge } from '@/domain/nudges/reasons';
+import type { Nudged } from '@/domain/nudges/subject';
 import { useCore } from '@/hooks/useCore';
 import { usePlan } from './usePlan';
 
-/** The nudges that a due date brings: for a saved item when `itemId` is given, or else for one saved now. */
-export function useExplainedNudges(dueAt: Due | null, itemId?: string): ExplainedNudge[] {
+/** The nudges that an item brings, whether it is saved or would be saved now. */
+export function useExplainedNudges(item: Nudged | undefined): ExplainedNudge[] {
   const now = useCore((state) => state.now);
   const settings = useCore((state) => state.settings);
-  const { nudges, fired, busy } = usePlan((plan) => plan);
-  const stored = itemId === undefined ? [] : fired.concat(nudges).filter((nudge) => nudge.itemId === itemId);
-  return dueAt ? explainNudges(dueAt, stored, outlookAt(now, settings, busy)) : [];
+  const followUps = useCore((state) => state.followUps);
+  const { nudges, fired, notifications, busy, putOff, sentBriefs } = usePlan((plan) => plan);
+  if (!item) return [];
+  const stored = fired.concat(nudges).filter(({ itemId }) => itemId === item.id);
+  return explainNudges(item, stored, outlookAt(now, settings, busy, { putOff, followUps, sentBriefs }), notifications);
 }
