@@ -24,12 +24,19 @@ export async function attempt(change: () => Promise<unknown>, failureMessage?: s
   }
 }
 
-/** The same, and then offers Undo beside `message`. */
-export const attemptUndoably = (change: () => Promise<Undo | null>, message: string): Promise<boolean> =>
+/** The same, and then offers Undo beside `message`, which may be worded once the change is made. */
+export const attemptUndoably = (
+  change: () => Promise<Undo | null>,
+  message: string | (() => string),
+): Promise<boolean> =>
   attempt(async () => {
     const undo = await change();
     const label = wordsIn(core.state.getState()).t('common.undo');
-    if (undo) showNotice({ message, action: { label, onPress: () => void attempt(undo) } });
+    if (undo)
+      showNotice({
+        message: typeof message === 'string' ? message : message(),
+        action: { label, onPress: () => void attempt(undo) },
+      });
   });
 
 /** `attempt` for a button: a second tap is ignored while the first is still running. */

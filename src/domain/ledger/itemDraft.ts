@@ -20,6 +20,8 @@ export interface ItemDraft {
   note: string;
   repeat: Repeat | null;
   remindAt: Instant | null;
+  /** The sentence gave a Hijri date or a feast, so the preview shows both dates. */
+  saidInHijri?: boolean;
 }
 
 export type DraftFault = 'titleMissing' | 'titleTooLong' | 'nameTooLong' | 'noteTooLong';

@@ -1,11 +1,18 @@
 import type { Item } from '../records/types';
-import { dueDay, dueTime } from '../time/due';
+import type { Day } from '../time/days';
+import { dueDay, dueTime, type Due } from '../time/due';
 import type { WorkingWeek } from '../time/workingTime';
 import { patternKey } from './comparing';
 import { patternOn } from './patternOn';
+import { firstTurn, isTurn } from './series';
 import type { Inherited, Repeat, Scope, Turn, TurnItem } from './types';
 
 const INHERITED = ['title', 'language', 'personId', 'direction', 'urgency'] as const;
+
+export interface Timing {
+  repeat: Repeat | null;
+  dueAt: Due | null;
+}
 
 export interface TurnEdit {
   fields: Partial<Item>;
@@ -39,4 +46,16 @@ export function editedTurn(item: TurnItem, edit: TurnEdit, week: WorkingWeek): T
     time,
     edition: day < turn.day ? (turn.edition ?? 1) + 1 : turn.edition,
   };
+}
+
+/** The turn that saving a draft would give. */
+export function turnOfDraft(
+  { repeat, dueAt }: Timing,
+  stored: Item | undefined,
+  today: Day,
+  week: WorkingWeek,
+): Turn | null {
+  if (!repeat) return null;
+  if (!stored || !isTurn(stored)) return firstTurn('', { repeat, dueAt }, today, week).turn;
+  return editedTurn(stored, { fields: dueAt === stored.dueAt ? {} : { dueAt }, repeat }, week);
 }

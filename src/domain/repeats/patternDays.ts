@@ -1,24 +1,23 @@
 import { dayOfHijri, hijriDateOf } from '../hijri/calendar';
 import { addDays, lastDayOfMonth, weekdayFrom, weekdayOf, type Day } from '../time/days';
 import { nextWorkingDay, type WorkingWeek } from '../time/workingTime';
-import type { Pattern } from './types';
+import type { Pattern, PatternByMonth } from './types';
 
 type Weekly = Extract<Pattern, { unit: 'week' }>;
-type ByMonth = Extract<Pattern, { unit: 'month' | 'monthWeekday' | 'year' }>;
 
 const MONTHS_IN_YEAR = 12;
 
-const isHijri = (pattern: ByMonth): boolean => pattern.unit !== 'monthWeekday' && pattern.hijri === true;
+const isHijri = (pattern: PatternByMonth): boolean => pattern.unit !== 'monthWeekday' && pattern.hijri === true;
 
 /** Months since the start of the pattern's calendar. */
-function monthCountOf(day: Day, pattern: ByMonth): number {
+function monthCountOf(day: Day, pattern: PatternByMonth): number {
   const { year, month } = isHijri(pattern)
     ? hijriDateOf(day)
     : { year: Number(day.slice(0, 4)), month: Number(day.slice(5, 7)) };
   return year * MONTHS_IN_YEAR + (pattern.unit === 'year' ? pattern.month : month) - 1;
 }
 
-function dayInMonth(monthCount: number, pattern: ByMonth): Day {
+function dayInMonth(monthCount: number, pattern: PatternByMonth): Day {
   const [year, month] = [Math.floor(monthCount / MONTHS_IN_YEAR), (monthCount % MONTHS_IN_YEAR) + 1];
   if (pattern.unit !== 'monthWeekday' && pattern.hijri) return dayOfHijri({ year, month, day: pattern.day });
   const first = `${year}-${String(month).padStart(2, '0')}-01`;
@@ -27,7 +26,7 @@ function dayInMonth(monthCount: number, pattern: ByMonth): Day {
   return weekdayFrom(pattern.nth < 0 ? addDays(last, -6) : addDays(first, 7 * (pattern.nth - 1)), pattern.weekday);
 }
 
-function dayAfterByMonth(day: Day, pattern: ByMonth): Day {
+function dayAfterByMonth(day: Day, pattern: PatternByMonth): Day {
   const month = monthCountOf(day, pattern);
   const inThisOne = dayInMonth(month, pattern);
   if (inThisOne > day) return inThisOne;

@@ -8,6 +8,11 @@ export const LAST = -1;
 /** The day of a monthly pattern that is every month's last. */
 export const LAST_DAY = 31;
 
+export const gregorianDateOf = (day: Day): { month: number; day: number } => ({
+  month: Number(day.slice(5, 7)),
+  day: Number(day.slice(8)),
+});
+
 /** Which of its month's such weekdays a day is. A fifth is the last. */
 export function nthOf(day: Day): number {
   const nth = Math.ceil(Number(day.slice(8)) / 7);
@@ -21,6 +26,6 @@ export function patternOn(day: Day, pattern: Pattern, week: WorkingWeek): Patter
   if (pattern.unit === 'week')
     return pattern.weekdays.length > 1 ? pattern : { ...pattern, weekdays: [weekdayOf(day)] };
   if (pattern.unit === 'monthWeekday') return { ...pattern, weekday: weekdayOf(day), nth: nthOf(day) };
-  const date = pattern.hijri ? hijriDateOf(day) : { month: Number(day.slice(5, 7)), day: Number(day.slice(8)) };
+  const date = pattern.hijri ? hijriDateOf(day) : gregorianDateOf(day);
   return pattern.unit === 'year' ? { ...pattern, month: date.month, day: date.day } : { ...pattern, day: date.day };
 }

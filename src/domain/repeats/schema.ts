@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { clockTime, day, id, withDefault } from '../backup/fieldSchemas';
 import { DIRECTIONS, LANGUAGES, URGENCIES } from '../records/types';
+import { MOST_TIMES } from './choices';
 import type { Turn } from './types';
 
-const every = z.int().min(1).max(999);
+const every = z.int().min(1).max(MOST_TIMES);
 const weekday = z.int().min(0).max(6);
 const dayOfMonth = z.int().min(1).max(31);
 const hijri = z.boolean().optional();

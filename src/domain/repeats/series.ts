@@ -48,6 +48,12 @@ export function daysAfter(turn: Turn, most: number, week: WorkingWeek): Day[] {
   return next ? [next.day, ...daysAfter(next, most - 1, week)] : [];
 }
 
+/** The same for an open turn, without the days that closing it on `today` would pass over. */
+export function followingDays(turn: Turn, most: number, today: Day, week: WorkingWeek): Day[] {
+  const next = nextTurn(turn, today, week);
+  return next ? [next.day, ...daysAfter(next, most - 1, week)] : [];
+}
+
 /** A later turn of `item`'s series, as it is when it opens. */
 export const itemForTurn = (item: TurnItem, turn: Turn): TurnItem => ({
   id: turnId(turn),

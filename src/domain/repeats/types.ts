@@ -12,6 +12,8 @@ export type Pattern =
   | { unit: 'monthWeekday'; every: number; weekday: number; nth: number }
   | { unit: 'year'; every: number; month: number; day: number; hijri?: boolean };
 
+export type PatternByMonth = Extract<Pattern, { unit: 'month' | 'monthWeekday' | 'year' }>;
+
 export interface Repeat {
   pattern: Pattern;
   /** The last day on which a turn may fall. */

@@ -1,11 +1,11 @@
 import { forms } from './forms';
 
-const promisesAfter = (verb: string): [string, string, string, string, string] => [
-  `${verb} الوعد`,
-  `${verb} وعدين`,
-  `${verb} {{count}} وعود`,
-  `${verb} {{count}} وعدًا`,
-  `${verb} {{count}} وعد`,
+const promisesAfter = (verb: string, rest = ''): [string, string, string, string, string] => [
+  `${verb} الوعد${rest}`,
+  `${verb} وعدين${rest}`,
+  `${verb} {{count}} وعود${rest}`,
+  `${verb} {{count}} وعدًا${rest}`,
+  `${verb} {{count}} وعد${rest}`,
 ];
 
 export const item = {
@@ -37,13 +37,16 @@ export const item = {
     cancel: 'إلغاء الوعد',
     completed: 'تاريخ الإنجاز',
     completedAhead: 'لا يمكن أن يكون الإنجاز في المستقبل.',
+    completedBefore: 'سُجّل الوعد يوم {{day}}، فلا يسبقه إنجازه.',
+    asTyped: 'كما كُتب',
     postponements: 'مرات التأجيل',
     move: 'من {{from}} إلى {{to}}',
     firstMove: 'كان بلا موعد، وأُجّل إلى {{to}}',
   },
   actionOn: '{{action}}: {{title}}',
   ...forms('finishedNotice', ...promisesAfter('تم إنجاز')),
-  ...forms('movedNotice', ...promisesAfter('تم نقل')),
+  ...forms('movedNotice', ...promisesAfter('تم نقل', ' إلى {{day}}')),
+  ...forms('skippedNotice', ...promisesAfter('تم تخطّي')),
   ...forms('snoozedNotice', ...promisesAfter('تم تأجيل')),
   ...forms('cancelledNotice', ...promisesAfter('تم إلغاء')),
   ...forms('deletedNotice', ...promisesAfter('تم حذف')),

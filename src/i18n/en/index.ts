@@ -17,6 +17,7 @@ import { people } from './people';
 import { pro } from './pro';
 import { recovery } from './recovery';
 import { reminders } from './reminders';
+import { repeat } from './repeat';
 import { review } from './review';
 import { scan } from './scan';
 import { settings } from './settings';
@@ -44,6 +45,7 @@ export const en = {
   pro,
   recovery,
   reminders,
+  repeat,
   review,
   scan,
   settings,

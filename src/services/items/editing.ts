@@ -5,17 +5,25 @@ import type { Item } from '@/domain/records/types';
 import { editedTurn, type TurnEdit } from '@/domain/repeats/editing';
 import { firstTurn, isTurn } from '@/domain/repeats/series';
 import type { Scope } from '@/domain/repeats/types';
-import { endOfDay, type Day } from '@/domain/time/days';
+import { dayOf, endOfDay, type Day } from '@/domain/time/days';
 import type { Core } from '../core/types';
 import { moveItems } from './changes';
 import { personIdFor, refuseFaults } from './saving';
 import { markEnded } from './turns';
 
+/** A turn may have been kept on its own day, before the app got to open it. */
+export function earliestCompletion({ createdAt, turn }: Item): Day {
+  const madeOn = dayOf(createdAt);
+  return turn && turn.number > 1 && turn.day < madeOn ? turn.day : madeOn;
+}
+
 /** For a promise that was kept on another day than it was ticked off. */
 export const correctCompletion = (core: Core, id: string, day: Day): Promise<Item[]> =>
   core.write('app', (writer) =>
-    writer.update('item', [id], ({ status }) =>
-      status === 'done' ? { completedAt: Math.min(endOfDay(day), writer.now) } : null,
+    writer.update('item', [id], (item) =>
+      item.status === 'done' && day >= earliestCompletion(item)
+        ? { completedAt: Math.min(endOfDay(day), writer.now) }
+        : null,
     ),
   );
 

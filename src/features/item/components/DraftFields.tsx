@@ -1,6 +1,7 @@
 import Flag from 'lucide-react-native/icons/flag';
 import Type from 'lucide-react-native/icons/type';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useWords } from '@/components/core/Appearance';
 import { Chip, Chips } from '@/components/core/Chip';
 import { directionOptions } from '@/components/forms/directionOptions';
@@ -10,10 +11,13 @@ import { Text } from '@/components/core/Text';
 import type { Due } from '@/domain/time/due';
 import { faultIn, type ItemDraft, type PersonChoice } from '@/domain/ledger/itemDraft';
 import { URGENCIES, type Item } from '@/domain/records/types';
+import { repeatFor } from '@/domain/repeats/choices';
+import { useCore } from '@/hooks/useCore';
 import { DraftInput, DraftLine } from './DraftLine';
 import { DueLine } from './DueLine';
 import { PersonLine } from './PersonLine';
 import { QuickDays } from './QuickDays';
+import { RepeatLine } from './repeat/RepeatLine';
 
 interface Props {
   draft: ItemDraft;
@@ -29,8 +33,13 @@ interface Props {
 export function DraftFields({ draft, onEdit, stored, directionGuessed, personChoices }: Props): ReactElement {
   const words = useWords();
   const { t } = words;
-  const { title, person, direction, dueAt } = draft;
-  const setDue = (due: Due | null): void => onEdit({ dueAt: due });
+  const week = useCore((state) => state.settings);
+  const { title, person, direction, dueAt, repeat } = draft;
+  const isOpen = !stored || stored.status === 'open';
+  const setDue = (due: Due | null): void => {
+    const repeatFollows = repeat && isOpen && (!due || !stored?.turn);
+    onEdit(repeatFollows ? { dueAt: due, repeat: repeatFor({ repeat, dueAt: due }, week) } : { dueAt: due });
+  };
   return (
     <>
       <Segmented
@@ -63,7 +72,16 @@ export function DraftFields({ draft, onEdit, stored, directionGuessed, personCho
           choices={personChoices}
           onChange={(chosen) => onEdit({ person: chosen })}
         />
-        <DueLine dueAt={dueAt} warnsOfPast={dueAt !== stored?.dueAt} onChange={setDue} />
+        <View>
+          <DueLine
+            dueAt={dueAt}
+            warnsOfPast={dueAt !== stored?.dueAt}
+            saidInHijri={draft.saidInHijri}
+            onChange={setDue}
+          />
+          {isOpen && <QuickDays dueAt={dueAt} onChange={setDue} />}
+        </View>
+        {isOpen && <RepeatLine timing={{ repeat, dueAt }} stored={stored} onEdit={onEdit} />}
         <DraftLine glyph={Flag} name={t('capture.urgency')}>
           <Chips>
             {URGENCIES.map((urgency) => (
@@ -78,7 +96,6 @@ export function DraftFields({ draft, onEdit, stored, directionGuessed, personCho
           </Chips>
         </DraftLine>
       </RowGroup>
-      {(!stored || stored.status === 'open') && <QuickDays dueAt={dueAt} onChange={setDue} />}
     </>
   );
 }

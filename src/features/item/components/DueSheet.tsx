@@ -1,10 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useWords } from '@/components/core/Appearance';
 import { Button } from '@/components/core/Button';
+import { Text } from '@/components/core/Text';
 import { FieldError } from '@/components/forms/Field';
 import { Sheet } from '@/components/layout/Sheet';
-import { dueDay, dueTime, makeDue, type Due } from '@/domain/time/due';
+import { deadlineOf, dueDay, dueTime, makeDue, type Due } from '@/domain/time/due';
 import { readTypedTime } from '@/domain/time/typedTime';
+import { useCore } from '@/hooks/useCore';
 import { timeFaultText } from '@/i18n/wording/dates';
 import { MonthGrid } from './MonthGrid';
 import { TimeChoice } from './TimeChoice';
@@ -17,11 +19,21 @@ interface Props {
   dayOnly?: boolean;
   /** Says why a date will not do. */
   refuse?: (due: Due) => string | null;
+  warnsOfPast?: boolean;
   onPick: (due: Due) => void;
   onClose: () => void;
 }
 
-export function DueSheet({ title, confirmLabel, initial, dayOnly, refuse, onPick, onClose }: Props): ReactElement {
+export function DueSheet({
+  title,
+  confirmLabel,
+  initial,
+  dayOnly,
+  refuse,
+  warnsOfPast,
+  onPick,
+  onClose,
+}: Props): ReactElement {
   const words = useWords();
   const [day, setDay] = useState(dueDay(initial));
   const [typed, setTyped] = useState(words.digits(dueTime(initial) ?? ''));
@@ -30,6 +42,7 @@ export function DueSheet({ title, confirmLabel, initial, dayOnly, refuse, onPick
   const due = makeDue(day, time);
   const timeFault = typed.trim() && !time ? timeFaultText(words) : null;
   const fault = timeFault ?? refuse?.(due);
+  const warns = useCore(({ now }) => warnsOfPast && deadlineOf(due) < now);
 
   const pick = (): void => {
     if (fault) return setTried(true);
@@ -40,6 +53,11 @@ export function DueSheet({ title, confirmLabel, initial, dayOnly, refuse, onPick
   const footer = (
     <>
       {tried && !!fault && <FieldError>{fault}</FieldError>}
+      {!fault && warns && (
+        <Text role="alert" variant="caption" tone="warning">
+          {words.t('capture.past')}
+        </Text>
+      )}
       <Button label={confirmLabel} onPress={pick} />
     </>
   );

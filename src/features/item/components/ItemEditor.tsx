@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useWords } from '@/components/core/Appearance';
 import { Button } from '@/components/core/Button';
 import { DiscardGuard } from '@/components/forms/DiscardGuard';
@@ -16,47 +16,71 @@ import { CompletionRow } from './CompletionRow';
 import { DraftFields } from './DraftFields';
 import { OpenItemActions } from './OpenItemActions';
 import { Postponements } from './Postponements';
+import { ScopeSheet } from './repeat/ScopeSheet';
 import { TitleCard } from './TitleCard';
 
-function MainAction({ editor, isOpen }: { editor: ItemEditorModel; isOpen: boolean }): ReactElement {
+function MainAction({
+  editor,
+  isOpen,
+  onSave,
+}: {
+  editor: ItemEditorModel;
+  isOpen: boolean;
+  onSave: () => void;
+}): ReactElement {
   const words = useWords();
   const { t } = words;
-  const { unsaved, fault, saving, canAct } = editor;
+  const { unsaved, fault, saving } = editor;
   if (unsaved) {
     return (
       <>
         {fault && <FieldError>{draftFaultText(words, fault)}</FieldError>}
-        <Button label={t('common.save')} busy={saving} disabled={fault !== null} onPress={editor.save} />
+        <Button label={t('common.save')} busy={saving} disabled={fault !== null} onPress={onSave} />
       </>
     );
   }
   return isOpen ? (
-    <Button label={t('item.done')} glyph={Check} disabled={!canAct} onPress={() => editor.close('finish')} />
+    <Button label={t('item.done')} glyph={Check} onPress={() => editor.close('finish')} />
   ) : (
-    <Button label={t('item.reopen')} look="soft" glyph={RotateCcw} disabled={!canAct} onPress={editor.reopen} />
+    <Button label={t('item.reopen')} look="soft" glyph={RotateCcw} onPress={editor.reopen} />
   );
 }
 
 export function ItemEditor({ item }: { item: Item }): ReactElement {
   const { t } = useWords();
   const editor = useItemEditor(item);
-  const { draft, edit, canAct, close } = editor;
+  const { draft, edit, unsaved, save, close } = editor;
+  const [asking, setAsking] = useState<'edit' | 'remove' | null>(null);
   const isOpen = item.status === 'open';
   return (
     <Screen
       title={t('item.detail.title')}
-      footer={<MainAction editor={editor} isOpen={isOpen} />}
+      footer={
+        <MainAction editor={editor} isOpen={isOpen} onSave={() => (editor.needsScope ? setAsking('edit') : save())} />
+      }
       actions={
-        <RoundButton label={t('common.delete')} glyph={Trash} disabled={!canAct} onPress={() => close('remove')} />
+        <RoundButton
+          label={t('common.delete')}
+          glyph={Trash}
+          disabled={unsaved}
+          onPress={() => (isOpen && item.turn ? setAsking('remove') : close('remove'))}
+        />
       }
     >
       <TitleCard item={item} draft={draft} onEdit={edit} />
-      {isOpen && <OpenItemActions item={item} disabled={!canAct} onCancel={() => close('cancel')} />}
-      {item.completedAt !== null && <CompletionRow itemId={item.id} completedAt={item.completedAt} />}
+      {isOpen && <OpenItemActions item={item} disabled={unsaved} onClose={close} />}
+      {item.completedAt !== null && <CompletionRow item={item} completedAt={item.completedAt} />}
       <DraftFields draft={draft} onEdit={edit} stored={item} />
       {isOpen && <ItemNudges itemId={item.id} />}
       <Postponements itemId={item.id} />
-      <DiscardGuard unsaved={editor.unsaved} />
+      {asking && (
+        <ScopeSheet
+          action={asking}
+          onChoose={(scope) => (asking === 'edit' ? save(scope) : close('remove', scope))}
+          onClose={() => setAsking(null)}
+        />
+      )}
+      <DiscardGuard unsaved={unsaved} />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionTile } from '@/components/core/ActionTile';
@@ -17,35 +18,46 @@ import { DueSheet } from './DueSheet';
 interface Props {
   item: Item;
   disabled: boolean;
-  onCancel: () => void;
+  onClose: (how: 'skip' | 'cancel') => void;
 }
 
 /** All that can be done with an open promise besides finishing it. */
-export function OpenItemActions({ item: { id, dueAt }, disabled, onCancel }: Props): ReactElement {
+export function OpenItemActions({ item: { id, dueAt, turn }, disabled, onClose }: Props): ReactElement {
   const { t } = useWords();
   const navigation = useNavigation();
-  const { moveTo } = useItemActions();
+  const actions = useItemActions();
+  const largeText = useLargeText();
   const today = useCore((state) => state.today);
   const [postponing, setPostponing] = useState(false);
   const postpone = t('item.detail.postpone');
   const refuse = (due: Due): string | null => (dueAt && !isPostponement(dueAt, due) ? t('item.detail.notLater') : null);
+  const tiles = [
+    { label: postpone, glyph: CalendarClock, onPress: () => setPostponing(true) },
+    { label: t('item.followUp'), glyph: MessageCircle, onPress: () => navigation.navigate('FollowUp', { id }) },
+    ...(turn ? [{ label: t('repeat.skip'), glyph: SkipForward, onPress: () => onClose('skip') }] : []),
+    {
+      label: t(turn ? 'repeat.cancel' : 'item.detail.cancel'),
+      glyph: Ban,
+      hue: 'late' as const,
+      wide: true,
+      onPress: () => onClose('cancel'),
+    },
+  ];
   return (
-    <View style={[styles.tiles, !useLargeText() && styles.across]}>
-      <ActionTile label={postpone} glyph={CalendarClock} disabled={disabled} onPress={() => setPostponing(true)} />
-      <ActionTile
-        label={t('item.followUp')}
-        glyph={MessageCircle}
-        disabled={disabled}
-        onPress={() => navigation.navigate('FollowUp', { id })}
-      />
-      <ActionTile label={t('item.detail.cancel')} glyph={Ban} hue="late" disabled={disabled} onPress={onCancel} />
+    <View style={[styles.tiles, !largeText && styles.across]}>
+      {tiles.map(({ wide, ...tile }) => (
+        <View key={tile.label} style={!largeText && [styles.place, (wide || turn) && styles.wide]}>
+          <ActionTile {...tile} disabled={disabled} />
+        </View>
+      ))}
       {postponing && (
         <DueSheet
           title={t('item.detail.postponeTo')}
           confirmLabel={postpone}
           initial={snoozedDue(dueAt, today)}
           refuse={refuse}
-          onPick={(due) => moveTo([id], due)}
+          onPick={(due) => actions.postpone([id], due)}
+          warnsOfPast
           onClose={() => setPostponing(false)}
         />
       )}
@@ -55,5 +67,8 @@ export function OpenItemActions({ item: { id, dueAt }, disabled, onCancel }: Pro
 
 const styles = StyleSheet.create({
   tiles: { gap: space.sm },
-  across: { flexDirection: 'row' },
+  across: { flexDirection: 'row', flexWrap: 'wrap' },
+  // A tile takes a line of its own before its label is squeezed.
+  place: { flexDirection: 'row', flexGrow: 1, flexBasis: 92 },
+  wide: { flexBasis: 136 },
 });

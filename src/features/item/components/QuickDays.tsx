@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useWords } from '@/components/core/Appearance';
 import { Chip, Chips } from '@/components/core/Chip';
 import { addDays } from '@/domain/time/days';
 import { dueDay, onDay, type Due } from '@/domain/time/due';
 import { startOfNextWeek } from '@/domain/time/workingTime';
 import { useCore } from '@/hooks/useCore';
+import { space } from '@/theme/metrics';
 
 /** The usual due days, one tap each. They keep the clock time. */
 export function QuickDays({
@@ -24,15 +26,19 @@ export function QuickDays({
     { label: t('item.section.noDate'), day: null },
   ];
   return (
-    <Chips>
-      {days.map(({ label, day }) => (
-        <Chip
-          key={label}
-          label={label}
-          selected={day === (dueAt && dueDay(dueAt))}
-          onPress={() => onChange(day && onDay(dueAt, day))}
-        />
-      ))}
-    </Chips>
+    <View style={styles.underDue}>
+      <Chips>
+        {days.map(({ label, day }) => (
+          <Chip
+            key={label}
+            label={label}
+            selected={day === (dueAt && dueDay(dueAt))}
+            onPress={() => onChange(day && onDay(dueAt, day))}
+          />
+        ))}
+      </Chips>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ underDue: { paddingHorizontal: space.md, paddingBottom: space.xs } });

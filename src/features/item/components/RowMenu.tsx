@@ -3,6 +3,7 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useWords } from '@/components/core/Appearance';
 import { Sheet } from '@/components/layout/Sheet';
@@ -42,7 +43,9 @@ export function RowMenu({ id, onClose }: { id: string; onClose: () => void }): R
           glyph={MessageCircle}
           onPress={closingTo(() => navigation.navigate('FollowUp', { id }))}
         />
-        {!item.turn && (
+        {item.turn ? (
+          <Row title={t('repeat.skip')} glyph={SkipForward} onPress={closingTo(() => actions.skip([id]))} />
+        ) : (
           <Row
             title={t('item.detail.cancel')}
             glyph={Ban}

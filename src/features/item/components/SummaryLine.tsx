@@ -17,8 +17,8 @@ export function SummaryLine({ direction, summary }: { direction: Direction; summ
   const stacked = useLargeText();
   return (
     <Text variant="caption" tone="muted">
-      {summary.map(({ text, tone, strong }, index) => {
-        const shown = index === 0 ? ARROWS[direction] + text : stacked ? text : unbroken(text);
+      {summary.map(({ text, tone, strong, mark = '' }, index) => {
+        const shown = index === 0 ? ARROWS[direction] + text : stacked ? mark + text : unbroken(mark + text);
         return (
           <Fragment key={index}>
             {index > 0 && (stacked ? '\n' : separator(words))}

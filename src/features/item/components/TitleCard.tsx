@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useWords } from '@/components/core/Appearance';
 import { Card } from '@/components/core/Card';
+import { Text } from '@/components/core/Text';
 import { BareInput } from '@/components/forms/Field';
+import { fold } from '@/domain/common/text';
 import type { ItemDraft } from '@/domain/ledger/itemDraft';
 import type { Item } from '@/domain/records/types';
 import { space, TOUCH } from '@/theme/metrics';
@@ -15,6 +17,9 @@ interface Props {
   draft: ItemDraft;
   onEdit: (edits: Partial<ItemDraft>) => void;
 }
+
+const differsFromTyped = ({ typedText, title, note }: Item): boolean =>
+  fold(typedText) !== fold(title) && !note.includes(typedText.trim());
 
 /** Heads Item Detail: the title and the note, edited in place, and where the promise stands. */
 export function TitleCard({ item, draft, onEdit }: Props): ReactElement {
@@ -33,6 +38,16 @@ export function TitleCard({ item, draft, onEdit }: Props): ReactElement {
         style={styles.title}
       />
       <SummaryLine direction={item.direction} summary={summary} />
+      {differsFromTyped(item) && (
+        <View style={styles.typed}>
+          <Text variant="caption" tone="muted">
+            {t('item.detail.asTyped')}
+          </Text>
+          <Text typed selectable variant="caption">
+            {item.typedText}
+          </Text>
+        </View>
+      )}
       <Divider style={styles.line} />
       <BareInput
         label={t('item.detail.note')}
@@ -51,5 +66,6 @@ const styles = StyleSheet.create({
   title: { minHeight: TOUCH, paddingTop: space.sm, paddingBottom: space.xs },
   // A whole message can be kept in the note, and must not push the actions out of sight.
   note: { maxHeight: 220, paddingVertical: space.md },
+  typed: { marginTop: space.md },
   line: { height: 1, marginTop: space.lg },
 });

@@ -1,44 +1,80 @@
 import { useWords } from '@/components/core/Appearance';
+import type { Writer } from '@/data/records/writer';
+import { editsOf, type Edit } from '@/domain/records/kinds';
+import type { Scope } from '@/domain/repeats/types';
 import type { Day } from '@/domain/time/days';
-import { onDay, type Due } from '@/domain/time/due';
+import { dueDay, onDay, type Due } from '@/domain/time/due';
 import { attemptUndoably } from '@/hooks/useAttempt';
+import { dayInSentence } from '@/i18n/wording/dates';
+import { seriesNews } from '@/i18n/wording/repeats';
 import { feelTick } from '@/platform/haptics';
 import { core } from '@/services/core/live';
 import { writeUndoably } from '@/services/core/undo';
-import { cancelItems, deleteItems, finishItems, moveItems, reopenItems, snoozeItems } from '@/services/items/changes';
+import {
+  cancelItems,
+  deleteItems,
+  finishItems,
+  moveItems,
+  reopenItems,
+  skipItems,
+  snoozeItems,
+} from '@/services/items/changes';
 
 type Ids = readonly string[];
 type Action<Args extends unknown[] = []> = (ids: Ids, ...args: Args) => Promise<boolean>;
-type Outcome = 'finished' | 'snoozed' | 'moved' | 'cancelled' | 'deleted' | 'reopened';
+type Outcome = 'finished' | 'skipped' | 'snoozed' | 'moved' | 'cancelled' | 'deleted' | 'reopened';
+type Change = (writer: Writer, ids: Ids) => Promise<unknown>;
 
 /** Each takes one item or many, shows a failure, and offers one Undo for them all. */
 export interface ItemActions {
   finish: Action;
+  /** Cancels a promise, but lets its series go on. */
+  skip: Action;
   snooze: Action;
   /** Keeps each item's clock time. */
   moveToDay: Action<[day: Day]>;
-  moveTo: Action<[due: Due | null]>;
+  moveTo: Action<[due: Due]>;
+  /** The same, and it counts as putting off even a promise that had no date. */
+  postpone: Action<[due: Due]>;
   cancel: Action;
-  remove: Action;
+  remove: Action<[scope?: Scope]>;
   reopen: Action;
 }
 
 export function useItemActions(): ItemActions {
-  const { t } = useWords();
-  const act = (outcome: Outcome, ids: Ids, work: Parameters<typeof writeUndoably>[1]): Promise<boolean> =>
-    attemptUndoably(() => writeUndoably(core, work), t(`item.${outcome}Notice`, { count: ids.length }));
+  const words = useWords();
+
+  function act(outcome: Outcome, ids: Ids, change: Change, movedTo?: Day): Promise<boolean> {
+    const { today } = core.state.getState();
+    let edits: readonly Edit[] = [];
+    const work = (writer: Writer): Promise<unknown> => {
+      edits = writer.edits;
+      return change(writer, ids);
+    };
+    const message = (): string => {
+      const day = movedTo ? dayInSentence(words, movedTo, today) : '';
+      const news = seriesNews(words, editsOf('item', edits), today);
+      return [words.t(`item.${outcome}Notice`, { count: ids.length, day }), ...news].join('. ');
+    };
+    return attemptUndoably(() => writeUndoably(core, work), message);
+  }
+
+  const move = (ids: Ids, due: Due, alwaysPostpones: boolean): Promise<boolean> =>
+    act('moved', ids, (writer) => moveItems(writer, ids, { to: () => due, alwaysPostpones }), dueDay(due));
 
   return {
     finish: (ids) => {
       feelTick();
-      return act('finished', ids, (writer) => finishItems(writer, ids));
+      return act('finished', ids, finishItems);
     },
-    snooze: (ids) => act('snoozed', ids, (writer) => snoozeItems(writer, ids)),
+    skip: (ids) => act('skipped', ids, skipItems),
+    snooze: (ids) => act('snoozed', ids, snoozeItems),
     moveToDay: (ids, day) =>
-      act('moved', ids, (writer) => moveItems(writer, ids, { to: ({ dueAt }) => onDay(dueAt, day) })),
-    moveTo: (ids, due) => act('moved', ids, (writer) => moveItems(writer, ids, { to: () => due })),
-    cancel: (ids) => act('cancelled', ids, (writer) => cancelItems(writer, ids)),
-    remove: (ids) => act('deleted', ids, (writer) => deleteItems(writer, ids)),
-    reopen: (ids) => act('reopened', ids, (writer) => reopenItems(writer, ids)),
+      act('moved', ids, (writer) => moveItems(writer, ids, { to: ({ dueAt }) => onDay(dueAt, day) }), day),
+    moveTo: (ids, due) => move(ids, due, false),
+    postpone: (ids, due) => move(ids, due, true),
+    cancel: (ids) => act('cancelled', ids, cancelItems),
+    remove: (ids, scope) => act('deleted', ids, (writer) => deleteItems(writer, ids, scope)),
+    reopen: (ids) => act('reopened', ids, reopenItems),
   };
 }

@@ -1,35 +1,46 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import { useWords } from '@/components/core/Appearance';
 import { showNotice } from '@/components/feedback/notices';
 import { faultIn, type DraftFault, type ItemDraft } from '@/domain/ledger/itemDraft';
 import type { Item } from '@/domain/records/types';
+import { isSameRepeat } from '@/domain/repeats/comparing';
+import type { Scope } from '@/domain/repeats/types';
+import { itemPath } from '@/domain/web/appLinks';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useCore } from '@/hooks/useCore';
+import { useKeptDraft } from '@/hooks/useKeptDraft';
 import { storedIsCurrent } from '@/hooks/useStored';
 import { core } from '@/services/core/live';
 import { editItem } from '@/services/items/editing';
 import { useItemActions } from './useItemActions';
 
-/** Done takes the place of Save and of Reopen, so it waits out the second half of a double tap. */
-const DOUBLE_TAP_MS = 500;
+type Edits = Partial<ItemDraft>;
+
+const NO_EDITS: Edits = {};
+const OF_THE_SERIES = ['title', 'person', 'direction', 'urgency', 'dueAt'] as const;
 
 export interface ItemEditorModel {
   draft: ItemDraft;
   unsaved: boolean;
   fault: DraftFault | null;
   saving: boolean;
-  /** False while there are edits to save, and for a moment after each action. */
-  canAct: boolean;
-  edit(changed: Partial<ItemDraft>): void;
-  save(): Promise<void>;
-  reopen(): Promise<void>;
+  /** The edits could be meant for this turn or for the rest too. A new repeat is always for the rest. */
+  needsScope: boolean;
+  edit(changed: Edits): void;
+  save(scope?: Scope): Promise<void>;
+  reopen(): Promise<unknown>;
   /** Leaves the screen once it has worked. */
-  close(how: 'finish' | 'cancel' | 'remove'): Promise<void>;
+  close(how: 'finish' | 'skip' | 'cancel' | 'remove', scope?: Scope): Promise<void>;
 }
 
-const differing = (edits: Partial<ItemDraft>, stored: ItemDraft): Partial<ItemDraft> =>
-  Object.fromEntries(Object.entries(edits).filter(([field, value]) => value !== stored[field as keyof ItemDraft]));
+function isUnchanged(field: keyof ItemDraft, edits: Edits, stored: ItemDraft): boolean {
+  if (field === 'repeat' && edits.repeat && stored.repeat) return isSameRepeat(edits.repeat, stored.repeat);
+  if (field === 'person' && edits.person && stored.person) return edits.person.id === stored.person.id;
+  return edits[field] === stored[field];
+}
+
+const differing = (edits: Edits, stored: ItemDraft): Edits =>
+  Object.fromEntries(Object.entries(edits).filter(([field]) => !isUnchanged(field as keyof ItemDraft, edits, stored)));
 
 export function useItemEditor(item: Item): ItemEditorModel {
   const { t } = useWords();
@@ -37,40 +48,27 @@ export function useItemEditor(item: Item): ItemEditorModel {
   const actions = useItemActions();
   const { busy, run } = useAttempt();
   const person = useCore(({ people }) => people.get(item.personId ?? '') ?? null);
-  const [edits, setEdits] = useState<Partial<ItemDraft>>({});
-  const [stage, setStage] = useState<'ready' | 'acting' | 'resting'>('ready');
+  const [edits, setEdits] = useKeptDraft(itemPath(item.id), NO_EDITS);
   const stored: ItemDraft = { ...item, person, repeat: item.turn?.repeat ?? null };
-  const unsaved = Object.keys(edits).length > 0;
-
-  useEffect(() => {
-    if (stage !== 'resting') return;
-    const timer = setTimeout(() => setStage('ready'), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [stage]);
-
-  async function act(action: () => Promise<boolean>): Promise<boolean> {
-    setStage('acting');
-    const worked = await action();
-    setStage(worked ? 'resting' : 'ready');
-    return worked;
-  }
+  const isOpenTurn = item.status === 'open' && item.turn !== null;
 
   return {
     draft: { ...stored, ...edits },
-    unsaved,
+    unsaved: Object.keys(edits).length > 0,
     fault: faultIn(edits),
     saving: busy,
-    canAct: !unsaved && stage === 'ready',
-    edit: (changed) => setEdits(differing({ ...edits, ...changed }, stored)),
-    async save() {
-      if (!(await act(() => run(() => editItem(core, item.id, edits).then(storedIsCurrent))))) return;
+    needsScope: isOpenTurn && edits.repeat === undefined && OF_THE_SERIES.some((field) => field in edits),
+    edit: (changed) => setEdits((latest) => differing({ ...latest, ...changed }, stored)),
+    async save(scope) {
+      if (!(await run(() => editItem(core, item.id, edits, scope).then(storedIsCurrent)))) return;
       // What was typed while it was being saved stays.
-      setEdits((latest) => (latest === edits ? {} : latest));
+      setEdits((latest) => (latest === edits ? NO_EDITS : latest));
       showNotice({ message: t('item.detail.saved') });
     },
-    reopen: async () => void (await act(() => actions.reopen([item.id]))),
-    async close(how) {
-      if (await act(() => actions[how]([item.id]))) navigation.goBack();
+    reopen: () => actions.reopen([item.id]),
+    async close(how, scope) {
+      // Through `run`, so that a second press cannot go back twice.
+      await run(async () => (await actions[how]([item.id], scope)) && navigation.goBack());
     },
   };
 }

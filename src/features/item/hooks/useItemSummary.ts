@@ -2,17 +2,21 @@ import { useWords } from '@/components/core/Appearance';
 import { dayOf } from '@/domain/time/days';
 import { isLate, isPastItsTime } from '@/domain/ledger/sections';
 import type { Item } from '@/domain/records/types';
+import { wasSkipped } from '@/domain/repeats/standing';
 import { isUrgent } from '@/domain/today/priority';
 import { useCore } from '@/hooks/useCore';
 import { chasedText } from '@/i18n/wording/chased';
 import { dayInSentence } from '@/i18n/wording/dates';
 import { movedText, partyText, rowDueText } from '@/i18n/wording/item';
+import { turnText } from '@/i18n/wording/repeats';
 import { DIRECTION_HUE, type Tone } from '@/theme/colors';
 
 export interface Phrase {
   text: string;
   tone: Tone;
   strong?: boolean;
+  /** Shown before it, and not spoken. */
+  mark?: string;
 }
 
 /** The second line of a row: who, when, and what else matters. A `remark` takes the place of all but who. */
@@ -25,7 +29,8 @@ export function useItemSummary(item: Item, remark?: string): Phrase[] {
   const overdue = useCore(({ now }) => isPastItsTime(item, now));
 
   const when = (): Phrase => {
-    if (item.status === 'cancelled') return { text: words.t('item.cancelled'), tone: 'muted' };
+    if (item.status === 'cancelled')
+      return { text: words.t(wasSkipped(item) ? 'repeat.skipped' : 'item.cancelled'), tone: 'muted' };
     if (item.completedAt !== null) {
       return {
         text: words.t('item.doneOn', { day: dayInSentence(words, dayOf(item.completedAt), today) }),
@@ -42,6 +47,7 @@ export function useItemSummary(item: Item, remark?: string): Phrase[] {
   const phrases: Phrase[] = [
     party,
     when(),
+    { text: item.turn ? turnText(words, item.turn) : '', tone: 'muted', mark: '↻ ' },
     { text: followUp ? chasedText(words, item.direction, followUp, today) : '', tone: 'muted' },
     { text: item.postponeCount ? movedText(words, item.postponeCount) : '', tone: 'muted' },
     { text: isOpen && isUrgent(item) ? words.t('item.urgent') : '', tone: 'late', strong: true },

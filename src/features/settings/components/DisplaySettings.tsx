@@ -13,7 +13,7 @@ const LANGUAGE_CHOICES = ['system', 'en', 'ar'] as const;
 
 export function DisplaySettings(): ReactElement {
   const { t } = useWords();
-  const [{ uiLanguage, arabicDigits }, change] = useSettings();
+  const [{ uiLanguage, arabicDigits, showHijri }, change] = useSettings();
   const [{ theme }, changeDevice] = useDeviceSettings();
   return (
     <>
@@ -40,6 +40,12 @@ export function DisplaySettings(): ReactElement {
           hint={t('settings.arabicDigitsHint')}
           on={arabicDigits}
           onChange={(on) => void change({ arabicDigits: on })}
+        />
+        <SwitchRow
+          title={t('hijri.show')}
+          hint={t('hijri.showHint')}
+          on={showHijri}
+          onChange={(on) => void change({ showHijri: on })}
         />
       </RowGroup>
     </>
