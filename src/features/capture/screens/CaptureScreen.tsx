@@ -48,7 +48,7 @@ function CaptureView(start: CaptureStart): ReactElement {
         </Chips>
       </SentenceCard>
       <DraftFields {...fields} />
-      <NextNudge dueAt={fields.draft.dueAt} />
+      <NextNudge dueAt={fields.draft.dueAt} remindAt={fields.draft.remindAt} />
       <DiscardGuard unsaved={form.unsaved} />
     </Screen>
   );

@@ -17,6 +17,7 @@ import { DraftInput, DraftLine } from './DraftLine';
 import { DueLine } from './DueLine';
 import { PersonLine } from './PersonLine';
 import { QuickDays } from './QuickDays';
+import { ReminderLine } from './ReminderLine';
 import { RepeatLine } from './repeat/RepeatLine';
 
 interface Props {
@@ -82,6 +83,9 @@ export function DraftFields({ draft, onEdit, stored, directionGuessed, personCho
           {isOpen && <QuickDays dueAt={dueAt} onChange={setDue} />}
         </View>
         {isOpen && <RepeatLine timing={{ repeat, dueAt }} stored={stored} onEdit={onEdit} />}
+        {(!stored || stored.status === 'open') && (
+          <ReminderLine remindAt={draft.remindAt} onChange={(remindAt) => onEdit({ remindAt })} />
+        )}
         <DraftLine glyph={Flag} name={t('capture.urgency')}>
           <Chips>
             {URGENCIES.map((urgency) => (

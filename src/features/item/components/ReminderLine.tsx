@@ -1,4 +1,4 @@
-import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Bell from 'lucide-react-native/icons/bell';
 import { useState, type ReactElement } from 'react';
 import { useWords } from '@/components/core/Appearance';
 import { Text } from '@/components/core/Text';
@@ -27,7 +27,7 @@ export function ReminderLine({ remindAt, onChange }: Props): ReactElement {
   return (
     <>
       <Touchable label={`${name}: ${text}`} onPress={() => setChoosing(true)}>
-        <DraftLine glyph={AlarmClock} name={name}>
+        <DraftLine glyph={Bell} name={name}>
           <Text variant="strong" tone={isAhead ? 'text' : 'muted'}>
             {text}
           </Text>

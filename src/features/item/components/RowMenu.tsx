@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Ban from 'lucide-react-native/icons/ban';
+import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
@@ -12,9 +13,10 @@ import { RowGroup } from '@/components/lists/RowGroup';
 import { useCore } from '@/hooks/useCore';
 import { useItemActions } from '../hooks/useItemActions';
 import { PickDateSheet } from './PickDateSheet';
+import { ItemReminderSheet } from './ReminderSheet';
 
 /** A choice that needs a sheet of its own, which takes the menu's place. */
-type Step = 'date';
+type Step = 'date' | 'reminder';
 
 /** All that can be done to an open promise from a list. It closes if the promise does. */
 export function RowMenu({ id, onClose }: { id: string; onClose: () => void }): ReactElement | null {
@@ -33,11 +35,13 @@ export function RowMenu({ id, onClose }: { id: string; onClose: () => void }): R
 
   if (!item) return null;
   if (step === 'date') return <PickDateSheet item={item} onClose={onClose} />;
+  if (step === 'reminder') return <ItemReminderSheet item={item} onClose={onClose} />;
   return (
     <Sheet title={quote(item.title)} onClose={onClose}>
       <RowGroup>
         <Row title={t('item.snooze')} glyph={AlarmClock} onPress={closingTo(() => actions.snooze([id]))} />
         <Row title={t('today.pickDate')} glyph={CalendarDays} onPress={() => setStep('date')} />
+        <Row title={t('nudges.reminder.label')} glyph={Bell} onPress={() => setStep('reminder')} />
         <Row
           title={t('item.followUp')}
           glyph={MessageCircle}
