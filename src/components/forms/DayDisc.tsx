@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 import type { Tone } from '@/theme/colors';
 import { radius } from '@/theme/metrics';
@@ -23,10 +23,12 @@ interface Props {
   ground?: 'inset' | 'accentSoft';
   tone?: Tone;
   width?: DimensionValue;
+  /** Under the disc, or over its edge. */
+  children?: ReactNode;
 }
 
 /** One day to choose, in a line of seven. */
-export function DayDisc({ mark, chosen, ground, tone, width = SEVENTH, ...touch }: Props): ReactElement {
+export function DayDisc({ mark, chosen, ground, tone, width = SEVENTH, children, ...touch }: Props): ReactElement {
   const colors = useColors();
   const backgroundColor = chosen ? colors.accent : ground && colors[ground];
   return (
@@ -36,6 +38,7 @@ export function DayDisc({ mark, chosen, ground, tone, width = SEVENTH, ...touch 
           {mark}
         </Text>
       </View>
+      {children}
     </Touchable>
   );
 }

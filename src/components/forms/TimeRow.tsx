@@ -1,11 +1,15 @@
 import { useState, type ReactElement } from 'react';
+import { DEFAULT_SETTINGS } from '@/domain/records/settings';
 import type { ClockTime } from '@/domain/time/days';
-import { readTypedTime } from '@/domain/time/typedTime';
 import { timeFaultText } from '@/i18n/wording/dates';
 import { useWords } from '../core/Appearance';
-import { FieldSheet } from './FieldSheet';
+import { Button } from '../core/Button';
 import type { Glyph } from '../core/Icon';
+import { Sheet } from '../layout/Sheet';
 import { Row } from '../lists/Row';
+import { FieldError } from './Field';
+import type { TimeEntry } from './timeEntry';
+import { TimeField } from './TimeField';
 
 interface Props {
   title: string;
@@ -17,28 +21,34 @@ interface Props {
   onChange: (time: ClockTime) => Promise<boolean>;
 }
 
-/** A setting that is a time of day. */
-export function TimeRow({ title, glyph, value, refuse, onChange }: Props): ReactElement {
+function TimeSheet({ title, value, refuse, onChange, onClose }: Props & { onClose: () => void }): ReactElement {
   const words = useWords();
+  const [entry, setEntry] = useState<TimeEntry>({ time: value });
+  const [refused, setRefused] = useState<TimeEntry>();
+  const [context] = useState(() => ({ now: Date.now(), week: DEFAULT_SETTINGS, early: value < '12:00' }));
+  const fault = entry.time ? refuse?.(entry.time) : timeFaultText(words);
+
+  async function save(): Promise<void> {
+    if (fault || !entry.time) setRefused(entry);
+    else if (await onChange(entry.time)) onClose();
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose} footer={<Button label={words.t('common.save')} onPress={save} />}>
+      <TimeField alone entry={entry} onChange={setEntry} onSubmit={save} context={context} />
+      {refused === entry && !!fault && <FieldError>{fault}</FieldError>}
+    </Sheet>
+  );
+}
+
+/** A setting that is a time of day. */
+export function TimeRow(props: Props): ReactElement {
+  const { title, glyph, value } = props;
   const [editing, setEditing] = useState(false);
-  const faultIn = (typed: string): string | null => {
-    const time = readTypedTime(typed);
-    return time ? (refuse?.(time) ?? null) : timeFaultText(words);
-  };
   return (
     <>
-      <Row title={title} glyph={glyph} value={words.time(value)} onPress={() => setEditing(true)} />
-      {editing && (
-        <FieldSheet
-          title={title}
-          label={words.t('calendar.time')}
-          initial={words.digits(value)}
-          keyboardType="numbers-and-punctuation"
-          refuse={faultIn}
-          onSubmit={(typed) => onChange(readTypedTime(typed) ?? value)}
-          onClose={() => setEditing(false)}
-        />
-      )}
+      <Row title={title} glyph={glyph} value={useWords().time(value)} onPress={() => setEditing(true)} />
+      {editing && <TimeSheet {...props} onClose={() => setEditing(false)} />}
     </>
   );
 }

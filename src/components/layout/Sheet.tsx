@@ -1,6 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import { use, useEffect, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Hue } from '@/theme/colors';
 import { radius, space } from '@/theme/metrics';
@@ -11,6 +13,7 @@ import { NoticeBar } from '../feedback/NoticeBar';
 import { useNotices } from '../feedback/notices';
 import { RoundButton } from '../core/RoundButton';
 import { shieldSpot, TapShield } from '../core/TapShield';
+import { useSheetMotion } from '../motion/useSheetMotion';
 import { InFront } from './inFront';
 import { Text } from '../core/Text';
 
@@ -35,6 +38,7 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
   const { top, bottom } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const floats = Math.min(width, height) >= TABLET_SIDE;
+  const { drag, sliding } = useSheetMotion(onClose);
   const failed = useNotices(({ current }) => current?.failure);
 
   // A link may open another screen over this one, and the sheet then waits with it.
@@ -56,41 +60,47 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[
-          styles.backdrop,
-          { backgroundColor: colors.scrim, paddingTop: top + space.lg },
-          floats && styles.centred,
-        ]}
-      >
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={(event) => {
-            shieldSpot(event);
-            onClose();
-          }}
-          style={StyleSheet.absoluteFill}
-        />
-        <View
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView
+          behavior="padding"
           style={[
-            styles.panel,
-            { backgroundColor: colors.page, borderColor: colors.line },
-            floats ? styles.floating : { paddingBottom: bottom },
+            styles.backdrop,
+            { backgroundColor: colors.scrim, paddingTop: top + space.lg },
+            floats && styles.centred,
           ]}
         >
-          <View style={styles.header}>
-            <Text role="heading" aria-level={2} variant="title" numberOfLines={2} style={styles.title}>
-              {title}
-            </Text>
-            <RoundButton label={t('common.close')} glyph={X} onPress={onClose} />
-          </View>
-          <FormScroll style={styles.content}>{children}</FormScroll>
-          {!!footer && <View style={styles.footer}>{footer}</View>}
-          {failed && <NoticeBar />}
-        </View>
-      </KeyboardAvoidingView>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={(event) => {
+              shieldSpot(event);
+              onClose();
+            }}
+            style={StyleSheet.absoluteFill}
+          />
+          <Animated.View
+            style={[
+              styles.panel,
+              { backgroundColor: colors.page, borderColor: colors.line },
+              floats ? styles.floating : { paddingBottom: bottom },
+              sliding,
+            ]}
+          >
+            <GestureDetector gesture={drag}>
+              <View collapsable={false} style={styles.header}>
+                <View style={[styles.grip, { backgroundColor: colors.inset }]} />
+                <Text role="heading" aria-level={2} variant="title" numberOfLines={2} style={styles.title}>
+                  {title}
+                </Text>
+                <RoundButton label={t('common.close')} glyph={X} onPress={onClose} />
+              </View>
+            </GestureDetector>
+            <FormScroll style={styles.content}>{children}</FormScroll>
+            {!!footer && <View style={styles.footer}>{footer}</View>}
+            {failed && <NoticeBar />}
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
       <TapShield />
     </Modal>
   );
@@ -137,6 +147,7 @@ const styles = StyleSheet.create({
   },
   floating: { borderWidth: 1, borderRadius: radius.headline },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.lg },
+  grip: { position: 'absolute', top: 6, start: '45%', end: '45%', height: 4, borderRadius: radius.pill },
   title: { flex: 1, paddingStart: space.xs },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
   footer: { gap: space.sm, padding: space.lg, paddingTop: space.sm },

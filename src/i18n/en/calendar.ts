@@ -15,5 +15,10 @@ export const calendar = {
   pm: 'PM',
   time: 'Time',
   anyTime: 'Any time',
+  readAs: 'Read as {{time}}',
+  dayOff: 'day off',
+  booked: 'mostly meetings',
+  dueCount_one: '{{count}} promise due',
+  dueCount_other: '{{count}} promises due',
   timeFault: 'Type a time such as {{example}}.',
 };

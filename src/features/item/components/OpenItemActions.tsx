@@ -57,7 +57,6 @@ export function OpenItemActions({ item: { id, dueAt, turn }, disabled, onClose }
           initial={snoozedDue(dueAt, today)}
           refuse={refuse}
           onPick={(due) => actions.postpone([id], due)}
-          warnsOfPast
           onClose={() => setPostponing(false)}
         />
       )}

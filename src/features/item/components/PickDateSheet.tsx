@@ -16,7 +16,6 @@ export function PickDateSheet({ item, onClose }: { item: Item; onClose: () => vo
       title={t('today.pickDate')}
       confirmLabel={t('today.setDate')}
       initial={snoozedDue(item.dueAt, today)}
-      warnsOfPast
       onPick={(due) => moveTo([item.id], due)}
       onClose={onClose}
     />

@@ -4,38 +4,41 @@ import { useWords } from '@/components/core/Appearance';
 import { Chip, Chips } from '@/components/core/Chip';
 import { addDays } from '@/domain/time/days';
 import { dueDay, onDay, type Due } from '@/domain/time/due';
-import { startOfNextWeek } from '@/domain/time/workingTime';
+import { nextWorkingDay, startOfNextWeek } from '@/domain/time/workingTime';
 import { useCore } from '@/hooks/useCore';
 import { space } from '@/theme/metrics';
 
-/** The usual due days, one tap each. They keep the clock time. */
-export function QuickDays({
-  dueAt,
-  onChange,
-}: {
+interface Props {
   dueAt: Due | null;
+  /** Leaves out No date. */
+  dated?: boolean;
   onChange: (due: Due | null) => void;
-}): ReactElement {
+}
+
+/** The usual due days, one tap each. They keep the clock time. */
+export function QuickDays({ dueAt, dated, onChange }: Props): ReactElement {
   const { t } = useWords();
   const today = useCore((state) => state.today);
   const week = useCore((state) => state.settings);
   const days = [
     { label: t('calendar.today'), day: today },
     { label: t('calendar.tomorrow'), day: addDays(today, 1) },
-    { label: t('calendar.nextWeek'), day: startOfNextWeek(today, week) },
+    { label: t('calendar.nextWeek'), day: nextWorkingDay(addDays(startOfNextWeek(today, week), -1), week) },
     { label: t('item.section.noDate'), day: null },
   ];
   return (
-    <View style={styles.underDue}>
+    <View style={!dated && styles.underDue}>
       <Chips>
-        {days.map(({ label, day }) => (
-          <Chip
-            key={label}
-            label={label}
-            selected={day === (dueAt && dueDay(dueAt))}
-            onPress={() => onChange(day && onDay(dueAt, day))}
-          />
-        ))}
+        {days
+          .filter(({ day }) => day || !dated)
+          .map(({ label, day }) => (
+            <Chip
+              key={label}
+              label={label}
+              selected={day === (dueAt && dueDay(dueAt))}
+              onPress={() => onChange(day && onDay(dueAt, day))}
+            />
+          ))}
       </Chips>
     </View>
   );

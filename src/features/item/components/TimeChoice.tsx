@@ -2,43 +2,30 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/components/core/Appearance';
 import { Chip, Chips } from '@/components/core/Chip';
-import { Field } from '@/components/forms/Field';
-import { readTypedTime } from '@/domain/time/typedTime';
+import { isUnread, type TimeFieldProps } from '@/components/forms/timeEntry';
+import { TimeField } from '@/components/forms/TimeField';
+import { closingTime } from '@/domain/time/workingTime';
 import { useCore } from '@/hooks/useCore';
 
 const NOON = '12:00';
 
-interface Props {
-  /** Empty for any time that day. */
-  typed: string;
-  onChange: (typed: string) => void;
-  onSubmit: () => void;
-}
-
-/** A time to type, with the usual ones a tap away. */
-export function TimeChoice({ typed, onChange, onSubmit }: Props): ReactElement {
-  const { t, digits } = useWords();
-  const { workStart, workEnd } = useCore(({ settings }) => settings);
-  const usual = [...new Set([workStart, NOON, workEnd])].sort();
+/** Any time that day, or one of the usual ones, or one of the user's own. */
+export function TimeChoice(props: Pick<TimeFieldProps, 'entry' | 'onChange' | 'onSubmit'>): ReactElement {
+  const { entry, onChange } = props;
+  const words = useWords();
+  const week = useCore(({ settings }) => settings);
+  const now = useCore((state) => state.now);
+  const usual = [...new Set([week.workStart, NOON, closingTime(week)])].sort();
   return (
     <View>
-      <Field
-        label={t('calendar.time')}
-        placeholder={t('calendar.anyTime')}
-        value={typed}
-        onChangeText={onChange}
-        onSubmitEditing={onSubmit}
-        keyboardType="numbers-and-punctuation"
-        selectTextOnFocus
-      />
+      <TimeField {...props} context={{ now, week }} />
       <Chips>
-        <Chip label={t('calendar.anyTime')} selected={!typed.trim()} onPress={() => onChange('')} />
-        {usual.map((time) => (
+        {[null, ...usual].map((time) => (
           <Chip
             key={time}
-            label={digits(time)}
-            selected={time === readTypedTime(typed)}
-            onPress={() => onChange(digits(time))}
+            label={time ? words.time(time) : words.t('calendar.anyTime')}
+            selected={time === entry.time && !isUnread(entry)}
+            onPress={() => onChange({ time })}
           />
         ))}
       </Chips>
