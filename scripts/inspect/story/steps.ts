@@ -1,5 +1,6 @@
 import { captureSteps } from './steps/capture';
 import { deviceSteps } from './steps/devices';
+import { followUpSteps } from './steps/followUp';
 import { itemSteps } from './steps/items';
 import { peopleSteps } from './steps/people';
 import type { Step } from './step';
@@ -8,6 +9,7 @@ import type { Step } from './step';
 export const STEPS: Record<string, Step> = {
   ...captureSteps,
   ...itemSteps,
+  ...followUpSteps,
   ...peopleSteps,
   ...deviceSteps,
 };

@@ -1,4 +1,4 @@
-import { asc, eq, inArray } from 'drizzle-orm';
+import { and, asc, desc, eq, exists, inArray } from 'drizzle-orm';
 import type { FollowUp } from '@/domain/records/types';
 import { among } from '../database/bulk';
 import type { Db } from '../database/open';
@@ -15,4 +15,17 @@ export async function findLatestFollowUps(db: Db): Promise<Map<string, FollowUp>
   const open = db.select({ id: items.id }).from(items).where(eq(items.status, 'open'));
   const found = await selectRecords(db, 'followUp', { where: inArray(followUps.itemId, open), orderBy: OLDEST_FIRST });
   return new Map(found.map((followUp) => [followUp.itemId, followUp]));
+}
+
+export async function findLastFollowUpWith(db: Db, personId: string): Promise<FollowUp | undefined> {
+  const theirs = db
+    .select({ id: items.id })
+    .from(items)
+    .where(and(eq(items.id, followUps.itemId), eq(items.personId, personId)));
+  const [last] = await selectRecords(db, 'followUp', {
+    where: exists(theirs),
+    orderBy: [desc(followUps.at)],
+    limit: 1,
+  });
+  return last;
 }

@@ -1,3 +1,4 @@
+export { ChoiceRow } from './components/ChoiceRow';
 export { DraftFields } from './components/DraftFields';
 export { ItemLines } from './components/ItemLines';
 export { ItemRow } from './components/ItemRow';

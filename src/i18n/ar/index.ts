@@ -5,6 +5,7 @@ import { briefing } from './briefing';
 import { calendar } from './calendar';
 import { capture } from './capture';
 import { common } from './common';
+import { drafts } from './drafts';
 import { followUp } from './followUp';
 import { hijri } from './hijri';
 import { integrations } from './integrations';
@@ -33,6 +34,7 @@ export const ar = {
   calendar,
   capture,
   common,
+  drafts,
   followUp,
   hijri,
   integrations,

@@ -39,7 +39,6 @@ export const item = {
     completedAhead: 'لا يمكن أن يكون الإنجاز في المستقبل.',
     completedBefore: 'سُجّل الوعد يوم {{day}}، فلا يسبقه إنجازه.',
     asTyped: 'كما كُتب',
-    postponements: 'مرات التأجيل',
     move: 'من {{from}} إلى {{to}}',
     firstMove: 'كان بلا موعد، وأُجّل إلى {{to}}',
   },

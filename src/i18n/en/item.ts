@@ -31,7 +31,6 @@ export const item = {
     completedAhead: 'It cannot have been completed in the future.',
     completedBefore: 'The promise was only made on {{day}}.',
     asTyped: 'As typed',
-    postponements: 'Postponements',
     move: 'From {{from}} to {{to}}',
     firstMove: 'From no date to {{to}}',
   },

@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { Linking, Share } from 'react-native';
+import { Linking, Share, type ShareAction } from 'react-native';
 import type { Messaging } from './types';
 
 export const messaging: Messaging = {
@@ -7,10 +7,13 @@ export const messaging: Messaging = {
     if (!(await setStringAsync(text))) throw new Error('The clipboard refused the text');
   },
   open: (url) => Linking.openURL(url),
-  async share(message) {
-    await Share.share({ message }).catch((error: Error) => {
-      // A browser reports closing its share sheet as an error.
-      if (error.name !== 'AbortError') throw error;
-    });
-  },
+  share: (message) =>
+    Share.share({ message }).then(
+      (result?: ShareAction) => result?.action !== 'dismissedAction',
+      (error: Error) => {
+        // A browser reports closing its share sheet as an error.
+        if (error.name !== 'AbortError') throw error;
+        return false;
+      },
+    ),
 };

@@ -3,5 +3,6 @@ export interface Messaging {
   copy(text: string): Promise<void>;
   /** Opens the app that owns the link's scheme. A browser cannot tell when there is none. */
   open(url: string): Promise<void>;
-  share(text: string): Promise<void>;
+  /** False when the user is known to have closed the share sheet. Android does not tell. */
+  share(text: string): Promise<boolean>;
 }

@@ -1,11 +1,9 @@
 import { findFollowUps } from '@/data/ledger/followUps';
 import { findRecords } from '@/data/records/storage';
+import { isJustNow } from '@/domain/followUp/chronicle';
 import type { FollowUp } from '@/domain/records/types';
 import type { Core, Undo } from '../core/types';
 import { writeUndoably } from '../core/undo';
-
-/** Copying a draft and then handing it over is one follow-up, not two. */
-const SAME_FOLLOW_UP_MS = 10 * 60_000;
 
 export type Manner = Pick<FollowUp, 'tone' | 'language' | 'channel'>;
 
@@ -13,7 +11,7 @@ export type Manner = Pick<FollowUp, 'tone' | 'language' | 'channel'>;
 export const recordFollowUp = (core: Core, itemIds: readonly string[], manner: Manner): Promise<Undo | null> =>
   writeUndoably(core, async (writer) => {
     const { db, now } = writer;
-    const justNow = (await findFollowUps(db, itemIds)).filter(({ at }) => Math.abs(now - at) < SAME_FOLLOW_UP_MS);
+    const justNow = (await findFollowUps(db, itemIds)).filter((followUp) => isJustNow(followUp, now));
     const followUps = (await findRecords(db, 'item', itemIds)).map(({ id: itemId, dueAt }) => ({
       ...manner,
       id: justNow.find((same) => same.itemId === itemId && same.dueAt === dueAt)?.id ?? core.newId(),
@@ -24,3 +22,10 @@ export const recordFollowUp = (core: Core, itemIds: readonly string[], manner: M
     }));
     await writer.put('followUp', followUps);
   });
+
+export const recordNoAnswer = (core: Core, followUpId: string): Promise<Undo | null> =>
+  writeUndoably(core, (writer) => writer.update('followUp', [followUpId], () => ({ noAnswerAt: writer.now })));
+
+/** For a draft that was handed over and then not sent. */
+export const forgetFollowUp = (core: Core, followUpId: string): Promise<Undo | null> =>
+  writeUndoably(core, (writer) => writer.remove('followUp', [followUpId]));

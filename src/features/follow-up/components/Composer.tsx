@@ -1,72 +1,67 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState, type ReactElement } from 'react';
 import { useWords } from '@/components/core/Appearance';
 import { Banner } from '@/components/feedback/Banner';
-import { Card } from '@/components/core/Card';
-import { Chip, Chips } from '@/components/core/Chip';
 import { DiscardGuard } from '@/components/forms/DiscardGuard';
-import { BareInput } from '@/components/forms/Field';
-import { RowGroup } from '@/components/lists/RowGroup';
-import { Screen } from '@/components/layout/Screen';
 import { Segmented } from '@/components/forms/Segmented';
-import { LIMITS } from '@/domain/records/limits';
+import { Screen } from '@/components/layout/Screen';
+import { RowGroup } from '@/components/lists/RowGroup';
+import { idsOf } from '@/domain/common/collections';
+import { usualManner } from '@/domain/followUp/usualManner';
 import { DRAFT_TONES, LANGUAGES, type Item } from '@/domain/records/types';
-import { RewriteButton } from '@/features/ai';
 import { useCore } from '@/hooks/useCore';
+import type { DraftFacts } from '@/services/followUp/reading';
 import { useDraft } from '../hooks/useDraft';
+import { MessageCard } from './MessageCard';
+import { PromiseTicks } from './PromiseTicks';
 import { RecipientRow } from './RecipientRow';
 import { SendButtons } from './SendButtons';
 
-export function Composer({ item }: { item: Item }): ReactElement {
+interface Props extends DraftFacts {
+  /** The link that opens this screen again. */
+  path: string;
+  /** The first of the promises. */
+  lead: Item;
+}
+
+export function Composer({ path, lead, chronicles, habit }: Props): ReactElement {
   const { t } = useWords();
-  const person = useCore(({ people }) => people.get(item.personId ?? ''));
-  const draft = useDraft(item, person?.name);
-  const { tone, language, message } = draft;
+  const person = useCore(({ people }) => people.get(lead.personId ?? ''));
+  const items = chronicles.map(({ item }) => item);
+  const theirs = items.filter(({ direction }) => direction === 'owed_to_me');
+  // Fixed, so that the buttons stay in place after a send.
+  const [firstHabit] = useState(habit);
+  const { tone, language, channel } = usualManner(firstHabit, lead, person);
+  const draft = useDraft(path, chronicles, person, { tone, language, itemIds: idsOf(theirs.length ? theirs : items) });
   return (
     <Screen
       kind="form"
       title={t('followUp.title')}
-      footer={<SendButtons message={message} person={person} onSent={draft.markSent} />}
+      footer={<SendButtons message={draft.message} person={person} usual={channel} onSent={draft.markSent} />}
     >
-      {item.status !== 'open' && <Banner glyph={CircleCheck} message={t('followUp.closed')} />}
+      {lead.status !== 'open' && <Banner glyph={CircleCheck} message={t(`followUp.closed.${lead.status}`)} />}
       {person && (
         <RowGroup>
           <RecipientRow person={person} />
         </RowGroup>
       )}
+      {items.length > 1 && (
+        <PromiseTicks items={items} ticked={draft.itemIds} onChange={(itemIds) => draft.choose({ itemIds })} />
+      )}
       <Segmented
         label={t('followUp.tone')}
         options={DRAFT_TONES.map((value) => ({ value, label: t(`followUp.tones.${value}`) }))}
-        value={tone}
-        onChange={draft.setTone}
+        value={draft.tone}
+        onChange={(value) => draft.choose({ tone: value })}
       />
       <Segmented
         label={t('followUp.language')}
         options={LANGUAGES.map((value) => ({ value, label: t(`followUp.languages.${value}`) }))}
-        value={language}
-        onChange={draft.setLanguage}
+        value={draft.language}
+        onChange={(value) => draft.choose({ language: value })}
       />
-      <Card>
-        <BareInput
-          multiline
-          label={t('followUp.message')}
-          value={message.body}
-          maxLength={LIMITS.capturedTextLength}
-          onChangeText={draft.edit}
-          style={[styles.message, { textAlign: language === 'ar' ? 'right' : 'left' }]}
-        />
-        <RewriteButton text={message.body} tone={tone} language={language} onRewritten={draft.edit} />
-        {draft.edited && (
-          <Chips>
-            <Chip label={t('followUp.restore')} glyph={RotateCcw} onPress={() => draft.edit(null)} />
-          </Chips>
-        )}
-      </Card>
+      <MessageCard draft={draft} />
       <DiscardGuard unsaved={draft.unsent} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ message: { minHeight: 96, textAlignVertical: 'top' } });

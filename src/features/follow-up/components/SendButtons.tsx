@@ -4,23 +4,17 @@ import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Share from 'lucide-react-native/icons/share';
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionTile } from '@/components/core/ActionTile';
 import { useWords } from '@/components/core/Appearance';
 import { Button } from '@/components/core/Button';
-import { showNotice } from '@/components/feedback/notices';
 import { Row } from '@/components/lists/Row';
 import { RowGroup } from '@/components/lists/RowGroup';
 import { Sheet } from '@/components/layout/Sheet';
 import { Text } from '@/components/core/Text';
-import {
-  messageLink,
-  type LinkChannel as Channel,
-  type Message,
-  type MessageLink,
-} from '@/domain/followUp/messageLinks';
-import type { Person } from '@/domain/records/types';
+import { messageLink, type LinkChannel, type Message, type MessageLink } from '@/domain/followUp/messageLinks';
+import type { Channel, Person } from '@/domain/records/types';
 import { attempt } from '@/hooks/useAttempt';
 import { useCore } from '@/hooks/useCore';
 import { phoneText } from '@/i18n/wording/people';
@@ -35,29 +29,27 @@ const CHATS = [
 interface Props {
   message: Message;
   person: Person | undefined;
-  onSent: () => void;
+  /** The way that one tap sends it. */
+  usual: Channel | undefined;
+  onSent: (channel: Channel) => void;
 }
 
-export function SendButtons({ message, person, onSent }: Props): ReactElement {
+export function SendButtons({ message, person, usual, onSent }: Props): ReactElement {
   const { t } = useWords();
   const navigation = useNavigation();
   const [choosingChat, setChoosingChat] = useState(false);
-  const [unaddressed, setUnaddressed] = useState<Channel | null>(null);
+  const [unaddressed, setUnaddressed] = useState<LinkChannel | null>(null);
   const locale = useCore((state) => state.locale);
-  const linkTo = (channel: Channel): MessageLink => messageLink(channel, message, person, locale);
+  const linkTo = (channel: LinkChannel): MessageLink => messageLink(channel, message, person, locale);
   const missing = unaddressed && linkTo(unaddressed).missing;
 
-  const handOver = async (action: () => Promise<void>, failure: string): Promise<void> => {
-    if (await attempt(action, failure)) onSent();
-  };
-  const copy = (): Promise<void> =>
-    messaging.copy(message.body).then(() => showNotice({ message: t('followUp.copied') }));
-  const share = (): Promise<void> => messaging.share(message.body);
-  const open = (channel: Channel): void => {
+  const handOver = (channel: Channel, action: () => Promise<boolean | void>, failure: string): void =>
+    void attempt(async () => (await action()) !== false && onSent(channel), failure);
+  const open = (channel: LinkChannel): void => {
     setUnaddressed(null);
-    void handOver(() => messaging.open(linkTo(channel).url), t(`followUp.noApp.${channel}`));
+    handOver(channel, () => messaging.open(linkTo(channel).url), t(`followUp.noApp.${channel}`));
   };
-  const send = (channel: Channel): void => {
+  const send = (channel: LinkChannel): void => {
     setChoosingChat(false);
     if (linkTo(channel).missing) setUnaddressed(channel);
     else open(channel);
@@ -67,29 +59,44 @@ export function SendButtons({ message, person, onSent }: Props): ReactElement {
     navigation.navigate('EditPerson', { id });
   };
 
-  const tile = { compact: true, look: 'soft', disabled: !message.body.trim() } as const;
+  const disabled = !message.body.trim();
+  const usualChat = usual === 'whatsApp' || usual === 'sms' ? usual : undefined;
+  const tile = (channel?: Channel): Pick<ComponentProps<typeof ActionTile>, 'compact' | 'look' | 'disabled'> => ({
+    compact: true,
+    look: channel === usual ? 'filled' : 'soft',
+    disabled,
+  });
   return (
-    <View style={styles.buttons}>
-      <ActionTile
-        {...tile}
-        look="filled"
-        label={t('followUp.chatApp')}
-        glyph={MessageCircle}
-        onPress={() => setChoosingChat(true)}
-      />
-      <ActionTile {...tile} label={t('followUp.channels.mail')} glyph={Mail} onPress={() => send('mail')} />
-      <ActionTile
-        {...tile}
-        label={t('followUp.copy')}
-        glyph={Copy}
-        onPress={() => handOver(copy, t('followUp.copyFailed'))}
-      />
-      <ActionTile
-        {...tile}
-        label={t('followUp.share')}
-        glyph={Share}
-        onPress={() => handOver(share, t('followUp.shareFailed'))}
-      />
+    <>
+      {usualChat && (
+        <Button
+          label={t('followUp.sendWith', { app: t(`followUp.channels.${usualChat}`) })}
+          glyph={MessageCircle}
+          disabled={disabled}
+          onPress={() => send(usualChat)}
+        />
+      )}
+      <View style={styles.buttons}>
+        <ActionTile
+          {...tile()}
+          label={t('followUp.chatApp')}
+          glyph={MessageCircle}
+          onPress={() => setChoosingChat(true)}
+        />
+        <ActionTile {...tile('mail')} label={t('followUp.channels.mail')} glyph={Mail} onPress={() => send('mail')} />
+        <ActionTile
+          {...tile('copy')}
+          label={t('followUp.copy')}
+          glyph={Copy}
+          onPress={() => handOver('copy', () => messaging.copy(message.body), t('followUp.copyFailed'))}
+        />
+        <ActionTile
+          {...tile('share')}
+          label={t('followUp.share')}
+          glyph={Share}
+          onPress={() => handOver('share', () => messaging.share(message.body), t('followUp.shareFailed'))}
+        />
+      </View>
       {/* One sheet for both steps: iOS cannot present a second while the first is closing. */}
       {missing ? (
         <Sheet title={t(`followUp.channels.${unaddressed}`)} onClose={() => setUnaddressed(null)}>
@@ -114,7 +121,7 @@ export function SendButtons({ message, person, onSent }: Props): ReactElement {
           </Sheet>
         )
       )}
-    </View>
+    </>
   );
 }
 

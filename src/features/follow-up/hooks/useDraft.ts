@@ -1,49 +1,85 @@
 import { useState } from 'react';
 import { useWords } from '@/components/core/Appearance';
+import type { Chronicle } from '@/domain/followUp/chronicle';
 import type { Message } from '@/domain/followUp/messageLinks';
-import type { DraftTone, Item, Language } from '@/domain/records/types';
-import { useCore } from '@/hooks/useCore';
-import { draftMessage } from '@/i18n/wording/followUp';
-import { wordsFor } from '@/i18n/words';
+import type { Channel, DraftTone, Language, Person } from '@/domain/records/types';
+import { attemptUndoably } from '@/hooks/useAttempt';
+import { useKeptDraft } from '@/hooks/useKeptDraft';
+import { draftMessage } from '@/i18n/wording/drafts';
+import { core } from '@/services/core/live';
+import { recordFollowUp } from '@/services/followUp/recording';
 
-export interface Draft {
+/** All that picks a draft's words. */
+export interface Version {
   tone: DraftTone;
   language: Language;
+  itemIds: readonly string[];
+}
+
+interface Edit extends Version {
+  body: string;
+}
+
+export interface Draft extends Version {
   message: Message;
   edited: boolean;
   /** Some edit has not left the app, so closing would lose it. */
   unsent: boolean;
-  setTone(tone: DraftTone): void;
-  setLanguage(language: Language): void;
-  /** Null goes back to the template. */
+  /** The unsent edits that are not on show. */
+  otherEdits: Version[];
+  choose(change: Partial<Version>): void;
+  /** Null goes back to the app's own words. */
   edit(body: string | null): void;
-  markSent(): void;
+  markSent(channel: Channel): void;
 }
 
-/** Each tone and language keeps its own edit, so that trying another loses nothing. */
-export function useDraft(item: Item, name: string | undefined): Draft {
-  const { arabicDigits } = useWords();
-  const now = useCore((state) => state.now);
-  const [tone, setTone] = useState<DraftTone>('friendly');
-  const [language, setLanguage] = useState(item.language);
-  const [edits, setEdits] = useState<Record<string, string | null>>({});
-  const [sent, setSent] = useState(false);
+const keyOf = ({ tone, language, itemIds }: Version): string => [tone, language, ...[...itemIds].sort()].join();
 
-  const version = `${tone} ${language}`;
-  const template = draftMessage(wordsFor(language, arabicDigits), { item, name, tone, now });
-  const body = edits[version] ?? template.body;
+/** Each version keeps its own edit, so that trying or sending another loses nothing. `path` reopens the screen. */
+export function useDraft(path: string, chronicles: Chronicle[], reader: Person | undefined, usual: Version): Draft {
+  const words = useWords();
+  // Fixed, so that the draft does not come to cite the follow-up that it is itself.
+  const [now] = useState(core.now);
+  const [unsent, setUnsent] = useKeptDraft<Edit[]>(path, []);
+  const [sent, setSent] = useState<Edit[]>([]);
+  const [version, setVersion] = useState<Version>(unsent[0] ?? usual);
+  const { tone, language, itemIds } = version;
+
+  const isShown = (edit: Version): boolean => keyOf(edit) === keyOf(version);
+  const others = (edits: Edit[]): Edit[] => edits.filter((edit) => !isShown(edit));
+  const ticked = chronicles.filter(({ item }) => itemIds.includes(item.id));
+  const template = ticked.length
+    ? draftMessage({ words: words.in(language), tone, reader }, ticked, now)
+    : { subject: '', body: '' };
+  const body = [...unsent, ...sent].find(isShown)?.body ?? template.body;
+  const edited = body !== template.body;
+
   return {
-    tone,
-    language,
+    ...version,
     message: { ...template, body },
-    edited: body !== template.body,
-    unsent: !sent && Object.values(edits).some(Boolean),
-    setTone,
-    setLanguage,
+    edited,
+    unsent: unsent.some((edit) => edit.body.trim()),
+    otherEdits: others(unsent),
+    choose: (change) => setVersion((current) => ({ ...current, ...change })),
     edit(text) {
-      setEdits((current) => ({ ...current, [version]: text }));
-      setSent(false);
+      setSent(others);
+      setUnsent((edits) =>
+        text === null || text === template.body ? others(edits) : [{ ...version, body: text }, ...others(edits)],
+      );
     },
-    markSent: () => setSent(true),
+    markSent(channel) {
+      if (edited) setSent((edits) => [{ ...version, body }, ...others(edits)]);
+      setUnsent(others);
+      const notice = words.t(channel === 'copy' ? 'followUp.copied' : 'followUp.noted');
+      void attemptUndoably(
+        () =>
+          recordFollowUp(
+            core,
+            ticked.map(({ item }) => item.id),
+            { tone, language, channel },
+          ),
+        notice,
+      );
+    },
   };
 }

@@ -12,10 +12,11 @@ import type { Item } from '@/domain/records/types';
 import { ItemNudges } from '@/features/nudges';
 import { draftFaultText } from '@/i18n/wording/item';
 import { useItemEditor, type ItemEditorModel } from '../hooks/useItemEditor';
+import { ChaseCard } from './chase/ChaseCard';
+import { Timeline } from './chase/Timeline';
 import { CompletionRow } from './CompletionRow';
 import { DraftFields } from './DraftFields';
 import { OpenItemActions } from './OpenItemActions';
-import { Postponements } from './Postponements';
 import { ScopeSheet } from './repeat/ScopeSheet';
 import { TitleCard } from './TitleCard';
 
@@ -68,11 +69,12 @@ export function ItemEditor({ item }: { item: Item }): ReactElement {
       }
     >
       <TitleCard item={item} draft={draft} onEdit={edit} />
+      <ChaseCard item={item} />
       {isOpen && <OpenItemActions item={item} disabled={unsaved} onClose={close} />}
       {item.completedAt !== null && <CompletionRow item={item} completedAt={item.completedAt} />}
       <DraftFields draft={draft} onEdit={edit} stored={item} />
       {isOpen && <ItemNudges itemId={item.id} />}
-      <Postponements itemId={item.id} />
+      <Timeline itemId={item.id} />
       {asking && (
         <ScopeSheet
           action={asking}

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Reply from 'lucide-react-native/icons/reply';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors, useLargeText, useNarrow, useWords } from '@/components/core/Appearance';
 import { RoundButton } from '@/components/core/RoundButton';
 import { Touchable } from '@/components/core/Touchable';
+import { awaitsAnswer } from '@/domain/followUp/answers';
 import { isLate } from '@/domain/ledger/sections';
 import type { Item } from '@/domain/records/types';
 import { isUrgent } from '@/domain/today/priority';
@@ -12,6 +14,7 @@ import { useCore } from '@/hooks/useCore';
 import { radius, ROW_TITLE_INSET, space } from '@/theme/metrics';
 import { useItemActions } from '../hooks/useItemActions';
 import { useItemSummary } from '../hooks/useItemSummary';
+import { AnswerSheet } from './chase/AnswerSheet';
 import { CheckCircle } from './CheckCircle';
 import { ItemLines } from './ItemLines';
 import { RowMenu } from './RowMenu';
@@ -40,15 +43,17 @@ export const ItemRow = memo(function ItemRow({ item, remark, followedUpBeside, t
   const navigation = useNavigation();
   const { finish, reopen } = useItemActions();
   const summary = useItemSummary(item, remark);
-  const late = useCore(({ today }) => isLate(item, today));
+  const nextStep = useCore(({ today, followUps }) =>
+    awaitsAnswer(item, followUps.get(item.id)) ? 'answer' : isLate(item, today) && 'chase',
+  );
   const stacked = useLargeText();
   const narrow = useNarrow();
   // The id, since a list may hand this row another promise while its menu is open.
-  const [menuFor, setMenuFor] = useState<string | null>(null);
+  const [shown, show] = useState<{ id: string; Panel: typeof RowMenu } | null>(null);
   const { id, title, status } = item;
   const isOpen = status === 'open';
-  const chases = isOpen && late && !followedUpBeside && !stacked && (!narrow || isUrgent(item));
-  const openMenu = (): unknown => ignoresTaps || setMenuFor(id);
+  const chases = isOpen && nextStep === 'chase' && !followedUpBeside && !stacked && (!narrow || isUrgent(item));
+  const openMenu = (): unknown => ignoresTaps || show({ id, Panel: RowMenu });
 
   return (
     <View style={styles.row}>
@@ -76,6 +81,15 @@ export const ItemRow = memo(function ItemRow({ item, remark, followedUpBeside, t
             onPress={() => ignoresTaps || navigation.navigate('FollowUp', { id })}
           />
         )}
+        {nextStep === 'answer' && !stacked && (
+          <RoundButton
+            selected
+            directional
+            glyph={Reply}
+            label={t('item.actionOn', { action: t('followUp.answer.take'), title })}
+            onPress={() => ignoresTaps || show({ id, Panel: AnswerSheet })}
+          />
+        )}
         {isOpen && (
           <Touchable
             label={t('item.actionOn', { action: t('today.more'), title })}
@@ -86,7 +100,7 @@ export const ItemRow = memo(function ItemRow({ item, remark, followedUpBeside, t
           </Touchable>
         )}
       </View>
-      {menuFor !== null && <RowMenu id={menuFor} onClose={() => setMenuFor(null)} />}
+      {shown && <shown.Panel id={shown.id} onClose={() => show(null)} />}
     </View>
   );
 });

@@ -4,19 +4,22 @@ import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Reply from 'lucide-react-native/icons/reply';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useWords } from '@/components/core/Appearance';
 import { Sheet } from '@/components/layout/Sheet';
 import { Row } from '@/components/lists/Row';
 import { RowGroup } from '@/components/lists/RowGroup';
+import { awaitsAnswer } from '@/domain/followUp/answers';
 import { useCore } from '@/hooks/useCore';
 import { useItemActions } from '../hooks/useItemActions';
+import { AnswerSheet } from './chase/AnswerSheet';
 import { PickDateSheet } from './PickDateSheet';
 import { ItemReminderSheet } from './ReminderSheet';
 
 /** A choice that needs a sheet of its own, which takes the menu's place. */
-type Step = 'date' | 'reminder';
+type Step = 'answer' | 'date' | 'reminder';
 
 /** All that can be done to an open promise from a list. It closes if the promise does. */
 export function RowMenu({ id, onClose }: { id: string; onClose: () => void }): ReactElement | null {
@@ -24,6 +27,7 @@ export function RowMenu({ id, onClose }: { id: string; onClose: () => void }): R
   const navigation = useNavigation();
   const actions = useItemActions();
   const item = useCore(({ open }) => open).find((each) => each.id === id);
+  const followUp = useCore(({ followUps }) => followUps.get(id));
   const [step, setStep] = useState<Step | null>(null);
   useEffect(() => {
     if (!item) onClose();
@@ -34,11 +38,15 @@ export function RowMenu({ id, onClose }: { id: string; onClose: () => void }): R
   };
 
   if (!item) return null;
+  if (step === 'answer') return <AnswerSheet id={id} onClose={onClose} />;
   if (step === 'date') return <PickDateSheet item={item} onClose={onClose} />;
   if (step === 'reminder') return <ItemReminderSheet item={item} onClose={onClose} />;
   return (
     <Sheet title={quote(item.title)} onClose={onClose}>
       <RowGroup>
+        {awaitsAnswer(item, followUp) && (
+          <Row title={t('followUp.answer.take')} glyph={Reply} onPress={() => setStep('answer')} />
+        )}
         <Row title={t('item.snooze')} glyph={AlarmClock} onPress={closingTo(() => actions.snooze([id]))} />
         <Row title={t('today.pickDate')} glyph={CalendarDays} onPress={() => setStep('date')} />
         <Row title={t('nudges.reminder.label')} glyph={Bell} onPress={() => setStep('reminder')} />

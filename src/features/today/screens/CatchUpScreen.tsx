@@ -9,9 +9,9 @@ import { GroupedList } from '@/components/lists/GroupedList';
 import { Blank } from '@/components/feedback/Placeholders';
 import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/core/Text';
+import { ChoiceRow } from '@/features/item';
 import { space } from '@/theme/metrics';
 import { CatchUpActions } from '../components/CatchUpActions';
-import { ChoiceRow } from '../components/ChoiceRow';
 import { useCatchUp } from '../hooks/useCatchUp';
 
 export function CatchUpScreen(): ReactElement {

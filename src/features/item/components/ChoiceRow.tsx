@@ -6,8 +6,9 @@ import { useColors, useWords } from '@/components/core/Appearance';
 import { Icon } from '@/components/core/Icon';
 import { Touchable } from '@/components/core/Touchable';
 import type { Item } from '@/domain/records/types';
-import { ItemLines, useItemSummary } from '@/features/item';
 import { space } from '@/theme/metrics';
+import { useItemSummary } from '../hooks/useItemSummary';
+import { ItemLines } from './ItemLines';
 
 interface Props {
   item: Item;
