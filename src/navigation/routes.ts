@@ -18,7 +18,7 @@ import { RemindersScreen } from '@/features/reminders';
 import { ReviewScreen } from '@/features/review';
 import { KitGallery, SettingsScreen } from '@/features/settings';
 import { SyncScreen } from '@/features/sync';
-import { CatchUpScreen, NudgedScreen, RingScreen, TodayScreen } from '@/features/today';
+import { CatchUpScreen, DayScreen, NudgedScreen, RingScreen, TodayScreen } from '@/features/today';
 import { WidgetGallery, WidgetsScreen } from '@/features/widgets';
 
 type TabParams = {
@@ -36,7 +36,9 @@ interface StackParams {
   History: undefined;
 
   Ring: { name: RingName };
-  CatchUp: undefined;
+  Day: { day: string };
+  /** The days whose promises are listed. With neither, it lists the late ones. */
+  CatchUp: { from?: string; to?: string } | undefined;
   /** `ids` is a JSON list of item ids. */
   Nudged: { ids?: string } | undefined;
 
@@ -106,6 +108,7 @@ export const STACK: Record<keyof StackParams, Route> = {
   History: { path: 'history', screen: () => HistoryScreen },
 
   Ring: { path: 'ring/:name', screen: () => RingScreen },
+  Day: { path: 'day/:day', screen: () => DayScreen },
   CatchUp: { path: 'catch-up', screen: () => CatchUpScreen },
   Nudged: { path: 'nudged', screen: () => NudgedScreen },
 

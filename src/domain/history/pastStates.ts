@@ -1,13 +1,16 @@
 import { groupBy } from '../common/collections';
-import { editsOf, netEdits, type Edit } from '../records/kinds';
-import type { Item, Postponement } from '../records/types';
+import { editsOf, netEdits, type Edit, type RecordKind, type Records } from '../records/kinds';
+import type { Item } from '../records/types';
 import { dayOf, startOfDay, type Instant } from '../time/days';
 import { postponementAsChange, standingOf, type Change } from './trail';
 
+const removedBy = <K extends RecordKind>(edits: readonly Edit<K>[]): Records[K][] =>
+  edits.flatMap(({ before, after }) => (before && !after ? [before] : []));
+
 /** A deleted item leaves its dates behind and none of its words. Until it was made, it was due on no day. */
-function remainsOf(item: Item, postponements: readonly Postponement[], at: Instant): Change[] {
+function remainsOf(item: Item, removed: readonly Change[], at: Instant): Change[] {
   const unmade = { itemId: item.id, at: item.createdAt, dueAt: null, status: 'open', closedAt: null } as const;
-  return [unmade, ...postponements.map(postponementAsChange), { ...standingOf(item), itemId: item.id, at }];
+  return [unmade, ...removed, { ...standingOf(item), itemId: item.id, at }];
 }
 
 /** What must be kept beside one write's edits, so that no day that is over reads differently afterwards. */
@@ -15,15 +18,15 @@ export function statesToKeep(edits: readonly Edit[], now: Instant): Change[] {
   const midnight = startOfDay(dayOf(now));
   const moves = editsOf('postponement', edits);
   const postponed = new Set(moves.map(({ after }) => after?.itemId));
-  const removedMoves = groupBy(
-    moves.flatMap(({ before, after }) => (before && !after ? [before] : [])),
+  const removed = groupBy(
+    [...removedBy(editsOf('pastState', edits)), ...removedBy(moves).map(postponementAsChange)],
     ({ itemId }) => itemId,
   );
   return [...netEdits(editsOf('item', edits)).values()].flatMap(({ id, before, after }) => {
     if (!before || before.createdAt >= midnight) return [];
     // Two changes in one millisecond must still read in their order.
     const at = before.updatedAt < now ? now : now + 1;
-    if (!after) return remainsOf(before, removedMoves.get(id) ?? [], at);
+    if (!after) return remainsOf(before, removed.get(id) ?? [], at);
     const stood = standingOf(before);
     const redated = before.dueAt !== after.dueAt && !postponed.has(id);
     const reopened = before.status !== 'open' && before.status !== after.status && (stood.closedAt ?? 0) < midnight;

@@ -1,4 +1,6 @@
 import type { ClockTime, Day } from '../time/days';
+import type { ClockTime } from '../time/days';
+import type { Visit } from '../today/visits';
 import type { Language } from './types';
 import type { WorkingWeek } from '../time/workingTime';
 
@@ -47,6 +49,7 @@ export interface DeviceSettings {
   /** The store's last answer. */
   proUnlocked: boolean;
   proLockEnabled: boolean;
+  lastVisit: Visit | null;
 }
 
 export const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
@@ -61,4 +64,5 @@ export const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
   syncEnabled: false,
   proUnlocked: false,
   proLockEnabled: false,
+  lastVisit: null,
 };

@@ -1,7 +1,7 @@
 import { groupBy } from '../common/collections';
 import { SHORTEST_GAP, type Interval } from '../nudges/gaps';
-import type { Direction, Item } from '../records/types';
-import { addDays, dayOf, endOfDay, type Day, type Instant } from '../time/days';
+import type { Direction, FollowUp, Item } from '../records/types';
+import { addDays, dayOf, endOfDay, startOfDay, type Day, type Instant } from '../time/days';
 import { deadlineOf, dueDay } from '../time/due';
 import { dueBefore, dueBetween, dueBy } from '../time/dueRanges';
 import { isWorkingDay, nextWorkingDay, type WorkingWeek } from '../time/workingTime';
@@ -32,6 +32,8 @@ export interface BriefingFacts {
   now: Instant;
   /** Free working time, in order, if the calendar is allowed. It may span other days too. */
   free?: readonly Interval[];
+  /** Each item's latest. Someone chased today about everything is not to be chased again. */
+  followUps?: ReadonlyMap<string, FollowUp>;
   /** The first day of an absence that ends today. Time off that has just ended counts without it. */
   awaySince?: Day | null;
   ending?: Ending | null;
@@ -66,12 +68,14 @@ function whileAway({ open, week, awaySince }: BriefingFacts, day: Day): Statemen
 }
 
 /** The most promises that one message, or one visit, would settle. Chasing comes before delivering. */
-function together(due: readonly Item[]): Statement | undefined {
+function together(due: readonly Item[], { followUps }: BriefingFacts, day: Day): Statement | undefined {
+  const midnight = startOfDay(day);
+  const isUnchased = ({ id }: Item): boolean => (followUps?.get(id)?.at ?? 0) < midnight;
   for (const direction of ['owed_to_me', 'i_owe'] as const) {
     const ledger = due.filter((item) => item.direction === direction);
     let most: { personId: string; items: Item[] } | undefined;
     for (const [personId, items] of groupBy(ledger, (item) => item.personId)) {
-      if (personId && items.length > (most?.items.length ?? 1)) most = { personId, items };
+      if (personId && items.length > (most?.items.length ?? 1) && items.some(isUnchased)) most = { personId, items };
     }
     if (most) return { kind: 'together', direction, ...most };
   }
@@ -107,7 +111,7 @@ export function briefingFor(facts: BriefingFacts): Briefing {
   const ahead = warning(facts, day);
   const rest: (Statement | undefined)[] = [
     whileAway(facts, day),
-    together([...late, ...today]),
+    together([...late, ...today], facts, day),
     ahead,
     gapForOtherWork(gaps[gap ? 1 : 0], otherWork, now),
     otherWork.length

@@ -1,53 +1,36 @@
-import type { Brief } from './brief';
-import { groupBy } from '../common/collections';
-import { addDays, daysFrom, type Day } from '../time/days';
-import { dueDay } from '../time/due';
+import { isPastItsTime } from '../ledger/sections';
+import type { FollowUp, Item } from '../records/types';
+import { addDays, dayOf, instantAt, startOfDay, type Day, type Instant } from '../time/days';
+import { hasTime } from '../time/due';
 import { dueBetween } from '../time/dueRanges';
-import type { Item } from '../records/types';
-import { RING_NAMES, ringsFor, type Ring, type Rings } from './rings';
-import { isWorkingDay, nextWorkingDay, type WorkingWeek } from '../time/workingTime';
+import { isWorkingDay, nextWorkingDay, workEndOn, type WorkingWeek } from '../time/workingTime';
+import type { Ending } from './briefing';
+import { urgentFirst } from './priority';
+import { hasProgress, type Rings } from './rings';
 
 // What Today shows around the rings and the brief. Every list of open items is in ledger order.
 
-const WEEK_DAYS = 7;
-const MOST_LATE_SHOWN = 4;
-const LATE_SHOWN_WHEN_FOLDED = 3;
+const EVENING = 17;
+const FORGOTTEN_AFTER_DAYS = 14;
+const MOST_FORGOTTEN = 3;
 
-export type DayMood = 'busy' | 'finished' | 'putOff' | 'dayOff' | 'empty';
-
-export function moodOf({ late, today }: Brief, rings: Rings, moved: number, day: Day, week: WorkingWeek): DayMood {
-  if (today.length) return 'busy';
-  if (!late.length && moved) return 'putOff';
-  if (!late.length && RING_NAMES.some((name) => rings[name].done > 0)) return 'finished';
-  if (!isWorkingDay(day, week)) return 'dayOff';
-  return late.length ? 'busy' : 'empty';
+/** Null while anything is late or due, and on a day that held nothing. */
+export function endingOf(left: number, moved: number, rings: Rings): Ending | null {
+  if (left) return null;
+  return moved ? 'putOff' : hasProgress(rings) ? 'finished' : null;
 }
 
 export const partOfDay = (hour: number): 'morning' | 'afternoon' | 'evening' =>
-  hour < 4 || hour >= 17 ? 'evening' : hour < 12 ? 'morning' : 'afternoon';
+  hour < 4 || hour >= EVENING ? 'evening' : hour < 12 ? 'morning' : 'afternoon';
 
-/** A long list folds to the urgent ones, then those that only just slipped and can still be saved. */
-export function lateThatMatterMost(late: readonly Item[]): readonly Item[] {
-  if (late.length <= MOST_LATE_SHOWN) return late;
-  const urgentLast = [
-    ...late.filter(({ urgency }) => urgency !== 'high'),
-    ...late.filter(({ urgency }) => urgency === 'high'),
-  ];
-  const chosen = urgentLast.slice(-LATE_SHOWN_WHEN_FOLDED);
-  return late.filter((item) => chosen.includes(item));
-}
-
-export interface DayRing extends Ring {
-  day: Day;
-}
-
-/** The first ring of each of the last seven days, ending with today. */
-export function pastWeekRings(open: readonly Item[], done: readonly Item[], today: Day): DayRing[] {
-  const doneByDueDay = groupBy(done, ({ dueAt }) => dueAt && dueDay(dueAt));
-  return daysFrom(addDays(today, 1 - WEEK_DAYS), WEEK_DAYS).map((day) => ({
-    day,
-    ...ringsFor(dueBetween(open, day, day), doneByDueDay.get(day) ?? [], day).dueToday,
-  }));
+/**
+ * What shows of a list with `room` rows: the urgent ones, and then the first, or for a late list those that only just
+ * slipped. A last row takes no more room than the button that would hide it.
+ */
+export function folded(items: readonly Item[], room: number, keep: 'first' | 'last'): readonly Item[] {
+  if (items.length <= room + 1) return items;
+  const chosen = new Set(urgentFirst(keep === 'first' ? items : [...items].reverse()).slice(0, room));
+  return items.filter((item) => chosen.has(item));
 }
 
 export interface DaysAhead {
@@ -55,18 +38,32 @@ export interface DaysAhead {
   onDaysOff: Item[];
   workingDay: Day;
   onWorkingDay: Item[];
-  /** The first day after today on which anything is due. */
-  next: { day: Day; count: number } | null;
 }
 
-export function daysAhead(open: readonly Item[], { late, today }: Brief, day: Day, week: WorkingWeek): DaysAhead {
+export function daysAhead(open: readonly Item[], day: Day, week: WorkingWeek): DaysAhead {
   const workingDay = nextWorkingDay(day, week);
-  const nextDue = open[late.length + today.length]?.dueAt;
-  const nextDay = nextDue && dueDay(nextDue);
   return {
     onDaysOff: dueBetween(open, addDays(day, 1), addDays(workingDay, -1)),
     workingDay,
     onWorkingDay: dueBetween(open, workingDay, workingDay),
-    next: nextDay ? { day: nextDay, count: dueBetween(open, nextDay, nextDay).length } : null,
   };
+}
+
+/** After working hours, or in the evening of a day off. */
+export function isClosingTime(now: Instant, week: WorkingWeek): boolean {
+  const day = dayOf(now);
+  return now >= (isWorkingDay(day, week) ? workEndOn(day, week) : instantAt(day, `${EVENING}:00`));
+}
+
+/** Of today's open items, all but those whose time is still to come. */
+export const leftToSettle = (due: readonly Item[], now: Instant): Item[] =>
+  due.filter((item) => !item.dueAt || !hasTime(item.dueAt) || isPastItsTime(item, now));
+
+/** Up to three undated promises that nobody has touched for two weeks: urgent ones first, then the oldest. */
+export function forgotten(open: readonly Item[], followUps: ReadonlyMap<string, FollowUp>, today: Day): Item[] {
+  const lately = startOfDay(addDays(today, 1 - FORGOTTEN_AFTER_DAYS));
+  const isForgotten = ({ id, dueAt, createdAt, updatedAt, revisitedAt, remindAt }: Item): boolean =>
+    dueAt === null &&
+    Math.max(createdAt, updatedAt, revisitedAt ?? 0, remindAt ?? 0, followUps.get(id)?.at ?? 0) < lately;
+  return urgentFirst(open.filter(isForgotten).sort((a, b) => a.createdAt - b.createdAt)).slice(0, MOST_FORGOTTEN);
 }

@@ -1,2 +1,3 @@
+export { Examples } from './components/Examples';
 export { CaptureScreen } from './screens/CaptureScreen';
 export { WelcomeScreen } from './screens/WelcomeScreen';

@@ -3,6 +3,7 @@ export { DraftFields } from './components/DraftFields';
 export { ItemLines } from './components/ItemLines';
 export { ItemRow } from './components/ItemRow';
 export { LeavingRow } from './components/LeavingRow';
+export { PastRow } from './components/PastRow';
 export { PickDateSheet } from './components/PickDateSheet';
 export { DIRECTION_ARROWS } from './directionArrows';
 export { useHistory } from './hooks/useHistory';

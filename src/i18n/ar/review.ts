@@ -5,6 +5,7 @@ export const review = {
   earlier: 'الأسبوع السابق',
   later: 'الأسبوع التالي',
   slipped: 'فات موعده',
+  wasDue: 'كان موعده {{day}}',
   chart: 'المُنجز في آخر ثمانية أسابيع',
   bar: 'أسبوع {{day}}: {{closed}}',
   mostPostponed: 'الأكثر تأجيلًا',

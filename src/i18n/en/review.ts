@@ -5,6 +5,7 @@ export const review = {
   earlier: 'The week before',
   later: 'The week after',
   slipped: 'Slipped',
+  wasDue: 'Was due {{day}}',
   chart: 'Closed in the last eight weeks',
   bar: 'Week of {{day}}: {{closed}}',
   mostPostponed: 'Most postponed',

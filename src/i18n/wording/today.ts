@@ -1,10 +1,10 @@
 import type { Brief } from '@/domain/today/brief';
-import { clockTimeOf, type Day, type Instant } from '@/domain/time/days';
-import type { DayMood, DaysAhead } from '@/domain/today/dayView';
-import type { Interval } from '@/domain/nudges/gaps';
+import type { Item } from '@/domain/records/types';
+import type { Day } from '@/domain/time/days';
+import { dueDay, type Due } from '@/domain/time/due';
 import type { Wait } from '@/domain/today/waits';
 import type { Words } from '../words';
-import { dayInSentence } from './dates';
+import { dayInSentence, plainDue } from './dates';
 
 const BRIEF_PARTS = ['toDeliver', 'toCollect', 'late'] as const;
 
@@ -16,31 +16,21 @@ export function briefSentence(words: Words, { counts }: Pick<Brief, 'counts'>): 
   return parts.length ? `${words.list(parts)}.` : words.t('today.brief.nothing');
 }
 
-function gapSentence({ t, time }: Words, { start, end }: Interval, now: Instant): string {
-  return start > now
-    ? t('today.brief.gap', { time: time(clockTimeOf(start)) })
-    : t('today.brief.freeUntil', { time: time(clockTimeOf(end)) });
+/** "3 moved to tomorrow", or with several days "3 moved to tomorrow and later". `moved` is in ledger order. */
+export function movedToText(words: Words, moved: readonly Item[], today: Day): string {
+  const [first, last] = [moved[0]?.dueAt, moved.at(-1)?.dueAt];
+  const count = words.t('today.moved', { count: moved.length });
+  if (!first) return words.t('today.movedToNoDate', { moved: count });
+  const oneDay = last && dueDay(last) === dueDay(first);
+  return words.t(oneDay ? 'today.movedTo' : 'today.movedToAndLater', {
+    moved: count,
+    day: dayInSentence(words, dueDay(first), today),
+  });
 }
 
-interface DayFacts {
-  brief: Brief;
-  mood: DayMood;
-  next: DaysAhead['next'];
-  gap: Interval | null;
-  now: Instant;
-  today: Day;
-}
-
-/** How the day stands, and then what comes next. The second part may be empty. */
-export function daySentences(words: Words, { brief, mood, next, gap, now, today }: DayFacts): [string, string] {
-  const { t } = words;
-  const standing = briefSentence(words, brief);
-  if (mood === 'busy') return [standing, gap ? gapSentence(words, gap, now) : ''];
-  const opening = mood === 'empty' ? standing : t(`today.brief.${mood}`);
-  if (brief.late.length) return [opening, standing];
-  if (!next) return [opening, t('today.brief.nothingNext')];
-  return [opening, t('today.brief.next', { count: next.count, day: dayInSentence(words, next.day, today) })];
-}
+/** "Moved to Thu 7 Jan". */
+export const wentToText = (words: Words, dueAt: Due | null, today: Day): string =>
+  dueAt ? words.t('today.day.movedTo', { day: plainDue(words, dueAt, today) }) : words.t('today.day.undated');
 
 export const waitText = ({ t }: Words, { days }: Wait): string =>
   days ? t('common.days', { count: days }) : t('today.sinceToday');

@@ -6,7 +6,7 @@ import { DiscardSheet } from '@/components/forms/DiscardGuard';
 import { Screen } from '@/components/layout/Screen';
 import { Segmented } from '@/components/forms/Segmented';
 import { Text } from '@/components/core/Text';
-import { ThreeRings } from '@/components/charts/ThreeRings';
+import { MARK, ThreeRings } from '@/components/charts/ThreeRings';
 import { LANGUAGES } from '@/domain/records/types';
 import { DraftFields } from '@/features/item';
 import { useStored } from '@/hooks/useStored';
@@ -17,8 +17,6 @@ import { Examples } from '../components/Examples';
 import { SaveButton } from '../components/SaveButton';
 import { SentenceCard } from '../components/SentenceCard';
 import { useWelcome } from '../hooks/useWelcome';
-
-const MARK = { dueToday: 0.8, iOwe: 0.65, owedToMe: 0.5 };
 
 function Greeting(): ReactElement {
   const { t } = useWords();

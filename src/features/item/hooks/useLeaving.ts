@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { mergedInLedgerOrder } from '@/domain/ledger/sections';
 import { editsOf } from '@/domain/records/kinds';
 import type { Item } from '@/domain/records/types';
 import { core } from '@/services/core/live';
@@ -8,7 +9,7 @@ import { CLOSE_UP_MS, TICK_SHOWN_MS } from '@/theme/metrics';
 /** The animation starts a few frames after the change. */
 const STAY_MS = TICK_SHOWN_MS + CLOSE_UP_MS + 80;
 
-/** Promises that were just ticked off on this screen, as they were when open, for as long as their rows take to go. */
+/** Promises that were just ticked off on this screen, as they were when open, until their rows are gone. In ledger order. */
 export function useLeaving(): readonly Item[] {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<readonly Item[]>([]);
@@ -22,7 +23,7 @@ export function useLeaving(): readonly Item[] {
       const finished = edits.filter(({ before, after }) => before?.status === 'open' && after?.status === 'done');
       const item = news.origin === 'app' && finished.length === 1 && finished[0]?.before;
       if (!item) return;
-      setLeaving((items) => [...items, item]);
+      setLeaving((items) => mergedInLedgerOrder(items, [item]));
       setTimeout(() => drop((each) => each === item), STAY_MS);
     });
   }, [navigation]);

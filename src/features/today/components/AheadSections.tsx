@@ -1,31 +1,29 @@
 import type { ReactElement } from 'react';
 import { useWords } from '@/components/core/Appearance';
-import { Card } from '@/components/core/Card';
-import { SectionTitle } from '@/components/layout/SectionTitle';
-import { Text } from '@/components/core/Text';
-import type { Day } from '@/domain/time/days';
-import type { DaysAhead } from '@/domain/today/dayView';
+import type { Item } from '@/domain/records/types';
+import { daysAhead } from '@/domain/today/dayView';
+import { useCore } from '@/hooks/useCore';
 import { shortDay } from '@/i18n/wording/dates';
 import { DueSection } from './DueSection';
 
-const FIRST_ROWS = 3;
+const ROOM = 3;
 
-export function AheadSections({ ahead, today }: { ahead: DaysAhead; today: Day }): ReactElement {
+/** What is due up to the next working day. */
+export function AheadSections({ open, leaving }: Record<'open' | 'leaving', readonly Item[]>): ReactElement {
   const words = useWords();
-  const workingDay = shortDay(words, ahead.workingDay, today);
+  const today = useCore((state) => state.today);
+  const week = useCore((state) => state.settings);
+  const { onDaysOff, workingDay, onWorkingDay } = daysAhead(open, today, week);
+  const going = daysAhead(leaving, today, week);
   return (
     <>
-      <DueSection title={words.t('today.daysOff')} items={ahead.onDaysOff} firstRows={FIRST_ROWS} />
-      {ahead.onWorkingDay.length ? (
-        <DueSection title={workingDay} items={ahead.onWorkingDay} firstRows={FIRST_ROWS} />
-      ) : (
-        <>
-          <SectionTitle>{workingDay}</SectionTitle>
-          <Card>
-            <Text tone="muted">{words.t('today.nothingDue')}</Text>
-          </Card>
-        </>
-      )}
+      <DueSection title={words.t('today.daysOff')} items={onDaysOff} leaving={going.onDaysOff} room={ROOM} />
+      <DueSection
+        title={shortDay(words, workingDay, today)}
+        items={onWorkingDay}
+        leaving={going.onWorkingDay}
+        room={ROOM}
+      />
     </>
   );
 }

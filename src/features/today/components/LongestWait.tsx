@@ -4,40 +4,39 @@ import { useWords } from '@/components/core/Appearance';
 import { Avatar } from '@/components/core/Avatar';
 import { Chip } from '@/components/core/Chip';
 import { Row } from '@/components/lists/Row';
-import { RowGroup } from '@/components/lists/RowGroup';
-import { SectionTitle } from '@/components/layout/SectionTitle';
-import { isAwaited, oldestAwaited, type Wait } from '@/domain/today/waits';
+import type { Item } from '@/domain/records/types';
+import { isAwaited, longestWait, oldestAwaited } from '@/domain/today/waits';
 import { useCore } from '@/hooks/useCore';
 import { waitText } from '@/i18n/wording/today';
+import { Section } from './Section';
 
-export function LongestWait({ wait }: { wait: Wait }): ReactElement | null {
+export function LongestWait({ open }: { open: readonly Item[] }): ReactElement | null {
   const words = useWords();
   const { t } = words;
   const navigation = useNavigation();
-  const person = useCore(({ people }) => people.get(wait.personId));
-  const awaited = useCore(({ open }) => open).filter((item) => isAwaited(item) && item.personId === wait.personId);
+  const today = useCore((state) => state.today);
+  const wait = longestWait(open, today);
+  const person = useCore(({ people }) => people).get(wait?.personId ?? '');
+  const awaited = open.filter((item) => isAwaited(item) && item.personId === wait?.personId);
   const oldest = oldestAwaited(awaited);
-  if (!person || !oldest) return null;
+  if (!wait || !person || !oldest) return null;
   return (
-    <>
-      <SectionTitle>{t('today.waitingLongest')}</SectionTitle>
-      <RowGroup>
-        <Row
-          title={person.name}
-          typed
-          hint={waitText(words, wait) + t('common.comma') + t('today.open', { count: awaited.length })}
-          leading={<Avatar name={person.name} />}
-          onPress={() => navigation.navigate('Person', { id: person.id })}
-          trailing={
-            <Chip
-              label={t('item.followUp')}
-              spokenLabel={t('item.actionOn', { action: t('item.followUp'), title: person.name })}
-              hue="accent"
-              onPress={() => navigation.navigate('FollowUp', { id: oldest.id })}
-            />
-          }
-        />
-      </RowGroup>
-    </>
+    <Section title={t('today.waitingLongest')}>
+      <Row
+        title={person.name}
+        typed
+        hint={waitText(words, wait) + t('common.comma') + t('today.open', { count: awaited.length })}
+        leading={<Avatar name={person.name} />}
+        onPress={() => navigation.navigate('Person', { id: person.id })}
+        trailing={
+          <Chip
+            label={t('item.followUp')}
+            spokenLabel={t('item.actionOn', { action: t('item.followUp'), title: person.name })}
+            hue="accent"
+            onPress={() => navigation.navigate('FollowUp', { id: oldest.id })}
+          />
+        }
+      />
+    </Section>
   );
 }

@@ -1,27 +1,27 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/components/core/Icon';
 import { ThreeRings } from '@/components/charts/ThreeRings';
+import { Icon } from '@/components/core/Icon';
+import { EasedFill } from '@/components/motion/EasedFill';
+import { useMotionReady } from '@/components/motion/readiness';
 import { ringShare, type Rings } from '@/domain/today/rings';
-import { useEased } from '../hooks/useEased';
 import { Celebration } from './Celebration';
-
-function FillingRings({ rings, size }: { rings: Rings; size: number }): ReactElement {
-  const dueToday = useEased(ringShare(rings.dueToday));
-  const iOwe = useEased(ringShare(rings.iOwe));
-  const owedToMe = useEased(ringShare(rings.owedToMe));
-  return <ThreeRings shares={{ dueToday, iOwe, owedToMe }} size={size} />;
-}
 
 /** The labels beside it say all that it shows, so screen readers skip it. */
 export function RingStack({ rings, size, finished }: { rings: Rings; size: number; finished: boolean }): ReactElement {
+  const moves = useMotionReady();
+  const shares = {
+    dueToday: ringShare(rings.dueToday),
+    iOwe: ringShare(rings.iOwe),
+    owedToMe: ringShare(rings.owedToMe),
+  };
   return (
     <View aria-hidden>
-      <FillingRings rings={rings} size={size} />
+      <ThreeRings shares={shares} size={size} Fill={moves ? EasedFill : undefined} />
       <View style={[StyleSheet.absoluteFill, styles.centred]}>
         {finished && <Icon glyph={Check} size={size / 6} tone="owedToMe" />}
-        <Celebration rings={rings} reach={size / 2} />
+        {moves && <Celebration rings={rings} reach={size / 2} />}
       </View>
     </View>
   );

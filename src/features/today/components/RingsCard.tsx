@@ -1,53 +1,54 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Divider } from 'react-native-paper';
-import { useLargeText, useNarrow, useWords } from '@/components/core/Appearance';
+import { useLargeText, useNarrow } from '@/components/core/Appearance';
 import { Card } from '@/components/core/Card';
-import { RING_NAMES } from '@/domain/today/rings';
+import type { Ending } from '@/domain/today/briefing';
+import { hasProgress, RING_NAMES, type Rings } from '@/domain/today/rings';
 import { radius, space } from '@/theme/metrics';
-import type { TodayModel } from '../hooks/useToday';
-import { BriefOpening } from './BriefOpening';
+import { Brief } from './Brief';
 import { RingLabel } from './RingLabel';
 import { RingStack } from './RingStack';
-import { WeekStrip } from './WeekStrip';
 
 /** From here the card's own column has room for larger rings. */
 const ROOMY_FROM = 1000;
+const SIZES = { small: 52, narrow: 112, full: 132, roomy: 208 };
 
-export function RingsCard({ model }: { model: TodayModel }): ReactElement {
-  const { t } = useWords();
-  const { today, rings, moved, mood, pastWeek } = model;
-  const stacked = useLargeText();
-  const narrow = useNarrow() && !stacked;
-  const fullSize = useWindowDimensions().width >= ROOMY_FROM ? 208 : 148;
+interface Props {
+  rings: Rings;
+  ending: Ending | null;
+  /** Other cards stand between this one and the promises. */
+  crowded: boolean;
+}
+
+/** The rings stay small until they have something to show. */
+export function RingsCard({ rings, ending, crowded }: Props): ReactElement {
+  const largeText = useLargeText();
+  const narrow = useNarrow();
+  const roomy = useWindowDimensions().width >= ROOMY_FROM;
+  const small = crowded || !hasProgress(rings);
+  const stacked = largeText && !small;
+  const size = small ? 'small' : narrow ? 'narrow' : roomy ? 'roomy' : 'full';
   return (
     <Card style={styles.card}>
-      <View style={[styles.top, !stacked && styles.across, narrow && styles.tight]}>
-        <RingStack key={today} rings={rings} size={narrow ? 112 : fullSize} finished={mood === 'finished'} />
-        <View style={stacked ? styles.whole : styles.fill}>
+      <View style={[styles.top, !stacked && styles.across, !small && !narrow && styles.loose]}>
+        <RingStack rings={rings} size={SIZES[size]} finished={ending === 'finished'} />
+        <View style={[stacked ? styles.whole : styles.fill, small && styles.labelsAcross]}>
           {RING_NAMES.map((name) => (
-            <RingLabel
-              key={name}
-              name={name}
-              {...rings[name]}
-              note={name === 'dueToday' && moved ? t('today.moved', { count: moved }) : undefined}
-            />
+            <RingLabel key={name} name={name} done={rings[name].done} total={rings[name].total} small={small} />
           ))}
         </View>
       </View>
-      <BriefOpening model={model} />
-      <Divider style={styles.line} />
-      <WeekStrip days={pastWeek} today={today} />
+      <Brief ending={ending} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: space.lg + 2, paddingBottom: space.md, borderRadius: radius.headline },
-  top: { alignItems: 'center', columnGap: space.xl, rowGap: space.md },
+  card: { paddingTop: space.md, paddingBottom: space.xs, gap: space.md - 2, borderRadius: radius.card },
+  top: { alignItems: 'center', gap: space.lg },
   across: { flexDirection: 'row' },
-  tight: { columnGap: space.md },
+  loose: { columnGap: space.xl },
   fill: { flex: 1 },
   whole: { alignSelf: 'stretch' },
-  line: { height: 1 },
+  labelsAcross: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 });

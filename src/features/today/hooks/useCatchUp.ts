@@ -1,12 +1,16 @@
 import { useState } from 'react';
-import { briefFor } from '@/domain/today/brief';
+import { useParams } from '@/components/layout/useParams';
 import { idsOf } from '@/domain/common/collections';
 import type { Item } from '@/domain/records/types';
+import { addDays, isRealDay } from '@/domain/time/days';
+import { dueBetween, dueBy } from '@/domain/time/dueRanges';
 import { useCore } from '@/hooks/useCore';
 
 export interface CatchUp {
-  late: Item[];
-  /** Only those that are still late. */
+  items: Item[];
+  /** They are not late yet. */
+  ahead: boolean;
+  /** Only those that are still listed. */
   chosen: ReadonlySet<string>;
   toggle(id: string): void;
   toggleAll(): void;
@@ -18,14 +22,18 @@ export function useCatchUp(): CatchUp {
   const open = useCore((state) => state.open);
   const today = useCore((state) => state.today);
   const [ticked, setTicked] = useState<ReadonlySet<string>>(new Set());
-  const { late } = briefFor(open, today);
-  const lateIds = idsOf(late);
-  const chosen = new Set(lateIds.filter((id) => ticked.has(id)));
+  // A link can hold any text.
+  const { from = '', to = '' } = useParams<'CatchUp'>() ?? {};
+  const last = isRealDay(to) ? to : addDays(today, -1);
+  const items = isRealDay(from) ? dueBetween(open, from, last) : dueBy(open, last);
+  const listed = idsOf(items);
+  const chosen = new Set(listed.filter((id) => ticked.has(id)));
   return {
-    late,
+    items,
+    ahead: isRealDay(from) && from > today,
     chosen,
     toggle: (id) => setTicked((ids) => new Set(ids.has(id) ? [...ids].filter((each) => each !== id) : [...ids, id])),
-    toggleAll: () => setTicked(new Set(chosen.size === late.length ? [] : lateIds)),
+    toggleAll: () => setTicked(new Set(chosen.size === items.length ? [] : listed)),
     async apply(change) {
       if (await change([...chosen])) setTicked(new Set());
     },

@@ -1,41 +1,35 @@
-import { briefFor, type Brief } from '@/domain/today/brief';
 import { movedOff } from '@/domain/history/dayRecord';
+import type { Item } from '@/domain/records/types';
 import type { Day } from '@/domain/time/days';
-import { daysAhead, moodOf, pastWeekRings, type DayMood, type DayRing, type DaysAhead } from '@/domain/today/dayView';
+import { dueBefore, dueBetween } from '@/domain/time/dueRanges';
+import type { Ending } from '@/domain/today/briefing';
+import { endingOf } from '@/domain/today/dayView';
 import { ringsFor, type Rings } from '@/domain/today/rings';
 import { useCore } from '@/hooks/useCore';
-import { useStored } from '@/hooks/useStored';
-import { core } from '@/services/core/live';
-import { readChangesSince } from '@/services/history/pastDays';
+import { useTodaysChanges } from './useTodaysChanges';
 
-export interface TodayModel {
+interface TodayModel {
   today: Day;
+  late: Item[];
+  due: Item[];
+  /** Put off from today. */
+  moved: Item[];
   rings: Rings;
-  brief: Brief;
-  /** How many items were put off from today. */
-  moved: number;
-  mood: DayMood;
-  pastWeek: DayRing[];
-  ahead: DaysAhead;
+  ending: Ending | null;
+  /** There is no promise to show, open or lately done. */
+  blank: boolean;
 }
 
-/** The rings and the brief come from memory, so a tick shows as soon as it is saved. */
+/** The rings and the lists come from memory, so a tick shows as soon as it is saved. */
 export function useToday(): TodayModel {
   const today = useCore((state) => state.today);
   const open = useCore((state) => state.open);
   const done = useCore((state) => state.done);
-  const settings = useCore((state) => state.settings);
-  const { data: moves } = useStored(['moves', today], () => readChangesSince(core, today));
-  const moved = moves ? movedOff(open, moves, today).length : 0;
-  const brief = briefFor(open, today);
-  const rings = ringsFor([...brief.late, ...brief.today], done, today);
-  return {
-    today,
-    rings,
-    brief,
-    moved,
-    mood: moodOf(brief, rings, moved, today, settings),
-    pastWeek: pastWeekRings(open, done, today),
-    ahead: daysAhead(open, brief, today, settings),
-  };
+  const changes = useTodaysChanges();
+  const moved = changes ? movedOff(open, changes, today) : [];
+  const late = dueBefore(open, today);
+  const due = dueBetween(open, today, today);
+  const rings = ringsFor([...late, ...due], done, today);
+  const ending = endingOf(late.length + due.length, moved.length, rings);
+  return { today, late, due, moved, rings, ending, blank: !open.length && !done.length };
 }

@@ -17,10 +17,11 @@ import { useCatchUp } from '../hooks/useCatchUp';
 export function CatchUpScreen(): ReactElement {
   const { t } = useWords();
   const navigation = useNavigation();
-  const { late, chosen, toggle, toggleAll, apply } = useCatchUp();
-  if (!late.length) {
+  const { items, ahead, chosen, toggle, toggleAll, apply } = useCatchUp();
+  const title = t(ahead ? 'today.catchUp.planAhead' : 'today.catchUp.title');
+  if (!items.length) {
     return (
-      <Screen title={t('today.catchUp.title')}>
+      <Screen title={title}>
         <Blank glyph={CheckCheck} hue="owedToMe" title={t('today.catchUp.caughtUp')}>
           <Button look="soft" label={t('today.catchUp.backToToday')} onPress={navigation.goBack} />
         </Blank>
@@ -28,22 +29,22 @@ export function CatchUpScreen(): ReactElement {
     );
   }
   return (
-    <Screen title={t('today.catchUp.title')} scrolls={false} footer={<CatchUpActions chosen={chosen} apply={apply} />}>
+    <Screen title={title} scrolls={false} footer={<CatchUpActions chosen={chosen} apply={apply} />}>
       <GroupedList
         header={
           <View style={styles.choice}>
             <Text tone="muted" aria-live="polite">
-              {t('today.catchUp.selected', { chosen: chosen.size, total: late.length })}
+              {t('today.catchUp.selected', { chosen: chosen.size, total: items.length })}
             </Text>
             <Chip
               label={t('today.catchUp.selectAll')}
               glyph={CheckCheck}
-              selected={chosen.size === late.length}
+              selected={chosen.size === items.length}
               onPress={toggleAll}
             />
           </View>
         }
-        groups={[{ rows: late }]}
+        groups={[{ rows: items }]}
         renderRow={(item) => <ChoiceRow item={item} chosen={chosen.has(item.id)} onToggle={toggle} />}
       />
     </Screen>

@@ -6,12 +6,15 @@ import { Button } from '@/components/core/Button';
 import { GroupedList } from '@/components/lists/GroupedList';
 import { Blank } from '@/components/feedback/Placeholders';
 import { Screen } from '@/components/layout/Screen';
-import { NudgedRow } from '../components/NudgedRow';
+import { useItemActions } from '@/features/item';
+import { ActionRow, ItemChip } from '../components/ActionRow';
 import { useNudgedItems } from '../hooks/useNudgedItems';
 
+/** A group alert's promises, each with the three actions that its own alert would have had. */
 export function NudgedScreen(): ReactElement {
   const { t } = useWords();
   const navigation = useNavigation();
+  const { snooze } = useItemActions();
   const items = useNudgedItems();
 
   return (
@@ -25,7 +28,14 @@ export function NudgedScreen(): ReactElement {
           />
         </Blank>
       ) : (
-        <GroupedList groups={[{ rows: items }]} renderRow={(item) => <NudgedRow item={item} />} />
+        <GroupedList
+          groups={[{ rows: items }]}
+          renderRow={(item) => (
+            <ActionRow item={item}>
+              <ItemChip item={item} label={t('item.snooze')} onPress={() => snooze([item.id])} />
+            </ActionRow>
+          )}
+        />
       )}
     </Screen>
   );

@@ -6,7 +6,7 @@ import { Blank } from '@/components/feedback/Placeholders';
 import { useParams } from '@/components/layout/useParams';
 import { Screen } from '@/components/layout/Screen';
 import { inLedgerOrder } from '@/domain/ledger/sections';
-import { isInRing, RING_NAMES } from '@/domain/today/rings';
+import { itemsInRing, RING_NAMES } from '@/domain/today/rings';
 import { ItemRow } from '@/features/item';
 import { useCore } from '@/hooks/useCore';
 import { countedTitle } from '@/i18n/wording/punctuation';
@@ -20,8 +20,18 @@ export function RingScreen(): ReactElement {
   // A link can hold any name.
   const name = RING_NAMES.find((each) => each === params.name) ?? 'dueToday';
   const today = useCore((state) => state.today);
-  const open = useCore((state) => state.open).filter((item) => isInRing(item, name, today));
-  const done = inLedgerOrder(useCore((state) => state.done).filter((item) => isInRing(item, name, today)));
+  const open = itemsInRing(
+    useCore((state) => state.open),
+    name,
+    today,
+  );
+  const done = inLedgerOrder(
+    itemsInRing(
+      useCore((state) => state.done),
+      name,
+      today,
+    ),
+  );
   const total = open.length + done.length;
   return (
     <Screen title={t(`today.ring.${name}`)} overline={t('today.share', { done: done.length, total })} scrolls={false}>
