@@ -1,11 +1,12 @@
 import { tallyEveryone } from '@/data/ledger/people';
-import { briefFor } from '@/domain/today/brief';
 import { idsOf } from '@/domain/common/collections';
 import { instantAt } from '@/domain/time/days';
+import { dueBefore, dueBetween } from '@/domain/time/dueRanges';
 import { groupLedgers, SECTIONS, type Ledger } from '@/domain/ledger/sections';
 import { balancesByPerson, NO_BALANCE, onTimeRecord } from '@/domain/people/personRecord';
 import { startWith } from '@/domain/today/priority';
 import { ringsFor } from '@/domain/today/rings';
+import { longestWait } from '@/domain/today/waits';
 import { viewOf } from '@/domain/widgets/view';
 import type { Alert } from '@/platform/scheduler/types';
 import type { Core, CoreState } from '@/services/core/types';
@@ -49,12 +50,15 @@ export async function dayReport(core: Core, { nudges }: Plan, pending: readonly 
   const state = core.state.getState();
   const { open, done, today, settings } = state;
   const ledgers = groupLedgers(open, today, settings);
-  const brief = briefFor(open, today);
   return {
     ledger: { i_owe: sectionIds(ledgers.i_owe), owed_to_me: sectionIds(ledgers.owed_to_me) },
     people: await peopleReport(core),
     rings: ringsFor(open, done, today),
-    brief: { late: idsOf(brief.late), today: idsOf(brief.today), longestWait: brief.longestWait },
+    brief: {
+      late: idsOf(dueBefore(open, today)),
+      today: idsOf(dueBetween(open, today, today)),
+      longestWait: longestWait(open, today),
+    },
     startWith: startWith(open, state.now)?.item.id ?? null,
     nudges: nudges.map(({ itemId, kind, fireAt, silent }) => ({ itemId, kind, fireAt: printWallTime(fireAt), silent })),
     notifications: pending.map(({ fireAt, data: { kind, itemIds } }) => ({

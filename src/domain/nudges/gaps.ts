@@ -1,4 +1,4 @@
-import { dayOf, daysFrom, endOfDay, MINUTE, startOfDay, addDays, type Day, type Instant } from '../time/days';
+import { daysFrom, endOfDay, MINUTE, startOfDay, addDays, type Day, type Instant } from '../time/days';
 import { isWorkingDay, workEndOn, workStartOn, type WorkingWeek } from '../time/workingTime';
 
 /** From `start` up to, but not including, `end`. */
@@ -31,11 +31,12 @@ export const busyTimes = (events: readonly CalendarEvent[]): Interval[] =>
     .map(({ start, end }) => ({ start, end: Math.ceil(end / MINUTE) * MINUTE }))
     .sort((a, b) => a.start - b.start);
 
-function freeTimeOn(days: readonly Day[], busy: readonly Interval[], week: WorkingWeek): Interval[] {
+/** Every free stretch of working time in the calendar's range, however short, in order. */
+export function freeTime(busy: readonly Interval[], today: Day, week: WorkingWeek): Interval[] {
   const free: Interval[] = [];
   let next = 0;
   let freeFrom = -Infinity;
-  for (const day of days.filter((each) => isWorkingDay(each, week))) {
+  for (const day of daysFrom(today, CALENDAR_DAYS).filter((each) => isWorkingDay(each, week))) {
     const closing = workEndOn(day, week);
     freeFrom = Math.max(freeFrom, workStartOn(day, week));
     for (let event = busy[next]; event && event.start < closing; event = busy[++next]) {
@@ -47,18 +48,5 @@ function freeTimeOn(days: readonly Day[], busy: readonly Interval[], week: Worki
   return free;
 }
 
-/** Every free stretch of working time in the calendar's range, however short, in order. */
-export const freeTime = (busy: readonly Interval[], today: Day, week: WorkingWeek): Interval[] =>
-  freeTimeOn(daysFrom(today, CALENDAR_DAYS), busy, week);
-
 export const stretchAt = (free: readonly Interval[], instant: Instant): Interval | undefined =>
   free.find(({ start, end }) => start <= instant && instant < end);
-
-/** What is left of today's next gap. It starts at `now` if it is under way. Null with no gap, or no calendar. */
-export function nextFreeGap(busy: readonly Interval[] | null, now: Instant, week: WorkingWeek): Interval | null {
-  const ahead = (busy ? freeTimeOn([dayOf(now)], busy, week) : []).map(({ start, end }) => ({
-    start: Math.max(start, now),
-    end,
-  }));
-  return ahead.find(({ start, end }) => end - start >= SHORTEST_GAP) ?? null;
-}

@@ -1,5 +1,4 @@
 import type { ClockTime, Day } from '../time/days';
-import type { ClockTime } from '../time/days';
 import type { Visit } from '../today/visits';
 import type { Language } from './types';
 import type { WorkingWeek } from '../time/workingTime';

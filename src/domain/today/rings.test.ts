@@ -3,7 +3,7 @@ import { at, moveTo, SEEDED, ZONES } from '@/testing/clock';
 import { anItem } from '@/testing/records';
 import { addDays } from '../time/days';
 import { makeDue } from '../time/due';
-import { isInRing, RING_NAMES, ringsClosedSince, ringsFor, ringShare } from './rings';
+import { itemsInRing, RING_NAMES, ringsClosedSince, ringsFor, ringShare } from './rings';
 
 const TODAY = '2027-01-06';
 const done = (wallTime, fields) => anItem({ status: 'done', completedAt: at(wallTime), ...fields });
@@ -58,7 +58,7 @@ test('finishing an item that a ring counts fills the ring and keeps its total', 
       const before = ringsFor([first, ...rest], [], TODAY);
       const after = ringsFor(rest, [{ ...first, status: 'done', completedAt: at('2027-01-06T10:00') }], TODAY);
       for (const name of RING_NAMES) {
-        expect(after[name]).toEqual({ done: Number(isInRing(first, name, TODAY)), total: before[name].total });
+        expect(after[name]).toEqual({ done: itemsInRing([first], name, TODAY).length, total: before[name].total });
       }
     }),
     SEEDED,

@@ -1,27 +1,6 @@
 import { forms } from './forms';
 
-const promisesThatAre = (side: string): [string, string, string, string, string] => [
-  `وعد ${side}`,
-  `وعدان ${side}`,
-  `{{count}} وعود ${side}`,
-  `{{count}} وعدًا ${side}`,
-  `{{count}} وعد ${side}`,
-];
-
 export const today = {
-  brief: {
-    ...forms('toDeliver', ...promisesThatAre('عليك')),
-    ...forms('toCollect', ...promisesThatAre('لك')),
-    ...forms(
-      'late',
-      'وعد متأخر',
-      'وعدان متأخران',
-      '{{count}} وعود متأخرة',
-      '{{count}} وعدًا متأخرًا',
-      '{{count}} وعد متأخر',
-    ),
-    nothing: 'لا شيء مستحق اليوم.',
-  },
   greeting: { morning: 'صباح الخير', afternoon: 'طاب يومك', evening: 'مساء الخير' },
   ring: { dueToday: 'مستحق اليوم', iOwe: 'عليّ، تم الوفاء', owedToMe: 'لي، تم الاستلام' },
   ringInShort: { dueToday: 'مستحق اليوم', iOwe: 'عليّ', owedToMe: 'لي' },

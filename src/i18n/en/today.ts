@@ -1,13 +1,4 @@
 export const today = {
-  brief: {
-    toDeliver_one: '{{count}} to deliver',
-    toDeliver_other: '{{count}} to deliver',
-    toCollect_one: '{{count}} to collect',
-    toCollect_other: '{{count}} to collect',
-    late_one: '{{count}} late',
-    late_other: '{{count}} late',
-    nothing: 'Nothing is due today.',
-  },
   greeting: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
   ring: { dueToday: 'Due today', iOwe: 'I owe, cleared', owedToMe: 'Owed to me, received' },
   ringInShort: { dueToday: 'Due today', iOwe: 'I owe', owedToMe: 'Owed to me' },

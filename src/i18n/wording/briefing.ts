@@ -18,7 +18,7 @@ export interface Telling {
   hidden?: boolean;
 }
 
-const timeText = (words: Words, instant: Instant): string => words.digits(clockTimeOf(instant));
+const timeText = (words: Words, instant: Instant): string => words.time(clockTimeOf(instant));
 
 function shortened(title: string): string {
   const letters = [...title];

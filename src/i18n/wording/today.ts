@@ -1,20 +1,9 @@
-import type { Brief } from '@/domain/today/brief';
 import type { Item } from '@/domain/records/types';
 import type { Day } from '@/domain/time/days';
 import { dueDay, type Due } from '@/domain/time/due';
 import type { Wait } from '@/domain/today/waits';
 import type { Words } from '../words';
 import { dayInSentence, plainDue } from './dates';
-
-const BRIEF_PARTS = ['toDeliver', 'toCollect', 'late'] as const;
-
-/** "1 to deliver, 2 to collect and 1 late." */
-export function briefSentence(words: Words, { counts }: Pick<Brief, 'counts'>): string {
-  const parts = BRIEF_PARTS.filter((part) => counts[part] > 0).map((part) =>
-    words.t(`today.brief.${part}`, { count: counts[part] }),
-  );
-  return parts.length ? `${words.list(parts)}.` : words.t('today.brief.nothing');
-}
 
 /** "3 moved to tomorrow", or with several days "3 moved to tomorrow and later". `moved` is in ledger order. */
 export function movedToText(words: Words, moved: readonly Item[], today: Day): string {

@@ -13,9 +13,12 @@ import { radius, space } from '@/theme/metrics';
 
 function Offer({ due }: { due: readonly Item[] }): ReactElement | null {
   const { t } = useWords();
-  const { finish, snooze, letGo } = useItemActions();
+  const { finish, snooze, skip, cancel } = useItemActions();
   const now = useCore((state) => state.now);
-  const ids = idsOf(leftToSettle(due, now));
+  const left = leftToSettle(due, now);
+  const ids = idsOf(left);
+  // Letting one evening go must not end a series.
+  const letGo = left.some(({ turn }) => turn) ? skip : cancel;
   if (!ids.length) return null;
   const title = t('today.close.title', { count: ids.length });
   const labelled = (action: string): { label: string; spokenLabel: string } => ({
