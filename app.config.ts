@@ -1,6 +1,7 @@
 // Lets this file and the plugins import the project's TypeScript.
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
+import { withAndroidAlerts } from './plugins/androidAlerts';
 import { withAndroidBackup } from './plugins/androidBackup';
 import { withAndroidPermissions } from './plugins/androidPermissions';
 import { withAndroidPrivacy } from './plugins/androidPrivacy';
@@ -39,6 +40,7 @@ const config: ExpoConfig = {
     infoPlist: { ...permissionReasons, CFBundleAllowMixedLocalizations: true },
     entitlements: {
       'com.apple.security.application-groups': [APP_GROUP],
+      'com.apple.developer.usernotifications.time-sensitive': true,
       'com.apple.developer.icloud-services': ['CloudDocuments'],
       'com.apple.developer.icloud-container-identifiers': [ICLOUD_CONTAINER],
       'com.apple.developer.ubiquity-container-identifiers': [ICLOUD_CONTAINER],
@@ -95,6 +97,7 @@ const OWN_PLUGINS = [
   withSrgbWidgetColors,
   withAndroidPermissions,
   withAndroidPrivacy,
+  withAndroidAlerts,
   withAndroidBackup,
   withAndroidShortcuts,
 ];

@@ -62,6 +62,17 @@ describe('the Android project', () => {
     assert.deepEqual(included, Array(3).fill('domain="file" path="SQLite"'));
   });
 
+  test("has its own receiver of alerts, for all that the library's took", () => {
+    assert.match(manifest, /service\.NotificationsService" tools:node="remove"/);
+    const actionsOf = (name: string): string[] =>
+      matches(
+        matches(libraries.join(), new RegExp(`name="${name}"([^]*?)</receiver>`, 'g')).join(),
+        /<action android:name="(.+?)"/g,
+      );
+    assert.ok(actionsOf('.AlertReceiver').includes('android.intent.action.BOOT_COMPLETED'));
+    assertSameSet(actionsOf('.AlertReceiver'), actionsOf('.service.NotificationsService'));
+  });
+
   test('has a receiver for each widget', () => {
     const receivers = matches(manifest, /<receiver android:name="\.widget\.(\w+)"/g);
     assert.deepEqual(receivers, Object.values(WIDGET_NAMES));

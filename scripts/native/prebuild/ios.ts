@@ -39,9 +39,10 @@ describe('the iOS project', () => {
     );
   });
 
-  test('gives all three targets the App Group, the app iCloud Drive, and none push', () => {
+  test('gives all three targets the App Group, the app iCloud Drive and time-sensitive alerts, and none push', () => {
     assert.deepEqual(readPlist('ios/Promises/Promises.entitlements'), {
       ...GROUP,
+      'com.apple.developer.usernotifications.time-sensitive': true,
       'com.apple.developer.icloud-services': ['CloudDocuments'],
       'com.apple.developer.icloud-container-identifiers': ['iCloud.app.promises.tracker'],
       'com.apple.developer.ubiquity-container-identifiers': ['iCloud.app.promises.tracker'],

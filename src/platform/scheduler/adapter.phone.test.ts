@@ -29,6 +29,11 @@ test('a silent alert has no sound, and takes the silent channel', async () => {
   });
 });
 
+test('a time-sensitive alert breaks through Focus', async () => {
+  await scheduler.schedule({ id: 'alert', fireAt: data.fireAt, silent: false, timeSensitive: true, data });
+  expect(Notifications.scheduleNotificationAsync.mock.lastCall[0].content.interruptionLevel).toBe('timeSensitive');
+});
+
 test('only Follow up opens the app', async () => {
   await scheduler.prepare({ actions: { done: 'D', snooze: 'S', followUp: 'F' }, channels: {} });
   const [[, buttons]] = Notifications.setNotificationCategoryAsync.mock.calls;
