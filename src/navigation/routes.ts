@@ -18,6 +18,7 @@ import { RemindersScreen } from '@/features/reminders';
 import { ReviewScreen } from '@/features/review';
 import { KitGallery, SettingsScreen } from '@/features/settings';
 import { SyncScreen } from '@/features/sync';
+import { TimeOffScreen } from '@/features/time-off';
 import { CatchUpScreen, DayScreen, NudgedScreen, RingScreen, TodayScreen } from '@/features/today';
 import { WidgetGallery, WidgetsScreen } from '@/features/widgets';
 
@@ -53,6 +54,8 @@ interface StackParams {
   Note: { id: string };
 
   Alerts: undefined;
+  /** Edits a stored period, fills in a feast, or with neither starts a new one. */
+  TimeOff: { period?: string; feast?: string } | undefined;
   Widgets: undefined;
   Backup: undefined;
   Sync: undefined;
@@ -122,6 +125,7 @@ export const STACK: Record<keyof StackParams, Route> = {
   Note: { path: 'note/:id', screen: () => NoteScreen },
 
   Alerts: { path: 'alerts', screen: () => AlertsScreen },
+  TimeOff: { path: 'time-off', screen: () => TimeOffScreen, form: true },
   Widgets: { path: 'widgets', screen: () => WidgetsScreen },
   Backup: { path: 'backup', screen: () => BackupScreen },
   Sync: { path: 'sync', screen: () => SyncScreen },

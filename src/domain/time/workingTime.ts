@@ -67,6 +67,8 @@ export const closingTime = ({ workEnd }: WorkingHours): ClockTime => (workEnd ==
 /** A `workEnd` from the time that a clock shows for it. */
 export const asWorkEnd = (time: ClockTime): ClockTime => (time === '00:00' ? MIDNIGHT : time);
 
+export const onTheClock = (time: ClockTime): ClockTime => (time === MIDNIGHT ? '00:00' : time);
+
 // A period is passed in one step, so its length costs nothing.
 function nearestWorkingDay(day: Day, step: 1 | -1, week: WorkingCalendar): Day {
   const weekday = weekdayOf(day);

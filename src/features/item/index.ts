@@ -11,3 +11,4 @@ export { useItemActions } from './hooks/useItemActions';
 export { useItemSummary } from './hooks/useItemSummary';
 export { countStaying, useLeaving } from './hooks/useLeaving';
 export { ItemScreen } from './screens/ItemScreen';
+export { DueSheet } from './components/DueSheet';

@@ -23,6 +23,7 @@ import { review } from './review';
 import { scan } from './scan';
 import { settings } from './settings';
 import { sync } from './sync';
+import { timeOff } from './timeOff';
 import { today } from './today';
 import { widgets } from './widgets';
 
@@ -52,6 +53,7 @@ export const ar = {
   scan,
   settings,
   sync,
+  timeOff,
   today,
   widgets,
 };

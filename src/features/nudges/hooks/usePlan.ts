@@ -12,3 +12,6 @@ export function useNudger(): (request: (nudger: Nudger) => Promise<unknown>) => 
   const { t } = useWords();
   return (request) => void attempt(() => request(startNudges()), t('nudges.banner.actionFailed'));
 }
+
+/** True from the first plan on, which is made once the first screen shows. */
+export const useHasPlanned = (): boolean => usePlan(({ access }) => access !== null);

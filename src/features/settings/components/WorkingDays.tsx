@@ -5,19 +5,21 @@ import { DayDisc } from '@/components/forms/DayDisc';
 import { showNotice } from '@/components/feedback/notices';
 import { Text } from '@/components/core/Text';
 import { WEEKDAYS } from '@/domain/time/workingTime';
-import { useSettings } from '@/hooks/useSettings';
+import { attempt } from '@/hooks/useAttempt';
+import { useCore } from '@/hooks/useCore';
+import { core } from '@/services/core/live';
+import { toggleWorkingDay } from '@/services/settings';
 import { space } from '@/theme/metrics';
 
 export function WorkingDays(): ReactElement {
   const { t, weekday } = useWords();
-  const [{ workingDays }, change] = useSettings();
+  const workingDays = useCore(({ settings }) => settings.workingDays);
   // Seven days in a line would then be too small for a thumb.
   const narrow = useNarrow();
-  const toggle = (toggled: number): void => {
-    const days = WEEKDAYS.filter((day) => workingDays.includes(day) !== (day === toggled));
-    if (days.length) void change({ workingDays: days });
-    else showNotice({ message: t('settings.oneDay') });
-  };
+  const toggle = (day: number): void =>
+    void attempt(async () => {
+      if (!(await toggleWorkingDay(core, day))) showNotice({ message: t('settings.oneDay') });
+    });
   return (
     <View style={styles.block}>
       <Text variant="caption" tone="muted" style={styles.hint}>

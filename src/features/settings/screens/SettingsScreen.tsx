@@ -4,6 +4,7 @@ import { Screen } from '@/components/layout/Screen';
 import { SectionTitle } from '@/components/layout/SectionTitle';
 import { ProSettings } from '@/features/pro';
 import { SyncBanner, SyncRow } from '@/features/sync';
+import { TimeOffSettings } from '@/features/time-off';
 import { DisplaySettings } from '../components/DisplaySettings';
 import { LinkGroup } from '../components/LinkGroup';
 import { Privacy } from '../components/Privacy';
@@ -16,6 +17,7 @@ export function SettingsScreen(): ReactElement {
       <SyncBanner />
       <LinkGroup name="onTrack" />
       <WeekSettings />
+      <TimeOffSettings />
       <DisplaySettings />
       <LinkGroup name="data">
         <SyncRow />

@@ -1,0 +1,40 @@
+export const timeOff = {
+  title: 'Time off',
+  add: 'Add time off',
+  addHint: 'Days away, or other hours for a while.',
+  kind: 'Kind of time off',
+  away: 'Away',
+  hours: 'Other hours',
+  working: 'Working {{from}} to {{to}}',
+  span: '{{from}} to {{to}}',
+  from: 'First day',
+  to: 'Last day',
+  effect: {
+    away: 'Nudges and chases pause on these days, and start again by themselves. What is due on one of them, and your own reminders, still ring.',
+    hours:
+      'On the working days of this period, nudges keep to these hours. Your usual hours then come back by themselves.',
+  },
+  fault: {
+    order: 'The last day cannot come before the first.',
+    ended: 'These days have passed. Choose a last day from today on.',
+    tooMany: 'There can be at most {{most}} periods. Remove one first.',
+  },
+  saved: 'Time off saved',
+  remove: 'Remove this period',
+  removed: 'Time off removed',
+  move: {
+    title: 'Due while you are away',
+    hint: 'Move the ticked ones? Any that stay will still ring on their day.',
+    back: 'Move to after, {{when}}',
+    before: 'Move to before, {{when}}',
+    leave: 'Leave them as they are',
+    skipped: 'One that repeats every working day skips this turn, and goes on when you are back.',
+    moved: 'Moved to {{when}}',
+  },
+  offer: {
+    away: '{{feast}} is expected {{days}}. Pause work nudges on those days?',
+    hours: '{{feast}} is expected {{days}}. Will you work other hours?',
+  },
+  accept: { away: 'Set time off', hours: 'Set hours' },
+  decline: 'No, thanks',
+};
