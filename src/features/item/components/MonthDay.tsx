@@ -54,7 +54,7 @@ export function MonthDay({ day, chosen, inMonth, onPick }: Props): ReactElement 
     >
       {load > 0 && <View style={[styles.mark, { width: MARK * load, backgroundColor: markColor }]} />}
       {settings.showHijri && (
-        <Text variant="tab" tone="muted" centered>
+        <Text variant="tab" tone="muted" centered style={styles.hijri}>
           {digits(hijriDateOf(day).day)}
         </Text>
       )}
@@ -62,4 +62,7 @@ export function MonthDay({ day, chosen, inMonth, onPick }: Props): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({ mark: { position: 'absolute', top: 33, height: 4, borderRadius: radius.pill } });
+const styles = StyleSheet.create({
+  hijri: { marginTop: -2, marginBottom: 6 },
+  mark: { position: 'absolute', top: 33, height: 4, borderRadius: radius.pill },
+});
