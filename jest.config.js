@@ -13,6 +13,11 @@ const TRANSFORMED = [
   'lucide-react-native',
   'standard-navigation',
 ];
+const native = {
+  ...shared,
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED.join('|')}))`],
+};
 
 module.exports = {
   testTimeout: 120_000,
@@ -25,13 +30,13 @@ module.exports = {
       testPathIgnorePatterns: [PHONE_TESTS],
       transform: { '\\.ts$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }] },
     },
-    {
-      ...shared,
-      displayName: 'phone',
-      preset: 'jest-expo',
-      testRegex: PHONE_TESTS,
-      transform: { '\\.mjs$': 'babel-jest' },
-      transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED.join('|')}))`],
-    },
+    { ...native, displayName: 'phone', preset: 'jest-expo', testRegex: PHONE_TESTS },
+    ...['ios', 'android'].map((system) => ({
+      ...native,
+      displayName: system,
+      preset: `jest-expo/${system}`,
+      testMatch: ['**/*.app.test.tsx'],
+      resolver: 'react-native-worklets/jest/resolver',
+    })),
   ],
 };

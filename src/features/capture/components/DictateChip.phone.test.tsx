@@ -15,7 +15,7 @@ jest.mock(
 
 const press = async (name) => {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  await act(async () => fireEvent.press(button, { nativeEvent: {} }));
 };
 
 test('it asks before audio leaves the device, passes on the words, and stops when Capture closes', async () => {
