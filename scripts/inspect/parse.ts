@@ -1,7 +1,8 @@
 import { buffer } from 'node:stream/consumers';
 import { z } from 'zod';
 import { withDefault } from '@/domain/backup/fieldSchemas';
-import { indexPeople, parsePromise } from '@/domain/capture';
+import { indexPeople, type ParsedPromise } from '@/domain/capture';
+import { createReader, promisesAmong, readRows } from '@/domain/capture/messages';
 import { LIMITS } from '@/domain/records/limits';
 import { DEFAULT_SETTINGS } from '@/domain/records/settings';
 import { textOf } from '@/platform/files/textOf';
@@ -13,21 +14,24 @@ const request = z.object({
   now: z.string(),
   locale: withDefault(z.string(), 'en-GB'),
   people: withDefault(z.array(z.string()), []),
+  me: withDefault(z.string(), ''),
 });
+
+function printed({ title, person, direction, day, time, urgency }: ParsedPromise): object {
+  return { title, person: person?.name ?? null, direction, due: day, time, urgency };
+}
 
 function answer(line: string): string {
   const checked = request.safeParse(JSON.parse(line));
   if (!checked.success) {
     throw new Error(checked.error.issues.map(({ path, message }) => [...path, message].join(': ')).join('; '));
   }
-  const { text, now, locale, people } = checked.data;
-  const { title, person, direction, day, time, urgency } = parsePromise(text, {
-    now: readWallTime(now, 'now'),
-    locale,
-    week: DEFAULT_SETTINGS,
-    people: indexPeople(people.map((name, position) => ({ id: String(position), name }))),
-  });
-  return `${JSON.stringify({ title, person: person?.name ?? null, direction, due: day, time, urgency })}\n`;
+  const { text, now, locale, people, me } = checked.data;
+  const stored = indexPeople(people.map((name, position) => ({ id: String(position), name })));
+  const context = { now: readWallTime(now, 'now'), locale, week: DEFAULT_SETTINGS, people: stored };
+  const { rows } = readRows(text, createReader(context, me ? [me] : []));
+  const [first, ...more] = promisesAmong(rows).map(({ promise }) => printed(promise));
+  return `${JSON.stringify({ ...first, more })}\n`;
 }
 
 /** Answers every line, or none if one of them is bad. */

@@ -1,4 +1,4 @@
-import { HOUR, MINUTE, type Instant } from '../time/days';
+import { clockTimeOf, dayOf, HOUR, MINUTE, type Instant } from '../time/days';
 import { withoutUnseen } from '../common/text';
 import { listAt, textAt, valueAt } from '../web/json';
 import type { BotLink } from './botLink';
@@ -9,6 +9,7 @@ export interface BotMessage {
   chatId: string | null;
   chatName: string;
   text: string;
+  writtenAt: Instant | undefined;
 }
 
 export const MOST_MESSAGE_LENGTH = 4096;
@@ -36,15 +37,29 @@ export const offsetOf = ({ lastUpdateId, lastUpdateAt }: BotLink, now: Instant):
 
 export const retryAfterIn = (json: unknown): number => Number(valueAt(json, 'parameters', 'retry_after')) || 0;
 
+function dateOf(message: unknown): Instant | undefined {
+  const seconds = valueAt(message, 'date');
+  return typeof seconds === 'number' && seconds > 0 && seconds < 2 ** 32 ? seconds * 1000 : undefined;
+}
+
+/** A forwarded message gets its first sender and date above it, as Telegram writes them when one is copied. */
+function headerOf(origin: unknown): string {
+  const fullName = `${textAt(origin, 'sender_user', 'first_name')} ${textAt(origin, 'sender_user', 'last_name')}`;
+  const [name, at] = [fullName.trim() || textAt(origin, 'sender_user_name'), dateOf(origin)];
+  return name && at ? `${name}, [${dayOf(at)} ${clockTimeOf(at)}]\n` : '';
+}
+
 export const messagesIn = (json: unknown): BotMessage[] =>
   listAt(json, 'result').flatMap((update) => {
     const [updateId, message] = [valueAt(update, 'update_id'), valueAt(update, 'message')];
     if (typeof updateId !== 'number') return [];
+    const text = (textAt(message, 'text') || textAt(message, 'caption')).slice(0, MOST_MESSAGE_LENGTH).trim();
     return {
       updateId,
       chatId: textAt(message, 'chat', 'type') === 'private' ? String(valueAt(message, 'chat', 'id')) : null,
       chatName: textAt(message, 'chat', 'first_name'),
-      text: (textAt(message, 'text') || textAt(message, 'caption')).slice(0, MOST_MESSAGE_LENGTH).trim(),
+      text: text && headerOf(valueAt(message, 'forward_origin')) + text,
+      writtenAt: dateOf(message),
     };
   });
 

@@ -10,10 +10,11 @@ export interface PendingCapture {
   id: string;
   text: string;
   source: 'share' | 'assistant' | 'bot';
+  /** When it was written. */
   at: Instant;
 }
 
-type Incoming = Omit<PendingCapture, 'at'>;
+type Incoming = Omit<PendingCapture, 'at'> & { at?: Instant };
 
 /** Tell the user with `tooLongText`. */
 export class CaptureTooLong extends Error {
@@ -44,11 +45,14 @@ async function keepPendingCapture({ db }: Writer, capture: PendingCapture): Prom
 }
 
 /** Says whether it was added: blank text and an id seen before are not. Throws CaptureTooLong past the limit. */
-export async function addPendingCapture(writer: Writer, { id, text, source }: Incoming): Promise<boolean> {
+export async function addPendingCapture(
+  writer: Writer,
+  { id, text, source, at = writer.now }: Incoming,
+): Promise<boolean> {
   if (text.length > LIMITS.capturedTextLength) throw new CaptureTooLong();
   if (!text.trim() || (await readPendingCapture(writer.db, id))) return false;
   if ((await settledIds.read(writer.db)).includes(id)) return false;
-  await keepPendingCapture(writer, { id, text: text.trim(), source, at: writer.now });
+  await keepPendingCapture(writer, { id, text: text.trim(), source, at: Math.min(at, writer.now) });
   return true;
 }
 
@@ -59,7 +63,10 @@ export async function removePendingCapture({ db }: Writer, id: string): Promise<
   await settledIds.write(db, [id, ...(await settledIds.read(db))].slice(0, REMEMBERED));
 }
 
+export const restorePendingCapture = (core: Core, capture: PendingCapture): Promise<void> =>
+  core.write('undo', (writer) => keepPendingCapture(writer, capture));
+
 export async function discardPendingCapture(core: Core, capture: PendingCapture): Promise<Undo> {
   await core.write('app', (writer) => removePendingCapture(writer, capture.id));
-  return () => core.write('undo', (writer) => keepPendingCapture(writer, capture));
+  return () => restorePendingCapture(core, capture);
 }

@@ -10,6 +10,7 @@ import { type StringKey } from '@/i18n/words';
 import type { Core } from '../core/types';
 import { wordsIn } from '../core/words';
 import { addPendingCapture } from '../capture/pendingCaptures';
+import { previewCapture } from '../capture/preview';
 
 const COMMANDS = new Map<string, StringKey>([
   ['today', 'assistant.examples.today'],
@@ -18,7 +19,7 @@ const COMMANDS = new Map<string, StringKey>([
 ]);
 
 /** Acts on a message from the paired chat, and gives the reply, in the message's own language. */
-async function replyTo(core: Core, writer: Writer, id: string, text: string): Promise<string> {
+async function replyTo(core: Core, writer: Writer, id: string, { text, writtenAt }: BotMessage): Promise<string> {
   const state = core.state.getState();
   const command = /^\/(\w+)/.exec(text)?.[1]?.toLowerCase();
   const words = command || !directionOf(text) ? wordsIn(state) : wordsIn(state).in(languageOf(text));
@@ -26,10 +27,13 @@ async function replyTo(core: Core, writer: Writer, id: string, text: string): Pr
   if (!text || (command && !question)) return words.t('integrations.bot.says.help');
 
   const ledgers = { ...state, today: dayOf(writer.now) };
-  const meaning = readMessage(question ? words.t(question) : text, ledgers);
+  // A question inside a chat or a list was not put to the bot.
+  const { rows } = previewCapture(state, { text, writtenAt: writtenAt ?? writer.now });
+  const isCopied = rows.some(({ row }) => row.message) || rows.filter(({ ticked }) => ticked).length > 1;
+  const meaning = isCopied ? 'promise' : readMessage(question ? words.t(question) : text, ledgers);
   if (meaning === 'unclear') return words.t('assistant.unclear');
   if (meaning !== 'promise') return answerMessage(words, meaning, ledgers);
-  await addPendingCapture(writer, { id, text, source: 'bot' });
+  await addPendingCapture(writer, { id, text, source: 'bot', at: writtenAt });
   return words.t('integrations.bot.says.captured');
 }
 
@@ -37,7 +41,8 @@ async function replyTo(core: Core, writer: Writer, id: string, text: string): Pr
 export async function takeMessages(core: Core, writer: Writer, stored: BotLink, messages: BotMessage[]): Promise<void> {
   const { db, now } = writer;
   const link = { ...stored };
-  for (const { updateId, chatId, chatName, text } of messages) {
+  for (const message of messages) {
+    const { updateId, chatId, chatName, text } = message;
     Object.assign(link, { lastUpdateId: updateId, lastUpdateAt: now });
     const code = openCode(link, now);
     const pairs =
@@ -52,7 +57,7 @@ export async function takeMessages(core: Core, writer: Writer, stored: BotLink, 
     const { t } = wordsIn(core.state.getState());
     const reply = pairs
       ? `${t('integrations.bot.says.paired')} ${t('integrations.bot.says.help')}`
-      : await replyTo(core, writer, id, text);
+      : await replyTo(core, writer, id, message);
     const [label = ''] = reply.split('\n');
     await queueCalls(db, [{ id, webhookId: null, event: null, label, body: replyBody(chatId, reply) }], now);
   }

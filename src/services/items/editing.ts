@@ -8,7 +8,7 @@ import type { Scope } from '@/domain/repeats/types';
 import { dayOf, endOfDay, type Day } from '@/domain/time/days';
 import type { Core } from '../core/types';
 import { moveItems } from './changes';
-import { personIdFor, refuseFaults } from './saving';
+import { personIdsFor, refuseFaults } from './saving';
 import { markEnded } from './turns';
 
 /** A turn may have been kept on its own day, before the app got to open it. */
@@ -44,7 +44,7 @@ export const editItem = (core: Core, id: string, edits: Partial<ItemDraft>, scop
     const { person, title, repeat, ...plain } = edits;
     const fields: Partial<Item> = plain;
     if (title !== undefined) Object.assign(fields, { title: title.trim(), language: languageOf(title) });
-    if (person !== undefined) fields.personId = await personIdFor(core, writer, person);
+    if (person !== undefined) fields.personId = (await personIdsFor(core, writer, [person]))[0] ?? null;
     const { dueAt } = fields;
     const [item] = await findRecords(writer.db, 'item', [id]);
     if (!item) return;

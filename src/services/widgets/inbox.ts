@@ -43,7 +43,7 @@ async function apply(core: Core, action: InboxAction): Promise<boolean> {
   if (action.kind !== 'capture') {
     return applyTap(core, { key: id, action: action.kind, itemId: action.itemId, at, origin: action.origin });
   }
-  await core.write('app', (writer) => addPendingCapture(writer, { id, text: action.text, source: 'assistant' }));
+  await core.write('app', (writer) => addPendingCapture(writer, { id, text: action.text, source: 'assistant', at }));
   return false;
 }
 

@@ -11,7 +11,7 @@ import { digits, number, numeric, ordinalNumber, year } from './numbers';
 import { dayFrom, month, monthName, onDate, yearOf } from './periods';
 import type { DayReading } from './reading';
 
-const MONTH_FIRST_LOCALE = /^(?!ar)[a-z]+[-_](.+[-_])?(US|PH|PR|GU|FM|MH|AS|VI)\b/i;
+export const MONTH_FIRST_LOCALE = /^(?!ar)[a-z]+[-_](.+[-_])?(US|PH|PR|GU|FM|MH|AS|VI)\b/i;
 /** From one 29 February to the next can be eight years. */
 const YEARS_AHEAD = 8;
 const MONTHS_AHEAD = 3;

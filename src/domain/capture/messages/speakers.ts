@@ -1,0 +1,63 @@
+import { fold } from '../../common/text';
+import { LIMITS } from '../../records/limits';
+import { tokenise, tokensOf } from '../grammar/tokens';
+import { mention } from '../people/mentions';
+import type { ParsedPromise } from '../types';
+import { isContent } from '../words/wordClasses';
+import { oncePerText, type Reader } from './reader';
+import { namesUser } from './vocabulary';
+
+export type Party = Pick<ParsedPromise, 'person' | 'personFound' | 'personChoices'>;
+
+const MOST_WORDS = 5;
+const NAMES = ['name', 'wordlike', 'relation'];
+
+/** Without WhatsApp's ~, Slack's @, emphasis, or the pictures that people put in a contact's name. */
+export const plainName = (name: string): string =>
+  name
+    .replace(/[~@*_"]|[\u2190-\u2bff\ud800-\udfff\ufe0f]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .slice(0, LIMITS.nameLength);
+
+/** "Me", "You" or أنا. */
+export function saysMe(name: string): boolean {
+  const whole = tokenise(name);
+  return namesUser(whole.first).some(({ next }) => next === whole.next);
+}
+
+/** "Idris" is also "Idris Bello", unless a stored person has that very name. */
+export const isUser = oncePerText((name, { ownNames, situation }): boolean => {
+  const whole = tokenise(name);
+  if (saysMe(name)) return true;
+  const said = fold(name);
+  const owns = ownNames.map(fold);
+  if (owns.includes(said)) return true;
+  const isShortened = owns.some((own) => own.startsWith(`${said} `) || said.startsWith(`${own} `));
+  return isShortened && !mention(whole.first, situation).some(({ value, next }) => next === whole.next && value.stored);
+});
+
+/** How sure it is that the whole text is someone's name. `likely` is a capitalised word that no list has. */
+export function nameLikelihood(name: string, reader: Reader): 'sure' | 'likely' | 'possible' | null {
+  const whole = tokenise(name);
+  const tokens = tokensOf(whole);
+  if (!tokens.length || name.split(' ').length > MOST_WORDS) return null;
+  if (isUser(name, reader)) return 'sure';
+  const found = mention(whole.first, reader.situation).find(({ next }) => next === whole.next)?.value;
+  if (found && (found.fits.length || NAMES.includes(found.kind))) return 'sure';
+  if (found?.kind === 'unknown') return 'likely';
+  const isPlain = tokens.every((token) => isContent(token) && token.kind !== 'number' && !/^[a-z]/.test(token.raw));
+  return found || (isPlain && tokens.length <= 3) ? 'possible' : null;
+}
+
+/** A sender as the promise's other party. A phone number names no one. */
+export const partyNamed = oncePerText((name, { situation }): Party => {
+  const whole = tokenise(name);
+  const { fits = [], stored } = mention(whole.first, situation).find(({ next }) => next === whole.next)?.value ?? {};
+  const proposed = /\p{L}/u.test(name) ? { id: null, name } : null;
+  return {
+    person: stored?.person ?? proposed,
+    personFound: stored && stored.by !== 'name' ? { by: stored.by, typed: name } : null,
+    personChoices: !stored && fits.length > 1 ? fits : [],
+  };
+});
