@@ -5,6 +5,7 @@ import { dueBefore, dueBetween } from '@/domain/time/dueRanges';
 import { useLeaving } from '@/features/item';
 import { AlertsBanner } from '@/features/nudges';
 import { PendingCaptures } from '@/features/pending-captures';
+import { FeastOffer } from '@/features/time-off';
 import { useCore } from '@/hooks/useCore';
 import { space } from '@/theme/metrics';
 import { useToday } from '../hooks/useToday';
@@ -66,6 +67,7 @@ export function DayView({ twoColumns }: { twoColumns: boolean }): ReactElement {
           room={TODAY_ROOM}
         />
         {moved.length > 0 && <MovedRow moved={moved} today={today} />}
+        {below && <FeastOffer />}
         {below && <AheadSections open={below.open} leaving={below.leaving} />}
         {below && <Forgotten open={below.open} />}
         {!twoColumns && looksBack}
