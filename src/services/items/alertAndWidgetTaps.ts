@@ -5,7 +5,8 @@ import type { Writer } from '@/data/records/writer';
 import type { Instant } from '@/domain/time/days';
 import type { Item } from '@/domain/records/types';
 import type { Core } from '../core/types';
-import { finishItems, reopenItems, snoozeItems } from './changes';
+import { finishItems, snoozeItems } from './changes';
+import { undoTick } from './undoingTicks';
 
 /** A button pressed outside the app. */
 export interface Tap {
@@ -25,7 +26,7 @@ async function act(writer: Writer, { action, itemId, at }: Tap): Promise<Item[]>
   if (action === 'done') return finishItems(writer, [itemId], at);
   if (action === 'snooze') return snoozeItems(writer, [itemId], at);
   const [item] = await findRecords(writer.db, 'item', [itemId]);
-  return item && (await wasFinishedByTap(writer.db, item)) ? reopenItems(writer, [itemId]) : [];
+  return item && (await wasFinishedByTap(writer.db, item)) ? undoTick(writer, item) : [];
 }
 
 /** Resolves to whether the item changed. */

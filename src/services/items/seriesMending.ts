@@ -30,7 +30,9 @@ export async function stepBackTo(writer: Writer, reopened: readonly Item[]): Pro
   for (const { id, turn } of reopened.filter(isTurn)) {
     const others = (await findOpenTurns(writer.db, [turn.seriesId])).filter((open) => open.id !== id);
     const untouched = await untouchedAmong(writer, others);
-    const overtaken = (await findClosedTurns(writer.db, turn.seriesId)).some((each) => each.turn.number > turn.number);
+    const overtaken = (await findClosedTurns(writer.db, turn.seriesId)).some(
+      (each) => each.turn.number > turn.number && !turn.settledDays?.includes(each.turn.day),
+    );
     const stepsBack = !overtaken && others.every((open) => untouched.has(open.id) && open.turn.number > turn.number);
     await withdraw(writer, stepsBack ? idsOf(others) : [id], untouched);
   }
