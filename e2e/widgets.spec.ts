@@ -11,9 +11,10 @@ test('a widget in the preview finishes a promise, offers Undo in its place, and 
   await expect.poll(isOpen).toBe(false);
   await app.button(/^Undo: .?Site photos/).click();
   await expect.poll(isOpen).toBe(true);
+  await expect(app.button(/^Start with .*Send the board deck/)).toBeVisible();
   await app.expectAccessible();
 
   await page.getByRole('switch').click();
   await expect(app.button('Done: A promise')).toHaveCount(4);
-  await expect(app.button(/Site photos|Omar/)).toHaveCount(0);
+  await expect(app.button(/Site photos|Omar|board deck/)).toHaveCount(0);
 });

@@ -4,9 +4,13 @@ import { makeDue } from '@/domain/time/due';
 import { inLedgerOrder } from '@/domain/ledger/sections';
 import { DIRECTIONS, URGENCIES, type Item, type Person } from '@/domain/records/types';
 import { DEFAULT_DEVICE_SETTINGS, DEFAULT_SETTINGS } from '@/domain/records/settings';
+import { firstTurn } from '@/domain/repeats/series';
+import type { Repeat } from '@/domain/repeats/types';
 import { INBOX_VERSION, type ItemAction } from '@/domain/widgets/inboxFormat';
+import { ITEM_CATEGORY, type Alert } from '@/platform/scheduler/types';
 import type { CoreState } from '@/services/core/types';
 import { anItem } from './records';
+import { DAILY, repeatOf } from './repeats';
 
 export const stateWith = (items: Item[], today: Day = '2027-01-06', people: Person[] = []): CoreState => ({
   open: inLedgerOrder(items.filter(({ status }) => status === 'open')),
@@ -30,6 +34,32 @@ export const anAction = (kind: ItemAction['kind'], itemId: string, at: number): 
   itemId,
   at,
   origin: kind === 'snooze' ? 'notification' : 'widget',
+});
+
+export const anAlert = (id: string, itemIds: string[], fireAt: number, remindAt?: number): Alert => ({
+  id,
+  fireAt,
+  title: 'عنوان',
+  body: '',
+  silent: false,
+  timeSensitive: remindAt !== undefined,
+  category: ITEM_CATEGORY,
+  data: { kind: itemIds.length === 1 ? 'single' : 'group', itemIds, fireAt, remindAt },
+});
+
+/** Some pass over days, and some do not. */
+export const REPEATS: Repeat[] = [
+  DAILY,
+  repeatOf({ unit: 'workingDay' }),
+  repeatOf({ unit: 'week', every: 1, weekdays: [1, 4] }),
+  { ...DAILY, count: 9 },
+  repeatOf({ unit: 'month', every: 1, day: 10 }),
+];
+
+/** A dated item, as the first turn of a series. */
+export const repeating = (item: Item, repeat: Repeat): Item => ({
+  ...item,
+  ...firstTurn(item.id, { repeat, dueAt: item.dueAt }, '2027-01-06', DEFAULT_SETTINGS),
 });
 
 /** Open and done items, due from a week before `today` to past the snapshot's end. */

@@ -3,7 +3,7 @@ import { dueDay, hasTime } from '../time/due';
 import { dueBefore, dueBetween } from '../time/dueRanges';
 import type { Item } from '../records/types';
 
-const SOON = 2 * HOUR;
+export const SOON = 2 * HOUR;
 
 export const isUrgent = ({ urgency }: Pick<Item, 'urgency'>): boolean => urgency === 'high';
 

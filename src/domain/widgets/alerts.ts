@@ -1,6 +1,6 @@
 import type { Instant } from '../time/days';
 import type { InboxAction } from './inboxFormat';
-import { outcomesOf } from './outcomes';
+import { droppedTurns, isDone, outcomesOf } from './outcomes';
 import type { Snapshot, SnapshotAlert } from './snapshotFormat';
 
 /**
@@ -9,9 +9,16 @@ import type { Snapshot, SnapshotAlert } from './snapshotFormat';
  */
 export function alertsAfter(snapshot: Snapshot, now: Instant, actions: readonly InboxAction[]): SnapshotAlert[] {
   const outcomes = outcomesOf(snapshot, actions);
-  const kept = snapshot.alerts.filter(({ itemIds }) => !itemIds.length || itemIds.some((id) => !outcomes.has(id)));
-  const replacements = [...outcomes].flatMap(([id, { doneAt, snooze }]) =>
-    snooze && doneAt === null ? [{ content: snooze.content, fireAt: snooze.fireAt, itemIds: [id] }] : [],
+  const dropped = droppedTurns(snapshot, outcomes);
+  const isClosed = (id: string): boolean => dropped.has(id) || isDone(outcomes.get(id));
+  const kept = snapshot.alerts.filter(
+    ({ itemIds, outlastsSnooze }) =>
+      !itemIds.length || itemIds.some((id) => !isClosed(id) && (outlastsSnooze || !outcomes.has(id))),
+  );
+  const replacements = [...outcomes].flatMap(([id, { snooze }]) =>
+    snooze && !isClosed(id)
+      ? [{ content: snooze.content, fireAt: snooze.fireAt, itemIds: [id], outlastsSnooze: false }]
+      : [],
   );
   return [...kept, ...replacements].filter(({ fireAt }) => fireAt > now);
 }

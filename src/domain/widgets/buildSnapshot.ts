@@ -1,19 +1,20 @@
 import { appLink, itemPath } from '../web/appLinks';
-import { idsOf, remembering } from '../common/collections';
-import { daysFrom, type ClockTime, type Day } from '../time/days';
-import { dueDay, type Due } from '../time/due';
+import { idsOf } from '../common/collections';
+import { addDays, dayOf, daysFrom, type Day, type Instant } from '../time/days';
+import { dueDay } from '../time/due';
+import type { WorkingWeek } from '../time/workingTime';
 import type { Item } from '../records/types';
+import { isUrgent } from '../today/priority';
+import { briefOn, type BriefWording } from './briefs';
+import { listingOf, seriesIn } from './listing';
 import { pagesFrom, SNAPSHOT_DAYS } from './pages';
 import {
+  perScope,
   SNAPSHOT_VERSION,
   type AlertContent,
-  type Page,
-  type Scope,
   type Snapshot,
   type SnapshotAlert,
-  type SnapshotDay,
   type SnapshotItem,
-  type SnapshotRow,
   type SnoozeChoice,
 } from './snapshotFormat';
 import { snoozeMoves, type SnoozeMove } from './snoozeMoves';
@@ -22,8 +23,9 @@ export const UNDO_MILLISECONDS = 5000;
 
 export interface SnapshotWording {
   fixed: Pick<Snapshot, 'language' | 'rightToLeft' | 'digits' | 'labels' | 'voice'>;
-  item(item: Item): Pick<SnapshotItem, 'title' | 'party' | 'spoken'>;
-  due(due: Due | null, day: Day): string;
+  item(item: Item): Pick<SnapshotItem, 'title' | 'party' | 'spoken' | 'time' | 'turn'>;
+  due(due: Day, today: Day): string;
+  brief: BriefWording;
 }
 
 export interface SnapshotNotifications {
@@ -31,11 +33,11 @@ export interface SnapshotNotifications {
   pending: readonly SnapshotAlert[];
   /** Words the alert that rings on the day to which an item was snoozed. */
   afterSnooze(item: Item): (move: SnoozeMove) => AlertContent;
-  workStart: ClockTime;
 }
 
 export interface SnapshotSource {
-  today: Day;
+  now: Instant;
+  week: WorkingWeek;
   /** In ledger order. */
   open: readonly Item[];
   done: readonly Item[];
@@ -46,87 +48,81 @@ export interface SnapshotSource {
   dayCount?: number;
 }
 
-function buildDays(
-  { open, done, today, dayCount = SNAPSHOT_DAYS }: SnapshotSource,
-  wording: SnapshotWording,
-): SnapshotDay[] {
-  const pageOf = pagesFrom(open, done, today);
-  return daysFrom(today, dayCount).map((date) => {
-    const dueText = remembering((due: Due | null) => wording.due(due, date));
-    const rowOf = ({ id, dueAt }: Item): SnapshotRow => ({ id, due: dueText(dueAt) });
-    const worded = (scope: Scope): Page => {
-      const page = pageOf(scope, date);
-      return { ...page, late: page.late.map(rowOf), today: page.today.map(rowOf), later: page.later.map(rowOf) };
-    };
-    return { date, scopes: { both: worded('both'), i_owe: worded('i_owe'), owed_to_me: worded('owed_to_me') } };
-  });
-}
-
 function buildSnoozes(
   items: readonly Item[],
-  days: readonly SnapshotDay[],
-  { afterSnooze, workStart }: SnapshotNotifications,
+  dates: readonly Day[],
+  week: WorkingWeek,
+  { afterSnooze }: SnapshotNotifications,
 ): Snapshot['snoozes'] {
-  const movesOf = snoozeMoves(
-    days.map(({ date }) => date),
-    workStart,
-  );
-  const choicesOf = (item: Item, due: Due): SnoozeChoice[] => {
+  const movesOf = snoozeMoves(dates, week);
+  const choicesOf = (item: Item): SnoozeChoice[] => {
     const contentOf = afterSnooze(item);
-    return movesOf(due).map(([lastTapDay, move]) => ({
+    return movesOf(item.dueAt).map(([lastTapDay, move]) => ({
       lastTapDay,
       dueDay: move.dueDay,
       fireAt: move.fireAt,
       content: contentOf(move),
     }));
   };
-  return Object.fromEntries(
-    items.flatMap((item) => (item.dueAt ? [[item.id, { choices: choicesOf(item, item.dueAt) }]] : [])),
-  );
+  return Object.fromEntries(items.map((item) => [item.id, { choices: choicesOf(item) }]));
 }
 
-const idsIn = ({ late, today, later }: Page): string[] => idsOf([...late, ...today, ...later]);
+const entryFor = (item: Item, wording: SnapshotWording): SnapshotItem => ({
+  ...wording.item(item),
+  direction: item.direction,
+  dueDay: item.dueAt && dueDay(item.dueAt),
+  urgent: isUrgent(item),
+  link: appLink(itemPath(item.id)),
+});
 
 /** Its size depends on the rows kept and the notifications pending, never on how many items there are. */
 export function buildSnapshot(source: SnapshotSource, wording: SnapshotWording): Snapshot {
-  const { open, notifications, appliedActionIds = [] } = source;
-  const days = buildDays(source, wording);
+  const { now, week, open, notifications, appliedActionIds = [], dayCount = SNAPSHOT_DAYS } = source;
+  const today = dayOf(now);
+  const [dates, lastDay] = [daysFrom(today, dayCount), addDays(today, dayCount - 1)];
+  const allSeries = seriesIn(open, today, lastDay, week);
+  const coming = allSeries.flatMap((turns) => turns.slice(1));
+  const pagesOn = pagesFrom(source, coming, today);
+  const days = dates.map((date) => {
+    const pages = pagesOn(date);
+    return { date, pages, brief: briefOn(date, pages.both.due(), source, wording.brief) };
+  });
   const pending = notifications?.pending ?? [];
 
   // An alert that has already rung is no longer pending, but still offers Snooze. Its item is among today's rows.
   const snoozable = new Set([
     ...pending.flatMap(({ itemIds }) => (itemIds.length === 1 ? itemIds : [])),
-    ...days.slice(0, 1).flatMap(({ scopes }) => idsIn(scopes.both)),
+    ...idsOf(days[0]?.pages.both.kept ?? []),
   ]);
-  const known = new Set([...snoozable, ...days.flatMap(({ scopes }) => Object.values(scopes).flatMap(idsIn))]);
-  const items = open.filter(({ id }) => known.has(id));
+  const wanted = new Set(snoozable);
+  for (const { pages, brief } of days) {
+    for (const { kept } of Object.values(pages)) for (const { id } of kept) wanted.add(id);
+    for (const { starts } of brief.spans) for (const { itemId } of starts) wanted.add(itemId);
+  }
+  const { items: listed, order, series } = listingOf(wanted, open, allSeries, lastDay);
+  const items = Object.fromEntries(listed.map((item) => [item.id, entryFor(item, wording)]));
+  const canSnooze = listed.filter(({ id }) => snoozable.has(id));
+  const snoozes = notifications ? buildSnoozes(canSnooze, dates, week, notifications) : {};
 
+  const moves = Object.values(snoozes).flatMap(({ choices }) => choices);
+  const dueDays = [...new Set([...Object.values(items), ...moves].flatMap((each) => each.dueDay ?? []))];
   return {
     version: SNAPSHOT_VERSION,
     ...wording.fixed,
     undoMilliseconds: UNDO_MILLISECONDS,
     links: { today: appLink('today'), capture: appLink('capture') },
-    days,
-    items: Object.fromEntries(
-      items.map((item) => [
-        item.id,
-        {
-          ...wording.item(item),
-          direction: item.direction,
-          dueDay: item.dueAt && dueDay(item.dueAt),
-          link: appLink(itemPath(item.id)),
-        },
-      ]),
-    ),
+    days: days.map(({ date, pages, brief }) => ({
+      date,
+      scopes: perScope((scope) => pages[scope].figures),
+      dueTexts: Object.fromEntries(dueDays.map((due) => [due, wording.due(due, date)])),
+      brief,
+    })),
+    items,
+    order,
+    series,
     // Native code can never empty an alert that lists an item unknown to it, so that alert need not be here.
-    alerts: pending.filter(({ itemIds }) => itemIds.every((id) => known.has(id))),
-    snoozes: notifications
-      ? buildSnoozes(
-          items.filter(({ id }) => snoozable.has(id)),
-          days,
-          notifications,
-        )
-      : {},
+    alerts: pending.filter(({ itemIds }) => itemIds.every((id) => id in items)),
+    snoozes,
     appliedActionIds,
   };
 }

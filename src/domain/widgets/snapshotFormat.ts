@@ -9,11 +9,17 @@ export const APP_GROUP = 'group.app.promises.tracker';
 /** In the App Group's folder. It is replaced in one step, so a reader never sees half of it. */
 export const SNAPSHOT_FILE = 'snapshot.json';
 /** A reader treats any other version as no snapshot at all. */
-export const SNAPSHOT_VERSION = 1;
+export const SNAPSHOT_VERSION = 2;
 
 /** What one widget shows. A single ledger is shown as if the other one were empty. */
 export const SCOPES = ['both', 'i_owe', 'owed_to_me'] as const;
 export type Scope = (typeof SCOPES)[number];
+
+export const perScope = <T>(valueOf: (scope: Scope) => T): Record<Scope, T> => ({
+  both: valueOf('both'),
+  i_owe: valueOf('i_owe'),
+  owed_to_me: valueOf('owed_to_me'),
+});
 
 export interface Snapshot {
   version: number;
@@ -27,8 +33,14 @@ export interface Snapshot {
   links: { today: string; capture: string };
   /** Today and the next 13 days. On any other day, show `labels.outOfDate`. */
   days: SnapshotDay[];
-  /** By id: each open item that has a row or a notification of its own. Actions on any other id are ignored. */
+  /** By id: each item that may get a row or has a notification of its own. Actions on any other id are ignored. */
   items: Record<string, SnapshotItem>;
+  /**
+   * Item ids. A day's rows are one of its `late` items (the first urgent one, else the first), those of `ahead` that
+   * are due on it, the other late ones, then the rest of `ahead`.
+   */
+  order: { late: string[]; ahead: string[] };
+  series: Series[];
   /** The pending notifications, but for those that no action could cancel. Leave any other one alone. */
   alerts: SnapshotAlert[];
   /** By item id, for each item whose notification may offer Snooze. */
@@ -51,8 +63,7 @@ export interface Labels {
   dueTodayCount: CountText;
   /** "1 late". */
   lateCount: CountText;
-  /** The single words that go under a large figure. */
-  today: string;
+  /** The single word that goes under a large figure. */
   late: string;
   /** For screen readers. Write the numbers in place of `{done}` and `{total}`. */
   rings: Record<RingName, string>;
@@ -73,30 +84,41 @@ export interface Labels {
   done: string;
   undo: string;
   add: string;
+  /** In the brief's place, when none of its sentences holds. */
+  openForBrief: string;
 }
 
 export interface SnapshotDay {
   /** A local calendar date in the Gregorian calendar, `2027-01-06`. */
   date: Day;
-  scopes: Record<Scope, Page>;
+  /** As they stand with an empty inbox. */
+  scopes: Record<Scope, Figures>;
+  /** By due day: "2 days late", "Sunday", or empty. Unless the row is late, its item's `time` follows. */
+  dueTexts: Record<Day, string>;
+  brief: DayBrief;
 }
 
-/** Rows are shown in this order: the first of `late`, all of `today`, the rest of `late`, then `later`. */
-export interface Page<Row = SnapshotRow> {
+export interface Figures {
   openCount: number;
   todayCount: number;
   lateCount: number;
   rings: Rings;
-  late: Row[];
-  today: Row[];
-  /** Upcoming items, then undated ones. */
-  later: Row[];
 }
 
-export interface SnapshotRow {
-  id: string;
-  /** "2 days late", "15:00", "Sunday", or empty. */
-  due: string;
+/** The first sentence of Today's brief, for a large widget that shows both ledgers. */
+export interface DayBrief {
+  /** In order of time. In the last that has begun, take the first start whose item is still open and not snoozed. */
+  spans: { from: Instant; starts: { itemId: string; text: string }[] }[];
+  /** With nothing late or due: `finished` if a ring counts anything as done, else `clear`. */
+  clear: string;
+  finished: string;
+}
+
+/** On any day it shows its first turn that is still open, the day's own turn, and any that was snoozed. */
+interface Series {
+  /** Acting on a turn then drops the turns before it, and ticking one drops those due before the day of the tick. */
+  passesOverDays: boolean;
+  turnIds: string[];
 }
 
 export interface SnapshotItem {
@@ -108,6 +130,11 @@ export interface SnapshotItem {
   spoken: string;
   direction: Direction;
   dueDay: Day | null;
+  /** "15:00", or empty. */
+  time: string;
+  urgent: boolean;
+  /** What goes beside the repeat mark: "Weekly" or "2 of 6". Empty for an item that does not repeat. */
+  turn: string;
   link: string;
 }
 
@@ -120,6 +147,8 @@ export interface AlertContent {
   /** Names its buttons. Empty for none. */
   categoryId: string;
   silent: boolean;
+  /** It breaks through Focus and the Scheduled Summary. */
+  timeSensitive: boolean;
   /** A JSON object, for the notification's `userInfo`. */
   dataJson: string;
 }
@@ -127,8 +156,10 @@ export interface AlertContent {
 export interface SnapshotAlert {
   content: AlertContent;
   fireAt: Instant;
-  /** It is cancelled once all of these are done or snoozed, and comes back on Undo. With none, it always stays. */
+  /** It is cancelled once all of these are done, dropped or snoozed, and comes back on Undo. With none, it stays. */
   itemIds: string[];
+  /** The user's own reminder, which a Snooze leaves as it is. */
+  outlastsSnooze: boolean;
 }
 
 export interface SnoozeChoice {

@@ -1,59 +1,77 @@
 import { dayOf, type Day, type Instant } from '../time/days';
-import { RING_OF_LEDGER, type Rings } from '../today/rings';
+import { figuresAfter, isIn } from './figures';
 import type { InboxAction } from './inboxFormat';
-import { outcomesOf, type Outcome } from './outcomes';
-import { inWidgetOrder } from './pages';
-import type { Page, Scope, Snapshot, SnapshotItem, SnapshotRow } from './snapshotFormat';
+import { hiddenOn, isDone, outcomesOf, type Outcomes } from './outcomes';
+import type { Figures, Scope, Snapshot, SnapshotDay, SnapshotItem } from './snapshotFormat';
 
-export interface ViewRow extends SnapshotItem, SnapshotRow {
+export interface ViewRow extends SnapshotItem {
+  id: string;
+  /** "2 days late", "15:00", "Sunday · 15:00", or empty. */
+  due: string;
   late: boolean;
   /** Just finished: it shows struck off, with Undo. */
   ticked: boolean;
 }
 
-type Tally = Pick<Page, 'openCount' | 'todayCount' | 'lateCount' | 'rings'>;
+export interface ViewBrief {
+  text: string;
+  link: string;
+}
 
-export interface WidgetView extends Tally {
+export interface WidgetView extends Figures {
   date: Day;
   /** A widget shows as many of the first ones as fit. */
   rows: ViewRow[];
+  /** Null where a single ledger is shown. */
+  brief: ViewBrief | null;
 }
 
-/** Adds an open item to the figures, or with -1 takes it out. */
-function countOpen(tally: Tally, ring: keyof Rings, due: Day | null, day: Day, sign: 1 | -1): void {
-  tally.openCount += sign;
-  if (due === null || due > day) return;
-  tally.rings[ring].total += sign;
-  if (due < day) tally.lateCount += sign;
-  else {
-    tally.todayCount += sign;
-    tally.rings.dueToday.total += sign;
+export const isAllClear = ({ todayCount, lateCount }: Figures): boolean => todayCount + lateCount === 0;
+
+/** The outcomes less the ticks that still offer Undo. Rows follow these, so that none moves under a finger. */
+function settledBy(now: Instant, snapshot: Snapshot, outcomes: Outcomes): Outcomes {
+  const settled = new Map(outcomes);
+  for (const [id, outcome] of outcomes) {
+    const { doneAt, snooze } = outcome;
+    if (doneAt === null || now >= doneAt + snapshot.undoMilliseconds) continue;
+    if (snooze) settled.set(id, { ...outcome, doneAt: null });
+    else settled.delete(id);
   }
+  return settled;
 }
 
-function tallyAfter(page: Page, outcomes: readonly Outcome[], day: Day): Tally {
-  const { openCount, todayCount, lateCount, rings } = page;
-  const tally = {
-    openCount,
-    todayCount,
-    lateCount,
-    rings: { dueToday: { ...rings.dueToday }, iOwe: { ...rings.iOwe }, owedToMe: { ...rings.owedToMe } },
-  };
-  const fill = (name: keyof Rings): void => {
-    tally.rings[name].done += 1;
-    tally.rings[name].total += 1;
-  };
-  for (const { item, doneAt, snooze } of outcomes) {
-    const ring = RING_OF_LEDGER[item.direction];
-    const due = snooze?.dueDay ?? item.dueDay;
-    countOpen(tally, ring, item.dueDay, day, -1);
-    if (doneAt === null) countOpen(tally, ring, due, day, 1);
-    else {
-      if (due === day) fill('dueToday');
-      if (dayOf(doneAt) === day) fill(ring);
-    }
-  }
-  return tally;
+function rowsAt(now: Instant, snapshot: Snapshot, day: SnapshotDay, outcomes: Outcomes, scope: Scope): ViewRow[] {
+  const hidden = hiddenOn(day.date, snapshot, settledBy(now, snapshot, outcomes));
+  const rowsOf = (ids: readonly string[]): ViewRow[] =>
+    ids.flatMap((id) => {
+      const item = snapshot.items[id];
+      if (!item || hidden.has(id) || !isIn(scope, item)) return [];
+      const dueDay = outcomes.get(id)?.snooze?.dueDay ?? item.dueDay;
+      const late = dueDay !== null && dueDay < day.date;
+      const due = [dueDay && day.dueTexts[dueDay], !late && item.time].filter(Boolean).join(snapshot.labels.separator);
+      return { ...item, id, dueDay, due, late, ticked: isDone(outcomes.get(id)) };
+    });
+
+  const late = rowsOf(snapshot.order.late).filter((row) => row.late);
+  const ahead = rowsOf(snapshot.order.ahead).filter((row) => !row.late);
+  const lead = late.find(({ urgent }) => urgent) ?? late[0];
+  return [
+    ...(lead ? [lead] : []),
+    ...ahead.filter(({ dueDay }) => dueDay === day.date),
+    ...late.filter((row) => row !== lead),
+    ...ahead.filter(({ dueDay }) => dueDay !== day.date),
+  ];
+}
+
+function briefAt(now: Instant, snapshot: Snapshot, day: SnapshotDay, outcomes: Outcomes, figures: Figures): ViewBrief {
+  const { spans, clear, finished } = day.brief;
+  const hidden = hiddenOn(day.date, snapshot, outcomes);
+  const starts = spans.filter(({ from }) => from <= now).at(-1)?.starts;
+  const start = starts?.find(({ itemId }) => !hidden.has(itemId) && !outcomes.has(itemId));
+  const item = start && snapshot.items[start.itemId];
+  if (item) return { text: start.text, link: item.link };
+  const ending = Object.values(figures.rings).some(({ done }) => done > 0) ? finished : clear;
+  return { text: isAllClear(figures) ? ending : snapshot.labels.openForBrief, link: snapshot.links.today };
 }
 
 /** What a widget shows at `now`: the snapshot less the inbox. Null on a day that the snapshot does not cover. */
@@ -63,26 +81,14 @@ export function viewOf(
   actions: readonly InboxAction[] = [],
   scope: Scope = 'both',
 ): WidgetView | null {
-  const day = dayOf(now);
-  const page = snapshot.days.find(({ date }) => date === day)?.scopes[scope];
-  if (!page) return null;
+  const day = snapshot.days.find(({ date }) => date === dayOf(now));
+  if (!day) return null;
   const outcomes = outcomesOf(snapshot, actions);
-
-  // A snoozed row's due text no longer holds. It is away until its new day, and then comes back without one.
-  const shown = (rows: readonly SnapshotRow[]): ViewRow[] =>
-    rows.flatMap((row) => {
-      const item = snapshot.items[row.id];
-      const { doneAt = null, snooze = null } = outcomes.get(row.id) ?? {};
-      const ticked = doneAt !== null;
-      if (!item || (ticked && now >= doneAt + snapshot.undoMilliseconds) || (snooze && snooze.dueDay > day)) return [];
-      const dueDay = snooze?.dueDay ?? item.dueDay;
-      return { ...item, id: row.id, dueDay, due: snooze ? '' : row.due, late: dueDay !== null && dueDay < day, ticked };
-    });
-
-  const inScope = [...outcomes.values()].filter(({ item }) => scope === 'both' || item.direction === scope);
+  const figures = figuresAfter(snapshot, day, outcomes, scope);
   return {
-    date: day,
-    ...tallyAfter(page, inScope, day),
-    rows: inWidgetOrder({ late: shown(page.late), today: shown(page.today), later: shown(page.later) }),
+    date: day.date,
+    ...figures,
+    rows: rowsAt(now, snapshot, day, outcomes, scope),
+    brief: scope === 'both' ? briefAt(now, snapshot, day, outcomes, figures) : null,
   };
 }

@@ -1,4 +1,5 @@
 import type { ClockTime } from '@/domain/time/days';
+import { dueTime } from '@/domain/time/due';
 import { LIMITS } from '@/domain/records/limits';
 import type { Person } from '@/domain/records/types';
 import type { RingName } from '@/domain/today/rings';
@@ -6,9 +7,11 @@ import type { SnapshotWording } from '@/domain/widgets/buildSnapshot';
 import { PLURAL_STEPS } from '@/domain/widgets/countText';
 import type { CountText, Labels, Voice } from '@/domain/widgets/snapshotFormat';
 import type { StringKey, Words } from '../words';
+import { briefingSentences } from './briefing';
 import { partyText, rowDueText } from './item';
 import { tooLongText } from './incomingText';
 import { separator } from './punctuation';
+import { turnText } from './repeats';
 
 const MOST_SPOKEN = 5;
 
@@ -22,7 +25,6 @@ function labelsIn(words: Words): Labels {
     todayCount: formsOf(words, 'widgets.todayCount'),
     dueTodayCount: formsOf(words, 'widgets.dueTodayCount'),
     lateCount: formsOf(words, 'widgets.lateCount'),
-    today: t('widgets.today'),
     late: t('widgets.late'),
     rings: { dueToday: ring('dueToday'), iOwe: ring('iOwe'), owedToMe: ring('owedToMe') },
     scopes: { both: t('common.appName'), i_owe: t('item.direction.i_owe'), owed_to_me: t('item.direction.owed_to_me') },
@@ -35,6 +37,7 @@ function labelsIn(words: Words): Labels {
     done: t('item.done'),
     undo: t('common.undo'),
     add: t('item.add'),
+    openForBrief: t('widgets.openForBrief'),
   };
 }
 
@@ -60,13 +63,17 @@ export function snapshotWording(words: Words, people: ReadonlyMap<string, Person
       voice: voiceIn(words),
     },
     due: (due, day) => rowDueText(words, due, day),
-    item({ title, direction, personId }) {
+    brief: (statement, now) => briefingSentences([statement], { words, people, now, hidden })[0],
+    item({ title, direction, personId, dueAt, turn }) {
+      const time = dueAt && dueTime(dueAt);
       const name = personId ? people.get(personId)?.name : undefined;
       const quoted = words.quote(title);
       return {
         title: hidden ? words.t('widgets.hiddenTitle') : quoted,
         party: partyText(words, direction, hidden ? undefined : name),
         spoken: name ? words.t(`widgets.voice.${direction}`, { title: quoted, name: words.quote(name) }) : quoted,
+        time: time ? words.time(time) : '',
+        turn: turn ? turnText(words, turn) : '',
       };
     },
   };

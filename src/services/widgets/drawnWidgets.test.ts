@@ -2,6 +2,8 @@ import { UNDO_MILLISECONDS } from '@/domain/widgets/buildSnapshot';
 import { at } from '@/testing/clock';
 import { startDevice } from '@/testing/device';
 import { anItem } from '@/testing/records';
+import { DAILY } from '@/testing/repeats';
+import { repeating } from '@/testing/widgets';
 import { changeSettings } from '../settings';
 import { createDrawnWidgets } from './drawnWidgets';
 
@@ -34,6 +36,15 @@ test('a tap finds its item by id after sync moved the rows', async () => {
   await sync(anItem({ id: 'D', dueAt: '2027-01-05' }));
   await widgets.press('done', 'B');
   expect(await rows()).toEqual(['D', 'A', 'B ticked', 'C']);
+});
+
+test("ticking a series' turn for today holds its late row in place too, then shows the next turn", async () => {
+  const { phone, widgets, sync, rows } = await phoneShowing('B');
+  await sync(repeating(anItem({ id: 'A', dueAt: '2027-01-04' }), DAILY));
+  await widgets.press('done', 'A-on-2027-01-06');
+  expect(await rows()).toEqual(['A', 'A-on-2027-01-06 ticked', 'B']);
+  phone.clock.now += UNDO_MILLISECONDS;
+  expect(await rows()).toEqual(['B', 'A-on-2027-01-07']);
 });
 
 test('Undo reopens the item, even after the app was killed', async () => {

@@ -1,5 +1,6 @@
 import { localValue } from '@/data/database/localValues';
-import { inLedgerOrder } from '@/domain/ledger/sections';
+import { groupBy } from '@/domain/common/collections';
+import { mergedInLedgerOrder } from '@/domain/ledger/sections';
 import type { Item } from '@/domain/records/types';
 import { UNDO_MILLISECONDS } from '@/domain/widgets/buildSnapshot';
 import { INBOX_VERSION, type ItemAction } from '@/domain/widgets/inboxFormat';
@@ -33,25 +34,39 @@ export interface DrawnWidgets {
 
 const storedScopes = localValue<Scopes>('widgetScopes', {});
 
+interface Tick {
+  action: ItemAction;
+  /** What was open just before it. */
+  openBefore: readonly Item[];
+}
+
+const seriesOf = ({ id, turn }: Item): string => turn?.seriesId ?? id;
+
 /**
- * An item that was just ticked goes into the snapshot as still open, with its tick beside it. The reader then keeps
- * its row in place, just as it does on iOS.
+ * An item that was just ticked goes into the snapshot as it was before, with its series, and its tick beside it. The
+ * reader then keeps every row in place, just as it does on iOS.
  */
-function withTicksHeld(state: CoreState, ticks: readonly ItemAction[]): Pick<WidgetContent, 'snapshot' | 'view'> {
-  const finishes = (tick: ItemAction, item: Item): boolean => tick.itemId === item.id && tick.at === item.completedAt;
-  const held = state.done.filter((item) => ticks.some((tick) => finishes(tick, item)));
-  const heldTicks = ticks.filter((tick) => held.some((item) => finishes(tick, item)));
-  const reopened = held.map((item): Item => ({ ...item, status: 'open', completedAt: null }));
+function withTicksHeld(state: CoreState, ticks: readonly Tick[]): Pick<WidgetContent, 'snapshot' | 'view'> {
+  const held = ticks.flatMap(({ action, openBefore }) => {
+    const item = state.done.find(({ id, completedAt }) => id === action.itemId && completedAt === action.at);
+    return item ? { action, item, before: openBefore.filter((each) => seriesOf(each) === seriesOf(item)) } : [];
+  });
+  const bySeries = groupBy(held, ({ item }) => seriesOf(item));
+  const restored = [...bySeries.values()].flatMap(([first]) => first?.before ?? []);
   const snapshot = snapshotOf(state, {
     dayCount: 1,
-    open: held.length ? inLedgerOrder([...state.open, ...reopened]) : state.open,
-    done: state.done.filter((item) => !held.includes(item)),
+    open: mergedInLedgerOrder(
+      state.open.filter((item) => !bySeries.has(seriesOf(item))),
+      restored,
+    ),
+    done: state.done.filter((done) => !held.some(({ item }) => item === done)),
   });
-  return { snapshot, view: (scope) => viewOf(snapshot, state.now, heldTicks, scope) };
+  const actions = held.map(({ action }) => action);
+  return { snapshot, view: (scope) => viewOf(snapshot, state.now, actions, scope) };
 }
 
 export function createDrawnWidgets(core: Core): DrawnWidgets {
-  let ticks: ItemAction[] = [];
+  let ticks: Tick[] = [];
   let failureShownUntil = 0;
 
   return {
@@ -62,7 +77,7 @@ export function createDrawnWidgets(core: Core): DrawnWidgets {
         .catch(() => null);
       const state = core.state.getState();
       const { t, date } = wordsIn(state);
-      ticks = ticks.filter(({ at }) => state.now < at + UNDO_MILLISECONDS);
+      ticks = ticks.filter(({ action }) => state.now < action.at + UNDO_MILLISECONDS);
       const saveFailure = state.now < failureShownUntil ? t('common.saveFailed') : undefined;
       return {
         ...withTicksHeld(state, ticks),
@@ -74,8 +89,11 @@ export function createDrawnWidgets(core: Core): DrawnWidgets {
 
     async press(kind, itemId) {
       const [id, at, origin] = [core.newId(), core.now(), 'widget'] as const;
-      if (kind === 'done') ticks.push({ version: INBOX_VERSION, id, at, kind, itemId, origin });
-      await applyTap(core, { key: id, action: kind, itemId, at, origin }).catch(() => {
+      const action = { version: INBOX_VERSION, id, at, kind, itemId, origin } as const;
+      const hold = async (): Promise<void> => void ticks.push({ action, openBefore: core.state.getState().open });
+      const tap = { key: id, action: kind, itemId, at, origin };
+      // Both are queued at once, so nothing comes between the look and the tap.
+      await Promise.all([kind === 'done' && core.read(hold), applyTap(core, tap)]).catch(() => {
         failureShownUntil = core.now() + UNDO_MILLISECONDS;
       });
     },

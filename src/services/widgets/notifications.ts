@@ -5,12 +5,21 @@ import { ITEM_CATEGORY, type Alert } from '@/platform/scheduler/types';
 import type { CoreState } from '../core/types';
 import { wordsIn } from '../core/words';
 
-const contentOf = ({ id, title, body, category, silent, data }: Omit<Alert, 'fireAt'>): AlertContent => ({
+const contentOf = ({
+  id,
+  title,
+  body,
+  category,
+  silent,
+  timeSensitive,
+  data,
+}: Omit<Alert, 'fireAt'>): AlertContent => ({
   id,
   title,
   body,
   categoryId: category ?? '',
   silent,
+  timeSensitive,
   dataJson: JSON.stringify(data),
 });
 
@@ -20,8 +29,12 @@ export function notificationsOf(state: CoreState, alerts: readonly Alert[]): Sna
   const words = wordsIn(state);
   const wording = snapshotWording(words, state.people, state.device.hideInAlerts);
   return {
-    workStart: state.settings.workStart,
-    pending: alerts.map((alert) => ({ content: contentOf(alert), fireAt: alert.fireAt, itemIds: alert.data.itemIds })),
+    pending: alerts.map((alert) => ({
+      content: contentOf(alert),
+      fireAt: alert.fireAt,
+      itemIds: alert.data.itemIds,
+      outlastsSnooze: alert.data.remindAt !== undefined,
+    })),
     afterSnooze(item) {
       const { title, party } = wording.item(item);
       return ({ due, time, fireAt }) =>
@@ -30,6 +43,7 @@ export function notificationsOf(state: CoreState, alerts: readonly Alert[]): Sna
           title,
           body: snoozedText(words, party, time),
           silent: false,
+          // With a time, it is the item's last call.
           timeSensitive: time !== null,
           category: ITEM_CATEGORY,
           data: { kind: 'single', itemIds: [item.id], fireAt, dueAt: due },

@@ -136,6 +136,14 @@ describe('the inbox', () => {
     expect(viewOf(phone.snapshot(), phone.clock.now, [done]).openCount).toBe(1);
   });
 
+  test('a file that the first release wrote is applied', async () => {
+    const phone = await iPhoneWith(thursday('A'));
+    const text = `{"origin":"widget","kind":"done","version":1,"itemId":"A","id":"6F1C","at":${NOW}}`;
+    phone.folder.inbox.set('6F1C.json', text);
+    await phone.launchAt('2027-01-06T11:00');
+    expect(phone.state().done).toMatchObject([{ id: 'A', completedAt: NOW }]);
+  });
+
   test('a damaged file blocks no other', async () => {
     const phone = await iPhoneWith(thursday('A'), thursday('B'));
     ['', '{"version":1,', 'null', '[]', '{"version":1,"id":"x","at":"noon"}'].forEach((text, index) =>

@@ -4,14 +4,17 @@ import { dueDay, makeDue } from '@/domain/time/due';
 import { inLedgerOrder } from '@/domain/ledger/sections';
 import { snoozedDue } from '@/domain/ledger/moving';
 import { ringsFor } from '@/domain/today/rings';
+import { alertsAfter } from '@/domain/widgets/alerts';
 import { spokenAnswer } from '@/domain/widgets/answers';
 import { countText } from '@/domain/widgets/countText';
 import { SCOPES } from '@/domain/widgets/snapshotFormat';
 import { viewOf } from '@/domain/widgets/view';
+import { rowDueText } from '@/i18n/wording/item';
 import { wordsFor } from '@/i18n/words';
 import { at, moveTo, SEEDED, ZONES } from '@/testing/clock';
 import { anItem, aPerson } from '@/testing/records';
-import { anAction, itemsAround, stateWith } from '@/testing/widgets';
+import { anAction, anAlert, itemsAround, stateWith } from '@/testing/widgets';
+import { wordsIn } from '../core/words';
 import { notificationsOf } from './notifications';
 import { snapshotJson } from './sharing';
 import { snapshotOf } from './snapshot';
@@ -45,6 +48,44 @@ test('one late item leads, then today, the other late ones, upcoming and undated
   expect(viewOf(snapshotOf(state), NOW)).toMatchObject({ date: '2027-01-06', todayCount: 2, lateCount: 3 });
 });
 
+test('the latest urgent one leads however many are later, and the next takes over once it is ticked', () => {
+  const snapshot = snapshotOf(
+    stateWith([
+      due('older-urgent', '2026-11-01', { urgency: 'high' }),
+      due('urgent', '2026-12-01', { urgency: 'high' }),
+      ...Array.from({ length: 40 }, (_, index) => due(`late-${10 + index}`, '2027-01-05')),
+      due('today', '2027-01-06'),
+    ]),
+  );
+  const nextThree = (...ids) =>
+    idsOf(
+      viewOf(
+        snapshot,
+        NOW,
+        ids.map((id) => anAction('done', id, NOW - 9000)),
+      ),
+    ).slice(0, 3);
+  expect(nextThree()).toEqual(['urgent', 'today', 'late-10']);
+  expect(nextThree('urgent')).toEqual(['older-urgent', 'today', 'late-10']);
+  expect(nextThree('urgent', 'older-urgent')).toEqual(['late-10', 'today', 'late-11']);
+});
+
+test('Snooze on an own reminder dates an undated item, and only Done stops the reminder', () => {
+  const state = stateWith([due('A', null), due('B', makeDue('2027-01-06', '15:00'))]);
+  const evening = at('2027-01-06T20:00');
+  const alerts = [anAlert('own', ['B'], evening, evening), anAlert('nudge', ['B'], evening)];
+  const snapshot = snapshotOf(state, { notifications: notificationsOf(state, alerts) });
+  const pendingAfter = (kind, id) =>
+    alertsAfter(snapshot, NOW, [anAction(kind, id, NOW)]).map(({ content, fireAt }) => [fireAt, content.timeSensitive]);
+  expect(pendingAfter('done', 'B')).toEqual([]);
+  expect(pendingAfter('snooze', 'B')).toEqual([
+    [evening, true],
+    [at('2027-01-07T14:45'), true],
+  ]);
+  expect(pendingAfter('snooze', 'A').at(-1)).toEqual([at('2027-01-07T09:00'), false]);
+  expect(viewOf(snapshot, NOW, [anAction('snooze', 'A', NOW)]).rows[1]).toMatchObject({ id: 'A', due: 'Tomorrow' });
+});
+
 test('with the app closed it turns over at midnight, and after 14 days shows no figures', () => {
   const snapshot = snapshotOf(stateWith([due('wednesday', '2027-01-06'), due('thursday', '2027-01-07')]));
   expect(viewOf(snapshot, at('2027-01-07T07:00'))).toMatchObject({
@@ -76,7 +117,13 @@ function whatTheAppShows(items, day) {
   const dayOf = ({ dueAt }) => (dueAt ? dueDay(dueAt) : 'never');
   const late = open.filter((item) => dayOf(item) < day).sort((a, b) => dayOf(b).localeCompare(dayOf(a)));
   const today = open.filter((item) => dayOf(item) === day);
-  const order = [...late.slice(0, 1), ...today, ...late.slice(1), ...open.filter((item) => dayOf(item) > day)];
+  const lead = [...late.filter(({ urgency }) => urgency === 'high'), ...late].slice(0, 1);
+  const order = [
+    ...lead,
+    ...today,
+    ...late.filter((item) => item !== lead[0]),
+    ...open.filter((item) => dayOf(item) > day),
+  ];
   const rings = ringsFor(
     open,
     items.filter(({ status }) => status === 'done'),
@@ -121,6 +168,7 @@ test.each(ZONES)('in %s, the snapshot less the inbox is what the app would show'
       );
       const view = viewOf(snapshot, instantAt(day, '12:00'), actions, scope);
       expect(view).toMatchObject(expected.figures);
+      for (const { id, due } of view.rows) expect(due).toBe(rowDueText(wordsIn(state), after.get(id).dueAt, day));
       if (actions.every(({ kind }) => kind === 'done'))
         expect(idsOf(view).slice(0, 10)).toEqual(expected.ids.slice(0, 10));
     }),

@@ -6,6 +6,6 @@ import { wordsIn } from '../core/words';
 
 export const snapshotOf = (state: CoreState, extras: Partial<SnapshotSource> = {}): Snapshot =>
   buildSnapshot(
-    { today: state.today, open: state.open, done: state.done, ...extras },
+    { now: state.now, week: state.settings, open: state.open, done: state.done, ...extras },
     snapshotWording(wordsIn(state), state.people, state.device.hideInWidgets),
   );

@@ -1,27 +1,32 @@
 'use no memo';
 
 import type { ReactElement } from 'react';
+import { isAllClear, type ViewRow } from '@/domain/widgets/view';
 import { space, TOUCH } from '@/theme/metrics';
-import { isAllClear, NarrowHeading, opensToday, WideHeading, type Showing } from './headings';
-import { forHeading, type Look, type Footprint } from './look';
-import { Down, Gap, opens, Picture, Surface, Label } from './parts';
+import { NARROW_HEADING, NarrowHeading, opensToday, WideHeading, type Showing } from './headings';
+import { LeadPromise } from './LeadPromise';
+import { forHeading, LINE, type Look, type Footprint } from './look';
+import { Down, Gap, opens, Paragraph, Picture, Surface, Label } from './parts';
 import { checkedCircle } from './pictures';
 import { leastRowHeight, PromiseRow } from './PromiseRow';
+import { TITLE_SIZE } from './rowParts';
 
 const NARROW_UNDER = 230;
 const MOST_ROWS = 10;
-const NARROW_HEADING = { least: 64, most: 108 };
+/** Room for the brief and three rows. */
+const LARGE_FROM = 240;
+const BRIEF_SIZE = 13;
 const CENTRED = { alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.md } as const;
 
 type Props = Showing & Footprint;
 
 /** As many rows as fit, spread a little to use what is left. */
-function rowsIn({ look, view, width }: Props, room: number): ReactElement[] {
+function rowsIn({ look, width }: Props, rows: readonly ViewRow[], room: number): ReactElement[] {
   const least = leastRowHeight(look.textScale);
   const count = Math.min(MOST_ROWS, Math.max(1, Math.floor(room / least)));
   const height = Math.min(Math.floor(room / count), least + space.md);
   const narrow = width / look.textScale < NARROW_UNDER;
-  return view.rows.slice(0, count).map((row) => <PromiseRow key={row.id} {...{ look, row, height, narrow }} />);
+  return rows.slice(0, count).map((row) => <PromiseRow key={row.id} {...{ look, row, height, narrow }} />);
 }
 
 function AllClear({ height, ...showing }: Showing & Footprint): ReactElement {
@@ -48,19 +53,30 @@ function AllClear({ height, ...showing }: Showing & Footprint): ReactElement {
   );
 }
 
+/** The title comes first: the heading has what two of its lines leave, and a third line or more rows have the rest. */
 function Narrow({ look: asked, ...props }: Props): ReactElement {
   const { view, width, height } = props;
-  // Text grows only as far as leaves room for the heading and a few words of one row.
-  const fits = Math.min(width / 115, (height - NARROW_HEADING.least) / TOUCH);
+  const [lead, ...others] = view.rows;
+  if (!lead || (isAllClear(view) && !view.rows.some(({ ticked }) => ticked)))
+    return <AllClear {...props} look={forHeading(asked)} />;
+
+  // Text grows only as far as leaves room for two lines of a few words.
+  const room = height - TOUCH - space.xs;
+  const fits = Math.min(width / 125, (room - NARROW_HEADING.least - 1) / (2 * TITLE_SIZE * LINE));
   const look = { ...asked, textScale: Math.min(asked.textScale, Math.max(1, fits)) };
-  const heading = { ...props, look: forHeading(look) };
-  if (isAllClear(view) && !view.rows.some(({ ticked }) => ticked)) return <AllClear {...heading} />;
-  const spare = height - leastRowHeight(look.textScale) - space.sm;
-  const headingHeight = Math.min(Math.max(spare, NARROW_HEADING.least), NARROW_HEADING.most);
+  const line = Math.ceil(TITLE_SIZE * look.textScale * LINE);
+  const rowHeight = leastRowHeight(look.textScale);
+  const rowsRoom = Math.max(0, Math.floor((room - NARROW_HEADING.most - 3 * line) / rowHeight)) * rowHeight;
+  const shared = room - rowsRoom;
+  const headingHeight =
+    shared - 2 * line < NARROW_HEADING.withRings
+      ? NARROW_HEADING.least
+      : Math.min(Math.max(shared - 3 * line, NARROW_HEADING.withRings), NARROW_HEADING.most);
   return (
-    <Surface look={look} style={{ justifyContent: 'center' }}>
-      <NarrowHeading {...heading} height={headingHeight} />
-      {rowsIn({ ...props, look }, Math.max(TOUCH, height - headingHeight - space.sm))}
+    <Surface look={look}>
+      <NarrowHeading {...props} look={look} height={headingHeight} />
+      <LeadPromise look={look} row={lead} titleHeight={shared - headingHeight} />
+      {rowsRoom > 0 && rowsIn({ ...props, look }, others, rowsRoom)}
     </Surface>
   );
 }
@@ -69,11 +85,24 @@ function Wide(props: Props): ReactElement {
   const { look, view, captions, height } = props;
   const { labels, links } = look.snapshot;
   const padding = height >= 4 * TOUCH + 2 * space.xs ? space.xs : 0;
+  // Its height is fixed, so that no row moves when a tick changes the sentence.
+  const brief = height >= LARGE_FROM && view.rows.length > 0 && view.brief;
+  const briefHeight = brief ? Math.ceil(3 * BRIEF_SIZE * forHeading(look).textScale * LINE) : 0;
   return (
     <Surface look={look} style={{ paddingVertical: padding }}>
       <WideHeading look={forHeading(look)} view={view} captions={captions} width={props.width} />
+      {!!brief && (
+        <Paragraph
+          look={forHeading(look)}
+          click={opens(brief.link, brief.text)}
+          text={brief.text}
+          size={BRIEF_SIZE}
+          height={briefHeight}
+          place="center"
+        />
+      )}
       {view.rows.length ? (
-        rowsIn(props, height - TOUCH - 2 * padding)
+        rowsIn(props, view.rows, height - TOUCH - briefHeight - 2 * padding)
       ) : (
         <Down
           look={look}

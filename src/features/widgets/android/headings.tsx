@@ -5,15 +5,18 @@ import { FlexWidget, type ClickActionProps } from 'react-native-android-widget';
 import { RING_NAMES } from '@/domain/today/rings';
 import { countText, figure } from '@/domain/widgets/countText';
 import type { Snapshot } from '@/domain/widgets/snapshotFormat';
-import type { WidgetView } from '@/domain/widgets/view';
+import { isAllClear, type WidgetView } from '@/domain/widgets/view';
 import { space, TOUCH } from '@/theme/metrics';
 import type { Look, Footprint } from './look';
-import { Across, Down, FILL, Gap, opens, Picture, Pill, Shrinking, trimmed, Label } from './parts';
+import { Across, Down, FILL, Gap, opens, Picture, Pill, Shrinking, Label } from './parts';
 import { plusCircle, ringsPicture } from './pictures';
 
-const ROOMY_HEADING = 92;
+/** A lower narrow heading has only one count and the day. */
+export const NARROW_HEADING = { least: 24, withRings: 56, most: 76 };
 /** In a narrower wide heading, the counts need the rings' room. */
 const RINGS_FROM = 290;
+/** The width that a narrow heading keeps for its words and margins. */
+const BESIDE_RINGS = 106;
 
 export interface Showing {
   look: Look;
@@ -21,8 +24,6 @@ export interface Showing {
   /** The day, after the ledger's name if it shows only one. */
   captions: string[];
 }
-
-export const isAllClear = ({ todayCount, lateCount }: WidgetView): boolean => todayCount + lateCount === 0;
 
 export const countLines = (snapshot: Snapshot, view: WidgetView): { late: string; dueToday: string } => ({
   late: countText(snapshot, snapshot.labels.lateCount, view.lateCount),
@@ -77,29 +78,30 @@ export function WideHeading({ width, ...showing }: Showing & Pick<Footprint, 'wi
 }
 
 export function NarrowHeading({ width, height, ...showing }: Showing & Footprint): ReactElement {
-  const { look, view, captions } = showing;
+  const { view, captions } = showing;
+  const look = { ...showing.look, textScale: 1 };
   const { colors, snapshot } = look;
-  const roomy = height >= ROOMY_HEADING;
-  const figureSize = roomy ? 24 : 16;
+  const today = countText(snapshot, snapshot.labels.todayCount, view.todayCount);
+  const late = view.lateCount > 0 && countLines(snapshot, view).late;
+  const style = { width: 'match_parent', height, paddingHorizontal: space.md, paddingTop: space.sm } as const;
+  if (height < NARROW_HEADING.withRings) {
+    return (
+      <Across look={look} {...opensToday(showing)} style={style}>
+        <Shrinking look={look} text={late || today} size={11} tone={late ? 'late' : 'text'} strong />
+        <Gap size={space.xs} />
+        <Label look={look} text={captions.at(-1) ?? ''} size={10} tone="muted" inRow />
+      </Across>
+    );
+  }
   return (
-    <Across
-      look={look}
-      {...opensToday(showing)}
-      style={{ width: 'match_parent', height, paddingHorizontal: space.md, paddingTop: space.sm }}
-    >
-      <Picture svg={ringsPicture(view.rings, colors)} size={Math.min(width - 100, height - space.md, 72)} />
+    <Across look={look} {...opensToday(showing)} style={style}>
+      <Picture svg={ringsPicture(view.rings, colors)} size={Math.min(width - BESIDE_RINGS, TOUCH)} />
       <Gap size={space.sm} />
       <Down look={look} style={FILL}>
-        <Across look={look} style={trimmed(look, figureSize)}>
-          <Label look={look} text={figure(snapshot, view.todayCount)} size={figureSize} strong inRow />
-          <Gap size={space.xs} />
-          <Shrinking look={look} text={snapshot.labels.today} size={12} tone="muted" />
-        </Across>
-        {view.lateCount > 0 && (
-          <Label look={look} text={countLines(snapshot, view).late} size={12} tone="late" strong />
-        )}
-        {captions.slice(roomy ? 0 : -1).map((text) => (
-          <Label key={text} look={{ ...look, textScale: 1 }} text={text} size={11} tone="muted" />
+        <Label look={look} text={today} size={13} strong />
+        {!!late && <Label look={look} text={late} size={12} tone="late" strong />}
+        {captions.slice(late && height < NARROW_HEADING.most ? -1 : 0).map((text) => (
+          <Label key={text} look={look} text={text} size={11} tone="muted" />
         ))}
       </Down>
     </Across>

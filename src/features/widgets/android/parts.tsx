@@ -11,7 +11,7 @@ import {
 } from 'react-native-android-widget';
 import type { Hue, Tone } from '@/theme/colors';
 import { FONTS } from '@/theme/fonts';
-import { radius } from '@/theme/metrics';
+import { radius, space } from '@/theme/metrics';
 import { FONT_BOX, LINE, type Look } from './look';
 
 type Child = ReactElement | ReactElement[] | false;
@@ -75,8 +75,9 @@ interface LabelProps {
   size: number;
   tone?: Tone;
   strong?: boolean;
-  /** More than one are centred. */
   lines?: number;
+  /** Of more than one line. */
+  align?: 'left' | 'center' | 'right';
   /** The row trims its own height, with `trimmed`. A row that fitted trimmed text would clip Arabic letters. */
   inRow?: boolean;
 }
@@ -86,7 +87,16 @@ export const trimmed = (look: Look, size: number): FlexWidgetStyle => ({
   marginVertical: (size * look.textScale * (LINE - FONT_BOX)) / 2,
 });
 
-export function Label({ look, text, size, tone = 'text', strong, lines = 1, inRow }: LabelProps): ReactElement {
+export function Label({
+  look,
+  text,
+  size,
+  tone = 'text',
+  strong,
+  lines = 1,
+  align = 'center',
+  inRow,
+}: LabelProps): ReactElement {
   return (
     <TextWidget
       text={text}
@@ -98,9 +108,31 @@ export function Label({ look, text, size, tone = 'text', strong, lines = 1, inRo
         fontFamily: strong ? FONTS.strong : FONTS.regular,
         color: look.colors[tone] as HexColor,
         ...(!inRow && trimmed(look, size)),
-        ...(lines > 1 && { textAlign: 'center' }),
+        ...(lines > 1 && { textAlign: align, lineHeight: size * look.textScale * LINE }),
       }}
     />
+  );
+}
+
+interface ParagraphProps extends LabelProps {
+  click: ClickActionProps;
+  height: number;
+  /** Where a shorter text sits. */
+  place: 'center' | 'flex-end';
+}
+
+/** As many lines as fit in `height`, from the side where reading starts. */
+export function Paragraph({ click, height, place, ...words }: ParagraphProps): ReactElement {
+  const { look, size } = words;
+  const lines = Math.max(1, Math.floor(height / (size * look.textScale * LINE)));
+  return (
+    <Down
+      look={look}
+      {...click}
+      style={{ width: 'match_parent', height, justifyContent: place, paddingHorizontal: space.md }}
+    >
+      <Label {...words} lines={lines} align={look.snapshot.rightToLeft ? 'right' : 'left'} />
+    </Down>
   );
 }
 

@@ -15,6 +15,7 @@ const circle = (color: string, fill = 'none'): string =>
 
 const RING_WIDTH = 11.5;
 const CHECK = 'M7.5 12.5l3 3 6-6.5';
+const REPEAT = 'M17 2l4 4-4 4M3 11v-1a4 4 0 0 1 4-4h14M7 22l-4-4 4-4M21 13v1a4 4 0 0 1-4 4H3';
 const ARROWS: Record<Direction, string> = { i_owe: 'M7 7h10v10M7 17L17 7', owed_to_me: 'M17 7L7 17M17 17H7V7' };
 
 export const openCircle = (color: string): string => svg(24, circle(color));
@@ -23,6 +24,7 @@ export const filledCircle = (color: string, mark: string): string =>
   svg(24, circle(color, color) + stroke(CHECK, mark));
 export const plusCircle = (color: string): string => svg(24, circle(color) + stroke('M8 12h8M12 8v8', color));
 export const arrow = (direction: Direction, color: string): string => svg(24, stroke(ARROWS[direction], color, 2.5));
+export const repeatMark = (color: string): string => svg(24, stroke(REPEAT, color, 2.25));
 
 export function ringsPicture(rings: Rings, colors: ColorRoles): string {
   const drawn = RING_NAMES.map((name, index) => {

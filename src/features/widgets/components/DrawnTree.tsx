@@ -27,7 +27,7 @@ export interface NativeNode {
     clickActionData: Record<string, string>;
     accessibilityLabel: string;
   }> &
-    Pick<TextStyle, 'fontSize' | 'fontFamily' | 'color' | 'textAlign'>;
+    Pick<TextStyle, 'fontSize' | 'fontFamily' | 'color' | 'textAlign' | 'lineHeight'>;
 }
 
 /** Android's gravity has three bits for each axis. */
@@ -70,9 +70,16 @@ export function DrawnTree({ node, onClick }: Props): ReactElement {
   const box = boxOf(node);
   if (svgString) return <SvgXml xml={svgString} width={Number(box.width)} height={Number(box.height)} />;
   if (text !== undefined) {
-    const font = { fontSize, fontFamily, color, textAlign, lineHeight: fontSize * FONT_BOX };
+    // Android puts a line height only between lines, and keeps the typeface's whole box around them.
+    const { lineHeight = fontSize * FONT_BOX } = node.props;
+    const spare = (fontSize * FONT_BOX - lineHeight) / 2;
+    const font = { fontSize, fontFamily, color, textAlign, lineHeight };
+    const margins = {
+      marginTop: (node.props.margin?.top ?? 0) + spare,
+      marginBottom: (node.props.margin?.bottom ?? 0) + spare,
+    };
     return (
-      <Text allowFontScaling={false} numberOfLines={maxLines} style={[box, font]}>
+      <Text allowFontScaling={false} numberOfLines={maxLines} style={[box, font, margins]}>
         {text.replace(/^ | $/g, '\u00a0')}
       </Text>
     );

@@ -8,9 +8,9 @@ import type { LiveWidgets } from '../hooks/useLiveWidgets';
 import { DrawnWidget } from './DrawnWidget';
 
 const WIDEST = 364;
-const HEIGHTS = { medium: 184, small: 156, counts: 80 };
+const HEIGHTS = { large: 244, small: 164, counts: 80 };
 
-/** The medium, small and counts widgets, as they would sit on a home screen. */
+/** The large, small and counts widgets, as they would sit on a home screen. */
 export function HomeScreenPreview({ widgets }: { widgets: LiveWidgets }): ReactElement {
   const colors = useColors();
   const [width, setWidth] = useState(0);
@@ -21,7 +21,7 @@ export function HomeScreenPreview({ widgets }: { widgets: LiveWidgets }): ReactE
       <View style={styles.grid} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         {width > 0 && (
           <>
-            <DrawnWidget {...shared} widgetName={WIDGET_NAMES.list} width={width} height={HEIGHTS.medium} />
+            <DrawnWidget {...shared} widgetName={WIDGET_NAMES.list} width={width} height={HEIGHTS.large} />
             <View style={styles.pair}>
               <DrawnWidget {...shared} widgetName={WIDGET_NAMES.list} width={half} height={HEIGHTS.small} />
               <DrawnWidget {...shared} widgetName={WIDGET_NAMES.counts} width={half} height={HEIGHTS.counts} />
@@ -35,6 +35,6 @@ export function HomeScreenPreview({ widgets }: { widgets: LiveWidgets }): ReactE
 
 const styles = StyleSheet.create({
   wallpaper: { alignItems: 'center', padding: space.md, borderRadius: radius.headline },
-  grid: { width: '100%', maxWidth: WIDEST, height: HEIGHTS.medium + space.sm + HEIGHTS.small, gap: space.sm },
+  grid: { width: '100%', maxWidth: WIDEST, height: HEIGHTS.large + space.sm + HEIGHTS.small, gap: space.sm },
   pair: { flexDirection: 'row', gap: space.sm },
 });
