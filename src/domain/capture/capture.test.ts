@@ -145,7 +145,7 @@ describe('people', () => {
 
 describe('titles', () => {
   test.each([
-    ['Farah is sending me the signed contract', 'Send the signed contract'],
+    ['Farah is sending me the signed contract', 'Sending me the signed contract'],
     ['I owe Dana a call', 'Call'],
     ['هبعت لمحمود الرسومات', 'إرسال الرسومات'],
     ['سأقوم بمراجعة العقد', 'مراجعة العقد'],

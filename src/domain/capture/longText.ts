@@ -7,6 +7,7 @@ import { readSentence, type SentenceReading } from './readSentence';
 import type { Situation } from './types';
 import { calendar, parties } from './vocabulary';
 import { findWhenPhrases } from './when/phrases';
+import { is } from './words/named';
 
 /** A text of more words than this is a message that holds a promise, rather than the promise itself. */
 const LONGEST_PROMISE = 26;
@@ -17,11 +18,11 @@ function endsSentence(token: Token, text: string): boolean {
   const { next, previous } = token;
   if (text.slice(token.start, next.start).includes('\n')) return true;
   const isAbbreviation =
-    token.key === '.' &&
+    is.stop(token) &&
     (previous.key.length === 1 ||
       startsAt(parties.honorific, previous) ||
       (startsAt(calendar.months, previous) && next.kind === 'number'));
-  return /^[.!?]/.test(token.key) && !next.glued && !isAbbreviation;
+  return is.sentenceEnd(token) && !next.glued && !isAbbreviation;
 }
 
 function sentencesOf(tokens: Token[], text: string): Token[][] {

@@ -46,8 +46,11 @@ export function readSentence(whole: Span, situation: Situation): SentenceReading
   const due = chooseDue(whens, { cues, main, situation });
   const title = buildTitle(tokensOf(sentence), {
     cues: cuesOfPromise(cues, main, person),
-    dropped: [...urgencies, ...fillers, ...due.dropped],
+    main,
+    phrases: [...urgencies, ...due.dropped],
+    asides: [...fillers, ...due.asides],
     person,
+    situation,
   });
   return {
     title,

@@ -6,31 +6,33 @@ import { isUnknownWord } from './people/names';
 import { storedAt } from './people/peopleIndex';
 import type { Situation } from './types';
 import { links, tone } from './vocabulary';
+import { isBaseVerb } from './words/englishVerbs';
+import { is } from './words/named';
 import { isContent, isGivenName, isPause, opensClause } from './words/wordClasses';
 
 const isApart = ({ first, next }: Span): boolean => (opensClause(first) && !isContent(next)) || isPause(next);
 const isNamePart = ({ next }: Span): boolean =>
-  /^(urgent|critical)$/.test(next.previous.key) && startsAt(tone.urgentCompound, next);
+  is.urgentAdjective(next.previous) && startsAt(tone.urgentCompound, next);
 const itIs = maybe(tone.itIs);
 const very = maybe(tone.very);
 const after = maybe(tone.veryAfter);
 
 const urgency = oneOf<Urgency>(
   rule`${itIs} ${tone.not} ${very} ${very} ${oneOf(tone.urgent, tone.urgentAside)} ${after}`(() => 'low' as const),
-  rule`${itIs} ${tone.relaxed}`(() => 'low' as const),
+  // In "see if we can meet" the words go on.
+  rule`${itIs} ${tone.relaxed}`(
+    ({ first, next }) =>
+      (!startsAt(links.subordinator, first) || opensClause(first) || isPause(next) || !isBaseVerb(next)) && 'low',
+  ),
   rule`${tone.whenever} ${skip(token(isWord))}`(
     ({ next }) => (!isContent(next) || startsAt(tone.relaxed, next) || startsAt(tone.not, next)) && 'low',
   ),
-  rule`${tone.relaxedAside}`(
-    (place) => isApart(place) && !/^(i|he|she|they|we|you|the|it)$/.test(place.next.key) && 'low',
-  ),
+  rule`${tone.relaxedAside}`((place) => isApart(place) && !is.clauseSubject(place.next) && 'low'),
   rule`${itIs} ${very} ${tone.urgent} ${after}`((place) => !isNamePart(place) && 'high'),
   rule`${said(tone.itIs)} ${said(tone.very)} ${tone.urgentAside} ${said(tone.veryAfter)}`(
     (subject, degree, degreeAfter, place) => {
       const isStressed = subject ?? degree ?? degreeAfter;
-      return (
-        isApart(place) && (Boolean(isStressed) || (opensClause(place.first) && place.first.key !== 'مهمه')) && 'high'
-      );
+      return isApart(place) && (Boolean(isStressed) || (opensClause(place.first) && !is.task(place.first))) && 'high';
     },
   ),
   rule`! ! !? !? !?|!!|🚨`(() => 'high' as const),
@@ -48,11 +50,12 @@ export function chooseUrgency(found: Found<Urgency>[]): Urgency {
 const filler = oneOf(
   // هلا is "now" at the end of a clause, and Hala elsewhere. A stored name is never a filler.
   rule`${tone.fillers}`(
-    ({ first, next, situation }) => (first.raw !== 'هلا' || isPause(next)) && !storedAt(first, situation.people),
+    ({ first, next, situation }) =>
+      (first.raw !== 'هلا' || isPause(next)) && !is.letting(first.previous) && !storedAt(first, situation.people),
   ),
   rule`umm`(({ next }) => !isGivenName(next.key) && !isUnknownWord(next)),
   rule`${tone.closers} ${when((next) => isPause(next) || startsAt(links.conjunction, next))}`(
-    ({ first }) => first.previous.kind !== 'edge' && !/^(say|send|for|a)$/.test(first.previous.key),
+    ({ first }) => first.previous.kind !== 'edge' && !is.beforeThanks(first.previous),
   ),
 );
 
@@ -61,7 +64,7 @@ export function findFillers(sentence: Span, situation: Situation): Span[] {
   const fillers = scan(filler, sentence, situation);
   const skip = (at: Token): Token => {
     const opener = tone.openers(at).at(-1) ?? fillers.find(({ first }) => first === at);
-    return opener ? skip(opener.next) : at.kind === 'mark' && /[,.:!-]/.test(at.key) ? skip(at.next) : at;
+    return opener ? skip(opener.next) : is.separator(at) ? skip(at.next) : at;
   };
   return [{ first: sentence.first, next: skip(sentence.first) }, ...fillers];
 }

@@ -22,8 +22,16 @@ export interface Cue {
   party?: Party;
   /** It reports something said, so a date beside it may tell when. */
   spoken?: boolean;
+  /** It asks the app to keep what follows. */
+  isRequest?: boolean;
+  /** A thing was lent, so a later "he'll return it" adds nothing. */
+  isLoan?: boolean;
   /** Words inside the cue that stay in the title. */
   kept?: Span;
+  /** It has no subject of its own, and takes that of the clause before: "can't today, will send it Monday". */
+  goesOn?: boolean;
+  /** Words that only looked like wording: a party that is no person, or a refusal. They stay in the title too. */
+  spared?: Span;
   /** An Arabic verb that carries the cue. The title rewords it. */
   verb?: CueVerb;
 }
@@ -39,7 +47,7 @@ export function kindOf({ weight, kept, party }: Cue): 'stated' | 'command' | 'hi
 export const isCueWording = (token: Token, cue: FoundCue): boolean =>
   covers(cue, token) &&
   cue.value.verb?.word.start !== token.start &&
-  !(cue.value.kept && covers(cue.value.kept, token));
+  ![cue.value.kept, cue.value.spared].some((span) => span && covers(span, token));
 
 type Details = Omit<Cue, 'direction' | 'weight'>;
 

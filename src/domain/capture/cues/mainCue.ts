@@ -1,9 +1,11 @@
 import { phraseBefore } from '../grammar/phrases';
 import { oneOf, scan } from '../grammar/terms';
 import { tokensOf, type Span } from '../grammar/tokens';
+import { isCredible } from '../people/certainty';
 import type { Mention } from '../people/mentions';
 import type { Situation } from '../types';
 import { links } from '../vocabulary';
+import { is } from '../words/named';
 import { hasConjunction, opensClause } from '../words/wordClasses';
 import { actionCue } from './arabic/actions';
 import { debtCue } from './arabic/debts';
@@ -12,17 +14,44 @@ import { speechCue } from './arabic/speech';
 import type { FoundCue } from './cue';
 import { myCue } from './english/mine';
 import { theirCue } from './english/theirs';
+import { loanCue } from './loans';
+import { reminderCue } from './reminders';
 
 // The order settles ties: "Bill to sign" names who acts.
-const english = oneOf(theirCue, myCue);
-const arabic = oneOf(speechCue, requestCue, actionCue, debtCue);
+const english = oneOf(loanCue, theirCue, reminderCue, myCue);
+const arabic = oneOf(loanCue, reminderCue, speechCue, requestCue, actionCue, debtCue);
 const mixed = oneOf(english, arabic);
+
+/** In "the BOQ will be ready" the subject is no person, and belongs to the title. */
+function withoutDoubtfulParty(cue: FoundCue): FoundCue {
+  const mention = cue.value.party?.mention;
+  return mention && !isCredible(mention, cue.value)
+    ? { ...cue, value: { ...cue.value, party: undefined, spared: mention } }
+    : cue;
+}
+
+function withRefusalSpared(cue: FoundCue): FoundCue {
+  const refusal = tokensOf(cue).find((word) => is.refusal(word) || (is.arabicNot(word) && is.arabicWill(word.next)));
+  if (!refusal || cue.value.isRequest) return cue;
+  return { ...cue, value: { ...cue.value, verb: undefined, spared: { first: refusal, next: cue.next } } };
+}
 
 /** Finds the cues, leaving out those of a condition or reason: "…if he will not answer". */
 export function findCues(sentence: Span, situation: Situation): FoundCue[] {
   const scripts = new Set(tokensOf(sentence).map(({ kind }) => kind));
   const cue = scripts.has('arabic') ? (scripts.has('latin') ? mixed : arabic) : english;
-  return scan(cue, sentence, situation).filter(({ first }) => !phraseBefore(links.subordinator, first));
+  return scan(cue, sentence, situation)
+    .filter(({ first }) => !phraseBefore(links.subordinator, first))
+    .map(withoutDoubtfulParty)
+    .map(withRefusalSpared);
+}
+
+/** The first hint decides who acts, though the action may come later: "Tom can't today, will send it Monday". */
+function mainHint([first, ...later]: FoundCue[]): FoundCue | undefined {
+  const action = later.find(({ value }) => value.goesOn);
+  if (!first || !action) return first;
+  const { direction, party } = first.value;
+  return { ...action, value: { ...action.value, direction, party, weight: 'plain' } };
 }
 
 /**
@@ -31,7 +60,7 @@ export function findCues(sentence: Span, situation: Situation): FoundCue[] {
  */
 export function mainCue(cues: FoundCue[]): FoundCue | undefined {
   const [first, ...later] = cues.filter(({ value }) => value.weight !== 'hint');
-  if (!first) return cues[0];
+  if (!first) return mainHint(cues);
   const isBackground = first.value.weight === 'plain' && first.value.direction === 'owed_to_me';
   const overrides = ({ value, first: start }: FoundCue): boolean =>
     value.direction === 'i_owe' &&
@@ -54,7 +83,7 @@ export function partyOfCues(cues: FoundCue[], main: FoundCue | undefined): Menti
 export function cuesOfPromise(cues: FoundCue[], main: FoundCue | undefined, person: Mention | undefined): FoundCue[] {
   return cues.filter((other) => {
     const { value, first } = other;
-    if (!main || other === main || (value.spoken && first.start < main.first.start)) return true;
+    if (!main || first === main.first || (value.spoken && first.start < main.first.start)) return true;
     // A guess at a second verb would clip a noun that only looks like one.
     if (
       value.verb &&

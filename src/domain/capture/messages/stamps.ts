@@ -14,7 +14,7 @@ import {
 import { tokenise, tokensOf } from '../grammar/tokens';
 import type { CaptureContext } from '../types';
 import { calendar } from '../vocabulary';
-import { MONTH_FIRST_LOCALE } from '../when/calendarDates';
+import { MONTH_FIRST_LOCALE } from '../when/numericDates';
 
 // These patterns meet text whose digits are Western, and whose direction marks have become spaces.
 const HALF_OF_DAY = '[ap]\\.? ?m\\b\\.?|صباح[اً]{0,2}|مسا[ءاً]{0,3}|[صم](?![ء-ي])';

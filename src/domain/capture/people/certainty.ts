@@ -1,21 +1,24 @@
+import type { Cue } from '../cues/cue';
 import { phraseBefore, startsAt, wordSet } from '../grammar/phrases';
 import { isWord, type Token } from '../grammar/tokens';
-import { links } from '../vocabulary';
+import { calendar, links, parties } from '../vocabulary';
 import * as ARABIC from '../vocabulary/ar/verbs';
 import { ADDRESSING_VERBS, BUYING_VERBS, GOING_VERBS } from '../vocabulary/en/verbs';
-import { knownArabicVerb } from '../words/arabicVerbs';
+import { hasNounIn, knownArabicVerb } from '../words/arabicVerbs';
+import { isBaseVerb } from '../words/englishVerbs';
+import { is, looks } from '../words/named';
 import { verbClassOf } from '../words/verbs';
-import { isCapitalised, isContent, isEverydayWord, isPause } from '../words/wordClasses';
+import { isAcronym, isCapitalised, isContent, isEverydayWord, isPause } from '../words/wordClasses';
 import type { Mention } from './mentions';
-import { isProductOrPlace } from './names';
+import { hasNameShape, isProductOrPlace } from './names';
 import { isPlaced, POSITIONS, verbBefore, type Position } from './position';
 
 type Test = (found: Mention, position: Position) => boolean;
 
 const isBuying = wordSet(BUYING_VERBS);
-const isGoing = wordSet(GOING_VERBS);
+const goingVerbs = wordSet(GOING_VERBS);
+const isGoing = (word: Token): boolean => goingVerbs(word) || hasNounIn(ARABIC.GOING_VERBS, word);
 const isAddressing = wordSet(ADDRESSING_VERBS, ARABIC.ADDRESSING_VERBS);
-const hasNounIn = (list: string, word: Token): boolean => list.split(' ').includes(knownArabicVerb(word)?.noun ?? '');
 
 const isPlace = (first: Token): boolean => phraseBefore(links.placeLead, first) !== undefined;
 const followsDeterminer = ({ previous }: Token): boolean =>
@@ -27,43 +30,72 @@ function followsInClause(first: Token, test: (word: Token) => boolean): boolean 
   return !isPause(word);
 }
 
-const isArabicAPerson: Test = ({ first, next, preposition }, position) => {
-  const verbClass = verbClassOf(first.previous);
-  if (preposition === 'ل') return verbClass !== undefined || isPause(next);
+/** With no capitals to go by, an Arabic word that no list has is a name only straight after a verb that needs one. */
+const isArabicAPerson: Test = ({ first, next, name, preposition }) => {
+  const verb = first.previous;
+  if (!hasNameShape(name) || knownArabicVerb(verb)?.object) return false;
+  if (preposition === 'ل') return verbClassOf(verb) === 'giving' || hasNounIn(ARABIC.CALLING_VERBS, verb);
   // بعطي كارلا العينات has a person; بسلم مخطوطة الرواية has one noun phrase.
-  const isFirstOfTwo =
-    hasNounIn(ARABIC.VERBS_WITH_TWO_OBJECTS, first.previous) &&
-    next.key.startsWith('ال') &&
-    (!/^[مت]|ات$/.test(first.key) || hasNounIn('إعطاء', first.previous));
-  return position === 'addressed' && (verbClass !== 'giving' || isFirstOfTwo);
+  if (looks.definite(next)) return hasNounIn(ARABIC.VERBS_WITH_TWO_OBJECTS, verb) && !looks.derivedNoun(first);
+  const isAfterPreposition = startsAt(links.towards, verb) && hasNounIn(ARABIC.PHONING_VERBS, verb.previous);
+  return isAfterPreposition || hasNounIn(ARABIC.CALLING_VERBS, verb);
 };
+
+/** The verb or noun of its clause calls for a person: "send it to", "lunch with". */
+function isExpectedAfterPreposition(first: Token): boolean {
+  if (is.with(first.previous)) return followsInClause(first, is.gathering);
+  const hasVerb = followsInClause(first, (word) => isAddressing(word) || verbClassOf(word) === 'giving');
+  return hasVerb && !(is.from(first.previous) && followsInClause(first, isBuying));
+}
 
 const isLatinAPerson: Test = ({ first, next }, position) => {
-  const isVerb = first.previous.key === 'to' && startsAt(links.determiner, next);
-  const isShop = first.previous.key === 'from' && followsInClause(first, isBuying);
-  if (isVerb || isShop || isProductOrPlace(first) || followsDeterminer(first) || /^[A-Z]{2,5}$/.test(first.raw))
-    return false;
+  const isVerb = is.to(first.previous) && startsAt(links.determiner, next);
+  if (isVerb || isProductOrPlace(first) || followsDeterminer(first) || isAcronym(first)) return false;
   if (position === 'owner') return true;
-  if (isPlace(first)) return false;
+  if (isPlace(first) || !isPlaced(position)) return false;
+  const verb = verbBefore(first);
   const beforeNoun = isContent(next) && isEverydayWord(next.key);
-  if (isCapitalised(first))
-    return position === 'addressed' || (isPlaced(position) && !beforeNoun && !isPause(first.previous));
+  if (position === 'addressed' && isCapitalised(first)) return true;
+  if (position === 'addressed' && verbClassOf(verb) === 'giving') return !isWord(next) || !isContent(next);
   if (position === 'addressed')
-    return verbClassOf(verbBefore(first)) === 'giving' ? !isWord(next) || !isContent(next) : !beforeNoun;
+    return !beforeNoun && (is.callingVerb(verb) || isBaseVerb(next) || startsAt(links.towards, verb));
+  if (beforeNoun || position === 'heading') return false;
   // Someone who has typed a capital would have given one to a name.
-  const isAfterFor = position === 'beneficiary' && !followsInClause(first, isCapitalised);
-  return (position === 'recipient' || isAfterFor) && !isContent(next);
+  const isTypedAsName = isCapitalised(first) || (!isContent(next) && !followsInClause(first, isCapitalised));
+  return (
+    isTypedAsName &&
+    (position === 'object' ? isCapitalised(first) : position === 'beneficiary' || isExpectedAfterPreposition(first))
+  );
 };
 
-const isWordlikeAPerson: Test = ({ first, next, fits }, position) => {
+const isWordlikeAPerson: Test = ({ first, next, fits, preposition }, position) => {
   if (followsDeterminer(first)) return false;
   if (position === 'owner') return true;
   if (isPlace(first)) return false;
-  if (first.kind === 'arabic') return fits.length > 0 || (isPlaced(position) && position !== 'object');
+  if (first.kind === 'arabic') {
+    // بسلام and بنجاح tell how, unless the verb is اتصل.
+    const isManner = preposition === 'ب' && position !== 'addressed';
+    return (
+      fits.length > 0 ||
+      (isPlaced(position) && position !== 'object' && !isManner && (preposition === 'ل' || !looks.definite(next))) ||
+      position === 'addressed'
+    );
+  }
+  if (position === 'addressed') {
+    const verb = verbBefore(first);
+    // "Pay bill online" gives nothing to Bill.
+    return (
+      isCapitalised(first) ||
+      fits.length > 0 ||
+      verbClassOf(verb) !== 'giving' ||
+      !isContent(next) ||
+      isEverydayWord(next.key)
+    );
+  }
+  if (startsAt(calendar.months, first) && fits.length === 0) return is.with(first.previous);
   return (
     (isCapitalised(first) && !isPause(first.previous)) ||
-    position === 'addressed' ||
-    (isPlaced(position) && !isContent(next))
+    ((fits.length > 0 ? isPlaced(position) : position === 'recipient') && !isContent(next))
   );
 };
 
@@ -74,16 +106,14 @@ const isOrganisationAParty: Test = ({ first, fits }, position) => {
   const addresses = (word: Token): boolean =>
     isAddressing(word) ||
     hasNounIn(ARABIC.ADDRESSING_VERBS, word) ||
-    (first.previous.key === 'من' && knownArabicVerb(word)?.toMe === true) ||
-    (word.key === 'get' && word.next.key === 'back');
-  return (
-    POSITIONS[position] >= POSITIONS.recipient && (first.previous.key === 'with' || followsInClause(first, addresses))
-  );
+    (is.from(first.previous) && knownArabicVerb(word)?.toMe === true) ||
+    (startsAt(parties.getBack, word) && !startsAt(links.subordinator, word.previous.previous));
+  return POSITIONS[position] >= POSITIONS.recipient && (is.with(first.previous) || followsInClause(first, addresses));
 };
 
 /** For each kind of mention: how much it counts, and where it names a party at all. */
 const KINDS: Record<Mention['kind'], [certainty: number, isParty: Test]> = {
-  name: [3, () => true],
+  name: [3, ({ first }) => !is.beforeArabicVerb(first.previous)],
   relation: [2.8, () => true],
   wordlike: [2.2, isWordlikeAPerson],
   role: [1.5, ({ fits }, position) => isPlaced(position) || position === 'owner' || fits.length > 0],
@@ -104,4 +134,18 @@ const STORED_BONUS = 0.5;
 export function certaintyOf(found: Mention, position: Position): number {
   const [certainty, isParty] = KINDS[found.kind];
   return isParty(found, position) ? certainty + (found.fits.length > 0 ? STORED_BONUS : 0) : 0;
+}
+
+/** A cue takes any word in the place of its party, to find the direction. Only some of those are people. */
+export function isCredible({ kind, first, next, name, fits }: Mention, { weight, spoken }: Cue): boolean {
+  if (fits.length > 0) return true;
+  if (kind === 'wordlike') return !is.modalName(first) || isCapitalised(first) || is.modalName(next);
+  if (kind !== 'unknown') return true;
+  const last = next.previous;
+  const isWeak = weight === 'hint' && !spoken;
+  if (last !== first && startsAt(parties.role, last)) return true;
+  if (first.kind === 'arabic') return looks.definite(first) ? !isWeak : hasNameShape(name);
+  if (startsAt(parties.article, first))
+    return weight === 'explicit' || spoken === true || (looks.trade(last) && !isAcronym(last));
+  return !isProductOrPlace(first) && !isAcronym(first) && (!isWeak || isCapitalised(first));
 }

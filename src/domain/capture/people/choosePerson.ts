@@ -5,7 +5,9 @@ import { withoutPrefix, type Span } from '../grammar/tokens';
 import { isDeclined } from '../marks';
 import type { Situation } from '../types';
 import { parties } from '../vocabulary';
-import { verbClassOf } from '../words/verbs';
+import { CALLING_VERBS } from '../vocabulary/ar/verbs';
+import { hasNounIn } from '../words/arabicVerbs';
+import { looks } from '../words/named';
 import { isContent } from '../words/wordClasses';
 import { certaintyOf } from './certainty';
 import { mention, mentionOf, type Mention } from './mentions';
@@ -16,18 +18,16 @@ import { positionOf, POSITIONS } from './position';
 /** "The wholesaler", الفران: a trade that no list has counts only where an organisation would. */
 const trade = rule`${said(parties.article)} ${token(isUnknownWord)}`((article, word, { first, next }) => {
   const isTrade = article
-    ? /(er|or|ist|ian|ant|man)s?$/.test(word.key) && !isContent(next)
-    : word.key.startsWith('ال') && verbClassOf(word.previous) === 'contact';
+    ? looks.trade(word) && !isContent(next)
+    : looks.definite(word) && hasNounIn(CALLING_VERBS, word.previous);
   return isTrade && mentionOf(first, first, { kind: 'organisation', next }).value;
 });
 
 /** A name that no list has, after the ب of اتصل بـ. */
-const called = rule`${token(({ key }) => key.startsWith('ب'))}`((word, { next }) => {
+const called = rule`${token(looks.withBa)}`((word, { next }) => {
   const bare = withoutPrefix(word, 1);
   return (
-    /تصا?ل$/.test(word.previous.key) &&
-    isUnknownWord(bare) &&
-    mentionOf(word, bare, { kind: 'unknown', next }, 'ب').value
+    looks.calling(word.previous) && isUnknownWord(bare) && mentionOf(word, bare, { kind: 'unknown', next }, 'ب').value
   );
 });
 

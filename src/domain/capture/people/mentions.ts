@@ -5,8 +5,17 @@ import type { Situation } from '../types';
 import { parties } from '../vocabulary';
 import { knownArabicVerb } from '../words/arabicVerbs';
 import { isBaseVerb } from '../words/englishVerbs';
-import { isCapitalised, isEverydayWord, isFunctionWord, isGivenName, isWordlikeName } from '../words/wordClasses';
-import { afterKunya, isListedName, isPrepositionLookalike, isUnknownWord, withFamilyNames } from './names';
+import { is, looks } from '../words/named';
+import {
+  isCapitalised,
+  isContent,
+  isEverydayWord,
+  isFunctionWord,
+  isGivenName,
+  isWordlikeName,
+} from '../words/wordClasses';
+import { isCommonSurname, withFamilyNames } from './familyNames';
+import { afterKunya, isListedName, isPrepositionLookalike, isUnknownWord } from './names';
 import { storedAt, type StoredMatch } from './peopleIndex';
 import { role, type RoleKind } from './roles';
 
@@ -24,14 +33,14 @@ type Reading = Pick<Mention, 'kind' | 'next'> & Partial<Pick<Mention, 'first' | 
 
 function storedReading(first: Token, { people }: Situation): Reading | undefined {
   const match = storedAt(first, people);
-  if (!match || isPrepositionLookalike(first) || (first.key === 'it' && first.raw !== 'IT')) return undefined;
+  if (!match || isPrepositionLookalike(first) || (is.it(first) && first.raw !== 'IT')) return undefined;
   const { value, next } = match;
   if (next !== first.next) {
     // Keys have no spaces, so "to M" must not find Tom.
     const startsName = isWordlikeName(first.key) || startsAt(parties.kunya, first) || startsAt(parties.article, first);
     return startsName || !isFunctionWord(first) ? { ...value, kind: 'name', next } : undefined;
   }
-  if (first.key === 'it' || startsAt(parties.team, first)) return { ...value, kind: 'team', next };
+  if (is.it(first) || startsAt(parties.team, first)) return { ...value, kind: 'team', next };
   const isAlsoWord =
     isWordlikeName(first.key) || isFunctionWord(first) || isBaseVerb(first) || isEverydayWord(first.key);
   return { ...value, kind: isAlsoWord && !isGivenName(first.key) ? 'wordlike' : 'name', next };
@@ -44,7 +53,13 @@ function nameReading(first: Token, situation: Situation): Reading | undefined {
   const isName = kunyaEnd !== undefined || isListedName(first);
   if (!isName && !(isCapitalised(first) && isUnknownWord(first))) return stored;
   const start = kunyaEnd ?? first.next;
-  const next = first.kind === 'latin' && (isFunctionWord(first) || isBaseVerb(first)) ? start : withFamilyNames(start);
+  // "Mark Jones will" starts with a name, but "Chase Fiona" with a verb.
+  const hasCapitalisedSurname =
+    isCapitalised(first) && isCapitalised(start) && !isGivenName(start.key) && is.modalName(start.next);
+  const next =
+    first.kind === 'latin' && (isFunctionWord(first) || isBaseVerb(first)) && !hasCapitalisedSurname
+      ? start
+      : withFamilyNames(start);
   if (stored && stored.next.start >= next.start) return stored;
   const isPlainName = kunyaEnd !== undefined || isGivenName(first.key) || (isName && next !== start);
   return { kind: isPlainName ? 'name' : isName ? 'wordlike' : 'unknown', next };
@@ -53,12 +68,14 @@ function nameReading(first: Token, situation: Situation): Reading | undefined {
 function titledReading(first: Token, situation: Situation): Reading | undefined {
   const name = longest(parties.honorific(first))?.next;
   if (!name) return undefined;
-  const isAbbreviated = /^(dr|mr|mrs|ms|prof|eng|[اده])$/.test(first.key) || name.previous.key === '.';
+  const isAbbreviated = is.shortHonorific(first) || is.stop(name.previous);
   const isLikelyName = isAbbreviated
     ? isWord(name) && !isFunctionWord(name)
-    : isUnknownWord(name) &&
-      !name.key.startsWith('ال') &&
-      (name.kind === 'arabic' ? !/^[لبو]/.test(name.key) : isCapitalised(name));
+    : (isUnknownWord(name) || isCommonSurname(name)) &&
+      !looks.definite(name) &&
+      (name.kind === 'arabic'
+        ? !looks.withClitic(name)
+        : isCapitalised(name) || isCommonSurname(name) || !isContent(name.next));
   const reading = nameReading(name, situation) ?? (isLikelyName ? { next: withFamilyNames(name.next) } : undefined);
   return reading && { ...reading, kind: 'name' };
 }
@@ -68,7 +85,7 @@ function roleReading(first: Token, situation: Situation): Reading | undefined {
   if (!match) return undefined;
   // In "my brother Sam" the name is the better handle.
   const named = match.value === 'relation' || match.value === 'role' ? nameReading(match.next, situation) : undefined;
-  if (named?.kind === 'name' && named.next.key !== "'s") return { ...named, first: match.next };
+  if (named?.kind === 'name' && !is.possessive(named.next)) return { ...named, first: match.next };
   const stored = storedReading(longest(parties.article(first))?.next ?? first, situation);
   return { ...(stored?.next === match.next ? stored : {}), kind: match.value, next: match.next };
 }

@@ -3,6 +3,7 @@ import { maybe, oneOf, rule, skip, token, type Term } from '../grammar/terms';
 import { withoutPrefix, type Span, type Token } from '../grammar/tokens';
 import { parties } from '../vocabulary';
 import { arabicVerbs, isBaNoun } from '../words/arabicVerbs';
+import { is, looks } from '../words/named';
 import { isCapitalised, isContent, isGivenName, opensClause } from '../words/wordClasses';
 import { mention, mentionOf, type Mention } from './mentions';
 import { isListedName, isProductOrPlace, isUnknownWord } from './names';
@@ -21,17 +22,19 @@ const unknown = oneOf(
 );
 const latin = (test: (word: Token) => boolean): Term<Token> => token((word) => word.kind === 'latin' && test(word));
 
-const listed = oneOf(rule`${mention}`((value) => !value.preposition && { mention: value }));
+const listed = oneOf(
+  rule`${mention}`(
+    (value, { first, next }) =>
+      !value.preposition && !(is.modalName(first) && is.afterModal(next)) && { mention: value },
+  ),
+);
 const pronoun = rule`${parties.pronoun}`((): Party => ({}));
 
 /** A party with nothing after it to confirm it: "I owe Tariq", وعدني ياسر. */
 export const party: Term<Party> = oneOf(
   listed,
   pronoun,
-  rule`${unknown}`(
-    (word, place) =>
-      !/^(ال|لل|بال)/.test(word.key) && !(word.kind === 'latin' && /[^aeiou]s$/.test(word.key)) && guess(place),
-  ),
+  rule`${unknown}`((word, place) => !looks.withArticle(word) && !looks.plural(word) && guess(place)),
 );
 
 const aboutAThing = phrases("needs|has|is|'s|was|should|must|can|would|(will|'ll) (be|take|need)");
@@ -46,11 +49,12 @@ export const subject: Term<Party> = oneOf(
   pronoun,
   rule`${skip(unknown)}`((place) => guess(place)),
   // The IT team in lower case, unless it reads as "it needs to be done".
-  rule`it`(({ next }): Party | false => (!startsAt(aboutAThing, next) || next.next.key.endsWith('ing')) && {}),
+  rule`it`(({ next }): Party | false => (!startsAt(aboutAThing, next) || looks.gerund(next.next)) && {}),
   rule`${listed} ${latin(isUnknownWord)}`((who, word, place) => {
     // "Sam Okoro will" has a surname; "Sam defo will" has not.
     const isSurname =
-      who.mention.kind !== 'name' || isCapitalised(word) || !(isCapitalised(place.first) || who.mention.stored);
+      who.mention.kind !== 'name' ||
+      !(is.slang(word) || looks.adverb(word) || (isCapitalised(place.first) && !isCapitalised(word)));
     return !isGivenName(word.key) && (isSurname ? guess(place) : who);
   }),
   rule`${skip(latin(isListedName))} ${skip(surname)}`((place) => guess(place)),
@@ -67,7 +71,11 @@ export const subject: Term<Party> = oneOf(
       arabicVerbs(place.first).every(({ firstPerson }) => firstPerson) &&
       guess(place),
   ),
-  rule`${listed} 's ${skip(role)}`((owner, place) => (owner.mention.stored ? owner : guess(place))),
+  rule`${listed} 's ${skip(role)}`((owner, place) =>
+    owner.mention.stored
+      ? owner
+      : { mention: mentionOf(place.first, place.first, { kind: 'role', next: place.next }).value },
+  ),
   rule`${listed} ${parties.affiliation} ${token(isContent)} ${maybe(token((word) => startsAt(parties.role, word) || startsAt(parties.organisation, word)))}`(
     (value) => value.mention.kind !== 'organisation' && value,
   ),
@@ -81,7 +89,7 @@ export const toParty: Term<Party> = oneOf(
   rule`${unknown}`((word, { next }) => {
     const bare = withoutPrefix(word, 1);
     return (
-      /^ل[^ل]/.test(word.key) &&
+      looks.withLam(word) &&
       !isGivenName(word.key) &&
       isUnknownWord(bare) && { mention: mentionOf(word, bare, { kind: 'unknown', next }, 'ل').value }
     );

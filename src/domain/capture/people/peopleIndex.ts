@@ -4,12 +4,13 @@ import { tokenise, tokensOf, type Span, type Token } from '../grammar/tokens';
 import { startsAt, type Match } from '../grammar/phrases';
 import type { NameEntry, PeopleIndex, StoredPerson } from '../types';
 import { parties } from '../vocabulary';
+import { is } from '../words/named';
 import { isEverydayWord, isFunctionWord, isGivenName, isWordlikeName } from '../words/wordClasses';
 import { isPartyHead } from './roles';
 import { keyAcrossScripts } from './scripts';
 
 /** A name's key has no spaces or marks, so عبد الله finds عبدالله and "Dr Patel" finds "Dr. Patel". */
-const namePart = ({ kind, key }: Token): string => (kind === 'mark' ? '' : key.replace(/^(ابي|ابا|بو)$/, 'ابو'));
+const namePart = (word: Token): string => (word.kind === 'mark' ? '' : is.abuSpelling(word) ? 'ابو' : word.key);
 
 interface NameKey {
   key: string;
@@ -81,7 +82,7 @@ export function storedAt(first: Token, people: PeopleIndex): Match<StoredMatch> 
   let found: Match<StoredMatch> | undefined;
   const parts: string[] = [];
   for (let word = first, count = 0; word.kind !== 'edge' && count < LONGEST_NAME; word = word.next, count++) {
-    if (word.kind === 'mark' && !".'-".includes(word.key)) break;
+    if (word.kind === 'mark' && !is.inName(word)) break;
     if (word.kind === 'mark') continue;
     parts.push(namePart(word));
     const entries = people.get(parts.join('')) ?? people.get(keyAcrossScripts(parts, 'own') ?? '');

@@ -3,6 +3,7 @@ import type { Token } from '../grammar/tokens';
 import { links } from '../vocabulary';
 import { OWNED_NOUNS } from '../vocabulary/ar/parties';
 import { PARTICLES } from '../vocabulary/en/verbs';
+import { is } from '../words/named';
 import { verbClassOf } from '../words/verbs';
 import { isContent, isPause, opensClause } from '../words/wordClasses';
 import type { Mention } from './mentions';
@@ -32,7 +33,7 @@ export function positionOf({ first, next, preposition }: Mention): Position {
   const verbClass = verbClassOf(verbBefore(first));
   if (phraseBefore(links.about, first)) return 'topic';
   const followsOwnedNoun = !preposition && isOwned(first.previous) && !opensClause(first.previous);
-  if (next.key === "'s" || followsOwnedNoun) return 'owner';
+  if (is.possessive(next) || followsOwnedNoun) return 'owner';
   const takesPerson =
     verbClass === 'contact' ||
     (verbClass === 'giving' && (preposition === 'ل' || startsAt(links.determiner, next) || isContent(next)));

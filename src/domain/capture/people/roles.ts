@@ -4,6 +4,7 @@ import { isWord, type Token } from '../grammar/tokens';
 import { links, parties } from '../vocabulary';
 import { ORGANISATION_HEADS, PARTY_HEADS } from '../vocabulary/ar/parties';
 import { isBaseVerb } from '../words/englishVerbs';
+import { is, looks } from '../words/named';
 import { verbClassOf } from '../words/verbs';
 import { isContent, isEverydayWord, isGivenName } from '../words/wordClasses';
 
@@ -19,7 +20,8 @@ const modifier = token(
   (word) => word.kind === 'latin' && isContent(word) && !isGivenName(word.key) && word.previous.kind === 'latin',
 );
 const definite = token(
-  ({ key, kind }) => kind === 'latin' || (key.startsWith('ال') && key.length > 3 && key !== 'اللي') || isGivenName(key),
+  (word) =>
+    word.kind === 'latin' || (looks.definite(word) && word.key.length > 3 && !is.which(word)) || isGivenName(word.key),
 );
 
 /** In "the client meeting" or "sales figures" the role only describes the noun after it. */

@@ -1,52 +1,108 @@
-import type { CueVerb, FoundCue } from '../cues/cue';
-import { covers, withoutPrefix, type Token } from '../grammar/tokens';
-import type { Mention } from '../people/mentions';
-import { isBaNoun, knownArabicVerb } from '../words/arabicVerbs';
-import { isContent } from '../words/wordClasses';
-import { rewordVerb } from './arabicVerbs';
+import { isCueWording, type CueVerb } from '../cues/cue';
+import { startsAt } from '../grammar/phrases';
+import { covers, withoutPrefix, withoutPreposition, type Token } from '../grammar/tokens';
+import { links } from '../vocabulary';
+import { hasSeveralSenses, isBaNoun, knownArabicVerb } from '../words/arabicVerbs';
+import { is, looks } from '../words/named';
+import {
+  hasAttachedPreposition,
+  hasConjunction,
+  isContent,
+  isGivenName,
+  isListedWord,
+  isPause,
+} from '../words/wordClasses';
+import type { Surroundings } from './ends';
 
-const verbAt = (token: Token, cues: FoundCue[]): CueVerb | undefined =>
-  cues.find(({ value }) => value.verb?.word.start === token.start)?.value.verb;
+const PREPOSITIONS = [links.towards, links.onBehalf, links.about, links.placeLead];
 
-const hasBa = ({ key }: Token): boolean => isBaNoun(key) || key.startsWith('بال');
+const hasBa = (token: Token): boolean => isBaNoun(token.key) || looks.withBaAndArticle(token);
+const isPrepositional = (token: Token): boolean =>
+  PREPOSITIONS.some((list) => startsAt(list, token)) || hasAttachedPreposition(token);
+
+/** The verb without its conjunction and future prefix: وهبعت becomes أبعت. */
+function presentOf({ word, reading }: CueVerb): string {
+  const isJoined = hasConjunction(word) && word.key.indexOf(reading.stem.charAt(0), 1) > 0;
+  const bare = withoutPrefix(word, isJoined ? 1 : 0);
+  if (!/^([سهحب]|من)/.test(bare.key) || bare.key.startsWith(reading.stem)) return bare.raw;
+  const { key, raw } = withoutPrefix(bare, 1);
+  const lostItsAlif =
+    key.startsWith(reading.stem.slice(0, 2)) && !key.startsWith('ا') && (reading.known || reading.stem === key);
+  return (lostItsAlif ? (reading.firstPerson ? 'أ' : 'ي') : '') + raw;
+}
 
 /** In سأقوم بإرسال, بيجي يصلح, سيصلني العقد and سيوافيني بالنتائج the first word only leads to the second. */
 function onlyIntroduces({ reading }: CueVerb, second: Token): boolean {
   const arrivesOrGoes =
     reading.verbClass === 'background' &&
     (knownArabicVerb(second) !== undefined || (reading.stem === 'صل' && reading.toMe));
-  return reading.verbClass === 'light' || arrivesOrGoes || (reading.toMe && hasBa(second));
+  const isLight =
+    reading.verbClass === 'light' && isContent(second) && (reading.stem !== 'قوم' || hasAttachedPreposition(second));
+  return isLight || arrivesOrGoes || (reading.toMe && hasBa(second));
 }
 
 /** إرسال لمحمود الرسومات would part the noun from its object, and the row shows the person anyway. */
-function withoutEarlyRecipient({ word, reading }: CueVerb, rest: Token[], person: Mention | undefined): Token[] {
-  const staysVerb = reading.firstPerson && !reading.future && word.previous.key !== 'ان';
-  if (staysVerb || !reading.noun || reading.noun.startsWith('ال')) return rest;
-  const isAfterIla = rest[0]?.key === 'الي' && rest[0].next.start === person?.first.start;
+function fromObject(rest: Token[], { person }: Surroundings): Token[] {
+  const isAfterIla = rest[0] !== undefined && is.ila(rest[0]) && rest[0].next.start === person?.first.start;
   const isRecipient = (token: Token, at: number): boolean =>
-    /^(له|لها|لهم|لك)$/.test(token.key) ||
+    is.toSomeone(token) ||
     (isAfterIla && at === 0) ||
     (person !== undefined && (isAfterIla || person.preposition === 'ل') && covers(person, token));
-  const objectAt = rest.findIndex((token, at) => !isRecipient(token, at));
-  const object = rest[objectAt];
-  return object && (isContent(object) || object.key === 'ال') ? rest.slice(objectAt) : rest;
+  return rest.slice(
+    Math.max(
+      0,
+      rest.findIndex((token, at) => !isRecipient(token, at)),
+    ),
+  );
 }
 
-/** Rewords the verbs that carry a cue, and drops the ب that a cue leaves behind: وعدني بإرسال gives إرسال. */
-export function rewordArabic([first, ...rest]: Token[], cues: FoundCue[], person: Mention | undefined): Token[] {
-  if (!first) return [];
-  const leading = verbAt(first, cues);
-  if (leading && rest[0] && onlyIntroduces(leading, rest[0])) return rewordArabic(rest, cues, person);
-  const followsCue = cues.some(
-    ({ next, value }) => next.start === first.start && (value.weight === 'explicit' || value.verb),
-  );
-  const dropsBa = !leading && followsCue && hasBa(first);
-  const words = [
-    dropsBa ? withoutPrefix(first, 1) : first,
-    ...(leading ? withoutEarlyRecipient(leading, rest, person) : rest),
-  ];
-  return words.map((token, at) => {
-    const verb = verbAt(token, cues);
-    return verb ? { ...token, raw: rewordVerb(verb, words.slice(at + 1), at === 0) } : token;
-  });
+/**
+ * The verbal noun and what follows it, where that surely means what the verb did. It does not when the verb has
+ * several senses, carries its object, governs a clause, or has nothing after it: المرور alone is "traffic".
+ */
+function asNoun({ word, reading }: CueVerb, rest: Token[], around: Surroundings): Token[] | undefined {
+  // لازم اكلم ماما already reads as a task.
+  const isTask = !reading.future && reading.firstPerson && !is.formalThat(word.previous);
+  if (!reading.noun || isTask || hasSeveralSenses(reading) || (reading.object && !reading.toMe)) return undefined;
+  const takesObject = !reading.noun.startsWith('ال');
+  const following = takesObject ? fromObject(rest, around) : rest;
+  const [next] = following;
+  if (!next || startsAt(links.subordinator, next) || startsAt(links.complement, next)) return undefined;
+  const pauseAt = following.findIndex(isPause);
+  const governs = following.slice(0, pauseAt < 0 ? undefined : pauseAt).some(knownArabicVerb);
+  // The noun would need another case ending: سأساعد رجلا.
+  const isAccusative = following
+    .slice(0, 2)
+    .some(
+      (token) => looks.accusative(token) && !isGivenName(token.key) && !isListedWord(token.key) && isContent(token),
+    );
+  const fits = takesObject
+    ? !isPrepositional(next) && !isAccusative && (isContent(next) || is.beforeArabicNoun(next))
+    : isPrepositional(next) || is.withSomeone(next);
+  return fits && !governs ? [{ ...word, raw: reading.noun }, ...following] : undefined;
+}
+
+/**
+ * Rewords a title's first word, which is the only one that may change. A verb that carries the cue becomes its verbal
+ * noun (سأرسل العقد gives إرسال العقد) or loses its tense, and a noun loses the preposition that a lead-in left on it.
+ */
+export function withArabicOpening(title: Token[], words: Token[], around: Surroundings): Token[] {
+  const [first, ...rest] = title;
+  if (first?.kind !== 'arabic') return title;
+  const cue = around.cues.find(({ value }) => value.verb?.word.start === first.start);
+  const verb = cue?.value.verb;
+  if (!cue || !verb) {
+    const leadIn = around.cues.find(({ next }) => next.start === first.start)?.value;
+    const isLeftOver = leadIn?.isRequest
+      ? hasAttachedPreposition(first) && isContent(first)
+      : (leadIn?.weight === 'explicit' || leadIn?.verb) && (hasBa(first) || leadIn.verb?.reading.stem === 'قوم');
+    return isLeftOver ? [withoutPreposition(first), ...rest] : title;
+  }
+  const promised = rest.filter((token) => !isCueWording(token, cue));
+  const [second] = promised;
+  if (second && onlyIntroduces(verb, second)) return withArabicOpening(promised, words, around);
+  const opening = { ...first, raw: presentOf(verb) };
+  // A verb that is left alone takes back the words of its cue that follow it: بيمر علي، يأتي توم.
+  const following = rest.length > 0 ? rest : words.filter((token) => token.start > first.start && covers(cue, token));
+  return asNoun(verb, promised, around) ?? [opening, ...following];
 }

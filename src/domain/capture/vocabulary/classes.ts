@@ -1,16 +1,20 @@
 import { CALENDAR } from './en/calendar';
 import { CLOCK } from './en/clock';
 import { LINKS } from './en/links';
+import { LOANS } from './en/loans';
 import { NUMBERS } from './en/numbers';
 import { PARTIES } from './en/parties';
+import { REQUESTS } from './en/requests';
 import { TONE } from './en/tone';
 
 export const ENGLISH = {
   calendar: CALENDAR,
   clock: CLOCK,
   links: LINKS,
+  loans: LOANS,
   numbers: NUMBERS,
   parties: PARTIES,
+  requests: REQUESTS,
   tone: TONE,
 };
 type English = typeof ENGLISH;

@@ -2,8 +2,10 @@ import { meanings, phrases, type Phrases, type Wording } from '../grammar/phrase
 import { CALENDAR as arabicCalendar } from './ar/calendar';
 import { CLOCK as arabicClock } from './ar/clock';
 import { LINKS as arabicLinks } from './ar/links';
+import { LOANS as arabicLoans } from './ar/loans';
 import { NUMBERS as arabicNumbers } from './ar/numbers';
 import { PARTIES as arabicParties } from './ar/parties';
+import { REQUESTS as arabicRequests } from './ar/requests';
 import { TONE as arabicTone } from './ar/tone';
 import { ENGLISH, type Vocabulary } from './classes';
 
@@ -24,6 +26,8 @@ export function compile<Classes extends Record<string, string | Record<string, s
 export const calendar = compile<Vocabulary<'calendar'>>(ENGLISH.calendar, arabicCalendar);
 export const clock = compile<Vocabulary<'clock'>>(ENGLISH.clock, arabicClock);
 export const links = compile<Vocabulary<'links'>>(ENGLISH.links, arabicLinks);
+export const loans = compile<Vocabulary<'loans'>>(ENGLISH.loans, arabicLoans);
 export const numbers = compile<Vocabulary<'numbers'>>(ENGLISH.numbers, arabicNumbers);
 export const parties = compile<Vocabulary<'parties'>>(ENGLISH.parties, arabicParties);
+export const requests = compile<Vocabulary<'requests'>>(ENGLISH.requests, arabicRequests);
 export const tone = compile<Vocabulary<'tone'>>(ENGLISH.tone, arabicTone);

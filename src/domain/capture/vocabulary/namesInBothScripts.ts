@@ -29,7 +29,7 @@ export const NAMES_IN_BOTH_SCRIPTS = `
   طه Taha | طاهر Taher Tahir | حيدر Haider Haidar | فاطمة Fatima Fatma Fatimah | عائشة Aisha Ayesha Aysha | خديجة Khadija
   مريم Maryam Mariam | زينب Zainab Zeinab Zaynab | سارة سارا Sara Sarah | نورة نورا Noura Nora Norah Nourah | نور Noor Nour
   ليلى Layla Laila Leila | ريم Reem Rim | ريما Rima Reema | دانة دانا Dana Danah | هند Hind Hend | هدى Huda Hoda | هالة Hala
-  هبة Heba Hiba | هيا Haya | هيفاء هيفا Haifa | هناء هنا Hana Hanaa | حنان Hanan | حنين Haneen | حصة Hessa Hissa | منى Mona Muna
+  هبة Heba Hiba | هيا Haya | هيفاء هيفا Haifa | هناء Hana Hanaa | حنان Hanan | حنين Haneen | حصة Hessa Hissa | منى Mona Muna
   مها Maha | مي Mai | منال Manal | منيرة Munira Muneera | مروة Marwa | ملك ملاك Malak | مايا Maya | ندى Nada | نادية Nadia
   نادين Nadine Nadeen | نوف Nouf | نوال Nawal | نهى Noha Nuha | نجلاء Najla Naglaa | نسرين Nisreen Nesrine | رنا Rana | رشا Rasha
   رانيا رانية Rania | روان Rawan | رغد Raghad | رهف Rahaf | ربى ربا Ruba | رندة Randa | رزان Razan | رولا Rola Rula | سلمى Salma

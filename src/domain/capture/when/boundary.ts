@@ -1,8 +1,9 @@
 import { startsAt } from '../grammar/phrases';
 import type { Span, Token } from '../grammar/tokens';
-import { calendar, clock, links, numbers, parties, tone } from '../vocabulary';
+import { calendar, clock, links, numbers, parties, requests, tone } from '../vocabulary';
 import { knownArabicVerb } from '../words/arabicVerbs';
 import { isBaseVerb } from '../words/englishVerbs';
+import { is, looks } from '../words/named';
 import { isContent, isGivenName, opensClause } from '../words/wordClasses';
 
 const FOLLOWERS = [
@@ -22,17 +23,20 @@ const FOLLOWERS = [
   tone.urgent,
   tone.relaxed,
   tone.fillers,
+  tone.closers,
+  requests.named,
+  requests.remindMe,
 ];
 
 const startsAnotherPhrase = (next: Token): boolean =>
   FOLLOWERS.some((list) => startsAt(list, next)) ||
   isGivenName(next.key) ||
   Boolean(knownArabicVerb(next)) ||
-  (next.kind === 'arabic' && /^[ولب]/.test(next.key) && !/^(بالم[اي]|لتر|ورق|وحد|لوح)/.test(next.key));
+  (looks.withClitic(next) && !is.arabicMeasure(next));
 
 /** True when a number or short word goes on to count or describe something: "at 5 locations", "3 sun loungers". */
 export function runsOn({ first, next }: Span): boolean {
-  if (next.key === 'of' || next.key === '%') return true;
+  if (is.amountOf(next)) return true;
   if (next.kind === 'number' || !isContent(next) || startsAnotherPhrase(next)) return false;
   // In "at 7 drive Dad" a command follows, with its object.
   const hasObject =
@@ -40,22 +44,14 @@ export function runsOn({ first, next }: Span): boolean {
   return !(isBaseVerb(next) && (opensClause(first) || hasObject));
 }
 
-const joinsDigits = (mark: Token): boolean => mark.glued && mark.next.glued && /^[-./:_#]$/.test(mark.key);
+/** What is glued to one end of a span carries a code on. `beyond` is the token on its far side. */
+function continuesCode(end: Token, glued: Token, beyond: Token, isTight: boolean): boolean {
+  if (glued.kind === 'latin') return !is.possessive(glued);
+  const joinsDigits = end.kind === 'number' && isTight && is.codeJoiner(glued);
+  return glued.key === '_' || (joinsDigits && (beyond.kind === 'number' || is.hyphen(glued)));
+}
 
 /** True when the span is only a part of a code such as "v2.1", "27B" or "INV-2024-11". */
-export function cutsCode({ first, next }: Span): boolean {
-  const { previous } = first;
-  const last = next.previous;
-  const cutsStart =
-    first.glued &&
-    (previous.kind === 'latin' ||
-      previous.key === '_' ||
-      (first.kind === 'number' && joinsDigits(previous) && previous.previous.kind === 'number') ||
-      (first.kind === 'number' && previous.key === '-' && joinsDigits(previous)));
-  const cutsEnd =
-    next.glued &&
-    (next.key === '_' ||
-      (next.kind === 'latin' && !next.key.startsWith("'")) ||
-      (last.kind === 'number' && joinsDigits(next) && (next.next.kind === 'number' || next.key === '-')));
-  return cutsStart || cutsEnd;
-}
+export const cutsCode = ({ first, next }: Span): boolean =>
+  (first.glued && continuesCode(first, first.previous, first.previous.previous, first.previous.glued)) ||
+  (next.glued && continuesCode(next.previous, next, next.next, next.next.glued));

@@ -1,8 +1,9 @@
-import { phraseBefore } from '../grammar/phrases';
+import { phraseBefore, startsAt } from '../grammar/phrases';
 import { best } from '../grammar/terms';
 import type { Span } from '../grammar/tokens';
-import { clock } from '../vocabulary';
-import { looksBack, roleOf, ROLES, type Sentence } from './dateRoles';
+import { clock, links } from '../vocabulary';
+import { isPause } from '../words/wordClasses';
+import { looksBack, roleOf, ROLES, type Role, type Sentence } from './dateRoles';
 import type { WhenPhrase } from './phrases';
 import type { When } from './reading';
 import { resolveWhen, type DueMoment } from './resolve';
@@ -14,6 +15,31 @@ interface ChosenDue {
   phrases: Span[];
   /** The words that leave the title. */
   dropped: Span[];
+  /** Dates that tell when the promise was made. */
+  asides: Span[];
+}
+
+interface Roled {
+  phrase: WhenPhrase;
+  role: Role;
+}
+
+const withLead = ({ phrase, role }: Roled): Span => ({
+  first: ((role === 'ruledOut' || role === 'corrected') && phraseBefore(clock[role], phrase.first)) || phrase.first,
+  next: phrase.next,
+});
+
+const touches = ({ next }: Span, { first }: Span): boolean =>
+  next === first || (next.next === first && (isPause(next) || startsAt(links.conjunction, next)));
+
+/** "Monday, no wait, Tuesday" and "Friday, not Thursday" are each one phrase. */
+function withReplaced(chosen: Roled, replaced: Roled[]): Span {
+  const span = withLead(chosen);
+  const others = replaced.map(withLead);
+  return {
+    first: others.find((other) => touches(other, span))?.first ?? span.first,
+    next: others.find((other) => touches(span, other))?.next ?? span.next,
+  };
 }
 
 /** Picks the due date among a sentence's dates and times, and joins a day and a time that stand apart. */
@@ -25,17 +51,18 @@ export function chooseDue(phrases: WhenPhrase[], sentence: Sentence): ChosenDue 
     const isElsewhere = dated !== undefined && ROLES[role] <= ROLES.aside && ROLES[dated.role] > ROLES.aside;
     return phrase.value.date || isTimed || isElsewhere ? 0 : ROLES[role];
   });
-  const outranksDay = timed && dated && dated.role === 'landmark';
+  // "By 5 for tomorrow's class" is today, but "tomorrow's class at 5" is not.
+  const outranksDay =
+    timed &&
+    dated?.role === 'landmark' &&
+    (timed.role === 'deadline' || timed.phrase.first.start < dated.phrase.first.start);
   const chosen = [outranksDay ? undefined : dated, timed].flatMap((item) => item ?? []);
   const when = { ...chosen[1]?.phrase.value, ...chosen[0]?.phrase.value };
-  const dropped = roled.flatMap((item) => {
-    const { phrase, role } = item;
-    if (role === 'ruledOut' || role === 'corrected') {
-      return { first: phraseBefore(clock[role], phrase.first) ?? phrase.first, next: phrase.next };
-    }
-    const isReplaced = dated?.role === 'corrected' && ROLES[role] >= ROLES.past;
-    return role === 'made' || isReplaced || (chosen.includes(item) && role !== 'landmark') ? phrase : [];
-  });
+  const replaced = roled.filter(
+    ({ role }) => role === 'ruledOut' || (dated?.role === 'corrected' && ROLES[role] >= ROLES.past),
+  );
+  const dropped = chosen.filter(({ role }) => role !== 'landmark').map((item) => withReplaced(item, replaced));
+  const asides = roled.filter(({ role }) => role === 'made').map(({ phrase }) => phrase);
   const used = chosen.map(({ phrase }) => phrase);
-  return { when, moment: resolveWhen(when, used.some(looksBack), sentence.situation), phrases: used, dropped };
+  return { when, moment: resolveWhen(when, used.some(looksBack), sentence.situation), phrases: used, dropped, asides };
 }

@@ -1,6 +1,7 @@
 import { phraseBefore, startsAt } from '../grammar/phrases';
 import { maybe, oneOf, rule, skip, token, type Place, type Term } from '../grammar/terms';
 import { calendar, clock, numbers } from '../vocabulary';
+import { is, looks } from '../words/named';
 import { runsOn } from './boundary';
 import { and, digits, number, numeric, spelledNumber } from './numbers';
 import type { ClockReading } from './reading';
@@ -9,11 +10,13 @@ import type { ClockReading } from './reading';
 function reading(hour: number, minute: number, { first }: Place): ClockReading | null {
   if (hour > 23 || minute > 59 || minute < -59) return null;
   if (minute < 0) return { hour: hour === 1 ? 12 : (hour + 23) % 24, minute: 60 + minute, exact: hour > 12 };
-  return { hour, minute, exact: hour > 12 || hour === 0 || (/^0[1-9]$/.test(first.key) && first.next.key === ':') };
+  return { hour, minute, exact: hour > 12 || hour === 0 || (looks.paddedHour(first) && first.next.kind === 'mark') };
 }
 
 const spelledHour = rule`${spelledNumber}`((value) => value <= 12 && value);
 const hour = oneOf(digits(1, 2), spelledHour, numeric(numbers.hourOrdinals));
+/** "Quarter past noon", "ten to midnight". */
+const namedHour = numeric(clock.namedHours);
 const fraction = numeric(clock.fractions);
 const minutes = rule`${oneOf(fraction, number)} ${maybe(clock.minuteWord)}`((value) => value);
 const adjustment = oneOf(
@@ -26,10 +29,20 @@ const unmistakable = oneOf(
   rule`${digits(1, 2)} : ${digits(2, 2)} (: 00)?`(reading),
   rule`${minutes} ${clock.past} ${maybe(clock.hourWord)} ${hour}`((minute, value, place) => {
     // In "chapter 3 after 5" the first number is not minutes.
-    const isCount = place.first.kind === 'number' && /^(after|بعد)$/.test(place.first.next.key);
+    const isCount = place.first.kind === 'number' && is.after(place.first.next);
     return !isCount && !runsOn(place) && reading(value, minute, place);
   }),
   rule`${fraction} ${clock.to} ${hour}`((minute, value, place) => reading(value, -minute, place)),
+  rule`${minutes} ${clock.past} ${namedHour}`(
+    (minute, value) => minute < 60 && { hour: value % 24, minute, exact: true },
+  ),
+  rule`${minutes} ${clock.to} ${namedHour}`(
+    (minute, value) => minute > 0 && minute < 60 && { hour: value - 1, minute: 60 - minute, exact: true },
+  ),
+  rule`${digits(1, 2)} h ${digits(2, 2)}`((value, minute, place) => reading(value, minute, place)),
+  rule`${digits(2, 2)} h`(
+    (value, place) => value > 12 && !is.amountOf(place.next) && !runsOn(place) && reading(value, 0, place),
+  ),
   rule`${hour} ${clock.less} ${minutes}`((value, minute, place) => reading(value, -minute, place)),
 );
 
@@ -49,11 +62,19 @@ export const face: Term<ClockReading> = oneOf(
     (minute, value, place) => minute > value && minute % 5 === 0 && reading(value, -minute, place),
   ),
 );
-const compact = rule`${digits(3, 4)}`((value, place) => reading(Math.floor(value / 100), value % 100, place));
+const compact = oneOf(
+  rule`${digits(3, 4)}`((value, place) => reading(Math.floor(value / 100), value % 100, place)),
+  rule`(oh|zero)? ${spelledNumber} hundred`((value, place) => reading(value, 0, place)),
+);
+
+/** "1430" after a day or "at". Only round minutes tell it from a year, a room or a house number. */
+export const military = rule`${compact}`(
+  (time, { first }) => time.minute % 5 === 0 && { ...time, exact: time.exact || first.key.startsWith('0') },
+);
 
 const half = oneOf(
   clock.halves,
-  rule`${token(({ key, glued }) => glued && /^[ap]$/.test(key))}`(({ key }) => `${key}m`),
+  rule`${token((letter) => letter.glued && letter.kind === 'latin' && is.halfLetter(letter))}`(({ key }) => `${key}m`),
 );
 
 const inHalf = ({ hour: value, minute }: ClockReading, said: string): ClockReading => ({
@@ -64,7 +85,7 @@ const inHalf = ({ hour: value, minute }: ClockReading, said: string): ClockReadi
 
 /** "Drawing 4A" and سلك ٥ م are not times, but "at 4a" and الخميس ٥ م are. */
 function isUnitOrSuffix({ first, next }: Place): boolean {
-  const isOneLetter = first.kind === 'number' && first.next.next === next && /^[apم]$/.test(first.next.key);
+  const isOneLetter = first.kind === 'number' && first.next.next === next && is.halfLetter(first.next);
   return (
     isOneLetter && ![clock.atHour, calendar.relativeDays, calendar.weekdays].some((list) => phraseBefore(list, first))
   );
@@ -72,8 +93,8 @@ function isUnitOrSuffix({ first, next }: Place): boolean {
 
 /** After "by" or في, a bare number past twelve is a day of the month; and "one by one" is no time. */
 function isNotAnHour({ hour: value }: ClockReading, { first, next }: Place): boolean {
-  const isBare = next.previous.previous.kind !== 'mark' && !/^(at|@)$/.test(first.key);
-  return isBare && (value > 12 || (first.key === 'by' && next.previous.key === 'one' && first.previous.key === 'one'));
+  const isBare = first.next.next === next && !is.at(first);
+  return isBare && (value > 12 || (is.one(first.previous) && is.one(next.previous)));
 }
 
 /** A time on the clock that needs no day beside it to be one. */
@@ -84,11 +105,19 @@ export const clockTime: Term<ClockReading> = oneOf(
   ),
   rule`${clock.hourWord} ${face} ${maybe(clock.oClock)}`((time) => time),
   rule`${clock.atHour} ${face}`((time, place) => !isNotAnHour(time, place) && !runsOn(place) && time),
+  rule`half ${hour}`((value, place) => !runsOn(place) && reading(value, 30, place)),
   rule`${face} ${clock.oClock}`((time, { next }) => !startsAt(clock.units, next.previous) && time),
-  // عالخمسة, "at 1530"
-  rule`${face}`((time, { first }) => first.key.startsWith('عال') && time),
-  rule`at|by|@ ${compact} hrs?`((time, place) => time.minute % 15 === 0 && time.hour >= 7 && !runsOn(place) && time),
+  // عالخمسة
+  rule`${face}`((time, { first }) => looks.withAal(first) && time),
+  rule`at|by|@|before|around|الساعة ${military}`((time, place) => !runsOn(place) && time),
+  rule`${military} hrs|hours|h`((time, { first }) => first.key.length !== 3 && (time.minute > 0 || time.exact) && time),
   // A range gives its start.
-  rule`between|from? ${face} -|to|and ${skip(face)} ${half}`((from, said) => inHalf(from, said)),
+  rule`between|from? ${face} ${maybe(half)} -|to|and|till|until ${face} ${half}`((from, own, to, said) =>
+    // "11 to 1pm" starts before noon.
+    inHalf(from, own ?? (from.hour % 12 > to.hour % 12 ? 'am' : said)),
+  ),
+  rule`from|من ${maybe(clock.hourWord)} ${face} -|to|till|until|إلى|حتى|ل ${maybe(clock.hourWord)} ${skip(face)}`(
+    (from, place) => !runsOn(place) && (from.minute > 0 || startsAt(clock.hourWord, place.first.next)) && from,
+  ),
   rule`between|بين ${maybe(clock.hourWord)} ${face} ${and} ${skip(face)}`((from, place) => !runsOn(place) && from),
 );

@@ -5,6 +5,7 @@ import type { Situation } from '../types';
 import { calendar, clock, links } from '../vocabulary';
 import { isBaNoun } from '../words/arabicVerbs';
 import { isPastVerb } from '../words/englishVerbs';
+import { is } from '../words/named';
 import { isContent, isEverydayWord, isPause } from '../words/wordClasses';
 import type { WhenPhrase } from './phrases';
 
@@ -15,6 +16,8 @@ export const ROLES = {
   /** "*by Monday*" */
   deadline: 5,
   due: 4,
+  /** "pay *2/3* Friday": a date in figures that no word leads into */
+  bare: 3.5,
   /** "*was due Sunday*" */
   past: 3,
   /** "book a table *for Friday*" */
@@ -30,7 +33,7 @@ export const ROLES = {
   /** "the notes from *Monday*" */
   topic: 0,
 };
-type Role = keyof typeof ROLES;
+export type Role = keyof typeof ROLES;
 
 export interface Sentence {
   cues: FoundCue[];
@@ -50,75 +53,112 @@ function clauseUpTo({ first, next }: Span, limit?: Token): Span {
 
 export const looksBack = (phrase: WhenPhrase): boolean => holds(clauseUpTo(phrase), clock.overdue);
 
-/** "Tomorrow's standup", "the Monday meeting", "notes from Sunday", "the photos we took yesterday". */
-function describesSomething({ first, next, value }: WhenPhrase, isHistory: boolean): boolean {
-  const { previous } = first;
-  const isBare = !clock.lead(first).some((lead) => lead.next !== first) || startsAt(calendar.dayWord, first);
-  const isDefinite = first.key === 'the' || first.next.key === 'the' || startsAt(links.determiner, previous);
-  const beforeNoun =
-    isDefinite && next.kind === 'latin' && (isEverydayWord(next.key) || (previous.key === 'the' && isContent(next)));
-  const ofARecord = startsAt(clock.records, previous.previous) && startsAt(clock.events, previous);
-  const ofThePast =
-    isHistory && (isPastVerb(previous) || startsAt(clock.events, previous) || startsAt(clock.records, previous));
-  return (
-    next.key === "'s" ||
-    beforeNoun ||
-    ofThePast ||
-    (isBare && !value.clock && (ofARecord || startsAt(clock.describes, previous)))
-  );
+/** A phrase, with what every test of its role needs to know. */
+interface Dated extends WhenPhrase, Sentence {
+  isPast: boolean;
+  isDeadline: boolean;
+}
+
+const hasLead = ({ first }: Span): boolean =>
+  clock.lead(first).some((lead) => lead.next !== first) && !startsAt(calendar.dayWord, first);
+
+/** "Was due Sunday", المفروض من امس. */
+function isOverdue(date: Dated): boolean {
+  const isOwedSince = date.isPast && is.from(date.first.previous) && holds(clauseUpTo(date), clock.owing);
+  return (looksBack(date) || isOwedSince) && !is.possessive(date.next);
+}
+
+/** "Tomorrow's standup", "the Monday meeting". */
+function describesNext({ first, next }: Dated): boolean {
+  const isDefinite = is.the(first) || is.the(first.next) || startsAt(links.determiner, first.previous);
+  const isNoun = isEverydayWord(next.key) || is.occasion(next) || (is.the(first.previous) && isContent(next));
+  return is.possessive(next) || (isDefinite && next.kind === 'latin' && isNoun);
+}
+
+/** "Notes from Sunday", "the photos we took yesterday", محضر اجتماع الأحد. */
+function describesPrevious(date: Dated): boolean {
+  const { previous } = date.first;
+  const followsEvent = startsAt(clock.events, previous);
+  // Inside a promise, a day gone by is often part of what is promised.
+  const isHistory = date.isPast && date.main && !date.cues.some((cue) => cue.value.spoken && covers(cue, previous));
+  if (isHistory && (isPastVerb(previous) || followsEvent || startsAt(clock.records, previous))) return true;
+  const isOfARecord = followsEvent && startsAt(clock.records, previous.previous);
+  const followsLeadIn = date.main?.value.isRequest && covers(date.main, previous);
+  return !hasLead(date) && !followsLeadIn && !date.value.clock && (isOfARecord || startsAt(clock.describes, previous));
+}
+
+/** The occasion is what the promise is for ("before Monday's class"), or is itself the promise ("my Monday class"). */
+function isLandmark({ first, next, main, isPast, isDeadline }: Dated): boolean {
+  const lead = startsAt(links.determiner, first.previous) ? first.previous : first;
+  const isBeforeIt = phraseBefore(clock.deadline, lead) !== undefined;
+  const isHead = main ? main.value.isRequest && main.next.start >= lead.start : isPause(lead.previous);
+  const noun = is.possessive(next) ? next.next : next;
+  const isOccasion = is.occasion(noun) || is.occasion(noun.next);
+  return !isPast && (isDeadline || isBeforeIt || is.occasionLead(first) || Boolean(isHead && isOccasion));
 }
 
 /** Whether the phrase tells when the promise was made: surely, perhaps, or not. */
-function madeRole(
-  { first, next, value }: WhenPhrase,
-  isPast: boolean,
-  { cues, situation }: Sentence,
-): Role | undefined {
+function madeRole({ first, next, value: { date }, isPast, isDeadline, cues, situation }: Dated): Role | undefined {
   const spoken = cues.find((cue) => cue.value.spoken);
-  const canBePast =
-    isPast || value.date?.earlier !== undefined || (value.date?.day ?? situation.today) === situation.today;
-  if (!spoken || !canBePast) return undefined;
+  const canBePast = isPast || !date || date.earlier !== undefined || date.day === situation.today;
+  if (!spoken || !canBePast || isDeadline || is.for(first)) return undefined;
   const precedes = first.start < spoken.first.start;
   const adjoins = first.start < spoken.next.start;
   if (!precedes && (adjoins || isPast) && (startsAt(links.complement, next) || isBaNoun(next.key))) return 'made';
-  if (isPast)
-    return adjoins || !cues.some((cue) => cue.value.verb ?? cue.next.previous.key === 'to') ? 'made' : undefined;
+  const hasAction = cues.some((cue) => cue.value.verb ?? is.to(cue.next.previous));
+  if (isPast) return adjoins || !hasAction ? 'made' : undefined;
   return adjoins && spoken.next.kind !== 'edge' ? 'aside' : undefined;
 }
 
-export function roleOf(phrase: WhenPhrase, sentence: Sentence): Role {
-  const { first, next, value } = phrase;
-  const { main, situation } = sentence;
-  const isPast = (value.date?.day ?? situation.today) < situation.today;
-  const isDeadline = holds(phrase, clock.deadline);
-  if (phraseBefore(clock.ruledOut, first)) return 'ruledOut';
-  if (
-    (looksBack(phrase) || (isPast && first.previous.key === 'من' && holds(clauseUpTo(phrase), clock.owing))) &&
-    next.key !== "'s"
-  )
-    return 'past';
-  // Inside a promise, a day gone by is often part of what is promised.
-  const followsSpeech = sentence.cues.some((cue) => cue.value.spoken && covers(cue, first.previous));
-  const isHistory = isPast && main !== undefined && !followsSpeech;
-  if (describesSomething(phrase, isHistory))
-    return !isPast && (isDeadline || /^(for|at)$/.test(first.key)) ? 'landmark' : 'topic';
-  const made = isDeadline || first.key === 'for' ? undefined : madeRole(phrase, isPast, sentence);
-  if (made) return made;
+/** "Last week" tells of the past, but "last Monday" may be when it was due. */
+function pastRole(date: Dated): Role {
   const isPeriod =
-    !holds(phrase, calendar.weekdays) && (holds(phrase, calendar.weeks) || holds(phrase, calendar.relativeMonths));
-  if (isPast) return isPeriod && !isDeadline ? 'topic' : 'past';
-  if (phraseBefore(clock.corrected, first)) return 'corrected';
-  if (first.previous.key === 'to') return 'landmark';
-  // "Ask Sam about Friday" has no due date, but "how about Friday" has.
-  if (main && startsAt(links.about, first.previous) && first.previous.key !== 'موضوع' && !isDeadline && !value.clock)
-    return 'topic';
-  const clause = { first: clauseUpTo(phrase, main?.first).first, next: first };
+    !holds(date, calendar.weekdays) && (holds(date, calendar.weeks) || holds(date, calendar.relativeMonths));
+  return isPeriod && !date.isDeadline ? 'topic' : 'past';
+}
+
+/** "Ask Sam about Friday" has no due date, but "how about Friday" has. */
+const isSubjectMatter = ({ first: { previous }, value, main, isDeadline }: Dated): boolean =>
+  main !== undefined &&
+  !covers(main, previous) &&
+  startsAt(links.about, previous) &&
+  !is.matter(previous) &&
+  !isDeadline &&
+  !value.clock;
+
+/** The role that its clause gives it, if that clause is not the promise's own. */
+function clauseRole(date: Dated): Role | undefined {
+  const { first, main, cues } = date;
+  const owner = cues.filter((cue) => cue.first.start < first.start).pop();
+  const clause = { first: clauseUpTo(date, main?.first).first, next: first };
   const isBeforeMain = main !== undefined && first.start < main.first.start;
   if (isBeforeMain && holds(clause, links.negator)) return 'ruledOut';
   if (holds(clause, links.subordinator) || (isBeforeMain && clause.first !== first)) return 'aside';
+  const isTheOtherSides =
+    owner && main && owner.first.start > main.first.start && owner.value.direction !== main.value.direction;
+  return isTheOtherSides ? 'aside' : undefined;
+}
+
+function dueRole(date: Dated): Role {
+  const { first, value, isDeadline } = date;
   if (startsAt(clock.events, first) || (!isDeadline && startsAt(clock.events, first.previous))) return 'event';
-  const owner = sentence.cues.filter((cue) => cue.first.start < first.start).pop();
-  if (owner && main && owner.first.start > main.first.start && owner.value.direction !== main.value.direction)
-    return 'aside';
-  return isDeadline ? 'deadline' : 'due';
+  if (isDeadline) return 'deadline';
+  const isInFigures = tokensOf(date).some(({ kind }) => kind === 'number');
+  return isInFigures && !hasLead(date) && !value.clock && !holds(date, clock.within) ? 'bare' : 'due';
+}
+
+export function roleOf(phrase: WhenPhrase, sentence: Sentence): Role {
+  const { today } = sentence.situation;
+  const isPast = (phrase.value.date?.day ?? today) < today;
+  const date = { ...phrase, ...sentence, isPast, isDeadline: holds(phrase, clock.deadline) };
+  if (phraseBefore(clock.ruledOut, date.first)) return 'ruledOut';
+  if (isOverdue(date)) return 'past';
+  if (describesNext(date) || describesPrevious(date)) return isLandmark(date) ? 'landmark' : 'topic';
+  const made = madeRole(date);
+  if (made) return made;
+  if (isPast) return pastRole(date);
+  if (phraseBefore(clock.corrected, date.first)) return 'corrected';
+  // "Move it to Friday" keeps its date in the title.
+  if (is.to(date.first.previous)) return 'landmark';
+  return isSubjectMatter(date) ? 'topic' : (clauseRole(date) ?? dueRole(date));
 }

@@ -3,9 +3,12 @@ import { startsAt } from '../grammar/phrases';
 import { maybe, oneOf, rule, skip, type Term } from '../grammar/terms';
 import type { Situation } from '../types';
 import { calendar, links } from '../vocabulary';
+import { is, looks } from '../words/named';
 import { runsOn } from './boundary';
-import { calendarDate, dayOfMonth, shortNumericDate } from './calendarDates';
+import { calendarDate } from './calendarDates';
 import { number, numeric, ordinalNumber } from './numbers';
+import { shortNumericDate } from './numericDates';
+import { dayOfMonth } from './occurrences';
 import { period, weekOffset, weekStart } from './periods';
 import type { DayReading } from './reading';
 
@@ -13,7 +16,7 @@ const weekday = oneOf(
   numeric(calendar.weekdays),
   rule`${numeric(calendar.looseWeekdays)}`((value, place) => {
     const { previous } = place.first;
-    const isWord = /^(the|i|we|he|she|they|to|and)$/.test(previous.key) || place.next.key === 'down';
+    const isWord = is.beforeSatOrWed(previous) || is.afterSat(place.next);
     return !isWord && !runsOn(place) && value;
   }),
 );
@@ -30,7 +33,7 @@ const todayOrComing = (situation: Situation, day: number): DayReading => ({
 
 const byWeekday: Term<DayReading> = oneOf(
   rule`${weekday}`((day, { first, situation }) =>
-    first.key.startsWith('هال')
+    looks.withHal(first)
       ? todayOrComing(situation, day)
       : { day: coming(situation, day), earlier: latest(situation, day) },
   ),
@@ -61,7 +64,7 @@ const byWeekday: Term<DayReading> = oneOf(
 const relativeDay: Term<DayReading> = oneOf(
   rule`${numeric(calendar.relativeDays)}`((offset, { first, next, situation }) => {
     // اليوم is also "the day", as in اليوم الوطني and اليوم الأول.
-    const isTheDay = first.key === 'اليوم' && /^ال(وطني|عالمي|مفتوح|اول|ثاني|ثالث|اخير|دراسي|رياضي)$/.test(next.key);
+    const isTheDay = is.today(first) && is.kindOfDay(next);
     return !isTheDay && { day: addDays(situation.today, offset), countsNights: offset > 0 };
   }),
   rule`${numeric(calendar.looseRelativeDays)}`(

@@ -4,6 +4,7 @@ import { startsAt } from '../grammar/phrases';
 import { maybe, oneOf, rule, skip, type Place, type Term } from '../grammar/terms';
 import type { Situation } from '../types';
 import { clock } from '../vocabulary';
+import { is } from '../words/named';
 import { runsOn } from './boundary';
 import { day } from './days';
 import { and, digits, number, numeric, spelledNumber } from './numbers';
@@ -36,6 +37,7 @@ const count = oneOf(
 
 const plainAmount = oneOf<Amount>(
   rule`${count} more? ${clock.units}`((value, unit) => ({ count: value, unit })),
+  rule`(ثلث|تلت) ساعة`(() => ({ count: 20, unit: 'minute' })),
   rule`${clock.oneUnit}`((unit) => ({ count: 1, unit })),
   rule`${clock.twoUnits}`((unit) => ({ count: 2, unit })),
   // يومين تلاتة is "two or three days".
@@ -47,6 +49,9 @@ const plainAmount = oneOf<Amount>(
 const amount = oneOf(
   plainAmount,
   rule`${plainAmount} ${clock.andAHalf}`(({ count: whole, unit }) => ({ count: whole + 0.5, unit })),
+  rule`${digits(1, 2)} h ${digits(2, 2)}`((hours, minutes) => ({ count: hours * 60 + minutes, unit: 'minute' })),
+  rule`${plainAmount} (وربع|و ربع)`(({ count: whole, unit }) => ({ count: whole + 0.25, unit })),
+  rule`${plainAmount} إلا ربع`(({ count: whole, unit }) => ({ count: whole - 0.25, unit })),
   rule`${plainAmount} or two`(({ unit }) => ({ count: 2, unit })),
 );
 const more = maybe(rule`,? ${maybe(and)} ${amount}`((value) => value));
@@ -83,8 +88,8 @@ const fromToday = (amounts: Amount[], sign: 1 | -1, { situation }: Place): When 
 function isNotFromNow(place: Place): boolean {
   const { first, next } = place;
   const isOneUnit = startsAt(clock.oneUnit, first.next) && first.next.next === next;
-  if (/^(من|of)$/.test(next.key) || (isOneUnit && (/^(في|من)$/.test(first.key) || next.kind === 'number'))) return true;
-  return (isOneUnit || /^(day|week|hour|month|minute|year)$/.test(next.previous.key)) && runsOn(place);
+  if (is.partOf(next) || (isOneUnit && (is.inOrFrom(first) || next.kind === 'number'))) return true;
+  return (isOneUnit || is.singularUnit(next.previous)) && runsOn(place);
 }
 
 /** A length of time counted from now or from another day. */

@@ -1,10 +1,11 @@
 import { addDays, addMonths, daysFrom, lastDayOfMonth, type Day } from '../../time/days';
-import { isWeekend, previousWorkingDay, startOfWeek } from '../../time/workingTime';
+import { isWeekend, nextWorkingDay, previousWorkingDay, startOfNextWeek, startOfWeek } from '../../time/workingTime';
 import { maybe, oneOf, rule, when, type Term } from '../grammar/terms';
 import type { Situation } from '../types';
 import { calendar } from '../vocabulary';
+import { looks } from '../words/named';
 import { runsOn } from './boundary';
-import { numeric, year } from './numbers';
+import { number, numeric, year } from './numbers';
 
 export const dayFrom = (yearNumber: number, month: number, date: number): Day =>
   `${yearNumber}-${String(month).padStart(2, '0')}-${String(date).padStart(2, '0')}`;
@@ -18,14 +19,30 @@ export const weekStart = ({ today, week }: Situation, offset: number): Day =>
   addDays(startOfWeek(today, week), 7 * offset);
 
 export const weekOffset = numeric(calendar.weeks);
-export const monthName = rule`${maybe(calendar.monthWord)} ${numeric(calendar.months)}`((month) => month);
+export const monthName = oneOf(
+  rule`${maybe(calendar.monthWord)} ${numeric(calendar.months)}`((month) => month),
+  // مارس-آذار names one month twice.
+  rule`${maybe(calendar.monthWord)} ${numeric(calendar.months)} -|/ ${numeric(calendar.months)}`(
+    (month, again) => month === again && month,
+  ),
+  // شهر عشرة.
+  rule`*شهر ${number}`((month, place) => month >= 1 && month <= 12 && !runsOn(place) && month),
+);
 
 /** A part of this week that has passed means the same part of the next. */
 const inComingWeek = (day: Day, offset: number, { today }: Situation): Day =>
   offset === 0 && day < today ? addDays(day, 7) : day;
 
-const lastWorkingDay = (situation: Situation, offset: number): Day =>
-  inComingWeek(previousWorkingDay(weekStart(situation, offset + 1), situation.week), offset, situation);
+/** The coming one, if this week's has passed or the rest of the week is time off. */
+function lastWorkingDay(situation: Situation, offset: number): Day {
+  const { today, week } = situation;
+  const last = previousWorkingDay(weekStart(situation, offset + 1), week);
+  if (offset < 0 || (last >= today && last >= weekStart(situation, offset))) return last;
+  const back = nextWorkingDay(offset === 0 ? today : weekStart(situation, offset), week);
+  return previousWorkingDay(startOfNextWeek(back, week), week);
+}
+
+const firstWorkingDay = (start: Day, { week }: Situation): Day => nextWorkingDay(addDays(start, -1), week);
 
 const midweek = (situation: Situation, offset: number): Day =>
   inComingWeek(
@@ -55,10 +72,7 @@ export const month: Term<Day> = oneOf(
   rule`${calendar.theMonth}`(({ situation }) => onDate(situation.today, 1)),
 );
 
-const inMonth = oneOf(
-  calendar.inMonth,
-  when(({ key }) => key.startsWith('ب')),
-);
+const inMonth = oneOf(calendar.inMonth, when(looks.withBa));
 
 const anyWeek = oneOf(
   weekOffset,
@@ -76,12 +90,12 @@ const notPast = (day: Day, { today }: Situation): Day =>
 /** The day that a week, a month or a part of one stands for. */
 export const period: Term<Day> = oneOf(
   rule`${weekOffset}`((offset, { situation }) =>
-    offset > 0 ? weekStart(situation, offset) : lastWorkingDay(situation, offset),
+    offset > 0 ? firstWorkingDay(weekStart(situation, offset), situation) : lastWorkingDay(situation, offset),
   ),
   rule`${calendar.endOf} ${anyWeek}`((offset, { situation }) => lastWorkingDay(situation, offset)),
   rule`${calendar.endOfWeek}`(({ situation }) => lastWorkingDay(situation, 0)),
   rule`${calendar.startOf} ${anyWeek}`((offset, { situation }) =>
-    inComingWeek(weekStart(situation, offset), offset, situation),
+    firstWorkingDay(inComingWeek(weekStart(situation, offset), offset, situation), situation),
   ),
   rule`${calendar.middleOf} ${anyWeek}`((offset, { situation }) => midweek(situation, offset)),
   rule`midweek`(({ situation }) => midweek(situation, 0)),

@@ -1,12 +1,13 @@
 import { startsAt } from '../grammar/phrases';
 import { ahead, maybe, oneOf, rule, scan, skip, type Found } from '../grammar/terms';
-import type { Span, Token } from '../grammar/tokens';
+import type { Span } from '../grammar/tokens';
 import { isListedName } from '../people/names';
 import type { Situation } from '../types';
-import { clock } from '../vocabulary';
-import { knownArabicVerb } from '../words/arabicVerbs';
+import { clock, links, parties } from '../vocabulary';
+import { knownArabicVerb, takesAla } from '../words/arabicVerbs';
+import { is } from '../words/named';
 import { verbClassOf } from '../words/verbs';
-import { isContent } from '../words/wordClasses';
+import { isContent, isPause, isTypedWithAlif } from '../words/wordClasses';
 import { cutsCode } from './boundary';
 import { day } from './days';
 import { offset } from './durations';
@@ -18,20 +19,28 @@ import { time } from './times';
 export type WhenPhrase = Found<When>;
 
 /** اكلم علي بكرة: Ali, not the preposition. */
-const startsWithName = ({ first }: Span): boolean => first.key === 'علي' && isListedName(first);
+const startsWithName = ({ first }: Span): boolean => is.aliOrOn(first) && isListedName(first);
+
+/** In "stop by tomorrow" and بيمر علي بكرة the preposition is the verb's own. */
+const startsInVerb = ({ first }: Span): boolean =>
+  (is.by(first) && is.visiting(first.previous) && first.next.kind !== 'number') ||
+  (is.aliOrOn(first) && !isTypedWithAlif(first) && takesAla(first.previous) && !startsAt(clock.hourWord, first.next));
 
 /** In سأؤكد الموعد غدا the appointment is what is promised, and no lead into the date. */
 const startsWithObject = ({ first }: Span): boolean =>
-  first.key === 'الموعد'
+  is.theAppointment(first)
     ? verbClassOf(first.previous) !== undefined
-    : /^م[وي]عا?ده/.test(first.key) && !!knownArabicVerb(first.previous);
+    : is.itsAppointment(first) && !!knownArabicVerb(first.previous);
 
 const atom = oneOf<When>(
   rule`${oneOf(
     offset,
     rule`${day}`((date) => ({ date })),
     time,
-  )}`((value, place) => !cutsCode(place) && !isLabelled(place.first) && !startsWithName(place) && value),
+  )}`(
+    (value, place) =>
+      !cutsCode(place) && !isLabelled(place.first) && !startsWithName(place) && !startsInVerb(place) && value,
+  ),
 );
 
 const withZone = oneOf(
@@ -45,26 +54,42 @@ const withZone = oneOf(
 
 const piece = oneOf(
   rule`${clock.lead} ${withZone} ${maybe(clock.tail)}`(
-    (value, place) => !startsWithName(place) && !startsWithObject(place) && value,
+    (value, place) => !startsWithName(place) && !startsInVerb(place) && !startsWithObject(place) && value,
   ),
   // Of "Monday or Tuesday", the later is the deadline.
   rule`${clock.lead} ${skip(ahead(day))} ${skip(atom)} ${clock.or} ${clock.lead} ${atom} ${maybe(clock.tail)}`(
     (value) => value.date && value,
   ),
+  rule`${clock.lead} ${skip(time)} ${clock.or} ${clock.lead} ${withZone}`(
+    (value) => value.clock && !value.leansOn && value,
+  ),
 );
 
 const FIELDS = ['date', 'clock', 'partOfDay'] as const;
-const isJoiner = ({ key }: Token): boolean => /^(,|-|of|من)$/.test(key);
 
 function continues(before: WhenPhrase, after: WhenPhrase): boolean {
-  const touches = before.next === after.first || (isJoiner(before.next) && before.next.next === after.first);
+  const touches = before.next === after.first || (is.joiner(before.next) && before.next.next === after.first);
   const repeats = (field: (typeof FIELDS)[number]): boolean =>
     Boolean(before.value[field] && after.value[field]) &&
     (field !== 'partOfDay' || Boolean(before.value.date && after.value.date));
   return touches && !FIELDS.some(repeats);
 }
 
-/** A bare number is an hour after a day ("tomorrow 10"), or before a part of today where it cannot be counting. */
+/** Nothing before a number takes it for an amount or a label, as "buy 2" and "draft 3" do. */
+function isFreeNumber({ first, value }: WhenPhrase, following: When): boolean {
+  const { previous } = first;
+  if (startsAt(clock.atHour, first) || knownArabicVerb(previous)?.verbClass === 'background') return true;
+  const followsPerson =
+    isListedName(previous) || startsAt(parties.relation, previous) || startsAt(parties.role, previous);
+  if (value.clock?.minute !== 0)
+    return followsPerson || !isContent(previous) || is.occasion(previous) || !verbClassOf(previous);
+  if (is.one(first) || startsAt(links.determiner, previous)) return false;
+  const isGiven = followsPerson && verbClassOf(previous.previous) === 'giving';
+  if (following.partOfDay) return !isGiven && (!verbClassOf(previous) || is.occasion(previous));
+  return !isGiven && (followsPerson || is.occasion(previous) || isPause(previous) || is.personalObject(previous));
+}
+
+/** A bare number is an hour after a day ("tomorrow 10"), or before one where it cannot be counting. */
 function isSupported(found: WhenPhrase, before?: WhenPhrase, after?: WhenPhrase): boolean {
   const { leansOn } = found.value;
   const leansBack = before !== undefined && before.next === found.first && continues(before, found);
@@ -72,12 +97,7 @@ function isSupported(found: WhenPhrase, before?: WhenPhrase, after?: WhenPhrase)
   if (leansOn === 'previous') return leansBack;
   if (leansOn === 'next') return leansForward && after.value.date !== undefined && after.first === found.next;
   if (leansOn === undefined || leansBack) return true;
-  const { previous } = found.first;
-  const isFree =
-    !isContent(previous) ||
-    knownArabicVerb(previous)?.verbClass === 'background' ||
-    startsAt(clock.atHour, found.first);
-  return leansForward && isFree && (after.value.partOfDay !== undefined || found.value.clock?.minute !== 0);
+  return leansForward && isFreeNumber(found, after.value);
 }
 
 /** Finds each run of words that gives a day, a time or both. */

@@ -5,22 +5,27 @@ import { oneOf, rule, type Place, type Term } from '../grammar/terms';
 import type { Situation } from '../types';
 import { clock, links, numbers } from '../vocabulary';
 import { knownArabicVerb } from '../words/arabicVerbs';
+import { is } from '../words/named';
 import { verbClassOf } from '../words/verbs';
 import { isWordlikeName } from '../words/wordClasses';
 import { runsOn } from './boundary';
-import { clockTime, face } from './clockTimes';
+import { clockTime, face, military } from './clockTimes';
 import type { When } from './reading';
 
 const PART_TIMES: Record<string, ClockTime> = {
   dawn: '05:00',
   morning: '09:00',
   noon: '12:00',
+  afterLunch: '13:00',
   afternoon: '15:00',
   asr: '16:00',
   evening: '18:00',
   night: '20:00',
   midnight: '23:59',
 };
+
+/** "Friday 500" is likelier an amount. */
+const FIRST_BARE_HOUR = 7;
 
 const timeOfPart = (part: string, { week }: Situation): ClockTime =>
   PART_TIMES[part] ?? (part === 'workStart' ? week.workStart : closingTime(week));
@@ -30,7 +35,7 @@ const isPartAName = ({ first }: Place): boolean =>
   isWordlikeName(first.key) &&
   (startsAt(links.towards, first.previous) ||
     startsAt(links.onBehalf, first.previous) ||
-    /^(وعدت|وعدتني|قالت|كلمت)$/.test(first.previous.key) ||
+    is.saidToSomeone(first.previous) ||
     (verbClassOf(first.previous) === 'contact' && !knownArabicVerb(first.previous)?.object));
 
 /** A time on the clock or a part of the day. */
@@ -46,7 +51,7 @@ export const time: Term<When> = oneOf<When>(
   })),
   rule`${clock.partsOfDay}`((part, place): When => {
     // "The morning shift" is not a time, but "Monday morning call Sam" is.
-    const describes = /^(morning|afternoon|evening)$/.test(place.next.previous.key) && runsOn(place);
+    const describes = is.describingPart(place.next.previous) && runsOn(place);
     return { partOfDay: timeOfPart(part, place.situation), leansOn: describes ? 'previous' : undefined };
   }),
   rule`${clock.partsAfterDay}`((part, { situation }): When => ({
@@ -59,11 +64,17 @@ export const time: Term<When> = oneOf<When>(
   ),
   // "3 in the afternoon" and ٥ المغرب, but not "2 evening dresses".
   rule`${face} ${oneOf(clock.partsOfDay, clock.partsAfterDay)}`((value, part, { first: { next }, situation }) => {
-    const isJoined = next.kind === 'arabic' || /^(in|at|noon)$/.test(next.key) || value.minute > 0;
+    const isJoined = next.kind === 'arabic' || is.beforePart(next) || value.minute > 0;
     return isJoined && part !== 'workEnd' && { clock: value, partOfDay: timeOfPart(part, situation) };
   }),
   rule`${face}`((value, place): When | false => {
     const isHour = (value.hour <= 12 || value.minute > 0) && !startsAt(numbers.hourOrdinals, place.first);
     return isHour && !runsOn(place) && { clock: value, leansOn: 'either' };
   }),
+  rule`${military}`(
+    (value, place): When | false =>
+      value.hour >= FIRST_BARE_HOUR &&
+      (value.minute > 0 || place.first.key.length > 3) &&
+      !runsOn(place) && { clock: value, leansOn: 'previous' },
+  ),
 );

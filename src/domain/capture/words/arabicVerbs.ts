@@ -95,7 +95,7 @@ function knownReadings(word: string): ArabicVerb[] {
 
 /** A verb that the vocabulary lacks still shows its person in its prefixes. */
 function guessedReading(word: string): ArabicVerb[] {
-  const [, future, person = '', stem = ''] = /^([سهحب]?)([انيت])((?!ل).{3,})$/.exec(word) ?? [];
+  const [, future, person = '', stem = ''] = /^([سهحب]?)(ا(?!ل)|[نيت])(.{3,})$/.exec(word) ?? [];
   if (!stem || /(ات|يه)$/.test(stem)) return [];
   const firstPerson = 'ان'.includes(person);
   const toMe = !firstPerson && /..(ني|لي|لنا)$/.test(stem);
@@ -181,3 +181,18 @@ export function guessedDialectVerb(token: Token): ArabicVerb | undefined {
 
 /** A command such as كلم or رجّع is the bare stem. */
 export const commandClass = ({ key }: Token): VerbClass | undefined => STEMS.get(key)?.verbClass;
+
+/** "It" or "them" is attached. */
+export const refersBack = ({ object }: ArabicVerb): boolean => object.startsWith('ه');
+
+const SEVERAL_SENSES = new Set(wordsIn(VERBS.STEMS_OF_SEVERAL_SENSES));
+
+export const hasSeveralSenses = ({ stem }: ArabicVerb): boolean => SEVERAL_SENSES.has(stem);
+
+/** The word is a verb whose verbal noun is in the list, or is that noun. */
+export function hasNounIn(list: string, word: Token): boolean {
+  const noun = knownArabicVerb(word)?.noun;
+  if (noun !== undefined) return list.split(' ').includes(noun);
+  const bare = (key: string): string => key.replace(/^(ال|لل|بال)|^[بل](?!قاء)/, '');
+  return wordsIn(list).some((listed) => bare(listed) === bare(word.key));
+}

@@ -1,5 +1,6 @@
 import { startsAt, wordSet, wordsIn } from '../grammar/phrases';
 import { isWord, type Token } from '../grammar/tokens';
+import { isInBothScripts } from '../people/scripts';
 import { links } from '../vocabulary';
 import { FUNCTION_WORDS as ARABIC_FUNCTION_WORDS } from '../vocabulary/ar/links';
 import { GIVEN_NAMES as ARABIC_NAMES, WORDLIKE_NAMES as ARABIC_WORDLIKE_NAMES } from '../vocabulary/ar/names';
@@ -13,7 +14,8 @@ const WORDLIKE = new Set(wordsIn(WORDLIKE_NAMES, ARABIC_WORDLIKE_NAMES));
 const EVERYDAY = new Set(wordsIn(EVERYDAY_WORDS, ARABIC_WORDS));
 const isListedFunctionWord = wordSet(FUNCTION_WORDS, ARABIC_FUNCTION_WORDS);
 
-export const isGivenName = (key: string): boolean => NAMES.has(key);
+export const isGivenName = (key: string): boolean =>
+  NAMES.has(key) || (isInBothScripts(key) && !WORDLIKE.has(key) && !EVERYDAY.has(key));
 
 export const isWordlikeName = (key: string): boolean => WORDLIKE.has(key);
 
@@ -44,6 +46,10 @@ export const isContent = (token: Token): boolean =>
 
 export const isCapitalised = ({ raw }: Token): boolean => /^[A-Z\u00c0-\u00de][^A-Z]/.test(raw);
 
+/** "BOQ", unless its neighbours are in capitals too. */
+export const isAcronym = ({ raw, previous, next }: Token): boolean =>
+  /^[A-Z]{2,5}$/.test(raw) && ![previous, next].some((word) => /^[A-Z]{2,}$/.test(word.raw));
+
 /** Punctuation that parts clauses, unlike the hyphen in "follow-up" or the stop in "v2.1". */
 export const isPause = (token: Token): boolean =>
   token.kind === 'edge' ||
@@ -53,3 +59,13 @@ export const isPause = (token: Token): boolean =>
 export const hasConjunction = ({ key, forms }: Token): boolean => /^[وف]/.test(key) && forms[1] === key.slice(1);
 
 export const opensClause = ({ previous }: Token): boolean => isPause(previous) || startsAt(links.conjunction, previous);
+
+/** ب or ل is attached to an Arabic word, rather than its own first letter as in بنزين and لحم. */
+export const hasAttachedPreposition = ({ key }: Token): boolean =>
+  /^[بل].../.test(key) &&
+  !isListedWord(key) &&
+  !isGivenName(key) &&
+  (isEverydayWord(key.slice(1)) || !isEverydayWord(key));
+
+/** Folding hides the ى that tells على (on) from علي (Ali), and منى (Mona) from مني (from me). */
+export const isTypedWithAlif = ({ raw }: Token): boolean => raw.includes('ى');

@@ -7,9 +7,10 @@ import { party, subject, type Party } from '../../people/party';
 import { links } from '../../vocabulary';
 import * as say from '../../vocabulary/ar/cues';
 import { arabicVerbs, guessedDialectVerb } from '../../words/arabicVerbs';
+import { is, looks } from '../../words/named';
 import { hasConjunction, isContent, isEverydayWord, isPause, opensClause } from '../../words/wordClasses';
 import { mine, theirs, type Cue, type CueVerb } from '../cue';
-import { iWant, must, opening, remindMe, that, theySaid, theyWant, topic } from './parts';
+import { iWant, must, opening, that, theySaid, theyWant, topic } from './parts';
 import { iDo, iShallDo, theyDo, theyShallDo } from './verbs';
 
 /** خالد بيسافر sets the scene; خالد بيرسل promises. */
@@ -27,7 +28,8 @@ function subjectFirst(who: Party, modal: true | undefined, verb: CueVerb, { firs
 /** An unknown word after a verb is likelier its object, unless one follows. */
 const lateSubject = maybe(
   rule`${party}`(
-    (who, { next }) => (who.mention?.kind !== 'unknown' || /^(ال|ب)/.test(next.key) || isPause(next)) && who,
+    (who, { next }) =>
+      (who.mention?.kind !== 'unknown' || looks.definite(next) || looks.withBa(next) || isPause(next)) && who,
   ),
 );
 
@@ -45,12 +47,15 @@ function verbFirst(verb: CueVerb, who: Party | undefined, { first }: Place): Cue
   // بتصل and هتكلم are also "I will", which is likelier with no subject in sight.
   if (!toMe && arabicVerbs(verb.word).some(({ firstPerson }) => firstPerson)) return null;
   // بيتزا and سيراميك only look like verbs.
-  const isFuture = future && (known || first !== verb.word || who !== undefined || /^س[يت].{3,4}$/.test(first.key));
+  const isFuture = future && (known || first !== verb.word || who !== undefined || looks.shortFuture(first));
   return isFuture || toMe || (who && opensClause(first)) ? theirs(weightOf(verb), { party: who, verb }) : null;
 }
 
 function startsObject({ next, situation }: Place): boolean {
-  const isNoun = next.kind === 'arabic' ? /^(ال|ل)/.test(next.key) || isEverydayWord(next.key) : isContent(next);
+  const isNoun =
+    next.kind === 'arabic'
+      ? looks.withArticle(next) || looks.withLam(next) || isEverydayWord(next.key)
+      : isContent(next);
   return isNoun || startsAt(links.towards, next) || party(next, situation).length > 0;
 }
 
@@ -67,10 +72,10 @@ export const actionCue: Term<Cue> = oneOf(
   rule`أنا ${onTheWay}`(() => mine('plain')),
   // سأرسل، هبعت، ارسل
   rule`أنا? (اللي|من)? ${iDo}`((verb, { first }) =>
-    mine(verb.reading.future && first.key !== 'انا' ? weightOf(verb) : 'plain', { verb }),
+    mine(verb.reading.future && !is.arabicI(first) ? weightOf(verb) : 'plain', { verb }),
   ),
-  // لازم ارسل، بدي ابعت، ذكرني أن أرسل
-  rule`أنا? ${oneOf(must, iWant, remindMe)} ${that} ${iShallDo}`((verb) => mine('plain', { verb })),
+  // لازم ارسل، بدي ابعت
+  rule`أنا? ${oneOf(must, iWant)} ${that} ${iShallDo}`((verb) => mine('plain', { verb })),
   // سيرسل لي أحمد
   rule`${that} ${theyDo} ${lateSubject}`(verbFirst),
   // المفروض يسلمني المقاول
@@ -79,7 +84,7 @@ export const actionCue: Term<Cue> = oneOf(
   ),
   // ابغى فهد يرسل، على خالد أن يسلم
   rule`${oneOf(must, iWant, phrases(say.HAVE_THEM))} من? ${that} ${subject} ${that} ${theyShallDo}`(
-    (who, verb, { first }) => (first.key !== 'علي' || opensClause(first)) && theirs('plain', { party: who, verb }),
+    (who, verb, { first }) => (!is.aliOrOn(first) || opensClause(first)) && theirs('plain', { party: who, verb }),
   ),
   // A verb that the vocabulary lacks, before its object.
   rule`${opening} أنا? ${token(isWord)}`((word, place) => {

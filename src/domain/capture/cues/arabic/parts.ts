@@ -15,6 +15,5 @@ export const must = phrases(say.MUST);
 export const iWant = phrases(say.I_WANT);
 export const theyWant = phrases(say.THEY_WANT);
 export const theySaid = phrases(say.THEY_SAID);
-export const remindMe = phrases(say.REMIND_ME);
 
 export const spoken = (party: Party | undefined, verb?: CueVerb): Partial<Cue> => ({ party, verb, spoken: true });

@@ -4,8 +4,9 @@ import { party, source, subject, type Party } from '../../people/party';
 import * as say from '../../vocabulary/ar/cues';
 import { OWNED_NOUNS } from '../../vocabulary/ar/parties';
 import { arabicVerbs } from '../../words/arabicVerbs';
+import { is } from '../../words/named';
 import { mine, only, theirs, thing, type Cue } from '../cue';
-import { iWant, must, opening, remindMe, spoken, that, theySaid, theyWant, topic } from './parts';
+import { iWant, must, opening, spoken, that, theySaid, theyWant, topic } from './parts';
 import { iDo, theyDo, theyShallDo } from './verbs';
 
 const iWait = phrases(say.I_WAIT);
@@ -43,7 +44,7 @@ export const requestCue: Term<Cue> = oneOf(
   rule`${iSeek} ${thing} ${fromParty}`((kept, who, { first }) => {
     // بدي اخذ المفتاح من خالد is the user's own errand.
     const isErrand = arabicVerbs(kept.first).some(({ firstPerson, known }) => firstPerson && known);
-    return !isErrand && first.key !== 'طالب' && theirs('explicit', { party: who, kept });
+    return !isErrand && !is.asking(first) && theirs('explicit', { party: who, kept });
   }),
   rule`${phrases(say.I_TASKED)} ${party} (عن|على)? ${that} ${maybe(theyDo)}`((who, action) =>
     theirs('explicit', spoken(who, action)),
@@ -56,7 +57,5 @@ export const requestCue: Term<Cue> = oneOf(
   rule`${iWait} ${party}`((who) => who.mention?.kind !== 'unknown' && theirs('explicit', { party: who })),
   // With no verb after them, these only leave the title. علي and أبي may be people.
   rule`لازم|يجب أن?|بدي`(() => mine('hint')),
-  rule`${opening} عندي|عندنا`(() => mine('hint')),
-  rule`${remindMe}`(({ first }) => first.key !== 'تذكير' && mine('hint')),
-  rule`${opening} ${oneOf(must, iWant)}`(({ first }) => !/^(علي|ابي|ممكن)$/.test(first.key) && mine('hint')),
+  rule`${opening} ${oneOf(must, iWant)}`(({ first }) => !is.modalLookalike(first) && mine('hint')),
 );

@@ -3,6 +3,8 @@ import { ahead, maybe, oneOf, rule, skip, token, type Term } from '../../grammar
 import { mention } from '../../people/mentions';
 import { party, source, subject, toParty } from '../../people/party';
 import * as say from '../../vocabulary/ar/cues';
+import { is, looks } from '../../words/named';
+import { isTypedWithAlif } from '../../words/wordClasses';
 import { mine, theirs, type Cue } from '../cue';
 import { opening, spoken, that, theySaid, topic } from './parts';
 import { iDo, iShallDo, theyShallDo, verb } from './verbs';
@@ -21,20 +23,20 @@ const theirPart = maybe(theyShallDo);
 const yet = maybe(phrases(say.YET));
 const hasNot = phrases(say.THEY_HAVE_NOT);
 const hasNotForMe = oneOf(
-  rule`ما (حد|حدا|أحد)?|لم|محدش|محد ${token(({ key }) => /..(لي|ني)$/.test(key))}`((word) => word),
-  token(({ key }) => /^م..+(لي|ني)ش$/.test(key)),
+  rule`ما (حد|حدا|أحد)?|لم|محدش|محد ${token(looks.endsInMe)}`((word) => word),
+  token(looks.notToMe),
 );
-const onMe = token(({ raw }) => /^عليا?$/.test(raw));
+const onMe = token((word) => (is.aliOrOn(word) || is.aliaOrOnMe(word)) && !isTypedWithAlif(word));
 const recipient = oneOf(
   toParty,
-  rule`على ${party}`((who, { first }) => first.raw === 'على' && who),
+  rule`على ${party}`((who, { first }) => isTypedWithAlif(first) && who),
 );
 
 /** Cues that report a promise or something said. */
 export const speechCue: Term<Cue> = oneOf(
   // نورة وعدتني تجيب، ليلى وعدت بإرسال
   rule`${subject} (كان|كانت)? ${oneOf(promisedMe, hePromised, iPromised)} ${that} ${theirPart}`(
-    (who, action, { first }) => !first.next.key.startsWith('اتفق') && theirs('explicit', spoken(who, action)),
+    (who, action, { first }) => !is.agreed(first.next) && theirs('explicit', spoken(who, action)),
   ),
   // وعدني ياسر، تعهد سامر
   rule`${promisedMe} ${maybe(party)} ${that} ${theirPart}`((who, action) => theirs('explicit', spoken(who, action))),
@@ -69,7 +71,7 @@ export const speechCue: Term<Cue> = oneOf(
   rule`${iSaid} ${maybe(addressee)} ${that}`((who) => mine('hint', spoken(who))),
   rule`${subject} ${theySaid} ${that}`((who) => theirs('hint', spoken(who))),
   rule`${opening} ${theySaid} ${maybe(party)} ${that}`(
-    (who, { first }) => !/^و?رد$/.test(first.key) && theirs('hint', spoken(who)),
+    (who, { first }) => !is.replied(first) && theirs('hint', spoken(who)),
   ),
   // معتز لسا ما رجعلي، محمود مبعتليش، ما عطاني سلمان
   rule`${topic} ${yet} ${hasNotForMe}`((who) => theirs('hint', { party: who })),

@@ -3,7 +3,8 @@ import { oneOf, rule, skip, token, type Term } from '../../grammar/terms';
 import type { Token } from '../../grammar/tokens';
 import * as say from '../../vocabulary/ar/cues';
 import { arabicVerbs, bareStemVerbs, guessedBareStem, knownArabicVerb, type ArabicVerb } from '../../words/arabicVerbs';
-import { isContent, isEverydayWord, opensClause } from '../../words/wordClasses';
+import { is, looks } from '../../words/named';
+import { isContent, isEverydayWord, isTypedWithAlif, opensClause } from '../../words/wordClasses';
 import type { CueVerb } from '../cue';
 
 const readAs =
@@ -18,8 +19,8 @@ const bareStem = readAs((word) => (knownArabicVerb(word)?.future === false ? [] 
 /** A word that only looks like a verb needs a clear future prefix: سأ، سي، ست، هي، هت، بي، بت. */
 function isSure({ word, reading }: CueVerb): boolean {
   if (reading.known || !reading.future) return reading.known;
-  if (!reading.firstPerson) return !word.key.endsWith('ه');
-  return /^و?سأ/.test(word.raw) || (/^و?سا/.test(word.key) && opensClause(word));
+  if (!reading.firstPerson) return !looks.endsInHa(word);
+  return looks.myFuture(word) && (opensClause(word) || word.raw.includes('أ'));
 }
 
 /** A verb with any future particle before it. After a particle, any word of the right shape is a verb. */
@@ -42,7 +43,7 @@ const governed = oneOf(
 const onlyMe = phrases(say.ONLY_ME);
 const me = oneOf(
   phrases(say.ME),
-  skip(token(({ key, next, raw }) => key === 'علي' && !raw.includes('ى') && !isContent(next))),
+  skip(token((word) => is.aliOrOn(word) && !isTypedWithAlif(word) && !isContent(word.next))),
 );
 
 const myVerb = (term: Term<CueVerb>): Term<CueVerb> =>

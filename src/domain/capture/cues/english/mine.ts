@@ -7,7 +7,8 @@ import { party, subject } from '../../people/party';
 import { links } from '../../vocabulary';
 import * as say from '../../vocabulary/en/cues';
 import { AFTER_COMMAND, CHASING_VERBS, VERBS_THAT_ARE_NOUNS } from '../../vocabulary/en/verbs';
-import { isBaseVerb, isPastVerb } from '../../words/englishVerbs';
+import { englishVerb, isBaseVerb, isPastVerb } from '../../words/englishVerbs';
+import { is } from '../../words/named';
 import { isFunctionWord, isPause, isWordlikeName, opensClause } from '../../words/wordClasses';
 import { mine, thing, type Cue } from '../cue';
 import { beforeForm, beforeVerb, isCommand, me, namesMe, opening, promised, them, toMe } from './parts';
@@ -19,9 +20,13 @@ const followsCommand = wordSet(AFTER_COMMAND);
 function willDo({ first, next }: Place): Cue | false {
   const hasAction = first.next !== next || isBaseVerb(next) || isFunctionWord(next) || isUnknownWord(next);
   // After a clause with a subject of its own, "will do" may be about that subject.
-  const mayBeTheirs =
-    !startsAt(namesMe, first) && first.previous.kind !== 'edge' && /^(will|would|should|can)$/.test(first.key);
-  return hasAction && next.key !== 'know' && mine(mayBeTheirs ? 'hint' : 'plain');
+  const mayBeTheirs = !startsAt(namesMe, first) && first.previous.kind !== 'edge' && is.bareModal(first);
+  const isScene = is.be(next) && (englishVerb(next.next)?.verbClass === 'background' || is.absent(next.next));
+  return (
+    hasAction &&
+    !is.knowing(next) &&
+    mine(mayBeTheirs || isScene ? 'hint' : 'plain', { goesOn: mayBeTheirs && !isScene })
+  );
 }
 
 /** "Draft the memo" is a task, but "draft from Sam" is a thing. */
@@ -44,6 +49,8 @@ const laterClause = when((word) => word.previous.kind !== 'edge' && (opensClause
 export const myCue: Term<Cue> = oneOf(
   // I'll, need to, need 2, ill, I'm sending
   rule`${me} ${phrases(say.I_WILL)}`(willDo),
+  // Carlos and I will
+  rule`${opening} ${subject} and i ${phrases(say.I_WILL)}`((who) => mine('plain', { party: who })),
   rule`${me} (need|have|got|want|going|promised) 2 ${beforeVerb}`(() => mine('plain')),
   rule`${phrases(say.I_WILL_UNPUNCTUATED)} ${beforeVerb}`(() => mine('plain')),
   rule`${phrases(say.I_AM)} ${beforeForm('ing')}`(({ verbClass }) =>
@@ -65,16 +72,16 @@ export const myCue: Term<Cue> = oneOf(
   rule`${me} ${iSaid} ${maybe(party)} that?`((who) => mine('hint', { party: who, spoken: true })),
   rule`${me} ${phrases(say.I_MET)} ${party}`((who) => mine('hint', { party: who, spoken: true })),
   // remind me to, was asked to, Dana asked me for
-  rule`${phrases(say.REMIND_ME)}`(({ next }) => mine(isBaseVerb(next) ? 'plain' : 'hint')),
+  rule`${oneOf(phrases(say.REMIND_ME), phrases(say.CAN_YOU))}`(({ next }) => mine(isBaseVerb(next) ? 'plain' : 'hint')),
   rule`${opening} waiting (on|for) ${toMe} (to|for)?`(() => mine('explicit')),
   rule`${them} ${promised} that? ${ahead(namesMe)}`((who) => mine('hint', { party: who, spoken: true })),
   rule`${phrases(say.I_WAS_ASKED)}`(() => mine('explicit')),
   rule`${them} ${phrases(say.ASKS_ME)}`((who) => mine('explicit', { party: who, spoken: true })),
   // Bilal needs the results (from me); Raj called, wants the slides
   rule`${them} ${wants}`(
-    (who, { next }) => next.key !== 'to' && mine(isBaseVerb(next.previous) ? 'hint' : 'plain', { party: who }),
+    (who, { next }) => !is.to(next) && mine(isBaseVerb(next.previous) ? 'hint' : 'plain', { party: who }),
   ),
   rule`${them} ${wants} ${thing} from ${toMe}`((who, kept) => mine('explicit', { party: who, kept })),
-  rule`${laterClause} wants|needs|is? asking for`(({ next }) => next.key !== 'to' && mine('plain')),
+  rule`${laterClause} wants|needs|is? asking for`(({ next }) => !is.to(next) && mine('plain')),
   rule`${opening} ${token(isCommand)}`(command),
 );

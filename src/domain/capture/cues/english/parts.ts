@@ -6,6 +6,7 @@ import { subject } from '../../people/party';
 import { links } from '../../vocabulary';
 import * as say from '../../vocabulary/en/cues';
 import { englishVerb, isBaseVerb, type EnglishVerb } from '../../words/englishVerbs';
+import { is } from '../../words/named';
 import { isGivenName, opensClause } from '../../words/wordClasses';
 
 export const opening = when(opensClause);
@@ -24,6 +25,11 @@ export const namesMe = phrases(say.I);
 
 /** The user as subject, said or left out: "I need to", "need to". */
 export const me = oneOf(namesMe, opening);
-export const them = oneOf(rule`${subject} (-|:|,)? ${phrases(say.ADVERBS)}`((who) => who));
+const adverbs = phrases(say.ADVERBS);
+// In "an editor's meeting" the 's is no verb.
+export const them = oneOf(
+  rule`${subject} ${adverbs}`((who, { next }) => !(is.possessive(next) && is.occasion(next.next)) && who),
+  rule`${opening} ${subject} -|:|, ${adverbs}`((who) => who),
+);
 export const toMe = phrases('me|us');
 export const promised = phrases(say.PROMISED);

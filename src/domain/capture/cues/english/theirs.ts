@@ -5,21 +5,22 @@ import { party, source, subject, type Party } from '../../people/party';
 import { links } from '../../vocabulary';
 import * as say from '../../vocabulary/en/cues';
 import { englishVerb, isBaseVerb, isPastVerb } from '../../words/englishVerbs';
+import { is, looks } from '../../words/named';
 import { isContent, opensClause } from '../../words/wordClasses';
 import { only, theirs, thing, type Cue } from '../cue';
 import { beforeForm, beforeVerb, me, namesMe, opening, promised, them, toMe } from './parts';
 
 /** "Sam will be away" sets the scene; "Sam will send it" promises. */
 function weightOf(action: Token): Cue['weight'] {
-  const isProgressive = action.key === 'be' && englishVerb(action.next)?.form === 'ing';
-  const isScene = englishVerb(isProgressive ? action.next : action)?.verbClass === 'background' || action.key === 'not';
+  const isProgressive = is.be(action) && englishVerb(action.next)?.form === 'ing';
+  const isScene = englishVerb(isProgressive ? action.next : action)?.verbClass === 'background' || is.not(action);
   return isScene ? 'hint' : 'plain';
 }
 
 /** "Majed to send", as in minutes; but not "hope to send" or "mockups to review". */
 function actionItem(who: Party, { first, next }: Place): Cue | false {
   const { kind, stored } = who.mention ?? {};
-  const isWord = !stored && (first.key === 'hope' || (kind === 'unknown' && /[^iu]s$/.test(first.key)));
+  const isWord = !stored && (is.hope(first) || (kind === 'unknown' && looks.endsInS(first)));
   return !isWord && (isBaseVerb(next) || (kind === 'name' && isContent(next))) && theirs('plain', { party: who });
 }
 
@@ -39,7 +40,10 @@ export const theirCue: Term<Cue> = oneOf(
   ),
   rule`${opening} ${them} ${oneOf(beforeForm('ing'), beforeForm('s'))}`((who, { verbClass }, { next }) => {
     const hasObject = startsAt(links.determiner, next.next) || startsAt(toMe, next.next);
-    return (hasObject || (verbClass !== 'other' && !next.key.endsWith('s'))) && theirs(weightOf(next), { party: who });
+    return (
+      (hasObject || (verbClass !== 'other' && looks.gerund(next) && isSomeone(who))) &&
+      theirs(weightOf(next), { party: who })
+    );
   }),
   rule`${opening} ${subject} to`(actionItem),
   // Tom owes me, Rashid promised, promised by Rashid
@@ -66,27 +70,26 @@ export const theirCue: Term<Cue> = oneOf(
   // Having someone act: get Felix to sign, have Monica review, make sure Irene sends
   rule`${opening} get ${party} to ${beforeVerb}`((who) => isSomeone(who) && theirs('plain', { party: who })),
   rule`${opening} have ${party} ${beforeVerb}`((who) => isSomeone(who) && theirs('plain', { party: who })),
-  rule`${opening} (make sure|ensure) that? ${party} ${beforeForm('s')}`(
-    (who, { base }) => isSomeone(who) && !/^(get|receive|know|see)$/.test(base) && theirs('plain', { party: who }),
+  rule`${opening} (make sure|ensure) that? ${party} ${skip(beforeForm('s'))}`(
+    (who, { next }) => isSomeone(who) && !is.receives(next) && theirs('plain', { party: who }),
   ),
   rule`${me} asked|chased|reminded ${party}`((who) => theirs('plain', { party: who, spoken: true })),
   rule`${me} need|want ${party} 's ${ahead(phrases(say.RESPONSES))}`((who) => theirs('plain', { party: who })),
   // waiting on Charlotte for, need the schedule from Vikram
-  rule`${me} ${iWait}`(({ next }) => !/^(rooms?|list)$/.test(next.key) && theirs('explicit')),
+  rule`${me} ${iWait}`(({ next }) => !is.afterWaiting(next) && theirs('explicit')),
   rule`${me} ${iWait} from? ${subject} for|to|on|about|re|'s|-|:`((who) => theirs('explicit', { party: who })),
   rule`${me} ${iWait} from? ${party}`(
     (who, { next }) => (who.mention?.kind !== 'unknown' || !isContent(next)) && theirs('explicit', { party: who }),
   ),
   rule`${me} ${oneOf(iWait, phrases(say.I_EXPECT))} ${thing} from ${party}`(
-    (kept, who) => kept.first.key !== 'to' && theirs('explicit', { party: who, kept }),
+    (kept, who) => !is.to(kept.first) && theirs('explicit', { party: who, kept }),
   ),
-  // Hints: Sam said, Sam hasn't sent, Sam has my drill, lent Sam, the parcel will arrive, quote from Sam
+  // Hints: Sam said, Sam hasn't sent, Sam has my drill, the parcel will arrive, quote from Sam
   rule`${them} ${phrases(say.THEY_SAID)}`((who) => theirs('hint', { party: who, spoken: true })),
   rule`${them} ${phrases(say.THEY_HAVE_NOT)}`((who) => theirs('hint', { party: who })),
   rule`${them} ${phrases(say.THEY_HOLD)} ${ahead(links.determiner)}`((who) => theirs('hint', { party: who })),
-  rule`${me} lent|loaned`(({ next }) => theirs('hint', { kept: only(next.previous) })),
   rule`will|'ll|should|is going to ${beforeVerb}`(
-    ({ first, next }) => !opensClause(first) && !/^(be|need)$/.test(next.key) && theirs('hint'),
+    ({ first, next }) => !opensClause(first) && !is.stateVerb(next) && theirs('hint'),
   ),
   rule`from ${skip(ahead(source))}`((place) => theirs('hint', { kept: place })),
 );

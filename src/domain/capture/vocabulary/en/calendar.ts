@@ -1,4 +1,4 @@
-const TOMORROW = 'tomorrow|tmrw|tmr|tmw|tmrow|tommorow|tomoro|tomo|tomm|tmoro|2 moro|2 morrow|bukra';
+const TOMORROW = 'tomorrow|tmrw|tmr|tmw|tmrow|tommorow|tomorow|tommorrow|tomoro|tomo|tomm|tmoro|2 moro|2 morrow|bukra';
 const WEEK = '(week|wk)';
 const MONTH = '(month|mth)';
 const NEXT = '(next|nxt|the next|(the|this)? (coming|upcoming|following))';
@@ -10,7 +10,7 @@ export const CALENDAR = {
   relativeDays: {
     '-2': 'the? day before yesterday',
     '-1': 'yesterday|yday|yest|the? (past|previous) day',
-    0: 'today|tdy|this day|otd',
+    0: 'today|later in the day|tdy|this day|otd',
     1: `${TOMORROW}|the? (next|following) day`,
     2: `the? day after (${TOMORROW})|overmorrow`,
   },
@@ -33,7 +33,7 @@ export const CALENDAR = {
   },
   weeks: {
     '-1': `${LAST} ${WEEK}`,
-    0: `(this|the current|current) ${WEEK}`,
+    0: `(this|the current|current) ${WEEK}|(later|sometime) in the ${WEEK}|(during|within) the ${WEEK}`,
     1: `${NEXT} ${WEEK}`,
     2: `the? ${WEEK} after next`,
   },
@@ -62,7 +62,7 @@ export const CALENDAR = {
   monthWord: 'the month of',
   inMonth: 'in|by|during',
   /** Before a weekday. Today counts. */
-  thisBefore: '(this|by|due|due by|no later than|until|till) on?',
+  thisBefore: '(this|by this|by|due|due by|no later than|until|till) on?',
   nextBefore: 'next|nxt|the? following',
   comingBefore: '(this|the)? (coming|upcoming)|this next',
   lastBefore: 'last|(this|the)? (past|previous)',
@@ -76,6 +76,6 @@ export const CALENDAR = {
   /** A plain number after these is a day of the month. */
   onDate: 'on the?|(by|before|until|till|due) the',
   /** An ordinal after these is a day of the month. */
-  onOrdinal: 'the|on|by|at|due|before|until|till',
+  onOrdinal: 'for? the|on|by|at|due|before|until|till',
   yearWord: 'in|of',
 };

@@ -3,12 +3,13 @@
 export const CLOCK = {
   partsOfDay: {
     dawn: '(at|by|before) (dawn|sunrise)|fajr',
-    morning: '(in the|the)? (early|late|mid -?)? (morning|morn)|in the am',
-    noon: 'noon|midday|mid - day|lunch time|lunchtime|dhuhr|zuhr',
-    afternoon: '(in the|the)? (early|late|mid -?)? (afternoon|arvo)',
+    morning: '(in the|the)? (early|late|mid -?)? (morning|morn)|in the (am|a . m .?)',
+    noon: 'before lunch|noon|midday|mid - day|lunch time|lunchtime|dhuhr|zuhr',
+    afterLunch: '(right|just|straight)? after lunch',
+    afternoon: '(in the|the)? (early|late|mid -?)? (afternoon|arvo|after noon)',
     asr: 'asr',
     evening: '(in the|the)? (early|late)? evening|maghrib|(at|by|before) sunset',
-    night: '(at|in the) night|(after|before) isha',
+    night: '(at|in the|late at) night|(after|before) isha',
     midnight: 'midnight',
     workStart: 'first thing|(start|beginning) of the? (day|business)',
     workEnd: `eod|cob|eob|eop|e . o . d|close of (business|play|day)
@@ -19,8 +20,8 @@ export const CLOCK = {
   /** Parts of a day only just before the day. */
   partsBeforeDay: { night: 'the night of', workEnd: 'the? end of' },
   partsOfToday: {
-    morning: 'this (morning|am)', afternoon: 'this (afternoon|arvo|pm)', evening: 'this (evening|eve)',
-    night: 'tonight|tonite|2 nite|this night',
+    morning: 'this (morning|am)', afternoon: 'this (afternoon|after noon|arvo|pm)', evening: 'this (evening|eve)',
+    night: 'tonight|tonite|to - night|2 nite|this night',
   },
   lastNight: 'last night',
   halves: { am: 'am|a . m .?|a m', pm: 'pm|p . m .?|p m' },
@@ -28,9 +29,10 @@ export const CLOCK = {
   hourWord: '',
   /** A number after these is an hour, unless it counts something. */
   atHour: '(at|@|by|before|b 4|around|until|till) (about|around|like)?',
-  oClock: "o'clock|oclock|o clock|-? ish|sharp|hrs|h",
+  oClock: "o'clock|o ' clock|oclock|o clock|-? ish|sharp|hrs|h",
   minuteWord: 'minutes|minute|mins|min',
   fractions: { 15: 'a? quarter', 30: 'half' },
+  namedHours: { 12: 'noon|midday', 24: 'midnight' },
   past: 'past|after',
   to: 'to|before|till',
   less: '',
@@ -42,7 +44,10 @@ export const CLOCK = {
   /** One or two of a unit, said without a number. */
   oneUnit: {},
   twoUnits: {},
-  amounts: { 0.25: 'a? quarter of an', 0.5: 'half (a|an)?|a half', 1: 'a|an|another', 2: 'a? couple of?' },
+  amounts: {
+    0.25: '(a? quarter|1 / 4) (of an|of)?', 0.5: '(half|1 / 2) (of? (a|an))?|a half', 0.75: '((three|3) -? quarters|3 / 4) (of an|of)?',
+    1: 'a|an|another', 2: 'a? couple of?',
+  },
   andAHalf: 'and a half',
   within: '(in|within|inside|after|over) (the next|the coming|next|about|around|like|under|less than|another)?',
   fromNow: "later|from now|hence|('s|')? time",
@@ -52,19 +57,19 @@ export const CLOCK = {
   beforeDay: 'before',
   /** Leads into a date or time, and leaves the title with it. */
   lead: `((is|was|were|are|it 's|its|it is|it was|that 's)? (due|expected)|(the? deadline|eta|due date) (is|was|:)?)?
-    (sometime|some time|later|early|latest)?
-    ((on|by|at|@|before|b 4|until|till|for|(no|not) later than|on or before|after|over|during|around|in time for|starting) about?)?
+    (sometime|some time|later on?|early|latest|either)?
+    ((on|by|at|@|before|b 4|prior to|ahead of|until|till|til|for|(no|not) later than|on or before|after|over|during|around|in time for|starting (on|at|from)?) about?)?
     (like|around|maybe|say|this time)?`.replace(/\n/g, ''),
   tail: 'at the latest|latest|or so|-? ish|sharp|max|tops|at most|instead|if possible',
-  deadline: 'by|before|due|deadline|until|till|within|eta|latest',
+  deadline: 'by|before|prior to|ahead of|due|deadline|until|till|within|eta|latest',
   or: 'or|/',
   /** The weekday or date that follows has passed. */
   overdue: `(was|were) (due|supposed|meant|expected|going to|gonna|to)|should (have|'ve)|deadline was|overdue|had to|expected it`,
   /** After these, "since yesterday" is when it was due. */
   owing: '',
   /** A date after these describes something, and is not when it is due. */
-  describes: `from|of|since|dated|every|each|black|good|cyber|easter|palm|ash|all|a|an|my|our|your
-    their|the|that|last|one|per`,
+  describes: `from|of|since|dated|every|each|black|good|cyber|easter|palm|ash|all|my|our|your
+    their|the|that|last|per`,
   /** A date after these is more likely the event's than the promise's. */
   events: `for|meeting|party|wedding|trip|flight|exam|event|conference|match|game|launch|birthday|workshop`,
   records: '',

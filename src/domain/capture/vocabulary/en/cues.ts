@@ -9,7 +9,7 @@ const MODAL = `(will|wil|'ll|shall|should|must|gotta|gonna|would|'d|can|could)`;
 export const I = `(i|we|im|ive) ${ADVERBS}`;
 export const I_AM = `((i|we) ${BE}|im) ${ADVERBS}`;
 
-export const I_WILL = `${ADVERBS} (${MODAL}|(should|'d) (have|'ve|better)|wanna|let me|let 's|lets) ${ADVERBS} ((have|need|try|be able|make sure|remember) to|try and)?
+export const I_WILL = `${ADVERBS} (${MODAL}|(may|might) (need|have) to|(should|'d) (have|'ve|better)|wanna|let me|let 's|lets) ${ADVERBS} ((have|need|try|be able|make sure|remember|be sure|be happy|be glad|attempt|do my best|plan) to|try and|go ahead and)?
   ${ADVERBS} (need|have|'ve got|have got|got|had|ought|want|plan|intend|hope|forgot|'m|am|'d like|would like) (to|too)
   ${BE}? ${ADVERBS} (${BOUND} to|gonna|on the hook (for|to)|responsible for|in charge of)`;
 export const I_WILL_UNPUNCTUATED = `(ill|id|imma|i ll) ${ADVERBS}`;
@@ -20,8 +20,8 @@ export const I_AGREED = "('ve|have|had)? agreed with?";
 export const THEY = 'he|she|they|hed|shed|theyd|hell|shell|theyll';
 export const I_SAID = "('ve|have|had)? (said to?|told|assured|mentioned to?|confirmed (to|with)?)";
 export const I_WAS_ASKED = "(i|we)? (was|were|got|'ve been|have been|been) (asked|told) (to|for)";
-export const REMIND_ME = `(remind me|remember|reminder|(don't|dont|do not|mustn't|must not|can't) (let me)? forget|make sure i?) (to|that|about)?
-  (can|could|would|will) (you|u)`;
+export const CAN_YOU = '(can|could|would|will) (you|u)';
+export const REMIND_ME = "(remind me|(don't|dont|do not) forget) to";
 
 export const ASKS_ME = `(has|had|'s|is|keeps)? ${ADVERBS} (asked|asks|asking|wants|wanted|needs|needed|need|want|expects|expecting|reminded|begged|would like|'d like) (me|us) (to|for|about|if i (can|could|would))?
   (has|had|'s)? (told|got) (me|us) to

@@ -19,9 +19,11 @@ export const LINKS = {
   placeLead: `in|at|on|into|via|near|using|through
     (go|going|fly|flying|drive|travel|move|trip|flight|flights|ticket|tickets|train|upload|visa) (it|them)? (to|for|from)`,
   /** Cannot start a title. */
-  leftOver: "the|a|an|to|for|about|re|on|'s|'m|me|us",
+  leftOver: "that|is|was|are|like|the|a|an|to|for|of|at|about|re|on|'s|'m|me|us",
+  /** Cannot end a title. */
+  unfinished: 'a|an|the|of|at|every',
   /** Cannot start or end a title. */
-  dangling: `and|but|so|or|then|that|which|because|cos|as|is|was|are|it 's|its|by|due|still|also|just|like|since|about|i|now`,
+  dangling: `and|but|so|or|then|which|because|cos|as|it 's|its|by|due|still|also|just|since|i|now`,
 };
 
 /** Never a name, and never what a number counts. */

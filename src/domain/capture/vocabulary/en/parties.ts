@@ -35,6 +35,7 @@ export const PARTIES = {
   organisation: `bank|garage|school|nursery|university|college|clinic|hospital|pharmacy|lab|embassy|consulate|ministry
     council|municipality|agency|company|firm|office|shop|store|hotel|airline|insurer|insurance|dealer|dealership|workshop
     factory|warehouse|gym|library|bakery|restaurant|venue|laundry|dry cleaner|dry cleaners|printers|studio|centre|center`,
+  getBack: 'get back',
   pronoun: 'he|she|they|him|her|them|someone|somebody|everyone|you|u',
   /** Joins a name to where the person works: "Sam from accounts". */
   affiliation: '(from|at|in) the?',

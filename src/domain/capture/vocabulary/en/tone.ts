@@ -25,9 +25,13 @@ export const TONE = {
     (very|pretty|really)? (soon|shortly)|sometime soon|one of these days|in a (bit|while)|for sure|without fail
     in (a few|the next few|the coming) (days|weeks)|as promised|as agreed|as discussed|or something`,
   /** No content at the start of a sentence. */
-  openers: `ok|okay|so|oh|ah|well|right|yeah|yes|yep|also|and|but|hey (siri|google)?|ok google|hi|hello|alright|anyway|like|just|actually|sure
+  openers: `ok|okay|so|oh|ah|well|right|yeah|yes|yep|also|and|but|hey|(hey|ok|okay|hi)? (siri|alexa|olly|ollie ,|cortana|bixby)|(hey|ok|okay) (google|assistant)|(don't|dont) worry|no (problem|worries)|of course|thanks|thank you|sorry|hi|hello|alright|anyway|like|just|actually|sure
     good (morning|afternoon|evening)|(note to self|reminder|todo|to -? do|task|action item|action|note|promise) (:|-|,)
     note to self|todo`,
+  /** No content as the last clause. */
+  signOffs: `(many? thanks|thank you|thx|cheers|(best|kind|warm)? regards|best|sincerely) (again|a lot|so much)?
+    (talk|speak|see you) (to you)? (soon|later|then)|take care|have a (good|great|nice) (day|one|weekend|evening)|sorry`,
   /** No content at the end of a sentence. */
-  closers: 'later|later on|sometime|now|thanks|thank you|though|tho|ok|okay|instead|yet|i think|hopefully|i guess',
+  closers:
+    'later|later on|sometime|now|thanks|thank you|though|tho|ok|okay|instead|yet|i think|hopefully|i guess|as well|siri|olly|alexa',
 };

@@ -15,31 +15,38 @@ export const BACKGROUND_VERBS = `
   arrive be come depart expire fly go land leave move need retire start stay travel turn want wonder`;
 
 export const OTHER_VERBS = `
-  accept acknowledge activate add address adjust advertise alter amend analyse analyze annotate announce apologise
-  apologize appeal apply approve archive arrange assemble assess assign attach attend attest audit authorise
-  authorize babysit backup benchmark bill bind block book borrow brainstorm build bump bundle calculate calibrate
-  cancel carry catch cater certify change charge check choose chop circle circulate clarify classify clean clear
-  close code collate collect comment commit compare compile complete compress compute configure confirm connect
-  consolidate convene convert coordinate copy correct count countersign cover create crop cut debug decide declutter
-  decorate dedupe defrost delete demo deploy deposit describe design develop diagnose dig digitise discuss dismantle
-  dispatch dispose distribute do document donate double download draft drain draw dry dub dust eat edit empty enable
-  engrave enrol enroll enter erect escalate estimate evaluate examine exchange expedite explain export extend feed
-  fertilise fetch figure file fill film finalise finalize finish fit fix flag fold follow format frame gather
-  generate glue grab grade groom handle hang haul have hem hire hold hoover host identify illustrate implement
-  import improve index inspect install insure integrate investigate invoice iron itemise keep knit label laminate
-  launch lay learn list load lock lodge log look loop maintain map mark match measure mend merge migrate mix
-  moderate modify mop mount mow narrate negotiate nominate notarise notarize obtain open organise organize overhaul
-  pack paint patch photocopy pick pin pitch place plan plant plaster plug polish pop pot practice practise prep
-  prepare prioritise prioritize process produce proof proofread provide provision prune publish pull purchase push
-  put raise reach read rebook recommend reconcile reconnect record recruit recycle redesign redo refactor refer
-  refill refresh refund register regrade release remit remove render renew rent reorder repaint repair rephrase
-  replace replant report reprint request rerun reschedule research resend reserve reset resize resolve restock
-  restore resubmit retouch retrieve revert review revise rewire rework rewrite roll rotate rsvp run sand scan
-  schedule scope seal secure select serve service set settle sew shoot shorten shred sign simplify sketch sort
-  source speak stack stamp stitch stop straighten study subscribe summarise summarize supply swap sweep swing switch
-  sync tag talk test tidy touch tow trace track transcribe transfer translate triage trim try tune tweak type
-  unblock undo unload unlock unpack unsubscribe upgrade upload vacuum validate verify wake wash watch water weigh
-  weld whip wipe wire withdraw work wrap`;
+  accept achieve acknowledge act activate add address adjust advertise agree allow alter amend analyse analyze
+  annotate announce apologise apologize appeal appear apply approve archive argue arrange assemble assess assign
+  assume attach attempt attend attest audit authorise authorize avoid babysit backup bathe begin believe benchmark bet
+  bill bind block boil book borrow brainstorm breathe brush build bump bundle burn calculate calibrate camp cancel
+  carry catch cater celebrate certify change charge chat check choose chop circle circulate clarify classify clean
+  clear climb close code collate collect comment commit communicate compare compile complete compress compute conduct
+  configure confirm connect consider consolidate continue contribute convene convert coordinate copy correct count
+  countersign cover create crop cut dance deal debug decide declutter decorate dedupe define defrost delete demo
+  deploy deposit describe design determine develop diagnose dig digitise discover discuss dismantle dispatch dispose
+  distribute do document donate double download draft drain draw dress drink dry dub dust earn eat edit empty enable
+  encourage engrave enjoy enrol enroll ensure enter erect escalate establish estimate evaluate examine exchange
+  execute exercise expand expedite explain explore export express extend feed feel fertilise fetch fight figure file
+  fill film finalise finalize finish fit fix flag floss fold follow forgive format frame gather generate glue grab
+  grade groom handle hang haul have hear hem hike hire hit hold hoover host identify illustrate implement import
+  improve include incorporate increase index initiate insert inspect install insure integrate intend investigate
+  invoice iron itemise jog jump keep kick knit label laminate launch lay lead learn lift list listen live load lock
+  lodge log look loop lose maintain manage map mark match measure meditate mend mention merge migrate mix moderate
+  modify monitor mop mount mow narrate negotiate nominate notarise notarize obey observe obtain open organise organize
+  overhaul pack paint participate patch pause perform persuade photocopy pick pin pitch place plan plant plaster plug
+  polish pop pot pour practice practise pray prep prepare prevent prioritise prioritize proceed process produce
+  promote proof proofread propose protect provide provision prune publish pull purchase pursue push put quit raise
+  rake reach read rebook receive recommend reconcile reconnect record recruit recycle redesign redo reduce refactor
+  refer refill reflect refresh refund register regrade rehearse relax release rely remain remit remove render renew
+  rent reorder repaint repair repeat rephrase replace replant report reprint request rerun reschedule research resend
+  reserve reset resize resolve restock restore resubmit resume retouch retrieve revert review revise rewire rework
+  rewrite ride rinse roll rotate route rsvp run sand scan schedule scope seal search secure select serve service set
+  settle sew shave shoot shop shorten shovel shower shred shut sign simplify sing sit sketch sleep sort source speak
+  spend split spray stack stamp stand stitch stop straighten stretch study subscribe suggest summarise summarize
+  supply support swap sweep swim swing switch sync tackle tag talk test think throw tidy tighten touch tow trace track
+  transcribe transfer translate triage trim try tune tweak type unblock understand undo unload unlock unpack
+  unsubscribe upgrade upload use vacuum validate verify vote wake wash watch water wear weigh weld whip win wipe wire
+  withdraw work wrap`;
 
 /** Each past form, then its verb. */
 export const IRREGULAR_PAST = `
@@ -53,10 +60,11 @@ export const PARTICLES = 'up back off out over in round around';
 
 /** At the start of a sentence these may be the thing promised rather than a command: "quote from the plumber". */
 export const VERBS_THAT_ARE_NOUNS = `
-  address answer audit backup book brief call check code comment copy cover demo deposit design document draft drive email
-  estimate export file fix help interview invite invoice issue list loan lock log mail message offer order paint pitch plan
-  post present print proof purchase quote record refund release rent repair reply report request research review scan
-  schedule service sketch study supply test text transfer update visit water whatsapp work`;
+  address answer audit backup book brief call camp chat check code comment copy cover dance deal demo deposit design
+  document draft dress drink drive email estimate exercise export file fix help interview invite invoice issue lead
+  list loan lock log mail message monitor offer order paint pitch plan post present print proof purchase quote record
+  refund release rent repair reply report request research resume review ride route scan schedule service shop shower
+  sketch study supply support test text transfer update visit vote water whatsapp work`;
 
 /** Before these, such a word is a command all the same. */
 export const AFTER_COMMAND = 'up back out off him them it to with';

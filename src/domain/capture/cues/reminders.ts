@@ -1,0 +1,40 @@
+import { phraseBefore, startsAt } from '../grammar/phrases';
+import { maybe, oneOf, rule, said, when, type Place, type Term } from '../grammar/terms';
+import type { Token } from '../grammar/tokens';
+import { links, requests } from '../vocabulary';
+import { isBaseVerb } from '../words/englishVerbs';
+import { is } from '../words/named';
+import { hasAttachedPreposition, isContent, isPause, opensClause } from '../words/wordClasses';
+import { iShallDo } from './arabic/verbs';
+import { mine, type Cue } from './cue';
+
+const opening = when(opensClause);
+const topic = maybe(requests.topic);
+
+/** "Remind me to call" says who acts. "Remind me that Sam will call" leaves it to what follows. */
+const request = ({ next }: Place): Cue =>
+  mine(isBaseVerb(next) && is.to(next.previous) ? 'plain' : 'hint', { isRequest: true });
+
+function endsInBook(from: Token): boolean {
+  let at = from;
+  while (at.kind !== 'edge' && !requests.inBook(at).some(({ next }) => isPause(next))) at = at.next;
+  return at.kind !== 'edge';
+}
+
+/** Cues that ask the app to keep something: "set a reminder to", "add … to my calendar", ذكرني بـ. */
+export const reminderCue: Term<Cue> = oneOf(
+  // Further on, "a reminder" is a thing that someone sends or gets.
+  rule`${opening} ${requests.remindMe} ${topic}`(request),
+  rule`${opening} ${requests.remindMe} ${topic} ${iShallDo}`((verb) => mine('plain', { verb, isRequest: true })),
+  rule`${opening} ${requests.makeEntry} ${said(requests.topic)}`((hasTopic, place) => {
+    const { next } = place;
+    if (hasTopic) return !startsAt(requests.inBook, next.previous) && request(place);
+    const startsTopic = next.kind === 'arabic' ? hasAttachedPreposition(next) : isContent(next);
+    return (startsTopic || phraseBefore(requests.named, next) !== undefined) && request(place);
+  }),
+  rule`${opening} ${requests.tellMe} to|about`(request),
+  rule`${opening} ${requests.enter}`((place) => endsInBook(place.next) && request(place)),
+  rule`${opening} ${requests.iHave}`(
+    (place) => (isContent(place.next) || startsAt(links.determiner, place.next)) && request(place),
+  ),
+);

@@ -1,0 +1,61 @@
+import { startsAt, wordSet } from '../grammar/phrases';
+import { longest } from '../grammar/terms';
+import { isWord, type Token } from '../grammar/tokens';
+import { links, numbers, parties } from '../vocabulary';
+import { SURNAMES } from '../vocabulary/en/surnames';
+import { knownArabicVerb } from '../words/arabicVerbs';
+import { englishVerb } from '../words/englishVerbs';
+import { is, looks } from '../words/named';
+import { verbClassOf } from '../words/verbs';
+import { isCapitalised, isContent, isEverydayWord, isFunctionWord, isGivenName } from '../words/wordClasses';
+import { hasNameShape, isCueWord, isProductOrPlace, isUnknownWord } from './names';
+
+export const isCommonSurname = wordSet(SURNAMES);
+
+function isArabicFamilyName(word: Token): boolean {
+  if (is.commonArabicSurname(word) || isGivenName(word.key)) return true;
+  if (!isUnknownWord(word) || startsAt(parties.role, word)) return false;
+  // In احول لهادي السعي the verb still needs its object.
+  const isObject = knownArabicVerb(word.previous.previous)?.verbClass === 'giving' && !isContent(word.next);
+  const isBeforeItsVerb = knownArabicVerb(word.next)?.firstPerson === false || isCueWord(word.next);
+  return looks.nisba(word)
+    ? !isObject
+    : isBeforeItsVerb && hasNameShape(word.raw) && !looks.withClitic(word) && !looks.endsInMe(word);
+}
+
+function isLatinFamilyName(word: Token): boolean {
+  const { previous, next } = word;
+  // In "send Sam Omar's number" and "send Sam Figma links" the second word starts what is sent.
+  const isGiven = verbClassOf(previous.previous) === 'giving';
+  const startsThing =
+    is.possessive(next) || (isContent(next) && isEverydayWord(next.key) && !startsAt(numbers.cardinals, next));
+  if (isFunctionWord(word) || isProductOrPlace(word) || (isGiven && startsThing)) return false;
+  const endsName = !isContent(next) || isCueWord(next) || startsAt(numbers.cardinals, next);
+  if (isCapitalised(word) && isCapitalised(previous)) {
+    return (
+      isUnknownWord(word) || isGivenName(word.key) || isCommonSurname(word) || (isCueWord(next) && !englishVerb(word))
+    );
+  }
+  if (isCapitalised(previous) && !isUnknownWord(previous)) return false;
+  const hasOwnObject = !isGiven || startsAt(links.determiner, next);
+  if (isCommonSurname(word)) return isEverydayWord(word.key) || englishVerb(word) ? endsName && hasOwnObject : true;
+  if (isGivenName(word.key)) return endsName && !is.possessive(next);
+  return (
+    isUnknownWord(word) && endsName && hasOwnObject && !is.slang(word) && !looks.adverb(word) && !looks.plural(word)
+  );
+}
+
+/** A family name: "Qasim", "Al Harbi", العتيبي، عبد الله. Returns the token after it. */
+function afterFamilyName(word: Token): Token | undefined {
+  const particle = longest(parties.particle(word));
+  const joined = particle?.next ?? (is.hyphen(word) && word.glued && word.next.glued ? word.next : undefined);
+  if (joined && isWord(joined) && !isFunctionWord(joined)) return joined.next;
+  if (word.kind !== word.previous.kind || !isWord(word)) return undefined;
+  return (word.kind === 'arabic' ? isArabicFamilyName : isLatinFamilyName)(word) ? word.next : undefined;
+}
+
+/** Extends a name over the family names that follow it. */
+export function withFamilyNames(next: Token): Token {
+  const second = afterFamilyName(next);
+  return (second && afterFamilyName(second)) ?? second ?? next;
+}

@@ -1,0 +1,29 @@
+export const AROUND_PEOPLE = {
+  it: 'it',
+  shortHonorific: 'dr mr mrs ms prof eng ا د ه',
+  inName: ". ' -",
+  /** Folding makes منى (Mona) "from me", and علياء typed short is "on me". */
+  monaOrFromMe: 'مني',
+  aliaOrOnMe: 'عليا',
+  must: 'يجب ينبغي يتوجب يتعين',
+  afterAla: 'أن ال',
+  commonArabicSurname: 'الدين حسن صالح سعيد عادل',
+  declinedAbu: 'أبي أبا',
+  abuSpelling: 'أبي أبا بو',
+  dhabi: 'ظبي dhabi',
+  abd: 'عبد',
+  which: 'اللي الذي التي',
+  /** Also everyday words: "may need to", "will call". */
+  modalName: 'may will',
+  afterModal: 'need have be want also not',
+  /** A verb follows these, never a name: لن أنس. */
+  beforeArabicVerb: 'لن لم سوف كي لكي ألا',
+  /** May stand between a name and its verb, and is no family name. */
+  slang: 'defo def deffo prob probs prolly obv obvs hasnt kinda sorta also says said gonna',
+  /** Verbs whose object is hardly ever a thing. */
+  callingVerb: `call phone ring text email message msg ask tell remind thank meet meeting ping invite contact chase nudge dm
+    facetime whatsapp congratulate notify inform repay reimburse warn`,
+  /** "With" after these leads to a person. */
+  gathering: `meeting meet appointment appt lunch dinner breakfast coffee drinks date call chat talk speak check interview session
+    up discuss sync catchup confirm touch work working coordinate visit`,
+};
