@@ -56,7 +56,7 @@ export const drafts = {
     greetingNoName: 'مرحبًا،',
     was: 'كان الموعد {{date}}.',
     is: 'الموعد {{date}}.',
-    wasMoved: 'كان الموعد {{earlier}}، وأخيرًا {{date}}.',
+    wasMoved: 'كان الموعد {{earlier}}، ثم صار {{date}}.',
     isMoved: 'كان الموعد {{earlier}}، وصار الآن {{date}}.',
     i_owe: {
       action: 'ما زلت عند وعدي ب{{what}}.',
@@ -93,7 +93,7 @@ export const drafts = {
     closing: 'وتفضلوا بقبول فائق الاحترام.',
     was: 'وقد كان الموعد المقرر {{date}}.',
     is: 'والموعد المقرر {{date}}.',
-    wasMoved: 'وقد كان الموعد المقرر {{earlier}}، وأخيرًا {{date}}.',
+    wasMoved: 'وقد كان الموعد المقرر {{earlier}}، ثم أصبح {{date}}.',
     isMoved: 'وقد كان الموعد المقرر {{earlier}}، وأصبح {{date}}.',
     i_owe: {
       action: 'أكتب إليكم بشأن التزامي ب{{what}}.',

@@ -55,7 +55,7 @@ export const drafts = {
     greetingNoName: 'Hello.',
     was: 'This was due {{date}}.',
     is: 'This is due {{date}}.',
-    wasMoved: 'This was first due {{earlier}}, and most recently {{date}}.',
+    wasMoved: 'This was first due {{earlier}}, and then {{date}}.',
     isMoved: 'This was first due {{earlier}}, and is now due {{date}}.',
     i_owe: {
       action: 'I said I would {{what}}, and I will.',
@@ -92,7 +92,7 @@ export const drafts = {
     closing: 'Kind regards',
     was: 'This was due {{date}}.',
     is: 'This is due {{date}}.',
-    wasMoved: 'This was originally due {{earlier}}, and most recently {{date}}.',
+    wasMoved: 'This was originally due {{earlier}}, and then {{date}}.',
     isMoved: 'This was originally due {{earlier}}, and is now due {{date}}.',
     i_owe: {
       action: 'I am writing with regard to my commitment to {{what}}.',
