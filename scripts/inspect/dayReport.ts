@@ -1,4 +1,4 @@
-import { tallyEveryone } from '@/data/ledger/people';
+import { tallyEveryone } from '@/data/ledger/tallies';
 import { idsOf } from '@/domain/common/collections';
 import { instantAt } from '@/domain/time/days';
 import { dueBefore, dueBetween } from '@/domain/time/dueRanges';

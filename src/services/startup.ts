@@ -1,6 +1,7 @@
 import { MINUTE } from '@/domain/time/days';
 import { onResume } from '@/platform/device';
 import { core } from './core/live';
+import { keepHistorySummarised } from './history/summaries';
 import { startIntegrations } from './integrations/live';
 import { startNudges } from './nudges/live';
 import type { Nudger } from './nudges/nudger';
@@ -36,6 +37,7 @@ export async function startFollowing(): Promise<void> {
     watchingClock = true;
     onResume(() => void core.wake('resume'));
     tickEachMinute();
+    keepHistorySummarised(core);
   }
   startFollowers();
   await core.wake('launch');

@@ -89,7 +89,11 @@ export async function rescue(damaged: SqlConnection | null, into: SqlConnection)
     if (!damaged || !found) return { items: 0, whole: false };
 
     const read: Read = (sql, params = []) => damaged.query(sql, params).catch(nullIfDamaged);
-    const tables = await into.query(`SELECT name, wr FROM pragma_table_list WHERE name NOT LIKE 'sqlite%'`, []);
+    // Summaries could count rows that are lost, and are made again anyway.
+    const tables = await into.query(
+      `SELECT name, wr FROM pragma_table_list WHERE name NOT LIKE 'sqlite%' AND name NOT LIKE 'summary%'`,
+      [],
+    );
     const countIn = async (table: string): Promise<number> =>
       Number((await into.query(`SELECT count(*) FROM ${table}`, []))[0]?.[0]);
     // SQLite counts by an index, which still knows of rows that were passed over.

@@ -61,8 +61,7 @@ export function addressOf({ name, aliases }: Named, language: Language, tone: Dr
     (spelling) => kinAddress(spelling, language) ?? textOf(spokenPart(spelling, tone)),
   );
   const address = (addresses.find(Boolean) ?? '').replace(/^[اأ]ب[يا] /, 'أبو ');
-  // A name has one spelling in Arabic, but its owner alone knows theirs in English.
-  if (language === 'ar' && languageOf(address) === 'en') return inOtherScript(address) ?? capitalised(address);
+  if (languageOf(address) !== language) return capitalised(inOtherScript(address) ?? address);
   // Face to face, a title loses its article: دكتور أنور.
   const isTitled = address.includes(' ') && startsAt(parties.honorific, tokenise(address).first);
   return isTitled && tone !== 'formal' ? address.replace(/^ال(?!محام|ست )/, '') : capitalised(address);

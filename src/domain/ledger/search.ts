@@ -11,6 +11,7 @@ export const searchTextOf = ({ title, note, typedText }: Pick<Item, 'title' | 'n
 // Records are never changed in place, so each is folded once however many keys are typed.
 const foldedItem = remembering<Item, string>(searchTextOf, new WeakMap());
 export const foldedName = remembering(({ name }: Person) => fold(name), new WeakMap());
+const foldedNames = remembering(({ name, aliases }: Person) => fold([name, ...aliases].join(' ')), new WeakMap());
 
 export function searchItems(
   items: readonly Item[],
@@ -21,11 +22,11 @@ export function searchItems(
   if (!terms.length) return items;
   return items.filter((item) => {
     const person = item.personId ? people.get(item.personId) : undefined;
-    return terms.every((term) => foldedItem(item).includes(term) || (person && foldedName(person).includes(term)));
+    return terms.every((term) => foldedItem(item).includes(term) || (person && foldedNames(person).includes(term)));
   });
 }
 
 export function searchPeople(people: Iterable<Person>, query: string): Person[] {
   const terms = searchTerms(query);
-  return [...people].filter((person) => terms.every((term) => foldedName(person).includes(term)));
+  return [...people].filter((person) => terms.every((term) => foldedNames(person).includes(term)));
 }

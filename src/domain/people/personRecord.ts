@@ -8,6 +8,11 @@ type Outcome = Pick<Item, 'dueAt' | 'completedAt'>;
 /** Done items: all, those with a due date, and those done by it. */
 export type Tally = Record<'closed' | 'dated' | 'onTime', number>;
 
+/** The same, with those that ever had a date, and those done by the first date that they had. */
+export type RecordTally = Tally & Record<'everDated' | 'keptFirst', number>;
+
+export type LedgerTallies = Record<Direction, RecordTally>;
+
 export interface OnTimeRecord {
   closed: number;
   /** Null when nothing that had a due date is done. */
@@ -27,6 +32,19 @@ export function tallyOf(done: readonly Outcome[]): Tally {
   const dated = done.filter(({ dueAt }) => dueAt !== null);
   return { closed: done.length, dated: dated.length, onTime: dated.filter(wasOnTime).length };
 }
+
+const added = (a: RecordTally, b: RecordTally): RecordTally => ({
+  closed: a.closed + b.closed,
+  dated: a.dated + b.dated,
+  onTime: a.onTime + b.onTime,
+  everDated: a.everDated + b.everDated,
+  keptFirst: a.keptFirst + b.keptFirst,
+});
+
+export const addedTallies = (a: LedgerTallies, b: LedgerTallies): LedgerTallies => ({
+  i_owe: added(a.i_owe, b.i_owe),
+  owed_to_me: added(a.owed_to_me, b.owed_to_me),
+});
 
 /** The record that some tallies make together. */
 export function onTimeRecord(...tallies: Tally[]): OnTimeRecord {

@@ -3,6 +3,8 @@ export const ledger = {
   empty: 'لا شيء هنا — سجّل وعدًا',
   search: 'البحث في الوعود',
   noMatch: 'لا وعد يطابق البحث. جرّب كلمة أخرى.',
+  foundIn: { i_owe: 'في دفتر «عليّ»', owed_to_me: 'في دفتر «لي»', history: 'في السجل' },
+  showAll: 'عرض الكل',
   history: 'الأرشيف',
   searchHistory: 'البحث في الأرشيف',
   noHistory: 'لا وعود مغلقة بعد',

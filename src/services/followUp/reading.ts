@@ -1,17 +1,19 @@
 import type { Db } from '@/data/database/open';
 import { findFollowUps, findLastFollowUpWith } from '@/data/ledger/followUps';
 import { findPostponements } from '@/data/ledger/items';
-import { findRecords } from '@/data/records/storage';
-import { groupBy } from '@/domain/common/collections';
+import { groupBy, idsOf } from '@/domain/common/collections';
 import type { Chronicle } from '@/domain/followUp/chronicle';
 import { inLedgerOrder } from '@/domain/ledger/sections';
 import type { FollowUp } from '@/domain/records/types';
 import type { Core } from '../core/types';
+import { findItems } from '../items/reading';
 
-async function findChronicles(db: Db, ids: readonly string[]): Promise<Chronicle[]> {
+async function findChronicles(db: Db, wanted: readonly string[]): Promise<Chronicle[]> {
+  const items = inLedgerOrder(await findItems(db, wanted));
+  const ids = idsOf(items);
   const moves = groupBy((await findPostponements(db, ids)).reverse(), ({ itemId }) => itemId);
   const followUps = groupBy(await findFollowUps(db, ids), ({ itemId }) => itemId);
-  return inLedgerOrder(await findRecords(db, 'item', ids)).map((item) => ({
+  return items.map((item) => ({
     item,
     moves: moves.get(item.id) ?? [],
     followUps: followUps.get(item.id) ?? [],

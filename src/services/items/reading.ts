@@ -1,4 +1,6 @@
-import { findHistory, findPostponements } from '@/data/ledger/items';
+import type { Db } from '@/data/database/open';
+import { findHistory } from '@/data/ledger/history';
+import { findPostponements } from '@/data/ledger/items';
 import { findRecords } from '@/data/records/storage';
 import type { Item, Postponement } from '@/domain/records/types';
 import { searchPeople, searchTerms } from '@/domain/ledger/search';
@@ -8,15 +10,16 @@ import { findComingTurn } from './comingTurns';
 export const HISTORY_PAGE_SIZE = 50;
 
 /** For a turn that is still to come, it gives the open one before it. */
-export const readItems = (core: Core, ids: readonly string[]): Promise<Item[]> =>
-  core.read(async (db) => {
-    const found = await findRecords(db, 'item', ids);
-    for (const id of ids) {
-      const turns = await findComingTurn(db, id);
-      if (turns) found.push(turns.open);
-    }
-    return found;
-  });
+export async function findItems(db: Db, ids: readonly string[]): Promise<Item[]> {
+  const found = await findRecords(db, 'item', ids);
+  for (const id of ids) {
+    const turns = await findComingTurn(db, id);
+    if (turns) found.push(turns.open);
+  }
+  return found;
+}
+
+export const readItems = (core: Core, ids: readonly string[]): Promise<Item[]> => core.read((db) => findItems(db, ids));
 
 export const readPostponements = (core: Core, itemId: string): Promise<Postponement[]> =>
   core.read((db) => findPostponements(db, [itemId]));

@@ -1,5 +1,5 @@
 import { findFollowUps } from '@/data/ledger/followUps';
-import { closedAt } from '@/data/ledger/items';
+import { closedAt } from '@/data/ledger/history';
 import { findClosedTurns, findOpenTurns } from '@/data/ledger/series';
 import type { Writer } from '@/data/records/writer';
 import { idsOf } from '@/domain/common/collections';

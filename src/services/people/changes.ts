@@ -1,26 +1,9 @@
 import { nameHeir } from '@/data/sync/brokenLinks';
-import { findItemIdsOf, tallyPerson } from '@/data/ledger/people';
+import { findItemIdsOf } from '@/data/ledger/people';
 import { findRecords } from '@/data/records/storage';
 import type { Writer } from '@/data/records/writer';
-import { personFaults, personFrom, type PersonFields } from '@/domain/people/contactDetails';
-import { onTimeRecord, type OnTimeRecord } from '@/domain/people/personRecord';
-import type { Direction } from '@/domain/records/types';
 import type { Core, Undo } from '../core/types';
 import { writeUndoably } from '../core/undo';
-
-export type PersonRecord = Record<Direction | 'overall', OnTimeRecord>;
-
-export async function readPersonRecord(core: Core, id: string): Promise<PersonRecord> {
-  const { i_owe, owed_to_me } = await core.read((db) => tallyPerson(db, id));
-  return { overall: onTimeRecord(i_owe, owed_to_me), i_owe: onTimeRecord(i_owe), owed_to_me: onTimeRecord(owed_to_me) };
-}
-
-export const editPerson = (core: Core, id: string, fields: PersonFields): Promise<void> =>
-  core.write('app', async (writer) => {
-    const [fault] = Object.values(personFaults(fields));
-    if (fault) throw new RangeError(fault);
-    await writer.update('person', [id], () => personFrom(fields));
-  });
 
 async function removePerson(writer: Writer, id: string, heirId: string | null): Promise<void> {
   await writer.update('item', await findItemIdsOf(writer.db, id), () => ({ personId: heirId }));

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { fold } from '@/domain/common/text';
+import { fieldsOf } from '@/domain/people/contactDetails';
 import type { Person } from '@/domain/records/types';
 import type { Core } from '@/services/core/types';
-import { deletePerson, editPerson, mergePeople } from '@/services/people/changes';
+import { deletePerson, mergePeople } from '@/services/people/changes';
+import { editPerson } from '@/services/people/editing';
 import { step } from '../step';
 
 /** By their name, or else by one that a merge left them. */
@@ -16,13 +18,12 @@ function personCalled(core: Core, name: string, other?: Person): Person {
 
 const name = z.string();
 const detail = z.string().nullable();
-const details = z.strictObject({ name, phone: detail, email: detail }).partial();
+const details = z.strictObject({ name, aliases: z.array(name), phone: detail, email: detail }).partial();
 
 export const peopleSteps = {
   editPerson: step({ name, set: details }, ({ core }, given) => {
     const person = personCalled(core, given.name);
-    const { name, phone, email } = { ...person, ...given.set };
-    return editPerson(core, person.id, { name, phone: phone ?? '', email: email ?? '' });
+    return editPerson(core, person.id, fieldsOf({ ...person, ...given.set }));
   }),
   deletePerson: step({ name }, async ({ core, device }, given) => {
     device.lastUndo = await deletePerson(core, personCalled(core, given.name).id);

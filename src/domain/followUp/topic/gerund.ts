@@ -1,6 +1,6 @@
 import { tokenise, tokensOf } from '../../capture/grammar/tokens';
 import { isBaseVerb } from '../../capture/words/englishVerbs';
-import { isCommand } from './english';
+import { isCommand } from './englishShapes';
 
 /** One short syllable, or a last one that is stressed: "drop", "reset", "submit". */
 const DOUBLES_LAST_LETTER = /^(re|un)?([^aeiou]+|qu)[aeiou][^aeiouwxy]$|(mit|[^f]fer|cel|rol|gin)$|^(forget|babysit)$/;

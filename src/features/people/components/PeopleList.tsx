@@ -6,8 +6,9 @@ import { GroupedList } from '@/components/lists/GroupedList';
 import { Blank } from '@/components/feedback/Placeholders';
 import { SearchField } from '@/components/forms/SearchField';
 import { balancesByPerson, NO_BALANCE } from '@/domain/people/personRecord';
+import { inPeopleOrder } from '@/domain/people/roster';
 import type { Person } from '@/domain/records/types';
-import { foldedName, searchPeople } from '@/domain/ledger/search';
+import { searchPeople } from '@/domain/ledger/search';
 import { useCore } from '@/hooks/useCore';
 import { PersonRow } from './PersonRow';
 
@@ -16,7 +17,7 @@ interface Props {
   onPress: (person: Person) => void;
 }
 
-/** Everyone by name, those with something open first, under a search field. */
+/** Everyone, under a search field. */
 export function PeopleList({ exceptId, onPress }: Props): ReactElement {
   const { t } = useWords();
   const [query, setQuery] = useState('');
@@ -24,11 +25,7 @@ export function PeopleList({ exceptId, onPress }: Props): ReactElement {
   const open = useCore((state) => state.open);
   const today = useCore((state) => state.today);
   const balances = balancesByPerson(open, today);
-  const everyone = [...people.values()]
-    .filter(({ id }) => id !== exceptId)
-    .sort(
-      (a, b) => Number(balances.has(b.id)) - Number(balances.has(a.id)) || (foldedName(a) < foldedName(b) ? -1 : 1),
-    );
+  const everyone = inPeopleOrder([...people.values()].filter(({ id }) => id !== exceptId), balances);
   const shown = searchPeople(everyone, query);
 
   if (!everyone.length) return <Blank glyph={Users} title={t('people.empty')} hint={t('people.emptyHint')} />;

@@ -4,7 +4,7 @@ import { useLargeText, useWords } from '@/components/core/Appearance';
 import { Avatar } from '@/components/core/Avatar';
 import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
-import type { Balance } from '@/domain/people/personRecord';
+import { onTimeRecord, type Balance } from '@/domain/people/personRecord';
 import { DIRECTIONS, type Person } from '@/domain/records/types';
 import { percentText } from '@/i18n/wording/people';
 import { DIRECTION_HUE, type Tone } from '@/theme/colors';
@@ -22,22 +22,20 @@ export function PersonRow({ person, balance, onPress }: Props): ReactElement {
   const { t } = words;
   const stacked = useLargeText();
   const { data, isError } = usePersonRecord(person.id);
-  const percent = data?.overall.onTimePercent;
-  const rate = percent === undefined ? (isError ? '!' : ' ') : percentText(words, percent);
-  const spokenRate = isError
-    ? t('common.readFailed')
-    : percent === null
-      ? t('people.noRecord')
-      : `${t('people.onTime')} ${rate}`;
-  const counts: { text: string; tone: Tone }[] = DIRECTIONS.map((ledger) => ({
+  const percent = data ? onTimeRecord(data.i_owe, data.owed_to_me).onTimePercent : null;
+  const rate = percent === null ? '' : percentText(words, percent);
+  const counts: { text: string; tone: Tone }[] = DIRECTIONS.filter((ledger) => balance[ledger]).map((ledger) => ({
     text: t(`people.balance.${ledger}`, { open: balance[ledger] }),
-    tone: balance[ledger] ? DIRECTION_HUE[ledger] : 'muted',
+    tone: DIRECTION_HUE[ledger],
   }));
   if (balance.late) counts.push({ text: t('people.late', { late: balance.late }), tone: 'late' });
+  if (!counts.length) counts.push({ text: t('people.nothingOpen'), tone: 'muted' });
+  if (isError) counts.push({ text: t('people.recordUnread'), tone: 'warning' });
+  const spoken = [person.name, ...counts.map(({ text }) => text), ...(rate ? [`${t('people.onTime')} ${rate}`] : [])];
 
   return (
     <Touchable
-      label={[person.name, ...counts.map(({ text }) => text), spokenRate].join(t('common.comma'))}
+      label={spoken.join(t('common.comma'))}
       onPress={() => onPress(person)}
       style={[styles.row, !stacked && styles.across]}
     >
@@ -54,14 +52,14 @@ export function PersonRow({ person, balance, onPress }: Props): ReactElement {
           ))}
         </View>
       </View>
-      <View style={stacked ? styles.across : styles.rate}>
-        <Text variant="strong" tone={percent === null ? 'muted' : 'text'}>
+      {rate !== '' && <View style={stacked ? styles.across : styles.rate}>
+        <Text variant="strong">
           {rate}
         </Text>
         <Text variant="caption" tone="muted">
           {t('people.onTime')}
         </Text>
-      </View>
+      </View>}
     </Touchable>
   );
 }

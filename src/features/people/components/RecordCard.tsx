@@ -1,39 +1,37 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useLargeText, useWords } from '@/components/core/Appearance';
-import { Card } from '@/components/core/Card';
 import { Figures } from '@/components/charts/Figures';
-import { Unread } from '@/components/feedback/Placeholders';
-import type { Balance } from '@/domain/people/personRecord';
-import { DIRECTIONS } from '@/domain/records/types';
+import { useWords } from '@/components/core/Appearance';
+import { Card } from '@/components/core/Card';
+import { Text } from '@/components/core/Text';
+import { onTimeRecord, type RecordTally } from '@/domain/people/personRecord';
+import type { Direction } from '@/domain/records/types';
 import { percentText } from '@/i18n/wording/people';
-import { space } from '@/theme/metrics';
-import { usePersonRecord } from '../hooks/usePersonRecord';
-import { LedgerTile } from './LedgerTile';
+import { DIRECTION_HUE } from '@/theme/colors';
 
-export function RecordCard({ personId, balance }: { personId: string; balance: Balance }): ReactElement {
+interface Props {
+  ledger: Direction;
+  tally: RecordTally;
+  late: number;
+}
+
+/** One side's record. On time counts by the last date given, so the first date and what is still late stand beside it. */
+export function RecordCard({ ledger, tally, late }: Props): ReactElement {
   const words = useWords();
   const { t, digits } = words;
-  const stacked = useLargeText();
-  const query = usePersonRecord(personId);
-  const record = query.data;
-  if (!record) return <Unread query={query} />;
+  const { closed, keptFirst, everDated } = tally;
   return (
     <Card>
+      <Text variant="label" tone={DIRECTION_HUE[ledger]}>
+        {t(`people.record.${ledger}`)}
+      </Text>
       <Figures
         figures={[
-          { label: t('people.onTime'), value: percentText(words, record.overall.onTimePercent), tone: 'accent' },
-          { label: t('people.closed'), value: digits(record.overall.closed) },
-          { label: t('people.stillLate'), value: digits(balance.late), tone: balance.late ? 'late' : 'text' },
+          { label: t('people.onTime'), value: percentText(words, onTimeRecord(tally).onTimePercent) },
+          ...(everDated ? [{ label: t('people.keptFirst'), value: t('people.share', { part: keptFirst, whole: everDated }) }] : []),
+          { label: t('people.closed'), value: digits(closed) },
+          ...(late ? [{ label: t('people.stillLate'), value: digits(late), tone: 'late' } as const] : []),
         ]}
       />
-      <View style={[styles.tiles, !stacked && styles.across]}>
-        {DIRECTIONS.map((ledger) => (
-          <LedgerTile key={ledger} ledger={ledger} open={balance[ledger]} record={record[ledger]} />
-        ))}
-      </View>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ tiles: { gap: space.sm }, across: { flexDirection: 'row' } });

@@ -1,28 +1,20 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useWords } from '@/components/core/Appearance';
 import { Screen } from '@/components/layout/Screen';
 import { ConfirmSheet } from '@/components/layout/Sheet';
 import type { Person } from '@/domain/records/types';
-import { attemptUndoably } from '@/hooks/useAttempt';
-import { core } from '@/services/core/live';
-import { mergePeople } from '@/services/people/changes';
 import { PeopleList } from '../components/PeopleList';
 import { WithPerson } from '../components/WithPerson';
+import { useMerge } from '../hooks/useMerge';
 
 function MergePerson({ person }: { person: Person }): ReactElement {
   const { t, quote } = useWords();
-  const navigation = useNavigation();
   const [kept, setKept] = useState<Person | null>(null);
-
-  async function mergeInto({ id, name }: Person): Promise<void> {
+  const mergeInto = useMerge(person);
+  const confirm = (chosen: Person): void => {
     setKept(null);
-    const merged = await attemptUndoably(
-      () => mergePeople(core, person.id, id),
-      t('people.merged', { name: quote(name) }),
-    );
-    if (merged) navigation.dispatch(StackActions.popTo('Person', { id }));
-  }
+    void mergeInto(chosen);
+  };
 
   return (
     <Screen kind="form" title={t('people.mergeTitle', { name: quote(person.name) })} scrolls={false}>
@@ -33,7 +25,7 @@ function MergePerson({ person }: { person: Person }): ReactElement {
           message={t('people.mergeEffect', { kept: quote(kept.name) })}
           confirmLabel={t('people.merge')}
           hue="accent"
-          onConfirm={() => mergeInto(kept)}
+          onConfirm={() => confirm(kept)}
           onClose={() => setKept(null)}
         />
       )}

@@ -42,6 +42,7 @@ test.each([
   ['Feedback on her portfolio', 'Carla Diaz', 'Hi Carla! I haven’t forgotten about the feedback on your portfolio.'],
   ['Return Dr. Patel’s book', 'Dr. Patel', 'Hi Dr. Patel! I haven’t forgotten that I promised to return your book.'],
   ['Send Sam Omar’s number and his CV', 'Sam', 'to send you Omar’s number and his CV.'],
+  ['Have the mockups ready', 'Beth', 'I haven’t forgotten about the mockups.'],
   ['Pay the water bill', 'Bill', 'to pay the water bill.'],
   ['Ask Victor for the ladder back', 'Victor', 'Hi Victor! Just checking in about the ladder.'],
   ['Chase the roofer if he hasn’t called', 'the roofer', 'Hi! Just checking in about what we discussed.'],

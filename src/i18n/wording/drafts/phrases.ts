@@ -40,7 +40,7 @@ export function spokenPromise({ words, tone, reader }: Voice, { title, direction
   const isForeign = topic.language !== language;
   const text = isForeign ? inOtherLanguage(topic, title) : topic.text;
   const isQuoted = text !== '' && (isForeign || topic.form === 'words');
-  const subject = isQuoted ? t('drafts.quoted', { text: quote(text) }) : text && quote(text);
+  const subject = isQuoted ? t('drafts.quoted', { text: quote(text) }) : language === 'en' && text ? quote(text) : text;
   const inTouch = contact && t(`drafts.contact.${direction}.${contact}`, { you });
   const what =
     inTouch && subject
