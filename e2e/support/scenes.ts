@@ -49,7 +49,8 @@ const press = (action: Scene['action']) => (app: AppPage) => buttonFor(app, acti
 export const SCENES: Record<string, Record<string, Scene>> = {
   'People and Follow up': {
     people: { path: 'people', action: /^(Ahmed|أحمد)/ },
-    person: { path: 'person/long', action: 'people.merge' },
+    person: { path: 'person/long', action: 'people.menu' },
+    personMenu: { reach: press('people.menu'), action: 'people.merge' },
     deletePerson: { reach: press('common.delete'), action: 'common.cancel' },
     editPerson: { path: 'person/long/edit', action: 'common.save' },
     mergePerson: { path: 'person/p0/merge', action: /^(Dana|دانة)/ },

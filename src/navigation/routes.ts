@@ -31,10 +31,10 @@ type TabParams = {
 };
 
 interface StackParams {
-  Capture: { text?: string; source?: Source; pendingId?: string } | undefined;
+  Capture: { text?: string; source?: Source; pendingId?: string; personId?: string } | undefined;
 
   Item: { id: string };
-  History: undefined;
+  History: { search?: string } | undefined;
 
   Ring: { name: RingName };
   Day: { day: string };

@@ -57,7 +57,8 @@ test('any text arrives as it was written', () => {
 });
 
 test('a person needs a name, and any phone or email must be usable', () => {
-  const faults = (name, phone, email) => personFaults({ names: [name], phones: [phone], emails: [email] }).map(({ fault }) => fault);
+  const faults = (name, phone, email) =>
+    personFaults({ names: [name], phones: [phone], emails: [email] }).map(({ fault }) => fault);
   expect(faults('Sam', ' ', ' sam@example.com ')).toEqual([]);
   expect(faults(' ', 'call me', 'a@b.c, d@e.f')).toEqual(['nameMissing', 'phoneInvalid', 'emailInvalid']);
   expect(faults('x'.repeat(81), '', '')).toEqual(['nameTooLong']);

@@ -23,9 +23,24 @@ export const people = {
   addContact: 'Add a phone or email',
   editTitle: 'Edit person',
   fields: {
-    names: { first: 'Name', other: 'Name {{place}}', add: 'Add another name', otherHint: 'A nickname, or the name in Arabic. Capture, search and drafts use it. Clear it to remove it.' },
-    phones: { first: 'Phone', other: 'Phone {{place}}', add: 'Add another phone', otherHint: 'Messages go to the first. Clear a number to remove it.' },
-    emails: { first: 'Email', other: 'Email {{place}}', add: 'Add another email', otherHint: 'Mail goes to the first. Clear an address to remove it.' },
+    names: {
+      first: 'Name',
+      other: 'Name {{place}}',
+      add: 'Add another name',
+      otherHint: 'A nickname, or the name in Arabic. Capture, search and drafts use it. Clear it to remove it.',
+    },
+    phones: {
+      first: 'Phone',
+      other: 'Phone {{place}}',
+      add: 'Add another phone',
+      otherHint: 'Messages go to the first. Clear a number to remove it.',
+    },
+    emails: {
+      first: 'Email',
+      other: 'Email {{place}}',
+      add: 'Add another email',
+      otherHint: 'Mail goes to the first. Clear an address to remove it.',
+    },
   },
   phoneHint: 'For a number abroad, start with its country code.',
   faults: {

@@ -13,7 +13,15 @@ import { space } from '@/theme/metrics';
 
 const MOST_SHOWN = 3;
 
-function FirstMatches({ title, items, onShowAll }: { title: string; items: readonly Item[]; onShowAll: () => void }): ReactElement | null {
+function FirstMatches({
+  title,
+  items,
+  onShowAll,
+}: {
+  title: string;
+  items: readonly Item[];
+  onShowAll: () => void;
+}): ReactElement | null {
   const { t } = useWords();
   if (!items.length) return null;
   return (
@@ -46,8 +54,14 @@ export function OtherMatches({ query, others, foundHere, onShowOthers }: Props):
   const nothing = !foundHere && !others.length && !history.items.length && !history.loading && !history.failed;
   return (
     <>
-      {others[0] && <FirstMatches title={t(`ledger.foundIn.${others[0].direction}`)} items={others} onShowAll={onShowOthers} />}
-      <FirstMatches title={t('ledger.foundIn.history')} items={history.items} onShowAll={() => navigation.navigate('History', { search: query })} />
+      {others[0] && (
+        <FirstMatches title={t(`ledger.foundIn.${others[0].direction}`)} items={others} onShowAll={onShowOthers} />
+      )}
+      <FirstMatches
+        title={t('ledger.foundIn.history')}
+        items={history.items}
+        onShowAll={() => navigation.navigate('History', { search: query })}
+      />
       {history.failed && <ReadFailure onRetry={history.retry} />}
       {nothing && <Blank glyph={Search} title={t('ledger.noMatch')} />}
     </>

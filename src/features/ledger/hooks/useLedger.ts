@@ -18,6 +18,8 @@ interface LedgerModel extends View {
   /** They still hold the rows that are `leaving`. */
   sections: Ledger;
   leaving: readonly Item[];
+  /** The matches in the other ledger. */
+  others: readonly Item[];
   countOf(direction: Direction): number;
   show(view: Partial<View>): void;
 }
@@ -53,6 +55,7 @@ export function useLedger(): LedgerModel {
     query,
     sections: ledgers[direction],
     leaving,
+    others: query ? found.filter((item) => item.direction !== direction) : [],
     countOf: (side) => found.filter((item) => item.direction === side).length,
     show,
   };

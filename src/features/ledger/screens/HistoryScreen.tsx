@@ -5,12 +5,13 @@ import { useWords } from '@/components/core/Appearance';
 import { GroupedList } from '@/components/lists/GroupedList';
 import { Blank, ReadFailure, Waiting } from '@/components/feedback/Placeholders';
 import { Screen } from '@/components/layout/Screen';
+import { useParams } from '@/components/layout/useParams';
 import { SearchField } from '@/components/forms/SearchField';
 import { ItemRow, useHistory } from '@/features/item';
 
 export function HistoryScreen(): ReactElement {
   const { t } = useWords();
-  const [search, setSearch] = useState('');
+  const [search, setSearch] = useState(useParams<'History'>()?.search ?? '');
   const { items, loading, failed, readMore, retry } = useHistory({ search });
 
   function footer(): ReactElement | null {

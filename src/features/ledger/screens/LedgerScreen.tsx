@@ -19,15 +19,19 @@ import { countStaying, LeavingRow } from '@/features/item';
 import { countedTitle } from '@/i18n/wording/punctuation';
 import { DIRECTION_HUE } from '@/theme/colors';
 import { space } from '@/theme/metrics';
+import { OtherMatches } from '../components/OtherMatches';
 import { SwipeArea } from '../components/SwipeArea';
 import { SwipeRow } from '../components/SwipeRow';
 import { useLedger } from '../hooks/useLedger';
+
+/** With more than this, the search is still being typed, and nobody would see the end of the list. */
+const MANY_MATCHES = 20;
 
 export function LedgerScreen(): ReactElement {
   const words = useWords();
   const { t } = words;
   const navigation = useNavigation();
-  const { direction, query, sections, leaving, countOf, show } = useLedger();
+  const { direction, query, sections, leaving, others, countOf, show } = useLedger();
   const searching = query !== null;
   // With large text the switch scrolls with the list, which would otherwise have little room left.
   const largeText = useLargeText();
@@ -43,6 +47,14 @@ export function LedgerScreen(): ReactElement {
       }))}
     />
   );
+  function footer(): ReactElement | null {
+    const shown = countOf(direction) + leaving.length;
+    if (!query?.trim()) return shown ? null : <Blank glyph={ListChecks} title={t('ledger.empty')} />;
+    if (shown > MANY_MATCHES) return null;
+    const showOthers = (): void => show({ direction: others[0]?.direction ?? direction });
+    return <OtherMatches query={query} others={others} foundHere={shown > 0} onShowOthers={showOthers} />;
+  }
+
   return (
     <GestureHandlerRootView>
       <Screen
@@ -80,11 +92,7 @@ export function LedgerScreen(): ReactElement {
               rows: sections[section],
             }))}
             renderRow={(item) => (leaving.includes(item) ? <LeavingRow item={item} /> : <SwipeRow item={item} />)}
-            footer={
-              countOf(direction) || leaving.length ? null : (
-                <Blank glyph={query ? Search : ListChecks} title={t(query ? 'ledger.noMatch' : 'ledger.empty')} />
-              )
-            }
+            footer={footer()}
           />
         </SwipeArea>
       </Screen>

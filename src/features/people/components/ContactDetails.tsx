@@ -20,7 +20,11 @@ export function ContactDetails({ person }: { person: Person }): ReactElement {
   return (
     <RowGroup>
       {person.aliases.length > 0 && (
-        <Row glyph={UserRound} title={t('people.alsoCalled', { names: list(person.aliases.map(quote)) })} onPress={edit} />
+        <Row
+          glyph={UserRound}
+          title={t('people.alsoCalled', { names: list(person.aliases.map(quote)) })}
+          onPress={edit}
+        />
       )}
       {phones.map((phone) => (
         <Row key={phone} glyph={Phone} title={phoneText(phone)} onPress={edit} />

@@ -43,7 +43,12 @@ export function DetailFields({ list, form }: { list: PersonList; form: PersonFor
       })}
       {texts.every((text) => text.trim()) && (
         <Chips>
-          <Chip label={t(`people.fields.${list}.add`)} glyph={Plus} hue="accent" onPress={() => change([...texts, ''])} />
+          <Chip
+            label={t(`people.fields.${list}.add`)}
+            glyph={Plus}
+            hue="accent"
+            onPress={() => change([...texts, ''])}
+          />
         </Chips>
       )}
     </Card>

@@ -25,7 +25,10 @@ export function PeopleList({ exceptId, onPress }: Props): ReactElement {
   const open = useCore((state) => state.open);
   const today = useCore((state) => state.today);
   const balances = balancesByPerson(open, today);
-  const everyone = inPeopleOrder([...people.values()].filter(({ id }) => id !== exceptId), balances);
+  const everyone = inPeopleOrder(
+    [...people.values()].filter(({ id }) => id !== exceptId),
+    balances,
+  );
   const shown = searchPeople(everyone, query);
 
   if (!everyone.length) return <Blank glyph={Users} title={t('people.empty')} hint={t('people.emptyHint')} />;

@@ -52,14 +52,14 @@ export function PersonRow({ person, balance, onPress }: Props): ReactElement {
           ))}
         </View>
       </View>
-      {rate !== '' && <View style={stacked ? styles.across : styles.rate}>
-        <Text variant="strong">
-          {rate}
-        </Text>
-        <Text variant="caption" tone="muted">
-          {t('people.onTime')}
-        </Text>
-      </View>}
+      {rate !== '' && (
+        <View style={stacked ? styles.across : styles.rate}>
+          <Text variant="strong">{rate}</Text>
+          <Text variant="caption" tone="muted">
+            {t('people.onTime')}
+          </Text>
+        </View>
+      )}
     </Touchable>
   );
 }

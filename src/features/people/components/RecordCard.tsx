@@ -27,7 +27,9 @@ export function RecordCard({ ledger, tally, late }: Props): ReactElement {
       <Figures
         figures={[
           { label: t('people.onTime'), value: percentText(words, onTimeRecord(tally).onTimePercent) },
-          ...(everDated ? [{ label: t('people.keptFirst'), value: t('people.share', { part: keptFirst, whole: everDated }) }] : []),
+          ...(everDated
+            ? [{ label: t('people.keptFirst'), value: t('people.share', { part: keptFirst, whole: everDated }) }]
+            : []),
           { label: t('people.closed'), value: digits(closed) },
           ...(late ? [{ label: t('people.stillLate'), value: digits(late), tone: 'late' } as const] : []),
         ]}

@@ -36,7 +36,10 @@ export function usePersonForm(person: Person): PersonForm {
   const { t } = useWords();
   const navigation = useNavigation();
   const { busy, run } = useAttempt();
-  const [edits, setEdits, forget] = useKeptDraft<Partial<PersonFields>>(`person/${encodeURIComponent(person.id)}/edit`, {});
+  const [edits, setEdits, forget] = useKeptDraft<Partial<PersonFields>>(
+    `person/${encodeURIComponent(person.id)}/edit`,
+    {},
+  );
   const [stage, setStage] = useState<'editing' | 'refused' | 'saved'>('editing');
   const [namesake, setNamesake] = useState<Person | null>(null);
   const fields = { ...fieldsOf(person), ...edits };
@@ -55,7 +58,10 @@ export function usePersonForm(person: Person): PersonForm {
     if (!card.phone && !card.email) return showNotice({ message: t('people.contactEmpty') });
     const emails = fields.emails.filter((email) => !personFaults({ emails: [email] }).length);
     const phones = fields.phones.filter((phone) => !personFaults({ phones: [phone] }).length);
-    change({ ...(card.phone && { phones: withFirst(phones, card.phone) }), ...(card.email && { emails: withFirst(emails, card.email) }) });
+    change({
+      ...(card.phone && { phones: withFirst(phones, card.phone) }),
+      ...(card.email && { emails: withFirst(emails, card.email) }),
+    });
   }
 
   async function store(changed: Partial<PersonFields>): Promise<boolean> {

@@ -45,11 +45,24 @@ function PersonDetail({ person }: { person: Person }): ReactElement {
       scrolls={false}
       actions={
         <>
-          <RoundButton label={t('people.addPromise', { name: words.quote(person.name) })} glyph={Plus} selected onPress={() => navigation.navigate('Capture', { personId: id })} />
+          <RoundButton
+            label={t('people.addPromise', { name: words.quote(person.name) })}
+            glyph={Plus}
+            selected
+            onPress={() => navigation.navigate('Capture', { personId: id })}
+          />
           <RoundButton label={t('people.menu')} glyph={Ellipsis} onPress={() => showMenu(true)} />
         </>
       }
-      footer={open.length > 0 && <Button label={t('item.followUp')} glyph={MessageCircle} onPress={() => navigation.navigate('FollowUpPerson', { id })} />}
+      footer={
+        open.length > 0 && (
+          <Button
+            label={t('item.followUp')}
+            glyph={MessageCircle}
+            onPress={() => navigation.navigate('FollowUpPerson', { id })}
+          />
+        )
+      }
     >
       <GroupedList
         subject={id}
@@ -60,7 +73,10 @@ function PersonDetail({ person }: { person: Person }): ReactElement {
           </>
         }
         groups={[
-          ...THEIRS_FIRST.map((ledger) => ({ title: countedTitle(words, t(`people.open.${ledger}`), openIn(ledger).length), rows: openIn(ledger) })),
+          ...THEIRS_FIRST.map((ledger) => ({
+            title: countedTitle(words, t(`people.open.${ledger}`), openIn(ledger).length),
+            rows: openIn(ledger),
+          })),
           { title: t('people.closedLately'), rows: history.items },
         ]}
         footer={history.failed ? <ReadFailure onRetry={history.retry} /> : null}
