@@ -5,7 +5,7 @@ const request = (changes) =>
 
 test('each line gets one answer, whatever the line endings', () => {
   const answer =
-    '{"title":"Call","person":"Sam","direction":"owed_to_me","due":"2027-01-06","time":"16:00","urgency":"normal","more":[]}\n';
+    '{"title":"Call","person":"Sam","direction":"owed_to_me","due":"2027-01-06","time":"16:00","urgency":"normal","repeats":null,"more":[]}\n';
   expect(answersTo(`${request()}\r\n\r\n${request()}\r${request({ people: null })}`)).toBe(answer.repeat(3));
 });
 

@@ -5,6 +5,7 @@ import { indexPeople, type ParsedPromise } from '@/domain/capture';
 import { createReader, promisesAmong, readRows } from '@/domain/capture/messages';
 import { LIMITS } from '@/domain/records/limits';
 import { DEFAULT_SETTINGS } from '@/domain/records/settings';
+import { daysAfter, firstTurn } from '@/domain/repeats/series';
 import { textOf } from '@/platform/files/textOf';
 import { messageOf } from './errors';
 import { readWallTime } from './wallTime';
@@ -17,8 +18,12 @@ const request = z.object({
   me: withDefault(z.string(), ''),
 });
 
-function printed({ title, person, direction, day, time, urgency }: ParsedPromise): object {
-  return { title, person: person?.name ?? null, direction, due: day, time, urgency };
+const REPEATS_PRINTED = 3;
+
+function printed({ title, person, direction, day, time, urgency, repeat }: ParsedPromise): object {
+  const first = repeat && day && firstTurn('', { repeat, dueAt: day }, day, DEFAULT_SETTINGS);
+  const repeats = first ? daysAfter(first.turn, REPEATS_PRINTED, DEFAULT_SETTINGS) : null;
+  return { title, person: person?.name ?? null, direction, due: day, time, urgency, repeats };
 }
 
 function answer(line: string): string {

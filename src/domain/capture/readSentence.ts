@@ -1,5 +1,5 @@
 import type { Urgency } from '../records/types';
-import { CLAIMANTS, type Claim, type Schedule } from './claims';
+import { CLAIMANTS, scheduleOf, type Claim, type Schedule } from './claims';
 import type { Cue } from './cues/cue';
 import { cuesOfPromise, findCues, mainCue } from './cues/mainCue';
 import { covers, tokensOf, without, type Span } from './grammar/tokens';
@@ -56,7 +56,7 @@ export function readSentence(whole: Span, situation: Situation): SentenceReading
     title,
     person,
     cue: main?.value,
-    schedule: claims.reduce<Schedule>((schedule, claim) => claim.settle(schedule, due.when), due.moment),
+    schedule: scheduleOf(claims, due.when, due.moment),
     scheduleMarks: [
       ...claims.map((claim) => markOf(claim.field, claim)),
       ...due.phrases.map((span) => markOf('due', span)),

@@ -1,6 +1,6 @@
 import type { Pattern, Repeat } from './types';
 
-const FIELDS = ['unit', 'every', 'weekdays', 'weekday', 'nth', 'month', 'day', 'hijri'];
+const FIELDS = ['unit', 'every', 'weekdays', 'weekday', 'nth', 'month', 'day', 'hijri', 'working', 'secondDay'];
 
 /** The same text for patterns that are alike, in whatever order their fields were written. */
 export const patternKey = (pattern: Pattern): string => JSON.stringify(pattern, FIELDS);

@@ -1,6 +1,6 @@
 import { dayOfHijri, hijriDateOf } from '../hijri/calendar';
 import { addDays, lastDayOfMonth, weekdayFrom, weekdayOf, type Day } from '../time/days';
-import { nextWorkingDay, type WorkingWeek } from '../time/workingTime';
+import { isWeekend, nextWorkingDay, type WorkingWeek } from '../time/workingTime';
 import type { Pattern, PatternByMonth } from './types';
 
 type Weekly = Extract<Pattern, { unit: 'week' }>;
@@ -26,11 +26,24 @@ function dayInMonth(monthCount: number, pattern: PatternByMonth): Day {
   return weekdayFrom(pattern.nth < 0 ? addDays(last, -6) : addDays(first, 7 * (pattern.nth - 1)), pattern.weekday);
 }
 
-function dayAfterByMonth(day: Day, pattern: PatternByMonth): Day {
+/** Time off is left out of this, or a turn could leave its month. */
+function workedDayInMonth(monthCount: number, pattern: PatternByMonth, week: WorkingWeek): Day {
+  let day = dayInMonth(monthCount, pattern);
+  if (pattern.unit === 'month' && pattern.working)
+    while (isWeekend(day, week)) day = addDays(day, pattern.day === 1 ? 1 : -1);
+  return day;
+}
+
+function dayAfterByMonth(day: Day, pattern: PatternByMonth, week: WorkingWeek): Day {
+  if (pattern.unit === 'month' && pattern.secondDay) {
+    const { secondDay, ...once } = pattern;
+    const [a, b] = [dayAfterByMonth(day, once, week), dayAfterByMonth(day, { ...once, day: secondDay }, week)];
+    return a < b ? a : b;
+  }
   const month = monthCountOf(day, pattern);
-  const inThisOne = dayInMonth(month, pattern);
+  const inThisOne = workedDayInMonth(month, pattern, week);
   if (inThisOne > day) return inThisOne;
-  return dayInMonth(month + pattern.every * (pattern.unit === 'year' ? MONTHS_IN_YEAR : 1), pattern);
+  return workedDayInMonth(month + pattern.every * (pattern.unit === 'year' ? MONTHS_IN_YEAR : 1), pattern, week);
 }
 
 function dayAfterByWeek(day: Day, { every, weekdays }: Weekly): Day {
@@ -43,7 +56,7 @@ function dayAfterByWeek(day: Day, { every, weekdays }: Weekly): Day {
 export function dayAfter(day: Day, pattern: Pattern, week: WorkingWeek): Day {
   if (pattern.unit === 'day') return addDays(day, pattern.every);
   if (pattern.unit === 'workingDay') return nextWorkingDay(day, week);
-  return pattern.unit === 'week' ? dayAfterByWeek(day, pattern) : dayAfterByMonth(day, pattern);
+  return pattern.unit === 'week' ? dayAfterByWeek(day, pattern) : dayAfterByMonth(day, pattern, week);
 }
 
 /** The first day that fits the pattern, `from` included. */

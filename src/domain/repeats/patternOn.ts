@@ -19,13 +19,16 @@ export function nthOf(day: Day): number {
   return nth > 4 ? LAST : nth;
 }
 
-/** The same kind of pattern, made to fall on `day`. One that does already, or that has several weekdays, stays. */
+/** The same kind of pattern, made to fall on `day`. One that does already, or that has several days, stays. */
 export function patternOn(day: Day, pattern: Pattern, week: WorkingWeek): Pattern {
   if (pattern.unit === 'day' || pattern.unit === 'workingDay' || firstDayFrom(day, pattern, week) === day)
     return pattern;
   if (pattern.unit === 'week')
     return pattern.weekdays.length > 1 ? pattern : { ...pattern, weekdays: [weekdayOf(day)] };
+  if (pattern.unit === 'month' && pattern.secondDay) return pattern;
   if (pattern.unit === 'monthWeekday') return { ...pattern, weekday: weekdayOf(day), nth: nthOf(day) };
   const date = pattern.hijri ? hijriDateOf(day) : gregorianDateOf(day);
-  return pattern.unit === 'year' ? { ...pattern, month: date.month, day: date.day } : { ...pattern, day: date.day };
+  return pattern.unit === 'year'
+    ? { ...pattern, month: date.month, day: date.day }
+    : { ...pattern, day: date.day, working: undefined };
 }

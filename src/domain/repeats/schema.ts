@@ -13,7 +13,14 @@ const pattern = z.discriminatedUnion('unit', [
   z.object({ unit: z.literal('day'), every }),
   z.object({ unit: z.literal('workingDay') }),
   z.object({ unit: z.literal('week'), every, weekdays: z.array(weekday).min(1).max(7) }),
-  z.object({ unit: z.literal('month'), every, day: dayOfMonth, hijri }),
+  z.object({
+    unit: z.literal('month'),
+    every,
+    day: dayOfMonth,
+    hijri,
+    working: z.boolean().optional(),
+    secondDay: dayOfMonth.optional(),
+  }),
   z.object({ unit: z.literal('monthWeekday'), every, weekday, nth: z.literal([1, 2, 3, 4, -1]) }),
   z.object({ unit: z.literal('year'), every, month: z.int().min(1).max(12), day: dayOfMonth, hijri }),
 ]);

@@ -7,7 +7,8 @@ export type Pattern =
   | { unit: 'workingDay' }
   /** The weekdays are in the order of the user's week, so weeks are left out after the last of them. */
   | { unit: 'week'; every: number; weekdays: readonly number[] }
-  | { unit: 'month'; every: number; day: number; hijri?: boolean }
+  /** With `working`, it is the month's first working day, or with day 31 its last. With `secondDay`, it comes twice. */
+  | { unit: 'month'; every: number; day: number; hijri?: boolean; working?: boolean; secondDay?: number }
   /** An `nth` of -1 is the last such weekday. */
   | { unit: 'monthWeekday'; every: number; weekday: number; nth: number }
   | { unit: 'year'; every: number; month: number; day: number; hijri?: boolean };

@@ -26,6 +26,8 @@ export const repeat = {
   weekdays: 'يوم {{days}}',
   dayOfMonth: 'يوم {{day}}',
   lastDay: 'اليوم الأخير',
+  firstWorkingDay: 'أول يوم عمل',
+  lastWorkingDay: 'آخر يوم عمل',
   ofHijriMonth: '{{day}} من الشهر الهجري',
   nth: {
     first: 'يوم {{weekday}} الأول',

@@ -18,6 +18,8 @@ export const repeat = {
   weekdays: '{{days}}',
   dayOfMonth: 'the {{day}}',
   lastDay: 'the last day',
+  firstWorkingDay: 'the first working day',
+  lastWorkingDay: 'the last working day',
   ofHijriMonth: '{{day}} of the Hijri month',
   nth: {
     first: 'the first {{weekday}}',

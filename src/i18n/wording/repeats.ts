@@ -29,8 +29,10 @@ export function patternDayText(words: Words, pattern: PatternByMonth): string {
     return pattern.hijri
       ? hijriDayAndMonth(words, pattern)
       : `${words.digits(pattern.day)} ${words.month(pattern.month)}`;
-  const day =
-    pattern.day === LAST_DAY ? t('repeat.lastDay') : t('repeat.dayOfMonth', { day: ordinal(words, pattern.day) });
+  if (pattern.working) return t(pattern.day === LAST_DAY ? 'repeat.lastWorkingDay' : 'repeat.firstWorkingDay');
+  const named = (date: number): string =>
+    t(date === LAST_DAY ? 'repeat.lastDay' : 'repeat.dayOfMonth', { day: ordinal(words, date) });
+  const day = words.list([pattern.day, pattern.secondDay ?? []].flat().map(named));
   return pattern.hijri ? t('repeat.ofHijriMonth', { day }) : day;
 }
 

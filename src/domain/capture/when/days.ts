@@ -1,6 +1,7 @@
 import { addDays, weekdayFrom, weekdayOf, type Day } from '../../time/days';
 import { startsAt } from '../grammar/phrases';
 import { maybe, oneOf, rule, skip, type Term } from '../grammar/terms';
+import { hijriDay } from '../hijri';
 import type { Situation } from '../types';
 import { calendar, links } from '../vocabulary';
 import { is, looks } from '../words/named';
@@ -85,6 +86,8 @@ export const day: Term<DayReading> = oneOf(
   relativeDay,
   byWeekday,
   calendarDate,
+  hijriDay,
+  rule`${skip(namedWeekday)} (,|-|الموافق)? ${hijriDay}`((date) => date),
   rule`${period}`((value) => ({ day: value })),
   rule`next ${calendarDate}`((date) => date),
   rule`${skip(namedWeekday)} (,|-|الموافق)? ${calendarDate}`((date) => date),

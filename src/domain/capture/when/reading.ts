@@ -6,6 +6,8 @@ export interface DayReading {
   earlier?: Day;
   /** It is "tomorrow" or the day after, which someone who is still up may count from yesterday. */
   countsNights?: boolean;
+  /** It was named by the Hijri calendar or by a feast. */
+  isHijri?: boolean;
 }
 
 export interface ClockReading {

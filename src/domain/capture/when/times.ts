@@ -27,7 +27,7 @@ const PART_TIMES: Record<string, ClockTime> = {
 /** "Friday 500" is likelier an amount. */
 const FIRST_BARE_HOUR = 7;
 
-const timeOfPart = (part: string, { week }: Situation): ClockTime =>
+export const timeOfPart = (part: string, { week }: Situation): ClockTime =>
   PART_TIMES[part] ?? (part === 'workStart' ? week.workStart : closingTime(week));
 
 /** صباح and فجر are names where a person is expected. */

@@ -52,8 +52,9 @@ export function useCaptureForm(start: CaptureStart): CaptureForm {
     dueAt: day && makeDue(day, time),
     urgency,
     note,
-    repeat: null,
-    remindAt: null,
+    repeat: reading.repeat,
+    remindAt: reading.remindAt,
+    saidInHijri: reading.saidInHijri,
     ...edits,
   };
   const fault = faultIn(draft);

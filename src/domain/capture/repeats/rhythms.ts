@@ -1,0 +1,192 @@
+import { KINDS, kindOf, MOST_TIMES, type Kind } from '../../repeats/choices';
+import { LAST_DAY } from '../../repeats/patternOn';
+import type { Pattern } from '../../repeats/types';
+import { WEEKDAYS } from '../../time/workingTime';
+import { phrases, startsAt } from '../grammar/phrases';
+import { maybe, oneOf, rule, said, skip, when, type Place, type Term } from '../grammar/terms';
+import { hijriMonth } from '../hijri/dates';
+import { calendar, clock, numbers } from '../vocabulary';
+import { ordinalNumber } from '../when/numbers';
+import { monthName } from '../when/periods';
+import { isBaseVerb } from '../words/englishVerbs';
+import { isEverydayWord } from '../words/wordClasses';
+import { bareDayOfMonth, dayOfMonth, dayOfYear, daysOff, edge, nthWeekday, onWeekdays, weekdays } from './anchors';
+import { length, lengthOf, type Length } from './lengths';
+import { goesOnToANoun, is } from './neighbours';
+import { words } from './vocabulary';
+
+/** How often something comes, as a sentence says it. */
+export interface Rhythm {
+  kind: Kind;
+  every: number;
+  hijri?: boolean;
+  /** Left out when no day is named. Its own interval is not used. */
+  days?: Pattern;
+  /** A name from the vocabulary's parts of a day. */
+  part?: string;
+}
+
+function rhythmOf({ count, unit }: Length): Rhythm | false {
+  const kind = KINDS.find((each) => each === unit);
+  const fits = Number.isInteger(count) && count <= (kind === 'workingDay' ? 1 : MOST_TIMES);
+  return kind !== undefined && fits && { kind, every: count };
+}
+
+function rhythmIn(meaning: string): Rhythm | false {
+  const [count, unit = ''] = meaning.split(' ');
+  return rhythmOf({ count: Number(count), unit });
+}
+
+const on = (days: Pattern | false, every = 1): Rhythm | false => days && { kind: kindOf(days), every, days };
+
+const withDays = (rhythm: Rhythm, days: Pattern | false): Rhythm | false =>
+  days && !rhythm.days && kindOf(days) === rhythm.kind && { ...rhythm, days };
+
+/** "The weekly report" and تقريرًا أسبوعيًا say what a thing is like. */
+function describes(place: Place): boolean {
+  const { first, next } = place;
+  const { previous } = first;
+  if (first.glued && previous.key === '-') return true;
+  if (first.kind === 'latin') {
+    const isCounted =
+      first.key.endsWith('days') && (previous.kind === 'number' || startsAt(numbers.cardinals, previous));
+    const beforeNoun = goesOnToANoun(place) || isBaseVerb(next) || (next.glued && next.key === '-');
+    return beforeNoun || isCounted || is.beforeAKind(previous) || is.or(next);
+  }
+  const isIndefiniteNoun = /[^هن]ا$/.test(previous.key) && !previous.key.startsWith('ال');
+  return isIndefiniteNoun && !startsAt(calendar.relativeDays, previous) && isEverydayWord(previous.key.slice(0, -1));
+}
+
+const nthTime = oneOf(
+  rule`${words.other}`(() => 2),
+  ordinalNumber,
+);
+
+const interval: Term<Rhythm> = oneOf(
+  rule`${words.every} ${words.workingDay}`(() => rhythmIn('1 workingDay')),
+  rule`${words.every} ${length} ${said(words.hijri)}`((value, hijri, { next }) => {
+    // كل جمعة is Friday.
+    const rhythm = !is.fridayOrWeek(next.previous) && rhythmOf(value);
+    return rhythm && { ...rhythm, hijri };
+  }),
+  rule`${oneOf(words.every, words.oncePer)} ${said(words.hijri)} ${clock.units}`((hijri, unit) => {
+    const rhythm = rhythmOf(lengthOf(1, unit));
+    return rhythm && { ...rhythm, hijri };
+  }),
+  rule`${words.oncePer} ${calendar.theWeek}`(() => rhythmIn('1 week')),
+  rule`${words.oncePer} ${calendar.theMonth}`(() => rhythmIn('1 month')),
+  rule`${words.oncePer} ${calendar.theYear}`(() => rhythmIn('1 year')),
+  rule`${words.every} ${nthTime} ${clock.units}`((count, unit) => count > 1 && rhythmOf(lengthOf(count, unit))),
+  rule`${words.idioms}`(rhythmIn),
+  rule`once? ${words.adverbs}`((meaning, place) => !describes(place) && rhythmIn(meaning)),
+);
+
+const daily = oneOf(
+  rule`${interval}`((rhythm) => rhythm.kind === 'day' && rhythm.every === 1 && rhythm),
+  rule`${words.every} ${words.parts}`((part): Rhythm => ({ kind: 'day', every: 1, part })),
+  rule`nightly`((place): Rhythm | false => !describes(place) && { kind: 'day', every: 1, part: 'night' }),
+);
+
+const namedDays: Term<Pattern> = oneOf(
+  rule`${weekdays}`((days, { situation }) => onWeekdays(days, situation)),
+  dayOfMonth,
+  dayOfYear,
+);
+
+const isPlural = when((token) => token.kind === 'latin' && startsAt(calendar.countedWeekdays, token));
+const weekdaysOrWeekend = oneOf(
+  weekdays,
+  rule`${oneOf(words.weekend, phrases('the? weekends?|weekends|الويكند'))}`(({ situation }) => daysOff(situation)),
+);
+
+/** كل حد منهم is everyone. */
+const meansEveryone = ({ first, next }: Place): boolean =>
+  is.sundayOrAnyone(first.next) && (is.beforeAnyone(first.previous) || is.afterAnyone(next));
+
+const byWeek: Term<Rhythm> = oneOf(
+  rule`${words.every} ${maybe(words.dayWord)} ${weekdays}`(
+    (days, place) => !meansEveryone(place) && on(onWeekdays(days, place.situation)),
+  ),
+  rule`${oneOf(skip(rule`${words.every} ${words.other}`(() => true)), words.alternate)} ${weekdays}`(
+    (days, { situation }) => on(onWeekdays(days, situation), 2),
+  ),
+  rule`on? ${isPlural} ${weekdays}`((days, place) => !describes(place) && on(onWeekdays(days, place.situation))),
+  rule`${oneOf(words.weekends, skip(rule`${words.every} ${words.weekend}`(() => true)))}`(({ situation }) =>
+    on(daysOff(situation).length > 0 && onWeekdays(daysOff(situation).slice(0, 1), situation)),
+  ),
+  rule`${daily} ${words.except} ${weekdaysOrWeekend}`(({ part }, left, { situation }) => {
+    const days = WEEKDAYS.filter((day) => !left.includes(day));
+    const rhythm = on(days.length > 0 && onWeekdays(days, situation));
+    return rhythm && { ...rhythm, part };
+  }),
+  rule`${daily} ,? ${weekdays}`(({ part }, days, { situation }) => {
+    const rhythm = on(days.length > 2 && onWeekdays(days, situation));
+    return rhythm && { ...rhythm, part };
+  }),
+);
+
+const ofTheMonth = rule`${maybe(words.of)} ${words.theMonth} ${said(words.hijri)}`((hijri, { next }) => {
+  const namesOneMonth = [calendar.comingAfter, calendar.lastAfter, calendar.thisAfter, calendar.months].some((list) =>
+    startsAt(list, next),
+  );
+  return !namesOneMonth && { hijri };
+});
+
+const byMonthOrYear: Term<Rhythm> = oneOf(
+  rule`${words.every} ${oneOf(dayOfMonth, bareDayOfMonth)} ${ofTheMonth}`((days, { hijri }, { next }) => {
+    // كل ٣ شهر is an interval.
+    const rhythm = (!is.aMonth(next.previous) || next.previous.previous.kind !== 'number') && on(days);
+    return rhythm && { ...rhythm, hijri };
+  }),
+  rule`${words.every} ${dayOfMonth}`(
+    (days, place) => place.first.kind === 'latin' && !goesOnToANoun(place) && on(days),
+  ),
+  rule`${words.every} ${nthWeekday}`((days) => on(days)),
+  rule`${words.every} ${edge} the? ${oneOf(
+    clock.units,
+    rule`الشهر`(() => 'month'),
+    rule`الأسبوع`(() => 'week'),
+  )}`((dayIn, unit, { situation }) => on(dayIn(unit, situation))),
+  rule`${words.every} month -? end`(() => on({ unit: 'month', every: 1, day: LAST_DAY })),
+  rule`${words.dayLead} ${nthWeekday} ${ofTheMonth}`((days, { hijri }) => !hijri && on(days)),
+  rule`${words.every} ${dayOfYear}`((days) => on(days)),
+  rule`${words.every} ${monthName}`(
+    (month, place) => !goesOnToANoun(place) && on({ unit: 'year', every: 1, month, day: 1 }),
+  ),
+  rule`${words.every} ${hijriMonth}`((month) => on({ unit: 'year', every: 1, month, day: 1, hijri: true })),
+);
+
+const withNamedDays: Term<Rhythm> = oneOf(
+  rule`${words.dayLead} ${namedDays} (,|of|in|من|في|ف)? ${interval}`((days, rhythm) => withDays(rhythm, days)),
+  rule`${words.dayLead} ${bareDayOfMonth} of|من|في ${interval}`((days, rhythm) => withDays(rhythm, days)),
+  // الإيجار ٥ كل شهر is a day, and ادفع ٥ كل شهر an amount.
+  rule`${when(({ previous }) => previous.key.startsWith('ال'))} ${bareDayOfMonth} ${interval}`((days, rhythm) =>
+    withDays(rhythm, days),
+  ),
+  rule`${byWeek} (of|من|في)? ${interval}`(({ days }, rhythm) => withDays(rhythm, days ?? false)),
+  rule`${words.dayLead} ${edge} ${interval}`((dayIn, rhythm, { situation }) =>
+    withDays(rhythm, dayIn(rhythm.kind, situation)),
+  ),
+  rule`${interval} ,? ${words.dayLead} ${namedDays} ${maybe(skip(ofTheMonth))}`(
+    (rhythm, days, place) => (days.unit !== 'month' || !goesOnToANoun(place)) && withDays(rhythm, days),
+  ),
+  rule`${interval} ,? ${words.dayLead} ${edge} ${oneOf(calendar.theWeek, calendar.theMonth)}`(
+    (rhythm, dayIn, { situation }) => withDays(rhythm, dayIn(rhythm.kind, situation)),
+  ),
+  rule`${interval} ,? ${byWeek}`((rhythm, { days }) => withDays(rhythm, days ?? false)),
+);
+
+/** "Each month's total", "the hours for each day", "twice every week", كل سنة وأنت طيب: no promise repeats there. */
+function isAboutSomethingElse({ first, next }: Place): boolean {
+  const { previous } = first;
+  return (
+    is.afterNoRepeat(next) ||
+    (is.each(first) && is.beforeEachThing(previous)) ||
+    is.negator(previous) ||
+    is.rate(previous)
+  );
+}
+
+export const rhythm: Term<Rhythm> = rule`${oneOf(withNamedDays, byWeek, byMonthOrYear, interval, daily)}`(
+  (value, place) => !isAboutSomethingElse(place) && value,
+);
