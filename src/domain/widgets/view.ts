@@ -13,7 +13,7 @@ export interface ViewRow extends SnapshotItem {
   ticked: boolean;
 }
 
-export interface ViewBrief {
+interface ViewBrief {
   text: string;
   link: string;
 }
