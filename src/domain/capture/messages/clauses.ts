@@ -1,5 +1,6 @@
 import { findCues } from '../cues/mainCue';
 import { tokenise, type Span } from '../grammar/tokens';
+import { findReminder, mayOpenReminder } from '../repeats/findReminder';
 import { findWhenPhrases } from '../when/phrases';
 import { cutsIn, type Cut } from './cuts';
 import { isAction, type Gist, type readGist } from './gist';
@@ -90,7 +91,16 @@ export function clausesOf(text: string, readWith: typeof readGist, reader: Reade
     return rights.some((right) => isAction(right) && areTwo(left, right, kind));
   }
 
+  /** "…, remind me Tuesday at 8pm" belongs to the promise before it. */
+  function opensReminder({ after }: Cut, at: number): boolean {
+    const end = cuts[at + 1]?.before ?? text.length;
+    if (end - start > LONGEST_CLAUSE || !mayOpenReminder(tokenise(text.slice(after, end)).first)) return false;
+    const [claim] = findReminder(tokenise(text.slice(start, end)), reader.situation);
+    return claim !== undefined && claim.next.start > after - start;
+  }
+
   cuts.forEach((cut, at) => {
+    if (opensReminder(cut, at)) return;
     if (cut.kind !== 'stop' && !partsPromises(cut, at)) return;
     clauses.push({ start, end: cut.before, continues });
     [start, continues] = [cut.after, cut.kind !== 'stop'];

@@ -2,6 +2,7 @@ import { MOST_TIMES } from '../../repeats/choices';
 import { addDays, lastDayOfMonth, type Day } from '../../time/days';
 import { startsAt } from '../grammar/phrases';
 import { maybe, oneOf, rule, type Term } from '../grammar/terms';
+import { tokensOf } from '../grammar/tokens';
 import { season } from '../hijri/feasts';
 import { calendar, clock } from '../vocabulary';
 import { day } from '../when/days';
@@ -45,10 +46,11 @@ const firstDay = oneOf(
 );
 
 export const bounds: Term<Bounds> = oneOf<Bounds>(
-  rule`${words.starting} ${firstDay} (on|onward|onwards|ورايح|وطالع|فصاعدا)?`((from, { first }) => ({
-    from,
-    mustAdjoin: startsAt(words.fromDay, first),
-  })),
+  rule`${words.starting} ${firstDay} (on|onward|onwards|ورايح|وطالع|فصاعدا)?`((from, place) => {
+    // In "from Sunday, until the 20th" the two are not one date.
+    const holdsEnd = tokensOf(place).some((token) => startsAt(words.until, token));
+    return !holdsEnd && { from, mustAdjoin: startsAt(words.fromDay, place.first) };
+  }),
   rule`${words.until} ${season}`((coming, { situation }) => ({ until: addDays(coming(situation.today).from, -1) })),
   rule`${words.until} ${stretch}`(({ until }, place) => !goesOnToANoun(place) && { until }),
   rule`${words.until} ${day}`((date) => ({ until: date.day })),

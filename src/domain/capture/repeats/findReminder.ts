@@ -108,6 +108,8 @@ function openingClause(clause: Span, sentence: Span, situation: Situation): Clai
   return [{ first: said.first, next: said.next, field: 'reminder', settle: (schedule) => ({ ...schedule, remindAt }) }];
 }
 
+export const mayOpenReminder = (at: Token): boolean => startsAt(words.remindMe, at);
+
 /** The user's own reminder, apart from the deadline. */
 export function findReminder(sentence: Span, situation: Situation): Claim[] {
   const clause = scan(opening, sentence, situation).at(-1);

@@ -2,6 +2,7 @@ import { at, moveTo, WEDNESDAY_10AM, ZONES } from '@/testing/clock';
 import { DEFAULT_SETTINGS as week } from '../../records/settings';
 import { daysAfter, firstTurn } from '../../repeats/series';
 import { indexPeople, parsePromise } from '..';
+import { createReader, promisesAmong, readRows } from '../messages';
 
 const parse = (text: string, now = WEDNESDAY_10AM) =>
   parsePromise(text, { now: at(now), locale: 'en-GB', week, people: indexPeople([]) });
@@ -34,6 +35,7 @@ describe('a repeat', () => {
     ['check email every day except Thursday', 'Check email', '01-06 01-08 01-09'],
     ['send the count daily until Thursday', 'Send the count', '01-06 01-07'],
     ['send the count every Sunday at 3pm for 2 weeks', 'Send the count', '01-10 01-17 15:00'],
+    ['send the log daily, starting Sunday, until the 11th', 'Send the log', '01-10 01-11'],
     ['send the deck tomorrow and then every Monday', 'Send the deck', '01-07 01-11 01-18'],
     ['weekly sync with Sam every tuesday at 2', 'Weekly sync with Sam', '01-12 01-19 01-26 14:00'],
     ['تسليم التقرير كل خميس الساعة ٩', 'تسليم التقرير', '01-07 01-14 01-21 09:00'],
@@ -113,6 +115,12 @@ describe.each(ZONES)('the user’s own reminder, in %s', (zone) => {
   ])('%s', (text, title, days, reminder) => {
     expect(parse(text)).toMatchObject({ title, remindAt: at(`2027-${reminder}`) });
     expect(daysIn(text)).toBe(days);
+  });
+
+  test('is not a second promise', () => {
+    const reader = createReader({ now: at(WEDNESDAY_10AM), locale: 'en-GB', week, people: indexPeople([]) }, []);
+    const { rows } = readRows('Send the deck Sunday. Remind me Friday at 8pm, and call Sam on Monday', reader);
+    expect(promisesAmong(rows).map(({ promise }) => promise.remindAt)).toEqual([at('2027-01-08T20:00'), null]);
   });
 
   test('is not a lead-in, nor what someone else is to do', () => {
