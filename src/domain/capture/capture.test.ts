@@ -149,7 +149,7 @@ describe('people', () => {
 describe('titles', () => {
   test.each([
     ['Farah is sending me the signed contract', 'Sending me the signed contract'],
-    ['I owe Dana a call', 'Call'],
+    ['I owe Dana a call', 'A call'],
     ['هبعت لمحمود الرسومات', 'إرسال الرسومات'],
     ['سأقوم بمراجعة العقد', 'مراجعة العقد'],
     ['سأرد على الدعوة', 'الرد على الدعوة'],

@@ -7,7 +7,7 @@ import { markOf } from './marks';
 import { choosePerson } from './people/choosePerson';
 import type { Mention } from './people/mentions';
 import { buildTitle } from './title/buildTitle';
-import { chooseUrgency, findFillers, findUrgencies } from './tone';
+import { chooseUrgency, describesThing, findFillers, findUrgencies } from './tone';
 import type { Mark, Situation } from './types';
 import { chooseDue } from './when/chooseDue';
 import { findWhenPhrases } from './when/phrases';
@@ -47,7 +47,7 @@ export function readSentence(whole: Span, situation: Situation): SentenceReading
   const title = buildTitle(tokensOf(sentence), {
     cues: cuesOfPromise(cues, main, person),
     main,
-    phrases: [...urgencies, ...due.dropped],
+    phrases: [...urgencies.filter((span) => !describesThing(span)), ...due.dropped],
     asides: [...fillers, ...due.asides],
     person,
     situation,

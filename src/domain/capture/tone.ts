@@ -13,7 +13,8 @@ import { isContent, isGivenName, isPause, opensClause } from './words/wordClasse
 const isApart = ({ first, next }: Span): boolean => (opensClause(first) && !isContent(next)) || isPause(next);
 const isNamePart = ({ next }: Span): boolean =>
   is.urgentAdjective(next.previous) && startsAt(tone.urgentCompound, next);
-const itIs = maybe(tone.itIs);
+// A bare "it" is the urgent word's subject in "it urgent", but the verb's object in "send it asap".
+const itIs = maybe(oneOf(tone.itIs, skip(rule`${when(opensClause)} it|this|that`(() => true))));
 const very = maybe(tone.very);
 const after = maybe(tone.veryAfter);
 
@@ -41,6 +42,10 @@ const urgency = oneOf<Urgency>(
 export const findUrgencies = (sentence: Span, situation: Situation): Found<Urgency>[] =>
   scan(urgency, sentence, situation);
 
+/** In "the critical issues" the word is part of what is promised. */
+export const describesThing = ({ first, next }: Span): boolean =>
+  is.urgentAdjective(first) && is.the(first.previous) && isContent(next);
+
 /** "No rush!!" is low: words outrank marks, and a denial outranks the word that it denies. */
 export function chooseUrgency(found: Found<Urgency>[]): Urgency {
   if (found.some(({ value }) => value === 'low')) return 'low';
@@ -62,9 +67,9 @@ const filler = oneOf(
 /** Finds words that say nothing about the promise: "um", "please", "إن شاء الله", and greetings that open it. */
 export function findFillers(sentence: Span, situation: Situation): Span[] {
   const fillers = scan(filler, sentence, situation);
-  const skip = (at: Token): Token => {
+  const afterOpeners = (at: Token): Token => {
     const opener = tone.openers(at).at(-1) ?? fillers.find(({ first }) => first === at);
-    return opener ? skip(opener.next) : is.separator(at) ? skip(at.next) : at;
+    return opener ? afterOpeners(opener.next) : is.separator(at) ? afterOpeners(at.next) : at;
   };
-  return [{ first: sentence.first, next: skip(sentence.first) }, ...fillers];
+  return [{ first: sentence.first, next: afterOpeners(sentence.first) }, ...fillers];
 }

@@ -28,6 +28,8 @@ export interface Cue {
   isLoan?: boolean;
   /** Words inside the cue that stay in the title. */
   kept?: Span;
+  /** It says what will not be done. */
+  isRefusal?: boolean;
   /** It has no subject of its own, and takes that of the clause before: "can't today, will send it Monday". */
   goesOn?: boolean;
   /** Words that only looked like wording: a party that is no person, or a refusal. They stay in the title too. */

@@ -5,7 +5,6 @@ import { isCredible } from '../people/certainty';
 import type { Mention } from '../people/mentions';
 import type { Situation } from '../types';
 import { links } from '../vocabulary';
-import { is } from '../words/named';
 import { hasConjunction, opensClause } from '../words/wordClasses';
 import { actionCue } from './arabic/actions';
 import { debtCue } from './arabic/debts';
@@ -15,6 +14,7 @@ import type { FoundCue } from './cue';
 import { myCue } from './english/mine';
 import { theirCue } from './english/theirs';
 import { loanCue } from './loans';
+import { withRefusals } from './refusals';
 import { reminderCue } from './reminders';
 
 // The order settles ties: "Bill to sign" names who acts.
@@ -30,20 +30,14 @@ function withoutDoubtfulParty(cue: FoundCue): FoundCue {
     : cue;
 }
 
-function withRefusalSpared(cue: FoundCue): FoundCue {
-  const refusal = tokensOf(cue).find((word) => is.refusal(word) || (is.arabicNot(word) && is.arabicWill(word.next)));
-  if (!refusal || cue.value.isRequest) return cue;
-  return { ...cue, value: { ...cue.value, verb: undefined, spared: { first: refusal, next: cue.next } } };
-}
-
 /** Finds the cues, leaving out those of a condition or reason: "…if he will not answer". */
 export function findCues(sentence: Span, situation: Situation): FoundCue[] {
   const scripts = new Set(tokensOf(sentence).map(({ kind }) => kind));
   const cue = scripts.has('arabic') ? (scripts.has('latin') ? mixed : arabic) : english;
-  return scan(cue, sentence, situation)
+  const found = scan(cue, sentence, situation)
     .filter(({ first }) => !phraseBefore(links.subordinator, first))
-    .map(withoutDoubtfulParty)
-    .map(withRefusalSpared);
+    .map(withoutDoubtfulParty);
+  return withRefusals(found);
 }
 
 /** The first hint decides who acts, though the action may come later: "Tom can't today, will send it Monday". */

@@ -15,6 +15,9 @@ const topic = maybe(requests.topic);
 const request = ({ next }: Place): Cue =>
   mine(isBaseVerb(next) && is.to(next.previous) ? 'plain' : 'hint', { isRequest: true });
 
+const followsRequest = (word: Token): boolean =>
+  [requests.remindMe, links.complement].some((list) => phraseBefore(list, word) !== undefined);
+
 function endsInBook(from: Token): boolean {
   let at = from;
   while (at.kind !== 'edge' && !requests.inBook(at).some(({ next }) => isPause(next))) at = at.next;
@@ -34,7 +37,7 @@ export const reminderCue: Term<Cue> = oneOf(
   }),
   rule`${opening} ${requests.tellMe} to|about`(request),
   rule`${opening} ${requests.enter}`((place) => endsInBook(place.next) && request(place)),
-  rule`${opening} ${requests.iHave}`(
+  rule`${when((word) => opensClause(word) || followsRequest(word))} ${requests.iHave}`(
     (place) => (isContent(place.next) || startsAt(links.determiner, place.next)) && request(place),
   ),
 );

@@ -51,7 +51,7 @@ function isExpectedAfterPreposition(first: Token): boolean {
 const isLatinAPerson: Test = ({ first, next }, position) => {
   const isVerb = is.to(first.previous) && startsAt(links.determiner, next);
   if (isVerb || isProductOrPlace(first) || followsDeterminer(first) || isAcronym(first)) return false;
-  if (position === 'owner') return true;
+  if (position === 'owner') return isCapitalised(first);
   if (isPlace(first) || !isPlaced(position)) return false;
   const verb = verbBefore(first);
   const beforeNoun = isContent(next) && isEverydayWord(next.key);
@@ -73,13 +73,12 @@ const isWordlikeAPerson: Test = ({ first, next, fits, preposition }, position) =
   if (position === 'owner') return true;
   if (isPlace(first)) return false;
   if (first.kind === 'arabic') {
-    // بسلام and بنجاح tell how, unless the verb is اتصل.
-    const isManner = preposition === 'ب' && position !== 'addressed';
-    return (
-      fits.length > 0 ||
-      (isPlaced(position) && position !== 'object' && !isManner && (preposition === 'ل' || !looks.definite(next))) ||
-      position === 'addressed'
-    );
+    if (fits.length > 0 || position === 'addressed') return true;
+    // بسلام tells how, and لعيد ميلاد starts a longer noun.
+    const startsNoun =
+      isContent(next) &&
+      (preposition === 'ل' ? !verbClassOf(first.previous) && isEverydayWord(next.key) : looks.definite(next));
+    return isPlaced(position) && position !== 'object' && preposition !== 'ب' && !startsNoun;
   }
   if (position === 'addressed') {
     const verb = verbBefore(first);
@@ -116,7 +115,11 @@ const KINDS: Record<Mention['kind'], [certainty: number, isParty: Test]> = {
   name: [3, ({ first }) => !is.beforeArabicVerb(first.previous)],
   relation: [2.8, () => true],
   wordlike: [2.2, isWordlikeAPerson],
-  role: [1.5, ({ fits }, position) => isPlaced(position) || position === 'owner' || fits.length > 0],
+  role: [
+    1.5,
+    ({ next, fits }, position) =>
+      isPlaced(position) || (position === 'owner' && !is.occasion(next.next)) || fits.length > 0,
+  ],
   team: [
     1.5,
     ({ first }, position) =>
@@ -139,7 +142,7 @@ export function certaintyOf(found: Mention, position: Position): number {
 /** A cue takes any word in the place of its party, to find the direction. Only some of those are people. */
 export function isCredible({ kind, first, next, name, fits }: Mention, { weight, spoken }: Cue): boolean {
   if (fits.length > 0) return true;
-  if (kind === 'wordlike') return !is.modalName(first) || isCapitalised(first) || is.modalName(next);
+  if (kind === 'wordlike') return !is.modalName(first) || isCapitalised(first) || is.modalName(next) || is.to(next);
   if (kind !== 'unknown') return true;
   const last = next.previous;
   const isWeak = weight === 'hint' && !spoken;

@@ -33,7 +33,10 @@ function isLatinFamilyName(word: Token): boolean {
   const endsName = !isContent(next) || isCueWord(next) || startsAt(numbers.cardinals, next);
   if (isCapitalised(word) && isCapitalised(previous)) {
     return (
-      isUnknownWord(word) || isGivenName(word.key) || isCommonSurname(word) || (isCueWord(next) && !englishVerb(word))
+      isUnknownWord(word) ||
+      isGivenName(word.key) ||
+      isCommonSurname(word) ||
+      (endsName && (!isGiven || isCueWord(next)))
     );
   }
   if (isCapitalised(previous) && !isUnknownWord(previous)) return false;

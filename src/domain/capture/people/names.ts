@@ -17,6 +17,7 @@ import {
   isTypedWithAlif,
   isWordlikeName,
 } from '../words/wordClasses';
+import { isPartyHead } from './roles';
 
 export const isProductOrPlace = wordSet(PRODUCTS_AND_PLACES);
 
@@ -46,7 +47,9 @@ export const isUnknownWord = (word: Token): boolean =>
 export function hasNameShape(name: string): boolean {
   const word = { key: fold(name) };
   const isMarked = /[\u064b-\u064d]|...ه[\u064e-\u0652]*$/.test(name);
-  return !isMarked && !looks.inflected(word) && !looks.imperfect(word) && !looks.definite(word);
+  return (
+    !isMarked && !isPartyHead(word.key) && !looks.inflected(word) && !looks.imperfect(word) && !looks.definite(word)
+  );
 }
 
 /** عليّ with its shadda, or after يجب, is "I must". */

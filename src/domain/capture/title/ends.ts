@@ -47,7 +47,7 @@ function withoutStart(words: Token[], around: Surroundings): Token[] {
   const isLoose = (token: Token): boolean =>
     startsAt(links.dangling, token) ||
     (is.aliOrOn(token) && isTypedWithAlif(token)) ||
-    (startsAt(links.leftOver, token) && (token.previous.kind !== 'edge' || is.article(token))) ||
+    (startsAt(links.leftOver, token) && token.previous.kind !== 'edge') ||
     (is.be(token) && looks.gerund(token.next));
   const entersDate = (token: Token, at: number): boolean =>
     is.entering(token) && words[at + 1] !== undefined && words[at + 1]?.start !== token.next.start;

@@ -2,6 +2,7 @@ import { startsAt } from '../grammar/phrases';
 import { covers, isWord, type Token } from '../grammar/tokens';
 import { links } from '../vocabulary';
 import { refersBack } from '../words/arabicVerbs';
+import { isPastVerb } from '../words/englishVerbs';
 import { is } from '../words/named';
 import { verbClassOf } from '../words/verbs';
 import { isContent } from '../words/wordClasses';
@@ -21,6 +22,9 @@ function leansBack([verb, ...rest]: Token[], around: Surroundings): boolean {
 const isClause = (words: Token[]): boolean =>
   words.slice(0, 1).some((first) => startsAt(links.subordinator, first)) || words.slice(-1).some(is.sentenceEnd);
 
+const isVerbOrSubject = (token: Token): boolean =>
+  is.pastSubject(token) || startsAt(links.negator, token) || isPastVerb(token) || verbClassOf(token) === 'giving';
+
 /** "Do it" and "Sam" will do for a title, but not a lone "it". */
 const saysSomething = (words: Token[]): boolean =>
   words.filter(isWord).length > 1 || words.some((token) => isContent(token) || !isWord(token));
@@ -36,9 +40,12 @@ export function promisedPart(words: Token[], around: Surroundings): Token[] {
 
   const [verb, ...rest] = after;
   const namesThing = rest.some((token) => tells(token, around));
-  if (!leansBack(after, around) && (namesThing || (isClause(before) && saysSomething(after)))) return after;
+  const isBackground =
+    isClause(before) || around.cues.some((cue) => cue !== main && before.some((token) => covers(cue, token)));
+  if (!leansBack(after, around) && (namesThing || (isBackground && rest.length > 0))) return after;
   // In "the deck: Sam will send it", the topic says it all.
   const onlyHandsOver = !verb || (verbClassOf(verb) === 'giving' && !namesThing);
-  const isTopic = !isClause(before) && !before.some((token) => verbClassOf(token) === 'giving');
-  return trimmed(onlyHandsOver && isTopic ? before : words, around);
+  const topic = trimmed(before, around);
+  const isTopic = !isClause(before) && !topic.some(isVerbOrSubject);
+  return onlyHandsOver && isTopic ? topic : trimmed(words, around);
 }

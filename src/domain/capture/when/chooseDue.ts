@@ -2,6 +2,7 @@ import { phraseBefore, startsAt } from '../grammar/phrases';
 import { best } from '../grammar/terms';
 import type { Span } from '../grammar/tokens';
 import { clock, links } from '../vocabulary';
+import { is } from '../words/named';
 import { isPause } from '../words/wordClasses';
 import { looksBack, roleOf, ROLES, type Role, type Sentence } from './dateRoles';
 import type { WhenPhrase } from './phrases';
@@ -45,10 +46,14 @@ function withReplaced(chosen: Roled, replaced: Roled[]): Span {
 /** Picks the due date among a sentence's dates and times, and joins a day and a time that stand apart. */
 export function chooseDue(phrases: WhenPhrase[], sentence: Sentence): ChosenDue {
   const roled = phrases.map((phrase) => ({ phrase, role: roleOf(phrase, sentence) }));
-  const dated = best(roled, ({ phrase, role }) => (phrase.value.date ? ROLES[role] : 0));
+  // In "I leave at 3 today, so I'll do it in the morning" the aside has its own time, and gives no day to the other.
+  const hasOwnTime = roled.some(({ phrase, role }) => !phrase.value.date && ROLES[role] >= ROLES.due);
+  const dated = best(roled, ({ phrase: { value }, role }) =>
+    value.date && !(role === 'aside' && value.clock && hasOwnTime) ? ROLES[role] : 0,
+  );
   const isTimed = Boolean(dated?.phrase.value.clock);
   const timed = best(roled, ({ phrase, role }) => {
-    const isElsewhere = dated !== undefined && ROLES[role] <= ROLES.aside && ROLES[dated.role] > ROLES.aside;
+    const isElsewhere = dated !== undefined && role === 'aside' && ROLES[dated.role] > ROLES.aside;
     return phrase.value.date || isTimed || isElsewhere ? 0 : ROLES[role];
   });
   // "By 5 for tomorrow's class" is today, but "tomorrow's class at 5" is not.
@@ -61,7 +66,9 @@ export function chooseDue(phrases: WhenPhrase[], sentence: Sentence): ChosenDue 
   const replaced = roled.filter(
     ({ role }) => role === 'ruledOut' || (dated?.role === 'corrected' && ROLES[role] >= ROLES.past),
   );
-  const dropped = chosen.filter(({ role }) => role !== 'landmark').map((item) => withReplaced(item, replaced));
+  const dropped = chosen
+    .filter(({ phrase, role }) => role !== 'landmark' || (!phrase.value.date && !is.possessive(phrase.next)))
+    .map((item) => withReplaced(item, replaced));
   const asides = roled.filter(({ role }) => role === 'made').map(({ phrase }) => phrase);
   const used = chosen.map(({ phrase }) => phrase);
   return { when, moment: resolveWhen(when, used.some(looksBack), sentence.situation), phrases: used, dropped, asides };

@@ -20,7 +20,7 @@ const namedHour = numeric(clock.namedHours);
 const fraction = numeric(clock.fractions);
 const minutes = rule`${oneOf(fraction, number)} ${maybe(clock.minuteWord)}`((value) => value);
 const adjustment = oneOf(
-  rule`${and} ${minutes}`((value) => value),
+  rule`${and} ${minutes}`((value, { first }) => first.kind === 'arabic' && value),
   rule`${clock.less} ${minutes}`((value) => -value),
 );
 
@@ -115,9 +115,6 @@ export const clockTime: Term<ClockReading> = oneOf(
   rule`between|from? ${face} ${maybe(half)} -|to|and|till|until ${face} ${half}`((from, own, to, said) =>
     // "11 to 1pm" starts before noon.
     inHalf(from, own ?? (from.hour % 12 > to.hour % 12 ? 'am' : said)),
-  ),
-  rule`from|من ${maybe(clock.hourWord)} ${face} -|to|till|until|إلى|حتى|ل ${maybe(clock.hourWord)} ${skip(face)}`(
-    (from, place) => !runsOn(place) && (from.minute > 0 || startsAt(clock.hourWord, place.first.next)) && from,
   ),
   rule`between|بين ${maybe(clock.hourWord)} ${face} ${and} ${skip(face)}`((from, place) => !runsOn(place) && from),
 );

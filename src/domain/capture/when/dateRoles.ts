@@ -5,7 +5,7 @@ import type { Situation } from '../types';
 import { calendar, clock, links } from '../vocabulary';
 import { isBaNoun } from '../words/arabicVerbs';
 import { isPastVerb } from '../words/englishVerbs';
-import { is } from '../words/named';
+import { is, looks } from '../words/named';
 import { isContent, isEverydayWord, isPause } from '../words/wordClasses';
 import type { WhenPhrase } from './phrases';
 
@@ -51,7 +51,11 @@ function clauseUpTo({ first, next }: Span, limit?: Token): Span {
   return { first: start, next };
 }
 
-export const looksBack = (phrase: WhenPhrase): boolean => holds(clauseUpTo(phrase), clock.overdue);
+/** "Should have sent", but not "should have it ready". */
+const isMissedDuty = (word: Token): boolean => is.should(word) && is.have(word.next) && isPastVerb(word.next.next);
+
+export const looksBack = (phrase: WhenPhrase): boolean =>
+  holds(clauseUpTo(phrase), clock.overdue) || tokensOf(clauseUpTo(phrase)).some(isMissedDuty);
 
 /** A phrase, with what every test of its role needs to know. */
 interface Dated extends WhenPhrase, Sentence {
@@ -82,19 +86,25 @@ function describesPrevious(date: Dated): boolean {
   // Inside a promise, a day gone by is often part of what is promised.
   const isHistory = date.isPast && date.main && !date.cues.some((cue) => cue.value.spoken && covers(cue, previous));
   if (isHistory && (isPastVerb(previous) || followsEvent || startsAt(clock.records, previous))) return true;
+  // "The one I sent on Monday"
+  const isRecalled = isPastVerb(previous) && is.pastSubject(previous.previous) && isContent(previous.previous.previous);
+  if (isRecalled && !date.isDeadline && date.value.date?.earlier && !date.cues.some((cue) => covers(cue, previous)))
+    return true;
   const isOfARecord = followsEvent && startsAt(clock.records, previous.previous);
   const followsLeadIn = date.main?.value.isRequest && covers(date.main, previous);
   return !hasLead(date) && !followsLeadIn && !date.value.clock && (isOfARecord || startsAt(clock.describes, previous));
 }
 
 /** The occasion is what the promise is for ("before Monday's class"), or is itself the promise ("my Monday class"). */
-function isLandmark({ first, next, main, isPast, isDeadline }: Dated): boolean {
+function isLandmark({ first, next, value, main, isPast, isDeadline }: Dated): boolean {
   const lead = startsAt(links.determiner, first.previous) ? first.previous : first;
   const isBeforeIt = phraseBefore(clock.deadline, lead) !== undefined;
   const isHead = main ? main.value.isRequest && main.next.start >= lead.start : isPause(lead.previous);
   const noun = is.possessive(next) ? next.next : next;
   const isOccasion = is.occasion(noun) || is.occasion(noun.next);
-  return !isPast && (isDeadline || isBeforeIt || is.occasionLead(first) || Boolean(isHead && isOccasion));
+  return (
+    !isPast && (isDeadline || isBeforeIt || is.occasionLead(first) || Boolean((isHead || value.clock) && isOccasion))
+  );
 }
 
 /** Whether the phrase tells when the promise was made: surely, perhaps, or not. */
@@ -136,7 +146,7 @@ function clauseRole(date: Dated): Role | undefined {
   if (holds(clause, links.subordinator) || (isBeforeMain && clause.first !== first)) return 'aside';
   const isTheOtherSides =
     owner && main && owner.first.start > main.first.start && owner.value.direction !== main.value.direction;
-  return isTheOtherSides ? 'aside' : undefined;
+  return isTheOtherSides || owner?.value.isRefusal ? 'aside' : undefined;
 }
 
 function dueRole(date: Dated): Role {
@@ -160,5 +170,13 @@ export function roleOf(phrase: WhenPhrase, sentence: Sentence): Role {
   if (phraseBefore(clock.corrected, date.first)) return 'corrected';
   // "Move it to Friday" keeps its date in the title.
   if (is.to(date.first.previous)) return 'landmark';
+  // So does لعشاء الليلة.
+  if (
+    looks.withLam(date.first.previous) &&
+    startsAt(clock.events, date.first.previous) &&
+    !hasLead(date) &&
+    !phrase.value.clock
+  )
+    return 'landmark';
   return isSubjectMatter(date) ? 'topic' : (clauseRole(date) ?? dueRole(date));
 }

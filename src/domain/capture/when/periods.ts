@@ -3,7 +3,7 @@ import { isWeekend, nextWorkingDay, previousWorkingDay, startOfNextWeek, startOf
 import { maybe, oneOf, rule, when, type Term } from '../grammar/terms';
 import type { Situation } from '../types';
 import { calendar } from '../vocabulary';
-import { looks } from '../words/named';
+import { is, looks } from '../words/named';
 import { runsOn } from './boundary';
 import { number, numeric, year } from './numbers';
 
@@ -26,7 +26,9 @@ export const monthName = oneOf(
     (month, again) => month === again && month,
   ),
   // شهر عشرة.
-  rule`*شهر ${number}`((month, place) => month >= 1 && month <= 12 && !runsOn(place) && month),
+  rule`*شهر ${number}`(
+    (month, place) => month >= 1 && month <= 12 && (is.inOrFrom(place.first.previous) || !runsOn(place)) && month,
+  ),
 );
 
 /** A part of this week that has passed means the same part of the next. */

@@ -1,9 +1,9 @@
 import { startsAt } from '../grammar/phrases';
 import { ahead, maybe, oneOf, rule, scan, skip, type Found } from '../grammar/terms';
-import type { Span } from '../grammar/tokens';
+import type { Span, Token } from '../grammar/tokens';
 import { isListedName } from '../people/names';
 import type { Situation } from '../types';
-import { clock, links, parties } from '../vocabulary';
+import { calendar, clock, links, parties } from '../vocabulary';
 import { knownArabicVerb, takesAla } from '../words/arabicVerbs';
 import { is } from '../words/named';
 import { verbClassOf } from '../words/verbs';
@@ -21,9 +21,14 @@ export type WhenPhrase = Found<When>;
 /** اكلم علي بكرة: Ali, not the preposition. */
 const startsWithName = ({ first }: Span): boolean => is.aliOrOn(first) && isListedName(first);
 
+const isPronoun = (word: Token): boolean => is.backReference(word) || is.personalObject(word);
+
 /** In "stop by tomorrow" and بيمر علي بكرة the preposition is the verb's own. */
 const startsInVerb = ({ first }: Span): boolean =>
   (is.by(first) && is.visiting(first.previous) && first.next.kind !== 'number') ||
+  (is.particle(first) &&
+    isPronoun(first.previous) &&
+    [calendar.relativeDays, clock.partsOfToday].some((list) => startsAt(list, first.next))) ||
   (is.aliOrOn(first) && !isTypedWithAlif(first) && takesAla(first.previous) && !startsAt(clock.hourWord, first.next));
 
 /** In سأؤكد الموعد غدا the appointment is what is promised, and no lead into the date. */
@@ -78,7 +83,8 @@ function continues(before: WhenPhrase, after: WhenPhrase): boolean {
 /** Nothing before a number takes it for an amount or a label, as "buy 2" and "draft 3" do. */
 function isFreeNumber({ first, value }: WhenPhrase, following: When): boolean {
   const { previous } = first;
-  if (startsAt(clock.atHour, first) || knownArabicVerb(previous)?.verbClass === 'background') return true;
+  if (startsAt(clock.atHour, first) || is.from(first) || knownArabicVerb(previous)?.verbClass === 'background')
+    return true;
   const followsPerson =
     isListedName(previous) || startsAt(parties.relation, previous) || startsAt(parties.role, previous);
   if (value.clock?.minute !== 0)

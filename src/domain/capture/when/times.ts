@@ -1,7 +1,7 @@
 import { addDays, type ClockTime } from '../../time/days';
 import { closingTime } from '../../time/workingTime';
 import { startsAt } from '../grammar/phrases';
-import { oneOf, rule, type Place, type Term } from '../grammar/terms';
+import { maybe, oneOf, rule, said, skip, type Place, type Term } from '../grammar/terms';
 import type { Situation } from '../types';
 import { clock, links, numbers } from '../vocabulary';
 import { knownArabicVerb } from '../words/arabicVerbs';
@@ -71,6 +71,11 @@ export const time: Term<When> = oneOf<When>(
     const isHour = (value.hour <= 12 || value.minute > 0) && !startsAt(numbers.hourOrdinals, place.first);
     return isHour && !runsOn(place) && { clock: value, leansOn: 'either' };
   }),
+  // A range gives its start. "From 2 to 4" needs a day beside it.
+  rule`from|من ${said(clock.hourWord)} ${face} -|to|till|until|إلى|حتى|ل ${maybe(clock.hourWord)} ${skip(face)}`(
+    (isHour, value, place): When | false =>
+      !runsOn(place) && { clock: value, leansOn: isHour || value.minute > 0 ? undefined : 'either' },
+  ),
   rule`${military}`(
     (value, place): When | false =>
       value.hour >= FIRST_BARE_HOUR &&

@@ -49,8 +49,9 @@ const laterClause = when((word) => word.previous.kind !== 'edge' && (opensClause
 export const myCue: Term<Cue> = oneOf(
   // I'll, need to, need 2, ill, I'm sending
   rule`${me} ${phrases(say.I_WILL)}`(willDo),
+  rule`${me} should|'d have|'ve ${when(isPastVerb)}`(() => mine('plain')),
   // Carlos and I will
-  rule`${opening} ${subject} and i ${phrases(say.I_WILL)}`((who) => mine('plain', { party: who })),
+  rule`${opening} ${subject} and|or i ${phrases(say.I_WILL)}`((who) => mine('plain', { party: who })),
   rule`${me} (need|have|got|want|going|promised) 2 ${beforeVerb}`(() => mine('plain')),
   rule`${phrases(say.I_WILL_UNPUNCTUATED)} ${beforeVerb}`(() => mine('plain')),
   rule`${phrases(say.I_AM)} ${beforeForm('ing')}`(({ verbClass }) =>

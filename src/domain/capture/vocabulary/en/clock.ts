@@ -28,7 +28,7 @@ export const CLOCK = {
   /** A number after these is an hour, whatever follows. */
   hourWord: '',
   /** A number after these is an hour, unless it counts something. */
-  atHour: '(at|@|by|before|b 4|around|until|till) (about|around|like)?',
+  atHour: '(at|@|by|before|after|b 4|around|until|till) (about|around|like)?',
   oClock: "o'clock|o ' clock|oclock|o clock|-? ish|sharp|hrs|h",
   minuteWord: 'minutes|minute|mins|min',
   fractions: { 15: 'a? quarter', 30: 'half' },
@@ -64,7 +64,7 @@ export const CLOCK = {
   deadline: 'by|before|prior to|ahead of|due|deadline|until|till|within|eta|latest',
   or: 'or|/',
   /** The weekday or date that follows has passed. */
-  overdue: `(was|were) (due|supposed|meant|expected|going to|gonna|to)|should (have|'ve)|deadline was|overdue|had to|expected it`,
+  overdue: `(was|were) (due|supposed|meant|expected|going to|gonna|to)|deadline was|overdue|had to|expected it`,
   /** After these, "since yesterday" is when it was due. */
   owing: '',
   /** A date after these describes something, and is not when it is due. */

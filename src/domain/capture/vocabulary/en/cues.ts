@@ -9,7 +9,7 @@ const MODAL = `(will|wil|'ll|shall|should|must|gotta|gonna|would|'d|can|could)`;
 export const I = `(i|we|im|ive) ${ADVERBS}`;
 export const I_AM = `((i|we) ${BE}|im) ${ADVERBS}`;
 
-export const I_WILL = `${ADVERBS} (${MODAL}|(may|might) (need|have) to|(should|'d) (have|'ve|better)|wanna|let me|let 's|lets) ${ADVERBS} ((have|need|try|be able|make sure|remember|be sure|be happy|be glad|attempt|do my best|plan) to|try and|go ahead and)?
+export const I_WILL = `${ADVERBS} (${MODAL}|(may|might) (need|have) to|(should|'d) better|wanna|let me|let 's|lets) ${ADVERBS} ((have|need|try|be able|make sure|remember|be sure|be happy|be glad|attempt|do my best|plan) to|try and|go ahead and)?
   ${ADVERBS} (need|have|'ve got|have got|got|had|ought|want|plan|intend|hope|forgot|'m|am|'d like|would like) (to|too)
   ${BE}? ${ADVERBS} (${BOUND} to|gonna|on the hook (for|to)|responsible for|in charge of)`;
 export const I_WILL_UNPUNCTUATED = `(ill|id|imma|i ll) ${ADVERBS}`;

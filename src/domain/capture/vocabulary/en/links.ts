@@ -19,7 +19,7 @@ export const LINKS = {
   placeLead: `in|at|on|into|via|near|using|through
     (go|going|fly|flying|drive|travel|move|trip|flight|flights|ticket|tickets|train|upload|visa) (it|them)? (to|for|from)`,
   /** Cannot start a title. */
-  leftOver: "that|is|was|are|like|the|a|an|to|for|of|at|about|re|on|'s|'m|me|us",
+  leftOver: "that|is|was|are|like|to|for|of|at|about|re|on|'s|'m|me|us",
   /** Cannot end a title. */
   unfinished: 'a|an|the|of|at|every',
   /** Cannot start or end a title. */

@@ -16,7 +16,7 @@ export const PARTIES = {
   relation: `(big|little|older|younger|eldest|baby)? ${KIN} (-? in -? law)?`,
   role: `landlord|landlady|tenant|tenants|neighbour|neighbor|neighbours|neighbors|boss|manager|supervisor|director|ceo|cfo
     cto|coo|vp|chairman|colleague|coworker|friend|mate|roommate|flatmate|housemate|client|clients|customer|supplier|vendor
-    contractor|subcontractor|consultant|accountant|bookkeeper|auditor|auditors|lawyer|solicitor|attorney|notary|agent
+    contractor|subcontractor|consultant|accountant|bookkeeper|auditor|auditors|lawyer|lawyers|solicitor|attorney|attorneys|accountants|consultants|contractors|engineers|traders|colleagues|friends|notary|agent
     broker|realtor|recruiter|assistant|secretary|receptionist|intern|designer|developer|architect|engineer|surveyor
     inspector|plumber|electrician|mechanic|carpenter|painter|builder|builders|handyman|roofer|tiler|locksmith|gardener
     cleaner|cleaners|maid|nanny|babysitter|driver|courier|movers|technician|installer|tailor|barber|hairdresser|caterer

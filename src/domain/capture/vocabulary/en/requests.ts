@@ -4,10 +4,10 @@ const KEPT = `(${NOTICE}|${ENTRY})`;
 const BOOK = `(my|the|our|your|a)? (google|work|personal|daily|phone)? (calendar|calender|calendars|diary|planner|agenda|schedule|reminders|events|tasks|(reminder|reminders|to -? do|todo|task|event) list)`;
 const IN_BOOK = `((to|on|in|into|onto|in to|on to) ${BOOK}|(to|on) my list)`;
 const MAKE =
-  '(set up?|setup|add|create|make|put (in|up|on)?|schedule|place|enter|save|program|activate|turn on|start|give me|send me|leave me|get me|show me)';
+  '(set up?|setup|add|create|make|put (in|up|on)?|schedule|place|enter|save|program|activate|turn on|start|keep|give me|send me|leave me|get me|show me)';
 const WANT = "(i|we)? (need|want|would like|'d like|will need|'ll need)";
 const ASK = `((can|could|would|will) (you|u)|(can|could) i (get|have)?|${WANT} (you|u)? to|(remember|be sure|make sure|(don't|dont|do not) forget) (to|you)|help me|let 's)?`;
-const TELL_ME = `((remind|remember|notify|alert|warn) (me|us)|(be|get) (reminded|notified|alerted))`;
+const TELL_ME = `((remind|remember|notify|alert|warn|inform) (me|us)|(be|get) (reminded|notified|alerted))`;
 const MORE = `((,|and|or)? (a|an)? ${KEPT})?`;
 const NAMED =
   '(to (remind|tell|notify) me|reminding me|that (says|reminds me)|saying|(and)? (called|named|titled|entitled|labeled|labelled|(call|name|title|label) it)|with the (title|name|subject))';
@@ -15,9 +15,9 @@ const NAMED =
 /** What people say to an assistant around the thing that it should keep. */
 export const REQUESTS = {
   /** It leads in whatever follows. */
-  remindMe: `${ASK} (${TELL_ME}|(remember|(don't|dont|do not|mustn't|must not|can't|never) (let me)? forget)|make sure i|(give|send) me a heads up) (again|in advance)?
+  remindMe: `${ASK} (${TELL_ME}|(remember|(don't|dont|do not|mustn't|must not|can't|never) (let me)? forget)|make sure i|(give|send) me a heads up|send (an alert|a notification)) (again|in advance|later)?
     ${ASK} (${MAKE}|${WANT}|have|get)? (me)? (a|an|the|my|your|another|one|this)? ${NOTICE} ${MORE} ${MORE} set? ${IN_BOOK}? (for me)? ${NAMED}?
-    ${ASK} (make|take) a? note|${ASK} note down?|${ASK} (${MAKE}|mark|write down?|note) (it|this)? ${IN_BOOK} ${NAMED}?|${ASK} (mark|update|block) ${BOOK} (with|as)?`,
+    ${ASK} (make|take) a? note|${ASK} note down?|${ASK} (${MAKE}|mark|write down?|note) (it|this|(an|this|the following) ${ENTRY})? ${IN_BOOK} ${NAMED}?|${ASK} (mark|update|block) ${BOOK} (with|as)?`,
   /** It is a lead-in before a noun or one of `topic`, but not in "add an event with Sam". */
   makeEntry: `${ASK} ${MAKE} (a|an|the|this)? ${ENTRY} ${MORE} ${IN_BOOK}? ${NAMED}?|new (event|entry|task)`,
   /** The same, but never before a noun. */

@@ -18,14 +18,14 @@ export const TONE = {
   whenever: "whenever (i|he|she|they|you|we|it) ('s|is|'m|am|'re|are|feel|feels)?",
   relaxedAside: 'whenever|anytime|any time',
   not: "not|no|non -?|nothing|isn't|isnt|aren't|wasn't|never|no longer|hardly|not in",
-  itIs: "(it|this|that) ('s|is)?|its|there ('s|is)",
+  itIs: "(it|this|that) ('s|is)|its|there ('s|is)",
   very: 'very|super|really|so|too|that|quite|extremely|pretty|kinda|a bit|terribly|particularly|at all|especially|v',
   veryAfter: 'at all|though|tho|really',
   fillers: `um|uh|uhh|er|erm|hmm|please|pls|plz|kindly|btw|fyi|lol|thx|basically|you know|inshallah|insha allah
     (very|pretty|really)? (soon|shortly)|sometime soon|one of these days|in a (bit|while)|for sure|without fail
     in (a few|the next few|the coming) (days|weeks)|as promised|as agreed|as discussed|or something`,
   /** No content at the start of a sentence. */
-  openers: `ok|okay|so|oh|ah|well|right|yeah|yes|yep|also|and|but|hey|(hey|ok|okay|hi)? (siri|alexa|olly|ollie ,|cortana|bixby)|(hey|ok|okay) (google|assistant)|(don't|dont) worry|no (problem|worries)|of course|thanks|thank you|sorry|hi|hello|alright|anyway|like|just|actually|sure
+  openers: `ok|okay|so|oh|ah|well|right|yeah|yes|yep|also|and|but|hey|(hey|ok|okay|hi)? (siri|alexa|olly|ollie ,|cortana|bixby)|(hey|ok|okay) (google|assistant)|(don't|dont) worry|no (problem|worries)|of course|thanks|thank you|(sorry|apologies) (for the (delay|late reply|confusion))?|hi|hello|alright|anyway|like|just|actually|sure
     good (morning|afternoon|evening)|(note to self|reminder|todo|to -? do|task|action item|action|note|promise) (:|-|,)
     note to self|todo`,
   /** No content as the last clause. */

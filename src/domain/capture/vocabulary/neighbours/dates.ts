@@ -25,6 +25,11 @@ export const AROUND_DATES = {
   /** "Stop by" is a verb. */
   visiting: 'stop drop swing come pop',
   by: 'by',
+  /** So is "send it over". */
+  particle: 'over around on',
+  pastSubject: 'i we you he she they',
+  should: 'should',
+  have: "have 've",
   halfLetter: 'a p م',
   one: 'one واحد واحدة وحدة',
   /** Also adjectives: "the morning shift". */

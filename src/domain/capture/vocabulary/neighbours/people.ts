@@ -24,6 +24,6 @@ export const AROUND_PEOPLE = {
   callingVerb: `call phone ring text email message msg ask tell remind thank meet meeting ping invite contact chase nudge dm
     facetime whatsapp congratulate notify inform repay reimburse warn`,
   /** "With" after these leads to a person. */
-  gathering: `meeting meet appointment appt lunch dinner breakfast coffee drinks date call chat talk speak check interview session
+  gathering: `event party trip game plans meetings meeting meet appointment appt lunch dinner breakfast coffee drinks date call chat talk speak check interview session
     up discuss sync catchup confirm touch work working coordinate visit`,
 };

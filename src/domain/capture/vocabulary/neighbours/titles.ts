@@ -1,7 +1,6 @@
 export const IN_TITLES = {
   separator: ', ; : . ! ? - ... • * >',
   sentenceEnd: '. ! ?',
-  article: 'the a an',
   backReference: 'it them this that those these one',
   toSomeone: 'له لها لهم لك لكم',
   withSomeone: 'بك بكم به بها بهم معك معكم معه معها معهم عليك عليه عليها عليهم إليك إليه إليها منك منه منها',
