@@ -1,9 +1,11 @@
 import { byId, groupBy, remembering } from '../common/collections';
-import { mergedInLedgerOrder } from '../ledger/sections';
+import { inLedgerOrder } from '../ledger/sections';
+import type { Settings } from '../records/settings';
 import type { Item } from '../records/types';
 import { comingTurns } from '../repeats/series';
 import type { TurnItem } from '../repeats/types';
 import type { Day } from '../time/days';
+import { dueBefore, dueBetween } from '../time/dueRanges';
 import type { Outlook } from './outlook';
 
 /** The promises that a plan speaks of: the open ones, and the turns that will follow them within its days. */
@@ -18,16 +20,25 @@ export interface Agenda {
   on(day: Day): readonly Item[];
 }
 
-export function agendaFor(open: readonly Item[], { today, lastDay, settings }: Outlook): Agenda {
+const known = new WeakMap<Item, { today: Day; settings: Settings; turns: TurnItem[] }>();
+
+/** Worked out again only when the item, the day or the settings change. A change of zone loads every item anew. */
+function turnsAhead(item: Item, { today, lastDay, settings }: Outlook): TurnItem[] {
+  const before = known.get(item);
+  if (before?.today === today && before.settings === settings) return before.turns;
+  const turns = comingTurns(item, today, lastDay, settings).filter(({ turn }) => turn.day >= today);
+  known.set(item, { today, settings, turns });
+  return turns;
+}
+
+export function agendaFor(open: readonly Item[], outlook: Outlook): Agenda {
   const laterTurns = new Map<string, TurnItem[]>();
   const items = byId(open);
   const coming: TurnItem[] = [];
   for (const item of open) {
     if (!item.turn) continue;
     // A turn that was snoozed from its alert is open already.
-    const turns = comingTurns(item, today, lastDay, settings).filter(
-      ({ id, turn }) => turn.day >= today && !items.has(id),
-    );
+    const turns = turnsAhead(item, outlook).filter(({ id }) => !items.has(id));
     laterTurns.set(item.id, turns);
     for (const turn of turns) items.set(turn.id, turn);
     coming.push(...turns);
@@ -35,7 +46,9 @@ export function agendaFor(open: readonly Item[], { today, lastDay, settings }: O
   const turnsByDay = groupBy(coming, ({ turn }) => turn.day);
   const on = remembering((day: Day) => {
     const turns = turnsByDay.get(day);
-    return turns ? mergedInLedgerOrder(open, turns) : open;
+    if (!turns) return open;
+    const [late, due] = [dueBefore(open, day), dueBetween(open, day, day)];
+    return late.concat(inLedgerOrder(due.concat(turns)), open.slice(late.length + due.length));
   });
   return { open, laterTurns, items, on };
 }

@@ -1,4 +1,5 @@
 import type { TurnItem } from '../repeats/types';
+import type { Instant } from '../time/days';
 import type { Outlook } from './outlook';
 import type { Nudge } from './records';
 
@@ -12,15 +13,16 @@ const isChase = ({ kind }: Nudge): boolean => kind === 'late_chase';
 export function laterTurnNudges(
   turns: readonly TurnItem[],
   ofOpenTurn: readonly Nudge[],
-  nudgesOf: (turn: TurnItem) => Nudge[],
+  nudgesOf: (turn: TurnItem, chasedUntil?: Instant) => Nudge[],
   { timesOf }: Outlook,
 ): Nudge[] {
   const chasedAt = new Set(ofOpenTurn.filter(isChase).map(({ fireAt }) => fireAt));
-  return turns.flatMap((turn, index) => {
+  const nudges: Nudge[] = [];
+  turns.forEach((turn, index) => {
     const next = turns[index + 1];
-    const chasedUntil = next ? timesOf(next.turn.day).midnight : Infinity;
-    return nudgesOf(turn).filter((nudge) =>
-      isChase(nudge) ? nudge.fireAt < chasedUntil && !chasedAt.has(nudge.fireAt) : !nudge.silent,
-    );
+    for (const nudge of nudgesOf(turn, next && timesOf(next.turn.day).midnight)) {
+      if (isChase(nudge) ? !chasedAt.has(nudge.fireAt) : !nudge.silent) nudges.push(nudge);
+    }
   });
+  return nudges;
 }

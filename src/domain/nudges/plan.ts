@@ -8,7 +8,7 @@ import { nudgesAhead } from './itemNudges';
 import { laterTurnNudges } from './laterTurns';
 import { notificationsFor, reopenNotice, type PlannedNotification } from './notifications';
 import type { Outlook } from './outlook';
-import { byTime, hasFired, type Nudge, type StoredBrief } from './records';
+import { hasFired, type Nudge, type StoredBrief } from './records';
 
 /** How long past its due date a fired nudge waits for an Undo or a reopening to bring that date back. */
 const GRACE = 14 * 24 * HOUR;
@@ -25,21 +25,28 @@ export interface NudgePlan {
   notifications: PlannedNotification[];
 }
 
+/** Thousands of nudges share a few dozen times, so only those are sorted. Nudges of one time keep their order. */
+const inTimeOrder = (nudges: readonly Nudge[]): Nudge[] =>
+  ([] as Nudge[]).concat(
+    ...[...groupBy(nudges, ({ fireAt }) => fireAt)].sort(([a], [b]) => a - b).map(([, same]) => same),
+  );
+
 /** `open` is in ledger order, which also orders the items of one notification. */
 export function planNudges(open: readonly Item[], stored: readonly Nudge[], outlook: Outlook): NudgePlan {
   const { now, horizon } = outlook;
   const agenda = agendaFor(open, outlook);
   const storedByItem = groupBy(stored, ({ itemId }) => itemId);
-  const nudgesOf = (item: Item): Nudge[] => nudgesAhead(item, storedByItem.get(item.id) ?? [], outlook);
-  const upcoming: Nudge[] = [];
+  const nudgesOf = (item: Item, chasedUntil = horizon): Nudge[] =>
+    nudgesAhead(item, storedByItem.get(item.id) ?? [], outlook, chasedUntil);
+  const planned: Nudge[] = [];
 
   for (const item of open) {
     const turns = agenda.laterTurns.get(item.id);
     const ahead = nudgesOf(item);
     if (turns) ahead.push(...laterTurnNudges(turns, ahead, nudgesOf, outlook));
-    for (const nudge of ahead) if (nudge.fireAt < horizon) upcoming.push(nudge);
+    for (const nudge of ahead) if (nudge.fireAt < horizon) planned.push(nudge);
   }
-  upcoming.sort(byTime);
+  const upcoming = inTimeOrder(planned);
 
   const matters = ({ itemId, dueAt, fireAt }: Nudge): boolean =>
     fireAt + GRACE > now ||

@@ -1,4 +1,4 @@
-import { groupBy, idsOf } from '@/domain/common/collections';
+import { groupBy } from '@/domain/common/collections';
 import type { Agenda } from '@/domain/nudges/agenda';
 import { stretchAt, type Interval } from '@/domain/nudges/gaps';
 import type { PlannedNotification } from '@/domain/nudges/notifications';
@@ -37,16 +37,19 @@ const joined = (separator: string, parts: (string | false | undefined)[]): strin
 
 const nameFor = ({ personId }: Item, { people }: AlertFacts): string | undefined => people.get(personId ?? '')?.name;
 
+const itemsOf = (ids: readonly string[], { agenda }: AlertFacts): Item[] =>
+  ids.map((id) => agenda.items.get(id) as Item);
+
 /** "Send the deck (Dana), Site photos and 4 more". Empty when titles are hidden. */
-function titleList(itemIds: readonly string[], facts: AlertFacts): string {
-  const { words, agenda, hidden } = facts;
+function titleList(items: readonly Item[], facts: AlertFacts): string {
+  const { words, hidden } = facts;
   if (hidden) return '';
-  const shown = urgentFirst(itemIds.map((id) => agenda.items.get(id) as Item)).slice(0, TITLES_SHOWN);
+  const shown = urgentFirst(items).slice(0, TITLES_SHOWN);
   const titles = shown.map((item) => {
     const [title, name] = [words.quote(item.title), nameFor(item, facts)];
     return name ? words.t('nudges.alert.named', { title, name: words.quote(name) }) : title;
   });
-  const count = itemIds.length - shown.length;
+  const count = items.length - shown.length;
   return words.list(count ? [...titles, words.t('nudges.alert.more', { count })] : titles);
 }
 
@@ -70,13 +73,8 @@ function timeLines(nudges: readonly Nudge[], facts: AlertFacts): string[] {
       kind === 'last_call' && dueAt
         ? words.t('nudges.alert.lastCallAt', { time, when: dueInSentence(words, dueAt, dayOf(fireAt)) })
         : words.t('nudges.alert.reminderAt', { time });
-    return joined(': ', [
-      lead,
-      titleList(
-        calls.map(({ itemId }) => itemId),
-        facts,
-      ),
-    ]);
+    const itemIds = calls.map(({ itemId }) => itemId);
+    return joined(': ', [lead, titleList(itemsOf(itemIds, facts), facts)]);
   });
 }
 
@@ -118,7 +116,7 @@ function groupText(notification: PlannedNotification, facts: AlertFacts): AlertT
   const allLate = nudges.length === itemIds.length && nudges.every(({ kind }) => kind === 'late_chase');
   const headline = silent ? 'comingUp' : allLate ? 'areLate' : 'needYou';
   const onlyTimed = nudges.length === itemIds.length && nudges.every(isTimeSensitive);
-  const list = !onlyTimed && (titleList(itemIds, facts) || words.t('nudges.alert.openList'));
+  const list = !onlyTimed && (titleList(itemsOf(itemIds, facts), facts) || words.t('nudges.alert.openList'));
   return {
     title: words.t(`nudges.alert.${headline}`, { count: itemIds.length }),
     body: joined('\n', [list, ...timeLines(nudges, facts), freeSentence(notification, facts)]),
@@ -134,12 +132,12 @@ function briefText({ fireAt, itemIds, nudges }: PlannedNotification, facts: Aler
   const pressing = due.length ? due : late;
   // The brief's own items come first. Any others are there because it absorbed their nudges.
   const absorbedIds = itemIds.slice(late.length + due.length);
-  const absorbed = titleList(absorbedIds, facts) || words.digits(absorbedIds.length);
+  const absorbed = titleList(itemsOf(absorbedIds, facts), facts) || words.digits(absorbedIds.length);
   return {
     title: words.t('nudges.alert.briefTitle'),
     body: joined('\n', [
       briefingSentences(briefing, { words, people, now: fireAt, hidden }).join(' '),
-      pressing.length > 1 && titleList(idsOf(pressing), facts),
+      pressing.length > 1 && titleList(pressing, facts),
       ...timeLines(nudges, facts),
       absorbedIds.length > 0 && `${words.t('nudges.alert.alsoComing')}: ${absorbed}`,
     ]),
