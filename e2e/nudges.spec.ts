@@ -70,3 +70,25 @@ test('Snooze on an alert plans the next one, and Follow up opens a draft', async
   await alerts.press(alert, 'followUp');
   await expect(app.page).toHaveURL(new RegExp(`follow-up/${deck.id}`));
 });
+
+test('an undated promise takes a reminder, and says when it could not ring', async ({ app }) => {
+  const alerts = new AlertsPage(app);
+  const call = anItem({ title: 'Call the bank' });
+  await app.start({ path: `item/${call.id}`, records: { item: [call] } });
+  await app.button('Remind me: No reminder').click();
+  await app.button('This evening, 18:00').click();
+  await app.button('Save').click();
+  await expect(app.text('Your own reminder')).toBeVisible();
+  expect((await alerts.firstPending('single')).fireAt).toBe(Date.parse('2027-01-06T18:00+03:00'));
+
+  await alerts.changeSystem({ scheduler: { permission: 'refused' } });
+  await expect(app.text(app.t('nudges.banner.off'))).toBeVisible();
+  await expect(app.text('Your own reminder')).toHaveCount(0);
+});
+
+test('Today says that ringing is off, and turns it on', async ({ app }) => {
+  await app.start({ records, device: { ringEnabled: false } });
+  await app.button(app.t('nudges.banner.turnOnRinging')).click();
+  await new AlertsPage(app).firstPending('single');
+  await expect(app.text(app.t('nudges.banner.notRinging'))).toHaveCount(0);
+});

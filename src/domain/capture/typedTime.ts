@@ -1,3 +1,4 @@
+import { toWesternDigits } from '../common/text';
 import type { ClockTime, Instant } from '../time/days';
 import type { WorkingWeek } from '../time/workingTime';
 import { readTypedDue } from './typedDue';
@@ -15,6 +16,6 @@ export function readTypedTime(text: string, { early, ...context }: TimeContext):
     const due = readTypedDue(typed, { ...context, locale: 'en' });
     return due && due.day === null ? due.time : null;
   };
-  const time = read(text);
+  const time = read(/^24[:.]?(00)?$/.test(toWesternDigits(text).trim()) ? 'midnight' : text);
   return (early && time && time >= '13:00' && read(`${text} am`)) || time;
 }

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useWords } from '@/components/core/Appearance';
 import { TimeRow } from '@/components/forms/TimeRow';
 import type { ClockTime } from '@/domain/time/days';
-import { asWorkEnd, onTheClock, type WorkingHours } from '@/domain/time/workingTime';
+import { asWorkEnd, MIDNIGHT, onTheClock, type WorkingHours } from '@/domain/time/workingTime';
 
 interface Props {
   end: keyof WorkingHours;
@@ -17,7 +17,10 @@ interface Props {
 export function HoursRow({ end, hours, onChange }: Props): ReactElement {
   const { t } = useWords();
   const isStart = end === 'workStart';
-  const changeTo = (time: ClockTime): Partial<WorkingHours> => ({ [end]: isStart ? time : asWorkEnd(time) });
+  // "Midnight" is read as a day's last minute.
+  const changeTo = (time: ClockTime): Partial<WorkingHours> => ({
+    [end]: isStart ? time : time === '23:59' ? MIDNIGHT : asWorkEnd(time),
+  });
   const faultIn = (time: ClockTime): string | null => {
     const { workStart, workEnd } = { ...hours, ...changeTo(time) };
     return workStart < workEnd ? null : t('settings.hoursFault');

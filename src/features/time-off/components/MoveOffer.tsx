@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useWords } from '@/components/core/Appearance';
+import { useLargeText, useWords } from '@/components/core/Appearance';
 import { Button } from '@/components/core/Button';
 import { Text } from '@/components/core/Text';
 import { Sheet } from '@/components/layout/Sheet';
@@ -22,6 +22,8 @@ export function MoveOffer({ period, onClose }: { period: TimeOff; onClose: () =>
   const { t } = words;
   const today = useCore((state) => state.today);
   const week = useCore((state) => state.settings);
+  // Pinned, three buttons of large text would leave no room for the list.
+  const pinsButtons = !useLargeText();
   const [inside] = useState(() => dueWhileAway(core.state.getState().open, period, today));
   const [staying, setStaying] = useState<readonly string[]>([]);
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
@@ -46,7 +48,7 @@ export function MoveOffer({ period, onClose }: { period: TimeOff; onClose: () =>
     );
   };
 
-  const footer = (
+  const buttons = (
     <>
       {moveButton(back, 'back')}
       {before && moveButton(before, 'before')}
@@ -54,7 +56,7 @@ export function MoveOffer({ period, onClose }: { period: TimeOff; onClose: () =>
     </>
   );
   return (
-    <Sheet title={t('timeOff.move.title')} onClose={onClose} footer={footer}>
+    <Sheet title={t('timeOff.move.title')} onClose={onClose} footer={pinsButtons && buttons}>
       <Text tone="muted">{t('timeOff.move.hint')}</Text>
       <RowGroup>
         {inside.slice(0, shown).map((item) => (
@@ -73,6 +75,7 @@ export function MoveOffer({ period, onClose }: { period: TimeOff; onClose: () =>
           {t('timeOff.move.skipped')}
         </Text>
       )}
+      {!pinsButtons && buttons}
     </Sheet>
   );
 }
