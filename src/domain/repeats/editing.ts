@@ -4,6 +4,7 @@ import { dueDay, dueTime, type Due } from '../time/due';
 import type { WorkingWeek } from '../time/workingTime';
 import { patternKey } from './comparing';
 import { patternOn } from './patternOn';
+import { seriesReminder } from './reminders';
 import { firstTurn, isTurn } from './series';
 import type { Inherited, Repeat, Scope, Turn, TurnItem } from './types';
 
@@ -32,7 +33,7 @@ function usualAfter(item: TurnItem, { fields, scope }: TurnEdit): Turn['usual'] 
 }
 
 /** The series moves with the turn only when the edit is for the rest too, or brings a new pattern. */
-export function editedTurn(item: TurnItem, edit: TurnEdit, week: WorkingWeek): Turn {
+function movedTurn(item: TurnItem, edit: TurnEdit, week: WorkingWeek): Turn {
   const { fields, repeat = item.turn.repeat, scope } = edit;
   const turn = { ...item.turn, repeat, usual: usualAfter(item, edit) };
   const newPattern = patternKey(repeat.pattern) !== patternKey(item.turn.repeat.pattern);
@@ -46,6 +47,14 @@ export function editedTurn(item: TurnItem, edit: TurnEdit, week: WorkingWeek): T
     time,
     edition: day < turn.day ? (turn.edition ?? 1) + 1 : turn.edition,
   };
+}
+
+/** A reminder that is removed goes from the whole series, unless the edit is for this turn only. */
+export function editedTurn(item: TurnItem, edit: TurnEdit, week: WorkingWeek): Turn {
+  const turn = movedTurn(item, edit, week);
+  const { remindAt } = edit.fields;
+  const isForTheRest = remindAt === null ? edit.scope !== 'one' : edit.scope === 'rest';
+  return remindAt !== undefined && isForTheRest ? { ...turn, reminder: seriesReminder(remindAt, turn, week) } : turn;
 }
 
 /** The turn that saving a draft would give. */

@@ -39,6 +39,7 @@ export const turnSchema: z.ZodType<Turn> = z.object({
   time: withDefault(clockTime, null),
   day,
   number: z.int().min(1),
+  reminder: z.object({ daysBefore: z.int().min(0), time: clockTime }).optional(),
   passedOver: z.int().min(1).optional(),
   edition: z.int().min(2).optional(),
   usual: inherited.partial().optional(),

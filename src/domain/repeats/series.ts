@@ -1,8 +1,9 @@
 import type { Item } from '../records/types';
-import type { Day } from '../time/days';
+import type { Day, Instant } from '../time/days';
 import { dueDay, dueTime, makeDue, type Due } from '../time/due';
 import type { WorkingWeek } from '../time/workingTime';
 import { dayAfter, firstDayFrom } from './patternDays';
+import { reminderOf, seriesReminder } from './reminders';
 import { turnId } from './turnIds';
 import type { Repeat, Turn, TurnItem } from './types';
 
@@ -15,20 +16,21 @@ export const passesOverDays = ({ pattern: { unit }, count }: Repeat): boolean =>
 /** What makes an item the first turn of a series. With no date of its own it is due on the series' first day. */
 export function firstTurn(
   seriesId: string,
-  { repeat, dueAt }: { repeat: Repeat; dueAt: Due | null },
+  { repeat, dueAt, remindAt = null }: { repeat: Repeat; dueAt: Due | null; remindAt?: Instant | null },
   today: Day,
   week: WorkingWeek,
 ): { dueAt: Due; turn: Turn } {
   const due = dueAt ?? firstDayFrom(today, repeat.pattern, week);
-  return { dueAt: due, turn: { seriesId, repeat, time: dueTime(due), day: dueDay(due), number: 1 } };
+  const turn = { seriesId, repeat, time: dueTime(due), day: dueDay(due), number: 1 };
+  return { dueAt: due, turn: { ...turn, reminder: seriesReminder(remindAt, turn, week) } };
 }
 
 /** Null after the series' last turn. */
 function turnAfter(turn: Turn, week: WorkingWeek): Turn | null {
-  const { seriesId, repeat, time, edition, settledDays } = turn;
+  const { seriesId, repeat, time, reminder, edition, settledDays } = turn;
   const [day, number] = [dayAfter(turn.day, repeat.pattern, week), turn.number + 1];
   if ((repeat.count !== null && number > repeat.count) || (repeat.until !== null && day > repeat.until)) return null;
-  const next = { seriesId, repeat, time, day, number, edition };
+  const next = { seriesId, repeat, time, reminder, day, number, edition };
   if (!settledDays?.some((settled) => settled >= day)) return next;
   const ahead = { ...next, settledDays: settledDays.filter((settled) => settled > day) };
   return settledDays.includes(day) ? turnAfter(ahead, week) : ahead;
@@ -72,7 +74,7 @@ export const itemForTurn = (item: TurnItem, turn: Turn): TurnItem => ({
   source: item.source,
   note: '',
   typedText: '',
-  remindAt: null,
+  remindAt: reminderOf(turn),
   turn,
   revisitedAt: null,
   updatedAt: item.updatedAt,

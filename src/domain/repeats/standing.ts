@@ -1,6 +1,7 @@
 import type { Item } from '../records/types';
 import { makeDue } from '../time/due';
 import { isSameRepeat } from './comparing';
+import { reminderOf } from './reminders';
 import { itemForTurn, passesOverDays } from './series';
 import type { TurnItem } from './types';
 
@@ -24,7 +25,7 @@ export const lastOf = (turns: readonly TurnItem[]): TurnItem | undefined => inSe
 export const isAsMade = (item: TurnItem): boolean =>
   item.turn.number > 1 &&
   !item.note &&
-  item.remindAt === null &&
+  item.remindAt === reminderOf(item.turn) &&
   !item.turn.usual &&
   item.dueAt === makeDue(item.turn.day, item.turn.time);
 

@@ -32,6 +32,8 @@ export interface Turn {
   repeat: Repeat;
   /** The series' clock time, which it keeps through summer time and travel. */
   time: ClockTime | null;
+  /** The user's own reminder, where it was set for the whole series. */
+  reminder?: { daysBefore: number; time: ClockTime };
   /** The turn's own day in the series. Moving the item leaves it as it is. */
   day: Day;
   /** 1 for the first turn. Days that were passed over count too. */

@@ -32,9 +32,7 @@ function seriesFields(core: Core, item: Item, { fields, repeat, scope }: TurnEdi
   const isOpen = item.status === 'open';
   if (isTurn(item))
     return { turn: editedTurn(item, isOpen ? { fields, repeat, scope } : { fields, scope: 'one' }, settings) };
-  return repeat && isOpen
-    ? firstTurn(core.newId(), { repeat, dueAt: { ...item, ...fields }.dueAt }, today, settings)
-    : {};
+  return repeat && isOpen ? firstTurn(core.newId(), { ...item, ...fields, repeat }, today, settings) : {};
 }
 
 /** Saves only the given fields, so that a change made elsewhere meanwhile is kept. */

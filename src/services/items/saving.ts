@@ -91,7 +91,7 @@ export async function addItems(
       remindAt,
       turn: null,
       revisitedAt: null,
-      ...(repeat && firstTurn(id, { repeat, dueAt }, today, settings)),
+      ...(repeat && firstTurn(id, { repeat, dueAt, remindAt }, today, settings)),
     };
   });
   return records.length ? idsOf(await writer.add('item', records)) : [];

@@ -77,6 +77,16 @@ describe('closing', () => {
   });
 });
 
+test('a reminder that came with the series comes with each turn, and a later one does not', async () => {
+  const { press, core, open } = await startSeries({ repeat: THURSDAYS, remindAt: at('2027-01-06T20:00') });
+  await editItem(core, open().id, { remindAt: at('2027-01-06T11:00') });
+  await press(finishItems);
+  expect(open().remindAt).toBe(at('2027-01-13T20:00'));
+  await editItem(core, open().id, { remindAt: null }, 'rest');
+  await press(finishItems);
+  expect(open().remindAt).toBeNull();
+});
+
 describe('reopening and deleting', () => {
   test('the last turn takes the place of the untouched next, and an older one comes back alone', async () => {
     const { press, all, id } = await startSeries({ repeat: DAILY });

@@ -44,4 +44,4 @@ export function QuickDays({ dueAt, dated, onChange }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ underDue: { paddingHorizontal: space.md, paddingBottom: space.xs } });
+const styles = StyleSheet.create({ underDue: { paddingStart: space.md, paddingBottom: space.xs } });

@@ -17,7 +17,7 @@ import { useItemActions } from './useItemActions';
 type Edits = Partial<ItemDraft>;
 
 const NO_EDITS: Edits = {};
-const OF_THE_SERIES = ['title', 'person', 'direction', 'urgency', 'dueAt'] as const;
+const OF_THE_SERIES = ['title', 'person', 'direction', 'urgency', 'dueAt', 'remindAt'] as const;
 
 export interface ItemEditorModel {
   draft: ItemDraft;
