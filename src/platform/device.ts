@@ -7,3 +7,5 @@ export const deviceLocale = (): string => getLocales()[0].languageTag;
 export function onResume(listener: () => void): void {
   AppState.addEventListener('change', (status) => status === 'active' && listener());
 }
+
+export const isInFront = (): boolean => AppState.currentState === 'active';

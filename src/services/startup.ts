@@ -8,7 +8,7 @@ import type { Nudger } from './nudges/nudger';
 import { startReceivingShares } from './capture/live';
 import { startPro } from './pro/live';
 import { startReminders } from './reminders/live';
-import { startSync } from './sync/live';
+import { keepLookingForChanges, startSync } from './sync/live';
 import { startWidgets } from './widgets/live';
 
 function tickEachMinute(): void {
@@ -38,6 +38,7 @@ export async function startFollowing(): Promise<void> {
     onResume(() => void core.wake('resume'));
     tickEachMinute();
     keepHistorySummarised(core);
+    keepLookingForChanges();
   }
   startFollowers();
   await core.wake('launch');

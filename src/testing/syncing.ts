@@ -1,10 +1,9 @@
 import { selectRecords } from '@/data/records/storage';
-import { KINDS_IN_ORDER } from '@/domain/backup/batches';
+import { KINDS_IN_ORDER } from '@/domain/records/kindTable';
 import { createMemorySyncStore } from '@/platform/syncStore/memory';
 import type { SyncStore } from '@/platform/syncStore/types';
 import type { Core } from '@/services/core/types';
 import { exportBackup } from '@/services/backup/makingBackup';
-import { pushOutbox } from '@/services/sync/pushing';
 import { reconcile } from '@/services/sync/reconciling';
 import { startDevice } from './device';
 
@@ -16,7 +15,7 @@ export const stored = async (core: Core, kind) =>
 export const everything = async (core: Core) =>
   Object.fromEntries(await Promise.all(KINDS_IN_ORDER.map(async (kind) => [kind, await stored(core, kind)])));
 
-export const engineOn = (store: SyncStore) => async () => ({ openStore: () => store, reconcile, pushOutbox });
+export const engineOn = (store: SyncStore) => async () => ({ openStore: () => store, reconcile });
 
 /** Devices that share one folder, and sync only when told to. */
 export async function startHousehold(names = ['phone', 'tablet'], files = new Map<string, string>()) {
@@ -26,7 +25,9 @@ export async function startHousehold(names = ['phone', 'tablet'], files = new Ma
       const device = await startDevice({ name });
       await device.core.setDevice({ syncEnabled: true });
       return Object.assign(device, {
-        sync: (through = store) => reconcile(device.core, through),
+        /** Compares everything, and gives the files that could not be read. */
+        sync: async (through = store) => (await reconcile(device.core, through, { whole: true })).unreadable,
+        look: (through = store) => reconcile(device.core, through),
         all: (kind) => stored(device.core, kind),
         change: (work) => device.core.write('app', work),
       });

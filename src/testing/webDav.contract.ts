@@ -1,3 +1,4 @@
+import { createHttp } from '@/platform/http/client';
 import { createWebDavStore } from '@/platform/syncStore/webDavStore';
 import { describeSyncStore } from './syncStoreContract';
 import { startWebDavServer, WEBDAV_LOGIN } from './webDavServer';
@@ -11,10 +12,10 @@ afterAll(() => server.stop());
 
 describeSyncStore('a real WebDAV server', () => {
   const address = `${server.url}وعود ${++folders}`;
-  return () => createWebDavStore(fetch, { address, ...WEBDAV_LOGIN });
+  return () => createWebDavStore(createHttp(fetch), { address, ...WEBDAV_LOGIN });
 });
 
 test('a wrong password is refused', async () => {
-  const store = createWebDavStore(fetch, { address: server.url, user: 'sam', password: 'wrong' });
+  const store = createWebDavStore(createHttp(fetch), { address: server.url, user: 'sam', password: 'wrong' });
   await expect(store.list()).rejects.toMatchObject({ trouble: 'refused' });
 });

@@ -8,13 +8,15 @@ import { NUDGE_TABLES } from './v1/nudges';
 import { SYNC_TABLES } from './v1/sync';
 import { LEDGER_ADDITIONS } from './v2/ledger';
 import { NUDGE_ADDITIONS } from './v2/nudges';
+import { MENDED_DATES } from './v2/dates';
+import { SYNC_ADDITIONS } from './v2/sync';
 import { SERIES_INDEX } from './v2/series';
 import { HISTORY_SUMMARIES } from './v2/summaries';
 
 /** Entry N takes a database from version N to N + 1. Add entries; never edit a released one. */
 export const MIGRATIONS: readonly string[] = [
   LEDGER_TABLES + NUDGE_TABLES + NOTE_TABLES + SYNC_TABLES + INTEGRATION_TABLES,
-  LEDGER_ADDITIONS + SERIES_INDEX + NUDGE_ADDITIONS + HISTORY_SUMMARIES,
+  LEDGER_ADDITIONS + SYNC_ADDITIONS + MENDED_DATES + SERIES_INDEX + NUDGE_ADDITIONS + HISTORY_SUMMARIES,
 ];
 
 /** 0 for a new or empty file. */

@@ -1,10 +1,8 @@
 import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
-import { idsOf } from '@/domain/common/collections';
 import type { DeletionMarker, RecordKind, Records } from '@/domain/records/kinds';
-import type { Item, Version } from '@/domain/records/types';
-import { searchTextOf } from '@/domain/ledger/search';
-import { among, upsertRows } from '../database/bulk';
+import type { Version } from '@/domain/records/types';
+import { among } from '../database/bulk';
 import type { Db } from '../database/open';
 import { deletionMarkers, followUps, items, pastStates, people, postponements, settings } from '../tables/ledger';
 import { folders, notes, pdfFiles } from '../tables/notes';
@@ -31,12 +29,13 @@ interface Selection {
 
 const NO_LIMIT = -1;
 
+/** Leaves out the columns that only searching and merging need. */
 export async function selectRecords<K extends RecordKind>(
   db: Db,
   kind: K,
   { where, orderBy = [], limit = NO_LIMIT }: Selection = {},
 ): Promise<Records[K][]> {
-  const { searchText, ...columns } = getTableColumns(RECORD_TABLES[kind]);
+  const { searchText, lineage, otherFields, namedPersonId, ...columns } = getTableColumns(RECORD_TABLES[kind]);
   const rows: unknown[] = await db
     .select(columns)
     .from(RECORD_TABLES[kind])
@@ -49,28 +48,11 @@ export async function selectRecords<K extends RecordKind>(
 export const findRecords = <K extends RecordKind>(db: Db, kind: K, ids: readonly string[]): Promise<Records[K][]> =>
   selectRecords(db, kind, { where: among(RECORD_TABLES[kind].id, ids) });
 
-export function storeRecords<K extends RecordKind>(db: Db, kind: K, records: readonly Records[K][]): Promise<void> {
-  const rows = records.map((record) => ({ ...record, searchText: kind === 'item' && searchTextOf(record as Item) }));
-  return upsertRows(db, RECORD_TABLES[kind], rows);
-}
+/** The markers of one kind with these ids, or else all of them. */
+export const markersFor = (kind: RecordKind, ids?: readonly string[]): SQL | undefined =>
+  and(eq(deletionMarkers.kind, kind), ids && among(deletionMarkers.id, ids));
 
-const markersFor = (kind: RecordKind, ids: readonly string[]): SQL | undefined =>
-  and(eq(deletionMarkers.kind, kind), among(deletionMarkers.id, ids));
-
-export const findMarkers = (db: Db, kind: RecordKind, ids: readonly string[]): Promise<DeletionMarker[]> =>
-  db.select().from(deletionMarkers).where(markersFor(kind, ids));
-
-export async function clearMarkers(db: Db, kind: RecordKind, ids: readonly string[]): Promise<void> {
-  await db.delete(deletionMarkers).where(markersFor(kind, ids));
-}
-
-/** The records' content goes. Only the markers stay, so that the deletion can sync. */
-export async function replaceWithMarkers(db: Db, kind: RecordKind, markers: readonly DeletionMarker[]): Promise<void> {
-  const table = RECORD_TABLES[kind];
-  await db.delete(table).where(among(table.id, idsOf(markers)));
-  await upsertRows(
-    db,
-    deletionMarkers,
-    markers.map((marker) => ({ ...marker, kind, heirId: marker.heirId ?? null })),
-  );
+export function findMarkers(db: Db, kind: RecordKind, ids?: readonly string[]): Promise<DeletionMarker[]> {
+  const { id, updatedAt, updatedBy, heirId } = deletionMarkers;
+  return db.select({ id, updatedAt, updatedBy, heirId }).from(deletionMarkers).where(markersFor(kind, ids));
 }

@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 import type { Instant } from '@/domain/time/days';
 import type { Webhook } from '@/domain/integrations/webhooks';
 import type { Nudge } from '@/domain/nudges/records';
@@ -9,7 +9,7 @@ import { notes, pdfFiles } from '../tables/notes';
 import { nudges } from '../tables/nudges';
 import { safetyCopy } from '../tables/sync';
 
-// What a backup holds besides versioned records, and the copy that Replace keeps.
+// What a backup holds besides versioned records, and the copies that Replace keeps.
 
 export const findUnversioned = async (db: Db): Promise<{ nudges: Nudge[]; webhooks: Webhook[] }> => ({
   nudges: await db.select().from(nudges),
@@ -25,16 +25,25 @@ export async function forgetNudges(db: Db): Promise<void> {
   await db.delete(nudges);
 }
 
-export async function keepSafetyCopy(db: Db, savedAt: Instant, text: string): Promise<void> {
-  await db.delete(safetyCopy);
-  await db.insert(safetyCopy).values({ savedAt, text });
+const COPIES_KEPT = 3;
+const copyId = sql<number>`rowid`;
+
+export interface SafetyCopy {
+  id: number;
+  savedAt: Instant;
 }
 
-export const findSafetyCopyTime = async (db: Db): Promise<Instant | null> =>
-  (await db.select({ savedAt: safetyCopy.savedAt }).from(safetyCopy))[0]?.savedAt ?? null;
+/** The latest first. */
+export const findSafetyCopies = (db: Db): Promise<SafetyCopy[]> =>
+  db.select({ id: copyId, savedAt: safetyCopy.savedAt }).from(safetyCopy).orderBy(desc(copyId));
 
-export const findSafetyCopy = async (db: Db): Promise<string | null> =>
-  (await db.select().from(safetyCopy))[0]?.text ?? null;
+export async function keepSafetyCopy(db: Db, savedAt: Instant, text: string): Promise<void> {
+  await db.insert(safetyCopy).values({ savedAt, text });
+  await db.delete(safetyCopy).where(sql`${copyId} <= (SELECT max(rowid) FROM ${safetyCopy}) - ${COPIES_KEPT}`);
+}
+
+export const findSafetyCopy = async (db: Db, id: number): Promise<string | null> =>
+  (await db.select().from(safetyCopy).where(eq(copyId, id)))[0]?.text ?? null;
 
 /** What the PDFs would take up in a backup, without reading them. */
 export async function sizeOfEmbeddedPdfs(db: Db): Promise<number> {

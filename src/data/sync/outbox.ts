@@ -1,14 +1,20 @@
-import { and, eq } from 'drizzle-orm';
-import type { Edit, RecordKind } from '@/domain/records/kinds';
-import { among, upsertRows } from '../database/bulk';
+import { and, eq, sql } from 'drizzle-orm';
+import type { RecordKind } from '@/domain/records/kinds';
+import { among } from '../database/bulk';
 import type { Db } from '../database/open';
 import { syncOutbox } from '../tables/sync';
 
-export const queueForSync = (db: Db, edits: readonly Pick<Edit, 'kind' | 'id'>[]): Promise<void> =>
-  upsertRows(db, syncOutbox, edits);
+export type Queued = typeof syncOutbox.$inferSelect;
 
-export const findQueued = (db: Db): Promise<Pick<Edit, 'kind' | 'id'>[]> => db.select().from(syncOutbox);
+/** A record that already waits keeps its entry, as the version that this replaces was never sent. */
+export async function queueForSync(db: Db, entries: readonly Queued[]): Promise<void> {
+  if (!entries.length) return;
+  const cells = sql`value ->> 'kind', value ->> 'id', value ->> 'replaces'`;
+  await db.run(sql`INSERT OR IGNORE INTO ${syncOutbox} SELECT ${cells} FROM json_each(${JSON.stringify(entries)})`);
+}
+
+export const findQueued = (db: Db): Promise<Queued[]> => db.select().from(syncOutbox);
 
 export async function dequeue(db: Db, kind: RecordKind, ids: readonly string[]): Promise<void> {
-  await db.delete(syncOutbox).where(and(eq(syncOutbox.kind, kind), among(syncOutbox.id, ids)));
+  if (ids.length) await db.delete(syncOutbox).where(and(eq(syncOutbox.kind, kind), among(syncOutbox.id, ids)));
 }

@@ -24,6 +24,8 @@ export const items = sqliteTable('items', {
   turn: text('turn', { mode: 'json' }).$type<Turn>(),
   revisitedAt: integer('revisited_at'),
   searchText: text('search_text').notNull(),
+  /** Whom the record names, if that person was merged or deleted, so that `personId` is their heir or null. */
+  namedPersonId: text('named_person_id'),
 });
 
 export const people = sqliteTable('people', {
@@ -75,6 +77,8 @@ export const deletionMarkers = sqliteTable('deletion_markers', {
   id: text('id').notNull(),
   kind: text('kind').$type<RecordKind>().notNull(),
   heirId: text('heir_id'),
+  /** Set when the record is not deleted itself, but only put away with this item. */
+  parentId: text('parent_id'),
 });
 
 export const localValues = sqliteTable('local_values', {

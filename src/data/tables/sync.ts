@@ -1,21 +1,12 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { RecordKind } from '@/domain/records/kinds';
+import type { Version } from '@/domain/records/types';
 
 export const syncOutbox = sqliteTable('sync_outbox', {
   kind: text('kind').$type<RecordKind>().notNull(),
   id: text('id').notNull(),
-});
-
-/** Items that lost their person through a deletion elsewhere, in case the person is brought back. */
-export const unlinkedItems = sqliteTable('unlinked_items', {
-  itemId: text('item_id').primaryKey(),
-  personId: text('person_id').notNull(),
-  updatedAt: integer('updated_at').notNull(),
-});
-
-export const noteDrawings = sqliteTable('note_drawings', {
-  noteId: text('note_id').primaryKey(),
-  drawings: text('drawings', { mode: 'json' }).$type<Record<string, string>>().notNull(),
+  /** The version whose file can go once this one is sent. */
+  replaces: text('replaces', { mode: 'json' }).$type<Version>(),
 });
 
 export const safetyCopy = sqliteTable('safety_copy', {

@@ -4,7 +4,10 @@ import type { Nudge } from '../nudges/records';
 import type { RecordKind } from '../records/kinds';
 import type { Filed } from './recordSchemas';
 
-export const BACKUP_VERSION = 1;
+/** Of backups and of sync files. Every earlier one is read too. */
+export const FORMAT_VERSION = 2;
+
+export const WAITING_SOURCES = ['share', 'assistant', 'bot'] as const;
 
 /** All that an import takes from a file, checked and with its defaults filled in. */
 export interface Backup {
@@ -12,6 +15,7 @@ export interface Backup {
   records: { [K in RecordKind]: Filed<K>[] };
   firedNudges: Nudge[];
   webhooks: Pick<Webhook, 'url' | 'events'>[];
+  pendingCaptures: { id: string; text: string; source: (typeof WAITING_SOURCES)[number]; at: Instant }[];
 }
 
 export type ImportMode = 'merge' | 'replace';

@@ -3,7 +3,7 @@ import type { Due } from '../time/due';
 
 const ISO =
   /^(\d{4}-\d\d-\d\d)(?:[T ]([01]\d|2[0-3]):([0-5]\d)(?::([0-5]\d)(?:[.,](\d+))?)? ?(Z|[+-](?:[01]\d|2[0-3])(?::?[0-5]\d)?)?)?$/i;
-const [FIRST, LAST] = [utcStartOf('0001-01-02'), utcStartOf('9999-12-31') + 24 * HOUR - 1];
+const [FIRST, LAST] = [utcStartOf('0001-01-02'), utcStartOf('9999-01-01')];
 
 /** A date, or a date and time, as a file spelled it. With no offset it is local. */
 export interface WrittenTime {

@@ -1,15 +1,21 @@
 import { z } from 'zod';
-import type { Instant } from '../time/days';
+import { isObject } from '../common/values';
 import { ITEM_EVENTS } from '../integrations/webhooks';
 import { importedNudges } from '../nudges/imported';
 import { NUDGE_KINDS } from '../nudges/records';
-import { DEFAULT_SETTINGS, type Settings } from '../records/settings';
-import { BACKUP_VERSION, type Backup } from './backup';
-import { checked, checkedList, isObject } from './checking';
+import { KINDS, KINDS_IN_ORDER } from '../records/kindTable';
+import { LIMITS } from '../records/limits';
+import { httpsAddress } from '../web/https';
+import { jsonIn } from '../web/json';
+import { FORMAT_VERSION, WAITING_SOURCES, type Backup } from './backup';
+import { checked, checkedList } from './checking';
 import { BackupError } from './faults';
-import { due, id, instant, problem, withDefault } from './fieldSchemas';
+import { due, id, instant, problem, requiredText, withDefault } from './fieldSchemas';
+import { readFiled } from './filing';
 import { misplacedFolders } from './folderTree';
-import { pdfBase64, RECORD_SCHEMAS, SETTING_NAMES, settingValue, type Filed } from './recordSchemas';
+import { pdfBase64, type Filed } from './recordSchemas';
+import { chosenSettings, settingsIn } from './settingsInFile';
+import { withDatesMended } from './strayDates';
 
 type BackupFile = Record<string, unknown>;
 
@@ -28,95 +34,91 @@ const firedNudge = z.object({
 
 const webhook = z.object({
   id,
-  url: z.url({ protocol: /^https$/, error: problem('notHttps') }),
+  url: z.string().refine((url) => httpsAddress(url), problem('notHttps')),
   events: z
     .array(z.enum(ITEM_EVENTS))
     .nullish()
     .transform((events) => events ?? []),
 });
 
+const pendingCapture = z.object({
+  id,
+  text: requiredText(LIMITS.capturedTextLength),
+  source: z.enum(WAITING_SOURCES),
+  at: instant,
+});
+
 const embeddedPdf = z.object({ id, pdfBase64: pdfBase64.nullish() });
 
-function openFile(text: string): BackupFile {
-  let file: unknown;
-  try {
-    // Trimming also drops a byte-order mark.
-    file = JSON.parse(text.trim());
-  } catch {
-    throw new BackupError({ problem: 'notJson' });
-  }
+const RECORD_LISTS = KINDS_IN_ORDER.flatMap((kind) => KINDS[kind].backupKey ?? []);
+const OTHER_KEYS = ['version', 'exportedAt', 'settings', 'nudges', 'webhooks', 'botLinks', 'deviceSettings'];
+
+/** Any list may be missing, but a file with none of them and keys of its own is another program's. */
+const isForeign = (file: BackupFile): boolean =>
+  !RECORD_LISTS.some((key) => key in file) && Object.keys(file).some((key) => !OTHER_KEYS.includes(key));
+
+function openFile(text: string): { file: BackupFile; version: number } {
+  // Trimming also drops a byte-order mark.
+  const file = jsonIn(text.trim());
+  if (file === undefined) throw new BackupError({ problem: 'notJson' });
   if (!isObject(file) || file.version === undefined) throw new BackupError({ problem: 'notBackup' });
-  if (checked(z.number().min(BACKUP_VERSION), file.version, 'version') > BACKUP_VERSION) {
-    throw new BackupError({ problem: 'newer' });
-  }
-  return file;
+  const version = checked(z.number().min(1), file.version, 'version');
+  if (version > FORMAT_VERSION) throw new BackupError({ problem: 'newer' });
+  if (isForeign(file)) throw new BackupError({ problem: 'notBackup' });
+  return { file, version };
 }
 
-function settingsIn(file: BackupFile): Partial<Settings> {
-  // Every other part of the file is a list, so a list of one is understood too.
-  const [alone] = Array.isArray(file.settings) && file.settings.length < 2 ? file.settings : [file.settings];
-  const given = checked(z.looseObject({}).nullish(), alone, 'settings') ?? {};
-  const settings: Partial<Settings> = Object.fromEntries(
-    SETTING_NAMES.filter((name) => given[name] !== undefined && given[name] !== null).map((name) => [
-      name,
-      checked(settingValue(name), given[name], `settings.${name}`),
-    ]),
-  );
-  const { workStart, workEnd } = { ...DEFAULT_SETTINGS, ...settings };
-  if (workStart >= workEnd) throw new BackupError({ problem: 'hours', path: 'settings.workEnd' });
-  return settings;
-}
-
-function foldersIn(file: BackupFile): Filed<'folder'>[] {
-  const folders = checkedList(file, 'folders', RECORD_SCHEMAS.folder);
+function refuseMisplaced(folders: Filed<'folder'>[]): void {
   const [misplaced] = misplacedFolders(folders);
-  if (!misplaced) return folders;
+  if (!misplaced) return;
   const path = `folders[${folders.indexOf(misplaced)}].parentId`;
   throw new BackupError({ problem: 'folderDepth', path, id: misplaced.id });
 }
 
-function notesIn(file: BackupFile): Pick<Backup['records'], 'note' | 'pdf'> {
-  const embedded = checkedList(file, 'notes', embeddedPdf);
+function withEmbeddedPdfs(file: BackupFile, notes: Filed<'note'>[]): Pick<Backup['records'], 'note' | 'pdf'> {
+  const embedded = checkedList(file, 'notes', (value, path) => checked(embeddedPdf, value, path));
   const pdfs = new Map<string, Filed<'pdf'>>();
-  const note = checkedList(file, 'notes', RECORD_SCHEMAS.note).map((each, index) => {
+  const note = notes.map((each, index) => {
     const base64 = embedded[index]?.pdfBase64;
     if (!base64) return each;
     const pdfPath = each.pdfPath ?? each.id;
-    pdfs.set(pdfPath, { id: pdfPath, base64, updatedAt: each.updatedAt });
+    // A PDF never changes, so any copy of it that is stored is as good.
+    pdfs.set(pdfPath, { id: pdfPath, base64, updatedAt: 0 });
     return { ...each, pdfPath };
   });
   return { note, pdf: [...pdfs.values()] };
 }
 
-const hasFired = (nudge: unknown): boolean => isObject(nudge) && FIRED_STATES.some((state) => state === nudge.state);
-
-const asRecords = (settings: Partial<Settings>, updatedAt: Instant): Filed<'setting'>[] =>
-  Object.entries(settings).map(([name, value]) => ({ id: name as keyof Settings, value, updatedAt }));
+function readFiredNudge(nudge: unknown, path: string): z.infer<typeof firedNudge> | null {
+  const hasFired = isObject(nudge) && FIRED_STATES.some((state) => state === nudge.state);
+  return hasFired ? checked(firedNudge, withDatesMended(nudge), path) : null;
+}
 
 /** Checks the whole file, and throws a `BackupError` at its first fault. */
 export function parseBackup(text: string): Backup {
-  const file = openFile(text);
+  const { file, version } = openFile(text);
   const exportedAt = checked(withDefault(instant, null), file.exportedAt, 'exportedAt');
-  const items = checkedList(file, 'items', RECORD_SCHEMAS.item);
-  const postponements = checkedList(file, 'postponements', RECORD_SCHEMAS.postponement);
+  const lists = KINDS_IN_ORDER.map((kind) => {
+    const key = KINDS[kind].backupKey;
+    return [kind, key ? checkedList(file, key, (value, path) => readFiled(kind, value, path, version)) : []];
+  });
+  const records = Object.fromEntries(lists) as Backup['records'];
+  refuseMisplaced(records.folder);
   const settings = settingsIn(file);
+  const webhooks = checkedList(file, 'webhooks', (value, path) => checked(webhook, value, path));
   return {
     exportedAt,
     records: {
-      item: items,
-      person: checkedList(file, 'people', RECORD_SCHEMAS.person),
-      postponement: postponements,
-      followUp: checkedList(file, 'followUps', RECORD_SCHEMAS.followUp),
-      pastState: checkedList(file, 'pastStates', RECORD_SCHEMAS.pastState),
-      setting: asRecords(settings, exportedAt ?? 0),
-      folder: foldersIn(file),
-      ...notesIn(file),
+      ...records,
+      ...withEmbeddedPdfs(file, records.note),
+      setting: chosenSettings(file, settings, exportedAt),
     },
-    firedNudges: importedNudges(checkedList(file, 'nudges', firedNudge, hasFired), {
-      items,
-      postponements,
-      week: { ...DEFAULT_SETTINGS, ...settings },
+    firedNudges: importedNudges(checkedList(file, 'nudges', readFiredNudge), {
+      items: records.item,
+      postponements: records.postponement,
+      week: settings,
     }),
-    webhooks: checkedList(file, 'webhooks', webhook).map(({ url, events }) => ({ url, events })),
+    webhooks: webhooks.map(({ url, events }) => ({ url, events })),
+    pendingCaptures: checkedList(file, 'pendingCaptures', (value, path) => checked(pendingCapture, value, path)),
   };
 }

@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import { isoTextOf } from '../time/days';
-import { hasTime } from '../time/due';
 import { timeOffSchema, workEndSchema } from '../time/workingTimeSchemas';
+import type { Lineage } from '../merge/revision';
 import { LIMITS } from '../records/limits';
 import { NOTE_KINDS, PAPERS } from '../notes/records';
 import type { RecordKind, Records } from '../records/kinds';
@@ -12,10 +11,14 @@ import { turnSchema } from '../repeats/schema';
 import { clockTime, count, due, id, instant, problem, requiredText, withDefault, writtenTime } from './fieldSchemas';
 import { dueFrom } from './isoText';
 
-// How records are spelled in files, both backups and sync. Fields that are not listed are dropped.
+// How records are spelled in files, both backups and sync.
 
 /** A record as a file holds it: with the time of its last change, but not the device that made it. */
-export type Filed<K extends RecordKind> = Omit<Records[K], 'updatedBy'> & { id: string; updatedAt: number };
+export type Filed<K extends RecordKind> = Omit<Records[K], 'updatedBy'> & {
+  id: string;
+  updatedAt: number;
+  lineage?: Lineage;
+};
 
 const optionalText = withDefault(z.string(), null);
 const optionalInstant = withDefault(instant, null);
@@ -161,27 +164,3 @@ export const RECORD_SCHEMAS: { [K in RecordKind]: z.ZodType<Filed<K>> } = {
   note,
   pdf: z.object({ id, base64: pdfBase64, updatedAt: instant }),
 };
-
-const INSTANT_FIELDS = [
-  'createdAt',
-  'completedAt',
-  'cancelledAt',
-  'noAnswerAt',
-  'updatedAt',
-  'at',
-  'fireAt',
-  'remindAt',
-  'revisitedAt',
-  'closedAt',
-];
-
-/** The reverse of the schemas. */
-export function spellForFile(record: object): Record<string, unknown> {
-  const { updatedBy, ...fields }: Record<string, unknown> = { ...record };
-  for (const name of INSTANT_FIELDS) {
-    const value = fields[name];
-    if (typeof value === 'number') fields[name] = isoTextOf(value);
-  }
-  if ('direction' in fields) fields.hasTime = typeof fields.dueAt === 'string' && hasTime(fields.dueAt);
-  return fields;
-}

@@ -35,7 +35,7 @@ export interface DeletionMarker extends Version {
 export interface Edit<K extends RecordKind = RecordKind> {
   kind: K;
   id: string;
-  /** Left out for records that were accepted from elsewhere, which are not read first. */
+  /** Left out for records that came from elsewhere, or were put back. */
   before?: Records[K] | null;
   after: Records[K] | null;
 }

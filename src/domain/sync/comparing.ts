@@ -1,40 +1,45 @@
+import { groupBy } from '../common/collections';
+import { isMadeOn, type Revision } from '../merge/revision';
 import type { DeletionMarker, RecordKind } from '../records/kinds';
-import { isLaterVersion, type Version } from '../records/types';
 import { fileNameOf, keyOf, type RemoteFile } from './fileNames';
 
-export interface Comparison {
-  /** For each record, the files that may be later than this device's copy, the latest first. */
-  unseen: RemoteFile[][];
-  /** The ids whose version here is not in the folder, or was asked for again. */
-  unsent: string[];
-  /** The files that were asked for again, and that this device can send. */
-  resent: string[];
-  /** Files older than a version that both this device and the folder hold. */
-  outdated: string[];
+/** The files of one record that this device has not merged, the earliest first, and its own version. */
+export interface Unseen {
+  files: RemoteFile[];
+  own: DeletionMarker | undefined;
 }
 
-const mayBeLater = ({ updatedAt, updatedBy }: RemoteFile, version: Version): boolean =>
-  updatedBy === null ? updatedAt >= version.updatedAt : isLaterVersion({ updatedAt, updatedBy }, version);
+export interface Comparison {
+  unseen: Unseen[];
+  /** The versions here that are not among the files. */
+  unlisted: DeletionMarker[];
+}
 
-/** Goes by versions alone, never by when a file arrived or when the last sync was. */
-export function compare(
-  kind: RecordKind,
-  local: Iterable<DeletionMarker>,
-  remote: ReadonlyMap<string, RemoteFile[]>,
-  askedFor: ReadonlySet<string>,
-): Comparison {
-  const onlyRemote = new Map(remote);
-  const comparison: Comparison = { unseen: [], unsent: [], resent: [], outdated: [] };
-  for (const version of local) {
-    const [key, ownName] = [keyOf(version.id), fileNameOf(kind, version)];
-    const files = remote.get(key) ?? [];
-    onlyRemote.delete(key);
-    const others = files.filter(({ name }) => name !== ownName);
-    const unseen = others.filter((file) => mayBeLater(file, version));
-    if (unseen.length) comparison.unseen.push(unseen);
-    if (askedFor.has(ownName)) comparison.resent.push(ownName);
-    if (askedFor.has(ownName) || others.length === files.length) comparison.unsent.push(version.id);
-    else comparison.outdated.push(...others.filter((file) => !unseen.includes(file)).map(({ name }) => name));
+/** Any other version may hold a change that this one lacks, however old it is. */
+export function compare(kind: RecordKind, local: Iterable<DeletionMarker>, remote: readonly RemoteFile[]): Comparison {
+  const filesOf = groupBy(remote, ({ key }) => key);
+  const comparison: Comparison = { unseen: [], unlisted: [] };
+  for (const own of local) {
+    const [key, ownName] = [keyOf(own.id), fileNameOf(kind, own)];
+    const all = filesOf.get(key) ?? [];
+    filesOf.delete(key);
+    const files = all.filter(({ name }) => name !== ownName);
+    if (files.length) comparison.unseen.push({ files, own });
+    if (files.length === all.length) comparison.unlisted.push(own);
   }
-  return { ...comparison, unseen: [...comparison.unseen, ...onlyRemote.values()] };
+  for (const files of filesOf.values()) comparison.unseen.push({ files, own: undefined });
+  return comparison;
+}
+
+/** A device's later version of a record holds all that its earlier ones did. The files come the earliest first. */
+export const latestOfEachDevice = (files: readonly RemoteFile[]): RemoteFile[] => [
+  ...new Map(files.map((file) => [`${file.kind}.${file.key}.${file.device}`, file])).values(),
+];
+
+/** Whether a revision surely holds all that a file did, so that it is no loss if the file cannot be read. */
+export function supersedes(revision: Revision, { updatedAt, device }: RemoteFile, deviceId: string): boolean {
+  if (updatedAt >= revision.updatedAt) return false;
+  const writes = Object.entries(revision.lineage?.life ?? {});
+  const wasSeen = writes.some(([by, { version }]) => keyOf(by) === device && version >= updatedAt);
+  return wasSeen || isMadeOn(deviceId, { updatedAt, updatedBy: device });
 }

@@ -1,14 +1,15 @@
 import { sha256 } from '@noble/hashes/sha2';
 import { bytesToHex } from '@noble/hashes/utils';
-import { KINDS_IN_ORDER } from '../backup/batches';
 import type { Instant } from '../time/days';
 import type { DeletionMarker, RecordKind } from '../records/kinds';
 
+/** What a file's name says. The record's id and the device's are as `keyOf` gives them. */
 export interface RemoteFile {
   name: string;
+  kind: string;
+  key: string;
   updatedAt: Instant;
-  /** Null when the name holds only its fingerprint. */
-  updatedBy: string | null;
+  device: string;
 }
 
 const NAME = /^([a-zA-Z]+)\.([a-z0-9_-]+)\.(-?\d{1,15})\.([a-z0-9_-]*)\.json$/;
@@ -18,27 +19,20 @@ export const fingerprint = (text: string): string => bytesToHex(sha256(text)).sl
 /** An imported id can be any text, and a folder may ignore letter case. */
 export const keyOf = (id: string): string => (/^[a-z0-9-]{0,80}$/.test(id) ? id : `_${fingerprint(id)}`);
 
+export const isOwnId = (key: string): boolean => !key.startsWith('_');
+
 /** Each version has a name of its own, so devices never write over each other and a listing shows what is new. */
 export const fileNameOf = (kind: RecordKind, { id, updatedAt, updatedBy }: DeletionMarker): string =>
   `${kind}.${keyOf(id)}.${updatedAt}.${keyOf(updatedBy)}.json`;
 
-/** The files of each record, by kind and key, the latest first. Files that are not ours are left out. */
-export function groupFiles(names: readonly string[]): Map<string, Map<string, RemoteFile[]>> {
-  const kinds = new Map<string, Map<string, RemoteFile[]>>(KINDS_IN_ORDER.map((kind) => [kind, new Map()]));
-  for (const name of names) {
-    const [, kind = '', key = '', time, device = ''] = NAME.exec(name) ?? [];
-    const records = kinds.get(kind);
-    const files = [
-      ...(records?.get(key) ?? []),
-      { name, updatedAt: Number(time), updatedBy: device.startsWith('_') ? null : device },
-    ];
-    records?.set(
-      key,
-      files.sort((a, b) => b.updatedAt - a.updatedAt),
-    );
-  }
-  return kinds;
-}
+/** The earliest first. Files that are not ours are left out. */
+export const recordFilesAmong = (names: Iterable<string>): RemoteFile[] =>
+  [...names]
+    .flatMap((name) => {
+      const [, kind, key = '', time, device = ''] = NAME.exec(name) ?? [];
+      return kind ? { name, kind, key, updatedAt: Number(time), device } : [];
+    })
+    .sort((a, b) => a.updatedAt - b.updatedAt || (a.name < b.name ? -1 : 1));
 
 const RESEND = 'resend.';
 

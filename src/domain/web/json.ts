@@ -11,3 +11,12 @@ export function listAt(json: unknown, ...path: (string | number)[]): unknown[] {
   const value = valueAt(json, ...path);
   return Array.isArray(value) ? value : [];
 }
+
+/** Undefined unless the text is JSON. */
+export function jsonIn(text: string | null | undefined): unknown {
+  try {
+    return JSON.parse(text ?? '');
+  } catch {
+    return undefined;
+  }
+}

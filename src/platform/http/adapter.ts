@@ -4,3 +4,6 @@ import { createHttp } from './client';
 import type { Http } from './types';
 
 export const http: Http = createHttp(fetch);
+
+/** For sync, whose server is the user's own even in a test build. */
+export const httpToOwnServer: Http = createHttp(fetch);

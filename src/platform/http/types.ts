@@ -1,17 +1,23 @@
 interface HttpRequest {
   url: string;
+  /** Else GET, or POST with a body. */
+  method?: string;
   headers?: Record<string, string>;
-  /** JSON text. A request that has it is a POST. */
+  /** JSON text, unless a `content-type` says otherwise. */
   body?: string;
   timeoutMs: number;
   /** Does not wait for the reply's body. */
   statusOnly?: boolean;
+  /** Gives the body as `text`, with these limits from when the answer begins. */
+  download?: { timeoutMs: number; mostBytes: number };
 }
 
 export interface HttpReply {
   status: number;
   /** Undefined when the body is not JSON, or is too large. */
   json: unknown;
+  /** A download, unless it is too large. */
+  text?: string;
   /** From `Retry-After`, else 0. */
   retryAfterSeconds: number;
 }

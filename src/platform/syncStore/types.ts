@@ -1,4 +1,4 @@
-/** A flat folder of JSON files. A file's name is its id. */
+/** A folder of JSON files. A file's name is its id. */
 export interface SyncStore {
   list(): Promise<string[]>;
   /** Null when the file is gone. */
@@ -8,14 +8,17 @@ export interface SyncStore {
   delete(id: string): Promise<void>;
 }
 
-export type StoreTrouble = 'unreachable' | 'refused' | 'full' | 'notFound' | 'insecure';
+export type StoreTrouble = 'unreachable' | 'busy' | 'refused' | 'full' | 'tooLarge' | 'notFound' | 'insecure';
 
 export class SyncStoreError extends Error {
   trouble: StoreTrouble;
+  /** How long the server asked to be left alone. */
+  waitMs: number;
 
-  constructor(trouble: StoreTrouble) {
+  constructor(trouble: StoreTrouble, waitMs = 0) {
     super(trouble);
     this.trouble = trouble;
+    this.waitMs = waitMs;
   }
 }
 

@@ -1,38 +1,55 @@
 import { findUnversioned, sizeOfEmbeddedPdfs } from '@/data/sync/backup';
 import type { Db } from '@/data/database/open';
+import { selectLiving } from '@/data/records/revisions';
 import { selectRecords } from '@/data/records/storage';
-import { BACKUP_VERSION } from '@/domain/backup/backup';
+import { FORMAT_VERSION } from '@/domain/backup/backup';
 import { refuseIfTooLarge } from '@/domain/backup/faults';
-import { spellForFile } from '@/domain/backup/recordSchemas';
-import { isoTextOf } from '@/domain/time/days';
+import { spell } from '@/domain/backup/filing';
+import { fieldsOf, type Fields } from '@/domain/merge/revision';
 import { hasFired } from '@/domain/nudges/records';
+import type { RecordKind } from '@/domain/records/kinds';
+import { KINDS, KINDS_IN_ORDER } from '@/domain/records/kindTable';
+import { isoTextOf } from '@/domain/time/days';
+import { listPendingCaptures } from '../capture/pendingCaptures';
 import type { Core } from '../core/types';
+
+/** As the app shows them, so that every link leads to a record in the file. */
+const spelled = async (db: Db, kind: RecordKind): Promise<Fields[]> =>
+  (await selectLiving(db, kind)).map(({ revision, record }) =>
+    spell(kind, { ...revision, fields: { ...revision.fields, ...(record && fieldsOf(record)) } }),
+  );
+
+async function recordLists(db: Db): Promise<Record<string, Fields[]>> {
+  const lists: Record<string, Fields[]> = {};
+  for (const kind of KINDS_IN_ORDER) {
+    const key = KINDS[kind].backupKey;
+    if (key) lists[key] = await spelled(db, kind);
+  }
+  const pdfs = new Map<unknown, string>((await selectRecords(db, 'pdf')).map(({ id, base64 }) => [id, base64]));
+  for (const note of lists.notes ?? []) note.pdfBase64 = pdfs.get(note.pdfPath);
+  return lists;
+}
 
 /** Reads through `db`, so that it can be a step of a larger transaction. */
 export async function backupText(core: Core, db: Db): Promise<string> {
   const now = core.now();
   const { settings, device } = core.state.getState();
   const { nudges, webhooks } = await findUnversioned(db);
-  const pdfs = new Map<string | null, string>((await selectRecords(db, 'pdf')).map(({ id, base64 }) => [id, base64]));
   return JSON.stringify({
-    version: BACKUP_VERSION,
+    version: FORMAT_VERSION,
     exportedAt: isoTextOf(now),
-    items: (await selectRecords(db, 'item')).map(spellForFile),
-    people: (await selectRecords(db, 'person')).map(spellForFile),
-    postponements: (await selectRecords(db, 'postponement')).map(spellForFile),
-    followUps: (await selectRecords(db, 'followUp')).map(spellForFile),
-    pastStates: (await selectRecords(db, 'pastState')).map(spellForFile),
-    nudges: nudges.map((nudge) =>
-      spellForFile(nudge.state === 'scheduled' && hasFired(nudge, now) ? { ...nudge, state: 'fired' } : nudge),
-    ),
-    folders: (await selectRecords(db, 'folder')).map(spellForFile),
-    notes: (await selectRecords(db, 'note')).map((note) =>
-      spellForFile({ ...note, pdfBase64: pdfs.get(note.pdfPath) }),
-    ),
+    ...(await recordLists(db)),
+    nudges: nudges.map((nudge) => ({
+      ...nudge,
+      fireAt: isoTextOf(nudge.fireAt),
+      state: nudge.state === 'scheduled' && hasFired(nudge, now) ? 'fired' : nudge.state,
+    })),
+    pendingCaptures: (await listPendingCaptures(db)).map((capture) => ({ ...capture, at: isoTextOf(capture.at) })),
     webhooks: webhooks.map(({ id, url, events, lastStatus }) => ({ id, url, events, lastStatus })),
     botLinks: [],
     deviceSettings: [{ name: device.name, ringEnabled: device.ringEnabled }],
     settings,
+    chosenSettings: await spelled(db, 'setting'),
   });
 }
 

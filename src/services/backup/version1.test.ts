@@ -6,7 +6,8 @@ import { startDevice } from '@/testing/device';
 import { dump } from '@/testing/faults';
 import { exportedText, startHousehold } from '@/testing/syncing';
 import { createCore } from '../core/createCore';
-import { importBackup, readBackup, readSafetyCopy } from './importing';
+import { importBackup, readBackup } from './importing';
+import { bringBackSafetyCopy, listSafetyCopies } from './replacing';
 
 // Every later release must open these files as they are.
 
@@ -51,8 +52,10 @@ describe('a version 1 database', () => {
     expect(Object.values(before)).not.toContain(0);
     const core = createCore({ ...(await startDevice()).platform, openSqlite: async () => connection });
     expect(await expectWhole(core)).toMatchObject({ nudges, webhooks: [{ url: 'https://example.com/hook' }] });
-    expect((await readSafetyCopy(core)).records.item).toMatchObject([{ title: 'Book the room' }]);
-    expect(await rowCounts(connection)).toMatchObject(before);
+    const { unlinked_items, note_drawings, ...stillKept } = before;
+    expect(await rowCounts(connection)).toMatchObject(stillKept);
+    await bringBackSafetyCopy(core, (await listSafetyCopies(core))[0].id);
+    expect(core.state.getState().open.map(({ title }) => title)).toContain('Book the room');
   });
 
   test('ends with the tables and indexes of a new one, so no released migration was edited', async () => {

@@ -56,6 +56,14 @@ export async function addPendingCapture(
   return true;
 }
 
+/** Adds those of a backup's that this device has neither waiting nor dealt with. Gives how many. */
+export async function restorePendingCaptures(writer: Writer, captures: readonly PendingCapture[]): Promise<number> {
+  const known = new Set([...(await waitingIds.read(writer.db)), ...(await settledIds.read(writer.db))]);
+  const missing = captures.filter(({ id }) => !known.has(id));
+  for (const capture of missing) await keepPendingCapture(writer, capture);
+  return missing.length;
+}
+
 export async function removePendingCapture({ db }: Writer, id: string): Promise<void> {
   const remaining = (await waitingIds.read(db)).filter((each) => each !== id);
   await stored(id).write(db, null);

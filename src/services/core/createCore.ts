@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { openDatabase, type Database } from '@/data/database/open';
-import { createWriter } from '@/data/records/writer';
+import { beginWriting } from '@/data/records/writer';
 import { dayOf } from '@/domain/time/days';
 import { DEFAULT_DEVICE_SETTINGS, DEFAULT_SETTINGS } from '@/domain/records/settings';
 import { keepThePast } from '../history/keepingThePast';
@@ -65,11 +65,13 @@ export function createCore(platform: CorePlatform): Core {
 
     write: (origin, work) =>
       inTurn(async ({ db, transaction }) => {
-        const writer = createWriter(db, platform.now(), state.getState().deviceId);
+        const { deviceId, device } = state.getState();
+        const { writer, finish } = beginWriting(db, platform.now(), deviceId, device.syncEnabled);
         const [result, reread] = await transaction(async () => {
           const value = await work(writer);
           await keepThePast(writer, origin, platform.newId);
-          if (writer.edits.length) await fillOutboxes(writer, origin, state.getState());
+          await finish();
+          await fillOutboxes(writer, origin, state.getState());
           return [value, await rereadFollowUps(db, writer.edits)] as const;
         });
         if (writer.edits.length) {

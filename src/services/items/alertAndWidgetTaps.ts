@@ -1,7 +1,8 @@
 import { markActed } from '@/data/nudges/plan';
-import { findRecords } from '@/data/records/storage';
+import { findStored } from '@/data/records/revisions';
 import { rememberTap, wasApplied, wasFinishedByTap } from '@/data/nudges/appliedTaps';
 import type { Writer } from '@/data/records/writer';
+import { wasChangedSince } from '@/domain/merge/changing';
 import type { Instant } from '@/domain/time/days';
 import type { Item } from '@/domain/records/types';
 import type { Core } from '../core/types';
@@ -22,11 +23,14 @@ export interface Tap {
 /** iOS can report one tap both through the inbox and to JavaScript, so both make its key with this. */
 export const responseKey = (notificationId: string, action: Tap['action']): string => `${notificationId}:${action}`;
 
+/** A tap counts from when it was made, so it gives way to any later change to the same thing. */
 async function act(writer: Writer, { action, itemId, at }: Tap): Promise<Item[]> {
-  if (action === 'done') return finishItems(writer, [itemId], at);
-  if (action === 'snooze') return snoozeItems(writer, [itemId], at);
-  const [item] = await findRecords(writer.db, 'item', [itemId]);
-  return item && (await wasFinishedByTap(writer.db, item)) ? undoTick(writer, item) : [];
+  const { revision, record } = (await findStored(writer.db, 'item', [itemId])).get(itemId) ?? {};
+  if (revision && wasChangedSince(revision, action === 'snooze' ? 'dueAt' : 'status', at, writer.now)) return [];
+  if (action === 'done') return finishItems(writer.as({ at }), [itemId], at);
+  if (action === 'snooze') return snoozeItems(writer.as({ at }), [itemId], at);
+  const isUndoable = record && (await wasFinishedByTap(writer.db, record));
+  return isUndoable ? undoTick(writer.as({ yields: true }), record) : [];
 }
 
 /** Resolves to whether the item changed. */

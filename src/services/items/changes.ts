@@ -1,8 +1,5 @@
-import { findFollowUps } from '@/data/ledger/followUps';
-import { findPostponements } from '@/data/ledger/items';
 import { findRecords } from '@/data/records/storage';
 import type { Writer } from '@/data/records/writer';
-import { idsOf } from '@/domain/common/collections';
 import { dayOf, type Instant } from '@/domain/time/days';
 import type { Due } from '@/domain/time/due';
 import { isPostponement, snoozedDue } from '@/domain/ledger/moving';
@@ -81,14 +78,15 @@ export const moveItems = (writer: Writer, ids: Ids, move: Move): Promise<Item[]>
   withComingTurns(writer, ids, move.at ?? writer.now, (some) => moveStoredItems(writer, some, move));
 
 export const snoozeItems = (writer: Writer, ids: Ids, at: Instant = writer.now): Promise<Item[]> =>
-  moveItems(writer, ids, { to: ({ dueAt }) => snoozedDue(dueAt, dayOf(at)), at, alwaysPostpones: true });
+  moveItems(writer.as({ snooze: true }), ids, {
+    to: ({ dueAt }) => snoozedDue(dueAt, dayOf(at)),
+    at,
+    alwaysPostpones: true,
+  });
 
 /** A series goes on without its open turn, unless `scope` takes the rest too. */
 export async function deleteItems(writer: Writer, ids: Ids, scope: Scope = 'one'): Promise<void> {
   const deleted = await findRecords(writer.db, 'item', ids);
-  const postponements = await findPostponements(writer.db, ids);
-  await writer.remove('postponement', idsOf(postponements));
-  await writer.remove('followUp', idsOf(await findFollowUps(writer.db, ids)));
   await writer.remove('item', ids);
   if (scope === 'one')
     await openNextTurns(

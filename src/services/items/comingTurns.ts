@@ -8,7 +8,6 @@ import { comingTurns, passesOverDays } from '@/domain/repeats/series';
 import { readTurnId } from '@/domain/repeats/turnIds';
 import type { TurnItem } from '@/domain/repeats/types';
 import type { Instant } from '@/domain/time/days';
-import { storeTurns } from './turns';
 
 // Alerts and widgets name turns that are not stored yet, as a series goes on while the app is shut.
 
@@ -29,7 +28,7 @@ async function storeComingTurn(writer: Writer, id: string, at: Instant): Promise
   const skipped = { status: 'cancelled', cancelledAt: at } as const;
   const settled = { turn: { ...open.turn, settledDays: [...(open.turn.settledDays ?? []), coming.turn.day] } };
   await writer.update('item', [open.id], () => (passesOverDays(open.turn.repeat) ? skipped : settled));
-  await storeTurns(writer, [{ ...coming, createdAt: at }]);
+  await writer.derive('item', { ...coming, createdAt: at }, open.id);
 }
 
 /** Makes a change to the stored items, and then to each coming turn among the ids, the earliest first. */

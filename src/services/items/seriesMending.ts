@@ -7,7 +7,7 @@ import type { Item } from '@/domain/records/types';
 import { isTurn } from '@/domain/repeats/series';
 import { hasEnded, isAsMade, lastOf, spareTurns } from '@/domain/repeats/standing';
 import type { TurnItem } from '@/domain/repeats/types';
-import { openNextTurns, seriesIdsOf } from './turns';
+import { openNextTurns } from './turns';
 
 /** The ids of those that hold nothing of the user's, so that the series can make them again. */
 async function untouchedAmong({ db }: Writer, open: readonly TurnItem[]): Promise<Set<string>> {
@@ -38,9 +38,9 @@ export async function stepBackTo(writer: Writer, reopened: readonly Item[]): Pro
   }
 }
 
-/** Leaves each of these items' series with one open turn, or none once it has ended, after changes from elsewhere. */
-export async function mendSeries(writer: Writer, changed: readonly Item[]): Promise<void> {
-  for (const seriesId of seriesIdsOf(changed)) {
+/** Leaves each of these series with one open turn, or none once it has ended, after changes from elsewhere. */
+export async function mendSeries(writer: Writer, seriesIds: readonly string[]): Promise<void> {
+  for (const seriesId of seriesIds) {
     const open = await findOpenTurns(writer.db, [seriesId]);
     const closed = await findClosedTurns(writer.db, seriesId);
     const untouched = await untouchedAmong(writer, open);

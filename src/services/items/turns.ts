@@ -1,6 +1,6 @@
 import { findClosedTurns, findOpenTurns } from '@/data/ledger/series';
 import { findSettings } from '@/data/ledger/settings';
-import { findMarkers, findRecords } from '@/data/records/storage';
+import { findRecords } from '@/data/records/storage';
 import type { Writer } from '@/data/records/writer';
 import { idsOf } from '@/domain/common/collections';
 import type { Item } from '@/domain/records/types';
@@ -14,36 +14,19 @@ export const seriesIdsOf = (items: readonly Item[]): string[] => [
   ...new Set(items.filter(isTurn).map(({ turn }) => turn.seriesId)),
 ];
 
-/** Stores turns that the app made. A person who was set aside for them may since have been merged or deleted. */
-export async function storeTurns(writer: Writer, made: readonly Item[]): Promise<void> {
-  if (!made.length) return;
-  const gone = await findMarkers(
-    writer.db,
-    'person',
-    made.flatMap(({ personId }) => personId ?? []),
-  );
-  const heirs = new Map<string | null, string | null>(gone.map(({ id, heirId }) => [id, heirId ?? null]));
-  const linked = made.map((item) =>
-    heirs.has(item.personId) ? { ...item, personId: heirs.get(item.personId) ?? null } : item,
-  );
-  await writer.put('item', linked);
-}
-
 async function openTurnsAfter(writer: Writer, closed: readonly TurnItem[], at: Instant): Promise<void> {
   if (!closed.length) return;
   const week = await findSettings(writer.db);
   const next = closed.flatMap((item) => {
     const turn = nextTurn(item.turn, dayOf(at), week);
-    return turn ? { ...itemForTurn(item, turn), createdAt: at } : [];
+    return turn ? { made: { ...itemForTurn(item, turn), createdAt: at }, from: item.id } : [];
   });
-  const taken = new Set(idsOf(await findRecords(writer.db, 'item', idsOf(next))));
-  await storeTurns(
-    writer,
-    next.filter(({ id }) => !taken.has(id)),
-  );
+  const turns = next.map(({ made }) => made);
+  const taken = new Set(idsOf(await findRecords(writer.db, 'item', idsOf(turns))));
+  for (const { made, from } of next) await writer.derive('item', made, from);
   await openTurnsAfter(
     writer,
-    next.filter(({ id }) => taken.has(id)),
+    turns.filter(({ id }) => taken.has(id)),
     at,
   );
 }

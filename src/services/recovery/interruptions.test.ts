@@ -69,7 +69,7 @@ test('after a kill at any statement of a sync, the next one ends as if there had
   for await (const file of killedAtEachStatement(connection.bytes(), sync)) {
     const core = coreOn(file);
     await reconcile(core, store);
-    await reconcile(core, store);
+    await reconcile(core, store, { whole: true });
     endings.push({ ...(await everything(core)), files: (await store.list()).sort() });
   }
   const whole = endings.pop();

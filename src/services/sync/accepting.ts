@@ -1,65 +1,55 @@
-import { findPdfsInUse } from '@/data/sync/brokenLinks';
-import { findDrawings, storeDrawings } from '@/data/sync/noteDrawings';
 import { findRecords } from '@/data/records/storage';
-import { dequeue, queueForSync } from '@/data/sync/outbox';
-import { findVersions } from '@/data/records/versions';
 import type { Writer } from '@/data/records/writer';
+import { findPdfsInUse } from '@/data/sync/noteLinks';
+import { groupBy, idsOf } from '@/domain/common/collections';
+import { changed } from '@/domain/merge/changing';
+import { merge, type Spill } from '@/domain/merge/merging';
+import type { Revision } from '@/domain/merge/revision';
+import { joinedDetails } from '@/domain/people/merging';
 import type { RecordKind } from '@/domain/records/kinds';
-import { isLaterVersion } from '@/domain/records/types';
-import { drewUnseen } from '@/domain/sync/drawings';
-import type { Revision } from '@/domain/sync/syncFile';
+import { fingerprint } from '@/domain/sync/fileNames';
 import type { Core } from '../core/types';
 import { wordsIn } from '../core/words';
-import { mendClashes } from './mending';
 
-const idsOf = (revisions: readonly Revision[]): string[] => revisions.map(({ version }) => version.id);
+type Keeper = (core: Core, writer: Writer, id: string, spill: Spill) => Promise<unknown>;
 
-async function keepUnseenDrawings(core: Core, writer: Writer, incoming: readonly Revision[]): Promise<void> {
-  const { db } = writer;
-  const state = core.state.getState();
-  for (const { version, record, drawings = {} } of incoming) {
-    const [own] = record ? await findRecords(db, 'note', [version.id]) : [];
-    if (own && drewUnseen(await findDrawings(db, own.id), own, state.deviceId, drawings)) {
-      const copy = { ...own, id: core.newId(), title: wordsIn(state).t('sync.noteCopy', { title: own.title }) };
-      await writer.add('note', [copy]);
-      await queueForSync(db, [{ kind: 'note', id: copy.id }]);
+/** Where a value goes that lost to a later one, for the kinds with a part that spills. */
+const KEEPERS: Partial<Record<RecordKind, Keeper>> = {
+  person: (_core, writer, id, { fields }) => writer.update('person', [id], (person) => joinedDetails(person, fields)),
+  async note(core, writer, id, { fields, key }) {
+    const [note] = await findRecords(writer.db, 'note', [id]);
+    if (!note) return;
+    const title = wordsIn(core.state.getState()).t('sync.noteCopy', { title: note.title });
+    const copyId = fingerprint(id + key);
+    await writer.derive('note', { ...note, ...fields, id: copyId, title }, copyId);
+  },
+};
+
+/** Merges revisions from sync or a backup with what is here. Gives how many records that changed. */
+export async function acceptRevisions(
+  core: Core,
+  writer: Writer,
+  kind: RecordKind,
+  revisions: readonly Revision[],
+): Promise<number> {
+  const incoming = groupBy(revisions, ({ id }) => id);
+  const spilled: [string, Spill][] = [];
+  const mender = writer.as({ yields: true });
+  // A note that was drawn on after its deletion elsewhere lives on, so its PDF must too.
+  const needed = new Set(kind === 'pdf' ? await findPdfsInUse(writer.db, idsOf(revisions)) : []);
+
+  const taken = await writer.revise(kind, [...incoming.keys()], (was, id) => {
+    let held = was;
+    for (const other of incoming.get(id) ?? []) {
+      const { revision, spills } = held
+        ? merge(kind, held, other, writer.author.deviceId)
+        : { revision: other, spills: [] };
+      for (const spill of spills) spilled.push([id, spill]);
+      held = revision;
     }
-    await storeDrawings(db, version.id, drawings);
-  }
-}
-
-/** A note that was drawn on after its deletion elsewhere lives on, so its PDF must too. */
-async function acceptPdfDeletions(writer: Writer, markers: readonly Revision['version'][]): Promise<void> {
-  const inUse = await findPdfsInUse(
-    writer.db,
-    markers.map(({ id }) => id),
-  );
-  const needed = await findRecords(writer.db, 'pdf', inUse);
-  await writer.acceptDeletions('pdf', markers);
-  await writer.put('pdf', needed);
-  await queueForSync(
-    writer.db,
-    needed.map(({ id }) => ({ kind: 'pdf', id })),
-  );
-}
-
-/** Takes those that are later than this device's, in one transaction. There is at most one for each record. */
-export const acceptRevisions = (core: Core, kind: RecordKind, revisions: readonly Revision[]): Promise<void> =>
-  core.write('sync', async (writer) => {
-    const current = await findVersions(writer.db, kind, idsOf(revisions));
-    const later = revisions.filter(({ version }) => {
-      const own = current.get(version.id);
-      return !own || isLaterVersion(version, own);
-    });
-    if (!later.length) return;
-
-    await dequeue(writer.db, kind, idsOf(later));
-    if (kind === 'note') await keepUnseenDrawings(core, writer, later);
-    await writer.accept(
-      kind,
-      later.flatMap(({ record }) => record ?? []),
-    );
-    const markers = later.flatMap(({ version, record }) => (record ? [] : [version]));
-    await (kind === 'pdf' ? acceptPdfDeletions(writer, markers) : writer.acceptDeletions(kind, markers));
-    await mendClashes(writer, core.state.getState().deviceId);
+    const fields = [held, was, ...(incoming.get(id) ?? [])].find((each) => each?.fields)?.fields;
+    return held?.deleted && fields && needed.has(id) ? changed(kind, id, held, fields, mender.author) : held;
   });
+  for (const [id, spill] of spilled) await KEEPERS[kind]?.(core, mender, id, spill);
+  return taken;
+}

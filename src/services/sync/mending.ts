@@ -1,57 +1,52 @@
-import { findNotesInDeletedFolders, takeBrokenLinks, takeRestoredLinks } from '@/data/sync/brokenLinks';
-import { findRecords, selectRecords } from '@/data/records/storage';
-import { queueForSync } from '@/data/sync/outbox';
+import { findSettings } from '@/data/ledger/settings';
+import { findMarkers, selectRecords } from '@/data/records/storage';
 import { findVersions } from '@/data/records/versions';
 import type { Writer } from '@/data/records/writer';
+import { findNotesInDeletedFolders } from '@/data/sync/noteLinks';
 import { misplacedFolders } from '@/domain/backup/folderTree';
-import type { RecordKind, Records, Setting } from '@/domain/records/kinds';
+import { idsOf } from '@/domain/common/collections';
 import { isLaterVersion } from '@/domain/records/types';
-import { DEFAULT_SETTINGS } from '@/domain/records/settings';
+import type { Turn } from '@/domain/repeats/types';
+import { MIDNIGHT } from '@/domain/time/workingTime';
+import { mendSeries } from '../items/seriesMending';
+import { mendPeople } from './mendingPeople';
 
 /** When a later change to one end of the working day crosses the other, the other gives way. */
-async function crossedHours({ db }: Writer): Promise<Setting[]> {
-  const stored = await findRecords(db, 'setting', ['workStart', 'workEnd']);
-  const versions = await findVersions(db, 'setting');
-  const setting = (id: 'workStart' | 'workEnd'): Setting =>
-    stored.find((each) => each.id === id) ?? {
-      id,
-      value: DEFAULT_SETTINGS[id],
-      updatedAt: versions.get(id)?.updatedAt ?? 0,
-      updatedBy: versions.get(id)?.updatedBy ?? '',
-    };
-  const [start, end] = [setting('workStart'), setting('workEnd')];
-  if (String(start.value) < String(end.value)) return [];
-  return [isLaterVersion(start, end) ? { ...end, value: '23:59' } : { ...start, value: '00:00' }];
+async function uncrossHours(writer: Writer): Promise<void> {
+  const { workStart, workEnd } = await findSettings(writer.db);
+  if (workStart < workEnd) return;
+  const versions = await findVersions(writer.db, 'setting');
+  const [start, end] = [versions.get('workStart'), versions.get('workEnd')];
+  const startIsLater = start && (!end || isLaterVersion(start, end));
+  await writer.put('setting', [
+    startIsLater ? { id: 'workEnd', value: MIDNIGHT } : { id: 'workStart', value: '00:00' },
+  ]);
+}
+
+async function liftStranded(writer: Writer): Promise<void> {
+  const folders = await selectRecords(writer.db, 'folder');
+  const gone = new Set<string | null>(idsOf(await findMarkers(writer.db, 'folder')));
+  const stranded = [...folders.filter(({ parentId }) => gone.has(parentId)), ...misplacedFolders(folders)];
+  await writer.update('folder', idsOf(stranded), () => ({ parentId: null }));
+  await writer.update('note', await findNotesInDeletedFolders(writer.db), () => ({ folderId: null }));
+}
+
+/** The series that a transaction's changes touched. */
+export function seriesChangedBy({ changes }: Writer): string[] {
+  const turns = changes.flatMap(({ kind, was, revision }) =>
+    kind === 'item' ? [was?.revision.fields?.turn, revision.fields?.turn] : [],
+  );
+  return [...new Set((turns as (Turn | null | undefined)[]).flatMap((turn) => turn?.seriesId ?? []))];
 }
 
 /**
- * Records that are each sound can clash once they meet: an item of a person deleted elsewhere, two folders moved into
- * each other. A mend outranks the version it mends by the tie-break alone, so any real change still beats it.
+ * Records that are each sound can clash once they meet: two folders moved into each other, a series with two open
+ * turns. Every device mends them alike, and a mend gives way to any change by the user.
  */
-export async function mendClashes(writer: Writer, deviceId: string): Promise<void> {
-  const { db } = writer;
-  async function mend<K extends RecordKind>(kind: K, records: Records[K][]): Promise<void> {
-    if (!records.length) return;
-    await writer.accept(
-      kind,
-      records.map((record) => ({ ...record, updatedBy: `${record.updatedBy}-${deviceId}` })),
-    );
-    await queueForSync(db, writer.edits.slice(-records.length));
-  }
-
-  await mend('item', await takeRestoredLinks(db));
-  await mend('item', await takeBrokenLinks(db));
-  await mend('setting', await crossedHours(writer));
-
-  const folders = await selectRecords(db, 'folder');
-  const versions = await findVersions(db, 'folder');
-  const orphans = folders.filter(({ parentId }) => parentId && versions.get(parentId)?.deleted);
-  await mend(
-    'folder',
-    [...orphans, ...misplacedFolders(folders)].map((folder) => ({ ...folder, parentId: null })),
-  );
-  await mend(
-    'note',
-    (await findNotesInDeletedFolders(db)).map((note) => ({ ...note, folderId: null })),
-  );
+export async function mendClashes(writer: Writer, seriesIds: readonly string[]): Promise<void> {
+  const mender = writer.as({ yields: true });
+  await uncrossHours(mender);
+  await mendPeople(mender);
+  await mendSeries(mender, seriesIds);
+  await liftStranded(mender);
 }

@@ -1,80 +1,116 @@
-import { queueForSync } from '@/data/sync/outbox';
+import { forgetRemains } from '@/data/records/revisions';
 import { findVersions } from '@/data/records/versions';
-import { inBatches, KINDS_IN_ORDER } from '@/domain/backup/batches';
-import type { RecordKind } from '@/domain/records/kinds';
-import { isLaterVersion, type Version } from '@/domain/records/types';
-import { compare } from '@/domain/sync/comparing';
-import { fileNameOf, groupFiles, namesAskedFor, resendRequestFor, type RemoteFile } from '@/domain/sync/fileNames';
-import { parseRevision, type Revision } from '@/domain/sync/syncFile';
-import { SyncStoreError, type SyncStore } from '@/platform/syncStore/types';
+import { findQueued } from '@/data/sync/outbox';
+import { groupBy, idsOf } from '@/domain/common/collections';
+import { transferEach } from '@/domain/common/transfers';
+import { isSame } from '@/domain/common/values';
+import { countsIn, readBulletin, unreadNames, withNames, withPosting, type Bulletin } from '@/domain/sync/bulletin';
+import { fileNameOf, resendRequestFor } from '@/domain/sync/fileNames';
+import { BULLETIN } from '@/domain/sync/places';
+import { HOUR } from '@/domain/time/days';
+import type { SyncStore } from '@/platform/syncStore/types';
 import type { Core } from '../core/types';
-import { acceptRevisions } from './accepting';
+import { bookmark, moveBookmark, type Bookmark } from './bookmark';
+import { mendClashes } from './mending';
 import { pushOutbox } from './pushing';
-import { transferEach } from './transfers';
+import { receive, type Received } from './receiving';
+import type { Progress, Run } from './run';
+import { survey } from './surveying';
 
-type LocalVersions = ReadonlyMap<string, Version>;
+const COMPARE_EVERY = 24 * HOUR;
+/** An edit from a device that stays away longer still brings a record back, as that device has it. */
+const REMAINS_KEPT_FOR = 60 * 24 * HOUR;
+/** After this long, another device may well have posted, and must not be written over. */
+const BULLETIN_FRESH_MS = 2000;
 
-const BATCH_SIZE = 500;
-/** One file that the store will not give is that file's trouble. This many in a row is the store's. */
-const MOST_FAILED_READS = 12;
+export interface SyncOptions {
+  /** Compares with the whole folder, as happens once a day anyway. */
+  whole?: boolean;
+  onProgress?: (progress: Progress) => void;
+}
 
-/** Compares everything with the folder, both ways. Gives the names of the files that could not be read. */
-export async function reconcile(core: Core, store: SyncStore): Promise<string[]> {
-  const unreadable: string[] = [];
-  const cutShort: string[] = [];
-  const outdated: string[][] = [];
-  let failedReads = 0;
+/** Takes in what is new and mends it. Gives the files that may go once the outbox is sent. */
+async function takeIn(
+  run: Run,
+  bulletin: Bulletin | null,
+  whole: boolean,
+): Promise<Pick<Received, 'merged'> & { answered: string[] }> {
+  const { core, store } = run;
+  const was = await core.read(bookmark.read);
+  const isDue = was.comparedAt === null || Math.abs(core.now() - was.comparedAt) >= COMPARE_EVERY;
+  const announced =
+    bulletin && !whole && !isDue ? unreadNames(bulletin, was.readUpTo, core.state.getState().deviceId) : null;
+  const names = announced ? [...announced, ...was.awaited, ...was.unreadable] : await store.list();
+  const { unseen, answered } = await survey(run, names, !announced);
+  const { merged, awaited, cutShort, unreadable } = await receive(run, unseen);
 
-  async function readRevision(kind: RecordKind, name: string): Promise<Revision | null> {
-    try {
-      const text = await store.read(name);
-      failedReads = 0;
-      return text === null ? null : parseRevision(kind, name, text);
-    } catch (error) {
-      if (error instanceof SyncStoreError && ++failedReads >= MOST_FAILED_READS) throw error;
-      unreadable.push(name);
-      if (error instanceof SyntaxError) cutShort.push(name);
-      return null;
-    }
-  }
-
-  /** Only a tie, or a file that cannot be read, makes it open more than one. */
-  async function readLatest(kind: RecordKind, files: RemoteFile[], local: LocalVersions): Promise<Revision[]> {
-    const read: Revision[] = [];
-    for (const { name, updatedAt } of files) {
-      if (read[0] && read[0].version.updatedAt > updatedAt) break;
-      const revision = await readRevision(kind, name);
-      if (revision) read.push(revision);
-    }
-    read.sort((a, b) => (isLaterVersion(a.version, b.version) ? -1 : 1));
-    // The loser of a tie goes, or it would be opened again at every sync.
-    const lost = read.filter(
-      ({ version }, rank) => rank > 0 || isLaterVersion(local.get(version.id) ?? version, version),
-    );
-    outdated.push(lost.map(({ version }) => fileNameOf(kind, version)));
-    return read.slice(0, 1);
-  }
-
-  const names = await store.list();
-  const [remote, listed, askedFor] = [groupFiles(names), new Set(names), namesAskedFor(names)];
-  outdated.push([...askedFor].filter((name) => !listed.has(name)).map(resendRequestFor));
-  for (const kind of KINDS_IN_ORDER) {
-    const local = await core.read((db) => findVersions(db, kind));
-    const comparison = compare(kind, local.values(), remote.get(kind) ?? new Map(), askedFor);
-    const unsent = comparison.unsent.map((id) => ({ kind, id }));
-    if (unsent.length) await core.write('sync', ({ db }) => queueForSync(db, unsent));
-    outdated.push(comparison.outdated, comparison.resent.map(resendRequestFor));
-
-    for (const batch of inBatches(kind, comparison.unseen, BATCH_SIZE)) {
-      const revisions: Revision[] = [];
-      await transferEach(batch, async (files) => void revisions.push(...(await readLatest(kind, files, local))));
-      await acceptRevisions(core, kind, revisions);
-    }
-  }
-
-  await pushOutbox(core, store);
-  await transferEach(outdated.flat(), (name) => store.delete(name));
-  const requests = cutShort.filter((name) => !askedFor.has(name)).map(resendRequestFor);
+  const asked = new Set(announced ? was.unreadable.map(resendRequestFor) : names);
+  const requests = cutShort.map(resendRequestFor).filter((name) => !asked.has(name));
   await transferEach(requests, (name) => store.write(name, '{}'));
-  return unreadable;
+
+  const { [core.state.getState().deviceId]: posted = 0, ...counts } = countsIn(bulletin ?? []);
+  const reached: Partial<Bookmark> = {
+    readUpTo: { ...was.readUpTo, ...counts },
+    awaited,
+    unreadable: [...cutShort, ...unreadable].sort(),
+    // After a new install, the count goes on from the last that others read.
+    posting: withNames(posted > was.posting.count ? { count: posted, names: [] } : was.posting, requests),
+    seriesToMend: null,
+    ...(!announced && { comparedAt: core.now(), tooLarge: [] }),
+  };
+  if (merged.length || !isSame(was, { ...was, ...reached })) {
+    await core.write('sync', async (writer) => {
+      const { seriesToMend } = await bookmark.read(writer.db);
+      if (seriesToMend) await mendClashes(writer, seriesToMend);
+      if (!announced) await forgetRemains(writer.db, writer.now - REMAINS_KEPT_FOR);
+      await moveBookmark(writer.db, () => reached);
+    });
+  }
+  return { merged, answered };
+}
+
+/** The merged files of records whose own version is another, and is in the folder. */
+async function outdatedAmong({ core }: Run, merged: Received['merged']): Promise<string[]> {
+  const unsent = new Set(merged.length ? (await core.read(findQueued)).map(({ kind, id }) => `${kind}.${id}`) : []);
+  const outdated: string[] = [];
+  for (const [kind, files] of groupBy(merged, (file) => file.kind)) {
+    const versions = await core.read((db) => findVersions(db, kind, idsOf(files)));
+    for (const { id, name } of files) {
+      const own = versions.get(id);
+      if (own && !unsent.has(`${kind}.${id}`) && name !== fileNameOf(kind, own)) outdated.push(name);
+    }
+  }
+  return outdated;
+}
+
+/** Posts again if another device wrote over this one's last posting. */
+async function post({ core, store }: Run, bulletin: Bulletin | null, readAt: number): Promise<void> {
+  const [{ posting }, { deviceId }] = [await core.read(bookmark.read), core.state.getState()];
+  if (bulletin && (countsIn(bulletin)[deviceId] ?? 0) === posting.count) return;
+  const isFresh = Math.abs(core.now() - readAt) < BULLETIN_FRESH_MS;
+  const latest = isFresh ? bulletin : readBulletin(await store.read(BULLETIN));
+  await store.write(BULLETIN, JSON.stringify(withPosting(latest ?? [], deviceId, posting)));
+}
+
+/** One sync, both ways. With nothing new, it reads one small file. */
+export async function reconcile(
+  core: Core,
+  store: SyncStore,
+  { whole = false, onProgress }: SyncOptions = {},
+): Promise<Bookmark> {
+  const run: Run = {
+    core,
+    store,
+    begin(stage, total) {
+      let done = 0;
+      return () => onProgress?.({ stage, done: ++done, total });
+    },
+  };
+  const [readAt, bulletin] = [core.now(), readBulletin(await store.read(BULLETIN))];
+  const { merged, answered } = await takeIn(run, bulletin, whole);
+  const replaced = await pushOutbox(run);
+  await post(run, bulletin, readAt);
+  const outdated = new Set([...replaced, ...(await outdatedAmong(run, merged)), ...answered]);
+  await transferEach([...outdated], (name) => store.delete(name));
+  return core.read(bookmark.read);
 }

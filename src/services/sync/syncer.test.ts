@@ -21,11 +21,11 @@ test('sync is off until asked for, then sends what was already there, and stops 
   expect(loadEngine).not.toHaveBeenCalled();
   await syncer.connect(PLACE, 'secret');
   await syncer.syncNow();
-  expect([files.size, syncer.status.getState().lastSyncAt]).toEqual([1, device.clock.now]);
+  expect([files.size, syncer.status.getState().lastSyncAt]).toEqual([2, device.clock.now]);
   await syncer.disconnect();
   await device.capture();
   await device.core.settled();
-  expect([files.size, await device.core.secrets.get('sync-password')]).toEqual([1, null]);
+  expect([files.size, await device.core.secrets.get('sync-password')]).toEqual([2, null]);
 });
 
 test('trouble pauses sync, and the next change tries again', async () => {
@@ -38,7 +38,7 @@ test('trouble pauses sync, and the next change tries again', async () => {
   expect(syncer.status.getState().paused).toBe('full');
   await device.capture();
   await device.core.settled();
-  expect([syncer.status.getState().paused, files.size]).toEqual([null, 2]);
+  expect([syncer.status.getState().paused, files.size]).toEqual([null, 3]);
 });
 
 test('a place that refuses leaves sync off and keeps no password', async () => {

@@ -1,65 +1,66 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { localValue } from '@/data/database/localValues';
-import { MINUTE, type Instant } from '@/domain/time/days';
-import type { SyncPlace } from '@/domain/sync/places';
-import { SyncStoreError, type StoreTrouble, type SyncStore } from '@/platform/syncStore/types';
+import { BULLETIN, type SyncPlace } from '@/domain/sync/places';
+import { HOUR, MINUTE } from '@/domain/time/days';
+import { SyncStoreError, type SyncStore } from '@/platform/syncStore/types';
 import { takingTurns } from '../core/turns';
 import type { Core, News } from '../core/types';
-
-export interface SyncStatus {
-  /** False until the stored place and time have been read. */
-  loaded: boolean;
-  place: SyncPlace | null;
-  running: boolean;
-  lastSyncAt: Instant | null;
-  paused: StoreTrouble | 'failed' | null;
-  unreadable: number;
-}
+import { bookmark, FIRST_BOOKMARK } from './bookmark';
+import type { reconcile } from './reconciling';
+import type { Progress } from './run';
+import { savedConnection, troubleIn, type Connection, type SyncStatus } from './status';
 
 export interface Syncer {
   status: StoreApi<SyncStatus>;
   load(): Promise<void>;
-  /** Never throws: trouble pauses sync until the next try. */
+  /** Compares with the whole folder. It never throws: trouble pauses sync until the next try. */
   syncNow(): Promise<void>;
+  /** Takes in what other devices announced, unless a sync is under way. */
+  look(): Promise<void>;
   /** Tries the place first, and changes nothing if it cannot be listed. */
   connect(place: SyncPlace, password?: string): Promise<void>;
+  /** Tries the password first, and changes nothing if it is refused. */
+  changePassword(place: SyncPlace, password: string): Promise<void>;
   disconnect(): Promise<void>;
 }
 
 /** The heavy part, which is loaded only once sync is on. */
 export interface SyncEngine {
   openStore(place: SyncPlace, password: string): SyncStore;
-  reconcile(core: Core, store: SyncStore): Promise<string[]>;
-  pushOutbox(core: Core, store: SyncStore): Promise<void>;
+  reconcile: typeof reconcile;
 }
 
 const PASSWORD_KEY = 'sync-password';
-/** For this long after everything was compared, a change only sends itself. */
-const FRESH_MS = 2 * MINUTE;
-const saved = localValue<Pick<SyncStatus, 'place' | 'lastSyncAt'>>('sync', { place: null, lastSyncAt: null });
-
-export const troubleIn = (error: unknown): StoreTrouble | 'failed' =>
-  error instanceof SyncStoreError ? error.trouble : 'failed';
+/** Fewer records than this pass unannounced, and the count moves on in steps of it. */
+const PROGRESS_STEP = 10;
+const LONGEST_QUIET = 24 * HOUR;
+/** The time of a sync is stored only this often, as most syncs store nothing else. */
+const NOTE_TIME_EVERY = 10 * MINUTE;
+const CALM = { running: false, progress: null, paused: null, unreadable: 0, tooLarge: [] };
 
 export function createSyncer(core: Core, loadEngine: () => Promise<SyncEngine>): Syncer {
-  const calm = { running: false, paused: null, unreadable: 0 };
-  const status = createStore<SyncStatus>(() => ({ ...calm, loaded: false, place: null, lastSyncAt: null }));
+  const status = createStore<SyncStatus>(() => ({ ...CALM, loaded: false, place: null, lastSyncAt: null }));
   const isOn = (): boolean => core.state.getState().device.syncEnabled;
-  let session: { store: SyncStore; comparedAt: Instant } | undefined;
+  let [notedAt, waiting] = [-Infinity, 0];
+
+  function show({ refused, quietUntil, ...connection }: Connection): void {
+    status.setState({ ...connection, refused, quietUntil, loaded: true, ...(refused && { paused: 'refused' }) });
+  }
 
   async function load(): Promise<void> {
-    if (!status.getState().loaded) status.setState({ ...(await core.read(saved.read)), loaded: true });
+    if (!status.getState().loaded) show(await core.read(savedConnection.read));
   }
 
-  async function remember(place: SyncPlace | null, lastSyncAt: Instant | null): Promise<void> {
-    await core.write('sync', ({ db }) => saved.write(db, { place, lastSyncAt }));
-    status.setState({ ...calm, place, lastSyncAt, loaded: true });
+  async function remember(connection: Connection): Promise<void> {
+    await core.write('sync', ({ db }) => savedConnection.write(db, connection));
+    show(connection);
   }
+
+  const isAt = (place: SyncPlace | null): boolean => isOn() && status.getState().place === place;
 
   /** Turning sync off, or choosing another place, stops a run at its next transfer. */
   function onlyWhileAt(place: SyncPlace, store: SyncStore): SyncStore {
     function wanted(): SyncStore {
-      if (!isOn() || status.getState().place !== place) throw new SyncStoreError('unreachable');
+      if (!isAt(place)) throw new SyncStoreError('unreachable');
       return store;
     }
     return {
@@ -70,63 +71,103 @@ export function createSyncer(core: Core, loadEngine: () => Promise<SyncEngine>):
     };
   }
 
-  async function run(mayOnlySend: boolean): Promise<void> {
+  function onProgress(progress: Progress): void {
+    if (progress.done % PROGRESS_STEP === 0) status.setState({ running: true, progress, paused: null });
+  }
+
+  async function syncWith(place: SyncPlace, whole: boolean): Promise<void> {
+    const engine = await loadEngine();
+    const store = onlyWhileAt(place, engine.openStore(place, (await core.secrets.get(PASSWORD_KEY)) ?? ''));
+    const { unreadable, tooLarge } = await engine.reconcile(core, store, { whole, onProgress });
+    if (!isAt(place)) return;
+    const lastSyncAt = core.now();
+    status.setState({
+      ...CALM,
+      lastSyncAt,
+      unreadable: unreadable.length,
+      tooLarge: tooLarge.map(({ title }) => title),
+    });
+    if (Math.abs(lastSyncAt - notedAt) < NOTE_TIME_EVERY) return;
+    notedAt = lastSyncAt;
+    await remember({ place, lastSyncAt });
+  }
+
+  async function pause(error: unknown): Promise<void> {
+    const [{ place, lastSyncAt }, paused] = [status.getState(), troubleIn(error)];
+    const waitMs = error instanceof SyncStoreError ? Math.min(error.waitMs, LONGEST_QUIET) : 0;
+    status.setState({ paused });
+    if (paused === 'refused') await remember({ place, lastSyncAt, refused: true });
+    else if (waitMs) await remember({ place, lastSyncAt, quietUntil: core.now() + waitMs });
+  }
+
+  async function run(whole: boolean): Promise<void> {
     if (!isOn()) return;
     await load();
-    const { place } = status.getState();
-    const isCurrent = (): boolean => status.getState().place === place;
-    status.setState({ running: true });
-    try {
-      if (!place) throw new SyncStoreError('notFound');
-      const engine = await loadEngine();
-      if (mayOnlySend && session && Math.abs(core.now() - session.comparedAt) < FRESH_MS) {
-        return await engine.pushOutbox(core, session.store);
-      }
-      const store = onlyWhileAt(place, engine.openStore(place, (await core.secrets.get(PASSWORD_KEY)) ?? ''));
-      const unreadable = await engine.reconcile(core, store);
-      if (!isCurrent()) return;
-      session = unreadable.length ? undefined : { store, comparedAt: core.now() };
-      await remember(place, core.now());
-      status.setState({ unreadable: unreadable.length });
-    } catch (error) {
-      session = undefined;
-      if (isCurrent()) status.setState({ paused: troubleIn(error) });
-    } finally {
-      status.setState({ running: false });
-    }
+    const { place, refused, quietUntil = 0, paused } = status.getState();
+    const quietFor = quietUntil - core.now();
+    if (refused) return;
+    if (quietFor > 0 && quietFor <= LONGEST_QUIET) return status.setState({ paused: 'busy' });
+    if (!place) return status.setState({ paused: 'notFound' });
+    if (whole) status.setState({ running: true });
+    // Only a full comparison makes a missing folder again.
+    await syncWith(place, whole || paused === 'notFound')
+      .catch((error: unknown) => (isAt(place) ? pause(error) : undefined))
+      .finally(() => status.setState({ running: false, progress: null }));
   }
 
   const takeTurn = takingTurns();
-  const inTurn = (mayOnlySend: boolean): Promise<void> =>
-    takeTurn(() => run(mayOnlySend)).catch(() => status.setState({ paused: 'failed' }));
+  function inTurn(whole: boolean): Promise<void> {
+    waiting++;
+    return takeTurn(() => run(whole))
+      .catch(() => status.setState({ paused: 'failed' }))
+      .finally(() => waiting--);
+  }
 
   const callsForSync = (news: News): boolean =>
     news.type === 'wake' || (news.type === 'records' && news.origin !== 'sync');
   core.follow(
     (news) => isOn() && callsForSync(news),
-    (news) => inTurn(news.every(({ type }) => type === 'records')),
+    () => inTurn(false),
   );
 
   async function disconnect(): Promise<void> {
     await core.setDevice({ syncEnabled: false });
-    session = undefined;
-    await remember(null, null);
+    await remember({ place: null, lastSyncAt: null });
+    status.setState(CALM);
+    notedAt = -Infinity;
     await core.secrets.remove(PASSWORD_KEY);
+  }
+
+  /** Nothing was queued while sync was off, and another folder holds other files. */
+  async function startAfresh(): Promise<void> {
+    await core.write('sync', ({ db }) => bookmark.write(db, FIRST_BOOKMARK));
   }
 
   return {
     status,
     load,
     disconnect,
-    syncNow: () => inTurn(false),
+    syncNow: () => inTurn(true),
+    look: async () => void (waiting || (await inTurn(false))),
+    async changePassword(place, password) {
+      await (await loadEngine()).openStore(place, password).read(BULLETIN);
+      await takeTurn(async () => {
+        if (!isAt(place)) return;
+        await core.secrets.set(PASSWORD_KEY, password);
+        await remember({ place, lastSyncAt: status.getState().lastSyncAt });
+        status.setState({ paused: null });
+      });
+      void inTurn(false);
+    },
     async connect(place, password = '') {
       await (await loadEngine()).openStore(place, password).list();
       // First, so that no kill midway can leave one place's password with another's address.
       await disconnect();
+      await takeTurn(startAfresh);
       if (password) await core.secrets.set(PASSWORD_KEY, password);
-      await remember(place, null);
+      await remember({ place, lastSyncAt: null });
       await core.setDevice({ syncEnabled: true });
-      void inTurn(false);
+      void inTurn(true);
     },
   };
 }

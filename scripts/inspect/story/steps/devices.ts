@@ -5,6 +5,7 @@ import { MINUTE } from '@/domain/time/days';
 import { createMemorySyncStore } from '@/platform/syncStore/memory';
 import { importBackup, readBackup } from '@/services/backup/importing';
 import { exportBackup } from '@/services/backup/makingBackup';
+import { bringBackSafetyCopy, listSafetyCopies } from '@/services/backup/replacing';
 import { changeSettings } from '@/services/settings';
 import { reconcile } from '@/services/sync/reconciling';
 import type { Device, Stage } from '../stage';
@@ -14,7 +15,7 @@ const MOST_ROUNDS = 20;
 
 async function sync({ folder }: Stage, { core }: Device): Promise<void> {
   await core.wake();
-  await reconcile(core, createMemorySyncStore(folder));
+  await reconcile(core, createMemorySyncStore(folder), { whole: true });
   await core.settled();
 }
 
@@ -29,6 +30,8 @@ async function syncAll(stage: Stage): Promise<void> {
 }
 
 const settings = z.object(Object.fromEntries(SETTING_NAMES.map((name) => [name, settingValue(name).optional()])));
+
+const importing = { backup: z.string(), mode: z.enum(['merge', 'replace']), bringBack: z.boolean().optional() };
 
 export const deviceSteps = {
   open: step({}, ({ core }) => core.wake('resume')),
@@ -45,9 +48,14 @@ export const deviceSteps = {
   export: step({ as: z.string() }, async ({ stage, core }, given) => {
     stage.backups.set(given.as, new TextDecoder().decode(await exportBackup(core)));
   }),
-  import: step({ backup: z.string(), mode: z.enum(['merge', 'replace']) }, ({ stage, core }, { backup, mode }) => {
+  import: step(importing, ({ stage, core }, { backup, mode, bringBack }) => {
     const text = stage.backups.get(backup);
     if (text === undefined) throw new Error(`no backup was exported as "${backup}"`);
-    return importBackup(core, readBackup(text), mode);
+    return importBackup(core, readBackup(text), mode, { bringBack });
+  }),
+  safetyCopy: step({}, async ({ core }) => {
+    const [latest] = await listSafetyCopies(core);
+    if (!latest) throw new Error('there is no safety copy');
+    return bringBackSafetyCopy(core, latest.id);
   }),
 };

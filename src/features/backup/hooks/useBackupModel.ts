@@ -3,28 +3,34 @@ import { useWords } from '@/components/core/Appearance';
 import { showNotice } from '@/components/feedback/notices';
 import type { Backup, ImportMode } from '@/domain/backup/backup';
 import { BackupError, refuseIfTooLarge } from '@/domain/backup/faults';
-import type { Instant } from '@/domain/time/days';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useStored } from '@/hooks/useStored';
 import { BACKUP_MEGABYTES, describeFault } from '@/i18n/wording/backup';
 import { pickFile, shareFile } from '@/platform/files/adapter';
-import { importBackup, readBackup, readSafetyCopy, safetyCopyTime } from '@/services/backup/importing';
+import { importBackup, readBackup } from '@/services/backup/importing';
 import { exportBackup } from '@/services/backup/makingBackup';
+import { countDeletedSince, type DeletedSince } from '@/services/backup/merging';
+import { bringBackSafetyCopy, listSafetyCopies, type SafetyCopy } from '@/services/backup/replacing';
 import { core } from '@/services/core/live';
+
+export interface Offer {
+  backup: Backup;
+  deleted: DeletedSince;
+}
 
 export interface BackupModel {
   busy: boolean;
   /** Why the last file was refused. */
   refusal: string | null;
   /** A checked file that waits for Merge or Replace. */
-  offered: Backup | null;
+  offered: Offer | null;
   /** From 0 to 1 while an import runs. */
   progress: number | null;
-  safetyCopyAt: Instant | null;
+  safetyCopies: SafetyCopy[];
   exportFile(): void;
   chooseFile(): void;
-  offerSafetyCopy(): void;
-  take(mode: ImportMode): void;
+  bringBack(copy: SafetyCopy): void;
+  take(mode: ImportMode, bringBack: boolean): void;
   decline(): void;
 }
 
@@ -32,11 +38,12 @@ const JSON_TYPE = 'application/json';
 // Android and some chat apps label a .json file as plain text or plain bytes.
 const PICKABLE_TYPES = [JSON_TYPE, 'text/plain', 'application/octet-stream'];
 
-async function pickBackup(): Promise<Backup | null> {
+async function pickBackup(): Promise<Offer | null> {
   const file = await pickFile(PICKABLE_TYPES);
   if (!file) return null;
   refuseIfTooLarge(file.size);
-  return readBackup(await file.text());
+  const backup = readBackup(await file.text());
+  return { backup, deleted: await countDeletedSince(core, backup) };
 }
 
 async function shareBackup(): Promise<void> {
@@ -49,9 +56,9 @@ export function useBackupModel(): BackupModel {
   const { t } = words;
   const { busy, run } = useAttempt();
   const [refusal, setRefusal] = useState<string | null>(null);
-  const [offered, setOffered] = useState<Backup | null>(null);
+  const [offered, setOffered] = useState<Offer | null>(null);
   const [progress, setProgress] = useState<number | null>(null);
-  const safetyCopy = useStored(['safetyCopy'], () => safetyCopyTime(core));
+  const safetyCopies = useStored(['safetyCopies'], () => listSafetyCopies(core));
 
   function step(work: () => Promise<void>, failure: string, explain: (error: BackupError) => string): void {
     setRefusal(null);
@@ -60,18 +67,23 @@ export function useBackupModel(): BackupModel {
     void run(() => work().catch(explainRefusal), failure);
   }
 
-  const offer = (read: () => Promise<Backup | null>): void =>
+  const chooseFile = (): void =>
     step(
-      () => read().then(setOffered),
+      () => pickBackup().then(setOffered),
       t('backup.unreadable'),
       ({ fault }) => t('backup.refused', { reason: describeFault(fault, words) }),
     );
 
-  async function importOffered(backup: Backup, mode: ImportMode): Promise<void> {
+  async function importOffered({ backup }: Offer, mode: ImportMode, bringBack: boolean): Promise<void> {
     setOffered(null);
     setProgress(0);
-    const taken = await importBackup(core, backup, mode, setProgress);
+    const taken = await importBackup(core, backup, mode, { bringBack, onProgress: setProgress });
     showNotice({ message: t(taken || mode === 'replace' ? 'backup.imported' : 'backup.nothingNew') });
+  }
+
+  async function restore({ id }: SafetyCopy): Promise<void> {
+    const taken = await bringBackSafetyCopy(core, id);
+    showNotice({ message: t(taken ? 'backup.broughtBack' : 'backup.nothingToBringBack') });
   }
 
   return {
@@ -79,12 +91,13 @@ export function useBackupModel(): BackupModel {
     refusal,
     offered,
     progress,
-    safetyCopyAt: safetyCopy.data ?? null,
+    safetyCopies: safetyCopies.data ?? [],
     exportFile: () =>
       step(shareBackup, t('backup.exportFailed'), () => t('backup.exportTooLarge', { megabytes: BACKUP_MEGABYTES })),
-    chooseFile: () => offer(pickBackup),
-    offerSafetyCopy: () => offer(() => readSafetyCopy(core)),
-    take: (mode) => void (offered && run(() => importOffered(offered, mode).finally(() => setProgress(null)))),
+    chooseFile,
+    bringBack: (copy) => void run(() => restore(copy)),
+    take: (mode, bringBack) =>
+      void (offered && run(() => importOffered(offered, mode, bringBack).finally(() => setProgress(null)))),
     decline: () => setOffered(null),
   };
 }

@@ -27,14 +27,15 @@ export function BackupScreen(): ReactElement {
       <RowGroup>
         <Row glyph={Upload} title={t('backup.export')} onPress={model.exportFile} />
         <Row glyph={Download} title={t('backup.import')} onPress={model.chooseFile} />
-        {model.safetyCopyAt !== null && (
+        {model.safetyCopies.map((copy) => (
           <Row
+            key={copy.id}
             glyph={RotateCcw}
             title={t('backup.safetyCopy')}
-            hint={t('backup.safetyCopyHint', { time: shortMoment(words, model.safetyCopyAt, today) })}
-            onPress={model.offerSafetyCopy}
+            hint={t('backup.safetyCopyHint', { time: shortMoment(words, copy.savedAt, today) })}
+            onPress={() => model.bringBack(copy)}
           />
-        )}
+        ))}
       </RowGroup>
       {model.busy && <Waiting />}
       {model.progress !== null && (
@@ -42,7 +43,7 @@ export function BackupScreen(): ReactElement {
           {t('backup.importing', { percent: Math.round(model.progress * 100) })}
         </Text>
       )}
-      {model.offered && <ImportPreview backup={model.offered} onTake={model.take} onClose={model.decline} />}
+      {model.offered && <ImportPreview offer={model.offered} onTake={model.take} onClose={model.decline} />}
     </Screen>
   );
 }

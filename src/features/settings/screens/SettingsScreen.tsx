@@ -14,7 +14,7 @@ export function SettingsScreen(): ReactElement {
   const { t } = useWords();
   return (
     <Screen kind="tab" title={t('common.tabs.Settings')}>
-      <SyncBanner />
+      <SyncBanner always />
       <LinkGroup name="onTrack" />
       <WeekSettings />
       <TimeOffSettings />

@@ -14,7 +14,7 @@ export function SyncRow(): ReactElement {
   const navigation = useNavigation();
   const today = useCore((state) => state.today);
   const isOn = useCore(({ device }) => device.syncEnabled);
-  const { lastSyncAt } = useSyncStatus();
+  const lastSyncAt = useSyncStatus((status) => status.lastSyncAt);
   const last = lastSyncAt === null ? t('sync.never') : shortMoment(words, lastSyncAt, today);
   return (
     <Row

@@ -13,7 +13,7 @@ import type { SyncPlace } from '@/domain/sync/places';
 import { useAttempt } from '@/hooks/useAttempt';
 import { cloudFolder } from '@/platform/syncStore/adapter';
 import { liveSyncer } from '@/services/sync/live';
-import { troubleIn, type SyncStatus } from '@/services/sync/syncer';
+import { troubleIn, type Pause } from '@/services/sync/status';
 
 export function SyncSetup(): ReactElement {
   const { t } = useWords();
@@ -21,7 +21,7 @@ export function SyncSetup(): ReactElement {
   const [address, setAddress] = useState('');
   const [user, setUser] = useState('');
   const [password, setPassword] = useState('');
-  const [trouble, setTrouble] = useState<SyncStatus['paused']>(null);
+  const [trouble, setTrouble] = useState<Pause | null>(null);
   const reason = trouble && t(`sync.troubles.${trouble}`);
 
   function connectWebDav(): Promise<void> {

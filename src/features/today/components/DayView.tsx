@@ -5,6 +5,7 @@ import { dueBefore, dueBetween } from '@/domain/time/dueRanges';
 import { useLeaving } from '@/features/item';
 import { AlertsBanner } from '@/features/nudges';
 import { PendingCaptures } from '@/features/pending-captures';
+import { SyncBanner } from '@/features/sync';
 import { FeastOffer } from '@/features/time-off';
 import { useCore } from '@/hooks/useCore';
 import { space } from '@/theme/metrics';
@@ -47,6 +48,7 @@ export function DayView({ twoColumns }: { twoColumns: boolean }): ReactElement {
           style={[styles.notices, !noticesHeight && styles.noRoom]}
         >
           <AlertsBanner />
+          <SyncBanner />
           <EveningClose due={due} />
           <PendingCaptures />
         </View>
