@@ -39,7 +39,7 @@ export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6] as const;
 const isWithin = (day: Day, { from, to }: TimeOff): boolean => from <= day && day <= to;
 
 /** The period for which the user is away on `day`. Being away outranks a period of other hours. */
-export const awayOn = (day: Day, { timeOff }: Pick<WorkingWeek, 'timeOff'>): TimeOff | undefined =>
+const awayOn = (day: Day, { timeOff }: Pick<WorkingWeek, 'timeOff'>): TimeOff | undefined =>
   timeOff.find((period) => !period.hours && isWithin(day, period));
 
 /** By the week's shape alone, whatever time off there is. */

@@ -3,7 +3,7 @@ import { differences } from '@/domain/nudges/plan';
 import type { Nudge, StoredBrief } from '@/domain/nudges/records';
 import type { Core } from '../core/types';
 
-export interface StoredPlan {
+interface StoredPlan {
   nudges: Nudge[];
   briefs: StoredBrief[];
 }
