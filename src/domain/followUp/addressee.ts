@@ -64,5 +64,5 @@ export function addressOf({ name, aliases }: Named, language: Language, tone: Dr
   if (languageOf(address) !== language) return capitalised(inOtherScript(address) ?? address);
   // Face to face, a title loses its article: دكتور أنور.
   const isTitled = address.includes(' ') && startsAt(parties.honorific, tokenise(address).first);
-  return isTitled && tone !== 'formal' ? address.replace(/^ال(?!محام|ست )/, '') : capitalised(address);
+  return capitalised(isTitled && tone !== 'formal' ? address.replace(/^ال(?!محام|ست )/, '') : address);
 }

@@ -39,7 +39,7 @@ export const item = {
     completedAhead: 'لا يمكن أن يكون الإنجاز في المستقبل.',
     completedBefore: 'سُجّل الوعد يوم {{day}}، فلا يسبقه إنجازه.',
     asTyped: 'كما كُتب',
-    move: 'من {{from}} إلى {{to}}',
+    move: 'أُجّل من {{from}} إلى {{to}}',
     firstMove: 'كان بلا موعد، وأُجّل إلى {{to}}',
   },
   actionOn: '{{action}}: {{title}}',

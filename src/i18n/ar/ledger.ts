@@ -3,7 +3,7 @@ export const ledger = {
   empty: 'لا شيء هنا — سجّل وعدًا',
   search: 'البحث في الوعود',
   noMatch: 'لا وعد يطابق البحث. جرّب كلمة أخرى.',
-  foundIn: { i_owe: 'في دفتر «عليّ»', owed_to_me: 'في دفتر «لي»', history: 'في الأرشيف' },
+  foundIn: { i_owe: 'في قائمة «عليّ»', owed_to_me: 'في قائمة «لي»', history: 'في الأرشيف' },
   showAll: 'عرض الكل',
   history: 'الأرشيف',
   searchHistory: 'البحث في الأرشيف',

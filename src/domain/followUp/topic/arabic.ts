@@ -4,6 +4,7 @@ import { textOf, tokenise, type Span, type Token } from '../../capture/grammar/t
 import { arabicVerbs, knownArabicVerb } from '../../capture/words/arabicVerbs';
 import { isEverydayWord, isPause } from '../../capture/words/wordClasses';
 import { firstThing, opensNounPhrase } from './arabicNouns';
+import { partsOf } from './arabicParts';
 import { arabicInSecondPerson } from './arabicYou';
 import type { Mention } from './reader';
 import { NO_WORDING, type Contact, type Topic, type Wording } from './types';
@@ -31,7 +32,7 @@ function subjectAt(word: Token, text: string): Wording | undefined {
 }
 
 export function arabicWording(title: Span, mentions: readonly Mention[], you: string): Wording {
-  const { words, isAction } = arabicInSecondPerson(title, mentions, you);
+  const { words, isAction } = arabicInSecondPerson(partsOf(title, mentions), you);
   const text = textOf(words).replace(/^[\s:،,-]+|[\s.،]+$/g, '');
   const { first } = tokenise(text);
   const [head] = words;

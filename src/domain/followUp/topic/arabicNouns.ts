@@ -46,7 +46,8 @@ export function withPronoun(noun: string, pronoun: string): string {
 export function verbWithNoun(word: Token, isAimed: boolean, hasObject: boolean): ArabicVerb | undefined {
   const isCommand = word.kind === 'arabic' && (isAimed || !(isEverydayWord(word.key) || verbalNounClass(word.key)));
   const bare = bareStemVerbs(word).find(({ verbClass }) => verbClass !== 'other' || word.raw.includes('\u0651'));
-  const verb = knownArabicVerb(word) ?? (isCommand ? bare : undefined);
+  // ساعدها is "help her" before it is "I will prepare it".
+  const verb = (bare?.object ? bare : knownArabicVerb(word)) ?? (isCommand ? bare : undefined);
   if (!verb?.noun || UNCLEAR_STEMS.test(verb.stem)) return undefined;
   // أمر الشراء is no "I pass by", which takes no object.
   return hasObject && (isDefinite(verb.noun) || (!isAimed && isListedWord(word.key))) ? undefined : verb;

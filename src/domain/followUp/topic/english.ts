@@ -5,7 +5,7 @@ import { isProductOrPlace } from '../../capture/people/names';
 import { calendar, links } from '../../capture/vocabulary';
 import { englishVerb, isBaseVerb, isPastVerb } from '../../capture/words/englishVerbs';
 import { isCapitalised, isContent, isGivenName, isPause } from '../../capture/words/wordClasses';
-import { isClause, isCommand, opensObject } from './englishShapes';
+import { inBaseForm, isClause, isCommand, opensObject } from './englishShapes';
 import { NO_WORDING, type Contact, type Topic, type Wording } from './types';
 
 const contact = meanings<Contact>([
@@ -71,9 +71,8 @@ function asPhrase(first: Token): Wording {
   if (first.kind === 'edge') return NO_WORDING;
   const text = restFrom(first);
   const words = tokensOf(tokenise(text));
-  const isInflected = /^(s|ing)$/.test(englishVerb(first)?.form ?? '') && opensObject(first.next);
   const isList = words.some((word) => /^[,;:.•-]$/.test(word.key) && isPause(word));
-  if ((isCommand(first) || isInflected) && !isList) return asAction(first, text);
+  if (isCommand(first) && !isList) return asAction(first, text);
   const hasVerb = isClause(words);
   const thing = hasVerb && words.some(({ key }) => /^your?$/.test(key)) ? firstThing(words) : '';
   if (thing) return { form: 'thing', text: thing };
@@ -91,12 +90,9 @@ function subjectAt(word: Token): Wording | undefined {
 
 /** Takes a title that already speaks to its reader. */
 export function englishWording(title: string): Wording {
-  const { first } = tokenise(
-    title
-      .replace(/^you(\s*[:,-]\s*|$| to )|[\s.!]+$/g, '')
-      .replace(HAVE_IT_READY, '$1')
-      .replace(/^book you\b/i, 'book an appointment with you'),
-  );
+  const bare = title.replace(/^you(\s*[:,-]\s*|$| to )|[\s.!]+$/g, '');
+  const tidied = inBaseForm(bare).replace(HAVE_IT_READY, '$1');
+  const { first } = tokenise(tidied.replace(/^book you\b/i, 'book an appointment with you'));
   const intent = longest(purpose(first));
   const wanted = intent && (intent.next.key === 'to' ? asPhrase(intent.next.next) : subjectAt(intent.next));
   if (wanted) return { ...wanted, purpose: intent.value };

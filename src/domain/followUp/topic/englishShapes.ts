@@ -1,5 +1,5 @@
 import { phrases, startsAt, wordSet } from '../../capture/grammar/phrases';
-import type { Token } from '../../capture/grammar/tokens';
+import { tokenise, type Token } from '../../capture/grammar/tokens';
 import { links } from '../../capture/vocabulary';
 import { PARTICLES, VERBS_THAT_ARE_NOUNS } from '../../capture/vocabulary/en/verbs';
 import { englishVerb, isBaseVerb, isPastVerb } from '../../capture/words/englishVerbs';
@@ -14,6 +14,19 @@ const isFinite = wordSet(`is are was were has had will would 'll 'd haven't hasn
 const opensClause = wordSet('you agree according');
 
 export const opensObject = (word: Token): boolean => startsAt(links.determiner, word) || isObjectPronoun(word);
+
+/** "Dropping off the keys", "Sends the receipt" and "Have sent the file" say what the bare verb does. */
+export function inBaseForm(title: string): string {
+  const { first } = tokenise(title);
+  const isPerfect = first.key === 'have' && isPastVerb(first.next);
+  const word = isPerfect ? first.next : first;
+  const verb = englishVerb(word);
+  const { next } = word;
+  const isVerbal =
+    opensObject(next) || (verb?.form === 'ing' && (isParticle(next) || /^(to|together)$/.test(next.key)));
+  const isInflected = verb && isVerbal && (isPerfect || verb.form === 'ing' || verb.form === 's');
+  return isInflected ? verb.base + title.slice(word.start + word.raw.length) : title;
+}
 
 /** No list has every verb, but little else stands right before "the", or is "re" and a verb. */
 function isUnlistedVerb(word: Token): boolean {

@@ -4,8 +4,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useWords } from '@/components/core/Appearance';
-import { Row } from '@/components/lists/Row';
-import { RowGroup } from '@/components/lists/RowGroup';
+import { Chip, Chips } from '@/components/core/Chip';
 import { fieldsOf } from '@/domain/people/contactDetails';
 import type { Person } from '@/domain/records/types';
 import { phoneText } from '@/i18n/wording/people';
@@ -14,25 +13,21 @@ import { phoneText } from '@/i18n/wording/people';
 export function ContactDetails({ person }: { person: Person }): ReactElement {
   const { t, list, quote } = useWords();
   const navigation = useNavigation();
-  const fields = fieldsOf(person);
-  const [phones, emails] = [fields.phones.filter(Boolean), fields.emails.filter(Boolean)];
-  const edit = (): void => navigation.navigate('EditPerson', { id: person.id });
+  const { phones, emails } = fieldsOf(person);
+  const reach = [
+    ...phones.filter(Boolean).map((phone) => ({ label: phoneText(phone), glyph: Phone })),
+    ...emails.filter(Boolean).map((email) => ({ label: quote(email), glyph: Mail })),
+  ];
+  const aliases = person.aliases.length > 0 && t('people.alsoCalled', { names: list(person.aliases.map(quote)) });
+  const details = [
+    ...(aliases ? [{ label: aliases, glyph: UserRound }] : []),
+    ...(reach.length ? reach : [{ label: t('people.addContact'), glyph: Phone }]),
+  ];
   return (
-    <RowGroup>
-      {person.aliases.length > 0 && (
-        <Row
-          glyph={UserRound}
-          title={t('people.alsoCalled', { names: list(person.aliases.map(quote)) })}
-          onPress={edit}
-        />
-      )}
-      {phones.map((phone) => (
-        <Row key={phone} glyph={Phone} title={phoneText(phone)} onPress={edit} />
+    <Chips>
+      {details.map((detail, index) => (
+        <Chip key={index} {...detail} onPress={() => navigation.navigate('EditPerson', { id: person.id })} />
       ))}
-      {emails.map((email) => (
-        <Row key={email} glyph={Mail} title={email} typed onPress={edit} />
-      ))}
-      {phones.length + emails.length === 0 && <Row glyph={Phone} title={t('people.addContact')} onPress={edit} />}
-    </RowGroup>
+    </Chips>
   );
 }

@@ -68,8 +68,8 @@ function PersonDetail({ person }: { person: Person }): ReactElement {
         subject={id}
         header={
           <>
-            {record.isError ? <ReadFailure onRetry={record.refetch} /> : records}
             <ContactDetails person={person} />
+            {record.isError ? <ReadFailure onRetry={record.refetch} /> : records}
           </>
         }
         groups={[

@@ -43,6 +43,11 @@ test.each([
   ['Return Dr. Patel’s book', 'Dr. Patel', 'Hi Dr. Patel! I haven’t forgotten that I promised to return your book.'],
   ['Send Sam Omar’s number and his CV', 'Sam', 'to send you Omar’s number and his CV.'],
   ['Have the mockups ready', 'Beth', 'I haven’t forgotten about the mockups.'],
+  [
+    'Dropping off dr. patel’s trays',
+    'dr. patel',
+    'Hi Dr. Patel! I haven’t forgotten that I promised to drop off your trays.',
+  ],
   ['Pay the water bill', 'Bill', 'to pay the water bill.'],
   ['Ask Victor for the ladder back', 'Victor', 'Hi Victor! Just checking in about the ladder.'],
   ['Chase the roofer if he hasn’t called', 'the roofer', 'Hi! Just checking in about what we discussed.'],
@@ -64,6 +69,15 @@ test.each([
   ['Give Lina the keys', 'Lina', 'friendly', 'لم أنسَ موضوع «\u2068the keys\u2069».'],
 ])('"%s" speaks to %s in Arabic', (title, name, tone, wanted) => {
   expect(draft('ar', tone, { title, direction: 'i_owe' }, name)).toContain(wanted);
+});
+
+test.each([
+  ['ترجع لي القدر', 'إرجاع القدر.'],
+  ['يرجعلي كنان الشاحن', 'إرجاع الشاحن.'],
+  ['يكلمني عشان الشحنة', 'الاتصال بي بشأن الشحنة.'],
+  ['تفرجيني الصور', 'موضوع الصور.'],
+])('no verb of "%s" is left to show the reader’s gender', (title, wanted) => {
+  expect(draft('ar', 'firm', { title }, 'كنان')).toContain(wanted);
 });
 
 test('a formal Arabic draft holds the title, in its own direction', () => {
