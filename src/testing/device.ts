@@ -1,7 +1,8 @@
 import type { ItemDraft } from '@/domain/ledger/itemDraft';
 import { createCore } from '@/services/core/createCore';
 import { createMemoryPlatform } from '@/services/core/memory';
-import { captureItem } from '@/services/items/saving';
+import type { Core } from '@/services/core/types';
+import { addItems } from '@/services/items/saving';
 import { at, WEDNESDAY_10AM } from './clock';
 
 export const draftOf = (fields: Partial<ItemDraft> = {}): ItemDraft => ({
@@ -15,6 +16,12 @@ export const draftOf = (fields: Partial<ItemDraft> = {}): ItemDraft => ({
   remindAt: null,
   ...fields,
 });
+
+/** Saves a draft as Capture would, and gives its id. */
+export async function captureItem(core: Core, draft: ItemDraft): Promise<string> {
+  const [id = ''] = await core.write('app', (writer) => addItems(core, writer, [{ draft, typedText: '' }], 'typed'));
+  return id;
+}
 
 /** The real core on real SQL, with a clock that the test sets. */
 export async function startDevice({ name = 'phone', time = WEDNESDAY_10AM } = {}) {

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, View, type TextInputProps, type TextStyle } from 'react-native';
 import { directionOf } from '@/domain/common/text';
 import { radius, space } from '@/theme/metrics';
 import { mostScaleOf, textStyle, type TextVariant } from '@/theme/textStyles';
@@ -15,26 +15,38 @@ export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-/** A text input with no frame, which reads in the direction of what is typed. A multiline one grows. */
-export function BareInput({ label, variant = 'body', style, ...props }: InputProps): ReactElement {
+interface Lettering {
+  dir: 'ltr' | 'rtl';
+  maxFontSizeMultiplier: number | undefined;
+  style: TextStyle;
+}
+
+/** How an input sets its text: in the direction of what is typed. */
+export function useInputLettering({ value, variant = 'body', inputMode }: Omit<InputProps, 'label'>): Lettering {
   const colors = useColors();
   const { rightToLeft } = useWords();
   // A phone number has no letter to give it a direction, and right to left its groups would swap places.
-  const direction = directionOf(props.value) ?? (rightToLeft && props.inputMode !== 'tel' ? 'rtl' : 'ltr');
+  const dir = directionOf(value) ?? (rightToLeft && inputMode !== 'tel' ? 'rtl' : 'ltr');
+  const textAlign = rightToLeft ? 'right' : 'left';
+  return {
+    dir,
+    maxFontSizeMultiplier: mostScaleOf(variant),
+    style: { ...textStyle(variant, true), color: colors.text, textAlign, writingDirection: dir },
+  };
+}
+
+/** A text input with no frame. A multiline one grows. */
+export function BareInput({ label, variant, style, ...props }: InputProps): ReactElement {
+  const colors = useColors();
+  const lettering = useInputLettering({ ...props, variant });
   return (
     <TextInput
       placeholderTextColor={colors.muted}
       cursorColor={colors.accent}
-      maxFontSizeMultiplier={mostScaleOf(variant)}
+      {...lettering}
       {...props}
-      {...{ dir: direction }}
       aria-label={label}
-      style={[
-        textStyle(variant, true),
-        styles.bare,
-        { color: colors.text, textAlign: rightToLeft ? 'right' : 'left', writingDirection: direction },
-        style,
-      ]}
+      style={[lettering.style, styles.bare, style]}
     />
   );
 }

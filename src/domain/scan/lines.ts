@@ -1,5 +1,4 @@
 import { groupBy } from '../common/collections';
-import { withoutUnseen } from '../common/text';
 
 const WORD_LEVEL = '5';
 /** Out of 100. Below this, a line is usually an icon, an edge or a scribble. */
@@ -48,19 +47,4 @@ export function linesFromTsv(tsv: string): string[] {
       : confidenceOf(line) >= LEAST_CONFIDENCE ||
         line.some(({ text, confidence }) => confidence >= SURE && text.length > 2);
   return [...lines.values()].filter(isBelievable).map((line) => line.map(({ text }) => text).join(' '));
-}
-
-/** Mends sentences that wrapped. Empty when there is not a word among the lines. */
-export function textFromLines(lines: readonly string[]): string {
-  const text = lines
-    .map(withoutUnseen)
-    .filter((line) => /[\p{L}\p{N}]/u.test(line))
-    .map((line) => line + (/[.!?؟]$/.test(line) ? '\n' : ' '))
-    .join('')
-    // A sans-serif I, and the alif of ال, are read as a bar or a one.
-    .replace(/(^|\s)\| ?(?=ل)/g, '$1ا')
-    .replace(/(^|\s)\|(?=['’]\p{L}| [a-z])/gu, '$1I')
-    .replace(/(^|\n)1(?= will |['’]ll )/g, '$1I')
-    .trim();
-  return /\p{L}{2}/u.test(text) ? text : '';
 }

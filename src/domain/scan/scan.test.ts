@@ -1,5 +1,6 @@
 import { frameWriting } from './handwriting';
-import { hasStrayEnglish, linesFromTsv, textFromLines } from './lines';
+import { hasStrayEnglish, linesFromTsv } from './lines';
+import { textFromLines, textFromPicture } from './text';
 
 const word = (line: number, confidence: number, text: string) =>
   `5\t1\t1\t1\t${line}\t1\t0\t0\t9\t9\t${confidence}\t${text}`;
@@ -27,6 +28,26 @@ test('a wrapped sentence is mended, and the next starts a line', () => {
   expect(textFromLines(['\u200eSam will send', '— •', 'the file.', '| will check it'])).toBe(
     'Sam will send the file.\nI will check it',
   );
+});
+
+test('the lines of a list are not run together', () => {
+  const list = ['Call the bank on Monday', 'Pay the rent', 'dentist tomorrow 15:00'];
+  expect(textFromPicture(list)).toBe(list.join('\n'));
+});
+
+test('a bubble’s time becomes its stamp, and a time that was said stays', () => {
+  const chat = [
+    '9:41',
+    'Dana Lee',
+    "I'll send you the signed lease",
+    'tomorrow at 10:00',
+    '9:14 AM',
+    'Great 9:15 AM ✓✓',
+  ];
+  expect(textFromPicture(chat)).toBe(
+    "Dana Lee\n[9:14 AM] I'll send you the signed lease tomorrow at 10:00\n[9:15 AM] Great",
+  );
+  expect(textFromPicture(['برسل لك العقد بكرة ٧:٠٠ م'])).toBe('[٧:٠٠ م] برسل لك العقد بكرة');
 });
 
 test('one sure word keeps its line, since right Arabic words can score nothing', () => {

@@ -12,3 +12,5 @@ export { useItemSummary } from './hooks/useItemSummary';
 export { countStaying, useLeaving } from './hooks/useLeaving';
 export { ItemScreen } from './screens/ItemScreen';
 export { DueSheet } from './components/DueSheet';
+export { SummaryLine } from './components/SummaryLine';
+export type { Phrase } from './hooks/useItemSummary';

@@ -1,3 +1,5 @@
+import { forms } from './forms';
+
 export const capture = {
   welcome: 'أوفِ بكل وعد',
   welcomeHint: 'ما تعد به، وما يَعِدك به غيرك. بلا حساب، وكل شيء يبقى على هذا الجهاز.',
@@ -19,6 +21,55 @@ export const capture = {
   past: 'هذا الموعد قد مضى.',
   added: { i_owe: 'أُضيف إلى ما عليك', owed_to_me: 'أُضيف إلى ما لك' },
   show: 'عرض',
+  ...forms('saved', 'حُفظ وعد واحد', 'حُفظ وعدان', 'حُفظت {{count}} وعود', 'حُفظ {{count}} وعدًا', 'حُفظ {{count}} وعد'),
+  addAnother: 'حفظ وإضافة آخر',
+  noneTicked: 'حدّد وعدًا واحدًا على الأقل.',
+  written: 'تُحسب المواعيد من وقت كتابته: {{when}}',
+  fromNow: 'احسب من الآن',
+  fromZone: 'محوَّل إلى توقيتك من {{time}} {{zone}}',
+  otherMorning: 'أم هذا الصباح؟ {{when}}',
+  marks: {
+    hint: 'اضغط عبارة مظلَّلة لتبقى في العنوان.',
+    decline: 'إبقاء «{{words}}» في العنوان',
+    restore: 'قراءة «{{words}}» من جديد',
+  },
+  who: {
+    which: 'أيّ {{name}} تقصد؟ إن لم تختر حُفظ الوعد بلا شخص.',
+    matched: 'فُهم «{{typed}}» على أنه {{name}}.',
+    addNew: 'شخص آخر: {{name}}',
+    said: 'من قال هذا؟',
+  },
+  you: {
+    which: 'من أنت في هذه المحادثة؟',
+    hint: 'به يُعرف ما لك وما عليك، وسيُحفظ اختيارك. تجاوزه إن لم تكن بينهم.',
+    am: 'أنا {{name}}',
+    are: 'أنت هنا {{name}}.',
+    not: 'لست أنا',
+  },
+  rows: {
+    ...forms('count', 'وعد واحد', 'وعدان', '{{count}} وعود', '{{count}} وعدًا', '{{count}} وعد'),
+    notTaken: 'أسطر لم تُعدّ وعودًا',
+    more: 'عرض المزيد (بقي {{number}})',
+    take: 'تضمين',
+    make: 'جعله وعدًا',
+    edit: 'تعديل',
+    joinAbove: 'دمج مع السطر السابق',
+    joinBelow: 'دمج مع السطر التالي',
+    split: 'إلغاء الدمج',
+    repeats: 'يتكرر',
+    who: 'مع من؟',
+    guessed: 'السجل تخمين',
+  },
+  news: {
+    about: { move: 'موعد جديد لوعد مفتوح', finish: 'وفاء بوعد مفتوح' },
+    addAsNew: 'إضافة كوعد جديد',
+    offer: {
+      move: 'نقل «{{title}}» إلى {{when}}',
+      i_owe: 'تم الوفاء: «{{title}}»',
+      owed_to_me: 'تم الاستلام: «{{title}}»',
+    },
+    done: { move: 'نُقل «{{title}}» إلى {{when}}', i_owe: 'تم الوفاء: {{title}}', owed_to_me: 'تم الاستلام: {{title}}' },
+  },
   fault: {
     titleMissing: 'لا بد للوعد من عنوان.',
     titleTooLong: 'لا يزيد العنوان على {{title}} حرف.',

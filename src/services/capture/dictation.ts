@@ -6,7 +6,7 @@ type DictationStep = 'idle' | 'starting' | 'asking' | 'listening';
 
 export interface DictationRequest {
   language: Language;
-  onText(transcript: string): void;
+  onText(transcript: string, before: string): void;
   onFailure(failure: SpeechFailure): void;
 }
 
@@ -41,7 +41,12 @@ export function createDictation(speech: Speech): Dictation {
     if (!(await speech.requestPermission())) return 'denied';
     if (ownTurn !== turn) return;
     step.setState('listening');
-    listening = speech.listen(recogniser, { onText, onFailure, onEnd: end });
+    let before = '';
+    const hear = (transcript: string): void => {
+      onText(transcript, before);
+      before = transcript;
+    };
+    listening = speech.listen(recogniser, { onText: hear, onFailure, onEnd: end });
   }
 
   async function start(request: DictationRequest): Promise<void> {

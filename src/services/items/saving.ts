@@ -6,7 +6,6 @@ import type { Source } from '@/domain/records/types';
 import { foldedName } from '@/domain/ledger/search';
 import { fold, languageOf } from '@/domain/common/text';
 import { firstTurn } from '@/domain/repeats/series';
-import { removePendingCapture } from '../capture/pendingCaptures';
 import type { Core } from '../core/types';
 
 /** A step inside a transaction. It adds each name that is new, once however often it comes. */
@@ -96,14 +95,3 @@ export async function addItems(
   });
   return records.length ? idsOf(await writer.add('item', records)) : [];
 }
-
-export const captureItem = (
-  core: Core,
-  draft: ItemDraft,
-  source: Source = 'typed',
-  pendingId?: string,
-): Promise<string> =>
-  core.write('app', async (writer) => {
-    if (pendingId) await removePendingCapture(writer, pendingId);
-    return (await addItems(core, writer, [{ draft, typedText: '' }], source))[0] ?? '';
-  });

@@ -1,12 +1,11 @@
 import { storageTroubleIn } from '@/platform/sqlite/errors';
 import { createMemorySyncStore } from '@/platform/syncStore/memory';
-import { draftOf } from '@/testing/device';
+import { captureItem, draftOf } from '@/testing/device';
 import { dump, fillDisk, freeDisk, killedAtEachStatement } from '@/testing/faults';
 import { everything, startHousehold } from '@/testing/syncing';
 import { importBackup, readBackup } from '../backup/importing';
 import { createCore } from '../core/createCore';
 import { snoozeItems } from '../items/changes';
-import { captureItem } from '../items/saving';
 import { mergePeople } from '../people/changes';
 import { reconcile } from '../sync/reconciling';
 

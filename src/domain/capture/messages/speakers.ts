@@ -26,14 +26,17 @@ export function saysMe(name: string): boolean {
   return namesUser(whole.first).some(({ next }) => next === whole.next);
 }
 
+export function isSameSpeaker(one: string, other: string): boolean {
+  const [a, b] = [`${fold(one)} `, `${fold(other)} `];
+  return a.startsWith(b) || b.startsWith(a);
+}
+
 /** "Idris" is also "Idris Bello", unless a stored person has that very name. */
 export const isUser = oncePerText((name, { ownNames, situation }): boolean => {
   const whole = tokenise(name);
   if (saysMe(name)) return true;
-  const said = fold(name);
-  const owns = ownNames.map(fold);
-  if (owns.includes(said)) return true;
-  const isShortened = owns.some((own) => own.startsWith(`${said} `) || said.startsWith(`${own} `));
+  if (ownNames.some((own) => fold(own) === fold(name))) return true;
+  const isShortened = ownNames.some((own) => isSameSpeaker(own, name));
   return isShortened && !mention(whole.first, situation).some(({ value, next }) => next === whole.next && value.stored);
 });
 

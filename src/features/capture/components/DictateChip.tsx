@@ -10,8 +10,8 @@ import { speech } from '@/platform/speech/adapter';
 import type { DictationRequest } from '@/services/capture/dictation';
 import { dictation } from '@/services/capture/live';
 
-/** Listens in the app's language. `onText` gets all that was heard so far, each time it changes. */
-export function DictateChip({ onText }: { onText: (transcript: string) => void }): ReactElement {
+/** Listens in the app's language. `onText` gets all that was heard so far, and what it got the time before. */
+export function DictateChip({ onText }: { onText: (heard: string, before: string) => void }): ReactElement {
   const { t, language } = useWords();
   const step = useStore(dictation.step);
   const request: DictationRequest = {

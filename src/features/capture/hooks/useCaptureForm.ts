@@ -1,82 +1,95 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useWords } from '@/components/core/Appearance';
-import { makeDue } from '@/domain/time/due';
-import { faultIn, type ItemDraft, type PersonChoice } from '@/domain/ledger/itemDraft';
+import { faultIn } from '@/domain/ledger/itemDraft';
 import { LIMITS } from '@/domain/records/limits';
-import type { Source } from '@/domain/records/types';
+import type { Instant } from '@/domain/time/days';
 import { useAttempt } from '@/hooks/useAttempt';
 import { draftFaultText } from '@/i18n/wording/item';
 import { tooLongText } from '@/i18n/wording/incomingText';
+import { confirmCapture } from '@/services/capture/confirm';
+import type { Preview, PreviewRow } from '@/services/capture/preview';
 import { core } from '@/services/core/live';
-import { captureItem } from '@/services/items/saving';
-import { useReading } from './useReading';
+import type { Undo } from '@/services/core/types';
+import { useCaptureText, type CaptureActions, type CaptureStart } from './useCaptureText';
+import { usePreview } from './usePreview';
 
-export interface CaptureStart {
-  text?: string;
-  edits?: Partial<ItemDraft>;
-  source?: Source;
-  pendingId?: string;
+export interface Saved {
+  rows: PreviewRow[];
+  undo: Undo | null;
+  /** The form stays open, empty. */
+  addsAnother: boolean;
 }
 
 export interface CaptureForm {
   text: string;
-  /** The fields that the user changed by hand. */
-  edits: Partial<ItemDraft>;
-  setText: (text: string, source?: Source) => void;
-  fields: {
-    draft: ItemDraft;
-    onEdit: (edits: Partial<ItemDraft>) => void;
-    directionGuessed: boolean;
-    personChoices: PersonChoice[];
-  };
+  writtenAt: Instant;
+  /** It came from outside, and waited. */
+  hasWaited: boolean;
+  preview: Preview;
+  /** Set unless the text holds several promises. */
+  single: PreviewRow | undefined;
+  /** The row for which the last save was refused. */
+  faulty: PreviewRow | undefined;
+  actions: CaptureActions;
   error: string | null;
   busy: boolean;
-  saved: boolean;
   unsaved: boolean;
-  save: () => Promise<void>;
+  saved: Saved | null;
+  save(how?: { addsAnother?: boolean; asNew?: boolean }): Promise<void>;
+  forget(): void;
 }
 
 export function useCaptureForm(start: CaptureStart): CaptureForm {
   const words = useWords();
-  const [{ text, source }, setInput] = useState({ text: start.text ?? '', source: start.source ?? 'typed' });
-  // Laid over each new reading, so that a field the user edited is never overwritten.
-  const [edits, setEdits] = useState(start.edits ?? {});
-  const [stage, setStage] = useState<'typing' | 'refused' | 'saved'>('typing');
+  const typed = useCaptureText(start);
+  const { text, writtenAt, actions, forget } = typed;
+  const [isRefused, setRefused] = useState(false);
+  const [closing, setClosing] = useState<Pick<CaptureForm, 'text' | 'preview'> | null>(null);
+  const [saved, setSaved] = useState<Saved | null>(null);
+  const isClosing = useRef(false);
   const { busy, run } = useAttempt();
   const tooLong = text.length > LIMITS.capturedTextLength;
-  const { title, person, direction, day, time, urgency, note, ...reading } = useReading(tooLong ? '' : text);
-  const draft = {
-    title,
-    person,
-    direction,
-    dueAt: day && makeDue(day, time),
-    urgency,
-    note,
-    repeat: reading.repeat,
-    remindAt: reading.remindAt,
-    saidInHijri: reading.saidInHijri,
-    ...edits,
-  };
-  const fault = faultIn(draft);
+  const current = usePreview({ ...typed, text: tooLong ? '' : text, personId: start.personId });
+  // Once it is saved, the text would read as news of itself.
+  const { preview, text: shownText } = closing ?? { preview: current, text };
+  const ticked = preview.rows.filter((row) => row.ticked);
+  const faulty = isRefused ? ticked.find(({ draft }) => faultIn(draft)) : undefined;
+  const fault = faulty && faultIn(faulty.draft);
+  const isSeveral = preview.rows.filter(({ isListed }) => isListed).length > 1 || ticked.length !== 1;
 
+  const save: CaptureForm['save'] = async ({ addsAnother = false, asNew = false } = {}) => {
+    if (isClosing.current) return;
+    if (tooLong || !ticked.length || ticked.some(({ draft }) => faultIn(draft))) return setRefused(true);
+    const rows = asNew ? preview.rows.map((row) => ({ ...row, isNews: false })) : preview.rows;
+    await run(async () => {
+      const { undo } = await confirmCapture(core, { ...preview, rows }, saved ? undefined : start.pendingId);
+      isClosing.current = !addsAnother;
+      setClosing(addsAnother ? null : { text, preview });
+      setRefused(false);
+      setSaved({ rows: rows.filter((row) => row.ticked), undo, addsAnother });
+      if (addsAnother) actions.clear();
+      else forget();
+    });
+  };
+
+  const refusal = fault
+    ? draftFaultText(words, fault)
+    : isRefused && !ticked.length
+      ? words.t('capture.noneTicked')
+      : null;
   return {
-    text,
-    edits,
-    setText: (next, from = source) => setInput({ text: next, source: from }),
-    fields: {
-      draft,
-      onEdit: (changed) => setEdits({ ...edits, ...changed }),
-      directionGuessed: reading.directionGuessed && text.trim() !== '' && !edits.direction,
-      personChoices: edits.person === undefined ? reading.personChoices : [],
-    },
-    error: tooLong ? tooLongText(words) : stage === 'refused' && fault ? draftFaultText(words, fault) : null,
+    text: shownText,
+    writtenAt,
+    hasWaited: start.writtenAt === writtenAt,
+    preview,
+    single: isSeveral ? undefined : ticked[0],
+    faulty,
+    actions,
+    error: tooLong ? tooLongText(words) : refusal,
     busy,
-    saved: stage === 'saved',
-    unsaved: stage !== 'saved' && (text !== (start.text ?? '') || Object.keys(edits).length > 0),
-    async save() {
-      if (stage === 'saved') return;
-      if (fault || tooLong) setStage('refused');
-      else if (await run(() => captureItem(core, draft, source, start.pendingId))) setStage('saved');
-    },
+    unsaved: !closing && typed.isChanged,
+    saved,
+    save,
+    forget,
   };
 }

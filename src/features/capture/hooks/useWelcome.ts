@@ -1,10 +1,13 @@
 import { useEffect } from 'react';
+import { showNotice } from '@/components/feedback/notices';
 import type { Direction, Language } from '@/domain/records/types';
 import { attempt } from '@/hooks/useAttempt';
 import { core } from '@/services/core/live';
+import { wordsIn } from '@/services/core/words';
 import { openLink } from '@/services/links';
-import { finishWelcome, switchWelcomeLanguage, type WelcomeDraft } from '@/services/capture/welcome';
-import { useCaptureForm, type CaptureForm } from './useCaptureForm';
+import { changeSettings } from '@/services/settings';
+import { savedNotice } from '../savedNotice';
+import { useCaptureForm, type CaptureForm, type Saved } from './useCaptureForm';
 
 export interface WelcomeModel {
   form: CaptureForm;
@@ -14,22 +17,30 @@ export interface WelcomeModel {
 }
 
 async function openLedger(direction: Direction): Promise<void> {
-  if (await attempt(() => finishWelcome(core))) openLink(`ledger?direction=${direction}`);
+  if (await attempt(() => core.setDevice({ welcomed: true }))) openLink(`ledger?direction=${direction}`);
 }
 
-export function useWelcome(kept: WelcomeDraft | null): WelcomeModel {
-  const form = useCaptureForm(kept ?? {});
-  const { text, edits, saved } = form;
-  const { direction } = form.fields.draft;
+async function showSaved(saved: Saved): Promise<void> {
+  await openLedger(saved.rows[0]?.draft.direction ?? 'i_owe');
+  const state = core.state.getState();
+  if (saved.rows.length > 1) showNotice(savedNotice(wordsIn(state), saved, state.today));
+}
+
+export function useWelcome(): WelcomeModel {
+  const form = useCaptureForm({ path: 'welcome' });
+  const { saved } = form;
 
   useEffect(() => {
-    if (saved) void openLedger(direction);
-  }, [saved, direction]);
+    if (saved) void showSaved(saved);
+  }, [saved]);
 
   return {
     form,
-    isBlank: !text.trim() && !Object.keys(edits).length,
-    switchLanguage: (language) => void attempt(() => switchWelcomeLanguage(core, language, { text, edits })),
-    skip: () => void openLedger('i_owe'),
+    isBlank: !form.unsaved && !saved,
+    switchLanguage: (uiLanguage) => void attempt(() => changeSettings(core, { uiLanguage })),
+    skip() {
+      form.forget();
+      void openLedger('i_owe');
+    },
   };
 }

@@ -8,13 +8,10 @@ import { Segmented } from '@/components/forms/Segmented';
 import { Text } from '@/components/core/Text';
 import { MARK, ThreeRings } from '@/components/charts/ThreeRings';
 import { LANGUAGES } from '@/domain/records/types';
-import { DraftFields } from '@/features/item';
-import { useStored } from '@/hooks/useStored';
-import { core } from '@/services/core/live';
-import { readWelcomeDraft, type WelcomeDraft } from '@/services/capture/welcome';
 import { space } from '@/theme/metrics';
+import { CapturePreview } from '../components/CapturePreview';
 import { Examples } from '../components/Examples';
-import { SaveButton } from '../components/SaveButton';
+import { SaveButtons } from '../components/SaveButtons';
 import { SentenceCard } from '../components/SentenceCard';
 import { useWelcome } from '../hooks/useWelcome';
 
@@ -36,16 +33,16 @@ function Greeting(): ReactElement {
   );
 }
 
-function WelcomeView({ kept }: { kept: WelcomeDraft | null }): ReactElement {
+export function WelcomeScreen(): ReactElement {
   const { t, language } = useWords();
-  const { form, isBlank, switchLanguage, skip } = useWelcome(kept);
+  const { form, isBlank, switchLanguage, skip } = useWelcome();
   const [skipping, setSkipping] = useState(false);
   return (
     <Screen
       kind="tab"
       title={t('common.appName')}
       actions={<Chip label={t('capture.skip')} onPress={isBlank ? skip : () => setSkipping(true)} />}
-      footer={<SaveButton form={form} />}
+      footer={<SaveButtons form={form} />}
     >
       {/* It makes way for the preview, which the keyboard would otherwise cover. */}
       {isBlank && <Greeting />}
@@ -56,15 +53,14 @@ function WelcomeView({ kept }: { kept: WelcomeDraft | null }): ReactElement {
         onChange={switchLanguage}
       />
       <SentenceCard form={form} placeholder={t('capture.firstHint')} />
-      {isBlank ? <Examples onPick={form.setText} /> : <DraftFields {...form.fields} />}
+      {isBlank ? (
+        <Examples onPick={(sentence) => form.actions.setText(() => sentence)} />
+      ) : (
+        <CapturePreview form={form} />
+      )}
       {skipping && <DiscardSheet onConfirm={skip} onClose={() => setSkipping(false)} />}
     </Screen>
   );
-}
-
-export function WelcomeScreen(): ReactElement | null {
-  const { data = null, isPending } = useStored(['welcomeDraft'], () => readWelcomeDraft(core));
-  return isPending ? null : <WelcomeView kept={data} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import Flag from 'lucide-react-native/icons/flag';
 import Type from 'lucide-react-native/icons/type';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/components/core/Appearance';
 import { Chip, Chips } from '@/components/core/Chip';
@@ -9,7 +9,7 @@ import { RowGroup } from '@/components/lists/RowGroup';
 import { Segmented } from '@/components/forms/Segmented';
 import { Text } from '@/components/core/Text';
 import type { Due } from '@/domain/time/due';
-import { faultIn, type ItemDraft, type PersonChoice } from '@/domain/ledger/itemDraft';
+import { faultIn, type ItemDraft } from '@/domain/ledger/itemDraft';
 import { URGENCIES, type Item } from '@/domain/records/types';
 import { repeatFor } from '@/domain/repeats/choices';
 import { useCore } from '@/hooks/useCore';
@@ -26,12 +26,13 @@ interface Props {
   /** The item being edited, whose title is on a card of its own. */
   stored?: Item;
   directionGuessed?: boolean;
-  /** Stored people who fit the name that was read. */
-  personChoices?: PersonChoice[];
+  /** What Capture has to say of the person and the date that it read. */
+  underPerson?: ReactNode;
+  underDue?: ReactNode;
 }
 
 /** The fields that Capture, Welcome and Item Detail all edit. */
-export function DraftFields({ draft, onEdit, stored, directionGuessed, personChoices }: Props): ReactElement {
+export function DraftFields({ draft, onEdit, stored, directionGuessed, underPerson, underDue }: Props): ReactElement {
   const words = useWords();
   const { t } = words;
   const week = useCore((state) => state.settings);
@@ -67,12 +68,9 @@ export function DraftFields({ draft, onEdit, stored, directionGuessed, personCho
             />
           </DraftLine>
         )}
-        <PersonLine
-          person={person}
-          direction={direction}
-          choices={personChoices}
-          onChange={(chosen) => onEdit({ person: chosen })}
-        />
+        <PersonLine person={person} direction={direction} onChange={(chosen) => onEdit({ person: chosen })}>
+          {underPerson}
+        </PersonLine>
         <View>
           <DueLine
             dueAt={dueAt}
@@ -80,6 +78,7 @@ export function DraftFields({ draft, onEdit, stored, directionGuessed, personCho
             saidInHijri={draft.saidInHijri}
             onChange={setDue}
           />
+          {underDue}
           {isOpen && <QuickDays dueAt={dueAt} onChange={setDue} />}
         </View>
         {isOpen && <RepeatLine timing={{ repeat, dueAt }} stored={stored} onEdit={onEdit} />}

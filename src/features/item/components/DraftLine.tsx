@@ -11,13 +11,11 @@ interface Props {
   name: string;
   /** What it holds cannot be saved. */
   faulty?: boolean;
-  /** A tag at the end, or underneath when text is large. */
-  remark?: ReactNode;
   children: ReactNode;
 }
 
 /** One field of a draft: an icon, its name, and its control. */
-export function DraftLine({ glyph, name, faulty, remark, children }: Props): ReactElement {
+export function DraftLine({ glyph, name, faulty, children }: Props): ReactElement {
   const largeText = useLargeText();
   const tone = faulty ? 'late' : 'muted';
   return (
@@ -29,7 +27,6 @@ export function DraftLine({ glyph, name, faulty, remark, children }: Props): Rea
         </Text>
         {children}
       </View>
-      {remark}
     </View>
   );
 }

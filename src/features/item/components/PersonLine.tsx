@@ -1,5 +1,5 @@
 import User from 'lucide-react-native/icons/user';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '@/components/core/Appearance';
 import { Chip, Chips, Tag } from '@/components/core/Chip';
@@ -16,40 +16,39 @@ const MOST_SUGGESTIONS = 4;
 interface Props {
   person: PersonChoice | null;
   direction: Direction;
-  /** Stored people who fit the name that was read. */
-  choices?: PersonChoice[];
   onChange: (person: PersonChoice | null) => void;
+  children?: ReactNode;
 }
 
 /** A name that matches no one is marked as new, and similar people are offered. */
-export function PersonLine({ person, direction, choices = [], onChange }: Props): ReactElement {
+export function PersonLine({ person, direction, onChange, children }: Props): ReactElement {
   const { t, quote } = useWords();
   const people = useCore((state) => state.people);
   const name = t(`capture.person.${direction}`);
   const unmatched = person && !person.id ? fold(person.name) : '';
-  const similar = unmatched ? searchPeople(people.values(), unmatched) : [];
+  // "Karen Lee" may be the stored "Karen".
+  const shorter = unmatched ? [...people.values()].filter((each) => unmatched.startsWith(`${foldedName(each)} `)) : [];
+  const similar = unmatched ? [...shorter, ...searchPeople(people.values(), unmatched)] : [];
   const isNew = !!unmatched && !similar.some((each) => foldedName(each) === unmatched);
-  const suggestions = (choices.length ? choices : similar).slice(0, MOST_SUGGESTIONS);
+  const suggestions = similar.slice(0, MOST_SUGGESTIONS);
   return (
     <View>
-      <DraftLine
-        glyph={User}
-        name={name}
-        faulty={faultIn({ person }) !== null}
-        remark={isNew && <Tag label={t('capture.newPerson')} hue="accent" />}
-      >
+      <DraftLine glyph={User} name={name} faulty={faultIn({ person }) !== null}>
         <DraftInput
           label={name}
           placeholder={t('capture.nobody')}
           autoCapitalize="words"
           autoCorrect={false}
+          multiline
+          blurOnSubmit
           value={person?.name ?? ''}
-          onChangeText={(typed) => onChange(typed ? { id: null, name: typed } : null)}
+          onChangeText={(typed) => onChange(typed ? { id: null, name: typed.replace(/[\r\n]+/g, ' ') } : null)}
         />
       </DraftLine>
-      {!!unmatched && suggestions.length > 0 && (
+      {!!unmatched && (
         <View style={styles.suggestions}>
           <Chips>
+            {isNew && <Tag label={t('capture.newPerson')} hue="accent" />}
             {suggestions.map((each) => (
               <Chip
                 key={each.id}
@@ -62,8 +61,9 @@ export function PersonLine({ person, direction, choices = [], onChange }: Props)
           </Chips>
         </View>
       )}
+      {children}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ suggestions: { paddingHorizontal: space.lg, paddingBottom: space.xs } });
+const styles = StyleSheet.create({ suggestions: { paddingHorizontal: space.lg, paddingBottom: space.sm } });

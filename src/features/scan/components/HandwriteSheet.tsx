@@ -11,6 +11,7 @@ import { RoundButton } from '@/components/core/RoundButton';
 import { Sheet } from '@/components/layout/Sheet';
 import { Text } from '@/components/core/Text';
 import { INK, PAGE_WIDTH, type Pen } from '@/domain/notes/page';
+import { textFromLines } from '@/domain/scan/text';
 import { applyChange, type Stroke } from '@/domain/notes/strokes';
 import { loadCanvas } from '@/platform/canvas/load';
 import { TextReader } from '@/platform/textRecognition/TextReader';
@@ -32,7 +33,7 @@ interface Props {
 export function HandwriteSheet({ strokes, onStrokes, onText, onClose }: Props): ReactElement {
   const { t } = useWords();
   const { height } = useWindowDimensions();
-  const { reader, problem, read, fail, stop } = useTextReading(onText);
+  const { reader, problem, read, fail, stop } = useTextReading(textFromLines, onText);
   const isEmpty = strokes.length === 0;
 
   function change(next: readonly Stroke[]): void {

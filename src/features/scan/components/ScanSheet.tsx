@@ -8,6 +8,7 @@ import { Banner } from '@/components/feedback/Banner';
 import { Button } from '@/components/core/Button';
 import { Sheet } from '@/components/layout/Sheet';
 import { Text } from '@/components/core/Text';
+import { textFromPicture } from '@/domain/scan/text';
 import { pickPicture, type PictureSource } from '@/platform/pictures/pickPicture';
 import { TextReader } from '@/platform/textRecognition/TextReader';
 import { radius } from '@/theme/metrics';
@@ -22,7 +23,7 @@ export function ScanSheet({ onText, onClose }: Props): ReactElement {
   const { t } = useWords();
   const { inset } = useColors();
   const [picture, setPicture] = useState<string | null>(null);
-  const { reader, problem, read, fail, stop } = useTextReading(onText);
+  const { reader, problem, read, fail, stop } = useTextReading(textFromPicture, onText);
 
   const pick = (source: PictureSource): void =>
     void pickPicture(source).then((picked) => {

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { textFromLines } from '@/domain/scan/lines';
 import type { TextReaderProps } from '@/platform/textRecognition/types';
 
 type Problem = 'nothingRead' | 'failed' | 'cameraDenied';
@@ -14,7 +13,7 @@ interface Reading {
   stop(problem?: Problem): void;
 }
 
-export function useTextReading(onText: (text: string) => void): Reading {
+export function useTextReading(textOf: (lines: string[]) => string, onText: (text: string) => void): Reading {
   const [{ picture, problem }, setState] = useState<{ picture?: string; problem?: Problem }>({});
   const stop: Reading['stop'] = (cause) => setState({ problem: cause });
 
@@ -24,7 +23,7 @@ export function useTextReading(onText: (text: string) => void): Reading {
   }
 
   function onRead(lines: string[]): void {
-    const text = textFromLines(lines);
+    const text = textOf(lines);
     stop(text ? undefined : 'nothingRead');
     if (text) onText(text);
   }
