@@ -1,29 +1,18 @@
 import fc from 'fast-check';
-import { readdirSync, readFileSync } from 'node:fs';
-import { at, SEEDED } from '@/testing/clock';
+import { caseFiles, casesIn, parse } from '@/testing/capture';
+import { SEEDED } from '@/testing/clock';
 import { isRealDay } from '../time/days';
 import { LIMITS } from '../records/limits';
-import { DEFAULT_SETTINGS } from '../records/settings';
 import { fold, toArabicDigits, toWesternDigits } from '../common/text';
-import { indexPeople, parsePromise } from '.';
 
-const FIXTURES = 'fixtures/capture';
-const casesIn = (file) =>
-  readFileSync(`${FIXTURES}/${file}`, 'utf8')
-    .trim()
-    .split('\n')
-    .map((line) => JSON.parse(line));
-const files = readdirSync(FIXTURES);
+const files = caseFiles();
 const cases = files.flatMap(casesIn);
 
 /** What the rules still get wrong, mostly where only knowing the world would tell. */
 const KNOWN_MISSES = `b4-en-064 b4-mixed-013 b5-egyptian-010 b6-en-035 b6-en-044 b6-gulf-015 b6-gulf-016 b6-egyptian-013
   b7-egyptian-012 b8-gulf-025 b8-levantine-015 b8-egyptian-009 b8-msa-010 b8-en-002 b8-en-017`.split(/\s+/);
 
-function parse({ text, now, locale, people }) {
-  const stored = people.map((name) => ({ id: name, name }));
-  return parsePromise(text, { now: at(now), locale, week: DEFAULT_SETTINGS, people: indexPeople(stored) });
-}
+const read = ({ text, now, locale, people }) => parse(text, { now, locale, people });
 
 const spaced = (text) =>
   ` ${fold(text)
@@ -32,7 +21,7 @@ const spaced = (text) =>
 
 function missesOf(labelled) {
   const want = labelled.expect;
-  const got = parse(labelled);
+  const got = read(labelled);
   const marks = {
     direction: got.direction === want.direction,
     person: want.person.some((name) => fold(name ?? '') === fold(got.person?.name ?? '')),
@@ -58,7 +47,7 @@ test.each(files)('the model-labelled sentences of %s are read as labelled', (fil
 
 describe('the direction, date, time and urgency do not change with', () => {
   const meaningOf = (labelled) => {
-    const { direction, day, time, urgency } = parse(labelled);
+    const { direction, day, time, urgency } = read(labelled);
     return { text: labelled.id, direction, day, time, urgency };
   };
   const each = (pattern, change) => (text, coins) =>
@@ -95,7 +84,7 @@ test('any text gives a usable promise', () => {
   );
   fc.assert(
     fc.property(anyText, (text) => {
-      const { title, day, time, person } = parse({ ...cases[1], text });
+      const { title, day, time, person } = read({ ...cases[1], text });
       expect(title === '').toBe(text.trim() === '');
       expect(title.length).toBeLessThanOrEqual(LIMITS.titleLength);
       expect(day === null ? time === null : isRealDay(day)).toBe(true);

@@ -88,6 +88,16 @@ export function cuesOfPromise(cues: FoundCue[], main: FoundCue | undefined, pers
     )
       return false;
     const named = namedBy(other);
+    // "In any way I can" repeats nothing.
+    if (
+      first.kind === 'latin' &&
+      first.start > main.first.start &&
+      first !== main.next &&
+      !named &&
+      !opensClause(first) &&
+      !value.kept
+    )
+      return false;
     if (value.direction === main.value.direction) return !named || named.name === person?.name;
     return value.weight === 'hint' && !named && opensClause(first);
   });

@@ -5,6 +5,7 @@ import { links, requests } from '../vocabulary';
 import { isBaseVerb } from '../words/englishVerbs';
 import { is } from '../words/named';
 import { hasAttachedPreposition, isContent, isPause, opensClause } from '../words/wordClasses';
+import { iWant, must, that } from './arabic/parts';
 import { iShallDo } from './arabic/verbs';
 import { mine, type Cue } from './cue';
 
@@ -29,6 +30,10 @@ export const reminderCue: Term<Cue> = oneOf(
   // Further on, "a reminder" is a thing that someone sends or gets.
   rule`${opening} ${requests.remindMe} ${topic}`(request),
   rule`${opening} ${requests.remindMe} ${topic} ${iShallDo}`((verb) => mine('plain', { verb, isRequest: true })),
+  // ذكرني أن علي الذهاب
+  rule`${opening} ${requests.remindMe} ${requests.topic} ${oneOf(must, iWant)} ${that} ${maybe(iShallDo)}`((verb) =>
+    mine('plain', { verb, isRequest: true }),
+  ),
   rule`${opening} ${requests.makeEntry} ${said(requests.topic)}`((hasTopic, place) => {
     const { next } = place;
     if (hasTopic) return !startsAt(requests.inBook, next.previous) && request(place);

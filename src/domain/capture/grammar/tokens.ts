@@ -1,6 +1,6 @@
 import { fold } from '../../common/text';
 import { asMeant } from './slips';
-import { overlap, type TextRange } from './verbatim';
+import type { TextRange } from './verbatim';
 
 /** A word, number or mark. Tokens form a chain with an edge token at each end, so a neighbour always exists. */
 export interface Token {
@@ -70,10 +70,13 @@ function formsOf(key: string, kind: Token['kind']): string[] {
 
 function splitIntoTokens(text: string, verbatim: TextRange[]): Unlinked[] {
   const tokens: Unlinked[] = [];
+  const hidden = new Set(
+    verbatim.flatMap(({ start, end }) => Array.from({ length: end - start }, (_, at) => start + at)),
+  );
   let end = -1;
   for (const match of text.matchAll(TOKEN)) {
     const [raw] = match;
-    const isVerbatim = verbatim.some((range) => overlap(range, { start: match.index, end: match.index + raw.length }));
+    const isVerbatim = hidden.has(match.index);
     const kind = isVerbatim ? 'verbatim' : (KINDS.find((_, group) => match[group + 1]) ?? 'mark');
     const key = keyOf(raw, kind);
     const glued = match.index === end;

@@ -91,10 +91,10 @@ const isWordlikeAPerson: Test = ({ first, next, fits, preposition }, position) =
       isEverydayWord(next.key)
     );
   }
-  if (startsAt(calendar.months, first) && fits.length === 0) return is.with(first.previous);
+  if ((startsAt(calendar.months, first) || is.hijriName(first)) && fits.length === 0) return is.with(first.previous);
   return (
     (isCapitalised(first) && !isPause(first.previous)) ||
-    ((fits.length > 0 ? isPlaced(position) : position === 'recipient') && !isContent(next))
+    ((fits.length > 0 || !is.mostlyAThing(first) ? isPlaced(position) : position === 'recipient') && !isContent(next))
   );
 };
 

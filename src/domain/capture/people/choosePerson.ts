@@ -53,7 +53,11 @@ export function choosePerson(
 ): Mention | undefined {
   const others = scan(candidate, sentence, situation)
     .map(({ value }) => value)
-    .filter(({ first }) => !cues.some((cue) => isCueWording(first, cue)));
+    .filter(({ first }) => !cues.some((cue) => isCueWording(first, cue)))
+    // The "reminder" of a lead-in addresses no one.
+    .filter(
+      ({ kind, first }) => kind !== 'unknown' || !cues.some(({ value, next }) => value.isRequest && next === first),
+    );
   const person =
     partyOfCues(cues, main) ?? best(others, scoreOf) ?? cues.map(({ value }) => value.party?.mention).find(Boolean);
   return person && !isDeclined(person, situation) ? person : undefined;

@@ -2,18 +2,19 @@ import { startsAt, wordSet } from '../grammar/phrases';
 import { longest } from '../grammar/terms';
 import { isWord, type Token } from '../grammar/tokens';
 import { links, numbers, parties } from '../vocabulary';
+import { SURNAMES as ARABIC_SURNAMES } from '../vocabulary/ar/surnames';
 import { SURNAMES } from '../vocabulary/en/surnames';
 import { knownArabicVerb } from '../words/arabicVerbs';
 import { englishVerb } from '../words/englishVerbs';
 import { is, looks } from '../words/named';
 import { verbClassOf } from '../words/verbs';
-import { isCapitalised, isContent, isEverydayWord, isFunctionWord, isGivenName } from '../words/wordClasses';
+import { isCapitalised, isContent, isEverydayWord, isFunctionWord, isGivenName, isPause } from '../words/wordClasses';
 import { hasNameShape, isCueWord, isProductOrPlace, isUnknownWord } from './names';
 
-export const isCommonSurname = wordSet(SURNAMES);
+export const isCommonSurname = wordSet(SURNAMES, ARABIC_SURNAMES);
 
 function isArabicFamilyName(word: Token): boolean {
-  if (is.commonArabicSurname(word) || isGivenName(word.key)) return true;
+  if ((isCommonSurname(word) && word.forms.length === 1) || isGivenName(word.key)) return true;
   if (!isUnknownWord(word) || startsAt(parties.role, word)) return false;
   // In احول لهادي السعي the verb still needs its object.
   const isObject = knownArabicVerb(word.previous.previous)?.verbClass === 'giving' && !isContent(word.next);
@@ -41,10 +42,18 @@ function isLatinFamilyName(word: Token): boolean {
   }
   if (isCapitalised(previous) && !isUnknownWord(previous)) return false;
   const hasOwnObject = !isGiven || startsAt(links.determiner, next);
+  // In "text sam addy" the second word is what is sent.
+  const isTold = is.tellingVerb(previous.previous) && isPause(next);
   if (isCommonSurname(word)) return isEverydayWord(word.key) || englishVerb(word) ? endsName && hasOwnObject : true;
   if (isGivenName(word.key)) return endsName && !is.possessive(next);
   return (
-    isUnknownWord(word) && endsName && hasOwnObject && !is.slang(word) && !looks.adverb(word) && !looks.plural(word)
+    isUnknownWord(word) &&
+    endsName &&
+    hasOwnObject &&
+    !isTold &&
+    !is.slang(word) &&
+    !looks.adverb(word) &&
+    !looks.plural(word)
   );
 }
 

@@ -25,7 +25,14 @@ export const isCueWord = wordSet(
   [...Object.values(ENGLISH_CUES), ...Object.values(ARABIC_CUES)].join(' ').replace(/[()|?]/g, ' '),
 );
 
-const GRAMMAR_WORDS = [numbers.cardinals, numbers.ordinals, calendar.countedWeekdays, clock.units, tone.closers];
+const GRAMMAR_WORDS = [
+  numbers.cardinals,
+  numbers.ordinals,
+  numbers.hourOrdinals,
+  calendar.countedWeekdays,
+  clock.units,
+  tone.closers,
+];
 
 /** No list knows it, so it may be a name. */
 export const isUnknownWord = (word: Token): boolean =>
@@ -48,7 +55,11 @@ export function hasNameShape(name: string): boolean {
   const word = { key: fold(name) };
   const isMarked = /[\u064b-\u064d]|...ه[\u064e-\u0652]*$/.test(name);
   return (
-    !isMarked && !isPartyHead(word.key) && !looks.inflected(word) && !looks.imperfect(word) && !looks.definite(word)
+    !isMarked &&
+    !isPartyHead(word.key.replace(/ا$/, '')) &&
+    !looks.inflected(word) &&
+    !looks.imperfect(word) &&
+    !looks.definite(word)
   );
 }
 

@@ -31,7 +31,11 @@ export const verbBefore = ({ previous }: Token): Token => (isParticle(previous) 
 
 export function positionOf({ first, next, preposition }: Mention): Position {
   const verbClass = verbClassOf(verbBefore(first));
-  if (phraseBefore(links.about, first)) return 'topic';
+  if (
+    phraseBefore(links.about, first) ||
+    (is.naming(first.previous) && !opensClause(first.previous) && !is.pastSubject(first.previous.previous))
+  )
+    return 'topic';
   const followsOwnedNoun = !preposition && isOwned(first.previous) && !opensClause(first.previous);
   if (is.possessive(next) || followsOwnedNoun) return 'owner';
   const takesPerson =

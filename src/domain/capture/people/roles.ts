@@ -1,6 +1,6 @@
 import { startsAt, wordsIn } from '../grammar/phrases';
 import { maybe, oneOf, rule, skip, token, type Term } from '../grammar/terms';
-import { isWord, type Token } from '../grammar/tokens';
+import { type Token } from '../grammar/tokens';
 import { links, parties } from '../vocabulary';
 import { ORGANISATION_HEADS, PARTY_HEADS } from '../vocabulary/ar/parties';
 import { isBaseVerb } from '../words/englishVerbs';
@@ -25,7 +25,8 @@ const definite = token(
 );
 
 /** In "the client meeting" or "sales figures" the role only describes the noun after it. */
-const describesNext = (next: Token): boolean => next.kind === 'latin' && isWord(next) && isEverydayWord(next.key);
+const describesNext = (next: Token): boolean =>
+  next.kind === 'latin' && (isEverydayWord(next.key) || (is.occasion(next) && !startsAt(links.determiner, next.next)));
 
 /** بتاع الأنابيب is a trade, but after a noun, as in الملف بتاع حسام, the word only says whose it is. */
 const ownsPrevious = (head: Token): boolean =>

@@ -125,11 +125,11 @@ const byWeek: Term<Rhythm> = oneOf(
   }),
 );
 
-const ofTheMonth = rule`${maybe(words.of)} ${words.theMonth} ${said(words.hijri)}`((hijri, { next }) => {
+const ofTheMonth = rule`${maybe(words.of)} ${words.theMonth} ${said(words.hijri)}`((hijri, { next, situation }) => {
   const namesOneMonth = [calendar.comingAfter, calendar.lastAfter, calendar.thisAfter, calendar.months].some((list) =>
     startsAt(list, next),
   );
-  return !namesOneMonth && { hijri };
+  return !namesOneMonth && monthName(next.previous, situation).length === 0 && { hijri };
 });
 
 const byMonthOrYear: Term<Rhythm> = oneOf(

@@ -8,7 +8,7 @@ import { links, requests, tone } from '../vocabulary';
 import { refersBack } from '../words/arabicVerbs';
 import { is, looks } from '../words/named';
 import { verbClassOf } from '../words/verbs';
-import { isContent, isPause, isTypedWithAlif } from '../words/wordClasses';
+import { isContent, isGivenName, isPause, isTypedWithAlif } from '../words/wordClasses';
 
 /** What may come off a title's ends. */
 export interface Surroundings {
@@ -68,6 +68,13 @@ function onlyRefersBack(clause: Token[], around: Surroundings): boolean {
   );
 }
 
+/** "Thanks" or "Regards, Kim", with nothing after it. */
+const signsOff = (first: Token): boolean =>
+  tone.signOffs(first).some(({ next }) => {
+    const name = isSeparator(next) ? next.next : next;
+    return (isGivenName(name.key) ? name.next : name).kind === 'edge';
+  });
+
 /** Where a sign-off starts, or a last clause that has nothing but small words and the person's name. */
 function startOfAfterword(words: Token[], around: Surroundings): number {
   const { first, next: end } = chain(words);
@@ -79,8 +86,8 @@ function startOfAfterword(words: Token[], around: Surroundings): number {
     const rest = words.slice(at);
     if (opensClause && !isInName && !rest.some((word) => tells(word, around))) return at;
     if (onlyRefersBack(rest, around)) return at;
-    const endings = isPause(token.previous) ? [...lists, tone.signOffs] : lists;
-    const isEnding = endings.some((list) => list(token).some(({ next }) => next === end));
+    if (isPause(token.previous) && signsOff(token) && !rest.some((word) => isKept(word, around))) return at;
+    const isEnding = lists.some((list) => list(token).some(({ next }) => next === end));
     if (isEnding && !rest.some((word) => isKept(word, around))) return at;
   }
   return words.length;
@@ -89,7 +96,10 @@ function startOfAfterword(words: Token[], around: Surroundings): number {
 function withoutEnd(words: Token[], around: Surroundings): Token[] {
   const last = words[words.length - 1];
   if (!last) return words;
-  const isLoose = (startsAt(links.dangling, last) && !is.visiting(last.previous)) || startsAt(links.unfinished, last);
+  const isLoose =
+    (startsAt(links.dangling, last) && !is.visiting(last.previous)) ||
+    startsAt(links.unfinished, last) ||
+    (is.copula(last) && !isPause(last.next) && !is.backReference(last.previous));
   const end = comesOff(last, around, isLoose) ? words.length - 1 : startOfAfterword(words, around);
   return end < words.length ? withoutEnd(words.slice(0, end), around) : words;
 }

@@ -5,6 +5,7 @@ export const SHAPES = {
   endsInS: /[^iu]s$/,
   adverb: /...ly$/,
   trade: /(er|or|ist|ian|ant|man)s?$/,
+  year: /^(19|20)\d\d$/,
   paddedHour: /^0[1-9]$/,
   definite: /^ال/,
   /** The article, perhaps after ل or ب. */
@@ -33,7 +34,7 @@ export const SHAPES = {
   nisba: /^ال(?!.وا.ي$)...*ي$/,
   servantName: /^عبدال../,
   /** A pronoun or a plural ending, which a name does not take. */
-  inflected: /..(ك|كم|كما|ها|هم|هما|هن|تي|تني|ته|ات|وا)$/,
+  inflected: /..(ك|كم|كما|ها|هم|هما|هن|تي|تني|ته|ات|وا)$|...[^اي]نا$/,
   /** Such as مخطوطة or تعليمات. */
   derivedNoun: /^[مت]|ات$/,
   /** An imperfect verb, as after the ل of purpose: لتشرب. */

@@ -24,7 +24,7 @@ export const ZONE_PLACES = {
   0: 'greenwich|accra|ghana|iceland|غرينتش|جرينتش|غرينيتش|جرينيتش|موريتانيا|نواكشوط',
   '0 europe': `london|british|britain|england|manchester|edinburgh|dublin|ireland|irish|lisbon|portugal|لندن|بريطانيا
     إنجلترا|دبلن|لشبونة`,
-  1: 'lagos|nigeria|algiers|algeria|tunis|tunisia|الجزائر|تونس|نيجيريا',
+  1: 'lagos|nigeria|algiers|algeria|tunis|tunisia|morocco|casablanca|المغرب|الدار البيضاء|الجزائر|تونس|نيجيريا',
   '1 europe': `central european|paris|france|french|berlin|germany|german|frankfurt|munich|madrid|spain|rome|milan|italy
     amsterdam|brussels|zurich|geneva|swiss|vienna|stockholm|oslo|copenhagen|warsaw|prague|باريس|فرنسا|برلين|ألمانيا|مدريد
     إسبانيا|روما|إيطاليا|أمستردام|هولندا|بروكسل|جنيف|سويسرا|فيينا|السويد|وسط أوروبا`,

@@ -70,6 +70,10 @@ export function chooseDue(phrases: WhenPhrase[], sentence: Sentence): ChosenDue 
     .filter(({ phrase, role }) => role !== 'landmark' || (!phrase.value.date && !is.possessive(phrase.next)))
     .map((item) => withReplaced(item, replaced));
   const asides = roled.filter(({ role }) => role === 'made').map(({ phrase }) => phrase);
-  const used = chosen.map(({ phrase }) => phrase);
-  return { when, moment: resolveWhen(when, used.some(looksBack), sentence.situation), phrases: used, dropped, asides };
+  const moment = resolveWhen(
+    when,
+    chosen.some(({ phrase }) => looksBack(phrase)),
+    sentence.situation,
+  );
+  return { when, moment, phrases: chosen.map((item) => withReplaced(item, replaced)), dropped, asides };
 }

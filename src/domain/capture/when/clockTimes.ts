@@ -39,7 +39,9 @@ const unmistakable = oneOf(
   rule`${minutes} ${clock.to} ${namedHour}`(
     (minute, value) => minute > 0 && minute < 60 && { hour: value - 1, minute: 60 - minute, exact: true },
   ),
-  rule`${digits(1, 2)} h ${digits(2, 2)}`((value, minute, place) => reading(value, minute, place)),
+  rule`${digits(1, 2)} h ${digits(2, 2)}`(
+    (value, minute) => value < 24 && minute < 60 && { hour: value, minute, exact: true },
+  ),
   rule`${digits(2, 2)} h`(
     (value, place) => value > 12 && !is.amountOf(place.next) && !runsOn(place) && reading(value, 0, place),
   ),
@@ -67,10 +69,11 @@ const compact = oneOf(
   rule`(oh|zero)? ${spelledNumber} hundred`((value, place) => reading(value, 0, place)),
 );
 
-/** "1430" after a day or "at". Only round minutes tell it from a year, a room or a house number. */
-export const military = rule`${compact}`(
-  (time, { first }) => time.minute % 5 === 0 && { ...time, exact: time.exact || first.key.startsWith('0') },
-);
+/** "1430" after a day or "at". Odd minutes tell a year, or a number of three digits, from a time. */
+export const military = rule`${compact}`((time, { first }) => {
+  const isDoubtful = first.key.length < 4 || looks.year(first);
+  return (!isDoubtful || time.minute % 5 === 0) && { ...time, exact: time.exact || first.key.startsWith('0') };
+});
 
 const half = oneOf(
   clock.halves,

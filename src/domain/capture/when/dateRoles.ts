@@ -4,7 +4,7 @@ import { covers, tokensOf, type Span, type Token } from '../grammar/tokens';
 import type { Situation } from '../types';
 import { calendar, clock, links } from '../vocabulary';
 import { isBaNoun } from '../words/arabicVerbs';
-import { isPastVerb } from '../words/englishVerbs';
+import { isBaseVerb, isPastVerb } from '../words/englishVerbs';
 import { is, looks } from '../words/named';
 import { isContent, isEverydayWord, isPause } from '../words/wordClasses';
 import type { WhenPhrase } from './phrases';
@@ -74,7 +74,8 @@ function isOverdue(date: Dated): boolean {
 
 /** "Tomorrow's standup", "the Monday meeting". */
 function describesNext({ first, next }: Dated): boolean {
-  const isDefinite = is.the(first) || is.the(first.next) || startsAt(links.determiner, first.previous);
+  const isForADay = is.for(first) && startsAt(calendar.weekdays, next.previous) && !isBaseVerb(next);
+  const isDefinite = isForADay || is.the(first) || is.the(first.next) || startsAt(links.determiner, first.previous);
   const isNoun = isEverydayWord(next.key) || is.occasion(next) || (is.the(first.previous) && isContent(next));
   return is.possessive(next) || (isDefinite && next.kind === 'latin' && isNoun);
 }
@@ -127,6 +128,14 @@ function pastRole(date: Dated): Role {
   return isPeriod && !date.isDeadline ? 'topic' : 'past';
 }
 
+/** The words before it would be left hanging: "move it to Friday", "spend the weekend", خبز لعشاء الليلة. */
+function completesPhrase(date: Dated): boolean {
+  const { previous } = date.first;
+  const startsTitle = date.main?.next.start === previous.start;
+  const isForEvent = looks.withLam(previous) && startsAt(clock.events, previous) && !startsTitle && !date.value.clock;
+  return is.to(previous) || (!hasLead(date) && (isForEvent || is.spending(previous)));
+}
+
 /** "Ask Sam about Friday" has no due date, but "how about Friday" has. */
 const isSubjectMatter = ({ first: { previous }, value, main, isDeadline }: Dated): boolean =>
   main !== undefined &&
@@ -168,15 +177,6 @@ export function roleOf(phrase: WhenPhrase, sentence: Sentence): Role {
   if (made) return made;
   if (isPast) return pastRole(date);
   if (phraseBefore(clock.corrected, date.first)) return 'corrected';
-  // "Move it to Friday" keeps its date in the title.
-  if (is.to(date.first.previous)) return 'landmark';
-  // So does لعشاء الليلة.
-  if (
-    looks.withLam(date.first.previous) &&
-    startsAt(clock.events, date.first.previous) &&
-    !hasLead(date) &&
-    !phrase.value.clock
-  )
-    return 'landmark';
+  if (completesPhrase(date)) return 'landmark';
   return isSubjectMatter(date) ? 'topic' : (clauseRole(date) ?? dueRole(date));
 }

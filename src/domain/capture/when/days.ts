@@ -2,8 +2,9 @@ import { addDays, weekdayFrom, weekdayOf, type Day } from '../../time/days';
 import { startsAt } from '../grammar/phrases';
 import { maybe, oneOf, rule, skip, type Term } from '../grammar/terms';
 import { hijriDay } from '../hijri';
+import type { Token } from '../grammar/tokens';
 import type { Situation } from '../types';
-import { calendar, links } from '../vocabulary';
+import { calendar, clock, links } from '../vocabulary';
 import { is, looks } from '../words/named';
 import { runsOn } from './boundary';
 import { calendarDate } from './calendarDates';
@@ -74,6 +75,12 @@ const relativeDay: Term<DayReading> = oneOf(
   ),
 );
 
+/** In "Thursday 7 pm" the number is the hour, even when Thursday is the 7th. */
+const followsHour = (next: Token): boolean =>
+  [clock.halves, clock.oClock, clock.fractions, clock.less, clock.partsOfDay, clock.partsAfterDay].some((list) =>
+    startsAt(list, next),
+  );
+
 const falls = (date: DayReading | null, day: number): DayReading | false =>
   date !== null && weekdayOf(date.day) === day && date;
 const namedWeekday =
@@ -95,7 +102,8 @@ export const day: Term<DayReading> = oneOf(
     (date, place) => !runsOn(place) && dayOfMonth(date, place.situation),
   ),
   rule`${namedWeekday} ${number}`(
-    (value, date, place) => !runsOn(place) && falls(dayOfMonth(date, place.situation), value),
+    (value, date, place) =>
+      !runsOn(place) && !followsHour(place.next) && falls(dayOfMonth(date, place.situation), value),
   ),
   rule`${namedWeekday} ${shortNumericDate}`((value, { date }) => falls(date, value)),
   rule`${relativeDay} (,|*يوم)? ${weekday}`(falls),

@@ -5,6 +5,7 @@ import { isListedName } from '../people/names';
 import type { Situation } from '../types';
 import { calendar, clock, links, parties } from '../vocabulary';
 import { knownArabicVerb, takesAla } from '../words/arabicVerbs';
+import { englishVerb } from '../words/englishVerbs';
 import { is } from '../words/named';
 import { verbClassOf } from '../words/verbs';
 import { isContent, isPause, isTypedWithAlif } from '../words/wordClasses';
@@ -91,7 +92,8 @@ function isFreeNumber({ first, value }: WhenPhrase, following: When): boolean {
     return followsPerson || !isContent(previous) || is.occasion(previous) || !verbClassOf(previous);
   if (is.one(first) || startsAt(links.determiner, previous)) return false;
   const isGiven = followsPerson && verbClassOf(previous.previous) === 'giving';
-  if (following.partOfDay) return !isGiven && (!verbClassOf(previous) || is.occasion(previous));
+  if (following.partOfDay)
+    return !isGiven && (!(englishVerb(previous) ?? knownArabicVerb(previous)) || is.occasion(previous));
   return !isGiven && (followsPerson || is.occasion(previous) || isPause(previous) || is.personalObject(previous));
 }
 

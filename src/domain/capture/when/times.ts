@@ -7,9 +7,10 @@ import { clock, links, numbers } from '../vocabulary';
 import { knownArabicVerb } from '../words/arabicVerbs';
 import { is } from '../words/named';
 import { verbClassOf } from '../words/verbs';
-import { isWordlikeName } from '../words/wordClasses';
+import { hasConjunction, isWordlikeName } from '../words/wordClasses';
 import { runsOn } from './boundary';
 import { clockTime, face, military } from './clockTimes';
+import { digits } from './numbers';
 import type { When } from './reading';
 
 const PART_TIMES: Record<string, ClockTime> = {
@@ -65,7 +66,9 @@ export const time: Term<When> = oneOf<When>(
   // "3 in the afternoon" and ٥ المغرب, but not "2 evening dresses".
   rule`${face} ${oneOf(clock.partsOfDay, clock.partsAfterDay)}`((value, part, { first: { next }, situation }) => {
     const isJoined = next.kind === 'arabic' || is.beforePart(next) || value.minute > 0;
-    return isJoined && part !== 'workEnd' && { clock: value, partOfDay: timeOfPart(part, situation) };
+    // In ١١ ونص بالليل the half belongs to the hour.
+    const takesHalf = part === 'midnight' && hasConjunction(next);
+    return isJoined && !takesHalf && part !== 'workEnd' && { clock: value, partOfDay: timeOfPart(part, situation) };
   }),
   rule`${face}`((value, place): When | false => {
     const isHour = (value.hour <= 12 || value.minute > 0) && !startsAt(numbers.hourOrdinals, place.first);
@@ -76,9 +79,15 @@ export const time: Term<When> = oneOf<When>(
     (isHour, value, place): When | false =>
       !runsOn(place) && { clock: value, leansOn: isHour || value.minute > 0 ? undefined : 'either' },
   ),
+  rule`${digits(1, 2)} h`(
+    (hour, place): When | false =>
+      hour >= FIRST_BARE_HOUR &&
+      hour < 24 &&
+      !runsOn(place) && { clock: { hour, minute: 0, exact: true }, leansOn: 'previous' },
+  ),
   rule`${military}`(
     (value, place): When | false =>
-      value.hour >= FIRST_BARE_HOUR &&
+      (value.hour >= FIRST_BARE_HOUR || value.exact) &&
       (value.minute > 0 || place.first.key.length > 3) &&
       !runsOn(place) && { clock: value, leansOn: 'previous' },
   ),

@@ -82,9 +82,9 @@ export const GIVEN_NAMES = `
 /** Names that are also words, months or places. They count only where a person is expected. */
 export const WORDLIKE_NAMES = `
   amber april art august austin autumn bill brook buck chase chelsea cliff crystal daisy dale dawn dean drew eve faith
-  florence frank gene grace grant hazel holly hope hunter iris ivy jade jan jordan joy june lance lily mark mason max may
-  miles norm olive pat paris pearl penny poppy ray reed rich rob rose ruby sandy skye sue summer sunny sydney victoria
-  violet wade will willow`;
+  florence frank gene grace grant hazel holly hope hunter iris ivy jade jan jordan joy june lance lily mark mason max
+  may miles norm olive paris pat pearl penny poppy rajab ramadan ray reed rich rob rose ruby sandy shaban skye sue
+  summer sunny sydney victoria violet wade will willow`;
 
 /** Written with a capital, but not people. */
 export const PRODUCTS_AND_PLACES = `
@@ -102,10 +102,10 @@ export const PRODUCTS_AND_PLACES = `
   microsoft milan minnesota miro mississippi missouri monday montana montreal morocco moscow mumbai munich muscat
   nairobi nashville nebraska netflix nevada norway notion november october ohio oklahoma olly omaha oman onedrive
   oracle oregon orlando orleans outlook oxford pakistan paypal pennsylvania philadelphia phoenix photoshop pittsburgh
-  playstation poland portland portugal powerpoint qatar quickbooks ramadan riyadh rome russia sacramento safeway
-  salesforce samsung sap saturday saudi scotland seattle september sharepoint sharjah sheets shopify singapore siri
-  skype slack snapchat spain spanish spotify starbucks stripe sunday superbowl sweden switzerland taif tampa target
-  teams telegram tennessee tesco texas thailand thanksgiving thursday tiktok today tokyo tomorrow tonight toronto
-  toyota trello tuesday tulsa turkey twitter uae uber uk umrah usa utah vancouver vegas vermont vienna walgreens
-  walmart washington wednesday wetransfer whatsapp windows wisconsin wordpress wyoming xbox xero yesterday york
-  youtube zendesk zoom zurich`;
+  playstation poland portland portugal powerpoint qatar quickbooks riyadh rome russia sacramento safeway salesforce
+  samsung sap saturday saudi scotland seattle september sharepoint sharjah sheets shopify singapore siri skype slack
+  snapchat spain spanish spotify starbucks stripe sunday superbowl sweden switzerland taif tampa target teams telegram
+  tennessee tesco texas thailand thanksgiving thursday tiktok today tokyo tomorrow tonight toronto toyota trello
+  tuesday tulsa turkey twitter uae uber uk umrah usa utah vancouver vegas vermont vienna walgreens walmart washington
+  wednesday wetransfer whatsapp windows wisconsin wordpress wyoming xbox xero yesterday york youtube zendesk zoom
+  zurich`;

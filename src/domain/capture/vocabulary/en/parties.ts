@@ -6,7 +6,7 @@ const KIN = `(mum|mom|mother|mummy|mommy|mama|mam|dad|father|daddy|baba|papa|par
 /** The words that name or introduce a person. */
 export const PARTIES = {
   /** Stays in the name: "Dr. Patel". */
-  honorific: `(dr|mr|mrs|ms|mx|prof|eng|engr|capt|rev|fr|sr|sh) .?|doctor|professor|engineer|miss|sir|madam|madame|sheikh
+  honorific: `(dr|mr|mrs|ms|mx|prof|eng|engr|capt|rev|fr|sr|sh) .?|doctor|professor|engineer|miss|mister|missus|sir|madam|madame|sheikh
     shaikh|sheikha|ustadh|ustaz|imam|coach|captain|nurse|chef|pastor|aunt|auntie|aunty|uncle|grandma|grandpa|hajj|haji|councillor|judge|rabbi|officer|sergeant|(mr|dr) (and|&) (mrs|dr)`,
   /** Makes a different name of the one that follows: "Abu Fahad" is not Fahad. */
   kunya: 'abu|abou|umm|om|bu|abdul|abdel|abd (al|el)?',

@@ -1,4 +1,4 @@
-const NOTICE = `(calendar|calender|new|quick|daily|weekly|recurring|repeating)? (reminder|reminders|remainder|notification|notifications|alert|alarm)`;
+const NOTICE = `(calendar|calender|new|quick|hourly|daily|weekly|recurring|repeating)? (reminder|reminders|remainder|notification|notifications|alert|alarm)`;
 const ENTRY = `(new? (calendar|calender)? (event|entry)|new? (task|to -? do|todo)|mental? note)`;
 const KEPT = `(${NOTICE}|${ENTRY})`;
 const BOOK = `(my|the|our|your|a)? (google|work|personal|daily|phone)? (calendar|calender|calendars|diary|planner|agenda|schedule|reminders|events|tasks|(reminder|reminders|to -? do|todo|task|event) list)`;

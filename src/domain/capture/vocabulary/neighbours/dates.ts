@@ -28,6 +28,7 @@ export const AROUND_DATES = {
   /** So is "send it over". */
   particle: 'over around on',
   pastSubject: 'i we you he she they',
+  spending: 'spend spending enjoy أقضي سأقضي نقضي سنقضي قضاء',
   should: 'should',
   have: "have 've",
   halfLetter: 'a p م',

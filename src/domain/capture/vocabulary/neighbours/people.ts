@@ -7,7 +7,6 @@ export const AROUND_PEOPLE = {
   aliaOrOnMe: 'عليا',
   must: 'يجب ينبغي يتوجب يتعين',
   afterAla: 'أن ال',
-  commonArabicSurname: 'الدين حسن صالح سعيد عادل',
   declinedAbu: 'أبي أبا',
   abuSpelling: 'أبي أبا بو',
   dhabi: 'ظبي dhabi',
@@ -16,6 +15,12 @@ export const AROUND_PEOPLE = {
   /** Also everyday words: "may need to", "will call". */
   modalName: 'may will',
   afterModal: 'need have be want also not',
+  /** In lower case these are hardly ever names. */
+  mostlyAThing: 'bill art will may summer autumn dawn eve hope grant chase miles max rose olive pat sue faith joy',
+  /** Months of the Hijri year. */
+  hijriName: 'ramadan rajab shaban',
+  /** What follows these is a title. */
+  naming: 'called named',
   /** A verb follows these, never a name: لن أنس. */
   beforeArabicVerb: 'لن لم سوف كي لكي ألا',
   /** May stand between a name and its verb, and is no family name. */
@@ -23,6 +28,7 @@ export const AROUND_PEOPLE = {
   /** Verbs whose object is hardly ever a thing. */
   callingVerb: `call phone ring text email message msg ask tell remind thank meet meeting ping invite contact chase nudge dm
     facetime whatsapp congratulate notify inform repay reimburse warn`,
+  tellingVerb: 'tell text ask remind message wish',
   /** "With" after these leads to a person. */
   gathering: `event party trip game plans meetings meeting meet appointment appt lunch dinner breakfast coffee drinks date call chat talk speak check interview session
     up discuss sync catchup confirm touch work working coordinate visit`,

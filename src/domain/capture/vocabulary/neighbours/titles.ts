@@ -14,6 +14,8 @@ export const IN_TITLES = {
   beforeThanks: 'say send for a',
   /** Before a date, these only ask to keep what follows it: "mark 20 April as her birthday". */
   entering: 'set add put mark',
+  /** "The meeting is" ends there only because its date came out. */
+  copula: 'is was are were',
   letting: 'let lets letting',
   /** مهمة is "important", and also "a task". */
   task: 'مهمة',
