@@ -52,6 +52,7 @@ export const SCENES: Record<string, Record<string, Scene>> = {
     person: { path: 'person/long', action: 'people.menu' },
     personMenu: { reach: press('people.menu'), action: 'people.merge' },
     deletePerson: { reach: press('common.delete'), action: 'common.cancel' },
+    followUpPerson: { path: 'person/p1/follow-up', action: 'followUp.copy' },
     editPerson: { path: 'person/long/edit', action: 'common.save' },
     mergePerson: { path: 'person/p0/merge', action: /^(Dana|دانة)/ },
     followUp: { path: 'follow-up/i0', action: 'followUp.copy' },

@@ -12,7 +12,7 @@ import { kinAddress } from './kin';
 export type Named = Pick<Person, 'name' | 'aliases'>;
 
 /** What follows only tells this person from another: "Sam from accounts", "Sam (work)". */
-const REMARK = /\s*(\(| - |, | (from|at|من|تبع|بتاع) ).*/;
+export const withoutRemark = (name: string): string => name.replace(/\s*(\(| - |, | (from|at|من|تبع|بتاع) ).*/, '');
 
 const twoWordName = phrases('(anne|ann|mary|jean) -? (marie|ann|anne|jane|paul|pierre|luc|claude|beth|kate)');
 const endsCompound = phrases('الدين|الله|الرحمن|الإسلام|-');
@@ -35,7 +35,7 @@ function afterFirstName(first: Token): Token {
 
 /** The words of a name that a greeting can use. None for "my boss", "HR" or المدير. */
 function spokenPart(name: string, tone: DraftTone): Token[] {
-  const { first, next } = tokenise(name.replace(REMARK, ''));
+  const { first, next } = tokenise(withoutRemark(name));
   const afterTitle =
     longest(parties.honorific(first))?.next ?? (/^(father|sister|brother)$/.test(first.key) ? first.next : next);
   if (isWord(afterTitle) && (isName(afterTitle) || !isRoleWord(afterTitle))) return tokensOf({ first, next });

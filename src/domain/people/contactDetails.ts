@@ -22,7 +22,7 @@ export function dialled(phone: string): string | null {
 export const isEmail = (text: string): boolean =>
   text.length <= LONGEST_EMAIL && /^[^\s@,;]+@[^\s@,;.]+(\.[^\s@,;.]+)+$/.test(text);
 
-type Details = Pick<Person, 'name' | 'aliases' | 'phone' | 'otherPhones' | 'email' | 'otherEmails'>;
+export type Details = Pick<Person, 'name' | 'aliases' | 'phone' | 'otherPhones' | 'email' | 'otherEmails'>;
 
 export const fieldsOf = (person: Details): PersonFields => ({
   names: [person.name, ...person.aliases],

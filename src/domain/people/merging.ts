@@ -2,27 +2,16 @@ import { groupBy } from '../common/collections';
 import { fold } from '../common/text';
 import type { DeletionMarker } from '../records/kinds';
 import type { Person } from '../records/types';
-import { dialled } from './contactDetails';
-
-type Details = Pick<Person, 'name' | 'phone' | 'email' | 'aliases' | 'otherPhones' | 'otherEmails'>;
-
-function distinct(values: (string | null | undefined)[], keyOf: (value: string) => string): string[] {
-  const given = values.flatMap((value) => value || []);
-  return [...groupBy(given, keyOf).values()].flatMap(([first]) => first ?? []);
-}
+import { personFrom, type Details } from './contactDetails';
 
 /** Every name, phone and email of both, each once. The kept person's come first. */
 export function joinedDetails(kept: Details, other: Partial<Details>): Omit<Details, 'name'> {
-  const [, ...aliases] = distinct([kept.name, ...kept.aliases, other.name, ...(other.aliases ?? [])], fold);
-  const [phone = null, ...otherPhones] = distinct(
-    [kept.phone, other.phone, ...kept.otherPhones, ...(other.otherPhones ?? [])],
-    (number) => dialled(number) ?? number,
-  );
-  const [email = null, ...otherEmails] = distinct(
-    [kept.email, other.email, ...kept.otherEmails, ...(other.otherEmails ?? [])],
-    (address) => address.toLowerCase(),
-  );
-  return { aliases, phone, otherPhones, email, otherEmails };
+  const { name, ...details } = personFrom({
+    names: [kept.name, ...kept.aliases, other.name ?? '', ...(other.aliases ?? [])],
+    phones: [kept.phone ?? '', other.phone ?? '', ...kept.otherPhones, ...(other.otherPhones ?? [])],
+    emails: [kept.email ?? '', other.email ?? '', ...kept.otherEmails, ...(other.otherEmails ?? [])],
+  });
+  return details;
 }
 
 interface Heirs {

@@ -14,6 +14,7 @@ export const followUp = {
   copied: 'تم النسخ، وسُجّلت متابعة',
   noted: 'سُجّلت متابعة',
   unsentEdit: 'العودة إلى تعديلك: {{tone}}، {{language}}',
+  addOthers: 'إضافة الوعود الأخرى',
   promises: 'الوعود التي تذكرها الرسالة',
   tickOne: 'اختر وعدًا واحدًا على الأقل.',
   nothingOpen: 'لا وعود مفتوحة مع هذا الشخص',

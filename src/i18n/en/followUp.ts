@@ -14,6 +14,7 @@ export const followUp = {
   copied: 'Copied, and noted as a follow-up',
   noted: 'Noted as a follow-up',
   unsentEdit: 'Back to your edit: {{tone}}, {{language}}',
+  addOthers: 'Add their other promises',
   promises: 'Promises to mention',
   tickOne: 'Tick at least one promise.',
   nothingOpen: 'Nothing is open with this person',

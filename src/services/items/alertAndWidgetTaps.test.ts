@@ -1,7 +1,8 @@
+import { findPostponements } from '@/data/ledger/items';
 import { at } from '@/testing/clock';
 import { startDevice } from '@/testing/device';
 import { finishItems, reopenItems } from './changes';
-import { readItems, readPostponements } from './reading';
+import { readItems } from './reading';
 import { applyTap } from './alertAndWidgetTaps';
 
 async function withItem() {
@@ -20,7 +21,7 @@ test('the same Snooze three times moves the date once', async () => {
   const { core, itemId, item, tap } = await withItem();
   expect(await Promise.all([1, 2, 3].map(() => tap('a', 'snooze')))).toEqual([true, false, false]);
   expect(await item()).toMatchObject({ dueAt: '2027-01-08', postponeCount: 1 });
-  expect(await readPostponements(core, itemId)).toHaveLength(1);
+  expect(await core.read((db) => findPostponements(db, [itemId]))).toHaveLength(1);
 });
 
 test('Done is dated at the tap, and a repeat does not finish a reopened item', async () => {

@@ -1,7 +1,8 @@
+import { findPostponements } from '@/data/ledger/items';
 import { startDevice } from '@/testing/device';
 import { writeUndoably } from '../core/undo';
 import { cancelItems, deleteItems, finishItems, moveItems, reopenItems, snoozeItems } from './changes';
-import { readItems, readPostponements } from './reading';
+import { readItems } from './reading';
 
 async function startWithItem(dueAt = '2027-01-07') {
   const device = await startDevice();
@@ -11,7 +12,13 @@ async function startWithItem(dueAt = '2027-01-07') {
     change: (step, ...more) => writeUndoably(core, (writer) => step(writer, [id], ...more)),
     async stored() {
       const [{ updatedAt, ...item } = {}] = await readItems(core, [id]);
-      return { item, moves: (await readPostponements(core, id)).map(({ fromDueAt, toDueAt }) => [fromDueAt, toDueAt]) };
+      return {
+        item,
+        moves: (await core.read((db) => findPostponements(db, [id]))).map(({ fromDueAt, toDueAt }) => [
+          fromDueAt,
+          toDueAt,
+        ]),
+      };
     },
   };
 }

@@ -1,3 +1,4 @@
+import { findPostponements } from '@/data/ledger/items';
 import { groupLedgers } from '@/domain/ledger/sections';
 import { moveTo } from '@/testing/clock';
 import { startDevice } from '@/testing/device';
@@ -5,17 +6,17 @@ import { anItem } from '@/testing/records';
 import { createCore } from '../core/createCore';
 import { writeUndoably } from '../core/undo';
 import { finishItems, snoozeItems } from './changes';
-import { readHistoryPage, readPostponements } from './reading';
+import { readHistoryPage } from './reading';
 
 test('snoozing a late item moves it to tomorrow, and Undo leaves no postponement', async () => {
   const { core, capture, state } = await startDevice();
   const id = await capture({ dueAt: '2027-01-03' });
   const undo = await writeUndoably(core, (writer) => snoozeItems(writer, [id]));
   expect(state().open).toMatchObject([{ dueAt: '2027-01-07', postponeCount: 1 }]);
-  expect(await readPostponements(core, id)).toHaveLength(1);
+  expect(await core.read((db) => findPostponements(db, [id]))).toHaveLength(1);
   await undo();
   expect(state().open).toMatchObject([{ dueAt: '2027-01-03', postponeCount: 0 }]);
-  expect(await readPostponements(core, id)).toEqual([]);
+  expect(await core.read((db) => findPostponements(db, [id]))).toEqual([]);
 });
 
 test('a snooze in Cairo lands on the day that has no midnight', async () => {

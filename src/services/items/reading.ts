@@ -1,8 +1,7 @@
 import type { Db } from '@/data/database/open';
 import { findHistory } from '@/data/ledger/history';
-import { findPostponements } from '@/data/ledger/items';
 import { findRecords } from '@/data/records/storage';
-import type { Item, Postponement } from '@/domain/records/types';
+import type { Item } from '@/domain/records/types';
 import { searchPeople, searchTerms } from '@/domain/ledger/search';
 import type { Core } from '../core/types';
 import { findComingTurn } from './comingTurns';
@@ -20,9 +19,6 @@ export async function findItems(db: Db, ids: readonly string[]): Promise<Item[]>
 }
 
 export const readItems = (core: Core, ids: readonly string[]): Promise<Item[]> => core.read((db) => findItems(db, ids));
-
-export const readPostponements = (core: Core, itemId: string): Promise<Postponement[]> =>
-  core.read((db) => findPostponements(db, [itemId]));
 
 export interface HistoryFilter {
   search?: string;

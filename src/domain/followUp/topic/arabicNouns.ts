@@ -28,7 +28,7 @@ export const isPreposition = (word: Token): boolean =>
 
 /** Whether it could be a verb's direct object. */
 export const isObject = (word: Token): boolean =>
-  word.key === 'ال' || (isContent(word) && !isPreposition(word) && !knownArabicVerb(word));
+  word.key === 'ال' || (isContent(word) && !isPreposition(word) && (isListedWord(word.key) || !knownArabicVerb(word)));
 
 export const isDefinite = (noun: string): boolean => /^(ال|لل|بال|عال)/.test(noun);
 

@@ -5,7 +5,7 @@ import type { Named } from '../addressee';
 import { arabicWording } from './arabic';
 import { englishWording } from './english';
 import { inSecondPerson } from './englishYou';
-import { indexReader, mentionsIn } from './reader';
+import { mentionsIn } from './reader';
 import type { Topic } from './types';
 
 export { asGerund } from './gerund';
@@ -14,7 +14,7 @@ export type { Topic } from './types';
 /** Rewords a title, which the user wrote for themselves, for its reader. `you` is Arabic's attached pronoun. */
 export function topicOf(title: string, reader: Named | undefined, you: string): Topic {
   const span = tokenise(title);
-  const mentions = reader ? mentionsIn(span, indexReader([reader.name, ...reader.aliases])) : [];
+  const mentions = reader ? mentionsIn(span, reader) : [];
   const namesReader = mentions.length > 0;
   const isArabic = directionOf(title) === 'rtl' || (languageOf(title) === 'ar' && !isBaseVerb(span.first));
   return isArabic

@@ -7,6 +7,8 @@ import { storedAt } from '../../capture/people/peopleIndex';
 import { links, parties } from '../../capture/vocabulary';
 import { englishVerb } from '../../capture/words/englishVerbs';
 import { isCapitalised, isContent, isEverydayWord, isWordlikeName } from '../../capture/words/wordClasses';
+import { remembering } from '../../common/collections';
+import { withoutRemark, type Named } from '../addressee';
 import { kinSpellings } from '../kin';
 
 /** A place where a title names the person that the message goes to. */
@@ -19,13 +21,13 @@ const teamWord = phrases('team|dept|department');
 const leadsToName = wordSet('to for with from up');
 const ATTACHED = /^(و?[لبع]|و)(?=..)/;
 
-/** Every way in which a title may name someone who has these names. */
-export function indexReader(names: readonly string[]): PeopleIndex {
-  const familyNames = names.flatMap((name) => / (\p{Lu}\p{Ll}{2,})$/u.exec(name)?.[1] ?? []);
-  const plainNames = names.map((name) => name.replace(/ (from |at |\(|- ).*/, ''));
-  const all = [...names, ...plainNames, ...familyNames, ...names.flatMap(kinSpellings)];
-  return indexPeople(all.map((name) => ({ id: name, name })));
-}
+/** Every way in which a title may name someone. */
+const indexReader = remembering(({ name, aliases }: Named): PeopleIndex => {
+  const names = [name, ...aliases];
+  const familyNames = names.flatMap((each) => / (\p{Lu}\p{Ll}{2,})$/u.exec(each)?.[1] ?? []);
+  const others = [...aliases, ...names.map(withoutRemark), ...familyNames, ...names.flatMap(kinSpellings)];
+  return indexPeople([{ id: name, name, aliases: others }]);
+}, new WeakMap());
 
 /** Bill pays "the bill", and Mark will "Mark my essay". */
 function isOrdinaryWord(word: Token): boolean {
@@ -65,10 +67,10 @@ function mentionAt(first: Token, reader: PeopleIndex): Mention | undefined {
   return next && { first, next, prefix };
 }
 
-export function mentionsIn(title: Span, reader: PeopleIndex): Mention[] {
+export function mentionsIn(title: Span, reader: Named): Mention[] {
   const mentions: Mention[] = [];
   for (let word = title.first; word.kind !== 'edge';) {
-    const mention = word.kind === 'mark' ? undefined : mentionAt(word, reader);
+    const mention = word.kind === 'mark' ? undefined : mentionAt(word, indexReader(reader));
     if (mention) mentions.push(mention);
     word = mention?.next ?? word.next;
   }

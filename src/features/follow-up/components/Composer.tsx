@@ -13,6 +13,7 @@ import { useCore } from '@/hooks/useCore';
 import type { DraftFacts } from '@/services/followUp/reading';
 import { useDraft } from '../hooks/useDraft';
 import { MessageCard } from './MessageCard';
+import { OtherPromisesRow } from './OtherPromisesRow';
 import { PromiseTicks } from './PromiseTicks';
 import { RecipientRow } from './RecipientRow';
 import { SendButtons } from './SendButtons';
@@ -29,6 +30,8 @@ export function Composer({ path, lead, chronicles, habit }: Props): ReactElement
   const person = useCore(({ people }) => people.get(lead.personId ?? ''));
   const items = chronicles.map(({ item }) => item);
   const theirs = items.filter(({ direction }) => direction === 'owed_to_me');
+  const openWithThem = useCore((state) => state.open).filter(({ personId }) => personId === person?.id).length;
+  const hasOthers = items.length === 1 && lead.status === 'open' && openWithThem > 1;
   // Fixed, so that the buttons stay in place after a send.
   const [firstHabit] = useState(habit);
   const { tone, language, channel } = usualManner(firstHabit, lead, person);
@@ -43,6 +46,7 @@ export function Composer({ path, lead, chronicles, habit }: Props): ReactElement
       {person && (
         <RowGroup>
           <RecipientRow person={person} />
+          {hasOthers && <OtherPromisesRow personId={person.id} count={openWithThem - 1} />}
         </RowGroup>
       )}
       {items.length > 1 && (

@@ -1,6 +1,7 @@
+import fc from 'fast-check';
 import { makeDue } from '@/domain/time/due';
 import { DIRECTIONS, DRAFT_TONES, LANGUAGES } from '@/domain/records/types';
-import { at, WEDNESDAY_10AM } from '@/testing/clock';
+import { at, SEEDED, WEDNESDAY_10AM } from '@/testing/clock';
 import { anItem } from '@/testing/records';
 import { wordsFor } from '../../words';
 import { draftMessage } from '.';
@@ -120,6 +121,26 @@ test('a promise that was kept gets thanks', () => {
     body: 'Hi Sam! Thanks so much for printing and signing the lease. I really appreciate it!',
   });
   expect(draft('en', 'firm', { ...kept, title: 'Drop off the keys' })).toContain('for dropping off the keys.');
+});
+
+test('any title and any name give a whole draft', () => {
+  const piece = fc.constantFrom(
+    ...'Sam you Abu Dr. the my have call about ’s , - ( 😀 3 أبو لأحمد ال على يكلمني إرسال {{what}} constructor'.split(
+      ' ',
+    ),
+  );
+  const text = (maxLength) => fc.array(piece, { minLength: 1, maxLength }).map((pieces) => pieces.join(' '));
+  const manner = fc.tuple(
+    fc.constantFrom(...LANGUAGES),
+    fc.constantFrom(...DRAFT_TONES),
+    fc.constantFrom('open', 'done'),
+  );
+  fc.assert(
+    fc.property(text(6), text(3), manner, (title, name, [language, tone, status]) => {
+      expect(draft(language, tone, { title, status }, name)).not.toMatch(/undefined|null|«»|“”|\u2068\u2069| {2}/);
+    }),
+    { ...SEEDED, numRuns: 400 },
+  );
 });
 
 test('one message lists several promises, theirs first', () => {
