@@ -149,3 +149,14 @@ test('a long ledger scrolls to its last promise', async ({ app, page }) => {
     await expect(app.button('Done: Task 79')).toBeVisible({ timeout: 300 });
   }).toPass({ timeout: 20_000 });
 });
+
+test('Show after a save closes a search that would hide the new promise', async ({ app }) => {
+  await app.start({ path: 'ledger?direction=i_owe', records: typicalDay('en') });
+  await app.button('Search').click();
+  await app.field('Search promises').fill('ladder');
+  await app.button('New promise').click();
+  await app.field(app.t('capture.sentence')).fill('I will water the plants today');
+  await app.button('Save').click();
+  await app.button('Show').click();
+  await expect(app.button('Done: Water the plants')).toBeVisible();
+});

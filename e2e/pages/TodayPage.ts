@@ -69,6 +69,11 @@ export class TodayPage {
     await expect(this.ring('owedToMe', ...owedToMe)).toBeVisible();
   }
 
+  /** They take the place of the still ones a moment after start. */
+  get movingRings() {
+    return this.app.page.locator('circle[stroke-dashoffset]');
+  }
+
   section = (title: string, total: number) =>
     this.app.page.getByRole('heading', { name: this.app.t('today.counted', { title, total }), exact: true });
 

@@ -17,7 +17,7 @@ export const today = {
   movedTo: '{{moved}} وصار الموعد {{day}}',
   movedToAndLater: '{{moved}} وأقرب موعد {{day}}',
   movedToNoDate: '{{moved}} بلا موعد جديد',
-  invitation: 'اكتب الوعد كما تقوله، واترك التذكير علينا.',
+  invitation: 'اكتب الوعد كما تقوله، ولن تنساه.',
   pastWeek: 'آخر سبعة أيام',
   daySpoken: '{{day}}: أُنجز {{done}} من {{total}}',
   day: {

@@ -12,7 +12,7 @@ export const briefing = {
     urgent: 'it’s urgent and {{state}}',
     dueToday: 'due today',
     dueAt: 'due at {{time}}',
-    pastItsTime: 'past its time, {{time}}',
+    pastItsTime: 'overdue since {{time}}',
   },
   clear: {
     empty: 'Nothing is due today.',

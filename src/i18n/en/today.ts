@@ -16,7 +16,7 @@ export const today = {
   movedTo: '{{moved}} to {{day}}',
   movedToAndLater: '{{moved}} to {{day}} and later',
   movedToNoDate: '{{moved}} to no date',
-  invitation: 'Write down a promise the way you would say it, and leave the remembering to us.',
+  invitation: 'Write down a promise the way you would say it, and it will not be forgotten.',
   pastWeek: 'The last seven days',
   daySpoken: '{{day}}: {{done}} of {{total}} kept',
   day: {

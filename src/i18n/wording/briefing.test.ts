@@ -81,7 +81,7 @@ const SAYING = {
     },
     urgent: 'urgent',
     today: 'due today',
-    past: 'past its time',
+    past: 'overdue',
   },
   ar: {
     promises: (count) => ` ${arabicCount(count, ['وعد واحد', 'وعدان', 'وعود', 'وعدًا', 'وعد'])}`,

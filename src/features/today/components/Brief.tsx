@@ -44,7 +44,7 @@ export function Brief({ ending }: { ending: Ending | null }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  brief: { borderTopWidth: 1, paddingTop: space.xs + 2 },
-  sentence: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  brief: { borderTopWidth: 1, paddingTop: space.xs },
+  sentence: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: 3 },
   words: { flex: 1 },
 });
