@@ -30,7 +30,11 @@ for (const language of ['en', 'ar'] as const) {
       const today = new TodayPage(app);
       await today.expectRings([2, 4], [1, 2], [1, 3]);
       await expect(
-        app.text({ en: /^Start with “Send the board deck” for Dana: it’s urgent/, ar: /^ابدأ بإنجاز «إرسال عرض المجلس»/ }[language]),
+        app.text(
+          { en: /^Start with “Send the board deck” for Dana: it’s urgent/, ar: /^ابدأ بإنجاز «إرسال عرض المجلس»/ }[
+            language
+          ],
+        ),
       ).toBeVisible();
       await expect(app.button({ en: /^Priya, 12 days/, ar: /^نورة، 12 يومًا/ }[language])).toBeVisible();
       await expect(today.section(app.t('calendar.tomorrow'), 1)).toBeVisible();

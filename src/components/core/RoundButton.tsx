@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius } from '@/theme/metrics';
+import { painted } from '@/theme/painted';
 import { useColors } from './Appearance';
 import { Icon, type Glyph } from './Icon';
 import { Touchable } from './Touchable';
@@ -21,7 +22,7 @@ export function RoundButton({ glyph, directional, selected, bare, ...props }: Pr
   const colors = useColors();
   const backgroundColor = selected ? colors.accentSoft : bare ? undefined : colors.inset;
   return (
-    <Touchable {...props} style={[styles.disc, { backgroundColor }]}>
+    <Touchable {...props} style={[styles.disc, !!backgroundColor && painted('backgroundColor', backgroundColor)]}>
       <Icon glyph={glyph} size={22} tone={selected ? 'accent' : bare ? 'muted' : 'text'} directional={directional} />
     </Touchable>
   );

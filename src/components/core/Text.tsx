@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { directionOf } from '@/domain/common/text';
 import { startAlignment } from '@/platform/display/adapter';
 import type { Tone } from '@/theme/colors';
 import { FONTS } from '@/theme/fonts';
+import { painted, styleFor } from '@/theme/painted';
 import { mostScaleOf, textStyle, type TextVariant } from '@/theme/textStyles';
 import { useColors, useWords } from './Appearance';
 
@@ -19,20 +20,18 @@ export function Text({ variant = 'body', tone = 'text', centered, typed, style, 
   const colors = useColors();
   const { rightToLeft } = useWords();
   const direction = (typed && directionOf(String(props.children))) || (rightToLeft ? 'rtl' : 'ltr');
+  const textAlign = centered ? 'center' : startAlignment(rightToLeft);
+  const set = styleFor(`${variant} ${direction} ${textAlign}`, () => ({
+    ...textStyle(variant, direction === 'rtl'),
+    textAlign,
+    writingDirection: direction,
+  }));
   return (
     <NativeText
       {...props}
       {...{ dir: direction }}
       maxFontSizeMultiplier={mostScaleOf(variant)}
-      style={[
-        textStyle(variant, direction === 'rtl'),
-        {
-          color: colors[tone],
-          textAlign: centered ? 'center' : startAlignment(rightToLeft),
-          writingDirection: direction,
-        },
-        style,
-      ]}
+      style={[set, painted('color', colors[tone]), style]}
     />
   );
 }
@@ -46,9 +45,7 @@ interface SpanProps {
 /** A run of another colour or weight inside a `Text`. */
 export function Span({ tone, strong, children }: SpanProps): ReactElement {
   const colors = useColors();
-  return (
-    <NativeText style={[tone && { color: colors[tone] }, strong && { fontFamily: FONTS.strong }]}>
-      {children}
-    </NativeText>
-  );
+  return <NativeText style={[tone && painted('color', colors[tone]), strong && styles.strong]}>{children}</NativeText>;
 }
+
+const styles = StyleSheet.create({ strong: { fontFamily: FONTS.strong } });

@@ -1,6 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radius } from '@/theme/metrics';
+import { painted } from '@/theme/painted';
 import { useColors } from '../core/Appearance';
 
 interface Props {
@@ -8,12 +9,12 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-const Line = (): ReactElement => <View style={[styles.line, { backgroundColor: useColors().line }]} />;
+const Line = (): ReactElement => <View style={[styles.line, painted('backgroundColor', useColors().line)]} />;
 
 /** A few rows on one surface, with lines between them. Long lists use `GroupedList`. */
 export function RowGroup({ children, style }: Props): ReactElement {
   return (
-    <View style={[styles.cell, styles.first, styles.last, { backgroundColor: useColors().card }, style]}>
+    <View style={[styles.cell, styles.first, styles.last, painted('backgroundColor', useColors().card), style]}>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={isValidElement(row) ? row.key : index}>
           {index > 0 && <Line />}
@@ -34,9 +35,17 @@ export function ListCell({
   last: boolean;
   children: ReactNode;
 }): ReactElement {
+  const { card, line } = useColors();
   return (
-    <View style={[styles.cell, first && styles.first, last && styles.last, { backgroundColor: useColors().card }]}>
-      {!first && <Line />}
+    <View
+      style={[
+        styles.cell,
+        first ? styles.first : styles.ruled,
+        last && styles.last,
+        painted('backgroundColor', card),
+        painted('borderColor', line),
+      ]}
+    >
       {children}
     </View>
   );
@@ -47,4 +56,5 @@ const styles = StyleSheet.create({
   first: { borderTopLeftRadius: radius.list, borderTopRightRadius: radius.list },
   last: { borderBottomLeftRadius: radius.list, borderBottomRightRadius: radius.list },
   line: { height: 1 },
+  ruled: { borderTopWidth: 1 },
 });

@@ -1,5 +1,5 @@
 import { reloadAppAsync } from 'expo';
-import { I18nManager, useWindowDimensions } from 'react-native';
+import { I18nManager, useWindowDimensions, type ViewStyle } from 'react-native';
 import type { Language } from '@/domain/records/types';
 
 /** The phone enlarges text by itself. */
@@ -10,6 +10,9 @@ export const useTextScale = (): number => useWindowDimensions().fontScale;
 
 /** React Native mirrors `left` in a right-to-left layout. */
 export const startAlignment = (_rightToLeft: boolean): 'left' | 'right' => 'left';
+
+/** Unseen and untouchable, with its layout kept. */
+export const OUT_OF_SIGHT: ViewStyle = { opacity: 0, pointerEvents: 'none' };
 
 /** A phone changes its layout direction only on a reload. */
 export function applyLanguage(language: Language): void {

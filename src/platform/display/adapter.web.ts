@@ -1,3 +1,4 @@
+import type { ViewStyle } from 'react-native';
 import type { Language } from '@/domain/records/types';
 
 const USUAL_FONT_SIZE = 16;
@@ -9,6 +10,9 @@ export const FONT_MULTIPLIER: number =
 export const useTextScale = (): number => FONT_MULTIPLIER;
 
 export const startAlignment = (rightToLeft: boolean): 'left' | 'right' => (rightToLeft ? 'right' : 'left');
+
+/** Out of the keyboard's reach too. */
+export const OUT_OF_SIGHT = { visibility: 'hidden' } as ViewStyle;
 
 export function applyLanguage(language: Language): void {
   document.documentElement.lang = language;

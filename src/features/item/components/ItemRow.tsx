@@ -12,6 +12,7 @@ import type { Item } from '@/domain/records/types';
 import { isUrgent } from '@/domain/today/priority';
 import { useCore } from '@/hooks/useCore';
 import { radius, ROW_TITLE_INSET, space } from '@/theme/metrics';
+import { styleFor } from '@/theme/painted';
 import { useItemActions } from '../hooks/useItemActions';
 import { useItemSummary } from '../hooks/useItemSummary';
 import { AnswerSheet } from './chase/AnswerSheet';
@@ -34,7 +35,11 @@ interface Props {
 /** Three dots from one view. */
 function Dots(): ReactElement {
   const { muted } = useColors();
-  return <View style={[styles.dot, { backgroundColor: muted, boxShadow: `0 -7px ${muted}, 0 7px ${muted}` }]} />;
+  const dots = styleFor(`dots ${muted}`, () => ({
+    backgroundColor: muted,
+    boxShadow: `0 -7px ${muted}, 0 7px ${muted}`,
+  }));
+  return <View style={[styles.dot, dots]} />;
 }
 
 /** The one row of every list. The circle finishes or reopens, a tap opens, and a long press or the dots give the menu. */

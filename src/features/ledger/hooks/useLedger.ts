@@ -14,12 +14,15 @@ interface View {
   query: string | null;
 }
 
-interface LedgerModel extends View {
+export interface Listing {
+  query: string;
   /** They still hold the rows that are `leaving`. */
-  sections: Ledger;
+  ledgers: Record<Direction, Ledger>;
   leaving: readonly Item[];
-  /** The matches in the other ledger. */
-  others: readonly Item[];
+}
+
+export interface LedgerModel extends View {
+  listing: Listing;
   countOf(direction: Direction): number;
   show(view: Partial<View>): void;
 }
@@ -50,12 +53,11 @@ export function useLedger(): LedgerModel {
   const leaving = useLeaving();
   const found = searchItems(open, people, query ?? '');
   const ledgers = groupLedgers(mergedInLedgerOrder(found, leaving), today, settings);
+  const listing = { query: query ?? '', ledgers, leaving };
   return {
     direction,
     query,
-    sections: ledgers[direction],
-    leaving,
-    others: query ? found.filter((item) => item.direction !== direction) : [],
+    listing,
     countOf: (side) => found.filter((item) => item.direction === side).length,
     show,
   };

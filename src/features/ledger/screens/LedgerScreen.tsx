@@ -1,37 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
 import History from 'lucide-react-native/icons/history';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useLargeText, useWords } from '@/components/core/Appearance';
-import { GroupedList } from '@/components/lists/GroupedList';
-import { Blank } from '@/components/feedback/Placeholders';
 import { RoundButton } from '@/components/core/RoundButton';
 import { Screen } from '@/components/layout/Screen';
 import { SearchField } from '@/components/forms/SearchField';
 import { Segmented } from '@/components/forms/Segmented';
-import { SECTIONS } from '@/domain/ledger/sections';
 import { DIRECTIONS } from '@/domain/records/types';
-import { countStaying, LeavingRow } from '@/features/item';
 import { countedTitle } from '@/i18n/wording/punctuation';
+import { OUT_OF_SIGHT } from '@/platform/display/adapter';
 import { DIRECTION_HUE } from '@/theme/colors';
 import { space } from '@/theme/metrics';
-import { OtherMatches } from '../components/OtherMatches';
+import { LedgerList } from '../components/LedgerList';
 import { SwipeArea } from '../components/SwipeArea';
-import { SwipeRow } from '../components/SwipeRow';
 import { useLedger } from '../hooks/useLedger';
-
-/** With more than this, the search is still being typed, and nobody would see the end of the list. */
-const MANY_MATCHES = 20;
 
 export function LedgerScreen(): ReactElement {
   const words = useWords();
   const { t } = words;
   const navigation = useNavigation();
-  const { direction, query, sections, leaving, others, countOf, show } = useLedger();
+  const { direction, query, listing, countOf, show } = useLedger();
+  // The other ledger is drawn too, in spare time, so that a switch only uncovers it and each keeps its place.
+  // A search would pay for that at every key.
+  const afterwards = useDeferredValue(query ? null : listing, null);
   const searching = query !== null;
   // With large text the switch scrolls with the list, which would otherwise have little room left.
   const largeText = useLargeText();
@@ -47,14 +42,6 @@ export function LedgerScreen(): ReactElement {
       }))}
     />
   );
-  function footer(): ReactElement | null {
-    const shown = countOf(direction) + leaving.length;
-    if (!query?.trim()) return shown ? null : <Blank glyph={ListChecks} title={t('ledger.empty')} />;
-    if (shown > MANY_MATCHES) return null;
-    const showOthers = (): void => show({ direction: others[0]?.direction ?? direction });
-    return <OtherMatches query={query} others={others} foundHere={shown > 0} onShowOthers={showOthers} />;
-  }
-
   return (
     <GestureHandlerRootView>
       <Screen
@@ -83,17 +70,15 @@ export function LedgerScreen(): ReactElement {
         )}
         {!largeText && <View style={styles.sides}>{sides}</View>}
         <SwipeArea>
-          <GroupedList
-            subject={`${direction} ${query}`}
-            header={largeText && sides}
-            groups={SECTIONS.map((section) => ({
-              title: countedTitle(words, t(`item.section.${section}`), countStaying(sections[section], leaving)),
-              tone: section === 'late' ? 'late' : undefined,
-              rows: sections[section],
-            }))}
-            renderRow={(item) => (leaving.includes(item) ? <LeavingRow item={item} /> : <SwipeRow item={item} />)}
-            footer={footer()}
-          />
+          {DIRECTIONS.map((side) => {
+            const inView = side === direction;
+            const shown = inView ? listing : afterwards;
+            return (
+              <View key={side} aria-hidden={!inView} style={[StyleSheet.absoluteFill, !inView && OUT_OF_SIGHT]}>
+                {shown && <LedgerList direction={side} listing={shown} header={largeText && sides} show={show} />}
+              </View>
+            );
+          })}
         </SwipeArea>
       </Screen>
     </GestureHandlerRootView>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useWords } from '@/components/core/Appearance';
+import { useLargeText, useWords } from '@/components/core/Appearance';
 import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
 import type { Ring, RingName } from '@/domain/today/rings';
@@ -15,6 +15,7 @@ interface Props extends Ring {
 
 export function RingLabel({ name, done, total, small }: Props): ReactElement {
   const { t } = useWords();
+  const largeText = useLargeText();
   const navigation = useNavigation();
   return (
     <Touchable
@@ -22,7 +23,7 @@ export function RingLabel({ name, done, total, small }: Props): ReactElement {
       onPress={() => navigation.navigate('Ring', { name })}
       style={small && styles.across}
     >
-      <Text variant={small ? 'tab' : 'caption'} tone="muted" style={styles.name}>
+      <Text variant={small && !largeText ? 'tab' : 'caption'} tone="muted" style={styles.name}>
         {t(small ? `today.ringInShort.${name}` : `today.ring.${name}`)}
       </Text>
       <Text

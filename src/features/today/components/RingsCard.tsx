@@ -11,7 +11,7 @@ import { RingStack } from './RingStack';
 
 /** From here the card's own column has room for larger rings. */
 const ROOMY_FROM = 1000;
-const SIZES = { small: 52, narrow: 112, full: 132, roomy: 208 };
+const SIZES = { tiny: 40, small: 52, narrow: 112, full: 132, roomy: 208 };
 
 interface Props {
   rings: Rings;
@@ -27,10 +27,10 @@ export function RingsCard({ rings, ending, crowded }: Props): ReactElement {
   const roomy = useWindowDimensions().width >= ROOMY_FROM;
   const small = crowded || !hasProgress(rings);
   const stacked = largeText && !small;
-  const size = small ? 'small' : narrow ? 'narrow' : roomy ? 'roomy' : 'full';
+  const size = small ? (narrow ? 'tiny' : 'small') : narrow ? 'narrow' : roomy ? 'roomy' : 'full';
   return (
     <Card style={styles.card}>
-      <View style={[styles.top, !stacked && styles.across, !small && !narrow && styles.loose]}>
+      <View style={[styles.top, !stacked && styles.across, narrow ? styles.tight : !small && styles.loose]}>
         <RingStack rings={rings} size={SIZES[size]} finished={ending === 'finished'} />
         <View style={[stacked ? styles.whole : styles.fill, small && styles.labelsAcross]}>
           {RING_NAMES.map((name) => (
@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
   card: { paddingTop: space.md, paddingBottom: space.xs, gap: space.md - 2, borderRadius: radius.card },
   top: { alignItems: 'center', gap: space.lg },
   across: { flexDirection: 'row' },
+  tight: { columnGap: space.md },
   loose: { columnGap: space.xl },
   fill: { flex: 1 },
   whole: { alignSelf: 'stretch' },
