@@ -1,11 +1,8 @@
 import { groupBy } from '../common/collections';
-import { editsOf, netEdits, type Edit, type RecordKind, type Records } from '../records/kinds';
+import { editsOf, netEdits, type Edit } from '../records/kinds';
 import type { Item } from '../records/types';
 import { dayOf, startOfDay, type Instant } from '../time/days';
 import { postponementAsChange, standingOf, type Change } from './trail';
-
-const removedBy = <K extends RecordKind>(edits: readonly Edit<K>[]): Records[K][] =>
-  edits.flatMap(({ before, after }) => (before && !after ? [before] : []));
 
 /** A deleted item leaves its dates behind and none of its words. Until it was made, it was due on no day. */
 function remainsOf(item: Item, removed: readonly Change[], at: Instant): Change[] {
@@ -19,7 +16,7 @@ export function statesToKeep(edits: readonly Edit[], now: Instant): Change[] {
   const moves = editsOf('postponement', edits);
   const postponed = new Set(moves.map(({ after }) => after?.itemId));
   const removed = groupBy(
-    [...removedBy(editsOf('pastState', edits)), ...removedBy(moves).map(postponementAsChange)],
+    moves.flatMap(({ before, after }) => (before && !after ? [postponementAsChange(before)] : [])),
     ({ itemId }) => itemId,
   );
   return [...netEdits(editsOf('item', edits)).values()].flatMap(({ id, before, after }) => {

@@ -28,8 +28,8 @@ interface Props {
   followedUpBeside?: boolean;
   /** Shows the tick on an item that is drawn as it was when open. */
   ticked?: boolean;
-  /** While it is being swiped, so that letting go is not taken for a tap. */
-  ignoresTaps?: boolean;
+  /** Asked at each tap, so that letting go of a swipe is not taken for one. */
+  ignoresTaps?: () => boolean;
 }
 
 /** Three dots from one view. */
@@ -58,13 +58,13 @@ export const ItemRow = memo(function ItemRow({ item, remark, followedUpBeside, t
   const { id, title, status } = item;
   const isOpen = status === 'open';
   const chases = isOpen && nextStep === 'chase' && !followedUpBeside && !stacked && (!narrow || isUrgent(item));
-  const openMenu = (): unknown => ignoresTaps || show({ id, Panel: RowMenu });
+  const openMenu = (): unknown => ignoresTaps?.() || show({ id, Panel: RowMenu });
 
   return (
     <View style={styles.row}>
       <Touchable
         label={t('item.actionOn', { action: t(isOpen ? 'item.done' : 'item.reopen'), title })}
-        onPress={() => ignoresTaps || (isOpen ? finish : reopen)([id])}
+        onPress={() => ignoresTaps?.() || (isOpen ? finish : reopen)([id])}
         style={styles.check}
       >
         <CheckCircle status={ticked ? 'done' : status} direction={item.direction} />
@@ -72,7 +72,7 @@ export const ItemRow = memo(function ItemRow({ item, remark, followedUpBeside, t
       <View style={styles.body}>
         <Touchable
           label={[title, ...summary.map(({ text }) => text)].join(t('common.comma'))}
-          onPress={() => ignoresTaps || navigation.navigate('Item', { id })}
+          onPress={() => ignoresTaps?.() || navigation.navigate('Item', { id })}
           onLongPress={isOpen ? openMenu : undefined}
           style={isOpen ? styles.lines : styles.wholeLines}
         >
@@ -83,7 +83,7 @@ export const ItemRow = memo(function ItemRow({ item, remark, followedUpBeside, t
             selected
             glyph={MessageCircle}
             label={t('item.actionOn', { action: t('item.followUp'), title })}
-            onPress={() => ignoresTaps || navigation.navigate('FollowUp', { id })}
+            onPress={() => ignoresTaps?.() || navigation.navigate('FollowUp', { id })}
           />
         )}
         {nextStep === 'answer' && !stacked && (
@@ -92,7 +92,7 @@ export const ItemRow = memo(function ItemRow({ item, remark, followedUpBeside, t
             directional
             glyph={Reply}
             label={t('item.actionOn', { action: t('followUp.answer.take'), title })}
-            onPress={() => ignoresTaps || show({ id, Panel: AnswerSheet })}
+            onPress={() => ignoresTaps?.() || show({ id, Panel: AnswerSheet })}
           />
         )}
         {isOpen && (

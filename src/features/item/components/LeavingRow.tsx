@@ -9,7 +9,7 @@ import { ItemRow } from './ItemRow';
 export function LeavingRow({ item }: { item: Item }): ReactElement {
   const picture = (
     <View aria-hidden style={styles.inert}>
-      <ItemRow item={item} ticked ignoresTaps />
+      <ItemRow item={item} ticked />
     </View>
   );
   return useMotionReady() ? <ClosingUp key={item.id}>{picture}</ClosingUp> : picture;

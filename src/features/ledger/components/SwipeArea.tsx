@@ -28,11 +28,11 @@ export function SwipeArea({ children }: { children: ReactNode }): ReactElement {
     .onUpdate(({ translationX }) => offset.set(translationX))
     .onEnd(({ translationX }, completed) => {
       if (completed && Math.abs(translationX) >= ACTING_DISTANCE) scheduleOnRN(act, translationX * forward);
-      offset.set(withTiming(0, { duration: SETTLE_MS }, () => scheduleOnRN(settle)));
+      offset.set(withTiming(0, { duration: SETTLE_MS }, (finished) => finished && scheduleOnRN(settle)));
     });
   // Each touch passes here before it reaches a row, so one on a heading holds nothing.
   const letGo = (): boolean => {
-    heldRow.setState({ id: null });
+    heldRow.setState({ id: null, swiping: false });
     return false;
   };
 

@@ -42,11 +42,13 @@ function Sliding({ item }: { item: Item }): ReactElement {
       <Underlay swipe="finish" />
       <Underlay swipe="snooze" />
       <Animated.View style={[{ backgroundColor: useColors().card }, following]}>
-        <ItemRow item={item} ignoresTaps />
+        <ItemRow item={item} />
       </Animated.View>
     </View>
   );
 }
+
+const isSwiping = (): boolean => heldRow.getState().swiping;
 
 /** A row in a `SwipeArea`. Only the one being swiped has anything animated in it. */
 export function SwipeRow({ item }: { item: Item }): ReactElement {
@@ -57,7 +59,7 @@ export function SwipeRow({ item }: { item: Item }): ReactElement {
   };
   return (
     <View onStartShouldSetResponderCapture={hold}>
-      <ItemRow item={item} ignoresTaps={swiped} />
+      <ItemRow item={item} ignoresTaps={isSwiping} />
       {swiped && <Sliding item={item} />}
     </View>
   );
