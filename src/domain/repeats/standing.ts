@@ -1,7 +1,5 @@
 import type { Item } from '../records/types';
-import { makeDue } from '../time/due';
 import { isSameRepeat } from './comparing';
-import { reminderOf } from './reminders';
 import { itemForTurn, passesOverDays } from './series';
 import type { TurnItem } from './types';
 
@@ -21,13 +19,6 @@ const inSeriesOrder = (turns: readonly TurnItem[]): TurnItem[] =>
   [...turns].sort((a, b) => a.turn.number - b.turn.number || (a.id < b.id ? -1 : 1));
 
 export const lastOf = (turns: readonly TurnItem[]): TurnItem | undefined => inSeriesOrder(turns).at(-1);
-
-export const isAsMade = (item: TurnItem): boolean =>
-  item.turn.number > 1 &&
-  !item.note &&
-  item.remindAt === reminderOf(item.turn) &&
-  !item.turn.usual &&
-  item.dueAt === makeDue(item.turn.day, item.turn.time);
 
 /** Whether `next` was made from `before` as it stood prior to an edit that was meant for the rest too. */
 function missesAnEdit(next: TurnItem, before: TurnItem): boolean {

@@ -102,7 +102,7 @@ describe('reopening and deleting', () => {
   test('reopening never removes a turn that was edited', async () => {
     const { press, all, id, core, open } = await startSeries({ repeat: DAILY });
     await press(finishItems);
-    await editItem(core, open().id, { note: 'with the annex' });
+    await editItem(core, open().id, { title: 'With the annex' });
     await press(reopenItems, id);
     expect(await all()).toEqual(['01-06 open alone', '01-07 open']);
   });

@@ -1,24 +1,29 @@
 import { findFollowUps } from '@/data/ledger/followUps';
 import { closedAt } from '@/data/ledger/history';
 import { findClosedTurns, findOpenTurns } from '@/data/ledger/series';
+import { findStored } from '@/data/records/revisions';
 import type { Writer } from '@/data/records/writer';
 import { idsOf } from '@/domain/common/collections';
+import { lineageOf, livesOf, type Revision } from '@/domain/merge/revision';
 import type { Item } from '@/domain/records/types';
 import { isTurn } from '@/domain/repeats/series';
-import { hasEnded, isAsMade, lastOf, spareTurns } from '@/domain/repeats/standing';
+import { hasEnded, lastOf, spareTurns } from '@/domain/repeats/standing';
 import type { TurnItem } from '@/domain/repeats/types';
 import { openNextTurns } from './turns';
 
 /** The ids of those that hold nothing of the user's, so that the series can make them again. */
 async function untouchedAmong({ db }: Writer, open: readonly TurnItem[]): Promise<Set<string>> {
   const chased = new Set((await findFollowUps(db, idsOf(open))).map(({ itemId }) => itemId));
-  return new Set(idsOf(open.filter((item) => isAsMade(item) && !chased.has(item.id))));
+  const stored = [...(await findStored(db, 'item', idsOf(open))).values()].map(({ revision }) => revision);
+  const isAsMade = (revision: Revision): boolean =>
+    livesOf(lineageOf(revision).life).every(({ fate }) => fate !== 'changed');
+  return new Set(idsOf(stored.filter((revision) => isAsMade(revision) && !chased.has(revision.id))));
 }
 
 /** Takes open turns out of their series. One that holds the user's work stays, as a promise on its own. */
 async function withdraw(writer: Writer, ids: readonly string[], untouched: ReadonlySet<string>): Promise<void> {
   if (!ids.length) return;
-  await writer.remove(
+  await writer.as({ yields: true }).remove(
     'item',
     ids.filter((id) => untouched.has(id)),
   );

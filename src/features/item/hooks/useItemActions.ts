@@ -1,5 +1,4 @@
 import { useWords } from '@/components/core/Appearance';
-import type { Writer } from '@/data/records/writer';
 import { editsOf, type Edit } from '@/domain/records/kinds';
 import type { Scope } from '@/domain/repeats/types';
 import type { Day } from '@/domain/time/days';
@@ -23,7 +22,8 @@ import {
 type Ids = readonly string[];
 type Action<Args extends unknown[] = []> = (ids: Ids, ...args: Args) => Promise<boolean>;
 type Outcome = 'finished' | 'skipped' | 'snoozed' | 'moved' | 'cancelled' | 'deleted' | 'reopened';
-type Change = (writer: Writer, ids: Ids) => Promise<unknown>;
+type Work = Parameters<typeof writeUndoably>[1];
+type Change = (writer: Parameters<Work>[0], ids: Ids) => Promise<unknown>;
 
 /** Each takes one item or many, shows a failure, and offers one Undo for them all. */
 export interface ItemActions {
@@ -47,7 +47,7 @@ export function useItemActions(): ItemActions {
   function act(outcome: Outcome, ids: Ids, change: Change, movedTo?: Day): Promise<boolean> {
     const { today } = core.state.getState();
     let edits: readonly Edit[] = [];
-    const work = (writer: Writer): Promise<unknown> => {
+    const work: Work = (writer) => {
       edits = writer.edits;
       return change(writer, ids);
     };
