@@ -53,10 +53,12 @@ export function chooseUrgency(found: Found<Urgency>[]): Urgency {
 }
 
 const filler = oneOf(
-  // هلا is "now" at the end of a clause, and Hala elsewhere. A stored name is never a filler.
+  // A stored name is never a filler.
   rule`${tone.fillers}`(
     ({ first, next, situation }) =>
-      (first.raw !== 'هلا' || isPause(next)) && !is.letting(first.previous) && !storedAt(first, situation.people),
+      (!is.nowOrHala(first) || first.raw !== first.key || isPause(next)) &&
+      !is.letting(first.previous) &&
+      !storedAt(first, situation.people),
   ),
   rule`umm`(({ next }) => !isGivenName(next.key) && !isUnknownWord(next)),
   rule`${tone.closers} ${when((next) => isPause(next) || startsAt(links.conjunction, next))}`(

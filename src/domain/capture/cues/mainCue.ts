@@ -1,7 +1,7 @@
 import { phraseBefore } from '../grammar/phrases';
 import { oneOf, scan } from '../grammar/terms';
 import { tokensOf, type Span } from '../grammar/tokens';
-import { isCredible } from '../people/certainty';
+import { isCredible } from '../people/credible';
 import type { Mention } from '../people/mentions';
 import type { Situation } from '../types';
 import { links } from '../vocabulary';

@@ -1,4 +1,3 @@
-import type { Cue } from '../cues/cue';
 import { phraseBefore, startsAt, wordSet } from '../grammar/phrases';
 import { isWord, type Token } from '../grammar/tokens';
 import { calendar, links, parties } from '../vocabulary';
@@ -137,18 +136,4 @@ const STORED_BONUS = 0.5;
 export function certaintyOf(found: Mention, position: Position): number {
   const [certainty, isParty] = KINDS[found.kind];
   return isParty(found, position) ? certainty + (found.fits.length > 0 ? STORED_BONUS : 0) : 0;
-}
-
-/** A cue takes any word in the place of its party, to find the direction. Only some of those are people. */
-export function isCredible({ kind, first, next, name, fits }: Mention, { weight, spoken }: Cue): boolean {
-  if (fits.length > 0) return true;
-  if (kind === 'wordlike') return !is.modalName(first) || isCapitalised(first) || is.modalName(next) || is.to(next);
-  if (kind !== 'unknown') return true;
-  const last = next.previous;
-  const isWeak = weight === 'hint' && !spoken;
-  if (last !== first && startsAt(parties.role, last)) return true;
-  if (first.kind === 'arabic') return looks.definite(first) ? !isWeak : hasNameShape(name);
-  if (startsAt(parties.article, first))
-    return weight === 'explicit' || spoken === true || (looks.trade(last) && !isAcronym(last));
-  return !isProductOrPlace(first) && !isAcronym(first) && (!isWeak || isCapitalised(first));
 }

@@ -107,10 +107,12 @@ export function mentionOf(at: Token, bare: Token, reading: Reading, preposition 
   return { value: { kind, name, fits, stored, preposition, first: at, next }, next };
 }
 
+const ATTACHED = /^(و?)(ل|ب|ع(?=ال))?../;
+
 /** The word itself, then the word without each conjunction and preposition that may be attached to it. */
 function* bareWords(at: Token): Generator<{ bare: Token; preposition: string }> {
   yield { bare: at, preposition: '' };
-  const [, conjunction = '', preposition = ''] = /^(و?)(ل|ب|ع(?=ال))?../.exec(at.key) ?? [];
+  const [, conjunction = '', preposition = ''] = ATTACHED.exec(at.key) ?? [];
   if (conjunction) yield { bare: withoutPrefix(at, 1), preposition: '' };
   if (!preposition) return;
   const bare = withoutPrefix(at, conjunction.length + 1);

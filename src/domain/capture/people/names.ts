@@ -25,6 +25,8 @@ export const isCueWord = wordSet(
   [...Object.values(ENGLISH_CUES), ...Object.values(ARABIC_CUES)].join(' ').replace(/[()|?]/g, ' '),
 );
 
+const SHADDA = '\u0651';
+const TANWEEN_OR_PRONOUN = /[\u064b-\u064d]|...ه[\u064e-\u0652]*$/;
 const GRAMMAR_WORDS = [
   numbers.cardinals,
   numbers.ordinals,
@@ -53,7 +55,7 @@ export const isUnknownWord = (word: Token): boolean =>
 /** An Arabic word has no ending that marks a noun or a verb. Unless it is typed with ة, a final ه is a pronoun. */
 export function hasNameShape(name: string): boolean {
   const word = { key: fold(name) };
-  const isMarked = /[\u064b-\u064d]|...ه[\u064e-\u0652]*$/.test(name);
+  const isMarked = TANWEEN_OR_PRONOUN.test(name);
   return (
     !isMarked &&
     !isPartyHead(word.key.replace(/ا$/, '')) &&
@@ -64,7 +66,7 @@ export function hasNameShape(name: string): boolean {
 }
 
 /** عليّ with its shadda, or after يجب, is "I must". */
-const isDutyAfter = ({ raw, previous }: Token): boolean => raw.includes('\u0651') || is.must(previous);
+const isDutyAfter = ({ raw, previous }: Token): boolean => raw.includes(SHADDA) || is.must(previous);
 
 /** Folding makes علي (Ali) the same as على (on), and منى (Mona) the same as مني (from me). */
 export function isPrepositionLookalike(word: Token): boolean {

@@ -1,43 +1,27 @@
+import { presentOf } from '../words/conjugation';
 import { isCueWording, type CueVerb } from '../cues/cue';
 import { startsAt } from '../grammar/phrases';
-import { covers, withoutPrefix, withoutPreposition, type Token } from '../grammar/tokens';
+import { covers, withoutPreposition, type Token } from '../grammar/tokens';
 import { links } from '../vocabulary';
 import { hasSeveralSenses, isBaNoun, knownArabicVerb } from '../words/arabicVerbs';
 import { is, looks } from '../words/named';
-import {
-  hasAttachedPreposition,
-  hasConjunction,
-  isContent,
-  isGivenName,
-  isListedWord,
-  isPause,
-} from '../words/wordClasses';
+import { hasAttachedPreposition, isContent, isGivenName, isListedWord, isPause } from '../words/wordClasses';
 import type { Surroundings } from './ends';
 
 const PREPOSITIONS = [links.towards, links.onBehalf, links.about, links.placeLead];
 
 const hasBa = (token: Token): boolean => isBaNoun(token.key) || looks.withBaAndArticle(token);
+const undertakes = ({ stem }: CueVerb['reading']): boolean => is.undertaking({ key: stem });
 const isPrepositional = (token: Token): boolean =>
   PREPOSITIONS.some((list) => startsAt(list, token)) || hasAttachedPreposition(token);
-
-/** The verb without its conjunction and future prefix: وهبعت becomes أبعت. */
-function presentOf({ word, reading }: CueVerb): string {
-  const isJoined = hasConjunction(word) && word.key.indexOf(reading.stem.charAt(0), 1) > 0;
-  const bare = withoutPrefix(word, isJoined ? 1 : 0);
-  if (!/^([سهحب]|من)/.test(bare.key) || bare.key.startsWith(reading.stem)) return bare.raw;
-  const { key, raw } = withoutPrefix(bare, 1);
-  const lostItsAlif =
-    key.startsWith(reading.stem.slice(0, 2)) && !key.startsWith('ا') && (reading.known || reading.stem === key);
-  return (lostItsAlif ? (reading.firstPerson ? 'أ' : 'ي') : '') + raw;
-}
 
 /** In سأقوم بإرسال, بيجي يصلح, سيصلني العقد and سيوافيني بالنتائج the first word only leads to the second. */
 function onlyIntroduces({ reading }: CueVerb, second: Token): boolean {
   const arrivesOrGoes =
     reading.verbClass === 'background' &&
-    (knownArabicVerb(second) !== undefined || (reading.stem === 'صل' && reading.toMe));
+    (knownArabicVerb(second) !== undefined || (is.arriving({ key: reading.stem }) && reading.toMe));
   const isLight =
-    reading.verbClass === 'light' && isContent(second) && (reading.stem !== 'قوم' || hasAttachedPreposition(second));
+    reading.verbClass === 'light' && isContent(second) && (!undertakes(reading) || hasAttachedPreposition(second));
   return isLight || arrivesOrGoes || (reading.toMe && hasBa(second));
 }
 
@@ -64,7 +48,7 @@ function asNoun({ word, reading }: CueVerb, rest: Token[], around: Surroundings)
   // لازم اكلم ماما already reads as a task.
   const isTask = !reading.future && reading.firstPerson && !is.formalThat(word.previous);
   if (!reading.noun || isTask || hasSeveralSenses(reading) || (reading.object && !reading.toMe)) return undefined;
-  const takesObject = !reading.noun.startsWith('ال');
+  const takesObject = !looks.definite({ key: reading.noun });
   const following = takesObject ? fromObject(rest, around) : rest;
   const [next] = following;
   if (!next || startsAt(links.subordinator, next) || startsAt(links.complement, next)) return undefined;
@@ -95,13 +79,14 @@ export function withArabicOpening(title: Token[], words: Token[], around: Surrou
     const leadIn = around.cues.find(({ next }) => next.start === first.start)?.value;
     const isLeftOver = leadIn?.isRequest
       ? hasAttachedPreposition(first) && isContent(first)
-      : (leadIn?.weight === 'explicit' || leadIn?.verb) && (hasBa(first) || leadIn.verb?.reading.stem === 'قوم');
+      : (leadIn?.weight === 'explicit' || leadIn?.verb) &&
+        (hasBa(first) || (leadIn.verb && undertakes(leadIn.verb.reading)));
     return isLeftOver ? [withoutPreposition(first), ...rest] : title;
   }
   const promised = rest.filter((token) => !isCueWording(token, cue));
   const [second] = promised;
   if (second && onlyIntroduces(verb, second)) return withArabicOpening(promised, words, around);
-  const opening = { ...first, raw: presentOf(verb) };
+  const opening = { ...first, raw: presentOf(verb.word, verb.reading) };
   // A verb that is left alone takes back the words of its cue that follow it: بيمر علي، يأتي توم.
   const following = rest.length > 0 ? rest : words.filter((token) => token.start > first.start && covers(cue, token));
   return asNoun(verb, promised, around) ?? [opening, ...following];

@@ -6,7 +6,7 @@ export const SHAPES = {
   adverb: /...ly$/,
   trade: /(er|or|ist|ian|ant|man)s?$/,
   year: /^(19|20)\d\d$/,
-  paddedHour: /^0[1-9]$/,
+  padded: /^0\d/,
   definite: /^ال/,
   /** The article, perhaps after ل or ب. */
   withArticle: /^(ال|لل|بال)/,

@@ -48,7 +48,7 @@ export function runsOn({ first, next }: Span): boolean {
 function continuesCode(end: Token, glued: Token, beyond: Token, isTight: boolean): boolean {
   if (glued.kind === 'latin') return !is.possessive(glued);
   const joinsDigits = end.kind === 'number' && isTight && is.codeJoiner(glued);
-  return glued.key === '_' || (joinsDigits && (beyond.kind === 'number' || is.hyphen(glued)));
+  return is.underscore(glued) || (joinsDigits && (beyond.kind === 'number' || is.hyphen(glued)));
 }
 
 /** True when the span is only a part of a code such as "v2.1", "27B" or "INV-2024-11". */

@@ -10,7 +10,7 @@ import type { ClockReading } from './reading';
 function reading(hour: number, minute: number, { first }: Place): ClockReading | null {
   if (hour > 23 || minute > 59 || minute < -59) return null;
   if (minute < 0) return { hour: hour === 1 ? 12 : (hour + 23) % 24, minute: 60 + minute, exact: hour > 12 };
-  return { hour, minute, exact: hour > 12 || hour === 0 || (looks.paddedHour(first) && first.next.kind === 'mark') };
+  return { hour, minute, exact: hour > 12 || hour === 0 || (looks.padded(first) && first.next.kind === 'mark') };
 }
 
 const spelledHour = rule`${spelledNumber}`((value) => value <= 12 && value);
@@ -72,7 +72,7 @@ const compact = oneOf(
 /** "1430" after a day or "at". Odd minutes tell a year, or a number of three digits, from a time. */
 export const military = rule`${compact}`((time, { first }) => {
   const isDoubtful = first.key.length < 4 || looks.year(first);
-  return (!isDoubtful || time.minute % 5 === 0) && { ...time, exact: time.exact || first.key.startsWith('0') };
+  return (!isDoubtful || time.minute % 5 === 0) && { ...time, exact: time.exact || looks.padded(first) };
 });
 
 const half = oneOf(

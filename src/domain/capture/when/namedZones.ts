@@ -2,6 +2,7 @@ import { meanings, phrases } from '../grammar/phrases';
 import { maybe, oneOf, rule, skip, token, type Place, type Term } from '../grammar/terms';
 import { textOf, tokensOf } from '../grammar/tokens';
 import { ZONE_ABBREVIATIONS, ZONE_PLACES } from '../vocabulary/zones';
+import { is } from '../words/named';
 import { runsOn } from './boundary';
 import { digits } from './numbers';
 import type { NamedZone } from './reading';
@@ -29,11 +30,11 @@ const id = oneOf<string>(
 );
 
 const named = rule`${id}`((zone, found): NamedZone => ({ id: zone, words: textOf(tokensOf(found)) }));
-const bracket = token(({ key }) => key === '(' || key === ')');
+const bracket = skip(token(is.bracket));
 
 /** What may follow a time to say whose clock it is on. The user's own clock needs no zone. */
 export const zone: Term<{ zone?: NamedZone }> = oneOf(
   rule`${named}`((value) => ({ zone: value })),
-  rule`${skip(bracket)} ${named} ${skip(bracket)}`((value) => ({ zone: value })),
+  rule`${bracket} ${named} ${bracket}`((value) => ({ zone: value })),
   rule`${phrases('(my|our|local) time|بتوقيتي|بتوقيتنا|بالتوقيت المحلي')}`(() => ({})),
 );

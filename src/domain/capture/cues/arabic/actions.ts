@@ -43,7 +43,7 @@ function verbFirst(verb: CueVerb, who: Party | undefined, { first }: Place): Cue
   const { future, toMe, stem, known } = verb.reading;
   if (who && !toMe && hasEarlierSubject(first)) return null;
   // سيتم تسليم… says nothing of who will.
-  if (stem === 'تم') return mine('hint', { verb });
+  if (is.beingDone({ key: stem })) return mine('hint', { verb });
   // بتصل and هتكلم are also "I will", which is likelier with no subject in sight.
   if (!toMe && arabicVerbs(verb.word).some(({ firstPerson }) => firstPerson)) return null;
   // بيتزا and سيراميك only look like verbs.

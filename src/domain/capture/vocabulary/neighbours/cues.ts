@@ -22,5 +22,10 @@ export const AROUND_CUES = {
   asking: 'طالب',
   replied: 'رد ورد',
   modalLookalike: 'علي أبي ممكن',
+  levantineWill: 'رح',
+  /** The stems of سيصل, سأقوم and سيتم. */
+  arriving: 'صل',
+  undertaking: 'قوم',
+  beingDone: 'تم',
   agreed: 'اتفق اتفقت اتفقنا',
 };

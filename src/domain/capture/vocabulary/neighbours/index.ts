@@ -16,6 +16,8 @@ export const NEIGHBOURS = {
   possessive: "'s",
   stop: '.',
   hyphen: '-',
+  bracket: '( )',
+  underscore: '_',
   slash: '/',
   /** Folding makes the name Ali, "on" and "on me" one word. */
   aliOrOn: 'علي',

@@ -16,6 +16,8 @@ export const IN_TITLES = {
   entering: 'set add put mark',
   /** "The meeting is" ends there only because its date came out. */
   copula: 'is was are were',
+  /** هلا is "now" at the end of a clause, and Hala elsewhere. */
+  nowOrHala: 'هلا',
   letting: 'let lets letting',
   /** مهمة is "important", and also "a task". */
   task: 'مهمة',
