@@ -1,11 +1,9 @@
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { ThemeProvider } from 'react-native-paper';
 import { wordsFor, type Words } from '@/i18n/words';
 import { useTextScale } from '@/platform/display/adapter';
 import { DARK, LIGHT, type ColorRoles } from '@/theme/colors';
 import { LARGE_TEXT, NARROW_WIDTH } from '@/theme/metrics';
-import { PAPER_THEMES } from '@/theme/paperTheme';
 import { TapShield } from './TapShield';
 
 const WordsContext = createContext(wordsFor('en'));
@@ -31,12 +29,10 @@ export function Appearance({ words, scheme, children }: Props): ReactElement {
   return (
     <WordsContext value={words}>
       <ColorsContext value={colors}>
-        <ThemeProvider theme={PAPER_THEMES[scheme]}>
-          <View {...{ dir: words.rightToLeft ? 'rtl' : 'ltr' }} style={{ flex: 1, backgroundColor: colors.page }}>
-            {children}
-            <TapShield />
-          </View>
-        </ThemeProvider>
+        <View {...{ dir: words.rightToLeft ? 'rtl' : 'ltr' }} style={{ flex: 1, backgroundColor: colors.page }}>
+          {children}
+          <TapShield />
+        </View>
       </ColorsContext>
     </WordsContext>
   );

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
-import type { Tone } from '@/theme/colors';
+import { DARK, type Tone } from '@/theme/colors';
 import { space } from '@/theme/metrics';
 import { useColors, useLargeText, useWords } from '../core/Appearance';
 import { Icon, type Glyph } from '../core/Icon';
@@ -98,6 +98,7 @@ export function SwitchRow({ on, onChange, disabled, ...content }: SwitchProps): 
         onValueChange={onChange}
         disabled={disabled}
         color={colors.accent}
+        theme={{ dark: colors === DARK }}
       />
     </View>
   );

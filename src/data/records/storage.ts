@@ -1,7 +1,8 @@
-import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { DeletionMarker, RecordKind, Records } from '@/domain/records/kinds';
 import type { Version } from '@/domain/records/types';
+import { remembering } from '@/domain/common/collections';
 import { among } from '../database/bulk';
 import type { Db } from '../database/open';
 import { deletionMarkers, followUps, items, pastStates, people, postponements, settings } from '../tables/ledger';
@@ -30,19 +31,29 @@ interface Selection {
 const NO_LIMIT = -1;
 
 /** Leaves out the columns that only searching and merging need. */
+const readingOf = remembering((kind: RecordKind) => {
+  const { searchText, lineage, otherFields, namedPersonId, ...shown } = getTableColumns(RECORD_TABLES[kind]);
+  const columns = Object.entries<SQLiteColumn>(shown);
+  const names = columns.map(([, { name }]) => `"${name}"`).join();
+  return { columns, select: sql.raw(`SELECT ${names} FROM "${getTableName(RECORD_TABLES[kind])}"`) };
+});
+
+// Drizzle's own select works out each cell's kind again for every row, which slows a start with many items.
 export async function selectRecords<K extends RecordKind>(
   db: Db,
   kind: K,
-  { where, orderBy = [], limit = NO_LIMIT }: Selection = {},
+  { where = sql`true`, orderBy = [], limit = NO_LIMIT }: Selection = {},
 ): Promise<Records[K][]> {
-  const { searchText, lineage, otherFields, namedPersonId, ...columns } = getTableColumns(RECORD_TABLES[kind]);
-  const rows: unknown[] = await db
-    .select(columns)
-    .from(RECORD_TABLES[kind])
-    .where(where)
-    .orderBy(...orderBy)
-    .limit(limit);
-  return rows as Records[K][];
+  const { columns, select } = readingOf(kind);
+  const order = orderBy.length ? sql`ORDER BY ${sql.join(orderBy, sql`, `)}` : undefined;
+  const rows = await db.values(sql`${select} WHERE ${where} ${order} LIMIT ${limit}`);
+  return rows.map((cells) => {
+    const record: Record<string, unknown> = {};
+    columns.forEach(([field, column], at) => {
+      record[field] = cells[at] === null ? null : column.mapFromDriverValue(cells[at]);
+    });
+    return record as unknown as Records[K];
+  });
 }
 
 export const findRecords = <K extends RecordKind>(db: Db, kind: K, ids: readonly string[]): Promise<Records[K][]> =>

@@ -15,16 +15,14 @@ import type { WorkingSet } from './types';
 const firstRecentDay = (today: Day): Day => addDays(today, -6);
 
 export async function loadWorkingSet(db: Db, today: Day): Promise<WorkingSet> {
-  const open = await findOpenItems(db);
-  const done = await findDoneSince(db, firstRecentDay(today));
-  const people = await selectRecords(db, 'person');
-  return {
-    open: inLedgerOrder(open),
-    done,
-    followUps: await findLatestFollowUps(db),
-    people: byId(people),
-    settings: await findSettings(db),
-  };
+  const [open, done, followUps, people, settings] = await Promise.all([
+    findOpenItems(db),
+    findDoneSince(db, firstRecentDay(today)),
+    findLatestFollowUps(db),
+    selectRecords(db, 'person'),
+    findSettings(db),
+  ]);
+  return { open: inLedgerOrder(open), done, followUps, people: byId(people), settings };
 }
 
 const mayReopen = ({ before, after }: Edit<'item'>): boolean =>

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Divider } from 'react-native-paper';
-import { useWords } from '@/components/core/Appearance';
+import { useColors, useWords } from '@/components/core/Appearance';
 import { Card } from '@/components/core/Card';
 import { Text } from '@/components/core/Text';
 import { BareInput } from '@/components/forms/Field';
@@ -48,7 +47,7 @@ export function TitleCard({ item, draft, onEdit }: Props): ReactElement {
           </Text>
         </View>
       )}
-      <Divider style={styles.line} />
+      <View style={[styles.line, { backgroundColor: useColors().line }]} />
       <BareInput
         label={t('item.detail.note')}
         placeholder={t('item.detail.addNote')}
