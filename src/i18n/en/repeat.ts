@@ -48,7 +48,8 @@ export const repeat = {
   skipped: 'Skipped',
   next: 'Next: {{due}}',
   wasLast: 'That was the last one',
-  ended: 'It will not repeat',
+  ended_one: 'The series has ended',
+  ended_other: '{{count}} series have ended',
   passedOver_one: '1 missed day was passed over',
   passedOver_other: '{{count}} missed days were passed over',
   scope: {

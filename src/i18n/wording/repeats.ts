@@ -70,17 +70,25 @@ export function turnText(words: Words, { number, repeat: { pattern, count } }: T
   return isSpaced ? intervalText(words, pattern) : words.t(`repeat.kind.${kindOf(pattern)}`);
 }
 
-/** What a write that closed or deleted one turn did to its series, as sentences for a notice. */
+/** What a write that closed or deleted turns did to their series, as sentences for a notice. */
 export function seriesNews(words: Words, edits: readonly Edit<'item'>[], today: Day): string[] {
   const [closed, ...others] = edits.filter(
     ({ before, after }) => before?.turn && before.status === 'open' && after?.status !== 'open',
   );
-  if (!closed || others.length) return [];
+  if (!closed) return [];
+  if (others.length) {
+    const count = [closed, ...others].filter(({ after }) => after?.turn?.endedAt !== undefined).length;
+    return count ? [words.t('repeat.ended', { count })] : [];
+  }
   const next = edits.flatMap(({ before, after }) => (!before && after && isTurn(after) ? after : [])).at(-1);
   if (next?.dueAt) {
     const { passedOver: count } = next.turn;
     const due = words.t('repeat.next', { due: plainDue(words, next.dueAt, today) });
     return count ? [due, words.t('repeat.passedOver', { count })] : [due];
   }
-  return [words.t(closed.after && closed.after.turn?.endedAt === undefined ? 'repeat.wasLast' : 'repeat.ended')];
+  return [
+    closed.after && closed.after.turn?.endedAt === undefined
+      ? words.t('repeat.wasLast')
+      : words.t('repeat.ended', { count: 1 }),
+  ];
 }

@@ -4,7 +4,7 @@ import { addDays, type Day } from '../../time/days';
 import { nextWorkingDay, previousWorkingDay } from '../../time/workingTime';
 import { startsAt } from '../grammar/phrases';
 import { maybe, oneOf, rule, when, type Place, type Term } from '../grammar/terms';
-import { byLength, length, type Length } from '../repeats/lengths';
+import { byLength, isUnderADay, length, shifted, type Length } from '../repeats/lengths';
 import type { Situation } from '../types';
 import { runsOn } from '../when/boundary';
 import { ordinalNumber } from '../when/numbers';
@@ -70,9 +70,7 @@ function lastWorkingDayBefore(coming: Coming, { today, week }: Situation): Day {
   return day < today ? today : day;
 }
 
-const DAYS_IN: Record<string, number> = { day: 1, week: 7, month: 30 };
-const days = (term: Term<Length>): Term<number> =>
-  rule`${term}`(({ count, unit }) => Math.round(count * (DAYS_IN[unit] ?? 0)) || null);
+const inDays = (term: Term<Length>): Term<Length> => rule`${term}`((value) => !isUnderADay(value) && value);
 
 const during = oneOf(hijri.during, when(is.withAttachedIn));
 
@@ -92,17 +90,17 @@ export const feastDay: Term<Day> = oneOf(
     (coming, { first, situation: { today, week } }) =>
       !is.week(first.previous) && nextWorkingDay(coming(today).to, week),
   ),
-  rule`${days(length)} ${hijri.before} ${season}`((count, coming, { situation }) =>
-    addDays(notBegun(coming, situation.today).from, -count),
+  rule`${inDays(length)} ${hijri.before} ${season}`((span, coming, { situation }) =>
+    shifted(notBegun(coming, situation.today).from, span, -1),
   ),
-  rule`${hijri.before} ${season} ${days(byLength)}`((coming, count, { situation }) =>
-    addDays(notBegun(coming, situation.today).from, -count),
+  rule`${hijri.before} ${season} ${inDays(byLength)}`((coming, span, { situation }) =>
+    shifted(notBegun(coming, situation.today).from, span, -1),
   ),
-  rule`${days(length)} ${hijri.after} ${season}`((count, coming, { situation }) =>
-    addDays(coming(situation.today).to, count),
+  rule`${inDays(length)} ${hijri.after} ${season}`((span, coming, { situation }) =>
+    shifted(coming(situation.today).to, span),
   ),
-  rule`${hijri.after} ${season} ${days(byLength)}`((coming, count, { situation }) =>
-    addDays(coming(situation.today).to, count),
+  rule`${hijri.after} ${season} ${inDays(byLength)}`((coming, span, { situation }) =>
+    shifted(coming(situation.today).to, span),
   ),
   rule`the? ${ordinalNumber} ${hijri.dayOf} ${eid}`((nth, coming, { situation }) => {
     const { from, to } = coming(situation.today);

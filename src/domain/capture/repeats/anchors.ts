@@ -81,9 +81,11 @@ export const bareDayOfMonth: Term<Pattern> = rule`the? ${number}`(onDay);
 const dayNumber = rule`the? ${oneOf(ordinalNumber, number)}`((day) => day >= 1 && day <= LAST_DAY && day);
 
 export const dayOfMonth: Term<Pattern> = oneOf<Pattern>(
-  rule`${dayNumber} ${and} ${words.dayLead} ${dayNumber}`(
-    (day, secondDay) => day < secondDay && { unit: 'month', every: 1, day, secondDay },
-  ),
+  rule`${dayNumber} ${and} ${words.dayLead} ${dayNumber}`((day, secondDay, { next }) => {
+    // الخامس والعشرين is one day.
+    const isOneNumber = day < 10 && secondDay >= 20 && next.previous.kind === 'arabic';
+    return day < secondDay && !isOneNumber && { unit: 'month', every: 1, day, secondDay };
+  }),
   rule`the? ${position} ${words.working}`(
     (nth) => (nth === 1 || nth === LAST) && { unit: 'month', every: 1, day: nth === 1 ? 1 : LAST_DAY, working: true },
   ),

@@ -8,7 +8,7 @@ import { calendar, clock } from '../vocabulary';
 import { day } from '../when/days';
 import { number } from '../when/numbers';
 import { month, weekOffset, weekStart } from '../when/periods';
-import { length, lengthOf, type Length } from './lengths';
+import { isUnderADay, length, lengthOf, type Length } from './lengths';
 import { goesOnToANoun, is } from './neighbours';
 import { words } from './vocabulary';
 
@@ -56,7 +56,7 @@ export const bounds: Term<Bounds> = oneOf<Bounds>(
   rule`${words.until} ${day}`((date) => ({ until: date.day })),
   rule`,? ${day}`((date, { first }) => is.toTheEnd(first) && { until: date.day }),
   rule`${words.lasting} ${length} ${maybe(calendar.comingAfter)} ${maybe(words.inAll)}`(
-    (lasts, place) => !/^(minute|hour)$/.test(lasts.unit) && !goesOnToANoun(place) && { lasts },
+    (lasts, place) => !isUnderADay(lasts) && !goesOnToANoun(place) && { lasts },
   ),
   rule`(,|for|ل|لمدة|عدد)? ${oneOf(
     rule`${number} ${words.times}`((count) => count),

@@ -1,4 +1,4 @@
-import { addDays, addMonths, clockTimeOf, HOUR, instantAt, MINUTE, type Day, type Instant } from '../../time/days';
+import { clockTimeOf, HOUR, instantAt, MINUTE, type Instant } from '../../time/days';
 import { closingTime } from '../../time/workingTime';
 import type { Claim, Schedule } from '../claims';
 import { startsAt, type Phrases } from '../grammar/phrases';
@@ -12,7 +12,7 @@ import { resolveWhen } from '../when/resolve';
 import { timeOfPart } from '../when/times';
 import { hasConjunction, isContent, isPause } from '../words/wordClasses';
 import { findRepeat } from './findRepeat';
-import { byLength, length, type Length } from './lengths';
+import { byLength, isUnderADay, length, shifted, type Length } from './lengths';
 import { words } from './vocabulary';
 
 /** What a reminder clause says: a moment, or how long before the due date. */
@@ -33,11 +33,6 @@ const ahead: Term<Reminder> = oneOf<Reminder>(
   rule`${words.onTheDay}`(() => ({ ahead: { count: 0, unit: 'day' } })),
 );
 
-function dayAhead(day: Day, { count, unit }: Length): Day {
-  const months = { month: count, year: 12 * count }[unit];
-  return months ? addMonths(day, -Math.ceil(months)) : addDays(day, -Math.ceil(count * (unit === 'week' ? 7 : 1)));
-}
-
 function momentOf(when: When, looksBack: boolean, situation: Situation): Instant {
   const { day, time } = resolveWhen(when, looksBack, situation);
   const moment = instantAt(day ?? situation.today, time ?? situation.week.workStart);
@@ -51,11 +46,10 @@ function instantOf(reminder: Reminder, { day, time }: Schedule, situation: Situa
   const { ahead: span, ...when } = reminder;
   if (!day) return span ? null : momentOf(when, false, situation);
   const deadline = instantAt(day, time ?? closingTime(situation.week));
-  if (span?.unit === 'minute' || span?.unit === 'hour')
-    return deadline - span.count * (span.unit === 'hour' ? HOUR : MINUTE);
+  if (span && isUnderADay(span)) return deadline - span.count * (span.unit === 'hour' ? HOUR : MINUTE);
   if (when.date && !span) return momentOf(when, false, situation);
   const onItsDay = momentOf(
-    { ...when, date: { day: span ? dayAhead(day, span) : day } },
+    { ...when, date: { day: span ? shifted(day, span, -1) : day } },
     day > situation.today,
     situation,
   );

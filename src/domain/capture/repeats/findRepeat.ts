@@ -8,6 +8,7 @@ import { findWhenPhrases } from '../when/phrases';
 import type { When } from '../when/reading';
 import { time, timeOfPart } from '../when/times';
 import { bounds, type Bounds } from './bounds';
+import { shifted } from './lengths';
 import { rhythm } from './rhythms';
 import { withRepeat } from './schedule';
 import { words } from './vocabulary';
@@ -68,8 +69,12 @@ export function findRepeat(sentence: Span, situation: Situation): Claim[] {
   const leadIn = phraseBefore(words.lead, before.first);
   const lead = leadIn && leadIn !== sentence.first ? leadIn : (phraseBefore(LINKS_TIME, before.first) ?? before.first);
   const span = { first: lead, next: after.next };
-  const limits = findBounds(sentence, span, situation);
-  const { part } = found.value;
+  const { kind, every, part } = found.value;
+  // In "every Monday book the hall for 2 days" it is the booking that lasts.
+  const second = shifted(situation.today, { count: every, unit: kind });
+  const limits = findBounds(sentence, span, situation).filter(
+    ({ value: { lasts } }) => !lasts || shifted(situation.today, lasts) > second,
+  );
   const reading = {
     rhythm: found.value,
     bounds: limits.reduce<Bounds>((all, { value }) => ({ ...all, ...value }), {}),

@@ -1,3 +1,4 @@
+import { addDays, addMonths, type Day } from '../../time/days';
 import { NO_MATCH } from '../grammar/phrases';
 import { withoutPrefix } from '../grammar/tokens';
 import { oneOf, rule, type Term } from '../grammar/terms';
@@ -12,6 +13,14 @@ export interface Length {
 
 export const lengthOf = (count: number, unit: string): Length =>
   unit === 'fortnight' ? { count: 2 * count, unit: 'week' } : { count, unit };
+
+/** The day that is so long after another, or with a sign of -1 before it. */
+export function shifted(day: Day, { count, unit }: Length, sign: 1 | -1 = 1): Day {
+  if (unit === 'month' || unit === 'year') return addMonths(day, sign * Math.ceil(count * (unit === 'year' ? 12 : 1)));
+  return addDays(day, sign * Math.ceil(count * (unit === 'week' ? 7 : 1)));
+}
+
+export const isUnderADay = ({ unit }: Length): boolean => unit === 'minute' || unit === 'hour';
 
 /** "6 weeks", "a month", شهرين. */
 export const length: Term<Length> = oneOf(

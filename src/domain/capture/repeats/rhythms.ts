@@ -1,91 +1,21 @@
-import { KINDS, kindOf, MOST_TIMES, type Kind } from '../../repeats/choices';
+import { kindOf } from '../../repeats/choices';
 import { LAST_DAY } from '../../repeats/patternOn';
 import type { Pattern } from '../../repeats/types';
 import { WEEKDAYS } from '../../time/workingTime';
 import { phrases, startsAt } from '../grammar/phrases';
 import { maybe, oneOf, rule, said, skip, when, type Place, type Term } from '../grammar/terms';
 import { hijriMonth } from '../hijri/dates';
-import { calendar, clock, numbers } from '../vocabulary';
-import { ordinalNumber } from '../when/numbers';
+import { calendar, clock } from '../vocabulary';
 import { monthName } from '../when/periods';
-import { isBaseVerb } from '../words/englishVerbs';
-import { isEverydayWord } from '../words/wordClasses';
 import { bareDayOfMonth, dayOfMonth, dayOfYear, daysOff, edge, nthWeekday, onWeekdays, weekdays } from './anchors';
-import { length, lengthOf, type Length } from './lengths';
+import { daily, describes, interval, type Rhythm } from './intervals';
 import { goesOnToANoun, is } from './neighbours';
 import { words } from './vocabulary';
-
-/** How often something comes, as a sentence says it. */
-export interface Rhythm {
-  kind: Kind;
-  every: number;
-  hijri?: boolean;
-  /** Left out when no day is named. Its own interval is not used. */
-  days?: Pattern;
-  /** A name from the vocabulary's parts of a day. */
-  part?: string;
-}
-
-function rhythmOf({ count, unit }: Length): Rhythm | false {
-  const kind = KINDS.find((each) => each === unit);
-  const fits = Number.isInteger(count) && count <= (kind === 'workingDay' ? 1 : MOST_TIMES);
-  return kind !== undefined && fits && { kind, every: count };
-}
-
-function rhythmIn(meaning: string): Rhythm | false {
-  const [count, unit = ''] = meaning.split(' ');
-  return rhythmOf({ count: Number(count), unit });
-}
 
 const on = (days: Pattern | false, every = 1): Rhythm | false => days && { kind: kindOf(days), every, days };
 
 const withDays = (rhythm: Rhythm, days: Pattern | false): Rhythm | false =>
   days && !rhythm.days && kindOf(days) === rhythm.kind && { ...rhythm, days };
-
-/** "The weekly report" and تقريرًا أسبوعيًا say what a thing is like. */
-function describes(place: Place): boolean {
-  const { first, next } = place;
-  const { previous } = first;
-  if (first.glued && previous.key === '-') return true;
-  if (first.kind === 'latin') {
-    const isCounted =
-      first.key.endsWith('days') && (previous.kind === 'number' || startsAt(numbers.cardinals, previous));
-    const beforeNoun = goesOnToANoun(place) || isBaseVerb(next) || (next.glued && next.key === '-');
-    return beforeNoun || isCounted || is.beforeAKind(previous) || is.or(next);
-  }
-  const isIndefiniteNoun = /[^هن]ا$/.test(previous.key) && !previous.key.startsWith('ال');
-  return isIndefiniteNoun && !startsAt(calendar.relativeDays, previous) && isEverydayWord(previous.key.slice(0, -1));
-}
-
-const nthTime = oneOf(
-  rule`${words.other}`(() => 2),
-  ordinalNumber,
-);
-
-const interval: Term<Rhythm> = oneOf(
-  rule`${words.every} ${words.workingDay}`(() => rhythmIn('1 workingDay')),
-  rule`${words.every} ${length} ${said(words.hijri)}`((value, hijri, { next }) => {
-    // كل جمعة is Friday.
-    const rhythm = !is.fridayOrWeek(next.previous) && rhythmOf(value);
-    return rhythm && { ...rhythm, hijri };
-  }),
-  rule`${oneOf(words.every, words.oncePer)} ${said(words.hijri)} ${clock.units}`((hijri, unit) => {
-    const rhythm = rhythmOf(lengthOf(1, unit));
-    return rhythm && { ...rhythm, hijri };
-  }),
-  rule`${words.oncePer} ${calendar.theWeek}`(() => rhythmIn('1 week')),
-  rule`${words.oncePer} ${calendar.theMonth}`(() => rhythmIn('1 month')),
-  rule`${words.oncePer} ${calendar.theYear}`(() => rhythmIn('1 year')),
-  rule`${words.every} ${nthTime} ${clock.units}`((count, unit) => count > 1 && rhythmOf(lengthOf(count, unit))),
-  rule`${words.idioms}`(rhythmIn),
-  rule`once? ${words.adverbs}`((meaning, place) => !describes(place) && rhythmIn(meaning)),
-);
-
-const daily = oneOf(
-  rule`${interval}`((rhythm) => rhythm.kind === 'day' && rhythm.every === 1 && rhythm),
-  rule`${words.every} ${words.parts}`((part): Rhythm => ({ kind: 'day', every: 1, part })),
-  rule`nightly`((place): Rhythm | false => !describes(place) && { kind: 'day', every: 1, part: 'night' }),
-);
 
 const namedDays: Term<Pattern> = oneOf(
   rule`${weekdays}`((days, { situation }) => onWeekdays(days, situation)),
@@ -110,6 +40,12 @@ const byWeek: Term<Rhythm> = oneOf(
   rule`${oneOf(skip(rule`${words.every} ${words.other}`(() => true)), words.alternate)} ${weekdays}`(
     (days, { situation }) => on(onWeekdays(days, situation), 2),
   ),
+  rule`on? ${weekdays} ${words.pluralParts}`((days, part, { situation }): Rhythm => ({
+    kind: 'week',
+    every: 1,
+    days: onWeekdays(days, situation),
+    part,
+  })),
   rule`on? ${isPlural} ${weekdays}`((days, place) => !describes(place) && on(onWeekdays(days, place.situation))),
   rule`${oneOf(words.weekends, skip(rule`${words.every} ${words.weekend}`(() => true)))}`(({ situation }) =>
     on(daysOff(situation).length > 0 && onWeekdays(daysOff(situation).slice(0, 1), situation)),
@@ -156,6 +92,11 @@ const byMonthOrYear: Term<Rhythm> = oneOf(
   rule`${words.every} ${hijriMonth}`((month) => on({ unit: 'year', every: 1, month, day: 1, hijri: true })),
 );
 
+const edgeOfDay = oneOf(
+  rule`${calendar.startOf}`(() => 'workStart'),
+  rule`${calendar.endOf}`(() => 'workEnd'),
+);
+
 const withNamedDays: Term<Rhythm> = oneOf(
   rule`${words.dayLead} ${namedDays} (,|of|in|من|في|ف)? ${interval}`((days, rhythm) => withDays(rhythm, days)),
   rule`${words.dayLead} ${bareDayOfMonth} of|من|في ${interval}`((days, rhythm) => withDays(rhythm, days)),
@@ -172,6 +113,9 @@ const withNamedDays: Term<Rhythm> = oneOf(
   ),
   rule`${interval} ,? ${words.dayLead} ${edge} ${oneOf(calendar.theWeek, calendar.theMonth)}`(
     (rhythm, dayIn, { situation }) => withDays(rhythm, dayIn(rhythm.kind, situation)),
+  ),
+  rule`${words.dayLead} ${edgeOfDay} ${interval}`(
+    (part, rhythm) => (rhythm.kind === 'day' || rhythm.kind === 'workingDay') && { ...rhythm, part },
   ),
   rule`${interval} ,? ${byWeek}`((rhythm, { days }) => withDays(rhythm, days ?? false)),
 );

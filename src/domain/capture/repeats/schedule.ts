@@ -2,14 +2,14 @@ import { plainPattern } from '../../repeats/choices';
 import { firstDayFrom } from '../../repeats/patternDays';
 import { patternOn } from '../../repeats/patternOn';
 import type { Pattern, Repeat } from '../../repeats/types';
-import { addDays, addMonths, instantAt, type Day } from '../../time/days';
+import { addDays, instantAt, type Day } from '../../time/days';
 import type { Schedule } from '../claims';
 import type { Situation } from '../types';
 import type { When } from '../when/reading';
 import { resolveWhen } from '../when/resolve';
 import type { Bounds } from './bounds';
-import type { Length } from './lengths';
-import type { Rhythm } from './rhythms';
+import { shifted, type Length } from './lengths';
+import type { Rhythm } from './intervals';
 
 export interface RepeatReading {
   rhythm: Rhythm;
@@ -37,11 +37,7 @@ function endAfter({ count, unit }: Length, pattern: Pattern, first: Day): Partia
   const isOnePerUnit = pattern.unit === 'week' ? pattern.weekdays.length === 1 : !('secondDay' in pattern);
   if (pattern.unit !== 'workingDay' && isOnePerUnit && pattern.unit.startsWith(unit))
     return { count: Math.ceil(count / pattern.every) };
-  const months = { month: count, year: 12 * count }[unit];
-  const after = months
-    ? addMonths(first, Math.ceil(months))
-    : addDays(first, Math.ceil(count * (unit === 'week' ? 7 : 1)));
-  return { until: addDays(after, -1) };
+  return { until: addDays(shifted(first, { count, unit }), -1) };
 }
 
 /** The series' first day is the first that is not past, and a bare hour has its usual meaning whatever the time is now. */
@@ -63,7 +59,9 @@ export function withRepeat(schedule: Schedule, due: When, reading: RepeatReading
   const moment = momentOn(first);
   // A time in another zone can fall on another day here.
   const pattern = moment.day && moment.day !== first ? patternOn(moment.day, named, week) : named;
-  const until = bounds.until && (bounds.until > first ? bounds.until : first);
+  // "Every year in March" does not stop with March.
+  const last = rhythm.kind === 'year' && bounds.mustAdjoin && bounds.from ? undefined : bounds.until;
+  const until = last && (last > first ? last : first);
   const end = bounds.lasts && endAfter(bounds.lasts, pattern, first);
   return {
     ...schedule,

@@ -19,10 +19,11 @@ const ENGLISH = {
   /** The same, where they cannot describe. */
   idioms: {
     '1 day': 'on a daily basis', '2 day': 'on? alternate days', '1 week': 'on a weekly basis', '2 week': 'on? alternate weeks',
-    '1 month': 'on a monthly basis', '3 month': 'on a quarterly basis|every quarter|each quarter',
+    '1 month': 'on a monthly basis', '3 month': 'on a quarterly basis|(every|each|once a) quarter',
     '1 year': 'on (a yearly|an annual) basis',
   } as Meanings,
   workingDay: 'weekday|week day',
+  gregorian: '',
   hijri: 'hijri|islamic|lunar',
   /** After "every", besides the calendar's own names. */
   weekdays: {} as Meanings,
@@ -31,6 +32,8 @@ const ENGLISH = {
   parts: {
     morning: 'morning', noon: 'lunchtime|noon', afternoon: 'afternoon', evening: 'evening', night: 'night',
   } as Meanings,
+  /** After a weekday, they make it a repeat. */
+  pluralParts: { morning: 'mornings', afternoon: 'afternoons', evening: 'evenings', night: 'nights' } as Meanings,
   /** Leads into a repeat, and leaves the title with it. */
   lead: `(,? (and|then|and then)? (remind me|repeat|repeats|repeating|recurring) (it|this)? :?|,? and? then|is? due)?`,
   dayLead: '(on|by|at|before|due|due on|due by|for)?',
@@ -81,6 +84,7 @@ const ARABIC: typeof ENGLISH = {
     '6 month': 'كل (نصف|نص) (سنة|عام)', '1 year': '(بشكل|بصفة|بصورة) (سنوي|سنوية)',
   },
   workingDay: '',
+  gregorian: 'ميلادي|ميلادية',
   hijri: 'هجري|هجرية|الهجري|عربي',
   weekdays: {
     0: 'حد', 1: 'تنين|ثنين', 2: 'ثلاثا|تلات|تلاتا|تلاتاء|ثلوث|تلاتة|ثلاث', 3: 'أربعا|أربع|أربعة|ربوع|اربيعا', 5: 'يمعة',
@@ -90,6 +94,7 @@ const ARABIC: typeof ENGLISH = {
   parts: {
     dawn: 'فجر', morning: 'صباح|صبح|صبحية', noon: 'ظهر|ضهر', asr: 'عصر|عصرية', evening: 'مساء|مسا|مغرب|عشية', night: 'ليلة|ليل',
   },
+  pluralParts: {},
   lead: '(,? (ذكرني|فكرني|نبهني|كررها|كرره|يتكرر|تتكرر|وبعدين|وبعدها|ثم))?',
   dayLead: '(في|ف|ب|ع|قبل|بحلول|مع)? (*يوم|اليوم|أيام|يومي|*تاريخ|نهار)? ال?',
   dayWord: '*يوم|*تاريخ|نهار',
