@@ -1,5 +1,6 @@
 import { startTransition, useEffect, useState } from 'react';
 import { allowMotion } from '@/components/motion/readiness';
+import { previewCapture } from '@/services/capture/preview';
 import { core } from '@/services/core/live';
 import { STACK, type TabName } from './routes';
 
@@ -13,12 +14,17 @@ async function lull(): Promise<void> {
   if (core.state.getState() !== before) await lull();
 }
 
+/** Builds the grammar and the index of people, which Capture would otherwise wait for. */
+const rehearseReading = (): unknown =>
+  previewCapture(core.state.getState(), { text: 'Sam will send it tomorrow', writtenAt: core.now() });
+
 async function warmUp(draw: (tab: TabName) => void): Promise<void> {
   // Notes is not drawn ahead, since it may ask for a fingerprint.
   const steps = [
     allowMotion,
     () => draw('Ledger'),
     STACK.Capture.screen,
+    rehearseReading,
     STACK.Item.screen,
     () => draw('People'),
     () => draw('Settings'),
