@@ -59,6 +59,8 @@ export function choosePerson(
       ({ kind, first }) => kind !== 'unknown' || !cues.some(({ value, next }) => value.isRequest && next === first),
     );
   const person =
-    partyOfCues(cues, main) ?? best(others, scoreOf) ?? cues.map(({ value }) => value.party?.mention).find(Boolean);
+    partyOfCues(cues, main) ??
+    best(others, scoreOf) ??
+    cues.map(({ value }) => value.party?.mention).find((named) => named && named.kind !== 'organisation');
   return person && !isDeclined(person, situation) ? person : undefined;
 }

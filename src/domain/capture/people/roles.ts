@@ -32,12 +32,20 @@ const describesNext = (next: Token): boolean =>
 const ownsPrevious = (head: Token): boolean =>
   startsAt(links.onBehalf, head) && isContent(head.previous) && !verbClassOf(head.previous);
 
+const namesATrade = (word: Token): boolean =>
+  !is.vagueAdjective(word) &&
+  (isEverydayWord(word.key) ||
+    isBaseVerb(word) ||
+    startsAt(parties.team, word) ||
+    startsAt(parties.organisation, word));
+
 /** A party named by what they are: "Mum", "the landlord", "HR", فريق المبيعات. */
 export const role: Term<RoleKind> = oneOf<RoleKind>(
   rule`${article} ${parties.relation}`(() => 'relation' as const),
   rule`${article} ${parties.role}`(({ next }) => !describesNext(next) && 'role'),
-  rule`${parties.article} ${skip(modifier)} ${skip(maybe(modifier))} ${parties.role}`(
-    ({ next }) => !describesNext(next) && 'role',
+  // "The insurance people" are a party, but "the right people" are not.
+  rule`${parties.article} ${modifier} ${skip(maybe(modifier))} ${parties.role}`(
+    (word, { next }) => !describesNext(next) && (!is.anyPeople(next.previous) || namesATrade(word)) && 'role',
   ),
   rule`${modifier} ${parties.role}`(
     (word, { next }) => !isBaseVerb(word) && startsAt(parties.team, word) && !describesNext(next) && 'role',

@@ -45,7 +45,7 @@ function comesOff(token: Token, around: Surroundings, isLoose: boolean): boolean
 
 function withoutStart(words: Token[], around: Surroundings): Token[] {
   const isLoose = (token: Token): boolean =>
-    startsAt(links.dangling, token) ||
+    (startsAt(links.dangling, token) && !(token.next.glued && isWord(token.next))) ||
     (is.aliOrOn(token) && isTypedWithAlif(token)) ||
     (startsAt(links.leftOver, token) && token.previous.kind !== 'edge') ||
     (is.be(token) && looks.gerund(token.next));

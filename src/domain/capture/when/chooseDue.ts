@@ -44,6 +44,13 @@ function withReplaced(chosen: Roled, replaced: Roled[]): Span {
   };
 }
 
+/** "A 2pm meeting" needs its time no more, but "the 7:30 flight" is named by it. */
+const isEventsOwnTime = ({ first, next, value }: WhenPhrase): boolean =>
+  !value.date && !is.possessive(next) && !is.the(first.previous);
+
+/** The last of "tonight or tomorrow" or "Wednesday and Thursday" would be left hanging without the first. */
+const isAlternative = ({ first, next }: Span): boolean => is.andOr(first.previous) && isPause(next);
+
 /** Picks the due date among a sentence's dates and times, and joins a day and a time that stand apart. */
 export function chooseDue(phrases: WhenPhrase[], sentence: Sentence): ChosenDue {
   const roled = phrases.map((phrase) => ({ phrase, role: roleOf(phrase, sentence) }));
@@ -65,10 +72,11 @@ export function chooseDue(phrases: WhenPhrase[], sentence: Sentence): ChosenDue 
   const chosen = [outranksDay ? undefined : dated, timed].flatMap((item) => item ?? []);
   const when = { ...chosen[1]?.phrase.value, ...chosen[0]?.phrase.value };
   const replaced = roled.filter(
-    ({ role }) => role === 'ruledOut' || (dated?.role === 'corrected' && ROLES[role] >= ROLES.past),
+    ({ phrase, role }) =>
+      role === 'ruledOut' || isAlternative(phrase) || (dated?.role === 'corrected' && ROLES[role] >= ROLES.past),
   );
   const dropped = chosen
-    .filter(({ phrase, role }) => role !== 'landmark' || (!phrase.value.date && !is.possessive(phrase.next)))
+    .filter(({ phrase, role }) => role !== 'landmark' || isEventsOwnTime(phrase))
     .map((item) => withReplaced(item, replaced));
   const asides = roled.filter(({ role }) => role === 'made').map(({ phrase }) => phrase);
   const moment = resolveWhen(

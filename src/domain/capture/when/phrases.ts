@@ -9,7 +9,8 @@ import { englishVerb } from '../words/englishVerbs';
 import { is } from '../words/named';
 import { verbClassOf } from '../words/verbs';
 import { isContent, isPause, isTypedWithAlif } from '../words/wordClasses';
-import { cutsCode } from './boundary';
+import { cutsCode, runsOn } from './boundary';
+import { face } from './clockTimes';
 import { day } from './days';
 import { offset } from './durations';
 import { zone } from './namedZones';
@@ -65,6 +66,9 @@ const piece = oneOf(
   // Of "Monday or Tuesday", the later is the deadline.
   rule`${clock.lead} ${skip(ahead(day))} ${skip(atom)} ${clock.or} ${clock.lead} ${atom} ${maybe(clock.tail)}`(
     (value) => value.date && value,
+  ),
+  rule`${clock.lead} ${time} ${clock.or} ${skip(face)}`(
+    (value, place) => value.clock && !value.leansOn && !runsOn(place) && value,
   ),
   rule`${clock.lead} ${skip(time)} ${clock.or} ${clock.lead} ${withZone}`(
     (value) => value.clock && !value.leansOn && value,

@@ -2,14 +2,14 @@ import { phrases, startsAt, wordSet } from '../../grammar/phrases';
 import { ahead, maybe, oneOf, rule, token, when, type Place, type Term } from '../../grammar/terms';
 import type { Token } from '../../grammar/tokens';
 import { mention } from '../../people/mentions';
-import { isUnknownWord } from '../../people/names';
+import { isProductOrPlace, isUnknownWord } from '../../people/names';
 import { party, subject } from '../../people/party';
-import { links } from '../../vocabulary';
+import { links, parties } from '../../vocabulary';
 import * as say from '../../vocabulary/en/cues';
 import { AFTER_COMMAND, CHASING_VERBS, VERBS_THAT_ARE_NOUNS } from '../../vocabulary/en/verbs';
 import { englishVerb, isBaseVerb, isPastVerb } from '../../words/englishVerbs';
 import { is } from '../../words/named';
-import { isFunctionWord, isPause, isWordlikeName, opensClause } from '../../words/wordClasses';
+import { isEverydayWord, isFunctionWord, isPause, isWordlikeName, opensClause } from '../../words/wordClasses';
 import { mine, thing, type Cue } from '../cue';
 import { beforeForm, beforeVerb, isCommand, me, namesMe, opening, promised, them, toMe } from './parts';
 
@@ -17,8 +17,18 @@ const isAlsoNoun = wordSet(VERBS_THAT_ARE_NOUNS);
 const isChasing = wordSet(CHASING_VERBS);
 const followsCommand = wordSet(AFTER_COMMAND);
 
+const isDestination = (word: Token): boolean =>
+  !isBaseVerb(word) &&
+  (startsAt(links.determiner, word) ||
+    isProductOrPlace(word) ||
+    isEverydayWord(word.key) ||
+    startsAt(parties.organisation, word)) &&
+  !startsAt(links.determiner, word.next);
+
 function willDo({ first, next }: Place): Cue | false {
   const hasAction = first.next !== next || isBaseVerb(next) || isFunctionWord(next) || isUnknownWord(next);
+  // "I'm going to the bank" names a place, where "I'm going to bank it" names an action.
+  if (is.going(next.previous.previous) && is.to(next.previous) && isDestination(next)) return false;
   // After a clause with a subject of its own, "will do" may be about that subject.
   const mayBeTheirs = !startsAt(namesMe, first) && first.previous.kind !== 'edge' && is.bareModal(first);
   const isScene = is.be(next) && (englishVerb(next.next)?.verbClass === 'background' || is.absent(next.next));

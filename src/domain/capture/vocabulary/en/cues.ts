@@ -1,7 +1,7 @@
 /** The wording of the cues that say who owes whom. The rules in cues/english put the parties around them. */
 
 export const ADVERBS =
-  '(still|also|really|just|definitely|already|now|actually|finally|then|probably|apparently|totally|kindly)?';
+  '(still|also|really|just|definitely|already|now|actually|finally|then|probably|apparently|totally|kindly|of course|certainly|(most)? likely|gladly|therefore)?';
 const BE = "('m|am|'re|are|was|were|'ve been|have been)";
 const BOUND = '(going|supposed|meant|planning|due|about|expected|set|scheduled|happy|trying|hoping|intending)';
 const MODAL = `(will|wil|'ll|shall|should|must|gotta|gonna|would|'d|can|could)`;

@@ -11,7 +11,7 @@ export const PARTIES = {
   /** Makes a different name of the one that follows: "Abu Fahad" is not Fahad. */
   kunya: 'abu|abou|umm|om|bu|abdul|abdel|abd (al|el)?',
   /** Stands between two parts of a name. */
-  particle: '(al|el) -?|bin|bint|ibn|van (der|den)?|von|de|da|di|del|dos|le',
+  particle: '(al|el) -?|bin|bint|ibn|van (der|den)?|von|de|da|di|del|dos|le|st .?',
   article: 'the|my|our',
   relation: `(big|little|older|younger|eldest|baby)? ${KIN} (-? in -? law)?`,
   role: `landlord|landlady|tenant|tenants|neighbour|neighbor|neighbours|neighbors|boss|manager|supervisor|director|ceo|cfo

@@ -32,5 +32,5 @@ export const REQUESTS = {
     ${ASK} (add|put|mark) ${IN_BOOK}|${ASK} mark ${BOOK}
     ${ASK} ${TELL_ME} ((of|about) (it|this|that))? (then|again)?|${ASK} ${MAKE} (a|an)? ${NOTICE} ((for|about) (it|this|that|me))?
     (so)? (don't|dont|do not) (let me)? forget`,
-  iHave: "(i|we) (have|'ve got|have got|got)|ive got|there (is|'s)",
+  iHave: "(i|we) (have|'ve got?|have got|got)|ive got|there (is|'s)",
 };

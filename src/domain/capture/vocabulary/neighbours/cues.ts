@@ -9,6 +9,7 @@ export const AROUND_CUES = {
   refusal: "can't cant cannot won't wont couldn't لن",
   arabicNot: 'ما مش مو',
   arabicWill: 'رح راح',
+  going: 'going',
   not: 'not',
   /** A name, but "hope to" is a wish. */
   hope: 'hope',

@@ -29,6 +29,7 @@ export const AROUND_DATES = {
   particle: 'over around on',
   pastSubject: 'i we you he she they',
   spending: 'spend spending enjoy أقضي سأقضي نقضي سنقضي قضاء',
+  andOr: 'and or أو',
   should: 'should',
   have: "have 've",
   halfLetter: 'a p م',

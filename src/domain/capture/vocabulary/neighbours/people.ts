@@ -28,6 +28,8 @@ export const AROUND_PEOPLE = {
   /** Verbs whose object is hardly ever a thing. */
   callingVerb: `call phone ring text email message msg ask tell remind thank meet meeting ping invite contact chase nudge dm
     facetime whatsapp congratulate notify inform repay reimburse warn`,
+  anyPeople: 'people folks',
+  vagueAdjective: 'right wrong good new',
   tellingVerb: 'tell text ask remind message wish',
   /** "With" after these leads to a person. */
   gathering: `event party trip game plans meetings meeting meet appointment appt lunch dinner breakfast coffee drinks date call chat talk speak check interview session
