@@ -1,6 +1,5 @@
 export { ChoiceRow } from './components/ChoiceRow';
 export { DraftFields } from './components/DraftFields';
-export { ItemLines } from './components/ItemLines';
 export { ItemRow } from './components/ItemRow';
 export { LeavingRow } from './components/LeavingRow';
 export { PastRow } from './components/PastRow';
@@ -8,7 +7,6 @@ export { PickDateSheet } from './components/PickDateSheet';
 export { DIRECTION_ARROWS } from './directionArrows';
 export { useHistory } from './hooks/useHistory';
 export { useItemActions } from './hooks/useItemActions';
-export { useItemSummary } from './hooks/useItemSummary';
 export { countStaying, useLeaving } from './hooks/useLeaving';
 export { ItemScreen } from './screens/ItemScreen';
 export { DueSheet } from './components/DueSheet';
