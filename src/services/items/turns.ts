@@ -10,7 +10,7 @@ import { dayOf, type Instant } from '@/domain/time/days';
 
 // Steps inside a transaction, which keep a series at one open turn.
 
-export const seriesIdsOf = (items: readonly Item[]): string[] => [
+const seriesIdsOf = (items: readonly Item[]): string[] => [
   ...new Set(items.filter(isTurn).map(({ turn }) => turn.seriesId)),
 ];
 

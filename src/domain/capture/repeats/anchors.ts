@@ -31,7 +31,7 @@ export const onWeekdays = (weekdays: readonly number[], { week }: Situation): Pa
   weekdays: inWeekOrder(weekdays, week),
 });
 
-export const workingWeekdays = ({ week }: Situation): number[] => inWeekOrder(week.workingDays, week);
+const workingWeekdays = ({ week }: Situation): number[] => inWeekOrder(week.workingDays, week);
 
 export const daysOff = ({ week }: Situation): number[] =>
   inWeekOrder(WEEKDAYS, week).filter((day) => !week.workingDays.includes(day));
