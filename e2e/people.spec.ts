@@ -2,7 +2,7 @@ import { typicalDay } from './pages/TodayPage';
 import { anItem, aPerson, expect, test } from './support/fixtures';
 
 const choose = async (app, name: string) => {
-  await app.page.getByRole('button', { name: 'More', exact: true }).click();
+  await app.button('Options').click();
   await inSheet(app, name);
 };
 const inSheet = (app, name: string) => app.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();

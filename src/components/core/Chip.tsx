@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     paddingVertical: 5,
     borderRadius: radius.list,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   chip: { maxWidth: '100%', paddingVertical: space.xs },
   chips: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
 });

@@ -18,7 +18,7 @@ export const people = {
   open: { owed_to_me: 'لي', i_owe: 'عليّ' },
   closedLately: 'أُغلق مؤخرًا',
   addPromise: 'وعد جديد مع {{name}}',
-  menu: 'المزيد',
+  menu: 'خيارات',
   alsoCalled: 'أسماء أخرى: {{names}}',
   addContact: 'إضافة هاتف أو بريد',
   editTitle: 'تعديل الشخص',

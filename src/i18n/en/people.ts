@@ -18,7 +18,7 @@ export const people = {
   open: { owed_to_me: 'They owe', i_owe: 'I owe' },
   closedLately: 'Closed lately',
   addPromise: 'New promise with {{name}}',
-  menu: 'More',
+  menu: 'Options',
   alsoCalled: 'Also called {{names}}',
   addContact: 'Add a phone or email',
   editTitle: 'Edit person',

@@ -22,7 +22,7 @@ const LEADS_TO_PERSON = new Map([
 /** These stems have several meanings, each with a noun of its own. */
 const UNCLEAR_STEMS = /^(حضر|شيك)$/;
 
-export const isPreposition = (word: Token): boolean =>
+const isPreposition = (word: Token): boolean =>
   [links.towards, links.about, links.onBehalf, links.placeLead].some((list) => startsAt(list, word)) ||
   /^(لل|بال|عال)/.test(word.key);
 
