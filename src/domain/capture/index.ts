@@ -23,12 +23,8 @@ function shortened(text: string, limit: number): string {
 const personOf = ({ stored, name }: Mention): ParsedPromise['person'] =>
   stored?.person ?? { id: null, name: shortened(name, LIMITS.nameLength) };
 
-/** Reads a promise from what the user typed, said or shared. Text that says nothing else becomes the title. */
-export function parsePromise(text: string, context: CaptureContext): ParsedPromise {
-  const { title, person, cue, schedule, scheduleMarks, urgency, urgencyMarks, isExcerpt } = readText(text, {
-    ...context,
-    today: dayOf(context.now),
-  });
+export function promiseFrom(text: string, reading: ReturnType<typeof readText>): ParsedPromise {
+  const { title, person, cue, schedule, scheduleMarks, urgency, urgencyMarks, isExcerpt } = reading;
   const fullTitle = title || text.replace(/\s+/g, ' ').trim();
   return {
     title: shortened(fullTitle, LIMITS.titleLength),
@@ -45,3 +41,7 @@ export function parsePromise(text: string, context: CaptureContext): ParsedPromi
     marks: inOrder([...scheduleMarks, ...urgencyMarks, ...(person ? [markOf('person', person)] : [])]),
   };
 }
+
+/** Reads a promise from what the user typed, said or shared. Text that says nothing else becomes the title. */
+export const parsePromise = (text: string, context: CaptureContext): ParsedPromise =>
+  promiseFrom(text, readText(text, { ...context, today: dayOf(context.now) }));

@@ -62,6 +62,7 @@ export const capture = {
   },
   news: {
     about: { move: 'موعد جديد لوعد مفتوح', finish: 'وفاء بوعد مفتوح' },
+    orNew: 'أو أضفه وعدًا جديدًا',
     addAsNew: 'إضافة كوعد جديد',
     offer: {
       move: 'نقل «{{title}}» إلى {{when}}',

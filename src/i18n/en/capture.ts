@@ -25,7 +25,7 @@ export const capture = {
   noneTicked: 'Tick at least one promise.',
   written: 'Dates count from when it was written: {{when}}',
   fromNow: 'Count from now',
-  fromZone: 'From {{time}} {{zone}}, on your clock',
+  fromZone: 'Converted from {{time}} {{zone}}',
   otherMorning: 'Or this morning? {{when}}',
   marks: {
     hint: 'Tap a marked phrase to keep it in the title.',
@@ -62,6 +62,7 @@ export const capture = {
   },
   news: {
     about: { move: 'A new date for an open promise', finish: 'This keeps an open promise' },
+    orNew: 'Or add it as new',
     addAsNew: 'Add as new',
     offer: {
       move: 'Move “{{title}}” to {{when}}',

@@ -59,8 +59,6 @@ type State = Pick<CoreState, 'locale' | 'settings' | 'people' | 'open'>;
 
 const RECEIVED: readonly Source[] = ['share', 'scan', 'bot'];
 
-const NEWS_FIELDS = ['person', 'dueAt'];
-
 const indexOf = remembering((people: State['people']) => indexPeople(people.values()), new WeakMap());
 const itemsByPerson = remembering((open: readonly Item[]) => groupBy(open, ({ personId }) => personId), new WeakMap());
 
@@ -86,8 +84,7 @@ function previewRow(row: Row, choiceKey: string, choice: RowChoice, { open, pers
   const given = person && isOpenTo(person) ? { person: { id: person.id, name: person.name } } : null;
   const draft = { ...draftFrom(reading), ...given, ...choice.edits };
   // Moving or finishing a promise would drop any other edit.
-  const isReworded =
-    declined.length > 0 || Object.keys(choice.edits ?? {}).some((field) => !NEWS_FIELDS.includes(field));
+  const isReworded = declined.length > 0 || Object.keys(choice.edits ?? {}).some((field) => field !== 'person');
   const news = isReworded ? null : findNews(row, draft, (id) => itemsByPerson(open).get(id) ?? [], reader);
   const isFound = row.isPromise || news !== null;
   return {

@@ -23,7 +23,10 @@ function answer(request: Entry, later: Entry[]): void {
     if (request.agreedBy !== undefined && request.agreedBy !== voice.sender) continue;
     const { gist } = reply;
     const refuses = gist.answer === 'no';
-    const isOnTopic = isAbout(request.gist, gist) && !(refuses && !gist.day);
+    // "Can't today, will do it tomorrow" agrees, for another day.
+    const isOnTopic = refuses
+      ? gist.refersBack && !!gist.day && gist.day !== request.gist.day
+      : isAbout(request.gist, gist);
     if (refuses && !isOnTopic && request.agreedBy === undefined) request.isPromise = false;
     if (isOnTopic || gist.answer === 'yes') Object.assign(request, { agreedBy: voice.sender, isPromise: true });
     if (isOnTopic && gist.day) request.redatedBy = reply;

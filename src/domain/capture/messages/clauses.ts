@@ -5,7 +5,7 @@ import { findWhenPhrases } from '../when/phrases';
 import { cutsIn, type Cut } from './cuts';
 import { isAction, type Gist, type readGist } from './gist';
 import { namesAction, openingOf, requestIn } from './opening';
-import type { Reader } from './reader';
+import { oncePerText, type Reader } from './reader';
 import type { Stretch } from './types';
 import * as say from './vocabulary';
 
@@ -20,7 +20,7 @@ const LONGEST_CLAUSE = 300;
 const MOST_INNER_JOINS = 3;
 
 /** Its doer or its verb comes first, or straight after its date. */
-function opensWithAction(text: string, { situation }: Reader): boolean {
+const opensWithAction = oncePerText((text, { situation }): boolean => {
   const whole = tokenise(text);
   const opening = openingOf(whole, situation).first;
   const dateEnd = findWhenPhrases(whole, situation).find(({ first }) => first === opening)?.next;
@@ -28,7 +28,7 @@ function opensWithAction(text: string, { situation }: Reader): boolean {
   const { first } = openingOf(rest, situation);
   const opens = (span: Span | null): boolean => span?.first === first;
   return namesAction(first) || findCues(rest, situation).some(opens) || opens(requestIn(first, rest));
-}
+});
 
 /** "…and sign it", "…and will sign it". */
 export const leavesDoerOut = ({ kind, first }: Gist): boolean => kind === 'command' || say.isModal(first);
@@ -42,15 +42,24 @@ export function areTwo(left: Gist, right: Gist, cut: Cut['kind']): boolean {
     (right.things.length === 0 && !right.person) ||
     (!left.hasVerb && right.things.some((word) => left.things.includes(word)));
   const isOtherDoer =
-    (!leavesDoerOut(right) || !left.hasVerb || cut === 'stop') &&
+    !say.isModal(right.first) &&
+    (right.kind !== 'command' || !left.hasVerb || cut === 'stop') &&
     ((left.kind === 'request') !== (right.kind === 'request') ||
       left.direction !== right.direction ||
       (right.direction === 'owed_to_me' && !!right.person && right.person !== left.person));
   if (cut === 'contrast') return bothDated && (isOtherDoer || !isSameThing);
   if (isOtherDoer) return bothDated || left.hasVerb || !isSameThing;
   if (isSameThing) return bothDated && left.hasVerb;
+  // In "Watch the back. I'll watch the front", the command is said to someone else.
+  if (left.kind === 'command' && right.kind === 'pledge' && !left.day && !right.day) return false;
   return bothDated || cut === 'stop' || say.restatesDoer(right.first);
 }
+
+const isAppointment = (gist: Gist): boolean =>
+  gist.saysDay &&
+  !gist.refersBack &&
+  (gist.kind === 'thing' || gist.kind === 'command') &&
+  (gist.things.length > 0 || !!gist.person || gist.hasVerb);
 
 /** The ways in which the words after a cut can end: at the next cut, or past joins that open no other action. */
 function followersOf(
@@ -85,10 +94,13 @@ export function clausesOf(text: string, readWith: typeof readGist, reader: Reade
 
   function partsPromises({ before, after, kind }: Cut, at: number): boolean {
     const opening = text.slice(after, cuts[at + 1]?.before);
-    if (Math.max(before - start, opening.length) > LONGEST_CLAUSE || !opensWithAction(opening, reader)) return false;
-    const left = read(text.slice(start, before));
-    const rights = isAction(left) ? followersOf(text, cuts, at, read, reader).map(read) : [];
-    return rights.some((right) => isAction(right) && areTwo(left, right, kind));
+    if (Math.max(before - start, opening.length) > LONGEST_CLAUSE) return false;
+    const left = (): Gist => read(text.slice(start, before));
+    // "Gym tomorrow, dentist Thursday" has no verbs, but one promise cannot hold both days.
+    if (/^[,،;]/.test(text.slice(before)) && isAppointment(read(opening)) && isAppointment(left())) return true;
+    if (!opensWithAction(opening, reader)) return false;
+    const rights = isAction(left()) ? followersOf(text, cuts, at, read, reader).map(read) : [];
+    return rights.some((right) => isAction(right) && areTwo(left(), right, kind));
   }
 
   /** "…, remind me Tuesday at 8pm" belongs to the promise before it. */

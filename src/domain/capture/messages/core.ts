@@ -22,7 +22,11 @@ function asPromised(core: string, verb: Token): string {
 export function coreOf(text: string, first: Token, asking: Span | null, situation: Situation): string {
   const core = overwritten(text, 0, first.start);
   if (!asking) return core;
-  // What stands before the asking is a name or an excuse, unless it holds the date.
-  const isDated = asking.first !== first && readText(core.slice(0, asking.first.start), situation).schedule.day;
-  return asPromised(overwritten(core, isDated ? asking.first.start : 0, asking.next.start), asking.next);
+  // What stands before the asking is a name or an excuse. Only its date and its urgency count.
+  const { scheduleMarks, urgencyMarks } = readText(core.slice(0, asking.first.start), situation);
+  const kept = [...scheduleMarks, ...urgencyMarks].reduce(
+    (words, { start, end }) => overwritten(words, start, end, core.slice(start, end)),
+    overwritten(core, 0, asking.next.start),
+  );
+  return asPromised(kept, asking.next);
 }

@@ -1,11 +1,11 @@
+const SAMPLE = 12;
+
 /** Neither its start nor its end is left: the user began another text, rather than changing this one. */
 export function isReplaced(before: string, after: string): boolean {
   const [old, next] = [before.trim(), after.trim()];
   const sample = Math.min(SAMPLE, old.length, next.length);
   return sample === 0 || !(next.includes(old.slice(0, sample)) || next.includes(old.slice(-sample)));
 }
-
-const SAMPLE = 12;
 
 export const withAdded = (text: string, added: string): string =>
   text.trim() ? `${text.trimEnd()}${/\n/.test(text + added) ? '\n' : ' '}${added}` : added;

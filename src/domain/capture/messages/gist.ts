@@ -1,17 +1,17 @@
 import { fold } from '../../common/text';
 import type { Direction } from '../../records/types';
 import type { Day } from '../../time/days';
-import type { Cue } from '../cues/cue';
+import { kindOf, type Cue } from '../cues/cue';
 import { startsAt } from '../grammar/phrases';
 import { tokenise, tokensOf, type Span, type Token } from '../grammar/tokens';
-import { readText } from '../longText';
+import { mention } from '../people/mentions';
 import { findWhenPhrases } from '../when/phrases';
 import { arabicVerbs, knownArabicVerb } from '../words/arabicVerbs';
-import { englishVerb, isPastVerb } from '../words/englishVerbs';
+import { englishVerb, isBaseVerb, isPastVerb } from '../words/englishVerbs';
 import { isContent } from '../words/wordClasses';
 import { coreOf } from './core';
 import { namesAction, openingOf, requestIn } from './opening';
-import { oncePerText, type Reader } from './reader';
+import { oncePerText, readOnce, type Reader } from './reader';
 import * as say from './vocabulary';
 
 /** What a line, sentence or clause amounts to, as its own writer means it. */
@@ -28,6 +28,8 @@ export interface Gist {
   answer: 'yes' | 'no' | null;
   direction: Direction;
   person: string | undefined;
+  /** Whom a request is put to: "Sam, can you…". */
+  addressee: string | undefined;
   day: Day | null;
   /** It names a day, and not only a time. */
   saysDay: boolean;
@@ -56,7 +58,8 @@ const setsScene = (word: Token): boolean =>
   !namesAction(word.next.next.next);
 
 function isRemark(tokens: Token[]): boolean {
-  const isStatement = (word: Token): boolean => say.states(word) && !(word.key === "'s" && isContent(word.previous));
+  const isStatement = (word: Token): boolean =>
+    say.states(word) && !(say.isAlsoEnding(word) && isContent(word.previous));
   // "Signed contract" is a thing, and "Sam signed the contract" a remark.
   const tellsPast = (word: Token): boolean => isPastVerb(word) && !isContent(word.next);
   return !tokens.some(say.saysDue) && tokens.some((word) => word.key === '?' || isStatement(word) || tellsPast(word));
@@ -65,14 +68,23 @@ function isRemark(tokens: Token[]): boolean {
 /** The kind of words that ask nothing and say more than a date. */
 function kindOfStatement(gist: Omit<Gist, 'kind'>, cue: Cue | undefined, tokens: Token[]): Gist['kind'] {
   const { first, hasVerb, saysYou, answer, day } = gist;
+  const last = tokens.at(-1) ?? first;
+  const isVerdict = first.kind === 'arabic' && say.states(last) && !cue?.verb?.reading.future;
+  if (!day && (isVerdict || startsAt(say.muses, first))) return 'remark';
   if (tokens.slice(0, 3).some(setsScene) && cue?.weight !== 'explicit') return 'remark';
   if (cue && cue.weight !== 'hint') {
     // ارسل العقد is both "send" and "I send".
     const isBare = cue.verb
-      ? cue.verb.word.start === first.start && cue.direction === 'i_owe' && !cue.verb.reading.future && !saysYou
-      : cue.kept && !cue.party;
+      ? cue.verb.word.start === first.start &&
+        cue.direction === 'i_owe' &&
+        !cue.verb.reading.future &&
+        !saysYou &&
+        !tokens.some((word) => startsAt(say.saysGodWilling, word))
+      : kindOf(cue) === 'command';
     return isBare ? 'command' : 'pledge';
   }
+  // يوصلك العقد: it will reach you.
+  if (saysYou && day && /^[بهحس]?ي/.test(first.key) && hasAttachedYou(first)) return 'pledge';
   if (cue && !cue.kept && (cue.direction === 'owed_to_me' || answer === 'no')) return 'remark';
   if (cue?.verb && hasVerb) return 'pledge';
   if (cue && hasVerb) return 'command';
@@ -95,13 +107,14 @@ function gistOf(text: string, isAddressed: boolean, reader: Reader): Gist {
   const tokens = tokensOf({ first, next: whole.next });
   const asking = isAddressed ? askingIn(text, first, whole, reader) : null;
   const core = coreOf(text, first, asking, situation);
-  const { title, person, cue, schedule, urgency } = readText(core, situation);
+  const { title, person, cue, schedule, urgency } = readOnce(core, reader);
   const { day, time } = schedule;
   const nameParts = fold(person?.name ?? '')
     .split(' ')
     .filter(Boolean);
   const words = tokensOf(tokenise(title));
-  const verb = words[0] && namesAction(words[0]) ? words[0] : undefined;
+  const verb =
+    words[0] && (namesAction(words[0]) || (cue && englishVerb(words[0])?.form === 'ing')) ? words[0] : undefined;
   const isThing = (word: Token): boolean =>
     isContent(word) && word !== verb && !nameParts.some((part) => word.key.endsWith(part));
   const gist = {
@@ -110,11 +123,16 @@ function gistOf(text: string, isAddressed: boolean, reader: Reader): Gist {
     answer,
     direction: cue?.direction ?? 'i_owe',
     person: person?.name,
+    addressee: asking
+      ? mention(first, situation).find(({ next }) => [next, next.next].includes(asking.first))?.value.name
+      : undefined,
     day,
     saysDay: day !== null && (!time || findWhenPhrases(whole, situation).some(({ value }) => value.date)),
     hasVerb: verb !== undefined,
     things: words.filter(isThing).map(({ key }) => key.replace(/^ال(?=..)/, '')),
-    refersBack: words.some(standsForThing) || tokens.some(hasAttachedThing),
+    refersBack:
+      words.some(standsForThing) ||
+      tokens.some((word) => hasAttachedThing(word) || (word.key === 'it' && isBaseVerb(word.previous))),
     saysYou: tokens.some((word) => say.isYou(word) || hasAttachedYou(word)),
     saysMe: tokens.some(say.isMe),
   };

@@ -30,8 +30,8 @@ const SPELLINGS: Spelling[] = [
   // WhatsApp on iPhone and the web, and Slack's compact view: [11/01/2027, 09:14] Dana:
   { pattern: spelled(`${BRACKETED} *(?:- )?${SENDER}:(?!\\d|//)`) },
   // WhatsApp on Android: 1/5/27, 7:02 PM - Dana:
-  { pattern: spelled(`(${NUMERIC_DATE} {0,2}[,،]? {1,3}${CLOCK}) *[-–:,]? *(?:${SENDER}:(?!\\d|//))`) },
-  { pattern: spelled(`(${NUMERIC_DATE} {0,2}[,،] {1,3}${CLOCK}) *[-–] `) },
+  { pattern: spelled(`(${NUMERIC_DATE}(?: {1,2}هـ)? {0,2}[,،]? {1,3}${CLOCK}) *[-–:,]? *(?:${SENDER}:(?!\\d|//))`) },
+  { pattern: spelled(`(${NUMERIC_DATE}(?: {1,2}هـ)? {0,2}[,،] {1,3}${CLOCK}) *[-–] `) },
   // Telegram and older Slack: Dana, [26.01.2027 08:15]
   { pattern: spelled(`${SENDER} *(?:[,،] *${BRACKETED} *:?|${BRACKETED} *(?::|$))`), senderFirst: true },
   // Teams: [9:14 AM] Dana Lee
@@ -43,6 +43,7 @@ const SPELLINGS: Spelling[] = [
   { pattern: spelled(`${BARE} *[-–]? +${SENDER}:(?!\\d|//)`), doubtful: true },
 ];
 
+const MOST_WORDS = 6;
 const HAS_CLOCK = /\d:\d\d/;
 
 function headerIn(line: string, { pattern, senderFirst, doubtful }: Spelling, reader: Reader): Header | null {
@@ -56,7 +57,12 @@ function headerIn(line: string, { pattern, senderFirst, doubtful }: Spelling, re
   const needsName = doubtful || (senderFirst && !/[,،] *\[/.test(match[0]));
   const likelihood = needsName ? nameLikelihood(sender, reader) : 'sure';
   const isSetApart = /\[| {2}\d|—/.test(match[0]);
-  if (at === null || !(likelihood === 'sure' || (likelihood && isSetApart))) return null;
+  if (
+    at === null ||
+    sender.split(' ').length > MOST_WORDS ||
+    !(likelihood === 'sure' || (likelihood === 'likely' && /[ap]m/i.test(stamp)) || (likelihood && isSetApart))
+  )
+    return null;
   return { sender: sender || null, at, length: match[0].length };
 }
 

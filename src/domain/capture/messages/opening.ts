@@ -24,6 +24,8 @@ function afterYes(at: Token): Token | undefined {
   const next = endOf(say.yes, at);
   const needsPause = /^(do|it|that|to|تم|سم|fine|deal|خلاص)$/.test(next?.previous.key ?? '');
   const takesObject = next && (startsAt(links.determiner, next) || /^ال/.test(next.key) || next.previous.key === 'to');
+  // "I will" is a yes, and "I will send it" a promise.
+  if (next && say.isModalAlone(next.previous) && !isPause(next)) return undefined;
   return needsPause && takesObject && !isPause(next) ? undefined : next;
 }
 
@@ -51,13 +53,15 @@ function isArabicRequest(word: Token, isQuestion: boolean): boolean {
   const isCommand = [stem, stem.slice(0, -1)].some(
     (key) => commandClass({ ...word, key }) ?? commandClass({ ...word, key: key.replace(/^ا/, '') }),
   );
-  return (toMe && (isCommand || /^هات/.test(stem))) || (isQuestion && isYouVerb(word));
+  return (toMe && (isCommand || /^(هات|ا?عطي?$|ادي$)/.test(stem))) || (isQuestion && isYouVerb(word));
 }
 
 function afterAsking(at: Token): Token | undefined {
   const beforeVerb = endOf(say.asksBeforeYouVerb, at);
   const afterPlease = endOf(say.please, at);
   const asked = endOf(say.asks, at) ?? (beforeVerb && isYouVerb(beforeVerb) ? beforeVerb : undefined);
+  // "…and you send me the data."
+  if (at.key === 'you' && isBaseVerb(at.next) && say.isMe(at.next.next)) return at.next;
   if (asked || !afterPlease) return asked;
   const next = afterPlease.key === ',' ? afterPlease.next : afterPlease;
   return afterAsking(next) ?? (namesAction(next) || isYouVerb(next) ? next : undefined);
@@ -82,6 +86,7 @@ export function requestIn(first: Token, { next: end }: Span): Span | null {
   if (wanted && (startsAt(links.determiner, wanted) || /^ال/.test(wanted.key) || isEverydayWord(wanted.key))) {
     return namesAction(wanted) && wanted.kind === 'latin' ? null : { first, next: wanted };
   }
+  if (isBaseVerb(first) && first.next.key === 'me' && !say.speaksOfSelf(first)) return { first, next: first };
   const isQuestion = tokens.at(-1)?.key === '?';
   return first.kind === 'arabic' && isArabicRequest(first, isQuestion) ? { first, next: first } : null;
 }

@@ -14,7 +14,7 @@ export interface Passage {
   stretches: Stretch[];
   line: Line;
   gist: Gist;
-  /** It is all of its line. */
+  /** It is all of its line, or one of the promises that a sentence was parted into. */
   isWhole: boolean;
   /** The clause before it in its sentence. */
   follows?: Passage;
@@ -90,13 +90,20 @@ export function passagesOf(text: string, lines: readonly Line[], reader: Reader)
     const words = text.slice(line.start, line.end).replace(/[\r\n]/g, ' ');
     const whole = [{ start: 0, end: words.length, continues: false }];
     const clauses = line.kind === 'frame' ? whole : clausesBy(gistReaderOf(voice))(words, reader.asOf(voice.at));
-    for (const { start, end, continues } of clauses) {
+    for (const [at, { start, end, continues }] of clauses.entries()) {
       const stretches = [{ start: line.start + start, end: line.start + end }];
       const gist = gistOfStretches(text, stretches, voice, reader);
       const above = passages.at(-1);
       const follows = continues ? above : undefined;
       const sharesDoerOf = follows?.gist.hasVerb && leavesDoerOut(gist) ? (follows.sharesDoerOf ?? follows) : undefined;
-      const passage = { stretches, line, gist, isWhole: clauses.length === 1, follows, sharesDoerOf };
+      const passage = {
+        stretches,
+        line,
+        gist,
+        isWhole: clauses.length === 1 || continues || !!clauses[at + 1]?.continues,
+        follows,
+        sharesDoerOf,
+      };
       if (above && !continues && belongsTo(above, passage)) absorb(text, above, passage, reader);
       else passages.push(passage);
     }

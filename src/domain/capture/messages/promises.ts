@@ -1,10 +1,10 @@
-import { parsePromise, type Mark, type ParsedPromise } from '..';
+import { parsePromise, promiseFrom, type Mark, type ParsedPromise } from '..';
 import type { Entry } from './entries';
 import type { Passage } from './passages';
-import { oncePerText, type Reader } from './reader';
+import { oncePerText, readOnce, type Reader } from './reader';
 import { sidesOf } from './sides';
 
-const parse = oncePerText((sentence, { situation }) => parsePromise(sentence, situation));
+const parse = oncePerText((sentence, reader) => promiseFrom(sentence, readOnce(sentence, reader)));
 
 export const startOf = ({ stretches }: Passage): number => stretches[0]?.start ?? 0;
 

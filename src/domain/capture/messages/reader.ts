@@ -1,5 +1,6 @@
 import { remembering } from '../../common/collections';
 import { dayOf } from '../../time/days';
+import { readText } from '../longText';
 import type { CaptureContext, Situation } from '../types';
 
 /** What a text is read with. It remembers its readings, so a keystroke in a long list costs one line. */
@@ -25,3 +26,6 @@ export function oncePerText<Value>(read: (text: string, reader: Reader) => Value
   const readingsOf = remembering((reader: Reader) => remembering((text: string) => read(text, reader)), new WeakMap());
   return (text, reader) => readingsOf(reader)(text);
 }
+
+/** The grammar's reading, which is most of the work. */
+export const readOnce = oncePerText((text, { situation }) => readText(text, situation));

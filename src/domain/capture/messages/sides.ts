@@ -48,15 +48,20 @@ export function sidesOf(entry: Entry, reading: Sides, partner: string | undefine
   }
   const isMine = sender !== null && isUser(sender, reader);
   const otherEnd = isMine ? partner : sender;
+  // "Mum: birthday present" may be the user's own note about her.
+  const isTopic = kind === 'label' && line.kind === 'prose' && gist.kind === 'thing';
   switch (doerOf(entry, reading)) {
     case 'another':
       if (namesUser) return sides('i_owe', namedOr(otherEnd, NO_ONE));
       return sides('owed_to_me', person || isMine ? mentioned : namedOr(sender, NO_ONE));
     case 'writer':
-      if (!isMine) return sides('owed_to_me', namedOr(sender, NO_ONE), sender === null);
+      if (!isMine) return sides('owed_to_me', namedOr(sender, NO_ONE), sender === null || isTopic);
       return sides('i_owe', mentioned.person && !gist.saysYou ? mentioned : namedOr(partner, mentioned));
     case 'reader':
       if (agreedBy && !isUser(agreedBy, reader)) return sides('owed_to_me', partyNamed(agreedBy, reader));
+      // In a group, a request may be put to someone else. Until the user's name is known, it may be theirs.
+      if (gist.addressee && !agreedBy && reader.ownNames.length + Number(isMine) > 0 && !isUser(gist.addressee, reader))
+        return sides('owed_to_me', partyNamed(gist.addressee, reader));
       return sides(isMine ? 'owed_to_me' : 'i_owe', namedOr(otherEnd, isMine ? mentioned : NO_ONE), sender === null);
   }
 }

@@ -2,14 +2,17 @@ import { fold } from '../../common/text';
 import { LIMITS } from '../../records/limits';
 import { tokenise, tokensOf } from '../grammar/tokens';
 import { mention } from '../people/mentions';
+import { isUnknownWord } from '../people/names';
 import type { ParsedPromise } from '../types';
-import { isContent } from '../words/wordClasses';
+import { findWhenPhrases } from '../when/phrases';
+import { isContent, isGivenName } from '../words/wordClasses';
 import { oncePerText, type Reader } from './reader';
 import { namesUser } from './vocabulary';
 
 export type Party = Pick<ParsedPromise, 'person' | 'personFound' | 'personChoices'>;
 
 const MOST_WORDS = 5;
+const USER_NAME = /^[a-z]+\.[a-z]+$/;
 const NAMES = ['name', 'wordlike', 'relation'];
 
 /** Without WhatsApp's ~, Slack's @, emphasis, or the pictures that people put in a contact's name. */
@@ -40,17 +43,25 @@ export const isUser = oncePerText((name, { ownNames, situation }): boolean => {
   return isShortened && !mention(whole.first, situation).some(({ value, next }) => next === whole.next && value.stored);
 });
 
-/** How sure it is that the whole text is someone's name. `likely` is a capitalised word that no list has. */
-export function nameLikelihood(name: string, reader: Reader): 'sure' | 'likely' | 'possible' | null {
+/**
+ * How sure it is that the whole text names someone. `likely` starts with a word that no list has, `role` is such as
+ * "Landlord", and `possible` is any few capitalised words.
+ */
+export function nameLikelihood(name: string, reader: Reader): 'sure' | 'likely' | 'role' | 'possible' | null {
   const whole = tokenise(name);
   const tokens = tokensOf(whole);
   if (!tokens.length || name.split(' ').length > MOST_WORDS) return null;
   if (isUser(name, reader)) return 'sure';
   const found = mention(whole.first, reader.situation).find(({ next }) => next === whole.next)?.value;
   if (found && (found.fits.length || NAMES.includes(found.kind))) return 'sure';
-  if (found?.kind === 'unknown') return 'likely';
+  if (findWhenPhrases(whole, reader.situation).length > 0) return null;
+  if (found) return found.kind === 'unknown' ? 'likely' : 'role';
+  if (USER_NAME.test(name)) return 'likely';
   const isPlain = tokens.every((token) => isContent(token) && token.kind !== 'number' && !/^[a-z]/.test(token.raw));
-  return found || (isPlain && tokens.length <= 3) ? 'possible' : null;
+  if (!isPlain || tokens.length > 3) return null;
+  return whole.first.kind === 'latin' && (isUnknownWord(whole.first) || isGivenName(whole.first.key))
+    ? 'likely'
+    : 'possible';
 }
 
 /** A sender as the promise's other party. A phone number names no one. */

@@ -1,3 +1,4 @@
+import { dayOfHijri, LONGEST_HIJRI_MONTH } from '../../hijri/calendar';
 import {
   addDays,
   clockTime,
@@ -25,9 +26,11 @@ export const NUMERIC_DATE = `\\d{1,4}${SLASH}\\d{1,2}(?:${SLASH}\\d{1,4})?`;
 const CLOCK_PARTS = new RegExp(`(\\d{1,2}):(\\d\\d)(?::\\d\\d)? {0,3}(${HALF_OF_DAY})?`, 'i');
 const DATE_PARTS = new RegExp(`(\\d{1,4})${SLASH}(\\d{1,2})(?:${SLASH}(\\d{1,4}))?`);
 const ZONE = /(?:UTC|GMT)? ?[+-]\d\d:?\d\d$/;
-const SMALL_WORD = /^(at|on|st|nd|rd|th|sun|sat|wed|في|الساعه)$/;
+const SMALL_WORD = /^(at|on|st|nd|rd|th|sun|sat|wed|ah|في|الساعه|ه)$/;
 /** A stamp older than this is more likely to have its day and month the other way round. */
 const RECENT_DAYS = 45;
+/** A phone in Saudi Arabia may stamp by the Umm al-Qura calendar. */
+const [FIRST_HIJRI_YEAR, LAST_HIJRI_YEAR] = [1420, 1500];
 /** Two clocks may differ by this much. */
 const LEEWAY = HOUR;
 
@@ -40,6 +43,11 @@ function clockOf([, hours, minutes, half]: RegExpExecArray): ClockTime | null {
 /** With no year, the last such day. The sender's clock may be a day ahead. */
 function dayFrom(year: number | undefined, month: number, date: number, today: Day): Day[] {
   const inYear = (value: number): Day => `${value}-${String(month).padStart(2, '0')}-${String(date).padStart(2, '0')}`;
+  if (year && year > FIRST_HIJRI_YEAR && year < LAST_HIJRI_YEAR) {
+    return month >= 1 && month <= 12 && date >= 1 && date <= LONGEST_HIJRI_MONTH
+      ? [dayOfHijri({ year, month, day: date })]
+      : [];
+  }
   const thisYear = Number(today.slice(0, 4));
   const isAhead = inYear(thisYear) > addDays(today, 1);
   const day = inYear(year === undefined ? thisYear - Number(isAhead) : year < 100 ? 2000 + year : year);
@@ -86,7 +94,7 @@ export function readStamp(stamp: string, { now, locale }: CaptureContext): Insta
   const today = dayOf(now);
   const worded = wordedDay(rest.replace(DATE_PARTS, ' '), today);
   if (!time || !worded || !(clock || /\d/.test(rest))) return null;
-  // A date in another calendar is still a stamp.
+  // One whose date cannot be read is still a stamp.
   if (date) return instantAt(numericDay(date, today, locale) ?? today, time);
   const at = instantAt(worded, time);
   // A time alone that is still to come was yesterday's.

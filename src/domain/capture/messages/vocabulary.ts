@@ -13,7 +13,7 @@ export const asks = phrases(`(can|could|would|will|cud) ${YOU} ${KINDLY}
   (i|we)? (still|also|really|just)? (need|want|'d like|would like) ${YOU} to|(i|we) ('d|would) appreciate it if ${YOU} could
   ${YOU} (still|also)? (need to|have to|must|should|owe (me|us)|promised (me|us)? to?|said ${YOU} ('d|would))
   (do not|don't|dont) forget (to|about)?|remember to|make sure (${YOU}|to)|when (can|could|will|do) ${YOU}
-  (i 'm|im|we 're)? still? waiting (on|for) ${YOU} to|(can|could|may) (i|we) ${KINDLY} (get|have)
+  (i 'm|im|we 're)? still? waiting (on|for) ${YOU} to|(can|could|may) (i|we) ${KINDLY} (get|have)|who (can|could|will|wants to|'s going to)|ما عليك أمر|لا هنت
   هل? (تقدر|تقدري|تقدرين|تقدروا|تقدرون|بتقدر|بتقدري|يمكنك|يمكنكم|بإمكانك|بإمكانكم|تستطيع|يمديك|تتكرم) أن?
   (بدي|بدنا) (ياك|إياك|ياكي|إياكي|ياكم|منك)|(أبيك|أبغاك|نبيك|نبغاك|عايزك|عاوزك|عايزاك|عايزاكي|محتاجك|محتاجاك|أحتاجك|أريدك|ليتك|ياليتك) أن?
   (أبي|أبغى|عايز|عايزة|محتاج|محتاجة|أحتاج|أريد|نحتاج|مطلوب) (منك|منكم) أن?|(أرجو|نرجو|يرجى|الرجاء|برجاء|آمل|نأمل) (منك|منكم)? (أن|التكرم)?
@@ -35,7 +35,7 @@ export const wants = phrases(`(i|we)? (still|also|really|just)? (need|want)|(i '
 
 export const yes =
   phrases(`yes|yeah|yea|yep|yup|ya|sure thing?|ok|okay|k|kk|okey|of course|ofc|certainly|absolutely|definitely
-  (i 'll|ill|i will|will|can|i can|shall) do (it|that|so)?|(i 'm|im)? on it|no (problem|prob|probs|worries)|np|you got it|got it|alright|all right
+  (i 'll|ill|i will|will|can|i can|shall) do (it|that|so)?|(i 'm|im)? on it|no (problem|prob|probs|worries)|np|you got it|got it|i (will|can)|i 'll take (it|that)|alright|all right
   consider it done|happy to|sounds good|deal|noted|roger that?|fine|leave it (with|to) me|👍|👌|✅|🫡
   نعم|أيوه|أيوا|إيه|إي|آه|أجل|أكيد|طبعا|بالتأكيد|تمام|تم|حاضر|حاضرة|حاضرين|أبشر|أبشري|أبشروا|ماشي|طيب|أوكي|أوك|حسنا|خلاص|اتفقنا|موافق|يصير
   من (عيوني|عيني|عنيا|عينيا)|عيوني|عنيا|(على|ع) (راسي|عيني|خشمي)|تكرم عينك?|تكرمي|ولا (يهمك|يهمكي)|تأمر أمر?|تأمرين|بكل سرور|سم|ما (في|فيه)? مشكلة|(مفيش|مافي) مشكلة
@@ -100,7 +100,20 @@ export const states =
 /** Verbal nouns of no verb that the grammar lists. */
 export const namesChore = wordSet('سداد شرا غسيل صيانة');
 
+/** After a label, these show that it names a speaker. */
+export const opensSpeech = phrases('i|ill|we|(can|could) (you|u)');
+
+/** Only floats an idea, unless it has a date. */
+export const muses = phrases('we (should|could|might|may|agreed that)|maybe|perhaps');
+
+export const saysGodWilling = phrases('إن (شاء|شا) الله|انشالله|إن شالله|بإذن الله');
+
+/** After a name or a number, these are no verb: "Sam's", "7am". */
+export const isAlsoEnding = wordSet("'s am");
+/** "Call me" asks, but "let me check" promises. */
+export const speaksOfSelf = wordSet('let remind');
 export const isWas = wordSet('was were');
+export const isModalAlone = wordSet('will can');
 export const isModal = wordSet("will 'll should must needs is");
 export const isThirdPerson = wordSet('he she they hell shell theyll هو هي');
 export const isNumberSign = wordSet('no nr ref approx');
@@ -112,7 +125,9 @@ export const restatesDoer = wordSet('i we ill im he she they أنا لازم ب�
 export const endsOpen = wordSet('the a an to of and or for by with from my your will في إلى على من مع و');
 
 /** A label that names no sender. */
-export const isTag = wordSet('urgent important reminder promise ps nb owed عاجل مهم تذكير وعد');
+export const isTag = wordSet(
+  'urgent important reminder promise ps nb owed action ai task re fw fwd عاجل مهم تذكير وعد',
+);
 
 export const saysDue = wordSet('due deadline مستحق موعد');
 

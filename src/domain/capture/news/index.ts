@@ -6,7 +6,7 @@ import type { Token } from '../grammar/tokens';
 import type { Reader, Row } from '../messages';
 import { ledgerKept, reportOf, tellingWords, type Report } from './report';
 import { subjectOf, verbOf, type Subject } from './subject';
-import { saysChanged, saysReceived } from './vocabulary';
+import { isSomeoneElse, reportsSpeech, saysChanged, saysReceived, saysToCome } from './vocabulary';
 
 /** What a sentence tells of a promise that is already open. */
 export type News = { kind: 'finish'; item: Item } | { kind: 'move'; item: Item; dueAt: Due };
@@ -21,15 +21,17 @@ interface Match {
 const LONGEST_NEWS = 200;
 
 function moveOf({ item, subject, told }: Match, report: Report, row: Row, draft: ItemDraft): News | null {
-  const isStated = row.promise.cue === 'stated';
-  const isChange = told.some(saysChanged) || report.dateCount > 1;
+  const { cue, direction } = row.promise;
+  const isStated = cue === 'stated' || (cue === 'hint' && direction === 'owed_to_me' && report.words.some(saysToCome));
+  // "Ahmed says Sunday for the contract" has no verb to be about anything else.
+  const isChange = report.saysChange || (told.length === 0 && report.words.some(reportsSpeech));
   const tellsPast = told.some(
     (word) => !saysChanged(word) && (saysReceived(word) || (word.kind === 'latin' && verbOf(word)?.isPast)),
   );
   if (!draft.dueAt || tellsPast || deadlineOf(draft.dueAt) < row.writtenAt) return null;
   // Another call, or another turn of a series, is as likely as a new date for this one.
   if (!isChange && (!subject.head || item.turn || !isStated)) return null;
-  if ((isStated || row.promise.cue === 'command') && draft.direction !== item.direction) return null;
+  if ((isStated || cue === 'command') && draft.direction !== item.direction) return null;
   const dueAt = hasTime(draft.dueAt) ? draft.dueAt : onDay(item.dueAt, draft.dueAt);
   // An old message must not take back a later date.
   const isStale = row.writtenAt < item.updatedAt && !!item.dueAt && deadlineOf(dueAt) < deadlineOf(item.dueAt);
@@ -56,6 +58,8 @@ export function findNews(
     return told && (subject.head || told.some((word) => !saysChanged(word))) ? [{ item, subject, told }] : [];
   });
   if (!match || others.length > 0) return null;
+  // In "Ahmed sent her the contract", it went elsewhere.
+  if (match.item.direction === 'owed_to_me' && report.words.some(isSomeoneElse)) return null;
   const kept = ledgerKept(match.told, report, row, match.subject);
   if (!kept) return moveOf(match, report, row, draft);
   const isAhead = !!row.promise.day && row.promise.day > dayOf(row.writtenAt);

@@ -12,6 +12,8 @@ export interface Report {
   /** All but its dates and its urgency. */
   words: Token[];
   dateCount: number;
+  /** It says outright that a date has changed, or gives the old one too. */
+  saysChange: boolean;
   isName(word: Token): boolean;
 }
 
@@ -24,6 +26,8 @@ export function reportOf(row: Row, names: string[], reader: Reader): Report {
   return {
     words: tokensOf(whole).filter((word) => !dates.some((date) => covers(date, word)) && !isUrgency(word)),
     dateCount: dates.length,
+    saysChange:
+      dates.length > 1 || tokensOf(whole).some((word) => say.saysChanged(word) && !say.leadsToGiver(word.previous)),
     isName: ({ key }) => [key, key.replace(/^[لب]/, ''), key.replace(/^لل/, 'ال')].some((word) => parts.includes(word)),
   };
 }
@@ -63,7 +67,7 @@ export function ledgerKept(told: Token[], report: Report, { message }: Row, subj
   if (!verb || more.length > 0 || say.saysChanged(verb) || words.some(say.saysToCome)) return null;
   const name = words.find(isName);
   const [writer, reader]: Direction[] = !message || message.isMine ? ['i_owe', 'owed_to_me'] : ['owed_to_me', 'i_owe'];
-  const isFromThem = !!name && say.leadsToGiver(name.previous);
+  const isFromThem = !!name && (say.leadsToGiver(name.previous) || (name.start > verb.start && name.next.key === "'s"));
   if (say.saysReceived(verb)) return (isHandedOver(subject) && (name ? isFromThem : message) && reader) || null;
   if (!verbOf(verb)?.isPast || isFromThem) return null;
   const before = words.filter((word) => word.start < verb.start && !isPause(word));

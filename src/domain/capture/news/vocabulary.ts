@@ -2,7 +2,7 @@ import { wordSet, wordsIn } from '../grammar/phrases';
 
 /** Verbs that only hand a thing over, so that any of them keeps a promise made with another. */
 export const HANDING_OVER = new Set(
-  wordsIn(`send deliver give share email mail forward bring hand drop return submit get have
+  wordsIn(`send deliver give share email mail forward bring hand drop return submit get have come arrive
     إرسال تسليم إعطاء إحضار إعادة إرجاع توصيل تقديم مشاركة`),
 );
 
@@ -26,7 +26,8 @@ export const denies = wordSet(
   "can't cant cannot won't wont not couldn't ما مش مو لن لا يقدر أقدر بقدر هيقدر هقدر يستطيع",
 );
 
-const TO_COME = "will 'll ill 'd would going gonna be promised promises due رح راح سوف أن وعد وعدني وعدتني";
+const TO_COME =
+  "will 'll ill 'd would going gonna be promised promises due ready جاهز جاهزة رح راح سوف أن وعد وعدني وعدتني";
 export const saysToCome = wordSet(TO_COME);
 
 const WRITER = "i we have 've just already finally ok sorry أنا قد لقد خلاص توني";
@@ -46,4 +47,6 @@ export const isHarmless = wordSet(
 /** A person after one of these is not the one who acted. */
 export const leadsToReceiver = wordSet('to for إلى ل على مع');
 export const leadsToGiver = wordSet('from من');
+export const reportsSpeech = wordSet('says said قال قالت يقول تقول بيقول بتقول');
+export const isSomeoneElse = wordSet('him her له لها');
 export const isWriter = wordSet('i we أنا');

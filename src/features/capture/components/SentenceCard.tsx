@@ -36,7 +36,7 @@ export function SentenceCard({ form, children, ...input }: Props): ReactElement 
       <MarkedInput
         {...input}
         label={t('capture.sentence')}
-        variant={scrolls ? 'body' : 'large'}
+        variant={scrolls || text.includes('\n') ? 'body' : 'large'}
         multiline
         blurOnSubmit
         submitBehavior="submit"
@@ -53,4 +53,4 @@ export function SentenceCard({ form, children, ...input }: Props): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({ sentence: { minHeight: 64, textAlignVertical: 'top' }, low: { maxHeight: 132 } });
+const styles = StyleSheet.create({ sentence: { minHeight: 64, textAlignVertical: 'top' }, low: { maxHeight: 120 } });

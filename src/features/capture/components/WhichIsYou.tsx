@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useWords } from '@/components/core/Appearance';
 import { Card } from '@/components/core/Card';
 import { Chip, Chips } from '@/components/core/Chip';
@@ -27,7 +28,7 @@ export function WhichIsYou({ speakers }: Pick<Preview, 'speakers'>): ReactElemen
   }
   if (!speakers.length) return null;
   return (
-    <Card style={{ gap: 0 }}>
+    <Card style={styles.card}>
       <Text role="heading" aria-level={2} variant="strong">
         {t('capture.you.which')}
       </Text>
@@ -48,3 +49,5 @@ export function WhichIsYou({ speakers }: Pick<Preview, 'speakers'>): ReactElemen
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: 0 } });

@@ -54,7 +54,7 @@ function CaptureView(start: CaptureStart): ReactElement {
       </SentenceCard>
       <CapturePreview form={form} />
       {single && !single.isNews && <NextNudge dueAt={single.draft.dueAt} remindAt={single.draft.remindAt} />}
-      {largeText && <OtherSaveButton form={form} />}
+      {largeText && !single?.isNews && <OtherSaveButton form={form} />}
       <DiscardGuard unsaved={form.unsaved} />
     </Screen>
   );
