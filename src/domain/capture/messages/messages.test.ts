@@ -98,7 +98,7 @@ const CASES = [
   ['send the "read today and sign tomorrow" memo on Friday', '→ 15'],
   ['هطبع الورق وامضيه وابعته بكرة', '→ 12'],
   // Lists and minutes.
-  ['Kubernetes:\n- rotate the keys\n- update the cluster', '→, →'],
+  ['Kubernetes:\n- rotate the keys\n- patch the nodes', '→, →'],
   ['- Zorba: update the log\n- Me: share the minutes', '←Zorba, →'],
   ['Groceries\n- milk\n- eggs', '→, →'],
   ['[ ] renew insurance Friday\n[x] pay the gas\n[ ] call Sam', '→ 15, →Sam'],
