@@ -2,6 +2,14 @@ import { anItem, aPerson, expect, test } from './support/fixtures';
 import { AppPage } from './pages/AppPage';
 import { BackupPage } from './pages/BackupPage';
 
+const openTitles = ({ page }: AppPage) =>
+  page.evaluate(() =>
+    window.standIns.core.state
+      .getState()
+      .open.map(({ title }) => title)
+      .sort(),
+  );
+
 test('acceptance check 11: a backup brings five items and their people back to a fresh install', async ({
   app,
   browser,
@@ -37,7 +45,21 @@ test('a bad file changes nothing and says why, and Replace can be taken back', a
   await app.button('Replace').click();
   await app.button('Replace everything').click();
   await app.button(/^Bring back the safety copy/).click();
-  await app.button('Replace').click();
-  await app.button('Replace everything').click();
-  await expect.poll(() => app.page.evaluate(() => window.standIns.core.state.getState().open[0].title)).toBe('Mine');
+  await expect(app.text('What Replace removed is back')).toBeVisible();
+  expect(await openTitles(app)).toEqual(['Mine', 'Theirs']);
+});
+
+test('Merge offers to bring back a promise that was deleted since', async ({ app }) => {
+  const item = anItem({ title: 'Mine' });
+  await app.start({ path: 'backup', records: { item: [item] } });
+  const download = app.page.waitForEvent('download');
+  await app.button('Export a backup').click();
+  const file = await (await download).path();
+  await app.page.evaluate((id) => window.standIns.core.write('app', (writer) => writer.remove('item', [id])), item.id);
+
+  await new BackupPage(app).choose(file);
+  await app.page.getByRole('switch', { name: /^Also bring back/ }).click();
+  await app.button('Merge').click();
+  await expect(app.text('Backup imported')).toBeVisible();
+  expect(await openTitles(app)).toEqual(['Mine']);
 });

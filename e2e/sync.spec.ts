@@ -1,9 +1,10 @@
+import { createFakeWebDav } from '../src/testing/fakeWebDav';
 import { AppPage } from './pages/AppPage';
 import { SyncPage } from './pages/SyncPage';
 import { anItem, expect, test } from './support/fixtures';
 
 test('a promise reaches a second device, and trouble pauses sync', async ({ app, browser }) => {
-  const server = { files: new Map<string, string>(), down: false };
+  const server = createFakeWebDav();
   await new SyncPage(app).serve(server);
   await app.start({ path: 'sync', records: { item: [anItem({ title: 'Return the ladder' })] } });
   await new SyncPage(app).turnOn('wrong');
@@ -20,10 +21,26 @@ test('a promise reaches a second device, and trouble pauses sync', async ({ app,
   const arrived = await tablet.page.evaluate(() => window.standIns.core.state.getState().open);
   expect(arrived).toMatchObject([{ title: 'Return the ladder' }]);
 
-  server.down = true;
+  server.requestsLeft = 0;
   await app.open('sync');
   await expect(app.text(/^Sync paused/)).toBeVisible();
-  server.down = false;
+  server.requestsLeft = Infinity;
   await app.button('Try again').click();
   await expect(app.text(/^Sync paused/)).toBeHidden();
+});
+
+test('a refused password shows on Today, and is changed without retyping the rest', async ({ app }) => {
+  const server = createFakeWebDav();
+  await new SyncPage(app).serve(server);
+  await app.start({ path: 'sync' });
+  await new SyncPage(app).turnOn();
+  await expect(app.text(/^Today · /)).toBeVisible();
+
+  server.password = 'changed';
+  await app.open('today');
+  await app.button('Open Sync').click();
+  await app.page.getByLabel('New password').fill('changed');
+  await app.expectAccessible();
+  await app.button('Save the password').click();
+  await expect(app.button('Sync now')).toBeVisible();
 });

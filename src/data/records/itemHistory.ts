@@ -41,14 +41,21 @@ export async function bringHistoryBack(db: Db, itemIds: readonly string[]): Prom
   return edits;
 }
 
+const MOST_LOOKED_UP = 5000;
+
 /** Makes each item's `postponeCount` that of its history. */
 export async function recount(db: Db, itemIds: readonly string[]): Promise<Edit[]> {
   if (!itemIds.length) return [];
   const count = sql`(SELECT count(*) FROM ${postponements} WHERE item_id = ${items}.id)`;
+  // Beyond this, looking each one up takes longer than going through them all.
+  const asked =
+    itemIds.length < MOST_LOOKED_UP
+      ? among(items.id, itemIds)
+      : sql`(${items.postponeCount} > 0 OR ${items.id} IN (SELECT item_id FROM ${postponements}))`;
   const wrong = await db
     .update(items)
     .set({ postponeCount: count })
-    .where(and(among(items.id, itemIds), sql`${items.postponeCount} != ${count}`))
+    .where(and(asked, sql`${items.postponeCount} != ${count}`))
     .returning({ id: items.id });
   const counted = wrong.length ? await selectRecords(db, 'item', { where: among(items.id, idsOf(wrong)) }) : [];
   return counted.map((after) => ({ kind: 'item', id: after.id, after }));

@@ -61,11 +61,11 @@ export async function findStored<K extends RecordKind>(
 
 function rowOf(kind: RecordKind, { lineage, fields }: Revision, record: Records[RecordKind]): object {
   const unknown = pickFields(fields, (field) => !isKnownField(kind, field));
-  const row = { ...record, lineage, otherFields: Object.keys(unknown).length ? unknown : null };
-  if (kind !== 'item') return row;
+  const otherFields = Object.keys(unknown).length ? unknown : null;
+  if (kind !== 'item') return { lineage, otherFields, ...record };
   const item = record as Item;
   const namedPersonId = fields?.personId === item.personId ? null : fields?.personId;
-  return Object.assign(row, { searchText: searchTextOf(item), namedPersonId });
+  return { lineage, otherFields, namedPersonId, searchText: searchTextOf(item), ...item };
 }
 
 /** What has no record becomes a marker. One that is gone only with its item keeps its version, and notes that item. */

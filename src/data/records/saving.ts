@@ -32,7 +32,8 @@ async function withRecords<K extends RecordKind>(db: Db, kind: K, changes: reado
   const goneItems = new Set(KINDS[kind].parent && idsOf(await findMarkers(db, 'item', changes.map(itemIdOf))));
   const shown = changes.map((change): Shown<K> => {
     const isGone = change.revision.deleted || (goneItems.size > 0 && goneItems.has(itemIdOf(change)));
-    return { ...change, record: isGone ? null : recordOf(kind, change.revision) };
+    const { was, revision } = change;
+    return { kind, was, revision, record: isGone ? null : recordOf(kind, revision) };
   });
   if (kind === 'item') await withShownPeople(db, shown as Shown<RecordKind>[] as Shown<'item'>[]);
   return shown;

@@ -103,7 +103,7 @@ export function beginWriting(db: Db, now: Instant, deviceId: string, keepsRemain
       async update(kind, ids, change) {
         const updated = (await living(kind, ids)).flatMap((was) => {
           const [fields, { id }] = [was.record && change(was.record), was.revision];
-          return fields ? setting(kind, id, was, fieldsOf({ ...fields, id })) : [];
+          return fields ? setting(kind, id, was, fieldsOf(fields)) : [];
         });
         return save(kind, updated);
       },

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { isObject } from '../common/values';
 import { layoutOf } from '../merge/parts';
-import { FATES, fieldsOf, type Fields, type Lineage, type Revision } from '../merge/revision';
+import { FATES, fieldsOf, pickFields, type Fields, type Lineage, type Revision } from '../merge/revision';
 import type { Register } from '../merge/register';
 import type { RecordKind } from '../records/kinds';
 import { isKnownField, KINDS } from '../records/kindTable';
@@ -66,9 +66,9 @@ export const spell = (kind: RecordKind, { id, updatedAt, fields, lineage }: Revi
   ...(lineage && { lineage: { of: updatedAt, ...lineage } }),
 });
 
-export function revisionOf({ lineage, ...record }: Filed<RecordKind>, updatedBy: string): Revision {
-  const { id, updatedAt } = record;
-  return { id, updatedAt, updatedBy, deleted: false, fields: fieldsOf(record), lineage: lineage ?? null };
+export function revisionOf(filed: Filed<RecordKind>, updatedBy: string): Revision {
+  const { id, updatedAt, lineage = null } = filed;
+  return { id, updatedAt, updatedBy, deleted: false, fields: fieldsOf(filed), lineage };
 }
 
 /** A value that lost for now may yet win, so it must make a sound record too. */
@@ -86,9 +86,7 @@ function checkRivals(kind: RecordKind, revision: Revision, path: string): void {
 export function readFiled<K extends RecordKind>(kind: K, given: unknown, path: string, version: number): Filed<K> {
   const spelled = version === 1 && isObject(given) ? withDatesMended(given) : given;
   const filed = checked(RECORD_SCHEMAS[kind], spelled, path);
-  for (const [field, value] of Object.entries(spelled as Fields)) {
-    if (!isKnownField(kind, field) && !NOT_FIELDS.includes(field)) Object.assign(filed, { [field]: value });
-  }
+  pickFields(spelled as Fields, (field) => !isKnownField(kind, field) && !NOT_FIELDS.includes(field), filed);
   const lineage = lineageIn(spelled, filed.updatedAt, path);
   if (lineage) checkRivals(kind, revisionOf(Object.assign(filed, { lineage }), ''), path);
   return filed;

@@ -42,9 +42,15 @@ export const IMPORTED = '-';
 export const isMadeOn = (deviceId: string, { updatedBy }: Version): boolean =>
   updatedBy === deviceId || updatedBy === IMPORTED + deviceId;
 
-export function fieldsOf({ id, updatedAt, updatedBy, ...fields }: { id: string } & Partial<Version>): Fields {
-  return fields;
+// A plain loop, as an import runs this several times for every record.
+export function pickFields(from: object | null, wanted: (field: string) => boolean, into: Fields = {}): Fields {
+  for (const field in from) if (wanted(field)) into[field] = (from as Fields)[field];
+  return into;
 }
+
+const BESIDE_FIELDS = new Set(['id', 'updatedAt', 'updatedBy', 'lineage']);
+
+export const fieldsOf = (record: object): Fields => pickFields(record, (field) => !BESIDE_FIELDS.has(field));
 
 export const plainRevision = (record: { id: string } & Version): Revision => ({
   id: record.id,
@@ -56,14 +62,7 @@ export const plainRevision = (record: { id: string } & Version): Revision => ({
 });
 
 export const recordOf = <K extends RecordKind>(kind: K, { id, updatedAt, updatedBy, fields }: Revision): Records[K] =>
-  ({ id, updatedAt, updatedBy, ...pickFields(fields, (field) => isKnownField(kind, field)) }) as Records[K];
-
-export function pickFields(fields: Fields | null, wanted: (field: string) => boolean): Fields {
-  const names = Object.keys(fields ?? {});
-  return fields && names.every(wanted)
-    ? fields
-    : Object.fromEntries(names.filter(wanted).map((name) => [name, fields?.[name]]));
-}
+  pickFields(fields, (field) => isKnownField(kind, field), { id, updatedAt, updatedBy }) as unknown as Records[K];
 
 export function lineageOf({ lineage, updatedAt, updatedBy, deleted, heirId }: Revision): Lineage {
   if (lineage) return lineage;

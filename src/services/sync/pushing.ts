@@ -8,6 +8,7 @@ import { transferEach } from '@/domain/common/transfers';
 import type { Revision } from '@/domain/merge/revision';
 import type { RecordKind } from '@/domain/records/kinds';
 import { inBatches, KINDS_IN_ORDER } from '@/domain/records/kindTable';
+import { MEGABYTE } from '@/domain/records/limits';
 import { isLaterVersion } from '@/domain/records/types';
 import { withNames } from '@/domain/sync/bulletin';
 import { fileNameOf } from '@/domain/sync/fileNames';
@@ -42,23 +43,27 @@ async function noteTooLarge(db: Db, kind: RecordKind, revision: Revision): Promi
   await moveBookmark(db, ({ tooLarge }) => ({ tooLarge: [...tooLarge, { name, title }] }));
 }
 
+/** Gives false if the store refused it for its size. Some servers say that only by hanging up. */
+async function send(run: Run, name: string, text: string): Promise<boolean> {
+  try {
+    await run.store.write(name, text);
+    return true;
+  } catch (error) {
+    const trouble = error instanceof SyncStoreError && error.trouble;
+    if (trouble === 'unreachable' && text.length > MEGABYTE) await run.blameFile(error);
+    else if (trouble !== 'tooLarge') throw error;
+    return false;
+  }
+}
+
 /** Gives the names of the files that the sent ones replace. */
-async function pushBatch(
-  { core, store }: Run,
-  kind: RecordKind,
-  batch: Queued[],
-  countOff: () => void,
-): Promise<string[]> {
+async function pushBatch(run: Run, kind: RecordKind, batch: Queued[], countOff: () => void): Promise<string[]> {
+  const { core } = run;
   const stored = await core.read((db) => findStored(db, kind, idsOf(batch)));
   const [sent, queued]: [Revision[], Map<string, Queued>] = [[], byId(batch)];
   await transferEach([...stored.values()], async ({ revision }) => {
-    try {
-      await store.write(fileNameOf(kind, revision), revisionText(kind, revision));
-      sent.push(revision);
-    } catch (error) {
-      if (!(error instanceof SyncStoreError && error.trouble === 'tooLarge')) throw error;
-      await core.write('sync', ({ db }) => noteTooLarge(db, kind, revision));
-    }
+    if (await send(run, fileNameOf(kind, revision), revisionText(kind, revision))) sent.push(revision);
+    else await core.write('sync', ({ db }) => noteTooLarge(db, kind, revision));
     countOff();
   }).finally(() => sent.length && core.write('sync', ({ db }) => markSent(db, kind, sent)));
   return sent.flatMap((revision) => {

@@ -7,17 +7,12 @@ import { inBatches } from '@/domain/records/kindTable';
 import { supersedes, type Unseen } from '@/domain/sync/comparing';
 import type { RemoteFile } from '@/domain/sync/fileNames';
 import { parseRevision } from '@/domain/sync/syncFile';
-import { SyncStoreError, type StoreTrouble } from '@/platform/syncStore/types';
 import { acceptRevisions } from './accepting';
 import { moveBookmark } from './bookmark';
 import { seriesChangedBy } from './mending';
 import type { Run } from './run';
 
 const BATCH_SIZE = 250;
-/** One file that the store will not give is that file's trouble. This many in a row is the store's. */
-const MOST_FAILED_READS = 6;
-/** These are never one file's trouble, and asking again would only make them worse. */
-const OF_THE_STORE: readonly StoreTrouble[] = ['busy', 'refused'];
 
 export interface Received {
   /** Files that are merged here, and so can go once this device's own version is in the folder. */
@@ -57,18 +52,15 @@ export async function receive(run: Run, unseen: ReadonlyMap<RecordKind, Unseen[]
     'receiving',
     [...unseen.values()].reduce((sum, { length }) => sum + length, 0),
   );
-  let failedReads = 0;
 
   async function read(kind: RecordKind, file: RemoteFile, { files, own }: Unseen): Promise<Revision | null> {
     const { name, updatedAt } = file;
+    const text = await run.store.read(name).catch(run.blameFile);
     try {
-      const text = await run.store.read(name);
-      failedReads = 0;
-      if (text !== null) return parseRevision(kind, name, text);
-      if (file === files.at(-1) && (!own || updatedAt > own.updatedAt)) received.awaited.push(name);
+      if (typeof text === 'string') return parseRevision(kind, name, text);
+      if (text !== null) received.unreadable.push(name);
+      else if (file === files.at(-1) && (!own || updatedAt > own.updatedAt)) received.awaited.push(name);
     } catch (error) {
-      const ofStore = error instanceof SyncStoreError;
-      if (ofStore && (OF_THE_STORE.includes(error.trouble) || ++failedReads >= MOST_FAILED_READS)) throw error;
       if (!(error instanceof SyntaxError)) received.unreadable.push(name);
       else if (own && (await isNoLoss(run, kind, file, own.id))) received.merged.push({ kind, id: own.id, name });
       else received.cutShort.push(name);

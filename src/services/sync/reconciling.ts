@@ -14,12 +14,14 @@ import { bookmark, moveBookmark, type Bookmark } from './bookmark';
 import { mendClashes } from './mending';
 import { pushOutbox } from './pushing';
 import { receive, type Received } from './receiving';
-import type { Progress, Run } from './run';
+import { startRun, type Progress, type Run } from './run';
 import { survey } from './surveying';
 
 const COMPARE_EVERY = 24 * HOUR;
 /** An edit from a device that stays away longer still brings a record back, as that device has it. */
 const REMAINS_KEPT_FOR = 60 * 24 * HOUR;
+/** Of the files that could not be read, in a sync that is no full comparison. */
+const MOST_RETRIED = 10;
 /** After this long, another device may well have posted, and must not be written over. */
 const BULLETIN_FRESH_MS = 2000;
 
@@ -40,7 +42,8 @@ async function takeIn(
   const isDue = was.comparedAt === null || Math.abs(core.now() - was.comparedAt) >= COMPARE_EVERY;
   const announced =
     bulletin && !whole && !isDue ? unreadNames(bulletin, was.readUpTo, core.state.getState().deviceId) : null;
-  const names = announced ? [...announced, ...was.awaited, ...was.unreadable] : await store.list();
+  const [retried, left] = [was.unreadable.slice(0, MOST_RETRIED), announced ? was.unreadable.slice(MOST_RETRIED) : []];
+  const names = announced ? [...announced, ...was.awaited, ...retried] : await store.list();
   const { unseen, answered } = await survey(run, names, !announced);
   const { merged, awaited, cutShort, unreadable } = await receive(run, unseen);
 
@@ -52,7 +55,7 @@ async function takeIn(
   const reached: Partial<Bookmark> = {
     readUpTo: { ...was.readUpTo, ...counts },
     awaited,
-    unreadable: [...cutShort, ...unreadable].sort(),
+    unreadable: [...new Set([...left, ...cutShort.sort(), ...unreadable.sort()])],
     // After a new install, the count goes on from the last that others read.
     posting: withNames(posted > was.posting.count ? { count: posted, names: [] } : was.posting, requests),
     seriesToMend: null,
@@ -98,14 +101,7 @@ export async function reconcile(
   store: SyncStore,
   { whole = false, onProgress }: SyncOptions = {},
 ): Promise<Bookmark> {
-  const run: Run = {
-    core,
-    store,
-    begin(stage, total) {
-      let done = 0;
-      return () => onProgress?.({ stage, done: ++done, total });
-    },
-  };
+  const run = startRun(core, store, onProgress);
   const [readAt, bulletin] = [core.now(), readBulletin(await store.read(BULLETIN))];
   const { merged, answered } = await takeIn(run, bulletin, whole);
   const replaced = await pushOutbox(run);
