@@ -13,6 +13,8 @@ import { is } from './words/named';
 const LONGEST_PROMISE = 26;
 /** A longer run of tokens is cut, which keeps the work in step with the text's length. */
 const LONGEST_SENTENCE = 70;
+/** Text that runs on for longer than this many cuts is no prose, and the rest of it is not searched. */
+const MOST_CUTS = 6;
 
 function endsSentence(token: Token, text: string): boolean {
   const { next, previous } = token;
@@ -27,10 +29,10 @@ function endsSentence(token: Token, text: string): boolean {
 
 function sentencesOf(tokens: Token[], text: string): Token[][] {
   const sentences: Token[][] = [];
-  let start = 0;
+  let [start, cuts] = [0, 0];
   tokens.forEach((token, at) => {
     if (at + 1 - start < LONGEST_SENTENCE && token.next.kind !== 'edge' && !endsSentence(token, text)) return;
-    sentences.push(tokens.slice(start, at + 1));
+    if (at + 1 - start < LONGEST_SENTENCE || ++cuts <= MOST_CUTS) sentences.push(tokens.slice(start, at + 1));
     start = at + 1;
   });
   return sentences;

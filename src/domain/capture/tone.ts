@@ -6,7 +6,6 @@ import { isUnknownWord } from './people/names';
 import { storedAt } from './people/peopleIndex';
 import type { Situation } from './types';
 import { links, tone } from './vocabulary';
-import { isBaseVerb } from './words/englishVerbs';
 import { is } from './words/named';
 import { isContent, isGivenName, isPause, opensClause } from './words/wordClasses';
 
@@ -20,10 +19,9 @@ const after = maybe(tone.veryAfter);
 
 const urgency = oneOf<Urgency>(
   rule`${itIs} ${tone.not} ${very} ${very} ${oneOf(tone.urgent, tone.urgentAside)} ${after}`(() => 'low' as const),
-  // In "see if we can meet" the words go on.
+  // In "see when we can meet" the words go on.
   rule`${itIs} ${tone.relaxed}`(
-    ({ first, next }) =>
-      (!startsAt(links.subordinator, first) || opensClause(first) || isPause(next) || !isBaseVerb(next)) && 'low',
+    ({ first, next }) => (!startsAt(links.subordinator, first) || opensClause(first) || !isContent(next)) && 'low',
   ),
   rule`${tone.whenever} ${skip(token(isWord))}`(
     ({ next }) => (!isContent(next) || startsAt(tone.relaxed, next) || startsAt(tone.not, next)) && 'low',

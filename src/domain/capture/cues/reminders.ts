@@ -1,15 +1,19 @@
 import { phraseBefore, startsAt } from '../grammar/phrases';
-import { maybe, oneOf, rule, said, when, type Place, type Term } from '../grammar/terms';
+import { ahead, maybe, oneOf, rule, said, skip, token, when, type Place, type Term } from '../grammar/terms';
 import type { Token } from '../grammar/tokens';
 import { links, requests } from '../vocabulary';
+import { arabicVerbs } from '../words/arabicVerbs';
 import { isBaseVerb } from '../words/englishVerbs';
-import { is } from '../words/named';
+import { is, looks } from '../words/named';
 import { hasAttachedPreposition, isContent, isPause, opensClause } from '../words/wordClasses';
 import { iWant, must, that } from './arabic/parts';
 import { iShallDo } from './arabic/verbs';
-import { mine, type Cue } from './cue';
+import { mine, only, type Cue } from './cue';
 
 const opening = when(opensClause);
+const namedNotice = rule`a|an ${skip(token(isContent))} ${maybe(skip(token(isContent)))} ${requests.notice}`(
+  () => true,
+);
 const topic = maybe(requests.topic);
 
 /** "Remind me to call" says who acts. "Remind me that Sam will call" leaves it to what follows. */
@@ -29,6 +33,10 @@ function endsInBook(from: Token): boolean {
 export const reminderCue: Term<Cue> = oneOf(
   // Further on, "a reminder" is a thing that someone sends or gets.
   rule`${opening} ${requests.remindMe} ${topic}`(request),
+  // In ذكرني بعيد ميلادها the ب is the preposition, and no future.
+  rule`${opening} ${requests.remindMe} ${token((word) => looks.withBa(word) && arabicVerbs(word).length > 0)}`((word) =>
+    mine('hint', { kept: only(word), isRequest: true }),
+  ),
   rule`${opening} ${requests.remindMe} ${topic} ${iShallDo}`((verb) => mine('plain', { verb, isRequest: true })),
   // ذكرني أن علي الذهاب
   rule`${opening} ${requests.remindMe} ${requests.topic} ${oneOf(must, iWant)} ${that} ${maybe(iShallDo)}`((verb) =>
@@ -41,6 +49,7 @@ export const reminderCue: Term<Cue> = oneOf(
     return (startsTopic || phraseBefore(requests.named, next) !== undefined) && request(place);
   }),
   rule`${opening} ${requests.tellMe} to|about`(request),
+  rule`${opening} ${requests.enter} ${skip(ahead(namedNotice))}`(request),
   rule`${opening} ${requests.enter}`((place) => endsInBook(place.next) && request(place)),
   rule`${when((word) => opensClause(word) || followsRequest(word))} ${requests.iHave}`(
     (place) => (isContent(place.next) || startsAt(links.determiner, place.next)) && request(place),

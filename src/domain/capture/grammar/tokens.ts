@@ -132,12 +132,6 @@ export const isWord = ({ kind }: Token): boolean => kind === 'latin' || kind ===
 export const textOf = (tokens: readonly Pick<Token, 'raw' | 'glued'>[]): string =>
   tokens.map(({ raw, glued }, at) => (glued || at === 0 ? raw : ` ${raw}`)).join('');
 
-/** A copy of an Arabic word without its attached preposition: بشراء gives شراء, and للذهاب gives الذهاب. */
-export function withoutPreposition(token: Token): Token {
-  const bare = withoutPrefix(token, 1);
-  return token.key.startsWith('لل') ? { ...bare, key: `ا${bare.key}`, raw: `ا${bare.raw}` } : bare;
-}
-
 /** A copy of an Arabic word without its first letters, and the diacritics on them. */
 export function withoutPrefix(token: Token, letters: number): Token {
   const key = token.key.slice(letters);

@@ -23,6 +23,10 @@ const isPlace = (first: Token): boolean => phraseBefore(links.placeLead, first) 
 const followsDeterminer = ({ previous }: Token): boolean =>
   previous.kind === 'latin' && startsAt(links.determiner, previous);
 
+/** "To chase the council" */
+const isInfinitive = (first: Token, next: Token): boolean =>
+  is.to(first.previous) && !isCapitalised(first) && startsAt(links.determiner, next);
+
 function followsInClause(first: Token, test: (word: Token) => boolean): boolean {
   let word = first.previous;
   while (!isPause(word) && !test(word)) word = word.previous;
@@ -48,8 +52,14 @@ function isExpectedAfterPreposition(first: Token): boolean {
 }
 
 const isLatinAPerson: Test = ({ first, next }, position) => {
-  const isVerb = is.to(first.previous) && startsAt(links.determiner, next);
-  if (isVerb || isProductOrPlace(first) || followsDeterminer(first) || isAcronym(first)) return false;
+  if (
+    isInfinitive(first, next) ||
+    (looks.adverb(first) && !isCapitalised(first)) ||
+    isProductOrPlace(first) ||
+    followsDeterminer(first) ||
+    isAcronym(first)
+  )
+    return false;
   if (position === 'owner') return isCapitalised(first);
   if (isPlace(first) || !isPlaced(position)) return false;
   const verb = verbBefore(first);
@@ -68,7 +78,7 @@ const isLatinAPerson: Test = ({ first, next }, position) => {
 };
 
 const isWordlikeAPerson: Test = ({ first, next, fits, preposition }, position) => {
-  if (followsDeterminer(first)) return false;
+  if (followsDeterminer(first) || isInfinitive(first, next)) return false;
   if (position === 'owner') return true;
   if (isPlace(first)) return false;
   if (first.kind === 'arabic') {
@@ -76,7 +86,9 @@ const isWordlikeAPerson: Test = ({ first, next, fits, preposition }, position) =
     // بسلام tells how, and لعيد ميلاد starts a longer noun.
     const startsNoun =
       isContent(next) &&
-      (preposition === 'ل' ? !verbClassOf(first.previous) && isEverydayWord(next.key) : looks.definite(next));
+      (preposition === 'ل'
+        ? !verbClassOf(first.previous) && !looks.definite(next) && isEverydayWord(next.key)
+        : looks.definite(next));
     return isPlaced(position) && position !== 'object' && preposition !== 'ب' && !startsNoun;
   }
   if (position === 'addressed') {

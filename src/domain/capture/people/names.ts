@@ -2,7 +2,7 @@ import { fold } from '../../common/text';
 import { startsAt, wordSet } from '../grammar/phrases';
 import { longest } from '../grammar/terms';
 import { isWord, type Token } from '../grammar/tokens';
-import { calendar, clock, numbers, parties, tone } from '../vocabulary';
+import { calendar, clock, numbers, parties, requests, tone } from '../vocabulary';
 import * as ARABIC_CUES from '../vocabulary/ar/cues';
 import * as ENGLISH_CUES from '../vocabulary/en/cues';
 import { PRODUCTS_AND_PLACES } from '../vocabulary/en/names';
@@ -33,6 +33,7 @@ const GRAMMAR_WORDS = [
   numbers.hourOrdinals,
   calendar.countedWeekdays,
   clock.units,
+  requests.remindMe,
   tone.closers,
 ];
 

@@ -1,7 +1,7 @@
 import { presentOf } from '../words/conjugation';
 import { isCueWording, type CueVerb } from '../cues/cue';
 import { startsAt } from '../grammar/phrases';
-import { covers, withoutPreposition, type Token } from '../grammar/tokens';
+import { covers, withoutPrefix, type Token } from '../grammar/tokens';
 import { links } from '../vocabulary';
 import { hasSeveralSenses, isBaNoun, knownArabicVerb } from '../words/arabicVerbs';
 import { is, looks } from '../words/named';
@@ -14,6 +14,13 @@ const hasBa = (token: Token): boolean => isBaNoun(token.key) || looks.withBaAndA
 const undertakes = ({ stem }: CueVerb['reading']): boolean => is.undertaking({ key: stem });
 const isPrepositional = (token: Token): boolean =>
   PREPOSITIONS.some((list) => startsAt(list, token)) || hasAttachedPreposition(token);
+
+/** بشراء gives شراء. لل is ل with the article (للذهاب gives الذهاب), unless the noun starts with ل itself (للقاء). */
+function withoutPreposition(token: Token): Token {
+  const bare = withoutPrefix(token, 1);
+  const lostItsAlif = looks.withLamAndArticle(token) && !isListedWord(bare.key);
+  return lostItsAlif ? { ...bare, raw: `ا${bare.raw}` } : bare;
+}
 
 /** In سأقوم بإرسال, بيجي يصلح, سيصلني العقد and سيوافيني بالنتائج the first word only leads to the second. */
 function onlyIntroduces({ reading }: CueVerb, second: Token): boolean {
@@ -76,7 +83,9 @@ export function withArabicOpening(title: Token[], words: Token[], around: Surrou
   const cue = around.cues.find(({ value }) => value.verb?.word.start === first.start);
   const verb = cue?.value.verb;
   if (!cue || !verb) {
-    const leadIn = around.cues.find(({ next }) => next.start === first.start)?.value;
+    const leadIn = around.cues.find(
+      ({ next, value }) => (value.isRequest && value.kept ? value.kept.first : next).start === first.start,
+    )?.value;
     const isLeftOver = leadIn?.isRequest
       ? hasAttachedPreposition(first) && isContent(first)
       : (leadIn?.weight === 'explicit' || leadIn?.verb) &&

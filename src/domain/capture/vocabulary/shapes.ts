@@ -12,6 +12,7 @@ export const SHAPES = {
   withArticle: /^(ال|لل|بال)/,
   withBa: /^ب/,
   withBaAndArticle: /^بال/,
+  withLamAndArticle: /^لل/,
   withLam: /^ل[^ل]/,
   /** It may start with "and", "to" or "with". */
   withClitic: /^[ولب]/,

@@ -19,8 +19,9 @@ const hour = oneOf(digits(1, 2), spelledHour, numeric(numbers.hourOrdinals));
 const namedHour = numeric(clock.namedHours);
 const fraction = numeric(clock.fractions);
 const minutes = rule`${oneOf(fraction, number)} ${maybe(clock.minuteWord)}`((value) => value);
+// "At 8 and 10" is two times, but ٨ وعشرة is one.
 const adjustment = oneOf(
-  rule`${and} ${minutes}`((value, { first }) => first.kind === 'arabic' && value),
+  rule`${and} ${minutes}`((value, { first }) => (first.kind === 'arabic' || value > 12) && value),
   rule`${clock.less} ${minutes}`((value) => -value),
 );
 

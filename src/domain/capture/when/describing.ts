@@ -1,3 +1,4 @@
+import { isCueWording } from '../cues/cue';
 import { phraseBefore, startsAt } from '../grammar/phrases';
 import { covers } from '../grammar/tokens';
 import { calendar, clock, links } from '../vocabulary';
@@ -28,7 +29,7 @@ export function describesPrevious(date: Dated): boolean {
   if (isRecalled && !date.isDeadline && date.value.date?.earlier && !date.cues.some((cue) => covers(cue, previous)))
     return true;
   const isOfARecord = followsEvent && startsAt(clock.records, previous.previous);
-  const followsLeadIn = date.main?.value.isRequest && covers(date.main, previous);
+  const followsLeadIn = date.main?.value.isRequest && isCueWording(previous, date.main);
   return !hasLead(date) && !followsLeadIn && !date.value.clock && (isOfARecord || startsAt(clock.describes, previous));
 }
 

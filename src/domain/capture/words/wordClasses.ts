@@ -62,10 +62,10 @@ export const opensClause = ({ previous }: Token): boolean => isPause(previous) |
 
 /** ب or ل is attached to an Arabic word, rather than its own first letter as in بنزين and لحم. */
 export const hasAttachedPreposition = ({ key }: Token): boolean =>
-  /^[بل].../.test(key) &&
+  /^[بل]../.test(key) &&
   !isListedWord(key) &&
   !isGivenName(key) &&
-  (isEverydayWord(key.slice(1)) || !isEverydayWord(key));
+  (isEverydayWord(key.slice(1)) || (key.length > 3 && !isEverydayWord(key)));
 
 /** Folding hides the ى that tells على (on) from علي (Ali), and منى (Mona) from مني (from me). */
 export const isTypedWithAlif = ({ raw }: Token): boolean => raw.includes('ى');

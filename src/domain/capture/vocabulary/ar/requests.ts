@@ -19,6 +19,7 @@ export const REQUESTS: Vocabulary<'requests'> = {
   named: 'بعنوان|باسم',
   enter: `${ASK} ${MAKE}`,
   inBook: IN_BOOK,
+  notice: '',
   afterword: `${TELL_ME} (به|بها|فيه|فيها|بذلك|بهذا)?|لا (تنس|تنسى)|متنساش`,
   iHave: 'عندي|عندنا|لدي|لدينا',
 };

@@ -8,8 +8,8 @@ export const NUMBERS = {
     70: 'seventy', 80: 'eighty', 90: 'ninety',
   },
   ordinals: {
-    1: 'first', 2: 'second', 3: 'third', 4: 'fourth', 5: 'fifth', 6: 'sixth', 7: 'seventh', 8: 'eighth', 9: 'ninth',
-    10: 'tenth', 11: 'eleventh', 12: 'twelfth', 13: 'thirteenth', 14: 'fourteenth', 15: 'fifteenth', 16: 'sixteenth',
+    1: 'first', 2: 'second', 3: 'third', 4: 'fourth', 5: 'fifth', 6: 'sixth', 7: 'seventh', 8: 'eighth|eigth', 9: 'ninth|nineth',
+    10: 'tenth', 11: 'eleventh', 12: 'twelfth|twelveth|twelth', 13: 'thirteenth', 14: 'fourteenth', 15: 'fifteenth', 16: 'sixteenth',
     17: 'seventeenth', 18: 'eighteenth', 19: 'nineteenth', 20: 'twentieth', 30: 'thirtieth',
   },
   /** Arabic names the hours with feminine ordinals. */

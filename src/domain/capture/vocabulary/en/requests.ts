@@ -22,11 +22,13 @@ export const REQUESTS = {
   makeEntry: `${ASK} ${MAKE} (a|an|the|this)? ${ENTRY} ${MORE} ${IN_BOOK}? ${NAMED}?|new (event|entry|task)`,
   /** The same, but never before a noun. */
   tellMe: `${ASK} (tell me|let me know)`,
-  topic: 'to|that|about|of|for|regarding|on|as|:|-',
+  topic: 'to|that|off? about|of|for|regarding|on|as|:|-',
   named: NAMED,
   /** It is a lead-in when `inBook` ends the sentence. */
   enter: `${ASK} (add|put down?|mark down?|set up?|enter|place|save|insert|include|write down?|note down?|pencil in?|schedule|create|make|record|log)|${WANT}`,
   inBook: `(put|added|marked|entered|set)? (as (a|an)? ${KEPT})? ${IN_BOOK} (for me)?|as (a|an)? ${KEPT}`,
+  /** It is also a lead-in before one of these: "create a birthday reminder". */
+  notice: 'reminder|notification|alert',
   /** Ends a sentence, and refers back to it. */
   afterword: `${ASK} (add|put|mark|set|enter|save|note|schedule|write) (it|this|that|this event) down? ${IN_BOOK}? (for me)?
     ${ASK} (add|put|mark) ${IN_BOOK}|${ASK} mark ${BOOK}

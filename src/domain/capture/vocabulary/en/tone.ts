@@ -11,7 +11,7 @@ export const TONE = {
   relaxed: `(no|without|zero) (big|real|great|huge)? (rush|hurry|pressure|stress|urgency|deadline) (at all|on (it|this|that))?
     (low|lowest) -? (priority|prio)|priority : low|(it|this|that)? can wait|eventually|someday|some day|at some point
     take (your|his|her|their|my) time|at (your|his|her|their|my) (leisure|convenience|own pace)|no biggie
-    (when|whenever|if) (i|he|she|they|you|we) (can|get (a|the) chance|gets (a|the) chance|(have|has|get|gets) (the? time|a (sec|minute|moment)))
+    (when|whenever) (i|he|she|they|you|we) (can|get (a|the) chance|gets (a|the) chance|(have|has|get|gets) (the? time|a (sec|minute|moment)))
     (when|whenever) (i|he|she|they|you|we) (('m|'s|'re|am|is|are) free|(get|gets) (round|around) to it)
     (when|whenever) (convenient|possible|free)|whenever (suits|works|is fine)`,
   /** Relaxed with one more word: "whenever he likes". */

@@ -67,7 +67,7 @@ export const VERBS_THAT_ARE_NOUNS = `
   sketch study supply support test text transfer update visit vote water whatsapp work`;
 
 /** Before these, such a word is a command all the same. */
-export const AFTER_COMMAND = 'up back out off him them it to with';
+export const AFTER_COMMAND = 'up back out off him them it to with every each';
 
 /** Chasing someone is the user's task, unless the sentence goes on to say what they owe. */
 export const CHASING_VERBS = 'chase nudge remind';
