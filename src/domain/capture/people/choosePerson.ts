@@ -19,7 +19,7 @@ import { positionOf, POSITIONS } from './position';
 const trade = rule`${said(parties.article)} ${token(isUnknownWord)}`((article, word, { first, next }) => {
   const isTrade = article
     ? looks.trade(word) && !isContent(next)
-    : looks.definite(word) && hasNounIn(CALLING_VERBS, word.previous);
+    : looks.arabicTrade(word) && hasNounIn(CALLING_VERBS, word.previous);
   return isTrade && mentionOf(first, first, { kind: 'organisation', next }).value;
 });
 

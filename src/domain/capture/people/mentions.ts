@@ -2,7 +2,7 @@ import { NO_MATCH, startsAt, type Match } from '../grammar/phrases';
 import { cached, longest, type Term } from '../grammar/terms';
 import { isWord, textOf, tokensOf, withoutPrefix, type Span, type Token } from '../grammar/tokens';
 import type { Situation } from '../types';
-import { parties } from '../vocabulary';
+import { links, parties } from '../vocabulary';
 import { knownArabicVerb } from '../words/arabicVerbs';
 import { isBaseVerb } from '../words/englishVerbs';
 import { is, looks } from '../words/named';
@@ -113,6 +113,8 @@ const ATTACHED = /^(و?)(ل|ب|ع(?=ال))?../;
 function* bareWords(at: Token): Generator<{ bare: Token; preposition: string }> {
   yield { bare: at, preposition: '' };
   const [, conjunction = '', preposition = ''] = ATTACHED.exec(at.key) ?? [];
+  // No "and" follows a preposition, so من وجود does not name Joud.
+  if (conjunction && startsAt(links.towards, at.previous)) return;
   if (conjunction) yield { bare: withoutPrefix(at, 1), preposition: '' };
   if (!preposition) return;
   const bare = withoutPrefix(at, conjunction.length + 1);

@@ -6,7 +6,14 @@ import { calendar, clock, numbers, parties, requests, tone } from '../vocabulary
 import * as ARABIC_CUES from '../vocabulary/ar/cues';
 import * as ENGLISH_CUES from '../vocabulary/en/cues';
 import { PRODUCTS_AND_PLACES } from '../vocabulary/en/names';
-import { arabicVerbs, commandClass, knownArabicVerb, looksLikeVerbalNoun, takesAla } from '../words/arabicVerbs';
+import {
+  arabicVerbs,
+  commandClass,
+  knownArabicVerb,
+  looksLikeVerbalNoun,
+  takesAla,
+  verbalNounClass,
+} from '../words/arabicVerbs';
 import { englishVerb, isPastVerb } from '../words/englishVerbs';
 import { is, looks } from '../words/named';
 import {
@@ -57,8 +64,10 @@ export const isUnknownWord = (word: Token): boolean =>
 export function hasNameShape(name: string): boolean {
   const word = { key: fold(name) };
   const isMarked = TANWEEN_OR_PRONOUN.test(name);
+  const isNoun = looks.longMimNoun(word) || verbalNounClass(word.key.replace(/ي$/, '')) !== undefined;
   return (
     !isMarked &&
+    !isNoun &&
     !isPartyHead(word.key.replace(/ا$/, '')) &&
     !looks.inflected(word) &&
     !looks.imperfect(word) &&
@@ -95,5 +104,10 @@ export function afterKunya(first: Token): Token | undefined {
     !arabicVerbs(first.next.next).length;
   const name = isDeclined ? first.next : longest(parties.kunya(first))?.next;
   if (!name || is.dhabi(name)) return looks.servantName(first) ? first.next : undefined;
-  return afterKunya(name) ?? (isListedName(name) || isUnknownWord(name) || is.abd(first) ? name.next : undefined);
+  return (
+    afterKunya(name) ??
+    (isListedName(name) || (isUnknownWord(name) && !(is.orOrUmm(first) && looks.definite(name))) || is.abd(first)
+      ? name.next
+      : undefined)
+  );
 }

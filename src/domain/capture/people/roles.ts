@@ -42,7 +42,7 @@ const namesATrade = (word: Token): boolean =>
 /** A party named by what they are: "Mum", "the landlord", "HR", فريق المبيعات. */
 export const role: Term<RoleKind> = oneOf<RoleKind>(
   rule`${article} ${parties.relation}`(() => 'relation' as const),
-  rule`${article} ${parties.role}`(({ next }) => !describesNext(next) && 'role'),
+  rule`${article} ${parties.role}`(({ next }) => !is.anyPeople(next.previous) && !describesNext(next) && 'role'),
   // "The insurance people" are a party, but "the right people" are not.
   rule`${parties.article} ${modifier} ${skip(maybe(modifier))} ${parties.role}`(
     (word, { next }) => !describesNext(next) && (!is.anyPeople(next.previous) || namesATrade(word)) && 'role',

@@ -6,6 +6,10 @@ export const SHAPES = {
   adverb: /...ly$/,
   trade: /(er|or|ist|ian|ant|man)s?$/,
   year: /^(19|20)\d\d$/,
+  /** The patterns of الحداد, المنجد, الحارس and الكهربجي. */
+  arabicTrade: /^ال(..ا[^ء]|م.{3,}|.ا..|.{3,}ي)ه?$/,
+  /** A participle or a noun of place, longer than most names that start with م. */
+  longMimNoun: /^م.{4,}/,
   padded: /^0\d/,
   definite: /^ال/,
   /** The article, perhaps after ل or ب. */
@@ -39,5 +43,5 @@ export const SHAPES = {
   /** Such as مخطوطة or تعليمات. */
   derivedNoun: /^[مت]|ات$/,
   /** An imperfect verb, as after the ل of purpose: لتشرب. */
-  imperfect: /^[يت].{3,}|^است/,
+  imperfect: /^ل?[يت].{3,}|^است/,
 };

@@ -20,7 +20,8 @@ function weightOf(action: Token): Cue['weight'] {
 /** "Majed to send", as in minutes; but not "hope to send" or "mockups to review". */
 function actionItem(who: Party, { first, next }: Place): Cue | false {
   const { kind, stored } = who.mention ?? {};
-  const isWord = !stored && (is.hope(first) || (kind === 'unknown' && looks.endsInS(first)));
+  const isWord =
+    !stored && (is.hope(first) || (kind === 'unknown' && (looks.endsInS(first) || is.andOr(first.previous))));
   return !isWord && (isBaseVerb(next) || (kind === 'name' && isContent(next))) && theirs('plain', { party: who });
 }
 

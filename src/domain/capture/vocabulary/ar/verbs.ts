@@ -67,7 +67,7 @@ export const VERBS_WITH_ALA = `رد مر عدي مرق فوت تصل دق رن �
 export const ADDRESSING_VERBS = 'إرسال تقديم الرد الاتصال التواصل';
 
 /** By verbal noun: the object of these is hardly ever a thing. */
-export const CALLING_VERBS = 'الاتصال مكالمة التحدث التواصل مراسلة إبلاغ سؤال تذكير شكر تهنئة مقابلة لقاء دعوة';
+export const CALLING_VERBS = 'الاتصال مكالمة التحدث التواصل مراسلة إبلاغ سؤال شكر تهنئة مقابلة لقاء دعوة';
 
 /** By verbal noun: these reach their person through a preposition. */
 export const PHONING_VERBS = 'الاتصال التحدث التواصل الاجتماع لقاء';

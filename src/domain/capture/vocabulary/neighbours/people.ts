@@ -10,6 +10,8 @@ export const AROUND_PEOPLE = {
   declinedAbu: 'أبي أبا',
   abuSpelling: 'أبي أبا بو',
   dhabi: 'ظبي dhabi',
+  /** أم is "mother of", and also "or". */
+  orOrUmm: 'أم',
   abd: 'عبد',
   which: 'اللي الذي التي',
   /** Also everyday words: "may need to", "will call". */
