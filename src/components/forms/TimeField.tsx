@@ -26,13 +26,13 @@ export function TimeField({ entry: { time }, onChange, context, alone = false }:
     onValueChange: (_event: unknown, date: Date) => onChange({ time: clockTimeOf(date.getTime()) }),
   } as const;
 
-  function open(): void {
-    if (ANDROID) return DateTimePickerAndroid.open({ ...picker, is24Hour: !usesTwelveHours() });
+  const openDialog = (): void => DateTimePickerAndroid.open({ ...picker, is24Hour: !usesTwelveHours() });
+  function openWheels(): void {
     // The wheels report only a turn, so the time that they open on is taken at once.
     onChange({ time: first });
     setShowsWheels(true);
   }
-  const openIfAlone = useEffectEvent(() => void (alone && ANDROID && open()));
+  const openIfAlone = useEffectEvent(() => void (alone && ANDROID && openDialog()));
   useEffect(() => openIfAlone(), []);
 
   return (
@@ -41,7 +41,7 @@ export function TimeField({ entry: { time }, onChange, context, alone = false }:
         title={words.t('calendar.time')}
         glyph={Clock}
         value={time ? words.time(time) : words.t('calendar.anyTime')}
-        onPress={open}
+        onPress={ANDROID ? openDialog : openWheels}
       />
       {showsWheels && time !== null && (
         <DateTimePicker {...picker} display="spinner" themeVariant={dark ? 'dark' : 'light'} />

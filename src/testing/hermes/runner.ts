@@ -27,6 +27,7 @@ for (const declare of [describe, test]) {
 // A test that reads the clock before it moves has begun in the home zone.
 const readOffset = Date.prototype.getTimezoneOffset;
 let current;
+// eslint-disable-next-line no-extend-native
 Date.prototype.getTimezoneOffset = function () {
   if (current) current.readTheClock = true;
   return readOffset.call(this);
