@@ -2,6 +2,7 @@ import type { Day } from '@/domain/time/days';
 import { dueDay } from '@/domain/time/due';
 import type { Phrase } from '@/features/item';
 import { partyText, rowDueText } from '@/i18n/wording/item';
+import { repeatText } from '@/i18n/wording/repeats';
 import type { Words } from '@/i18n/words';
 import type { PreviewRow } from '@/services/capture/preview';
 import { DIRECTION_HUE } from '@/theme/colors';
@@ -25,7 +26,7 @@ export function rowSummary(
       text: rowDueText(words, dueAt, today) || t('calendar.today'),
       tone: dueDay(dueAt) < today ? 'warning' : 'muted',
     },
-    repeat && { text: t('capture.rows.repeats'), tone: 'muted' },
+    repeat && { text: repeatText(words, repeat, today), tone: 'muted' },
     urgency === 'high' && { text: t('item.urgent'), tone: 'late' },
     isUnchosen && { text: t('capture.rows.who'), tone: 'warning' },
     isGuessed && !isUnchosen && !!person && { text: t('capture.rows.guessed'), tone: 'warning' },

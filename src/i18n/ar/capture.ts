@@ -56,7 +56,6 @@ export const capture = {
     joinAbove: 'دمج مع السطر السابق',
     joinBelow: 'دمج مع السطر التالي',
     split: 'إلغاء الدمج',
-    repeats: 'يتكرر',
     who: 'مع من؟',
     guessed: 'السجل تخمين',
   },

@@ -56,7 +56,6 @@ export const capture = {
     joinAbove: 'Join with the line above',
     joinBelow: 'Join with the line below',
     split: 'Split again',
-    repeats: 'Repeats',
     who: 'With whom?',
     guessed: 'Ledger guessed',
   },

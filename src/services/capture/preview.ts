@@ -7,6 +7,7 @@ import {
   type Row,
   type TextReading,
 } from '@/domain/capture/messages';
+import { blankReading } from '@/domain/capture/messages/blank';
 import { choiceKeysOf, declinedIn, type Choices, type RowChoice } from '@/domain/capture/messages/choices';
 import { draftFrom } from '@/domain/capture/messages/drafts';
 import { findNews, type News } from '@/domain/capture/news';
@@ -59,7 +60,10 @@ type State = Pick<CoreState, 'locale' | 'settings' | 'people' | 'open'>;
 
 const RECEIVED: readonly Source[] = ['share', 'scan', 'bot'];
 
-const indexOf = remembering((people: State['people']) => indexPeople(people.values()), new WeakMap());
+const indexOf = remembering(
+  (people: State['people']) => (people.size ? indexPeople(people.values()) : new Map()),
+  new WeakMap(),
+);
 const itemsByPerson = remembering((open: readonly Item[]) => groupBy(open, ({ personId }) => personId), new WeakMap());
 
 /** Keep it while the user types: it remembers each line that it has read. */
@@ -69,7 +73,10 @@ export const readerFor = ({ locale, settings, people }: Omit<State, 'open'>, now
 export const readCapture = (
   reader: Reader,
   { text, source = 'typed', joined }: Omit<CaptureInput, 'writtenAt'>,
-): TextReading => readRows(text, reader, { isReceived: RECEIVED.includes(source), joined });
+): TextReading =>
+  text.trim()
+    ? readRows(text, reader, { isReceived: RECEIVED.includes(source), joined })
+    : blankReading(reader.situation.now);
 
 interface Setting {
   open: readonly Item[];
@@ -85,7 +92,8 @@ function previewRow(row: Row, choiceKey: string, choice: RowChoice, { open, pers
   const draft = { ...draftFrom(reading), ...given, ...choice.edits };
   // Moving or finishing a promise would drop any other edit.
   const isReworded = declined.length > 0 || Object.keys(choice.edits ?? {}).some((field) => field !== 'person');
-  const news = isReworded ? null : findNews(row, draft, (id) => itemsByPerson(open).get(id) ?? [], reader);
+  const news =
+    isReworded || !row.typed ? null : findNews(row, draft, (id) => itemsByPerson(open).get(id) ?? [], reader);
   const isFound = row.isPromise || news !== null;
   return {
     id: row.key,

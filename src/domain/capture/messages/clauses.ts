@@ -112,8 +112,7 @@ export function clausesOf(text: string, readWith: typeof readGist, reader: Reade
   }
 
   cuts.forEach((cut, at) => {
-    if (opensReminder(cut, at)) return;
-    if (cut.kind !== 'stop' && !partsPromises(cut, at)) return;
+    if ((cut.kind !== 'stop' && !partsPromises(cut, at)) || opensReminder(cut, at)) return;
     clauses.push({ start, end: cut.before, continues });
     [start, continues] = [cut.after, cut.kind !== 'stop'];
   });

@@ -100,7 +100,14 @@ function askingIn(text: string, first: Token, whole: Span, reader: Reader): Span
   return before?.kind === 'pledge' ? null : request;
 }
 
+/** The start of a longer sentence is enough to tell its kind. */
+const LONGEST_READ = 600;
+
 function gistOf(text: string, isAddressed: boolean, reader: Reader): Gist {
+  if (text.length > LONGEST_READ) {
+    const gist = gistOf(text.slice(0, LONGEST_READ), isAddressed, reader);
+    return { ...gist, core: gist.core + text.slice(LONGEST_READ) };
+  }
   const { situation } = reader;
   const whole = tokenise(text);
   const { first, answer } = openingOf(whole, situation);

@@ -1,4 +1,6 @@
 import { toWesternDigits } from '../../common/text';
+import { isWord, tokenise, type Token } from '../grammar/tokens';
+import { calendar } from '../vocabulary';
 import type { Stretch } from './types';
 
 export interface RawLine extends Stretch {
@@ -46,9 +48,16 @@ export function rawLinesOf(text: string): RawLine[] {
 const BULLET =
   /^ *(?:(?:[-–—*+•●○◦▪▫‣·→➤►]|->|\(?\d{1,3} ?[.)–-]|[a-zأبجد][.)](?= ))(?: +|(?=[^\d\s.*-])))?(\[[ xX✓]?\]|[☐□⬜☑✅✔✓]\ufe0f?)? */;
 
+const NO_BULLET = { length: 0, isItem: false, isTicked: false };
+const SAMPLE = 24;
+
+const startsDate = (first: Token): boolean => calendar.months(first).some(({ next }) => !isWord(next));
+
 /** A list's mark at the start of a line, and whether it is a ticked box. */
-export function bulletOf(plain: string): { length: number; isItem: boolean; isTicked: boolean } {
+export function bulletOf(plain: string): typeof NO_BULLET {
   const [mark = '', box = ''] = BULLET.exec(plain) ?? [];
+  // "16. Nov. 2016" is a date.
+  if (/\d/.test(mark) && startsDate(tokenise(plain.slice(mark.length, mark.length + SAMPLE)).first)) return NO_BULLET;
   return { length: mark.length, isItem: mark.trim() !== '', isTicked: /[xX✓☑✅✔]/.test(box) };
 }
 

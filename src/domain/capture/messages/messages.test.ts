@@ -100,6 +100,7 @@ const CASES = [
   // Lists and minutes.
   ['Kubernetes:\n- rotate the keys\n- patch the nodes', '→, →'],
   ['- Zorba: update the log\n- Me: share the minutes', '←Zorba, →'],
+  ['16. Feb. 2027 renew the lease', '→ 16'],
   ['Groceries\n- milk\n- eggs', '→, →'],
   ['[ ] renew insurance Friday\n[x] pay the gas\n[ ] call Sam', '→ 15, →Sam'],
   ['1) send the report 2) call Sam tomorrow', '→, →Sam 12'],

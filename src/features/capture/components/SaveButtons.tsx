@@ -33,20 +33,21 @@ export function SaveButtons({ form, hasOther }: { form: CaptureForm; hasOther?: 
     <>
       {!!form.error && <FieldError>{form.error}</FieldError>}
       <View style={styles.buttons}>
-        {hasOther && !largeText && <OtherSaveButton form={form} />}
         <Button
           label={news ? newsText(words, news, today, 'offer') : words.t('common.save')}
           busy={form.busy}
           onPress={() => void form.save()}
           style={styles.main}
         />
+        {hasOther && !largeText && <OtherSaveButton form={form} />}
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: space.sm },
+  // A screen reader meets the main button first.
+  buttons: { flexDirection: 'row-reverse', gap: space.sm },
   other: { flexShrink: 1 },
   main: { flex: 1, minWidth: 104 },
 });
