@@ -9,7 +9,7 @@ export interface StoredPerson {
 }
 
 /** How a name finds a stored person: by their own name, by one merged into theirs, or in the other script. */
-export type FoundBy = 'name' | 'alias' | 'script';
+type FoundBy = 'name' | 'alias' | 'script';
 
 export interface NameEntry {
   person: StoredPerson;
