@@ -15,7 +15,7 @@ export type Ending = 'finished' | 'putOff';
 
 /** Each is one sentence of the brief. `items` are the promises that it speaks of, in ledger order. */
 export type Statement =
-  | ({ kind: 'start'; gap: Interval | null } & Start)
+  | ({ kind: 'start'; gap: Interval | null; chasedToday?: boolean } & Start)
   | { kind: 'clear'; how: Ending | 'dayOff' | 'empty' }
   | { kind: 'away'; items: Item[] }
   | { kind: 'together'; personId: string; direction: Direction; items: Item[] }
@@ -68,14 +68,12 @@ function whileAway({ open, week, awaySince }: BriefingFacts, day: Day): Statemen
 }
 
 /** The most promises that one message, or one visit, would settle. Chasing comes before delivering. */
-function together(due: readonly Item[], { followUps }: BriefingFacts, day: Day): Statement | undefined {
-  const midnight = startOfDay(day);
-  const isUnchased = ({ id }: Item): boolean => (followUps?.get(id)?.at ?? 0) < midnight;
+function together(due: readonly Item[], chasedToday: (item: Item) => boolean): Statement | undefined {
   for (const direction of ['owed_to_me', 'i_owe'] as const) {
     const ledger = due.filter((item) => item.direction === direction);
     let most: { personId: string; items: Item[] } | undefined;
     for (const [personId, items] of groupBy(ledger, (item) => item.personId)) {
-      if (personId && items.length > (most?.items.length ?? 1) && items.some(isUnchased)) most = { personId, items };
+      if (personId && items.length > (most?.items.length ?? 1) && !items.every(chasedToday)) most = { personId, items };
     }
     if (most) return { kind: 'together', direction, ...most };
   }
@@ -99,10 +97,12 @@ function nextUp(open: readonly Item[], day: Day): Statement | undefined {
 
 /** Up to three statements, the first about where to start. It reads the dates of only a few items. */
 export function briefingFor(facts: BriefingFacts): Briefing {
-  const { open, week, now, free = [], ending } = facts;
+  const { open, week, now, free = [], followUps, ending } = facts;
   const day = dayOf(now);
   const late = dueBefore(open, day);
   const today = dueBetween(open, day, day);
+  const midnight = startOfDay(day);
+  const chasedToday = ({ id }: Item): boolean => (followUps?.get(id)?.at ?? 0) >= midnight;
   const start = startWith(open, now);
   const gaps = gapsLeft(free, now, day);
   const gap = start && gaps[0] && fitsIn(gaps[0], start.item, now) ? gaps[0] : null;
@@ -111,7 +111,7 @@ export function briefingFor(facts: BriefingFacts): Briefing {
   const ahead = warning(facts, day);
   const rest: (Statement | undefined)[] = [
     whileAway(facts, day),
-    together([...late, ...today], facts, day),
+    together([...late, ...today], chasedToday),
     ahead,
     gapForOtherWork(gaps[gap ? 1 : 0], otherWork, now),
     otherWork.length
@@ -122,7 +122,7 @@ export function briefingFor(facts: BriefingFacts): Briefing {
   ];
   return [
     start
-      ? { kind: 'start', gap, ...start }
+      ? { kind: 'start', gap, chasedToday: chasedToday(start.item), ...start }
       : { kind: 'clear', how: ending ?? (isWorkingDay(day, week) ? 'empty' : 'dayOff') },
     ...rest.filter((statement) => statement !== undefined).slice(0, MOST_STATEMENTS - 1),
   ];

@@ -13,7 +13,7 @@ type AwaitedItem = Item & { personId: string };
 
 export const isAwaited = (item: Item): item is AwaitedItem => item.direction === 'owed_to_me' && item.personId !== null;
 
-export function oldestAwaited(open: readonly Item[]): AwaitedItem | undefined {
+function oldestAwaited(open: readonly Item[]): AwaitedItem | undefined {
   let oldest: AwaitedItem | undefined;
   for (const item of open) if (isAwaited(item) && (!oldest || item.createdAt < oldest.createdAt)) oldest = item;
   return oldest;

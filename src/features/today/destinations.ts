@@ -25,6 +25,7 @@ function toSettle(items: readonly Item[]): NavigationAction {
 export function destinationOf(statement: Statement, today: Day): NavigationAction {
   switch (statement.kind) {
     case 'start':
+      return statement.chasedToday ? to('Item', { id: statement.item.id }) : toWorkOn(statement.item);
     case 'gap':
       return toWorkOn(statement.item);
     case 'together':

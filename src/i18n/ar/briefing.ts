@@ -16,6 +16,7 @@ export const briefing = {
   welcomeBack: 'أهلًا بعودتك.',
   start: 'ابدأ بإنجاز {{what}}، {{why}}.',
   startChasing: 'ابدأ بمتابعة {{what}}، {{why}}.',
+  startChased: 'ترقّب الرد على متابعتك اليوم بشأن {{what}}، {{why}}.',
   startInGap: 'ابدأ بإنجاز {{what}} في فراغك عند {{time}}، {{why}}.',
   startWhileFree: 'وقتك متاح حتى {{time}}: ابدأ بإنجاز {{what}}، {{why}}.',
   titled: '«{{title}}»',

@@ -2,6 +2,7 @@ export const briefing = {
   welcomeBack: 'Welcome back.',
   start: 'Start with {{what}}: {{why}}.',
   startChasing: 'Start by chasing {{what}}: {{why}}.',
+  startChased: 'Watch for an answer on {{what}}, chased today: {{why}}.',
   startInGap: 'Start with {{what}} in your free gap at {{time}}: {{why}}.',
   startWhileFree: 'Start with {{what}} while you are free, until {{time}}: {{why}}.',
   titled: '“{{title}}”',

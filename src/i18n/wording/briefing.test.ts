@@ -37,6 +37,9 @@ test('it says where to start, when, and what belongs together', () => {
   ]);
   const followUps = new Map(open.map(({ id }) => [id, { at: at(`${WEDNESDAY}T09:00`) }]));
   expect(said(open, { followUps }).join()).not.toContain('together');
+  expect(said(open.slice(1), { followUps })[0]).toBe(
+    'Watch for an answer on “B” from Ahmed, chased today: it’s 1 day late.',
+  );
 });
 
 test('the first working day after time off greets, and the next does not', () => {

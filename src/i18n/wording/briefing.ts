@@ -48,13 +48,15 @@ function standing({ dueAt }: Item, { words, now }: Telling): string {
   });
 }
 
-function startText({ item, gap }: Extract<Statement, { kind: 'start' }>, telling: Telling): string {
+function startText({ item, gap, chasedToday }: Extract<Statement, { kind: 'start' }>, telling: Telling): string {
   const { words, now } = telling;
   const what = subject(item, telling);
   const why = words.t(isUrgent(item) ? 'briefing.why.urgent' : 'briefing.why.plain', {
     state: standing(item, telling),
   });
-  if (!gap) return words.t(item.direction === 'i_owe' ? 'briefing.start' : 'briefing.startChasing', { what, why });
+  if (item.direction === 'owed_to_me')
+    return words.t(chasedToday ? 'briefing.startChased' : 'briefing.startChasing', { what, why });
+  if (!gap) return words.t('briefing.start', { what, why });
   return gap.start > now
     ? words.t('briefing.startInGap', { what, why, time: timeText(words, gap.start) })
     : words.t('briefing.startWhileFree', { what, why, time: timeText(words, gap.end) });

@@ -5,7 +5,7 @@ import { Avatar } from '@/components/core/Avatar';
 import { Chip } from '@/components/core/Chip';
 import { Row } from '@/components/lists/Row';
 import type { Item } from '@/domain/records/types';
-import { isAwaited, longestWait, oldestAwaited } from '@/domain/today/waits';
+import { isAwaited, longestWait } from '@/domain/today/waits';
 import { useCore } from '@/hooks/useCore';
 import { waitText } from '@/i18n/wording/today';
 import { Section } from './Section';
@@ -18,8 +18,7 @@ export function LongestWait({ open }: { open: readonly Item[] }): ReactElement |
   const wait = longestWait(open, today);
   const person = useCore(({ people }) => people).get(wait?.personId ?? '');
   const awaited = open.filter((item) => isAwaited(item) && item.personId === wait?.personId);
-  const oldest = oldestAwaited(awaited);
-  if (!wait || !person || !oldest) return null;
+  if (!wait || !person) return null;
   return (
     <Section title={t('today.waitingLongest')}>
       <Row
@@ -33,7 +32,7 @@ export function LongestWait({ open }: { open: readonly Item[] }): ReactElement |
             label={t('item.followUp')}
             spokenLabel={t('item.actionOn', { action: t('item.followUp'), title: person.name })}
             hue="accent"
-            onPress={() => navigation.navigate('FollowUp', { id: oldest.id })}
+            onPress={() => navigation.navigate('FollowUpPerson', { id: person.id })}
           />
         }
       />
