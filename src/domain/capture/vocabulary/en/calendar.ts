@@ -43,7 +43,7 @@ export const CALENDAR = {
     1: `${NEXT} ${MONTH}`,
     2: `the? ${MONTH} after next`,
   },
-  years: { '-1': 'last year', 0: 'this year', 1: 'next year' },
+  years: { '-1': 'last year', 0: 'this year', 1: '(next|the next|the coming) year' },
   weekends: {
     '-1': 'last weekend',
     0: '(the|this|this coming|the coming)? (weekend|wknd|wkend)',
