@@ -103,6 +103,10 @@ const AT_ANY_TIME = {
     ],
     { people: [{ name: 'Huda', iOwe: 3, phone: '111', email: 'huda@example.com' }] },
   ],
+  'deleting one Huda spares the other that it had not seen': [
+    [capture(B, 'b', 'Huda'), B('sync'), capture(A, 'c', 'Huda'), A('sync'), B('deletePerson', { name: 'Huda' })],
+    { items: [{}, {}, { as: 'c', person: 'Huda' }] },
+  ],
   'a person renamed to another’s name stays apart': [
     [capture(B, 'b', 'Omar'), SYNC, person(A, 'Omar', { name: 'Sam' })],
     { people: [{ iOwe: 1 }, { iOwe: 1 }] },

@@ -36,8 +36,8 @@ async function playStep(stage: Stage, given: unknown): Promise<void> {
   await device.core.settled();
 }
 
-/** Plays a user's actions through the real services, and gives each device's state after the last. */
-export async function playStory(story: unknown): Promise<Record<string, object>> {
+/** Plays a user's actions through the real services. */
+export async function performStory(story: unknown): Promise<Stage> {
   const { devices, steps } = read(storySchema, story);
   const start = steps.find(({ at }) => at !== undefined)?.at;
   if (start === undefined) throw new Error('a step must give "at", a time such as 2027-01-06T10:00');
@@ -47,6 +47,12 @@ export async function playStory(story: unknown): Promise<Record<string, object>>
       throw new Error(`step ${index + 1}: ${messageOf(error)}`);
     });
   }
+  return stage;
+}
+
+/** Gives each device's state after the last step. */
+export async function playStory(story: unknown): Promise<Record<string, object>> {
+  const stage = await performStory(story);
   const reports: [string, object][] = [];
   for (const [name, device] of stage.devices) {
     await open(device);

@@ -4,6 +4,7 @@ import type { Item } from '@/domain/records/types';
 import type { Instant } from '@/domain/time/days';
 import { createMemoryCalendar } from '@/platform/calendar/memory';
 import { createMemoryScheduler } from '@/platform/scheduler/memory';
+import type { MemoryConnection } from '@/platform/sqlite/memory';
 import { createCore } from '@/services/core/createCore';
 import { createMemoryPlatform } from '@/services/core/memory';
 import type { Core, Undo } from '@/services/core/types';
@@ -12,6 +13,7 @@ import { createPlanStore, type PlanStore } from '@/services/nudges/planStore';
 
 export interface Device {
   core: Core;
+  database: Promise<MemoryConnection>;
   plan: PlanStore;
   scheduler: ReturnType<typeof createMemoryScheduler>;
   /** How far its clock is from the story's. */
@@ -33,9 +35,10 @@ export interface Stage {
 
 async function startDevice(stage: Stage, name: string): Promise<Device> {
   const clock = { error: 0 };
-  const core = createCore(createMemoryPlatform(() => stage.now + clock.error, name));
+  const platform = createMemoryPlatform(() => stage.now + clock.error, name);
+  const [core, database] = [createCore(platform), platform.openSqlite()];
   const [plan, scheduler] = [createPlanStore(), createMemoryScheduler(core.now)];
-  const device: Device = { core, plan, scheduler, clock, lastUndo: null, output: {} };
+  const device: Device = { core, database, plan, scheduler, clock, lastUndo: null, output: {} };
   await core.setDevice({ syncEnabled: true });
   createNudger(core, { scheduler, calendar: createMemoryCalendar() }, plan);
   return device;

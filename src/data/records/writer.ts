@@ -1,6 +1,6 @@
 import { byId, idsOf } from '@/domain/common/collections';
 import { isSame } from '@/domain/common/values';
-import { changed, derived, ended, type Author, type Manner } from '@/domain/merge/changing';
+import { changed, derived, withFate, type Author, type Manner } from '@/domain/merge/changing';
 import { fieldsOf, pickFields, plainRevision, type Fields, type Life, type Revision } from '@/domain/merge/revision';
 import type { Edit, RecordKind, Records, Unversioned } from '@/domain/records/kinds';
 import type { Instant } from '@/domain/time/days';
@@ -113,7 +113,7 @@ export function beginWriting(db: Db, now: Instant, deviceId: string, keepsRemain
         const gone = (await living(kind, ids)).map((was) => ({
           kind,
           was,
-          revision: ended(was.revision, life, author),
+          revision: withFate(was.revision, life, author),
         }));
         await save(kind, gone);
       },

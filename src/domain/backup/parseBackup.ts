@@ -51,7 +51,17 @@ const pendingCapture = z.object({
 const embeddedPdf = z.object({ id, pdfBase64: pdfBase64.nullish() });
 
 const RECORD_LISTS = KINDS_IN_ORDER.flatMap((kind) => KINDS[kind].backupKey ?? []);
-const OTHER_KEYS = ['version', 'exportedAt', 'settings', 'nudges', 'webhooks', 'botLinks', 'deviceSettings'];
+const OTHER_KEYS = [
+  'version',
+  'exportedAt',
+  'settings',
+  'chosenSettings',
+  'pendingCaptures',
+  'nudges',
+  'webhooks',
+  'botLinks',
+  'deviceSettings',
+];
 
 /** Any list may be missing, but a file with none of them and keys of its own is another program's. */
 const isForeign = (file: BackupFile): boolean =>

@@ -84,7 +84,7 @@ export function changed(kind: RecordKind, id: string, was: Revision | undefined,
   return rewritten(current, { fields, writes: new Map(parts.map((part) => [part, writeTo(part)])), life }, author);
 }
 
-export const ended = (current: Revision, life: Life, author: Author, restored?: true): Revision =>
+export const withFate = (current: Revision, life: Life, author: Author, restored?: true): Revision =>
   rewritten(current, { fields: current.fields, writes: new Map(), life, restored }, author);
 
 /**

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { SEEDED } from '@/testing/clock';
 import { anItem } from '@/testing/records';
-import { changed, ended } from './changing';
+import { changed, withFate } from './changing';
 import { merge } from './merging';
 import { restored } from './restoring';
 import { plainRevision } from './revision';
@@ -16,7 +16,7 @@ const STEPS = [
   (was, number, author) => edit(was, { note: `Note ${number}` }, author),
   (was, number, author) => edit(was, { dueAt: `2027-01-1${number}` }, { ...author, snooze: number > 4 }),
   (was, number, author) => edit(was, { urgency: number % 2 ? 'high' : 'low' }, { ...author, yields: number > 6 }),
-  (was, _, author) => ended(was, { fate: 'deleted' }, author),
+  (was, _, author) => withFate(was, { fate: 'deleted' }, author),
   (was, _, author) => restored('item', was, first, { parts: () => true, chosen: false }, author),
   (was, number, _, all) => join(was, all[number % all.length]),
 ];

@@ -1,5 +1,5 @@
 import type { RecordKind } from '../records/kinds';
-import { ended, partsThatDiffer, rewritten, type Author } from './changing';
+import { withFate, partsThatDiffer, rewritten, type Author } from './changing';
 import { merge } from './merging';
 import { layoutOf, registerOf } from './parts';
 import { ORIGINAL, standing, type Register, type Write } from './register';
@@ -52,7 +52,7 @@ export function undone(
   { before, after }: { before: Revision | undefined; after: Revision },
   author: Author,
 ): Revision {
-  if (!before || before.deleted) return current.deleted ? current : ended(current, { fate: 'unmade' }, author);
+  if (!before || before.deleted) return current.deleted ? current : withFate(current, { fate: 'unmade' }, author);
   if (current.deleted && !after.deleted) return current;
   const touched = new Set(partsThatDiffer(kind, current.id, before.fields, after.fields));
   const changedAgain = new Set(current.fields && partsThatDiffer(kind, current.id, after.fields, current.fields));

@@ -5,7 +5,7 @@ import type { Backup } from '@/domain/backup/backup';
 import { withKnownLinks } from '@/domain/backup/links';
 import { parseBackup } from '@/domain/backup/parseBackup';
 import { idsOf } from '@/domain/common/collections';
-import { ended } from '@/domain/merge/changing';
+import { withFate } from '@/domain/merge/changing';
 import { isAsImported } from '@/domain/merge/restoring';
 import { lineageOf, type Revision } from '@/domain/merge/revision';
 import { inBatches, KINDS_IN_ORDER } from '@/domain/records/kindTable';
@@ -25,7 +25,7 @@ async function removeAllBut(writer: Writer, records: Backup['records']): Promise
       ({ id, deleted }) => !deleted && !kept.has(id),
     );
     for (const batch of inBatches(kind, idsOf(others), BATCH_SIZE)) {
-      await writer.revise(kind, batch, (was) => was && ended(was, { fate: 'deleted' }, writer.author, true));
+      await writer.revise(kind, batch, (was) => was && withFate(was, { fate: 'deleted' }, writer.author, true));
     }
   }
 }

@@ -3,7 +3,7 @@ import { selectGone, selectLiving } from '@/data/records/revisions';
 import { markersFor } from '@/data/records/storage';
 import type { Writer } from '@/data/records/writer';
 import { byId, idsOf } from '@/domain/common/collections';
-import { changed, ended } from '@/domain/merge/changing';
+import { changed, withFate } from '@/domain/merge/changing';
 import { registerOf } from '@/domain/merge/parts';
 import { ORIGINAL, standing } from '@/domain/merge/register';
 import { lineageOf, livesOf, recordOf, type Revision } from '@/domain/merge/revision';
@@ -33,7 +33,7 @@ async function handOnChanges(writer: Writer): Promise<void> {
     const { living } = lineOfHeirs(id, gone);
     if (!heirId || !fields || !living || livesOf(lineageOf(person).life).length < 2) continue;
     const [heir] = await writer.update('person', [living], (kept) => joinedDetails(kept, recordOf('person', person)));
-    if (heir) await writer.revise('person', [id], () => ended(person, { fate: 'merged', heirId }, writer.author));
+    if (heir) await writer.revise('person', [id], () => withFate(person, { fate: 'merged', heirId }, writer.author));
   }
 }
 
@@ -48,6 +48,8 @@ async function mergeTwins(writer: Writer): Promise<void> {
     if (!kept) continue;
     for (const twin of twins) await writer.update('person', [kept.id], (person) => joinedDetails(person, twin));
     await writer.remove('person', idsOf(twins), kept.id);
+    // A deletion of the kept one that had not seen the others must not take them along.
+    await writer.revise('person', [kept.id], (was) => was && withFate(was, { fate: 'changed' }, writer.author));
   }
 }
 

@@ -1,11 +1,12 @@
 import { findStored } from '@/data/records/revisions';
 import { dequeue } from '@/data/sync/outbox';
+import { idsOf } from '@/domain/common/collections';
 import { transferEach } from '@/domain/common/transfers';
-import { isMadeOn, type Revision } from '@/domain/merge/revision';
+import type { Revision } from '@/domain/merge/revision';
 import type { RecordKind } from '@/domain/records/kinds';
 import { inBatches } from '@/domain/records/kindTable';
 import { supersedes, type Unseen } from '@/domain/sync/comparing';
-import type { RemoteFile } from '@/domain/sync/fileNames';
+import { fileNameOf, type RemoteFile } from '@/domain/sync/fileNames';
 import { parseRevision } from '@/domain/sync/syncFile';
 import { acceptRevisions } from './accepting';
 import { moveBookmark } from './bookmark';
@@ -27,15 +28,12 @@ export interface Received {
 const keep = ({ core }: Run, kind: RecordKind, revisions: readonly Revision[]): Promise<void> =>
   core.write('sync', async (writer) => {
     if (!(await acceptRevisions(core, writer, kind, revisions))) return;
-    // A version from elsewhere holds all that was waiting to be sent.
-    const adopted = writer.changes.filter(
-      (each) => each.kind === kind && !isMadeOn(writer.author.deviceId, each.revision),
-    );
-    await dequeue(
-      writer.db,
-      kind,
-      adopted.map(({ revision }) => revision.id),
-    );
+    // A version that was taken as it came holds all that was waiting to be sent.
+    const arrived = new Set(revisions.map((revision) => fileNameOf(kind, revision)));
+    const adopted = writer.changes
+      .map(({ revision }) => revision)
+      .filter((each) => arrived.has(fileNameOf(kind, each)));
+    await dequeue(writer.db, kind, idsOf(adopted));
     const series = seriesChangedBy(writer);
     await moveBookmark(writer.db, (was) => ({ seriesToMend: [...new Set([...(was.seriesToMend ?? []), ...series])] }));
   });

@@ -13,7 +13,7 @@ import { step } from '../step';
 
 const MOST_ROUNDS = 20;
 
-async function sync({ folder }: Stage, { core }: Device): Promise<void> {
+export async function syncDevice({ folder }: Stage, { core }: Device): Promise<void> {
   await core.wake();
   await reconcile(core, createMemorySyncStore(folder), { whole: true });
   await core.settled();
@@ -23,7 +23,7 @@ async function syncAll(stage: Stage): Promise<void> {
   const listing = (): string => [...stage.folder.keys()].sort().join();
   for (let round = 0; round < MOST_ROUNDS; round++) {
     const before = listing();
-    for (const device of stage.devices.values()) await sync(stage, device);
+    for (const device of stage.devices.values()) await syncDevice(stage, device);
     if (listing() === before) return;
   }
   throw new Error('the devices never came to rest');
@@ -39,7 +39,7 @@ export const deviceSteps = {
     device.clock.error = minutesAhead * MINUTE;
     return core.wake('resume');
   }),
-  sync: step({}, ({ stage, device, anyDevice }) => (anyDevice ? syncAll(stage) : sync(stage, device))),
+  sync: step({}, ({ stage, device, anyDevice }) => (anyDevice ? syncAll(stage) : syncDevice(stage, device))),
   settings: step({ set: settings }, ({ core }, { set }) => {
     const { workStart, workEnd } = { ...core.state.getState().settings, ...(set as Partial<Settings>) };
     if (workStart >= workEnd) throw new Error('work must end after it starts');
