@@ -55,6 +55,9 @@ export function areTwo(left: Gist, right: Gist, cut: Cut['kind']): boolean {
   return bothDated || cut === 'stop' || say.restatesDoer(right.first);
 }
 
+const endsInName = ({ day, things, person }: Gist): boolean => !day && things.length === 0 && !!person;
+const opensWithName = ({ first, person }: Gist): boolean => !!person?.startsWith(first.raw);
+
 const isAppointment = (gist: Gist): boolean =>
   gist.saysDay &&
   !gist.refersBack &&
@@ -96,9 +99,12 @@ export function clausesOf(text: string, readWith: typeof readGist, reader: Reade
     const opening = text.slice(after, cuts[at + 1]?.before);
     if (Math.max(before - start, opening.length) > LONGEST_CLAUSE) return false;
     const left = (): Gist => read(text.slice(start, before));
+    const isListed = /[,،]/.test(text.charAt(before));
     // "Gym tomorrow, dentist Thursday" has no verbs, but one promise cannot hold both days.
-    if (/^[,،;]/.test(text.slice(before)) && isAppointment(read(opening)) && isAppointment(left())) return true;
+    if (isListed && isAppointment(read(opening)) && isAppointment(left())) return true;
     if (!opensWithAction(opening, reader)) return false;
+    // "Ask Sam and Priya to sign" joins two names.
+    if (!isListed && endsInName(left()) && opensWithName(read(opening))) return false;
     const rights = isAction(left()) ? followersOf(text, cuts, at, read, reader).map(read) : [];
     return rights.some((right) => isAction(right) && areTwo(left(), right, kind));
   }

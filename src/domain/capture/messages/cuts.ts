@@ -47,9 +47,9 @@ export function cutsIn(text: string): Cut[] {
     const last = cuts.at(-1);
     if (!cut || cut.after >= text.length) continue;
     if (!last || last.after < token.start) cuts.push(cut);
-    else
+    else if (cut.after > last.after)
       Object.assign(last, {
-        after: Math.max(last.after, cut.after),
+        after: cut.after,
         kind: last.kind === 'join' ? cut.kind : last.kind,
       });
   }

@@ -69,7 +69,9 @@ function isRemark(tokens: Token[]): boolean {
 function kindOfStatement(gist: Omit<Gist, 'kind'>, cue: Cue | undefined, tokens: Token[]): Gist['kind'] {
   const { first, hasVerb, saysYou, answer, day } = gist;
   const last = tokens.at(-1) ?? first;
-  const isVerdict = first.kind === 'arabic' && say.states(last) && !cue?.verb?.reading.future;
+  // "He's doing well", اجتماع مفيد.
+  const isOngoing = first.kind === 'arabic' ? !cue?.verb?.reading.future : englishVerb(last.previous)?.form === 'ing';
+  const isVerdict = isOngoing && say.states(last);
   if (!day && (isVerdict || startsAt(say.muses, first))) return 'remark';
   if (tokens.slice(0, 3).some(setsScene) && cue?.weight !== 'explicit') return 'remark';
   if (cue && cue.weight !== 'hint') {

@@ -22,7 +22,8 @@ interface Page {
 
 function isHeading({ gist, line, isWhole }: Passage, words: HeadingWords, next: Passage | undefined): boolean {
   if (!isWhole || !next || line.kind === 'frame' || line.voice.kind === 'message') return false;
-  if (words.isHeading) return gist.kind !== 'pledge' || !gist.things.length || !!words.topic;
+  if (words.isMarked || (words.isNamed && line.kind === 'prose'))
+    return gist.kind !== 'pledge' || !gist.things.length || !!words.topic;
   const mayHead =
     line.kind === 'prose' && gist.kind !== 'pledge' && (gist.kind !== 'command' || gist.first.kind === 'arabic');
   return mayHead && (next.line.kind === 'item' || gist.kind === 'detail');
@@ -63,10 +64,19 @@ export function judgePassages(text: string, passages: readonly Passage[], reader
   const hasPledge = passages.some(({ gist }) => gist.kind === 'pledge');
   const [first] = lines;
   const hasAttendance = lines.some(({ words }) => words.listsAttendance);
+  // A few words above what people will do name the occasion: "Supplier call".
+  const headsPledges =
+    hasPledge &&
+    first?.passage.gist.kind === 'thing' &&
+    !first.passage.gist.day &&
+    first.passage.line.kind === 'prose' &&
+    !first.words.topic;
+  const headsAttendance = hasAttendance && first?.passage.gist.kind !== 'pledge';
   const hasTitle =
     !!first &&
     lines.length > 1 &&
-    (isTitle(first.passage, first.words, reader) || (hasAttendance && first.passage.gist.kind !== 'pledge'));
+    first.passage.isWhole &&
+    (headsPledges || headsAttendance || isTitle(first.passage, first.words, reader));
   const page = {
     isMinutes: hasTitle || hasAttendance,
     hasPledge,
@@ -76,7 +86,7 @@ export function judgePassages(text: string, passages: readonly Passage[], reader
   return lines.map(({ passage, words }, at) => {
     const { gist } = passage;
     if (isHeading(passage, words, passages[at + 1])) {
-      const topic = words.isHeading ? words.topic : undefined;
+      const topic = words.isMarked || words.isNamed ? words.topic : undefined;
       section = {
         topic,
         datedBy: gist.saysDay && (gist.kind === 'detail' || topic === 'tasks') && !page.isMinutes ? passage : undefined,

@@ -74,8 +74,8 @@ export const namesMeeting = phrases(MEETING);
 
 /** Heads what is to be done. */
 export const headsTasks =
-  phrases(`(my|the|our)? (todo|todos|to -? (do|dos)|tasks|task|action (items|points)|actions|next steps|follow -? ups|things to do|reminders|errands|checklist|shopping|groceries) list?
-  قائمة? (المهام|مهام|مهامي|المطلوب|التكليفات|التوصيات|الإجراءات|المشتريات|مشاوير|الخطوات (القادمة|التالية))`);
+  phrases(`(my|the|our)? (todo|todos|to -? (do|dos)|tasks|task|action (items|points)|actions|next steps|follow -? ups|things to do|(things|stuff|plan) for|reminders|errands|checklist|shopping|groceries) list?
+  قائمة? (المهام|مهام|مهامي|المطلوب|التكليفات|التوصيات|الإجراءات|المشتريات|مشاوير|الخطوات (القادمة|التالية))|قائمة`);
 
 /** Heads what others owe. */
 export const headsWaiting = phrases(
@@ -94,7 +94,7 @@ export const headsRemarks = phrases(`${ATTENDANCE}
 /** Makes a line a statement of how things are. */
 export const states =
   wordSet(`is are was were isn't aren't wasn't 's 're 'm am looks look seems seem sounds feels went has had didn't everyone overall
-  good great fine happy nice productive useful nothing no not still remains
+  good great well fine happy nice productive useful nothing no not still remains
   كان كانت كانوا تم تمت ناقشنا تكلمنا اتكلمنا حكينا راجعنا استعرضنا خلصنا الجميع الكل ممتاز ممتازة جيد جيدة مفيد مثمر حلو كويس منيح تمام زين ماشي ماشية جاهز جاهزة لا مافي مفيش`);
 
 /** Verbal nouns of no verb that the grammar lists. */
@@ -139,7 +139,7 @@ export const isMe = wordSet('me us my لي ليا لنا');
 
 /** May part two promises in one sentence. A contrast parts them only when each has its own date. */
 export const joins = phrases(
-  '(and|&|+) (also|then)? to?|also|then|plus|after that|afterwards|وأن|وبعد (كده|كدا|هيك|ذلك)|و (بعدين|كمان|بعدها)?|ثم|وبعدين|وبعدها|وكمان|كمان|كما',
+  '(and|&|+) (also|then)? to?|also|then|plus|after that|meanwhile|in the meantime|afterwards|وأن|وبعد (كده|كدا|هيك|ذلك)|و (بعدين|كمان|بعدها)?|ثم|وبعدين|وبعدها|وكمان|كمان|كما',
 );
 /** Dictation puts no mark before a second promise. */
 export const opensOwnPledge = phrases("i ('ll|will|need to|have to)");
