@@ -55,6 +55,6 @@ test('with no key, the assistant answers, and adds a promise once it is confirme
   expect(await sources()).not.toContain('assistant');
   await app.button('Review and add').click();
   await app.button(/^Save/).click();
-  await expect(app.text(/^Added$/)).toBeVisible();
+  await expect(app.text(/^Saved$/)).toBeVisible();
   expect(await sources()).toContain('assistant');
 });

@@ -1,3 +1,4 @@
+import { askSteps } from './steps/ask';
 import { captureSteps } from './steps/capture';
 import { deviceSteps } from './steps/devices';
 import { followUpSteps } from './steps/followUp';
@@ -8,6 +9,7 @@ import type { Step } from './step';
 /** By the name that `do` gives. */
 export const STEPS: Record<string, Step> = {
   ...captureSteps,
+  ...askSteps,
   ...itemSteps,
   ...followUpSteps,
   ...peopleSteps,

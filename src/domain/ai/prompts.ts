@@ -1,6 +1,6 @@
-import type { Ledgers } from '../assistant/question';
+import type { Day } from '../time/days';
 import { dueDay, dueTime } from '../time/due';
-import type { DraftTone, Language } from '../records/types';
+import type { DraftTone, Item, Language, Person } from '../records/types';
 
 /** All that is sent, and so all that the consent sheet shows. */
 export interface Prompt {
@@ -13,6 +13,12 @@ export interface Draft {
   text: string;
   tone: DraftTone;
   language: Language;
+}
+
+interface Ledgers {
+  open: readonly Item[];
+  people: ReadonlyMap<string, Person>;
+  today: Day;
 }
 
 const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', ar: 'Arabic' };

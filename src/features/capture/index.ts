@@ -1,3 +1,4 @@
 export { Examples } from './components/Examples';
 export { CaptureScreen } from './screens/CaptureScreen';
 export { WelcomeScreen } from './screens/WelcomeScreen';
+export { rowSummary } from './rowSummary';

@@ -1,48 +1,90 @@
-import { itemsFor, type Ledgers, type Period, type Question } from '@/domain/assistant/question';
+import type { Answer, DayRange, Question, TitleWord } from '@/domain/assistant/question';
+import { DIRECTIONS, type Person } from '@/domain/records/types';
 import type { Day } from '@/domain/time/days';
-import { isLate } from '@/domain/ledger/sections';
-import { DIRECTIONS, type Item } from '@/domain/records/types';
 import type { Words } from '../words';
-import { shortDay } from './dates';
-import { separator } from './punctuation';
+import { plainDue } from './dates';
 
-export interface Answer {
-  /** What the question was taken to mean. */
-  heading: string;
-  summary: string;
-  items: Item[];
+export interface Setting {
+  people: ReadonlyMap<string, Person>;
+  today: Day;
 }
 
-function periodText(words: Words, { name, first, last }: Period, today: Day): string {
-  if (name !== 'day') return words.t(`assistant.period.${name}`);
-  return words.list([...new Set([first, last])].map((day) => shortDay(words, day ?? today, today)));
+const MOST_MISSING_WORDS = 3;
+
+function rangeText(words: Words, { first, last }: DayRange, today: Day): string {
+  const date = (day: Day | null): string => (day ? plainDue(words, day, today) : '');
+  const form = first === last ? 'on' : !first ? 'by' : !last ? 'from' : 'between';
+  return words.t(`assistant.days.${form}`, { first: date(first), last: date(last) });
 }
 
-export function answerTo(words: Words, question: Question, { open, people, today }: Ledgers): Answer {
-  const { t } = words;
-  const { direction, period, personIds } = question;
-  const items = itemsFor(question, open);
-  const names = personIds.flatMap((id) => people.get(id)?.name ?? []).map(words.quote);
+const typedText = (words: Words, thing: TitleWord[]): string => words.quote(thing.map(({ typed }) => typed).join(' '));
+
+/** "Due by Sat 16 Jan, both ledgers". */
+function restated(words: Words, question: Question, { people, today }: Setting): string {
+  const { t, list, quote } = words;
+  const {
+    topic,
+    direction,
+    days,
+    exceptDays,
+    traits,
+    personIds,
+    exceptPersonIds,
+    strangers,
+    thing,
+    exceptThing,
+    only,
+  } = question;
+  const ranges = (all: DayRange[]): string => list(all.map((range) => rangeText(words, range, today)));
+  const names = (ids: string[]): string[] => [...new Set(ids)].flatMap((id) => people.get(id)?.name ?? []).map(quote);
+  const everyone = [...names(personIds), ...strangers.map(quote)];
   const parts = [
-    words.list(names),
-    direction && t(`item.direction.${direction}`),
-    period && periodText(words, period, today),
+    days.length
+      ? `${t(`assistant.topic.${topic === 'open' ? 'openOn' : topic}`)} ${ranges(days)}`
+      : t(`assistant.topic.${topic}`),
+    only && t(`assistant.only.${only}`),
+    ...traits.map(({ trait, wanted }) => t(`assistant.${wanted ? 'is' : 'isNot'}.${trait}`)),
+    thing.length > 0 && t('assistant.thing', { words: typedText(words, thing) }),
+    everyone.length > 0 && t(`assistant.party.${direction ?? 'both'}`, { names: list(everyone) }),
+    exceptDays.length > 0 && t('assistant.except', { what: ranges(exceptDays) }),
+    exceptPersonIds.length > 0 && t('assistant.except', { what: list(names(exceptPersonIds)) }),
+    exceptThing.length > 0 &&
+      t('assistant.except', { what: t('assistant.thing', { words: typedText(words, exceptThing) }) }),
+    !(direction && everyone.length) && t(`assistant.ledger.${direction ?? 'both'}`),
   ];
+  return parts.filter(Boolean).join(t('common.comma'));
+}
 
-  const counts = DIRECTIONS.flatMap((each) => {
-    const count = items.filter((item) => item.direction === each).length;
-    return count ? t(`assistant.${each}`, { count }) : [];
+/** What was understood, with how many promises fit. */
+export const answerHeading = (words: Words, { question, items, deleted }: Answer, setting: Setting): string =>
+  words.t('assistant.heading', { question: restated(words, question, setting), total: items.length + deleted });
+
+export function answerSummary(words: Words, { question, items, deleted, isCut, lateBefore }: Answer): string {
+  const { t } = words;
+  const open = items.filter(({ status }) => status === 'open');
+  const owing = DIRECTIONS.flatMap((side) => {
+    const count = open.filter(({ direction }) => direction === side).length;
+    return count && question.topic === 'open' ? t(`assistant.${side}`, { count }) : [];
   });
-  // Asking about today must not hide what is already late.
-  const besides = period?.first === today ? itemsFor({ ...question, period: null }, open) : [];
-  const late = besides.filter((item) => isLate(item, today)).length;
+  const [only] = question.topic === 'standing' && items.length === 1 ? items : [];
+  return [
+    ...question.strangers.map((name) => t('assistant.stranger', { name: words.quote(name) })),
+    ...owing,
+    only && t(`assistant.stands.${only.status}`),
+    !items.length && !deleted && t('assistant.nothing'),
+    deleted > 0 && t('assistant.deleted', { number: deleted }),
+    isCut && t('assistant.cut'),
+    lateBefore > 0 && t('assistant.late', { count: lateBefore }),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
 
-  return {
-    heading: parts.filter(Boolean).join(separator(words)) || t('assistant.everything'),
-    summary: [
-      ...(counts.length ? counts : [t('assistant.nothing')]),
-      ...(late ? [t('assistant.late', { count: late })] : []),
-    ].join(' '),
-    items,
-  };
+/** Why there is no answer. */
+export function doubtText(words: Words, missing: string[]): string {
+  const isThing = missing.length > 0 && missing.length <= MOST_MISSING_WORDS;
+  const reason = isThing
+    ? words.t('assistant.noTitle', { words: words.quote(missing.join(' ')) })
+    : words.t('assistant.knows');
+  return `${words.t('assistant.unsure')} ${reason}`;
 }

@@ -14,7 +14,7 @@ import { standingAt, standingOf, type Change, type Trail } from '@/domain/histor
 import { inLedgerOrder } from '@/domain/ledger/sections';
 import type { Item } from '@/domain/records/types';
 import { addDays, daysFrom, endOfDay, type Day } from '@/domain/time/days';
-import type { Core } from '../core/types';
+import type { Core, CoreState } from '../core/types';
 
 /** The trails of `items` and of all that `changes` name, in ledger order, the deleted last. */
 async function trailsOf(db: Db, items: readonly Item[], changes: readonly Change[]): Promise<Trail[]> {
@@ -32,12 +32,14 @@ async function trailsOf(db: Db, items: readonly Item[], changes: readonly Change
 export const readChangesSince = (core: Core, day: Day): Promise<Change[]> =>
   core.read((db) => findChangesSince(db, day));
 
+export async function findDays(db: Db, first: Day, count: number): Promise<DayRecord[]> {
+  const due = await findDueAround(db, first, addDays(first, count - 1));
+  const trails = await trailsOf(db, due, await findChangesSince(db, first));
+  return daysFrom(first, count).map((day) => dayRecordOf(trails, day));
+}
+
 export const readDays = (core: Core, first: Day, count: number): Promise<DayRecord[]> =>
-  core.read(async (db) => {
-    const due = await findDueAround(db, first, addDays(first, count - 1));
-    const trails = await trailsOf(db, due, await findChangesSince(db, first));
-    return daysFrom(first, count).map((day) => dayRecordOf(trails, day));
-  });
+  core.read((db) => findDays(db, first, count));
 
 /** How many items stood done at the end of each of the weeks that start on `firstDays`, which are in order. */
 export const readClosedCounts = (core: Core, firstDays: readonly Day[]): Promise<number[]> =>
@@ -59,9 +61,14 @@ export const readClosedCounts = (core: Core, firstDays: readonly Day[]): Promise
     );
   });
 
+export async function findWeekReview(
+  db: Db,
+  { open, today }: Pick<CoreState, 'open' | 'today'>,
+  firstDay: Day,
+): Promise<WeekReview> {
+  const items = [...open, ...(await findClosedSince(db, firstDay))];
+  return reviewOf(await trailsOf(db, items, await findChangesSince(db, firstDay)), firstDay, today);
+}
+
 export const readWeekReview = (core: Core, firstDay: Day): Promise<WeekReview> =>
-  core.read(async (db) => {
-    const { open, today } = core.state.getState();
-    const items = [...open, ...(await findClosedSince(db, firstDay))];
-    return reviewOf(await trailsOf(db, items, await findChangesSince(db, firstDay)), firstDay, today);
-  });
+  core.read((db) => findWeekReview(db, core.state.getState(), firstDay));

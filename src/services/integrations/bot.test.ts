@@ -70,10 +70,11 @@ test('questions are answered in plain text, in their own language', async () => 
   });
   for (const text of ['What is owed today?', 'من يدين لي؟', '/today', undefined]) telegram.write(text);
   await phone.runAfter();
-  const today = 'Today\nYou owe 1 promise. 1 earlier promise is late.\n• *Send* <b>it</b> · I owe';
+  const today =
+    'Due on Wed 6 Jan, both ledgers: 1\nYou owe 1 promise. 1 earlier promise is late.\n• *Send* <b>it</b> · I owe · Today';
   expect(telegram.replies.map(({ text }) => text)).toEqual([
     today,
-    'لي\nلك وعد واحد.\n• العقد · من أحمد · متأخر يومين',
+    'المفتوح، مما لي: 1\nلك وعد واحد.\n• العقد · من أحمد · متأخر يومين',
     today,
     expect.stringContaining('Send a promise as text'),
   ]);

@@ -1,16 +1,16 @@
 import { botLink, queueCalls } from '@/data/integrations/connections';
 import type { Writer } from '@/data/records/writer';
-import { readMessage } from '@/domain/assistant/question';
 import { dayOf } from '@/domain/time/days';
 import { openCode, type BotLink } from '@/domain/integrations/botLink';
 import { replyBody, type BotMessage } from '@/domain/integrations/telegram';
 import { directionOf, languageOf, toWesternDigits } from '@/domain/common/text';
+import { doubtText } from '@/i18n/wording/assistant';
 import { answerMessage } from '@/i18n/wording/bot';
 import { type StringKey } from '@/i18n/words';
+import { understand } from '../assistant/understand';
 import type { Core } from '../core/types';
 import { wordsIn } from '../core/words';
 import { addPendingCapture } from '../capture/pendingCaptures';
-import { previewCapture } from '../capture/preview';
 
 const COMMANDS = new Map<string, StringKey>([
   ['today', 'assistant.examples.today'],
@@ -26,15 +26,14 @@ async function replyTo(core: Core, writer: Writer, id: string, { text, writtenAt
   const question = command && COMMANDS.get(command);
   if (!text || (command && !question)) return words.t('integrations.bot.says.help');
 
-  const ledgers = { ...state, today: dayOf(writer.now) };
-  // A question inside a chat or a list was not put to the bot.
-  const { rows } = previewCapture(state, { text, writtenAt: writtenAt ?? writer.now });
-  const isCopied = rows.some(({ row }) => row.message) || rows.filter(({ ticked }) => ticked).length > 1;
-  const meaning = isCopied ? 'promise' : readMessage(question ? words.t(question) : text, ledgers);
-  if (meaning === 'unclear') return words.t('assistant.unclear');
-  if (meaning !== 'promise') return answerMessage(words, meaning, ledgers);
+  // A command asks about now, and any other text about the moment when it was written.
+  const asked = question ? { text: words.t(question), at: writer.now } : { text, at: writtenAt ?? writer.now };
+  const current = { ...state, today: dayOf(writer.now) };
+  const meaning = await understand(writer.db, current, asked.text, asked.at);
+  if (meaning.kind === 'list') return answerMessage(words, meaning.answer, current);
   await addPendingCapture(writer, { id, text, source: 'bot', at: writtenAt });
-  return words.t('integrations.bot.says.captured');
+  if (meaning.kind === 'capture') return words.t('integrations.bot.says.captured');
+  return `${doubtText(words, meaning.missing)} ${words.t('assistant.keptWaiting')}`;
 }
 
 /** One transaction takes the messages and moves `lastUpdateId` past them, so that none is lost or taken twice. */

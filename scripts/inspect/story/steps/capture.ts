@@ -5,10 +5,10 @@ import { previewCapture } from '@/services/capture/preview';
 import { namePromise } from '../stage';
 import { step } from '../step';
 
-const text = z.string().trim().min(1).max(LIMITS.capturedTextLength);
+export const capturedText = z.string().trim().min(1).max(LIMITS.capturedTextLength);
 
 export const captureSteps = {
-  capture: step({ text, as: z.string().optional() }, async ({ stage, device, core }, given) => {
+  capture: step({ text: capturedText, as: z.string().optional() }, async ({ stage, device, core }, given) => {
     const preview = previewCapture(core.state.getState(), { text: given.text, writtenAt: core.now() });
     const [first] = (await confirmCapture(core, preview)).ids;
     if (given.as && first) await namePromise(stage, device, given.as, first);

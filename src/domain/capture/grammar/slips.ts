@@ -1,7 +1,7 @@
 import { OFTEN_MISTYPED } from '../vocabulary/en/spelling';
 
 /** A letter doubled, left out, or swapped with the next. A wrong letter too often makes another word. */
-function slipsOf(word: string): string[] {
+export function slipsOf(word: string): string[] {
   return [...word].flatMap((letter, at) => {
     const [before, after] = [word.slice(0, at), word.slice(at + 1)];
     const doubled = before + letter + letter + after;

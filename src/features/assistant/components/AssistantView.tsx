@@ -16,7 +16,7 @@ import { Exchange } from './Exchange';
 
 const EXAMPLES = ['today', 'late', 'owed'] as const;
 
-export function AssistantView({ turns, draft, tooLong, setDraft, send, review }: Conversation): ReactElement {
+export function AssistantView({ turns, draft, tooLong, setDraft, send }: Conversation): ReactElement {
   const { t, quote } = useWords();
   const colors = useColors();
   const scroller = useRef<ScrollView>(null);
@@ -66,7 +66,7 @@ export function AssistantView({ turns, draft, tooLong, setDraft, send, review }:
             style={styles.exchange}
             onLayout={({ nativeEvent }) => reveal(turn.id, nativeEvent.layout.y)}
           >
-            <Exchange turn={turn} onReview={() => review(turn)} />
+            <Exchange said={turn} />
           </View>
         ))}
         <Chips>

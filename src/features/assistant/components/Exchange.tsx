@@ -1,22 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors, useWords } from '@/components/core/Appearance';
-import { Button } from '@/components/core/Button';
-import { Card } from '@/components/core/Card';
+import { useColors } from '@/components/core/Appearance';
 import { Text } from '@/components/core/Text';
-import { AskAi } from '@/features/ai';
+import type { Said } from '@/services/assistant/conversation';
 import { radius, space } from '@/theme/metrics';
-import type { Turn } from '../hooks/useConversation';
 import { AnswerCard } from './AnswerCard';
-import { Proposal } from './Proposal';
+import { SaveCard } from './SaveCard';
 
 /** What the user said, and the reply. */
-export function Exchange({ turn, onReview }: { turn: Turn; onReview: () => void }): ReactElement {
-  const { t } = useWords();
+export function Exchange({ said }: { said: Said }): ReactElement {
   const colors = useColors();
-  const { text, meaning, added } = turn;
-  const reviewLabel = t(meaning.kind === 'promise' ? 'assistant.review' : 'assistant.asPromise');
-
+  const { id, text, meaning } = said;
   return (
     <>
       <View style={[styles.said, { backgroundColor: colors.accent }]}>
@@ -24,25 +18,7 @@ export function Exchange({ turn, onReview }: { turn: Turn; onReview: () => void 
           {text}
         </Text>
       </View>
-      {meaning.kind === 'question' ? (
-        <AnswerCard question={meaning.question} />
-      ) : (
-        <Card>
-          {meaning.kind === 'promise' ? (
-            <Proposal promise={meaning.promise} />
-          ) : (
-            <Text aria-live="polite">{t('assistant.unclear')}</Text>
-          )}
-          {added ? (
-            <Text variant="strong" tone="accent">
-              {t('assistant.added')}
-            </Text>
-          ) : (
-            <Button look={meaning.kind === 'promise' ? 'filled' : 'plain'} label={reviewLabel} onPress={onReview} />
-          )}
-          {!added && (meaning.kind === 'unclear' || meaning.promise.directionGuessed) && <AskAi question={text} />}
-        </Card>
-      )}
+      {meaning.kind === 'list' ? <AnswerCard id={id} first={meaning.answer} /> : <SaveCard said={said} />}
     </>
   );
 }

@@ -1,34 +1,30 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/components/core/Appearance';
-import { Span, Text } from '@/components/core/Text';
-import type { ParsedPromise } from '@/domain/capture';
-import { makeDue } from '@/domain/time/due';
+import { Text } from '@/components/core/Text';
+import { rowSummary } from '@/features/capture';
+import { SummaryLine } from '@/features/item';
 import { useCore } from '@/hooks/useCore';
-import { fullDue } from '@/i18n/wording/dates';
-import { partyText } from '@/i18n/wording/item';
-import { separator } from '@/i18n/wording/punctuation';
-import { DIRECTION_HUE } from '@/theme/colors';
+import { newsText } from '@/i18n/wording/capture';
+import type { PreviewRow } from '@/services/capture/preview';
 
-export function Proposal({ promise }: { promise: ParsedPromise }): ReactElement {
+/** The promises that a statement would add, move or finish. */
+export function Proposal({ rows }: { rows: PreviewRow[] }): ReactElement {
   const words = useWords();
   const today = useCore((state) => state.today);
-  const { title, direction, person, day, time, urgency } = promise;
   return (
     <>
-      <Text role="heading" aria-level={2} aria-live="polite" variant="heading">
-        {words.t('assistant.proposal')}
-      </Text>
-      <View>
-        <Text typed variant="strong">
-          {title}
-        </Text>
-        <Text variant="caption" tone="muted">
-          <Span tone={DIRECTION_HUE[direction]}>{partyText(words, direction, person?.name)}</Span>
-          {day !== null && separator(words) + fullDue(words, makeDue(day, time), today)}
-          {urgency === 'high' && <Span tone="late">{separator(words) + words.t('item.urgent')}</Span>}
-        </Text>
-      </View>
+      {rows.map((row) => {
+        const news = row.isNews ? row.news : null;
+        return (
+          <View key={row.id}>
+            <Text typed={!news} variant="strong">
+              {news ? newsText(words, news, today, 'offer') : row.draft.title}
+            </Text>
+            <SummaryLine direction={(news?.item ?? row.draft).direction} summary={rowSummary(words, row, today)} />
+          </View>
+        );
+      })}
     </>
   );
 }

@@ -1,0 +1,49 @@
+import { addDays, type Day } from '../../time/days';
+import { hullOf, type DayRange, type Question } from '../question';
+import { DEEDS } from './filters';
+import { hasAny, plays, type Part } from './parts';
+import type { Period } from './periods';
+
+export const beforeToday = (today: Day): DayRange => ({ first: null, last: addDays(today, -1) });
+
+const isLate = ({ traits }: Question): boolean => traits.some(({ trait, wanted }) => trait === 'late' && wanted);
+
+/** The days that periods stand for: "Sunday" is the last one in a question about the past. */
+export function rangesOf(periods: Period[], parts: Part[], question: Question, today: Day): DayRange[] {
+  const looksBack = question.topic !== 'open' || isLate(question) || hasAny(parts, 'was');
+  // What I "haven't finished this week" takes in the days of the week that have passed.
+  const takesAllOfIt = hasAny(parts, 'not') && hasAny(parts, ...DEEDS);
+  return periods.map(({ ahead, back }) => (looksBack || (takesAllOfIt && back.last === ahead.last) ? back : ahead));
+}
+
+/** The days that a question about open promises means without naming them. */
+export function impliedDays(parts: Part[], question: Question, today: Day): DayRange[] {
+  const { days, traits, thing, personIds, strangers, direction, only } = question;
+  const { first, last } = hullOf(days);
+  const isToday = first === today && last === today;
+  const isNamed = thing.length + personIds.length + strangers.length > 0;
+  // "What is late today?" asks how things stand today.
+  if (isToday && isLate(question)) return [];
+  if (hasAny(parts, 'chases') && !isNamed && isToday) return [{ first: null, last: today }];
+  if (days.length) return days;
+  if (hasAny(parts, 'chases') && !isNamed) return [beforeToday(today)];
+  if (hasAny(parts, 'upcoming')) return [{ first: today, last: null }];
+  const asksOnlyWhatIsDue =
+    !traits.length && !isNamed && !direction && !only && !hasAny(parts, 'things', 'open', 'except', 'not');
+  return asksOnlyWhatIsDue && hasAny(parts, 'fallsDue') ? [{ first: null, last: today }] : [];
+}
+
+/** Two periods with no "and" between them are a date that was not understood. */
+function hasLoosePeriods(parts: Part[]): boolean {
+  const links = parts.filter((part) => plays(part, 'period', 'and', 'or', 'except', 'not'));
+  return links.some((part, at) => part.period && links[at - 1]?.period && part.first.previous.key !== ',');
+}
+
+/** Whether its days can be told from its words, and suit what it asks: nothing is late or done tomorrow. */
+export function hasSoundDays(parts: Part[], question: Question, today: Day): boolean {
+  const { topic, days } = question;
+  const needsPast = isLate(question) || (topic !== 'open' && topic !== 'standing');
+  const reachesAhead = days.some(({ first, last }) => (first ?? last ?? today) > today);
+  if (hasLoosePeriods(parts) || (needsPast && reachesAhead)) return false;
+  return (!hasAny(parts, 'lateBy') || isLate(question)) && (topic !== 'added' || days.length > 0);
+}
