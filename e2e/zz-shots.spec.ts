@@ -61,3 +61,54 @@ for (const [language, theme, cramped] of [
       }
     }
   });
+test('five hundred', async ({ app, page }) => {
+  test.setTimeout(120000);
+  await app.start({ path: 'capture' });
+  await page.waitForTimeout(1000);
+  const cdp = await page.context().newCDPSession(page);
+  await cdp.send('Performance.enable', { timeDomain: 'threadTicks' });
+  const cpu = async () =>
+    (await cdp.send('Performance.getMetrics')).metrics.find((m) => m.name === 'TaskDuration').value * 1000;
+  const time = async (name, f) => {
+    const a = await cpu();
+    await f();
+    await page.waitForTimeout(450);
+    console.log(name, Math.round((await cpu()) - a), 'ms cpu');
+  };
+  const field = app.field('The promise, in a sentence');
+  await time('idle', async () => {});
+  await time('paste', () =>
+    field.fill(
+      Array.from({ length: 500 }, (_, i) => `- send ${['Sam', 'Lina', 'Omar'][i % 3]} report B${i} on friday`).join(
+        '\n',
+      ),
+    ),
+  );
+  await time('key', () => page.keyboard.type('x'));
+  await time('key', () => page.keyboard.type('y'));
+  const box = await page.locator('[role=checkbox]').nth(1).boundingBox();
+  await time('tick', () => page.mouse.click(box.x + 20, box.y + 20));
+  await time('tick', () => page.mouse.click(box.x + 20, box.y + 20));
+  await time('open', () => page.mouse.click(box.x + 120, box.y + 20));
+  await time('save', async () => {
+    await page.locator('[aria-label="Save"]').click();
+    await app.text('500 promises saved').waitFor();
+  });
+  await page.screenshot({ path: '/tmp/capture-s/w1.png' });
+});
+test('welcome', async ({ app, page }) => {
+  await app.install({ time: '2027-01-07T00:30' });
+  await app.field('The promise, in a sentence').fill('Call Dana tomorrow at 9am');
+  await page.waitForTimeout(400);
+  await page.screenshot({ path: '/tmp/capture-s/w2.png' });
+  await page.mouse.move(4, 400);
+  await page.mouse.wheel(0, 900);
+  await page.waitForTimeout(400);
+  await page.screenshot({ path: '/tmp/capture-s/w3.png' });
+  await app.field('The promise, in a sentence').fill("Sam will send the deck Tuesday and I'll review it by Thursday");
+  await page.waitForTimeout(400);
+  await page.screenshot({ path: '/tmp/capture-s/w4.png' });
+  await app.button('Save').click();
+  await page.waitForTimeout(1200);
+  await page.screenshot({ path: '/tmp/capture-s/w5.png' });
+});

@@ -29,7 +29,8 @@ function cutAt(token: Token): Cut | null {
   if (isStop(token)) return { before: start + raw.length, after: next.start, kind: 'stop' };
   const joined = say.joins(token).at(-1);
   if (joined) return { before: start, after: joined.next.start, kind: 'join' };
-  if (startsAt(say.contrasts, token)) return { before: start, after: next.start, kind: 'contrast' };
+  const contrasted = say.contrasts(token).at(-1);
+  if (contrasted) return { before: start, after: contrasted.next.start, kind: 'contrast' };
   if (isContent(previous) && startsAt(say.opensOwnPledge, token))
     return { before: start, after: start, kind: 'contrast' };
   if (/^[,/|]$/.test(token.key) && !next.glued) return { before: start, after: next.start, kind: 'join' };

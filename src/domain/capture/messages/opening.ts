@@ -34,7 +34,7 @@ export function openingOf({ first }: Span, situation: Situation): { first: Token
   let [at, agrees] = [first, false];
   for (;;) {
     const yesEnd = afterYes(at);
-    const talkEnd = endOf(say.smallTalk, at);
+    const talkEnd = at.key === 'first' && isBaseVerb(at.next) ? at.next : endOf(say.smallTalk, at);
     const called = talkEnd && mention(talkEnd, situation).find(({ next }) => isPause(next))?.next;
     const isName = mention(at, situation).some(({ value }) => value.stored);
     const next = at.kind === 'mark' && !/["'“«#]/.test(at.raw) ? at.next : !isName && (yesEnd ?? called ?? talkEnd);

@@ -139,8 +139,10 @@ export const isMe = wordSet('me us my لي ليا لنا');
 
 /** May part two promises in one sentence. A contrast parts them only when each has its own date. */
 export const joins = phrases(
-  '(and|&|+) (also|then)? to?|also|then|plus|after that|meanwhile|in the meantime|afterwards|وأن|وبعد (كده|كدا|هيك|ذلك)|و (بعدين|كمان|بعدها)?|ثم|وبعدين|وبعدها|وكمان|كمان|كما',
+  '(and|&|+) (also|then)? to?|also|then|plus|(after|before) that|and? (finally|lastly)|and first|meanwhile|in the meantime|afterwards|وأن|وبعد (كده|كدا|هيك|ذلك)|و (بعدين|كمان|بعدها)?|ثم|وبعدين|وبعدها|وكمان|كمان|كما',
 );
 /** Dictation puts no mark before a second promise. */
 export const opensOwnPledge = phrases("i ('ll|will|need to|have to)");
-export const contrasts = phrases('but|so|while|بس|لكن|ولكن|بينما');
+export const contrasts = phrases(
+  '(but|so) (first|then|before that)?|while|though|(بس|لكن|ولكن) (أول|الأول|بالأول|أولا|قبلها)?|بينما',
+);
