@@ -1,3 +1,4 @@
+import { aNotebook } from '../src/testing/notes';
 import { ProPage } from './pages/ProPage';
 import { anItem, aPerson, expect, test } from './support/fixtures';
 
@@ -37,6 +38,28 @@ test('the lock keeps the AI settings from anyone but the owner', async ({ app, p
   await page.evaluate(() => (window.standIns.lock.isOwner = true));
   await app.button('Open').click();
   await expect(app.field('Model')).toBeVisible();
+});
+
+test('the lock also stands before a link to a note, a new place to sync to, and a backup', async ({ app, page }) => {
+  const refusal = app.text(app.t('pro.lock.refused'));
+  const device = { proUnlocked: true, proLockEnabled: true };
+  await app.start({ path: 'note/notebook', device, records: { note: [aNotebook()] } });
+  await expect(app.button('Open')).toBeVisible();
+  await expect(app.text('Site visit')).toBeHidden();
+
+  await app.open('sync');
+  await app.button(app.t('sync.turnOn')).click();
+  await expect(refusal).toBeVisible();
+
+  for (const action of ['backup.import', 'backup.export'] as const) {
+    await app.open('backup');
+    await app.button(app.t(action)).click();
+    await expect(refusal).toBeVisible();
+  }
+  await page.evaluate(() => (window.standIns.lock.isOwner = true));
+  const download = page.waitForEvent('download');
+  await app.button(app.t('backup.export')).click();
+  expect((await download).suggestedFilename()).toContain('backup');
 });
 
 test('with no key, the assistant answers, and adds a promise once it is confirmed', async ({ app, page }) => {

@@ -1,6 +1,9 @@
+export { asOwner } from './asOwner';
+export { PausedBanner } from './components/PausedBanner';
 export { ProGate } from './components/ProGate';
 export { ProLock } from './components/ProLock';
 export { ProSettings } from './components/ProSettings';
 export { UnreadScreen } from './components/UnreadScreen';
+export { useIsLocked } from './hooks/useIsLocked';
 export { usePro } from './hooks/usePro';
 export { UnlockScreen } from './screens/UnlockScreen';

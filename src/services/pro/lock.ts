@@ -34,6 +34,8 @@ export function createLock(core: Core, check: OwnerCheck): Lock {
       if (proLockEnabled && !(await check.isSetUp())) return 'notSetUp';
       if (!(await ask())) return 'refused';
       await core.setDevice({ proLockEnabled });
+      // Whoever turns it on may be about to hand the phone over.
+      state.setState({ passed: false });
       return 'changed';
     },
     returnedAfter(awayMs) {

@@ -49,13 +49,18 @@ test('a slow answer from before a purchase does not take it back', async () => {
   expect(hasPro()).toBe(true);
 });
 
-test('the lock opens and switches only for the owner, and shuts after a minute away', async () => {
+test('the lock opens and switches only for the owner, and shuts at once and after a minute away', async () => {
   const { core, state } = await startDevice();
   const phone = { hasPasscode: false, heldByOwner: true };
   const lock = createLock(core, { isSetUp: async () => phone.hasPasscode, passes: async () => phone.heldByOwner });
   expect(await lock.setEnabled(true)).toBe('notSetUp');
   phone.hasPasscode = true;
   expect(await lock.setEnabled(true)).toBe('changed');
+
+  phone.heldByOwner = false;
+  expect(await lock.open()).toBe(false);
+  phone.heldByOwner = true;
+  await lock.open();
 
   phone.heldByOwner = false;
   lock.returnedAfter(MINUTE / 2);

@@ -3,6 +3,7 @@ import { useWords } from '@/components/core/Appearance';
 import { showNotice } from '@/components/feedback/notices';
 import type { Backup, ImportMode } from '@/domain/backup/backup';
 import { BackupError, refuseIfTooLarge } from '@/domain/backup/faults';
+import { asOwner } from '@/features/pro';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useStored } from '@/hooks/useStored';
 import { BACKUP_MEGABYTES, describeFault } from '@/i18n/wording/backup';
@@ -64,7 +65,7 @@ export function useBackupModel(): BackupModel {
     setRefusal(null);
     const explainRefusal = (error: unknown): void | Promise<never> =>
       error instanceof BackupError ? setRefusal(explain(error)) : Promise.reject(error);
-    void run(() => work().catch(explainRefusal), failure);
+    void run(() => asOwner(work).catch(explainRefusal), failure);
   }
 
   const chooseFile = (): void =>
@@ -95,9 +96,11 @@ export function useBackupModel(): BackupModel {
     exportFile: () =>
       step(shareBackup, t('backup.exportFailed'), () => t('backup.exportTooLarge', { megabytes: BACKUP_MEGABYTES })),
     chooseFile,
-    bringBack: (copy) => void run(() => restore(copy)),
+    bringBack: (copy) => void run(() => asOwner(() => restore(copy))),
     take: (mode, bringBack) =>
-      void (offered && run(() => importOffered(offered, mode, bringBack).finally(() => setProgress(null)))),
+      void (
+        offered && run(() => asOwner(() => importOffered(offered, mode, bringBack)).finally(() => setProgress(null)))
+      ),
     decline: () => setOffered(null),
   };
 }

@@ -1,13 +1,12 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 import { useWords } from '@/components/core/Appearance';
 import { Button } from '@/components/core/Button';
 import { Blank } from '@/components/feedback/Placeholders';
 import { Screen } from '@/components/layout/Screen';
 import { attempt } from '@/hooks/useAttempt';
-import { useCore } from '@/hooks/useCore';
 import { lock } from '@/services/pro/live';
+import { useIsLocked } from '../hooks/useIsLocked';
 
 interface Props {
   /** Given when the children are a whole screen, so that the lock draws a frame of its own. */
@@ -19,9 +18,7 @@ interface Props {
 /** Holds its children back while the optional lock is on and shut. */
 export function ProLock({ title, kind, children }: Props): ReactNode {
   const { t } = useWords();
-  const enabled = useCore(({ device }) => device.proLockEnabled);
-  const passed = useStore(lock.state, (state) => state.passed);
-  if (!enabled || passed) return children;
+  if (!useIsLocked()) return children;
 
   const shut = (
     <Blank glyph={LockKeyhole} title={t('pro.lock.shut')} hint={t('pro.lock.shutHint')}>

@@ -9,14 +9,13 @@ import { SwitchRow } from '@/components/lists/Row';
 import { RowGroup } from '@/components/lists/RowGroup';
 import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/core/Text';
-import { ProGate, usePro } from '@/features/pro';
+import { PausedBanner, ProGate } from '@/features/pro';
 import { useAttempt } from '@/hooks/useAttempt';
 import type { RemindersSync } from '@/services/reminders/remindersSync';
 
 export function RemindersSettings({ sync }: { sync: RemindersSync }): ReactElement {
   const { t } = useWords();
   const { on, trouble } = useStore(sync.status);
-  const { unlocked } = usePro();
   const { busy, run } = useAttempt();
   const remedies = {
     noAccess: { label: t('reminders.openSettings'), onPress: () => void Linking.openSettings() },
@@ -26,7 +25,7 @@ export function RemindersSettings({ sync }: { sync: RemindersSync }): ReactEleme
   return (
     <ProGate title={t('reminders.title')} holdsData={on}>
       <Screen title={t('reminders.title')}>
-        {!unlocked && <Banner glyph={TriangleAlert} message={t('reminders.needsPro')} />}
+        <PausedBanner message={t('reminders.needsPro')} />
         {trouble && <Banner glyph={TriangleAlert} message={t(`reminders.${trouble}`)} actions={[remedies[trouble]]} />}
         <RowGroup>
           <SwitchRow

@@ -10,6 +10,7 @@ import { Button } from '@/components/core/Button';
 import { Row } from '@/components/lists/Row';
 import { RowGroup } from '@/components/lists/RowGroup';
 import { Text } from '@/components/core/Text';
+import { useIsLocked } from '@/features/pro';
 import { attempt } from '@/hooks/useAttempt';
 import { useCore } from '@/hooks/useCore';
 import { shortMoment } from '@/i18n/wording/dates';
@@ -26,6 +27,7 @@ export function SyncProgress(): ReactElement {
   const today = useCore((state) => state.today);
   const { place, running, progress, lastSyncAt, paused, unreadable, tooLarge } = useSyncStatus((status) => status);
   const [changing, setChanging] = useState(false);
+  const isLocked = useIsLocked();
   const onServer = place?.kind === 'webdav';
   const isRefused = paused === 'refused';
   return (
@@ -39,7 +41,11 @@ export function SyncProgress(): ReactElement {
       )}
       {unreadable > 0 && <Banner glyph={FileX} message={t('sync.unreadable', { count: unreadable })} />}
       {tooLarge.map((title, index) => (
-        <Banner key={index} glyph={FileX} message={t('sync.tooLarge', { title: words.quote(title) })} />
+        <Banner
+          key={index}
+          glyph={FileX}
+          message={t('sync.tooLarge', { title: isLocked ? t('pro.lock.hiddenTitle') : words.quote(title) })}
+        />
       ))}
       <RowGroup>
         <Row

@@ -10,6 +10,7 @@ import { RowGroup } from '@/components/lists/RowGroup';
 import { SectionTitle } from '@/components/layout/SectionTitle';
 import { Text } from '@/components/core/Text';
 import type { SyncPlace } from '@/domain/sync/places';
+import { asOwner } from '@/features/pro';
 import { useAttempt } from '@/hooks/useAttempt';
 import { cloudFolder } from '@/platform/syncStore/adapter';
 import { liveSyncer } from '@/services/sync/live';
@@ -40,6 +41,9 @@ export function SyncSetup(): ReactElement {
       .catch((error: unknown) => showNotice({ message: t(`sync.troubles.${troubleIn(error)}`), failure: true }));
   }
 
+  // A new place gets a copy of the notes.
+  const turnOn = (connect: () => Promise<void>): void => void run(() => asOwner(connect));
+
   return (
     <>
       <Text tone="muted">{t('sync.about')}</Text>
@@ -49,7 +53,7 @@ export function SyncSetup(): ReactElement {
             glyph={Cloud}
             title={t(`sync.${cloudFolder.kind}`)}
             hint={t(`sync.${cloudFolder.kind}Hint`)}
-            onPress={() => void run(connectFolder)}
+            onPress={() => turnOn(connectFolder)}
           />
         </RowGroup>
       )}
@@ -69,10 +73,10 @@ export function SyncSetup(): ReactElement {
           secureTextEntry
           value={password}
           onChangeText={setPassword}
-          onSubmitEditing={() => void run(connectWebDav)}
+          onSubmitEditing={() => turnOn(connectWebDav)}
           error={trouble === 'refused' ? reason : null}
         />
-        <Button label={t('sync.turnOn')} busy={busy} onPress={() => void run(connectWebDav)} />
+        <Button label={t('sync.turnOn')} busy={busy} onPress={() => turnOn(connectWebDav)} />
       </Card>
     </>
   );
