@@ -1,4 +1,5 @@
-import { degrees, PDFDocument, rgb } from 'pdf-lib';
+import { readFileSync } from 'node:fs';
+import { AnnotationFlags, degrees, PDFDocument, PDFName, rgb } from 'pdf-lib';
 import { aFolder, aNotebook } from '../src/testing/notes';
 import { A4, NotesPage, type Spot } from './pages/NotesPage';
 import { expect, test } from './support/fixtures';
@@ -91,6 +92,42 @@ test('strokes on an imported PDF are exported where they were drawn, on rotated 
   }
 });
 
+test('a signed form shows its ink over its fields, which keep their looks and values', async ({ app }) => {
+  const pdf = await PDFDocument.create();
+  const form = pdf.getForm();
+  const place = { x: 0, y: 300, width: 400, height: 100 };
+  for (const name of ['drawn', 'turned', 'left to the viewer']) {
+    const [sheet, field] = [pdf.addPage([400, 400]), form.createTextField(name)];
+    field.setText('Dana');
+    if (name === 'turned') sheet.setRotation(degrees(90));
+    const box = name === 'turned' ? { x: 100, y: 0, width: 400, height: 100, rotate: degrees(90) } : place;
+    field.addToPage(sheet, { ...box, borderWidth: 0, backgroundColor: rgb(1, 0, 0) });
+    if (name === 'left to the viewer') field.acroField.getWidgets()[0].dict.delete(PDFName.of('AP'));
+  }
+  form.createTextField('untouched').addToPage(pdf.getPage(0), { ...place, y: 0 });
+  const notes = new NotesPage(app);
+  await app.start(WITH_PRO);
+  await app.button('Add to notes').click();
+  await notes.importPdf('Form.pdf', Buffer.from(await pdf.save({ updateFieldAppearances: false })));
+  const signature: Spot[] = [
+    [0.6, 0.1],
+    [0.9, 0.2],
+  ];
+  for (const page of [1, 2, 3]) {
+    if (page > 1) await app.button('Next page').click();
+    await expect(notes.canvas(page, 0)).toBeVisible();
+    await notes.draw(signature, 1);
+  }
+
+  const file = await notes.export();
+  const pages = [1, 2, 3].map((page) => renderPdf(file, page));
+  expect(pages.map((page) => extentOf(INK, page))).toEqual([signature, signature, signature]);
+  expect(pages.map((page) => extentOf(RED, page)?.flat())).toEqual([[0, 0, 1, 0.25], [0, 0, 1, 0.25], undefined]);
+  const exported = (await PDFDocument.load(readFileSync(file))).getForm();
+  expect(exported.getTextField('drawn').getText()).toBe('Dana');
+  expect(exported.getTextField('untouched').acroField.getWidgets()[0].getFlags()).toBe(AnnotationFlags.Print);
+});
+
 test('two fingers zoom the page, and a finger then draws on the part that it touches', async ({ app, page }) => {
   const notes = new NotesPage(app);
   await app.start({ ...WITH_PRO, path: 'note/notebook', records: { note: [aNotebook()] } });
@@ -161,6 +198,9 @@ test('acceptance check 9: after Pro is lost, notes are listed and readable, and 
   await notes.row('Site visit').click();
   await expect.poll(async () => extentOf(INK, await pageOnScreen(page, A4))).toEqual(LINE);
 
+  await notes.canvas(1, 1).click();
+  expect(extentOf(INK, renderPdf(await notes.export(), 1))).toEqual(LINE);
+  await expect(unlock).toBeHidden();
   await notes.draw(OTHER_LINE);
   await expect(unlock).toBeVisible();
   await app.button('Close').click();
@@ -169,4 +209,8 @@ test('acceptance check 9: after Pro is lost, notes are listed and readable, and 
   await notes.close();
   await notes.act('Site visit', 'Rename');
   await expect(unlock).toBeVisible();
+  await app.button('Close').click();
+  await notes.act('Site visit', 'Delete');
+  await app.button('Delete').click();
+  await expect(notes.row('Site visit')).toBeHidden();
 });

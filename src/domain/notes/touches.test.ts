@@ -76,3 +76,13 @@ test('one sweep of the eraser is one change, and a sweep that meets nothing is n
   ]);
   expect(play([[[1, 300, 400]]], { tool: 'eraser', strokes }).changes).toEqual([]);
 });
+
+test('with no tool, a shaky tap does nothing, a stroke is only a try, and a finger moves a zoomed page', () => {
+  const stroke: Finger[][] = [[[1, 100, 300]], [[1, 160, 320]]];
+  expect(play([[[1, 100, 300]], [[1, 106, 308]]], { tool: null }).changes).toEqual([]);
+  expect(play(stroke, { tool: null }).changes).toEqual([{ added: [], removed: [] }]);
+  expect(play(stroke, { tool: null, zoom: { factor: 2, x: 0, y: 0 } })).toEqual({
+    changes: [],
+    zoom: { factor: 2, x: 60, y: 20 },
+  });
+});

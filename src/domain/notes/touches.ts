@@ -1,10 +1,11 @@
 import { strokesErased } from './eraser';
 import type { Point, Stroke, StrokeChange } from './strokes';
-import { isOnPage, pinch, placePage, pointOnPage, type Fingers, type Frame, type Zoom } from './viewport';
+import { confine, isOnPage, pinch, placePage, pointOnPage, type Fingers, type Frame, type Zoom } from './viewport';
 
 /** In points on screen. */
 const ERASER_REACH = 10;
 const LEAST_STEP = 1;
+const TAP_REACH = 24;
 /** A second finger starts a pinch only this early in a stroke. Later, it is taken for a resting hand. */
 const PINCH_WITHIN_POINTS = 8;
 
@@ -17,16 +18,27 @@ export interface Touch extends Point {
 export interface Surface {
   frame: Frame;
   zoom: Zoom;
-  tool: Tool;
+  /** With none, the page is only read. */
+  tool: Tool | null;
   strokes: readonly Stroke[];
+}
+
+interface Reading {
+  kind: 'reading';
+  from: Point;
+  start: Zoom;
+  triedToWrite: boolean;
 }
 
 /** What the hand on the page is doing. */
 export type Gesture =
   | { kind: 'marking'; touchId: Touch['id']; last: Point; steps: number; change: StrokeChange }
+  | Reading
   | { kind: 'pinching'; from: Fingers; start: Zoom }
   /** Over, though a finger is still down. */
   | { kind: 'spent' };
+
+const NO_CHANGE: StrokeChange = { added: [], removed: [] };
 
 export interface Step {
   gesture: Gesture | null;
@@ -41,6 +53,16 @@ function mark({ frame, zoom, tool, strokes }: Surface, change: StrokeChange, fro
   const met = strokesErased(strokes, pointOnPage(frame, zoom, from), point, reach);
   const removed = [...new Set([...change.removed, ...met])];
   return removed.length > change.removed.length ? { ...change, removed } : change;
+}
+
+/** With no tool, a finger moves a zoomed page. On the whole page it can only be a tap, or a try at writing. */
+function followReader(frame: Frame, reading: Reading, touch: Touch | undefined): Step {
+  if (!touch) return { gesture: null, finished: reading.triedToWrite ? NO_CHANGE : undefined };
+  const { from, start } = reading;
+  const [across, down] = [touch.x - from.x, touch.y - from.y];
+  if (start.factor > 1)
+    return { gesture: reading, zoom: confine(frame, { ...start, x: start.x + across, y: start.y + down }) };
+  return { gesture: { ...reading, triedToWrite: reading.triedToWrite || Math.hypot(across, down) > TAP_REACH } };
 }
 
 /** Takes the touches that are down after each event. One draws or erases, and two move and zoom the page. */
@@ -64,9 +86,11 @@ export function followTouches(surface: Surface, gesture: Gesture | null, touches
     return { gesture, zoom: pinch(surface.frame, gesture.start, gesture.from, [first, second]) };
   }
 
+  if (gesture?.kind === 'reading') return followReader(surface.frame, gesture, first);
   if (gesture || !first || !isOnPage(surface.frame, pointOnPage(surface.frame, surface.zoom, first))) {
     return { gesture: idle };
   }
-  const change = mark(surface, { added: [], removed: [] }, first, first);
+  if (!surface.tool) return { gesture: { kind: 'reading', from: first, start: surface.zoom, triedToWrite: false } };
+  const change = mark(surface, NO_CHANGE, first, first);
   return { gesture: { kind: 'marking', touchId: first.id, last: first, steps: 0, change } };
 }

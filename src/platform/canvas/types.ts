@@ -9,11 +9,12 @@ export interface InkCanvasProps {
   label: string;
   pageHeight: number;
   strokes: readonly Stroke[];
-  tool: Tool;
+  /** With none, the page is only read. */
+  tool: Tool | null;
   pen: Pen;
   paper?: Paper | null;
   /** Fills the page, under the ink. */
   backdrop?: ReactNode;
-  /** Called when the pen or eraser is lifted. */
+  /** Called when the pen or eraser is lifted. With no tool, a try at writing gives an empty change. */
   onChange(change: StrokeChange): void;
 }

@@ -30,7 +30,7 @@ export function useTouches(
     );
     gesture.current = step.gesture;
     setUnderWay(step.gesture?.kind === 'marking' ? step.gesture.change : null);
-    setPinching(step.gesture?.kind === 'pinching');
+    setPinching(step.gesture?.kind === 'pinching' || step.zoom !== undefined);
     if (step.zoom) onZoom(step.zoom);
     if (step.finished) onChange(step.finished);
   }

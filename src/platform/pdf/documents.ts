@@ -15,40 +15,14 @@ import {
   setLineJoin,
   type PDFPage,
 } from 'pdf-lib/cjs';
-import { PAGE_WIDTH, type Pen } from '@/domain/notes/page';
+import type { Pen } from '@/domain/notes/page';
 import { NoteError } from '@/domain/notes/problems';
+import { geometryOf } from './geometry';
 
 export interface Marking {
   /** SVG paths in page units, on the page as it is shown. */
   paths: readonly string[];
   pen: Pen;
-}
-
-interface Geometry {
-  /** In page units. */
-  height: number;
-  /** From page units, with y pointing up from the top left corner as shown, to the page's own space. */
-  matrix: [number, number, number, number, number, number];
-}
-
-/** Viewers show the part of the crop box that is inside the media box, turned clockwise by the page's rotation. */
-function geometryOf(page: PDFPage): Geometry {
-  const boxes = [page.getMediaBox(), page.getCropBox()];
-  const left = Math.max(...boxes.map(({ x, width }) => Math.min(x, x + width)));
-  const right = Math.min(...boxes.map(({ x, width }) => Math.max(x, x + width)));
-  const bottom = Math.max(...boxes.map(({ y, height }) => Math.min(y, y + height)));
-  const top = Math.min(...boxes.map(({ y, height }) => Math.max(y, y + height)));
-  if (!(right > left && top > bottom)) throw new RangeError('A page has no area.');
-
-  const angle = ((page.getRotation().angle % 360) + 360) % 360;
-  const [width, height] = angle === 90 || angle === 270 ? [top - bottom, right - left] : [right - left, top - bottom];
-  const unit = width / PAGE_WIDTH;
-  const turned: Record<number, Geometry['matrix']> = {
-    90: [0, unit, -unit, 0, left, bottom],
-    180: [-unit, 0, 0, -unit, right, bottom],
-    270: [0, -unit, unit, 0, right, top],
-  };
-  return { height: Math.round(height / unit), matrix: turned[angle] ?? [unit, 0, 0, unit, left, top] };
 }
 
 export const pageHeights = (pdf: PDFDocument): number[] => pdf.getPages().map((page) => geometryOf(page).height);

@@ -30,15 +30,32 @@ test('a stroke is saved without being asked', async () => {
   expect(await stored()).toEqual([[MINE]]);
 });
 
-test('undo goes back to the page that it changes', async () => {
+test('undo takes back an added page before any stroke, and redo brings back each in turn', async () => {
   const { editor, stored, shown } = await openEditor();
   editor.change(draw(MINE));
-  editor.change({ added: [], removed: [MINE] });
   editor.addPage();
   editor.undo();
-  expect(shown()).toMatchObject({ page: 0, pageCount: 2, strokes: [MINE], canUndo: true });
+  expect(shown()).toMatchObject({ page: 0, pageCount: 1, strokes: [MINE], canUndo: true, canRedo: true });
+  editor.undo();
+  expect(shown()).toMatchObject({ strokes: [], canUndo: false });
+  editor.redo();
+  editor.redo();
+  expect(shown()).toMatchObject({ page: 1, pageCount: 2, canRedo: false });
   await Promise.all([editor.save(), editor.save()]);
   expect(await stored()).toEqual([[MINE], []]);
+});
+
+test('undo goes back to the page that it changes, and a new stroke ends what could be redone', async () => {
+  const { editor, receive, shown } = await openEditor();
+  await receive(['[]', '[]']);
+  editor.change(draw(MINE));
+  editor.turnTo(1);
+  editor.undo();
+  expect(shown()).toMatchObject({ page: 0, strokes: [], canRedo: true });
+  editor.change(draw(THEIRS));
+  editor.redo();
+  expect(shown()).toMatchObject({ strokes: [THEIRS], canRedo: false });
+  await editor.save();
 });
 
 test('strokes and pages that sync brings in while a stroke is unsaved are shown and kept, also through undo', async () => {

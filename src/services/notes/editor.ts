@@ -21,6 +21,7 @@ export interface EditorState {
   /** Those of the page that shows, saved or not. */
   strokes: readonly Stroke[];
   canUndo: boolean;
+  canRedo: boolean;
   /** The changes are still held, and go with the next save. */
   saveFailed: boolean;
 }
@@ -36,6 +37,7 @@ export interface NoteEditor {
   deletePage(): void;
   change(change: StrokeChange): void;
   undo(): void;
+  redo(): void;
   /** Saves what is waiting, without a rest. */
   save(): Promise<void>;
 }
@@ -49,10 +51,12 @@ export function createNoteEditor(core: Core, id: string): NoteEditor {
     pageCount: 1,
     strokes: [],
     canUndo: false,
+    canRedo: false,
     saveFailed: false,
   }));
   const unsaved: PageChange[] = [];
   const history: PageChange[] = [];
+  const undone: PageChange[] = [];
   let ownVersion: Note | undefined;
   const inTurn = takingTurns();
   let saving = false;
@@ -106,14 +110,23 @@ export function createNoteEditor(core: Core, id: string): NoteEditor {
     unsaved.push(change);
     if (change.page === page && !change.sheet) state.setState({ strokes: applyChange(strokes, change) });
     else show(note, change.page);
-    state.setState({ canUndo: history.length > 0 });
+    state.setState({ canUndo: history.length > 0, canRedo: undone.length > 0 });
     void keepSaving();
   }
 
-  function makeUndoably(change: Omit<PageChange, 'page'>): void {
-    const made = { ...change, page: state.getState().page };
+  function makeUndoably(change: Omit<PageChange, 'page'>, page = state.getState().page): void {
+    const made = { ...change, page };
     history.push(made);
+    undone.length = 0;
     make(made);
+  }
+
+  function reverseLast(from: PageChange[], to: PageChange[]): void {
+    const last = from.pop();
+    if (!last) return;
+    const change = reversed(last);
+    to.push(change);
+    make(change);
   }
 
   return {
@@ -134,12 +147,10 @@ export function createNoteEditor(core: Core, id: string): NoteEditor {
         }
       }),
     turnTo: (page) => show(state.getState().note, page),
-    addPage: () => make({ page: state.getState().pageCount, added: [], removed: [], sheet: 'inserted' }),
+    addPage: () => makeUndoably({ added: [], removed: [], sheet: 'inserted' }, state.getState().pageCount),
     deletePage: () => makeUndoably({ added: [], removed: state.getState().strokes, sheet: 'deleted' }),
-    change: makeUndoably,
-    undo() {
-      const last = history.pop();
-      if (last) make(reversed(last));
-    },
+    change: (change) => makeUndoably(change),
+    undo: () => reverseLast(history, undone),
+    redo: () => reverseLast(undone, history),
   };
 }

@@ -3,10 +3,12 @@ import { fromByteArray, toByteArray } from 'base64-js';
 import type { PDFDocument } from 'pdf-lib/cjs';
 import { findRecords } from '@/data/records/storage';
 import { LIMITS } from '@/domain/records/limits';
+import { boxAround } from '@/domain/notes/boxes';
 import { INK, pagesIn, paperMarks } from '@/domain/notes/page';
 import { NoteError } from '@/domain/notes/problems';
 import { pathOf, readStrokes } from '@/domain/notes/strokes';
 import type { PickedFile } from '@/platform/files/types';
+import { sinkAnnotationsUnder } from '@/platform/pdf/annotations';
 import { emptyPdf, markPage, pageAlone, pageHeights, readPdf } from '@/platform/pdf/documents';
 import type { Core } from '../core/types';
 
@@ -60,7 +62,12 @@ export async function exportNote(core: Core, id: string): Promise<{ name: string
   const marks = note.kind === 'notebook' && paperMarks(note.paper);
   for (const [index, page] of pdf.getPages().entries()) {
     if (marks) markPage(page, { paths: [marks.path], pen: marks.pen });
-    markPage(page, { paths: readStrokes(note.strokesJson[index]).map(pathOf), pen: INK });
+    const strokes = readStrokes(note.strokesJson[index]);
+    sinkAnnotationsUnder(
+      page,
+      strokes.map((stroke) => boxAround([stroke])),
+    );
+    markPage(page, { paths: strokes.map(pathOf), pen: INK });
   }
   return { name: fileNameOf(note.title), bytes: await pdf.save({ updateFieldAppearances: false }) };
 }

@@ -3,13 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { useWords } from '@/components/core/Appearance';
 import { RoundButton } from '@/components/core/RoundButton';
 import { ConfirmSheet } from '@/components/layout/Sheet';
-import { usePro } from '@/features/pro';
 import type { EditorModel } from '../hooks/useNoteEditor';
 
 /** Asks first when there is ink on the page. */
 export function DeletePageButton({ page, strokes, deletePage }: EditorModel): ReactElement {
   const { t } = useWords();
-  const { requirePro } = usePro();
   const [asking, setAsking] = useState(false);
   function remove(): void {
     setAsking(false);
@@ -20,7 +18,7 @@ export function DeletePageButton({ page, strokes, deletePage }: EditorModel): Re
       <RoundButton
         label={t('notes.deletePage')}
         glyph={FileMinus}
-        onPress={() => requirePro() && (strokes.length ? setAsking(true) : remove())}
+        onPress={() => (strokes.length ? setAsking(true) : remove())}
       />
       {asking && (
         <ConfirmSheet

@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Eraser from 'lucide-react-native/icons/eraser';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import Pen from 'lucide-react-native/icons/pen';
+import Redo from 'lucide-react-native/icons/redo-2';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -52,6 +53,14 @@ export function EditorTools(model: EditorModel & { canAddPage: boolean }): React
           repeats
           disabled={!model.canUndo}
           onPress={model.undo}
+        />
+        <RoundButton
+          label={t('notes.redo')}
+          glyph={Redo}
+          directional
+          repeats
+          disabled={!model.canRedo}
+          onPress={model.redo}
         />
       </View>
       <View style={styles.pages}>

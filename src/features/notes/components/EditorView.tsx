@@ -38,7 +38,7 @@ export function EditorView(model: EditorModel): ReactElement {
       overline={tool ? undefined : t('notes.readOnly')}
       actions={
         <>
-          {note.kind === 'notebook' && model.pageCount > 1 && <DeletePageButton {...model} />}
+          {tool && note.kind === 'notebook' && model.pageCount > 1 && <DeletePageButton {...model} />}
           <RoundButton label={t('notes.export')} glyph={Share} disabled={model.sharing} onPress={model.share} />
         </>
       }
@@ -49,7 +49,7 @@ export function EditorView(model: EditorModel): ReactElement {
         page={page}
         label={t('notes.canvas', { page: page + 1, count: strokes.length })}
         strokes={strokes}
-        tool={tool ?? 'pen'}
+        tool={tool}
         onChange={model.change}
       />
       {model.saveFailed && (

@@ -47,7 +47,7 @@ export function EntrySheet({ onClose, ...props }: FiledEntry & { onClose: () => 
           {entry.kind === 'note' && <Row glyph={Share} title={t('notes.export')} onPress={() => share(entry.id)} />}
           <Row glyph={Pencil} title={t('notes.rename')} onPress={() => edit('rename')} />
           <Row glyph={FolderInput} title={t('notes.move')} onPress={() => edit('move')} />
-          <Row glyph={Trash} tone="late" title={t('common.delete')} onPress={() => edit('delete')} />
+          <Row glyph={Trash} tone="late" title={t('common.delete')} onPress={() => setStep('delete')} />
         </RowGroup>
       )}
       {step === 'rename' && (

@@ -18,6 +18,7 @@ export interface EditorModel extends EditorState {
   chooseTool(tool: Tool): void;
   change(change: StrokeChange): void;
   undo(): void;
+  redo(): void;
   turnTo(page: number): void;
   addPage(): void;
   deletePage(): void;
@@ -59,8 +60,9 @@ export function useNoteEditor(id: string): EditorModel {
     chooseTool: (chosen) => requirePro() && setTool(chosen),
     change: (change) => requirePro() && editor.change(change),
     undo: () => requirePro() && editor.undo(),
+    redo: () => requirePro() && editor.redo(),
     addPage: () => requirePro() && editor.addPage(),
-    deletePage: editor.deletePage,
+    deletePage: () => requirePro() && editor.deletePage(),
     turnTo: editor.turnTo,
     share: () => share(id, editor.save),
     reload: () => void editor.load(),
