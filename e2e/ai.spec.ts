@@ -29,6 +29,36 @@ test('acceptance check 12: a bad key shows "Key rejected", and the local draft r
   await expect(app.text('Key rejected')).toBeVisible();
   await expect(page.getByRole('textbox')).toHaveValue(draft);
   expect(JSON.parse(server.received[0].body).messages[1].content).toBe(draft);
+
+  await app.button('Cloud AI settings').click();
+  await pro.saveAiKey('sk-good');
+  await app.button('Back').click();
+  await expect(app.button('Rewrite with AI')).toBeVisible();
+  await expect(app.text('Key rejected')).toBeHidden();
+});
+
+test('Undo takes a rewrite out of its own tone, and never writes over an edit', async ({ app, page }) => {
+  const pro = new ProPage(app);
+  const [message, tone] = [page.getByRole('textbox'), (name: string) => page.getByRole('radio', { name }).click()];
+  await pro.saveAiKey('sk-good');
+  await app.open('follow-up/contract');
+  const draft = await message.inputValue();
+  await app.button('Rewrite with AI').click();
+  await pro.agreeToSend();
+  await expect(message).toHaveValue('Kindly send it.');
+  await tone('Firm');
+  await message.fill('Send it now.');
+  await app.button('Undo').click();
+  await expect(message).toHaveValue('Send it now.');
+  await tone('Friendly');
+  await expect(message).toHaveValue(draft);
+
+  await app.button('Rewrite with AI').click();
+  await expect(message).toHaveValue('Kindly send it.');
+  await message.fill('Kindly send it today.');
+  await app.button('Undo').click();
+  await expect(app.text(app.t('ai.draftChanged'))).toBeVisible();
+  await expect(message).toHaveValue('Kindly send it today.');
 });
 
 test('a rewrite gives up after 30 seconds, can be undone, and asks again after a restart', async ({

@@ -2,7 +2,7 @@ import type { Answer, Received } from './httpsServer';
 
 // Built from the types that each service publishes. They show how the app takes each answer, not that its calls are right.
 
-export const chatCompletion = (content: string | null, finish_reason = 'stop'): Answer => ({
+export const chatCompletion = (content: string | object[] | null, finish_reason = 'stop'): Answer => ({
   body: { object: 'chat.completion', choices: [{ index: 0, finish_reason, message: { role: 'assistant', content } }] },
 });
 

@@ -40,6 +40,7 @@ export const ai = {
     unavailable: 'AI unavailable. Check your connection, or try again later.',
     limited: 'AI unavailable. Your provider’s rate limit or credit has run out.',
     refused: 'AI unavailable. The provider refused the request: check the model and the address.',
+    declined: 'The AI declined this text. Change it, or carry on without.',
     unusable: 'AI unavailable. Its reply was incomplete or could not be read.',
   },
 };

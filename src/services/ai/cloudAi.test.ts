@@ -53,8 +53,9 @@ test('OpenAI gets exactly the shown text, and a key cleaned of what pasting adde
   expect([url, headers.authorization]).toEqual(['https://api.openai.com/v1/chat/completions', 'Bearer sk-first']);
   expect(JSON.parse(body)).toEqual({
     model: 'small',
+    store: false,
     messages: [
-      { role: 'system', content: expect.stringContaining('formal tone, in Arabic') },
+      { role: 'developer', content: expect.stringContaining('formal tone, in Arabic') },
       { role: 'user', content: prompt.text },
     ],
   });
@@ -97,11 +98,34 @@ test.each([
   ['a web page', { body: '<html>Sign in to Wi-Fi</html>' }, 'unusable'],
   ['JSON of another shape', { body: { choices: 7 } }, 'unusable'],
   ['no content', chatCompletion(null), 'unusable'],
+  ['a refusal', { body: { choices: [{ message: { content: null, refusal: 'No.' } }] } }, 'declined'],
+  ['a filtered answer', chatCompletion('Dear', 'content_filter'), 'declined'],
+  ['thinking that never ends', chatCompletion('<think>Hm'), 'unusable'],
+  ['half an answer in Mistral’s words', chatCompletion('Dear', 'model_length'), 'unusable'],
   ['half an answer', chatCompletion('Dear', 'length'), 'unusable'],
 ])('%s is reported as what it is', async (_, answer, failure) => {
   const { ai } = await setUp();
   network.server.answer = () => answer;
   expect(await ai.ask(prompt, 'api.openai.com')).toEqual({ failure });
+});
+
+test('a compatible provider gets the older role alone, and may answer in parts or with a bare list', async () => {
+  const form = { ...OPENAI, provider: 'compatible', baseUrl: 'https://llm.test/v1' } as const;
+  const { ai } = await setUp(form);
+  const thinking = { type: 'thinking', thinking: [{ type: 'text', text: 'Hm' }] };
+  network.server.answer = () =>
+    chatCompletion([thinking, ...['Any ', 'news?'].map((text) => ({ type: 'text', text }))]);
+  expect(await ai.ask(prompt, 'llm.test')).toEqual({ text: 'Any news?' });
+  expect(JSON.parse(network.server.received[0].body)).toEqual({
+    model: 'small',
+    messages: [
+      { role: 'system', content: prompt.instructions },
+      { role: 'user', content: prompt.text },
+    ],
+  });
+
+  network.server.answer = () => ({ body: [{ id: 'small' }, { id: 'large' }] });
+  expect(await ai.listModels(form)).toEqual({ models: ['small', 'large'] });
 });
 
 test('a hang is given 30 seconds, and being offline is the same failure', async () => {

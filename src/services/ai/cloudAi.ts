@@ -1,3 +1,4 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { localValue } from '@/data/database/localValues';
 import { DIALECTS, modelsIn } from '@/domain/ai/dialects';
 import type { Prompt } from '@/domain/ai/prompts';
@@ -8,7 +9,7 @@ import type { Http } from '@/platform/http/types';
 import type { Core } from '../core/types';
 import { boundSecret } from '../integrations/boundSecret';
 
-export type AiFailure = 'notSetUp' | 'keyRejected' | 'unavailable' | 'limited' | 'refused' | 'unusable';
+export type AiFailure = 'notSetUp' | 'keyRejected' | 'unavailable' | 'limited' | 'refused' | 'declined' | 'unusable';
 
 type Failed = { failure: AiFailure };
 type Connection = { setup: AiSetup; key: string };
@@ -16,6 +17,8 @@ type Connection = { setup: AiSetup; key: string };
 type AiAnswer = { text: string } | { consentFor: string } | Failed;
 
 export interface CloudAi {
+  /** Counts the changes of setup. A failure says nothing about a later one. */
+  edition: StoreApi<number>;
   readSetup(): Promise<AiSetup | null>;
   /** Gives the field at fault, or null once it is saved. */
   save(form: AiForm): Promise<AiFault | null>;
@@ -40,6 +43,12 @@ export function createCloudAi(core: Core, http: Http): CloudAi {
   const readSetup = (): Promise<AiSetup | null> => core.read(storedSetup.read);
   // Held in memory only, so that each start of the app asks again.
   let rewritesAgreedFor: string | null = null;
+  const edition = createStore(() => 0);
+
+  async function storeSetup(setup: AiSetup | null): Promise<void> {
+    await core.write('app', ({ db }) => storedSetup.write(db, setup));
+    edition.setState((count) => count + 1);
+  }
 
   async function connectionFrom(form: AiForm): Promise<Connection | { fault: AiFault }> {
     const [baseUrl, typedKey] = [baseUrlOf(form), keyIn(form.key)];
@@ -64,6 +73,7 @@ export function createCloudAi(core: Core, http: Http): CloudAi {
   }
 
   return {
+    edition,
     readSetup,
 
     async save(form) {
@@ -72,14 +82,14 @@ export function createCloudAi(core: Core, http: Http): CloudAi {
       const { setup, key } = connection;
       if (!setup.model) return 'model';
       await storedKey.storeFor(setup.baseUrl, key);
-      await core.write('app', ({ db }) => storedSetup.write(db, setup));
+      await storeSetup(setup);
       return null;
     },
 
     async remove() {
       rewritesAgreedFor = null;
       await storedKey.remove();
-      await core.write('app', ({ db }) => storedSetup.write(db, null));
+      await storeSetup(null);
     },
 
     async listModels(form) {
@@ -106,7 +116,7 @@ export function createCloudAi(core: Core, http: Http): CloudAi {
       const reply = await call({ setup, key }, dialect.chatPath, dialect.chatBody(setup.model, prompt));
       if ('failure' in reply) return reply;
       const text = dialect.answerIn(reply.json).trim();
-      return text ? { text } : { failure: 'unusable' };
+      return text ? { text } : { failure: dialect.isDeclined(reply.json) ? 'declined' : 'unusable' };
     },
   };
 }

@@ -41,7 +41,7 @@ export function AiButton({ label, request, prompt, disabled }: Props): ReactElem
         <Banner
           glyph={TriangleAlert}
           message={t(`ai.failure.${failure}`)}
-          actions={failure === 'unavailable' ? [] : [settings]}
+          actions={failure === 'unavailable' || failure === 'declined' ? [] : [settings]}
         />
       )}
       {proposal && (

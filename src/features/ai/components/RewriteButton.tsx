@@ -5,25 +5,31 @@ import { rewritePrompt, type Draft } from '@/domain/ai/prompts';
 import { useAiRequest } from '../hooks/useAiRequest';
 import { AiButton } from './AiButton';
 
-interface Props extends Draft {
-  onRewritten: (text: string) => void;
+interface Props<Version> extends Draft {
+  /** Which draft this is. A rewrite and its Undo go to that one, whichever is showing by then. */
+  version: Version;
+  /** Changes nothing, and gives false, unless that draft still reads `from`. */
+  replace: (version: Version, from: string, to: string) => boolean;
 }
 
-export function RewriteButton(props: Props): ReactElement {
+export function RewriteButton<Version>(props: Props<Version>): ReactElement {
   const { t } = useWords();
-  const latest = useRef<Props | null>(null);
+  const latest = useRef<Props<Version> | null>(null);
   useEffect(() => {
     latest.current = props;
     return () => void (latest.current = null);
   }, [props]);
 
+  /** What the user has typed since is never written over. */
+  function replace(from: string, to: string): boolean {
+    const replaced = latest.current?.replace(props.version, from, to);
+    if (replaced === false) showNotice({ message: t('ai.draftChanged') });
+    return replaced === true;
+  }
+
   const request = useAiRequest((rewritten, sent) => {
-    if (!latest.current) return;
-    // What the user typed while waiting is never written over.
-    if (latest.current.text !== sent.text) return showNotice({ message: t('ai.draftChanged') });
-    latest.current.onRewritten(rewritten);
-    const undo = (): void => latest.current?.onRewritten(sent.text);
-    showNotice({ message: t('ai.rewritten'), action: { label: t('common.undo'), onPress: undo } });
+    const undo = { label: t('common.undo'), onPress: () => void replace(rewritten, sent.text) };
+    if (replace(sent.text, rewritten)) showNotice({ message: t('ai.rewritten'), action: undo });
   });
 
   return (

@@ -1,11 +1,11 @@
 import { useState } from 'react';
+import { useStore } from 'zustand';
 import { useWords } from '@/components/core/Appearance';
 import type { Prompt } from '@/domain/ai/prompts';
-import { usePro } from '@/features/pro';
+import { asOwner, usePro } from '@/features/pro';
 import { useAttempt } from '@/hooks/useAttempt';
 import type { AiFailure } from '@/services/ai/cloudAi';
 import { cloudAi } from '@/services/ai/live';
-import { lock } from '@/services/pro/live';
 
 export interface AiRequest {
   busy: boolean;
@@ -21,19 +21,24 @@ export function useAiRequest(onAnswer: (text: string, prompt: Prompt) => void): 
   const { t } = useWords();
   const { requirePro } = usePro();
   const { busy, run } = useAttempt();
-  const [failure, setFailure] = useState<AiFailure | null>(null);
+  const edition = useStore(cloudAi.edition);
+  const [failed, setFailed] = useState<{ failure: AiFailure; edition: number } | null>(null);
   const [proposal, setProposal] = useState<AiRequest['proposal']>(null);
+
+  async function ask(prompt: Prompt, agreedHost?: string): Promise<void> {
+    const answer = await cloudAi.ask(prompt, agreedHost);
+    if ('consentFor' in answer) setProposal({ prompt, host: answer.consentFor });
+    else if ('failure' in answer) setFailed({ ...answer, edition });
+    else onAnswer(answer.text, prompt);
+  }
 
   const send: AiRequest['send'] = (prompt, agreedHost) =>
     void run(async () => {
-      setFailure(null);
+      setFailed(null);
       setProposal(null);
-      if (!requirePro() || !(await lock.open())) return;
-      const answer = await cloudAi.ask(prompt, agreedHost);
-      if ('consentFor' in answer) setProposal({ prompt, host: answer.consentFor });
-      else if ('failure' in answer) setFailure(answer.failure);
-      else onAnswer(answer.text, prompt);
+      if (requirePro()) await asOwner(() => ask(prompt, agreedHost));
     }, t('common.readFailed'));
 
+  const failure = failed?.edition === edition ? failed.failure : null;
   return { busy, failure, proposal, send, decline: () => setProposal(null) };
 }

@@ -12,19 +12,25 @@ import type { Draft } from '../hooks/useDraft';
 
 export function MessageCard({ draft }: { draft: Draft }): ReactElement {
   const { t } = useWords();
-  const { tone, language, message, edited, otherEdits } = draft;
+  const { tone, language, itemIds, message, edited, otherEdits } = draft;
   return (
     <Card>
       <BareInput
         multiline
         label={t('followUp.message')}
-        placeholder={draft.itemIds.length ? undefined : t('followUp.tickOne')}
+        placeholder={itemIds.length ? undefined : t('followUp.tickOne')}
         value={message.body}
         maxLength={LIMITS.capturedTextLength}
         onChangeText={draft.edit}
         style={[styles.message, { textAlign: language === 'ar' ? 'right' : 'left' }]}
       />
-      <RewriteButton text={message.body} tone={tone} language={language} onRewritten={draft.edit} />
+      <RewriteButton
+        text={message.body}
+        tone={tone}
+        language={language}
+        version={{ tone, language, itemIds }}
+        replace={draft.replace}
+      />
       {(edited || otherEdits.length > 0) && (
         <Chips>
           {edited && <Chip label={t('followUp.restore')} glyph={RotateCcw} onPress={() => draft.edit(null)} />}

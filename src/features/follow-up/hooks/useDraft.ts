@@ -30,10 +30,13 @@ export interface Draft extends Version {
   choose(change: Partial<Version>): void;
   /** Null goes back to the app's own words. */
   edit(body: string | null): void;
+  /** Edits any version, provided that it still reads `from`. Gives whether it did. */
+  replace(version: Version, from: string, to: string): boolean;
   markSent(channel: Channel): void;
 }
 
 const keyOf = ({ tone, language, itemIds }: Version): string => [tone, language, ...[...itemIds].sort()].join();
+const besides = (version: Version, edits: Edit[]): Edit[] => edits.filter((edit) => keyOf(edit) !== keyOf(version));
 
 /** Each version keeps its own edit, so that trying or sending another loses nothing. `path` reopens the screen. */
 export function useDraft(path: string, chronicles: Chronicle[], reader: Person | undefined, usual: Version): Draft {
@@ -43,15 +46,25 @@ export function useDraft(path: string, chronicles: Chronicle[], reader: Person |
   const [unsent, setUnsent] = useKeptDraft<Edit[]>(path, []);
   const [sent, setSent] = useState<Edit[]>([]);
   const [version, setVersion] = useState<Version>(unsent[0] ?? usual);
-  const { tone, language, itemIds } = version;
+  const { tone, language } = version;
 
-  const isShown = (edit: Version): boolean => keyOf(edit) === keyOf(version);
-  const others = (edits: Edit[]): Edit[] => edits.filter((edit) => !isShown(edit));
-  const ticked = chronicles.filter(({ item }) => itemIds.includes(item.id));
-  const template = ticked.length
-    ? draftMessage({ words: words.in(language), tone, reader }, ticked, now)
-    : { subject: '', body: '' };
-  const body = [...unsent, ...sent].find(isShown)?.body ?? template.body;
+  const tickedIn = ({ itemIds }: Version): Chronicle[] => chronicles.filter(({ item }) => itemIds.includes(item.id));
+  const templateOf = (some: Version): Message =>
+    tickedIn(some).length
+      ? draftMessage({ words: words.in(some.language), tone: some.tone, reader }, tickedIn(some), now)
+      : { subject: '', body: '' };
+  const editOf = (some: Version): string | undefined =>
+    [...unsent, ...sent].find((edit) => keyOf(edit) === keyOf(some))?.body;
+
+  function write(some: Version, text: string | null): void {
+    const made = text === null || text === templateOf(some).body ? [] : [{ ...some, body: text }];
+    setSent((edits) => besides(some, edits));
+    setUnsent((edits) => [...made, ...besides(some, edits)]);
+  }
+
+  const others = (edits: Edit[]): Edit[] => besides(version, edits);
+  const template = templateOf(version);
+  const body = editOf(version) ?? template.body;
   const edited = body !== template.body;
 
   return {
@@ -61,11 +74,11 @@ export function useDraft(path: string, chronicles: Chronicle[], reader: Person |
     unsent: unsent.some((edit) => edit.body.trim()),
     otherEdits: others(unsent),
     choose: (change) => setVersion((current) => ({ ...current, ...change })),
-    edit(text) {
-      setSent(others);
-      setUnsent((edits) =>
-        text === null || text === template.body ? others(edits) : [{ ...version, body: text }, ...others(edits)],
-      );
+    edit: (text) => write(version, text),
+    replace(some, from, to) {
+      const isUntouched = (editOf(some) ?? templateOf(some).body) === from;
+      if (isUntouched) write(some, to);
+      return isUntouched;
     },
     markSent(channel) {
       if (edited) setSent((edits) => [{ ...version, body }, ...others(edits)]);
@@ -75,7 +88,7 @@ export function useDraft(path: string, chronicles: Chronicle[], reader: Person |
         () =>
           recordFollowUp(
             core,
-            ticked.map(({ item }) => item.id),
+            tickedIn(version).map(({ item }) => item.id),
             { tone, language, channel },
           ),
         notice,
