@@ -43,8 +43,25 @@ test('a signed webhook call survives a restart, fails after three retries, and i
   expect(JSON.parse(body)).toMatchObject({ type: 'item.done', data: { title: 'Report' } });
 
   await pro.setStoreAccount({ owned: false });
+  await expect(app.text(app.t('integrations.webhooks.paused'))).toBeVisible();
+  await expect(app.text('HTTP 200')).toBeHidden();
   await app.button('Add a webhook').click();
   await expect(pro.offer()).toBeVisible();
+});
+
+test('offline, a call waits, and goes when the connection is back', async ({ app, page, server }) => {
+  await app.start({ path: 'webhooks', device: { proUnlocked: true } });
+  await new ProPage(app).addWebhook('https://hooks.test/in');
+  await app.button('Close').click();
+  await page.context().setOffline(true);
+  const tried = page.waitForEvent('requestfailed');
+  await page.evaluate((item) => window.standIns.core.write('app', (writer) => writer.add('item', [item])), anItem());
+  await tried;
+  await expect(app.text('Waiting to be sent: 1')).toBeVisible();
+  await expect(app.text('Nothing sent yet')).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(app.text('HTTP 200')).toBeVisible();
+  expect(server.received).toHaveLength(1);
 });
 
 test('the bot pairs by its code, and its message waits in the app to be confirmed', async ({ app, server }) => {
@@ -60,4 +77,9 @@ test('the bot pairs by its code, and its message waits in the app to be confirme
   await app.open('today');
   await expect.poll(() => telegram.replies.at(-1)?.text).toContain('confirm it.');
   await expect(app.text('Sam will send the deck on Sunday')).toBeVisible();
+
+  await app.open('bot');
+  await pro.setStoreAccount({ owned: false });
+  await expect(app.text(app.t('integrations.bot.paused'))).toBeVisible();
+  await expect(app.text('Paired with Dana')).toBeHidden();
 });

@@ -7,8 +7,16 @@ import { startDevice } from './device';
 export async function startProDevice(http: Http) {
   const device = await startDevice();
   await device.core.setDevice({ proUnlocked: true });
-  const connect = () => createIntegrations({ core: device.core, http, randomBytes });
+  const connection = { online: true };
+  const connect = () =>
+    createIntegrations({
+      core: device.core,
+      http: async (request) => (connection.online ? http(request) : null),
+      isOnline: async () => connection.online,
+      randomBytes,
+    });
   const pro = Object.assign(device, {
+    connection,
     integrations: connect(),
     /** Moves the clock on, and lets the bot and the queue work. */
     runAfter(waitMs = 0) {

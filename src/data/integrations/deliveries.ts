@@ -1,4 +1,4 @@
-import { and, count, desc, eq, gt, isNull, lt, lte, min, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, gt, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Instant } from '@/domain/time/days';
 import type { Delivery } from '@/domain/integrations/deliveries';
 import type { Webhook } from '@/domain/integrations/webhooks';
@@ -15,6 +15,7 @@ export interface Backlog {
 }
 
 const FAILED_SHOWN = 10;
+const HEAD_OF_LINE = 100;
 const QUEUE_ORDER = sql`rowid`;
 
 const inLane = (lane: Lane): SQL => (lane === null ? isNull(deliveries.webhookId) : eq(deliveries.webhookId, lane));
@@ -39,18 +40,14 @@ export async function deleteWebhook(db: Db, id: string): Promise<void> {
   await db.delete(webhooks).where(eq(webhooks.id, id));
 }
 
-export async function findNextDue(db: Db, lane: Lane, now: Instant): Promise<Delivery | undefined> {
-  const due = and(inLane(lane), lte(deliveries.nextAt, now));
-  return (await db.select().from(deliveries).where(due).orderBy(deliveries.nextAt, QUEUE_ORDER).limit(1))[0];
-}
-
-export async function findNextTime(db: Db, lane: Lane): Promise<Instant | null> {
-  const [row] = await db
-    .select({ at: min(deliveries.nextAt) })
+/** The oldest first. */
+export const findWaiting = (db: Db, lane: Lane): Promise<Delivery[]> =>
+  db
+    .select()
     .from(deliveries)
-    .where(inLane(lane));
-  return row?.at ?? null;
-}
+    .where(and(inLane(lane), isNotNull(deliveries.nextAt)))
+    .orderBy(QUEUE_ORDER)
+    .limit(HEAD_OF_LINE);
 
 export async function changeDelivery(db: Db, id: string, changed: Partial<Delivery>): Promise<void> {
   await db.update(deliveries).set(changed).where(eq(deliveries.id, id));
@@ -58,14 +55,6 @@ export async function changeDelivery(db: Db, id: string, changed: Partial<Delive
 
 export async function deleteDelivery(db: Db, id: string): Promise<void> {
   await db.delete(deliveries).where(eq(deliveries.id, id));
-}
-
-/** Makes a lane's calls wait, without counting it as a try. */
-export async function holdLane(db: Db, lane: Lane, until: Instant): Promise<void> {
-  await db
-    .update(deliveries)
-    .set({ nextAt: until })
-    .where(and(inLane(lane), lt(deliveries.nextAt, until)));
 }
 
 /** For calls that were timed by a clock that has since been put back. */

@@ -1,5 +1,5 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import type { ItemEvent } from '@/domain/integrations/webhooks';
+import type { ItemEvent, SentEvent } from '@/domain/integrations/webhooks';
 
 export const webhooks = sqliteTable('webhooks', {
   id: text('id').primaryKey(),
@@ -12,7 +12,7 @@ export const webhooks = sqliteTable('webhooks', {
 export const deliveries = sqliteTable('deliveries', {
   id: text('id').primaryKey(),
   webhookId: text('webhook_id'),
-  event: text('event').$type<ItemEvent>(),
+  event: text('event').$type<SentEvent>(),
   label: text('label').notNull(),
   body: text('body').notNull(),
   attempts: integer('attempts').notNull(),

@@ -1,29 +1,39 @@
 import { isoTextOf, type Day, type Instant } from '../time/days';
 import { dueDay, hasTime } from '../time/due';
 import { isLate } from '../ledger/sections';
-import { netEdits, type Edit } from '../records/kinds';
 import type { Item } from '../records/types';
-import type { ItemEvent } from './webhooks';
+import type { ItemEvent, SentEvent } from './webhooks';
 
 export interface Happening {
-  event: ItemEvent;
+  event: SentEvent;
   item: Item;
 }
 
+/** `unmade` was never there, or its making was taken back. `deleted` is the user's doing, which no event reports. */
+export type ItemState = Item | 'unmade' | 'deleted';
+
 /**
- * `sweptTo` is the day up to which the daily sweep has reported late items. An edit that puts an item behind that day
+ * `sweptTo` is the day up to which the daily sweep has reported late items. A change that puts an item behind that day
  * reports it here, and any other is left to the sweep, so each is reported once.
  */
-export function happeningsIn(edits: readonly Edit<'item'>[], sweptTo: Day): Happening[] {
-  return [...netEdits(edits).values()].flatMap(({ before, after: item }) => {
-    if (!item || before === undefined) return [];
-    const events: (ItemEvent | false)[] = [
-      !before && 'item.created',
-      item.status === 'done' && before?.status !== 'done' && 'item.done',
-      item.status === 'open' && isLate(item, sweptTo) && !(before && isLate(before, sweptTo)) && 'item.late',
-    ];
-    return events.flatMap((event) => (event ? { event, item } : []));
-  });
+export function happeningsIn(before: ItemState, item: ItemState, sweptTo: Day): Happening[] {
+  if (before === 'deleted' || item === 'deleted') return [];
+  const was = before === 'unmade' ? null : before;
+  if (item === 'unmade') return was && was.status !== 'cancelled' ? [{ event: 'item.withdrawn', item: was }] : [];
+  const events: (SentEvent | false)[] = [
+    // A turn that is skipped before it has come is made and cancelled at once.
+    !was && item.status !== 'cancelled' && 'item.created',
+    item.status === 'done' && was?.status !== 'done' && 'item.done',
+    item.status !== 'done' && was?.status === 'done' && 'item.reopened',
+    item.status === 'open' && isLate(item, sweptTo) && !(was && isLate(was, sweptTo)) && 'item.late',
+  ];
+  return events.flatMap((event) => (event ? { event, item } : []));
+}
+
+export function isWanted(chosen: readonly ItemEvent[], { event, item }: Happening): boolean {
+  if (event === 'item.withdrawn')
+    return chosen.includes('item.created') || (item.status === 'done' && chosen.includes('item.done'));
+  return chosen.includes(event === 'item.reopened' ? 'item.done' : event);
 }
 
 export const turnedLate = (open: readonly Item[], sweptTo: Day, today: Day): Happening[] =>
@@ -49,5 +59,6 @@ export const payloadOf = ({ event, item }: Happening, personName: string | undef
       postponeCount: item.postponeCount,
       source: item.source,
       language: item.language,
+      seriesId: item.turn?.seriesId ?? null,
     },
   });

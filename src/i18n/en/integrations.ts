@@ -1,6 +1,7 @@
 export const integrations = {
   status: 'HTTP {{status}}',
   noAnswer: 'No answer',
+  paused: 'Paused',
   queue: {
     waiting: 'Waiting to be sent: {{number}}',
     failed: 'Failed after three retries: {{number}}',
@@ -16,6 +17,8 @@ export const integrations = {
     urlHint: 'It receives each promise’s title, person and dates, but never its note.',
     enabled: 'Send events',
     off: 'Off',
+    gone: 'Off, because its server said that it no longer exists',
+    paused: 'Webhooks are paused without Pro. Promises added or done meanwhile are not sent later.',
     unused: 'Nothing sent yet',
     events: { created: 'A promise is added', done: 'A promise is done', late: 'A promise turns late' },
     secret: 'Signing secret',
@@ -44,6 +47,7 @@ export const integrations = {
     openTelegram: 'Open Telegram',
     noTelegram: 'Telegram could not be opened. Send the code from any device that has it.',
     paired: 'Paired with {{name}}',
+    paused: 'The bot is paused without Pro. It reads and answers nothing, and Telegram drops messages after a day.',
     whenItReads:
       'The bot reads its messages while this app is open, and now and then in the background. Telegram keeps them for 24 hours.',
     pairAgain: 'Pair another chat',

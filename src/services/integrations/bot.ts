@@ -2,7 +2,7 @@ import { clearLane, findBacklog, type Backlog } from '@/data/integrations/delive
 import { botLink } from '@/data/integrations/connections';
 import type { Instant } from '@/domain/time/days';
 import { openCode, type BotLink } from '@/domain/integrations/botLink';
-import { CALL_TIMEOUT_MS, LONGEST_WAIT } from '@/domain/integrations/deliveries';
+import { LONGEST_WAIT } from '@/domain/integrations/deliveries';
 import {
   CODE_BYTES,
   messagesIn,
@@ -35,6 +35,7 @@ export interface Bot {
 
 const TOKEN_KEY = 'bot-token';
 const WAITS = { pairing: 3_000, listening: 20_000, afterProblem: 60_000 };
+const CALL_TIMEOUT_MS = 10_000;
 const BAD_GATEWAY = 502;
 
 function problemIn(reply: HttpReply | null): BotLink['problem'] {

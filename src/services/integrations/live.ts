@@ -1,5 +1,6 @@
 import { hasIntegrations } from '@/data/integrations/connections';
 import { MINUTE } from '@/domain/time/days';
+import { isOnline, onOnline } from '@/platform/connection';
 import { http } from '@/platform/http/adapter';
 import { randomBytes } from '@/platform/random';
 import { core } from '../core/live';
@@ -10,7 +11,12 @@ import { createIntegrations, type Integrations } from './integrations';
 let integrations: Integrations | undefined;
 let timer: ReturnType<typeof setTimeout> | undefined;
 
-export const liveIntegrations = (): Integrations => (integrations ??= createIntegrations({ core, http, randomBytes }));
+function connect(): Integrations {
+  onOnline(runIntegrationsSoon);
+  return createIntegrations({ core, http, isOnline, randomBytes });
+}
+
+export const liveIntegrations = (): Integrations => (integrations ??= connect());
 
 function runIn(waitMs: number | null): void {
   clearTimeout(timer);

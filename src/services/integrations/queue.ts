@@ -2,34 +2,39 @@ import {
   changeDelivery,
   changeWebhook,
   deleteDelivery,
-  findNextDue,
-  findNextTime,
-  holdLane,
+  findWaiting,
   releaseBeyond,
   type Lane,
 } from '@/data/integrations/deliveries';
 import type { Db } from '@/data/database/open';
-import type { Instant } from '@/domain/time/days';
-import { hasRetriesLeft, LONGEST_WAIT, NO_ANSWER, waitAfter, type Delivery } from '@/domain/integrations/deliveries';
+import { MINUTE, type Instant } from '@/domain/time/days';
+import {
+  hasRetriesLeft,
+  LONGEST_WAIT,
+  nextInLine,
+  NO_ANSWER,
+  waitAfter,
+  type Delivery,
+} from '@/domain/integrations/deliveries';
+import { GONE } from '@/domain/integrations/webhooks';
 import { isSuccess } from '@/domain/web/https';
 import type { HttpReply } from '@/platform/http/types';
 import type { IntegrationNeeds, Receiver } from './types';
 
-const TOO_MANY_REQUESTS = 429;
-/** Background work is given about 30 seconds, and the last call may take 10 more than this. */
+/** Background work is given about 30 seconds, and the last call may take 15 more than this. */
 const TURN_MS = 10_000;
+const OFFLINE_WAIT = MINUTE;
 
 async function record(db: Db, delivery: Delivery, reply: HttpReply | null, now: Instant): Promise<void> {
   const { id, webhookId } = delivery;
   const lastStatus = reply?.status ?? NO_ANSWER;
   if (webhookId !== null) await changeWebhook(db, webhookId, { lastStatus });
   if (isSuccess(lastStatus)) return deleteDelivery(db, id);
+  if (lastStatus === GONE && webhookId !== null) return changeWebhook(db, webhookId, { enabled: false });
 
   const attempts = delivery.attempts + 1;
   const retryAt = now + waitAfter(attempts, reply?.retryAfterSeconds ?? 0);
   await changeDelivery(db, id, { attempts, lastStatus, nextAt: hasRetriesLeft(attempts) ? retryAt : null });
-  // The calls behind it would only meet the same, and use up their own tries.
-  if (lastStatus === NO_ANSWER || lastStatus === TOO_MANY_REQUESTS) await holdLane(db, webhookId, retryAt);
 }
 
 /**
@@ -37,23 +42,25 @@ async function record(db: Db, delivery: Delivery, reply: HttpReply | null, now: 
  * since the user may have just changed it.
  */
 export async function sendDue(
-  { core }: IntegrationNeeds,
+  { core, isOnline }: IntegrationNeeds,
   lane: Lane,
   findReceiver: () => Promise<Receiver | null>,
 ): Promise<Instant | null> {
   const endAt = core.now() + TURN_MS;
-  const nextTime = (): Promise<Instant | null> => core.read((db) => findNextTime(db, lane));
-  if (((await nextTime()) ?? 0) > core.now() + LONGEST_WAIT) {
-    await core.write('app', ({ db, now }) => releaseBeyond(db, now + LONGEST_WAIT, now));
-  }
+  for (;;) {
+    const next = nextInLine(await core.read((db) => findWaiting(db, lane)));
+    if (!next) return null;
+    if (next.at > core.now() + LONGEST_WAIT) {
+      await core.write('app', ({ db, now }) => releaseBeyond(db, now + LONGEST_WAIT, now));
+      continue;
+    }
+    if (next.at > core.now() || core.now() >= endAt) return next.at;
 
-  while (core.now() < endAt) {
-    const delivery = await core.read((db) => findNextDue(db, lane, core.now()));
-    if (!delivery) break;
     const receiver = core.state.getState().device.proUnlocked && (await findReceiver());
     if (!receiver) return null;
-    const reply = await receiver(delivery);
-    await core.write('app', ({ db, now }) => record(db, delivery, reply, now));
+    const reply = await receiver(next.delivery);
+    // Asked only after a failure, since a receiver on the same Wi-Fi can answer with no internet.
+    if (!reply && !(await isOnline())) return core.now() + OFFLINE_WAIT;
+    await core.write('app', ({ db, now }) => record(db, next.delivery, reply, now));
   }
-  return nextTime();
 }

@@ -5,6 +5,7 @@ import type { Core } from '../core/types';
 export interface IntegrationNeeds {
   core: Core;
   http: Http;
+  isOnline(): Promise<boolean>;
   randomBytes(count: number): Uint8Array;
 }
 

@@ -52,7 +52,7 @@ test('only the chosen events are sent, each once, however many runs overlap', as
   expect(heard()).toEqual(['item.done A']);
 });
 
-test('sync, import, undo and a failed save send nothing', async () => {
+test('sync, import, a deletion, its undo and a failed save send nothing', async () => {
   const phone = await setUp();
   const item = anItem({ dueAt: '2027-01-02' });
   await phone.core.write('sync', (writer) => writer.accept('item', [item]));
@@ -131,6 +131,55 @@ test('a 429 holds that webhook for as long as it asks, keeps the order, and hold
   network.server.answer = () => ({});
   await phone.runAfter(10 * MINUTE);
   expect(heard()).toEqual(['item.created A', 'item.created B', 'item.created C']);
+});
+
+test('a date in Retry-After holds later events too', async () => {
+  const phone = await setUp();
+  const headers = { date: 'Wed, 06 Jan 2027 07:00:00 GMT', 'retry-after': 'Wed, 06 Jan 2027 07:20:00 GMT' };
+  network.server.answer = () => ({ status: 503, headers });
+  await phone.capture({ title: 'A' });
+  const retryAt = await phone.runAfter();
+  await phone.capture({ title: 'B' });
+  expect([retryAt, await phone.runAfter()]).toEqual(Array(2).fill(phone.clock.now + 20 * MINUTE));
+  expect([heard(), network.timeouts]).toEqual([['item.created A'], [15_000]]);
+});
+
+test('a day offline uses none of the retries', async () => {
+  const phone = await setUp();
+  phone.connection.online = false;
+  for (const title of 'AB') await phone.capture({ title });
+  for (let hours = 0; hours < 24; hours++) expect(await phone.runAfter(HOUR)).toBe(phone.clock.now + MINUTE);
+  expect(await phone.hook()).toMatchObject({ lastStatus: null, backlog: { waiting: 2, failed: 0 } });
+  phone.connection.online = true;
+  await phone.runAfter();
+  expect(heard()).toEqual(['item.created A', 'item.created B']);
+});
+
+test('a 410 switches the webhook off, and its calls wait until it is switched on again', async () => {
+  const phone = await setUp();
+  network.server.answer = () => ({ status: 410 });
+  for (const title of 'AB') await phone.capture({ title });
+  expect([await phone.runAfter(), await phone.runAfter(HOUR)]).toEqual([null, null]);
+  expect(network.server.received.splice(0)).toHaveLength(1);
+  expect(await phone.hook()).toMatchObject({ enabled: false, lastStatus: 410, backlog: { waiting: 2 } });
+  network.server.answer = () => ({});
+  await phone.integrations.webhooks.save({ ...HOOK, id: phone.id });
+  await phone.runAfter();
+  expect(heard()).toEqual(['item.created A', 'item.created B']);
+});
+
+test('a retry is passed by other promises’ events, and never by its own', async () => {
+  const phone = await setUp({ events: ['item.done'] });
+  const [a, b] = [await phone.capture({ title: 'A' }), await phone.capture({ title: 'B' })];
+  const undo = await writeUndoably(phone.core, (writer) => finishItems(writer, [a]));
+  network.server.answer = () => ({ status: 500 });
+  await phone.runAfter();
+  network.server.answer = () => ({});
+  await undo?.();
+  await phone.core.write('app', (writer) => finishItems(writer, [b]));
+  await phone.runAfter();
+  await phone.runAfter(MINUTE);
+  expect(heard()).toEqual(['item.done A', 'item.done B', 'item.done A', 'item.reopened A']);
 });
 
 test('a clock that was a year ahead strands nothing', async () => {

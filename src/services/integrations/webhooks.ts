@@ -10,7 +10,6 @@ import {
 import { findLiveWebhooks, lateSweptTo } from '@/data/integrations/connections';
 import type { Writer } from '@/data/records/writer';
 import { addDays, dayOf } from '@/domain/time/days';
-import { CALL_TIMEOUT_MS } from '@/domain/integrations/deliveries';
 import { turnedLate } from '@/domain/integrations/itemEvents';
 import { SECRET_BYTES, secretFrom, signedHeaders } from '@/domain/integrations/signature';
 import type { Webhook } from '@/domain/integrations/webhooks';
@@ -39,6 +38,8 @@ export interface Webhooks {
 
 /** Crossing time zones can put the date back this far. Further than that, the clock was wrong. */
 const MOST_DAYS_BACK = 2;
+/** Standard Webhooks asks for 15 to 30 seconds, and background work has little more than that in all. */
+const CALL_TIMEOUT_MS = 15_000;
 
 export function createWebhooks({ core, http, randomBytes }: IntegrationNeeds): Webhooks {
   const secretOf = (id: string) => boundSecret(core.secrets, `webhook-${id.replace(/[^\w-]/g, '_')}`);

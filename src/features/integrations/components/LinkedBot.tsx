@@ -8,6 +8,7 @@ import { Row } from '@/components/lists/Row';
 import { RowGroup } from '@/components/lists/RowGroup';
 import { ConfirmSheet } from '@/components/layout/Sheet';
 import { Text } from '@/components/core/Text';
+import { PausedBanner, usePro } from '@/features/pro';
 import type { BotReport } from '@/services/integrations/bot';
 import type { BotToken } from '../hooks/useBotToken';
 import { useIntegrationChanges } from '../hooks/useIntegrations';
@@ -17,15 +18,18 @@ import { Pairing } from './Pairing';
 
 export function LinkedBot({ link, token }: { link: BotReport; token: BotToken }): ReactElement {
   const { t, quote } = useWords();
+  const { unlocked } = usePro();
   const { edit, clear } = useIntegrationChanges();
   const [disconnecting, setDisconnecting] = useState(false);
+  const problem = unlocked && link.problem;
   const pairAgain = (): void => edit(({ bot }) => bot.pairAgain());
 
   return (
     <>
-      {link.problem && <Banner glyph={TriangleAlert} message={t(`integrations.bot.fault.${link.problem}`)} />}
-      {link.problem === 'rejected' && <BotTokenForm {...token} />}
-      {link.chatId === null ? (
+      <PausedBanner message={t('integrations.bot.paused')} />
+      {problem && <Banner glyph={TriangleAlert} message={t(`integrations.bot.fault.${problem}`)} />}
+      {problem === 'rejected' && <BotTokenForm {...token} />}
+      {unlocked && link.chatId === null ? (
         <Pairing link={link} onNewCode={pairAgain} />
       ) : (
         <>
@@ -34,14 +38,16 @@ export function LinkedBot({ link, token }: { link: BotReport; token: BotToken })
               typed
               glyph={BotGlyph}
               title={`@${link.username}`}
-              hint={t('integrations.bot.paired', { name: quote(link.chatName) })}
+              hint={unlocked ? t('integrations.bot.paired', { name: quote(link.chatName) }) : t('integrations.paused')}
             />
           </RowGroup>
-          <Text variant="caption" tone="muted">
-            {t('integrations.bot.whenItReads')}
-          </Text>
+          {unlocked && (
+            <Text variant="caption" tone="muted">
+              {t('integrations.bot.whenItReads')}
+            </Text>
+          )}
           <Backlog lane={null} {...link.backlog} />
-          <Button look="soft" label={t('integrations.bot.pairAgain')} onPress={pairAgain} />
+          {unlocked && <Button look="soft" label={t('integrations.bot.pairAgain')} onPress={pairAgain} />}
         </>
       )}
       <Button look="plain" hue="late" label={t('integrations.bot.disconnect')} onPress={() => setDisconnecting(true)} />

@@ -13,6 +13,11 @@ import type { WebhookEditor } from '../hooks/useWebhookEditor';
 import { SigningSecret } from './SigningSecret';
 
 const EVENT_NAMES = { 'item.created': 'created', 'item.done': 'done', 'item.late': 'late' } as const;
+const SENT_AS = {
+  'item.created': 'item.created, item.withdrawn',
+  'item.done': 'item.done, item.reopened',
+  'item.late': 'item.late',
+};
 
 export function WebhookSheet({ form, editor }: { form: WebhookForm; editor: WebhookEditor }): ReactElement {
   const { t } = useWords();
@@ -52,7 +57,7 @@ export function WebhookSheet({ form, editor }: { form: WebhookForm; editor: Webh
           <SwitchRow
             key={event}
             title={t(`integrations.webhooks.events.${EVENT_NAMES[event]}`)}
-            hint={event}
+            hint={SENT_AS[event]}
             on={form.events.includes(event)}
             onChange={(on) => choose(event, on)}
           />

@@ -6,8 +6,8 @@ import { Blank } from '@/components/feedback/Placeholders';
 import { Row } from '@/components/lists/Row';
 import { RowGroup } from '@/components/lists/RowGroup';
 import { Screen } from '@/components/layout/Screen';
-import { ProGate, UnreadScreen } from '@/features/pro';
-import { statusText } from '@/i18n/wording/deliveries';
+import { PausedBanner, ProGate, UnreadScreen, usePro } from '@/features/pro';
+import { webhookState } from '@/i18n/wording/deliveries';
 import { Backlog } from '../components/Backlog';
 import { WebhookSheet } from '../components/WebhookSheet';
 import { useIntegrationReport } from '../hooks/useIntegrations';
@@ -21,12 +21,14 @@ export function WebhooksScreen(): ReactElement {
   const { t } = words;
   const title = t('integrations.webhooks.title');
   const report = useIntegrationReport('webhooks', ({ webhooks }) => webhooks.list());
+  const { unlocked } = usePro();
   const editor = useWebhookEditor(report.data ?? []);
   if (!report.data) return <UnreadScreen title={title} query={report} />;
 
   return (
     <ProGate title={title} holdsData={report.data.length > 0}>
       <Screen title={title} footer={<Button label={t('integrations.webhooks.add')} onPress={() => editor.open()} />}>
+        <PausedBanner message={t('integrations.webhooks.paused')} />
         {report.data.length === 0 && (
           <Blank
             glyph={WebhookGlyph}
@@ -41,7 +43,7 @@ export function WebhooksScreen(): ReactElement {
                 typed
                 glyph={WebhookGlyph}
                 title={shortAddress(webhook.url)}
-                hint={webhook.enabled ? statusText(words, webhook.lastStatus) : t('integrations.webhooks.off')}
+                hint={webhookState(words, webhook, unlocked)}
                 onPress={() => editor.open(webhook)}
               />
             </RowGroup>
