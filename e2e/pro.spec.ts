@@ -77,7 +77,7 @@ test('with no key, the assistant answers, and adds a promise once it is confirme
   const sources = () => page.evaluate(() => window.standIns.core.state.getState().open.map(({ source }) => source));
   expect(await sources()).not.toContain('assistant');
   await app.button('Review and add').click();
-  await app.button(/^Save/).click();
+  await app.button('Save').click();
   await expect(app.text(/^Saved$/)).toBeVisible();
   expect(await sources()).toContain('assistant');
 });
