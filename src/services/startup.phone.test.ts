@@ -10,8 +10,9 @@ jest.mock('./nudges/live', () => ({ startNudges: () => ({}) }));
 jest.mock('./capture/live', () => ({ startReceivingShares() {} }));
 jest.mock('./pro/live', () => ({ startPro: jest.fn() }));
 jest.mock('./reminders/live', () => ({ startReminders() {} }));
-jest.mock('./sync/live', () => ({ startSync() {} }));
+jest.mock('./sync/live', () => ({ startSync() {}, keepLookingForChanges() {} }));
 jest.mock('./widgets/live', () => ({ startWidgets() {} }));
+jest.mock('./history/summaries', () => ({ keepHistorySummarised: jest.fn() }));
 jest.useFakeTimers();
 
 test('opening the app again after background work is a launch, but starts nothing twice', async () => {
