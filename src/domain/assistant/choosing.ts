@@ -25,7 +25,12 @@ function isWithWhom(item: Item, { personIds, strangers }: Question): boolean {
   if (!personIds.length && !strangers.length) return true;
   return (
     personIds.includes(item.personId ?? '') ||
-    strangers.some((name) => titleHolds(item, name.split(' ').map(titleWord)))
+    strangers.some((name) =>
+      titleHolds(
+        item,
+        name.split(' ').map((word) => titleWord(word)),
+      ),
+    )
   );
 }
 

@@ -34,8 +34,8 @@ export interface Question {
   exceptThing: TitleWord[];
   /** The verb that came with the thing. It only chooses between titles that fit. */
   action: TitleWord | null;
-  /** It asks for a yes or a no, so a thing that does not fit is shown as it stands. */
-  isYesOrNo: boolean;
+  /** It asks whether or when, so a thing that does not fit is shown as it stands. */
+  isAboutOne: boolean;
   only: 'next' | 'oldest' | 'latest' | null;
 }
 

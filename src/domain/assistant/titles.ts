@@ -14,12 +14,12 @@ function stemOf(folded: string): string {
   return stem.length < SHORTEST_STEM ? bare : stem;
 }
 
-export const titleWord = (typed: string): TitleWord => ({ typed, stem: stemOf(fold(typed)) });
+export const titleWord = (typed: string, base = typed): TitleWord => ({ typed, stem: stemOf(fold(base)) });
 
 const stemsIn = remembering(
   ({ title }: Item) =>
     fold(title)
-      .split(/[^\p{L}\p{N}']+|(?<=\p{L})(?=\d)/u)
+      .split(/[^\p{L}\p{N}']+/u)
       .flatMap((word) => [word, stemOf(word), stemOf(word.replace(/^[وبل](?=...)/, ''))]),
   new WeakMap(),
 );

@@ -22,7 +22,7 @@ export const assistant = {
     open: 'المفتوح',
     openOn: 'المستحق',
     due: 'المفتوح والمنجز مما استحق',
-    standing: 'المفتوح والمغلق',
+    standing: 'كل وعد',
     done: 'ما أُنجز',
     cancelled: 'ما أُلغي',
     slipped: 'ما فات موعده',

@@ -12,7 +12,7 @@ export const assistant = {
     open: 'Open',
     openOn: 'Due',
     due: 'Open or done, due',
-    standing: 'Open or closed',
+    standing: 'Promises',
     done: 'Done',
     cancelled: 'Cancelled',
     slipped: 'Slipped',

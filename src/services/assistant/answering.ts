@@ -50,12 +50,12 @@ async function findStanding(db: Db, state: Ledgers, asked: Question): Promise<An
 
 /** Null when the question cannot be answered truly. A word that no title holds may not be a thing at all. */
 export async function findAnswer(db: Db, state: Ledgers, question: Question): Promise<Answer | null> {
-  const { thing, exceptThing, topic, days, traits, isYesOrNo } = question;
+  const { thing, exceptThing, topic, days, traits, isAboutOne } = question;
   const leftOut = { ...question, thing: exceptThing, exceptThing: [], personIds: [], strangers: [], only: null };
   if (exceptThing.length && !(await findStanding(db, state, leftOut))) return null;
   const answer = topic === 'standing' ? null : await answerAsAsked(db, state, question);
   if (!thing.length || answer?.items.length) return answer;
   const standing = await findStanding(db, state, question);
-  const asksForList = !isYesOrNo && days.length + traits.length > 0;
+  const asksForList = !isAboutOne && days.length + traits.length > 0;
   return standing && asksForList && standing.question.direction === question.direction ? answer : standing;
 }

@@ -1,90 +1,68 @@
-import { DEEDS } from './filters';
-import { hasAny, plays, type Part, type PartRole } from './parts';
+import { says } from '../vocabulary/words';
+import { ASKING, DEBTS, DEEDS, DUE, hasAny, HELPERS, isArabic, plays, withoutCourtesies, type Part } from './parts';
 
-/** A text that `may` be a question is a promise unless it can be answered. */
+/** A text that is `maybe` a question is a promise unless it can be answered. */
 export type Asks = 'surely' | 'maybe' | 'no';
 
-const HELPERS: PartRole[] = ['is', 'was', 'does', 'did', 'has', 'will'];
-const SUBJECTS: PartRole[] = ['me', 'anyone', 'any'];
-const STATING: PartRole[] = [
-  'owes',
-  'promised',
-  'must',
-  'awaits',
-  'chases',
-  'gives',
-  'gave',
-  'gets',
-  'got',
-  'comes',
-  'came',
-  'closes',
-  'iPromised',
-  'iGave',
-  'iGot',
-  'iOwe',
-  'owedToMe',
-  'will',
-  'postponed',
-  'cancelled',
-  'added',
-];
-/** Arabic words that ask, and also start statements: ما تنسى، من بكرة، متى ما وصلت، أي. */
-const ALSO_STATING = ['ما', 'من', 'متي', 'اي', 'اذا', 'كم', 'كام', 'الا'];
+const ENDS_IN_QUESTION_MARK = /[?؟][\s!.?؟]*$/;
 
-export const withoutCourtesies = (parts: Part[]): Part[] =>
-  parts.slice(
-    Math.max(
-      0,
-      parts.findIndex((part) => !plays(part, 'filler', 'and')),
-    ),
-  );
+export const asksYesOrNo = (parts: Part[]): boolean => !hasAny(parts, ...ASKING, 'things');
 
-export const asksYesOrNo = (parts: Part[]): boolean => !hasAny(parts, 'what', 'who', 'when', 'any', 'things');
+function opensInArabic(opener: Part, [second]: Part[]): Asks {
+  if (!plays(opener, ...ASKING, 'whether')) return 'no';
+  const statesAfterIt = plays(second, ...DEEDS, ...DEBTS, 'period', 'person') || !!second?.action;
+  const mayState = plays(opener, 'any') || (says.askingOrStating(opener.first) && statesAfterIt);
+  return mayState ? 'maybe' : 'surely';
+}
 
-function opensAsQuestion([opener, ...rest]: Part[]): Asks {
-  const [second, third] = rest;
-  if (!opener) return 'no';
-  const { key, kind } = opener.first;
-  if (plays(opener, 'request', 'why')) return 'surely';
-  if (kind === 'arabic') {
-    if (!plays(opener, 'what', 'who', 'when', 'whether', 'any')) return 'no';
-    if (plays(second, 'due', 'fallsDue', 'late', 'open', 'high')) return 'surely';
-    return ALSO_STATING.includes(key) || plays(opener, 'any') ? 'maybe' : 'surely';
-  }
+function opensInEnglish(opener: Part, rest: Part[]): Asks {
+  const [{ first }, [second, third]] = [opener, rest];
   // "When I land, call Sam".
-  if (plays(opener, 'when')) return plays(second, 'me', 'person', 'him') && key === 'when' ? 'no' : 'surely';
-  if (plays(opener, 'what', 'who', 'any', 'is')) return 'surely';
-  if (plays(opener, 'command') && plays(second, 'what', 'who') && key !== 'find') return 'maybe';
+  if (says.when(first) && plays(second, 'me', 'person', 'him')) return 'no';
+  if (plays(opener, ...ASKING, 'is')) return 'surely';
+  // "Find out what Sam wants" is a promise.
+  if (plays(opener, 'command')) return plays(second, 'what', 'who') && !says.find(first) ? 'maybe' : 'no';
   if (!plays(opener, ...HELPERS, 'not', 'must')) return 'no';
-  if (plays(second, ...SUBJECTS) || (['does', 'did', 'has'].includes(key) && plays(second, 'person'))) return 'surely';
-  // "Did the timesheet" is news.
-  if (key === 'did') return hasAny(rest, ...DEEDS, 'slipped') ? 'surely' : 'no';
-  // "Do the dishes" and "Have Sam send it" are promises.
-  const isCommand = key === 'do' || (key === 'have' && !plays(third, 'gave', 'and'));
-  return plays(second, 'person', 'the') && !isCommand && !plays(opener, 'must') ? 'maybe' : 'no';
+  if (plays(second, 'me', 'anyone', 'any') || (says.helperThatAsks(first) && plays(second, 'person'))) return 'surely';
+  // "Did the timesheet" is news, and "Do the dishes" and "Have Sam send it" are promises.
+  if (plays(second, 'the') && (says.helperThatAsks(first) || says.have(first)) && hasAny(rest, ...DEEDS, ...DUE, 'slipped', 'late')) return 'surely';
+  if (says.did(first)) return 'no';
+  const isCommand = says.do(first) || plays(opener, 'must') || (says.have(first) && !plays(third, 'gave', 'and'));
+  return plays(second, 'person', 'the') && !isCommand ? 'maybe' : 'no';
+}
+
+/** The dialects may ask at the end: عليا ايه بكرة. But اسأل سارة وين الصور tells of a question to ask. */
+function asksLater(parts: Part[]): Asks {
+  const at = parts.findIndex((part) => isArabic(part) && plays(part, ...ASKING, 'whether'));
+  const asking = parts[at];
+  if (!asking || (at < parts.length - 1 && parts.slice(0, at).some(({ action }) => action))) return 'no';
+  return plays(asking, 'any') || says.askingOrStating(asking.first) || at < parts.length - 2 ? 'maybe' : 'surely';
 }
 
 /** "Overdue", "things I owe Sam", اللي عليّ بكرة: it names no new thing, and tells of no one doing anything. */
 function isFragment(parts: Part[]): boolean {
-  if (parts.some((part) => part.role === 'word' || part.action || part.party?.ids.length === 0)) return false;
-  if (plays(parts[0], 'things', 'command', 'open', 'due', 'fallsDue', 'late', 'high', 'owed', 'closed')) return true;
-  return !hasAny(parts, ...STATING, 'is', 'has') || !hasAny(parts, 'person', 'me');
+  const isNew = (part: Part): boolean =>
+    part.role === 'word' ||
+    !!part.action ||
+    part.party?.ids.length === 0 ||
+    says.oneThing(part.first) ||
+    says.ledgerOrThing(part.first);
+  if (parts.some(isNew) || plays(parts[0], 'gives', 'gets', 'must', 'chases')) return false;
+  if (plays(parts[0], 'things', 'command', 'open', ...DUE, 'late', 'high', 'owed', 'closed')) return true;
+  return !hasAny(parts, ...DEBTS, ...DEEDS, ...HELPERS, 'postponed', 'cancelled') || !hasAny(parts, 'person', 'me');
 }
 
 /** Whether a text asks something. It may do so with no question mark. */
 export function asks(typed: Part[], text: string): Asks {
   const parts = withoutCourtesies(typed);
-  const opening = opensAsQuestion(parts);
+  const [opener, ...rest] = parts;
+  // A greeting, or thanks.
+  if (!opener) return 'surely';
   // "Can you send Sam the file?" asks for a deed.
-  const isRequest = parts.length < typed.length && (plays(parts[0], 'gives', 'word') || !!parts[0]?.action);
-  if (/[?؟][\s!.?؟]*$/.test(text)) return isRequest ? 'maybe' : 'surely';
+  const isRequest = parts.length < typed.length && (plays(opener, 'gives', 'word') || !!opener.action);
+  if (ENDS_IN_QUESTION_MARK.test(text)) return isRequest ? 'maybe' : 'surely';
+  if (plays(opener, 'request', 'other')) return 'surely';
+  const opening = (isArabic(opener) ? opensInArabic : opensInEnglish)(opener, rest);
   if (opening !== 'no') return opening;
-  // The dialects may ask at the end: عليا ايه بكرة.
-  const at = parts.findIndex(
-    (part) => part.first.kind === 'arabic' && plays(part, 'what', 'who', 'when', 'any', 'whether'),
-  );
-  // But اسأل سارة وين الصور tells of a question to ask.
-  const asksLater = at >= 0 && (at === parts.length - 1 || !parts.slice(0, at).some(({ action }) => action));
-  return asksLater || isFragment(parts) ? 'maybe' : 'no';
+  return isFragment(parts) ? 'maybe' : asksLater(parts);
 }

@@ -1,10 +1,11 @@
 import type { Day } from '../../time/days';
 import type { Question } from '../question';
+import { says } from '../vocabulary/words';
 import { asksYesOrNo } from './asking';
 import { hasSoundDays, impliedDays, rangesOf } from './days';
 import { filtersOf } from './filters';
 import { ledgersOf } from './ledger';
-import { hasAny, plays, type Part, type PartRole } from './parts';
+import { DUE, hasAny, plays, type Part, type PartRole } from './parts';
 import { topicOf } from './topic';
 
 // prettier-ignore
@@ -14,10 +15,13 @@ const SAY_NOTHING: PartRole[] = [
 ];
 const PICKS = ['next', 'oldest', 'latest'] as const;
 
-/** "How is it?" and "When is it due?" lean on something that was said before. */
-function namesNothing(parts: Part[]): boolean {
-  const idle: PartRole[] = hasAny(parts, 'when') ? [...SAY_NOTHING, 'due', 'fallsDue', 'has', 'must'] : SAY_NOTHING;
-  return parts.every((part) => plays(part, ...idle));
+/** "Why?", "When is it due?", "What day is it today?", "Who is Sam?", "Who has nothing open?": no list answers these. */
+function asksSomethingElse(parts: Part[]): boolean {
+  const hasOnly = (...roles: PartRole[]): boolean => parts.every((part) => plays(part, ...roles));
+  if (hasAny(parts, 'other') || hasOnly(...SAY_NOTHING)) return true;
+  if (hasAny(parts, 'when') && hasOnly(...SAY_NOTHING, ...DUE, 'has', 'must', 'period')) return true;
+  if (hasAny(parts, 'who') && hasOnly('who', 'is', 'the', 'filler', 'person', 'period')) return true;
+  return hasAny(parts, 'who', 'when', 'what') && parts.some(({ first }) => says.nothing(first));
 }
 
 /** With no days, what "slipped" is what is late, and what was "postponed" is what is open and has been. */
@@ -37,7 +41,7 @@ export function readClause(parts: Part[], today: Day): Question | null {
   const topic = filters && topicOf(parts, filters, today);
   const [direction = null, otherDirection] = hasAny(parts, 'both') ? [] : ledgersOf(parts);
   const [action = null, otherAction] = parts.flatMap((part) => part.action ?? []);
-  if (!filters || !topic || otherDirection || otherAction || namesNothing(parts) || hasAny(parts, 'why')) return null;
+  if (!filters || !topic || otherDirection || otherAction || asksSomethingElse(parts)) return null;
   // "Was Sam on time?" asks for a verdict.
   if (topic === 'open' && hasAny(parts, 'was') && hasAny(parts, 'onTime')) return null;
 
@@ -50,7 +54,7 @@ export function readClause(parts: Part[], today: Day): Question | null {
       direction,
       days: [],
       exceptDays: [],
-      isYesOrNo: asksYesOrNo(parts),
+      isAboutOne: asksYesOrNo(parts) || hasAny(parts, 'when'),
       only: PICKS.find((pick) => hasAny(parts, pick)) ?? null,
     },
     parts,

@@ -1,7 +1,6 @@
 import { addDays, type Day } from '../../time/days';
 import { hullOf, type DayRange, type Question } from '../question';
-import { DEEDS } from './filters';
-import { hasAny, plays, type Part } from './parts';
+import { DEEDS, hasAny, plays, type Part } from './parts';
 import type { Period } from './periods';
 
 export const beforeToday = (today: Day): DayRange => ({ first: null, last: addDays(today, -1) });
@@ -26,7 +25,8 @@ export function impliedDays(parts: Part[], question: Question, today: Day): DayR
   if (isToday && isLate(question)) return [];
   if (hasAny(parts, 'chases') && !isNamed && isToday) return [{ first: null, last: today }];
   if (days.length) return days;
-  if (hasAny(parts, 'chases') && !isNamed) return [beforeToday(today)];
+  const wasDue = hasAny(parts, 'was') && hasAny(parts, 'fallsDue');
+  if ((hasAny(parts, 'chases') || wasDue) && !isNamed) return [beforeToday(today)];
   if (hasAny(parts, 'upcoming')) return [{ first: today, last: null }];
   const asksOnlyWhatIsDue =
     !traits.length && !isNamed && !direction && !only && !hasAny(parts, 'things', 'open', 'except', 'not');
@@ -39,11 +39,19 @@ function hasLoosePeriods(parts: Part[]): boolean {
   return links.some((part, at) => part.period && links[at - 1]?.period && part.first.previous.key !== ',');
 }
 
+/** A "to" or a "from" that is left beside a day belongs to a range that was not understood. */
+const hasLooseEnd = (parts: Part[], today: Day): boolean =>
+  parts.some(({ period }, at) => {
+    const lead = parts.slice(0, at).filter((part) => !plays(part, 'and', 'filler', 'the')).pop();
+    return !!period && (plays(lead, 'to') || (plays(lead, 'from') && (period.back.last ?? today) >= today));
+  });
+
 /** Whether its days can be told from its words, and suit what it asks: nothing is late or done tomorrow. */
 export function hasSoundDays(parts: Part[], question: Question, today: Day): boolean {
   const { topic, days } = question;
   const needsPast = isLate(question) || (topic !== 'open' && topic !== 'standing');
   const reachesAhead = days.some(({ first, last }) => (first ?? last ?? today) > today);
-  if (hasLoosePeriods(parts) || (needsPast && reachesAhead)) return false;
+  const isReversed = days.some(({ first, last }) => first !== null && last !== null && first > last);
+  if (isReversed || hasLoosePeriods(parts) || hasLooseEnd(parts, today) || (needsPast && reachesAhead)) return false;
   return (!hasAny(parts, 'lateBy') || isLate(question)) && (topic !== 'added' || days.length > 0);
 }

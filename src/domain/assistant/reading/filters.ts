@@ -1,6 +1,7 @@
 import type { Question, Trait } from '../question';
 import { titleWord } from '../titles';
-import { plays, type Part, type PartRole } from './parts';
+import { says } from '../vocabulary/words';
+import { DEEDS, DUE, isArabic, plays, PREPOSITIONS, type Part, type PartRole } from './parts';
 import type { Period } from './periods';
 
 /** What one clause narrows its promises down by. */
@@ -24,21 +25,13 @@ const TRAITS: Partial<Record<PartRole, [Trait, wanted: boolean]>> = {
   repeating: ['repeating', true],
 };
 
-export const DEEDS: PartRole[] = ['gives', 'gave', 'gets', 'got', 'comes', 'came', 'closes', 'closed', 'iGave', 'iGot'];
-
 /** A denial reaches over these to what it denies. */
 const SEE_THROUGH: PartRole[] = [
+  ...PREPOSITIONS,
+  ...DUE,
   'filler',
   'the',
   'things',
-  'myPromises',
-  'due',
-  'fallsDue',
-  'from',
-  'to',
-  'for',
-  'heldBy',
-  'onMeOrOn',
   'onThem',
   'forThem',
   'is',
@@ -50,10 +43,7 @@ const SEE_THROUGH: PartRole[] = [
 
 /** In لم يرسل the verb is an imperfect, which elsewhere tells only of the ledger. */
 const isDeniable = (part: Part): boolean =>
-  plays(part, ...DEEDS) ||
-  (part.first.kind === 'arabic' &&
-    plays(part, 'iOwe', 'owedToMe') &&
-    !/^(يدين|ادين|وعد|ينتظر|انتظر)/.test(part.first.key));
+  plays(part, ...DEEDS) || (isArabic(part) && plays(part, 'iOwe', 'owedToMe') && !says.notADeed(part.first));
 
 /** Null if a "not" or an "except" bears on something that cannot be left out. */
 export function filtersOf(parts: Part[]): Filters | null {

@@ -1,135 +1,125 @@
+import { isTypedWithAlif } from '../../capture/words/wordClasses';
 import type { Direction } from '../../records/types';
-import { hasAny, plays, type Part, type PartRole } from './parts';
+import { says } from '../vocabulary/words';
+import { hasAny, HELPERS, isArabic, plays, PREPOSITIONS, THEM, type Part, type PartRole } from './parts';
 
-type Side = 'me' | 'them';
+type Side = 'me' | 'them' | null;
 
-const THEM: PartRole[] = ['person', 'who', 'anyone', 'him'];
-const PREPOSITIONS: PartRole[] = ['from', 'to', 'for', 'heldBy', 'onMeOrOn', 'except'];
-const SUBJECT_OWES: PartRole[] = ['owes', 'owed', 'promised', 'gives', 'gave'];
-const SUBJECT_IS_OWED: PartRole[] = ['awaits', 'gets', 'got'];
-/** These may stand between a subject and its verb. */
-const BEFORE_ITS_VERB: PartRole[] = [
-  'is',
-  'was',
-  'does',
-  'did',
-  'has',
-  'will',
-  'must',
-  'not',
-  'open',
-  'filler',
-  'the',
-  'latest',
-  'promised',
-  'to',
-];
+/** A part in its clause, with who stands before it and after it. */
+interface Place {
+  part: Part;
+  earlier: Part[];
+  later: Part[];
+  subject: Side;
+  object: Side;
+}
 
-const SAYS: Partial<Record<PartRole, Direction>> = {
-  iOwe: 'i_owe',
-  iPromised: 'i_owe',
-  iGave: 'i_owe',
-  owedToMe: 'owed_to_me',
-  iGot: 'owed_to_me',
-  comes: 'owed_to_me',
-  came: 'owed_to_me',
+type Cues = Partial<Record<PartRole, (place: Place) => Direction | null>>;
+
+const owedBy = (side: Side): Direction | null => side && (side === 'me' ? 'i_owe' : 'owed_to_me');
+const owedTo = (side: Side): Direction | null => side && (side === 'me' ? 'owed_to_me' : 'i_owe');
+const sideOf = (part?: Part): Side => (plays(part, 'me', 'myself') ? 'me' : plays(part, ...THEM) ? 'them' : null);
+
+const BEFORE_ITS_VERB: PartRole[] = [...HELPERS, 'must', 'not', 'open', 'filler', 'the', 'latest', 'promised', 'to'];
+
+function subjectAmong(earlier: Part[]): Side {
+  // Arabic may put the question word after the subject: أحمد وش ينتظر.
+  const isPassed = (part?: Part): boolean =>
+    !!part && (plays(part, ...BEFORE_ITS_VERB) || (isArabic(part) && plays(part, 'what', 'things')));
+  let at = earlier.length - 1;
+  while (isPassed(earlier[at])) at--;
+  const subject = earlier[at];
+  // In "from Sam and Dana" the first name has the preposition.
+  while (plays(earlier[at - 1], 'and', 'or') && plays(earlier[at - 2], 'person')) at -= 2;
+  const lead = earlier[at - 1];
+  const isObject = plays(lead, ...PREPOSITIONS, 'except') || (!!lead && says.with(lead.first));
+  return isObject || plays(subject, 'myself') ? null : sideOf(subject);
+}
+
+/** An Arabic verb may have its subject after it, so a name there is no object. */
+const englishObject = ({ part, object }: Place): Side => (isArabic(part) ? null : object);
+
+const subjectOwes = (place: Place): Direction | null => owedBy(place.subject) ?? owedTo(englishObject(place));
+const subjectIsOwed = (place: Place): Direction | null => owedTo(place.subject) ?? owedBy(englishObject(place));
+
+/** "What have I promised?", but "What was I promised?" */
+function participle(place: Place): Direction | null {
+  const isPassive = place.earlier.slice(-3).some(({ first }) => says.being(first)) && !says.overWith(place.part.first);
+  return (isPassive && owedTo(place.subject)) || subjectOwes(place);
+}
+
+const mine = (): Direction => 'i_owe';
+const theirs = (): Direction => 'owed_to_me';
+
+const FIRM: Cues = {
+  owes: subjectOwes,
+  gives: subjectOwes,
+  owed: participle,
+  promised: participle,
+  gave: participle,
+  awaits: subjectIsOwed,
+  gets: subjectIsOwed,
+  got: subjectIsOwed,
+  chases: ({ object }) => (object === 'me' ? 'i_owe' : 'owed_to_me'),
+  // "Do I have overdue items?" takes no side.
+  late: ({ subject, earlier }) => (subject === 'me' && plays(earlier.at(-1), 'has') ? null : owedBy(subject)),
+  slipped: ({ part, subject, earlier, later }) => {
+    const opens = earlier.every((each) => plays(each, 'whether'));
+    const isMe = says.iWasLate(part.first) && (opens ? plays(later[0], 'filler', 'any', 'onMeOrOn') : plays(later[0], 'filler'));
+    return owedBy(subject ?? (isMe && !hasAny(later, 'word') ? 'me' : null));
+  },
+  from: ({ object }) => owedBy(object),
+  to: ({ object }) => owedTo(object),
+  must: ({ part, object }) => (says.due(part.first) ? owedTo(object) : null),
+  iOwe: mine,
+  iPromised: mine,
+  iGave: mine,
+  owedToMe: theirs,
+  iGot: theirs,
+  comes: theirs,
+  came: theirs,
 };
 
-const owedBy = (side: Side | null): Direction | null => side && (side === 'me' ? 'i_owe' : 'owed_to_me');
-const owedTo = (side: Side | null): Direction | null => side && (side === 'me' ? 'owed_to_me' : 'i_owe');
-const sideOf = (part: Part | undefined): Side | null =>
-  plays(part, 'me', 'myself') ? 'me' : plays(part, ...THEM) ? 'them' : null;
+/** These count only where nothing firm is said: in مين متأخر عليّ it is not I who owe. */
+const FAINT: Cues = {
+  must: ({ part, subject, object }) => owedBy(subject ?? (isArabic(part) ? (object ?? 'me') : null)),
+  owes: ({ part, earlier, later }) => (isArabic(part) && !hasAny([...earlier, ...later], 'forMe') ? 'i_owe' : null),
+  awaits: theirs,
+  forMe: theirs,
+  myPromises: mine,
+  // "What am I due?"
+  fallsDue: ({ earlier }) => (plays(earlier.at(-1), 'me') && plays(earlier.at(-2), 'is') ? 'owed_to_me' : null),
+  // In على العقد it is only "about".
+  onMeOrOn: ({ part, object, later }) =>
+    owedBy(object ?? (plays(later[0], 'word') && isTypedWithAlif(part.first) ? null : 'me')),
+  heldBy: ({ object }) => owedBy(object),
+  onThem: ({ earlier, later }) =>
+    hasAny(earlier, ...THEM) && !hasAny([...earlier, ...later], 'me') ? 'owed_to_me' : null,
+  forThem: ({ earlier, later }) => (hasAny([...earlier, ...later], ...THEM) ? 'i_owe' : null),
+  // "What do I have for Sam?", but "What is open for Sam?" takes no side.
+  for: ({ object, earlier }) =>
+    (object === 'me' ? hasAny(earlier, ...THEM) : hasAny(earlier, 'me') || plays(earlier.at(-1), 'any'))
+      ? owedTo(object)
+      : null,
+  // "Who has my drill?"
+  has: ({ subject, later }) => (subject === 'them' && plays(later[0], 'the', 'word') ? 'owed_to_me' : null),
+  // "Sam's promises", وعود أحمد.
+  things: ({ part, earlier, later }) =>
+    says.promises(part.first) && plays(isArabic(part) ? later[0] : earlier.at(-2), 'person') ? 'owed_to_me' : null,
+  // تأخر أحمد.
+  slipped: ({ part, object }) => (says.heWasLate(part.first) ? owedBy(object) : null),
+};
 
-function subjectOf(parts: Part[], verbAt: number): Side | null {
-  let at = verbAt - 1;
-  // Arabic may put the question word after the subject: أحمد وش ينتظر.
-  const isSkipped = (part?: Part): boolean =>
-    plays(part, ...BEFORE_ITS_VERB) || (part?.first.kind === 'arabic' && plays(part, 'what', 'things'));
-  while (isSkipped(parts[at])) at--;
-  // In "Sam and Dana" the first name has the preposition.
-  let start = at;
-  while (plays(parts[start - 1], 'and', 'or') && plays(parts[start - 2], 'person')) start -= 2;
-  const isObject = plays(parts[start - 1], ...PREPOSITIONS) || parts[start - 1]?.first.key === 'with';
-  return isObject || plays(parts[at], 'myself') ? null : sideOf(parts[at]);
+function ledgersBy(cues: Cues, parts: Part[]): Direction[] {
+  const said = parts.flatMap((part, at) => {
+    const [earlier, later] = [parts.slice(0, at), parts.slice(at + 1)];
+    return cues[part.role]?.({ part, earlier, later, subject: subjectAmong(earlier), object: sideOf(later[0]) }) ?? [];
+  });
+  return [...new Set(said)];
 }
-
-/** "What am I owed?", "What has Sam been promised?" */
-const isPassive = (parts: Part[], at: number): boolean =>
-  plays(parts[at], 'owed', 'promised', 'gave') &&
-  !['done', 'finished'].includes(parts[at]?.first.key ?? '') &&
-  parts
-    .slice(Math.max(0, at - 3), at)
-    .some((part) => plays(part, 'is', 'was') || ["'m", 'im', 'been'].includes(part.first.key));
-
-function firmCue(part: Part, at: number, parts: Part[]): Direction | null {
-  const [subject, object] = [subjectOf(parts, at), sideOf(parts[at + 1])];
-  const isArabic = part.first.kind === 'arabic';
-  if (plays(part, ...SUBJECT_OWES))
-    return (isPassive(parts, at) ? owedTo(subject) : owedBy(subject)) ?? (isArabic ? null : owedTo(object));
-  if (plays(part, ...SUBJECT_IS_OWED)) return owedTo(subject) ?? (isArabic ? null : owedBy(object));
-  if (plays(part, 'chases')) return object === 'me' ? 'i_owe' : 'owed_to_me';
-  if (plays(part, 'late', 'slipped')) return owedBy(subject);
-  if (plays(part, 'from')) return owedBy(object);
-  if (plays(part, 'to') || (plays(part, 'must') && ['due', 'expected'].includes(part.first.key))) return owedTo(object);
-  return SAYS[part.role] ?? null;
-}
-
-/** These count only where nothing firmer is said: in مين متأخر عليّ it is not I who owe. */
-function faintCue(part: Part, at: number, parts: Part[]): Direction | null {
-  const [subject, object] = [subjectOf(parts, at), sideOf(parts[at + 1])];
-  const isArabic = part.first.kind === 'arabic';
-  switch (part.role) {
-    case 'must':
-      return owedBy(subject ?? (isArabic ? (object ?? 'me') : null));
-    case 'owes':
-      return isArabic && !hasAny(parts, 'forMe') ? 'i_owe' : null;
-    case 'awaits':
-      return 'owed_to_me';
-    case 'onMeOrOn':
-      return object === 'them'
-        ? 'owed_to_me'
-        : plays(parts[at + 1], 'word') && part.first.raw === 'على'
-          ? null
-          : 'i_owe';
-    case 'heldBy':
-      return object === 'them' ? 'owed_to_me' : part.first.key === 'لدي' || object ? null : 'owed_to_me';
-    case 'myPromises':
-      return 'i_owe';
-    case 'forMe':
-      return 'owed_to_me';
-    case 'onThem':
-      return hasAny(parts.slice(0, at), ...THEM) && !hasAny(parts, 'me') ? 'owed_to_me' : null;
-    case 'forThem':
-      return hasAny(parts, ...THEM) ? 'i_owe' : null;
-    case 'for':
-      if (object === 'me') return hasAny(parts, ...THEM) ? 'owed_to_me' : null;
-      return object && (hasAny(parts, 'me') || plays(parts[at - 1], 'any')) ? 'i_owe' : null;
-    case 'has':
-      return subject === 'them' && plays(parts[at + 1], 'the', 'word') ? 'owed_to_me' : null;
-    case 'things':
-      // "Sam's promises", وعود أحمد.
-      return /^(promises|وعود)$/.test(part.first.key) && plays(isArabic ? parts[at + 1] : parts[at - 2], 'person')
-        ? 'owed_to_me'
-        : null;
-    case 'late':
-    case 'slipped':
-      return /^ا?تاخر/.test(part.first.key)
-        ? owedBy(
-            object ??
-              (part.first.key.endsWith('ت') && !hasAny(parts, 'word') && plays(parts[at + 1], 'filler') ? 'me' : null),
-          )
-        : null;
-    default:
-      return null;
-  }
-}
-
-const cuesIn = (parts: Part[], cue: typeof firmCue): Direction[] => [
-  ...new Set(parts.flatMap((part, at) => cue(part, at, parts) ?? [])),
-];
 
 /** The ledgers that one clause points to. With two, its words are at odds. */
 export function ledgersOf(parts: Part[]): Direction[] {
-  const firm = cuesIn(parts, firmCue);
-  return firm.length ? firm : cuesIn(parts, faintCue);
+  const firm = ledgersBy(FIRM, parts);
+  return firm.length ? firm : ledgersBy(FAINT, parts);
 }

@@ -40,6 +40,9 @@ function isSurelyNotStored(name: string, people: PeopleIndex): boolean {
   return !words.some((word) => byWord.has(word)) && (inOtherScript(name) !== null || ![...byWord.keys()].some(mayBeIt));
 }
 
+const mayBeMistyped = ({ key }: Token, people: PeopleIndex): boolean =>
+  [...peopleByWord(people).keys()].some((stored) => stored[0] === key[0] || stored.slice(1) === key.slice(1));
+
 const mayBeName = (word: Token): boolean => isWord(word) && !isFunctionWord(word) && !isEverydayWord(word.key);
 
 export const party: Term<Party> = (at, situation) => {
@@ -50,8 +53,9 @@ export const party: Term<Party> = (at, situation) => {
   }
   const { kind, name, preposition, stored, fits } = found.value;
   const ids = stored ? [stored.person.id] : fits.length ? idsOf(fits) : idsByAnyWord(name, situation.people);
-  // A role that is not stored, such as "the plumber", may be in a title.
-  return ids.length || (kind === 'name' && !startsAt(roles, at) && isSurelyNotStored(name, situation.people))
-    ? [{ value: { ids, name, preposition }, next: found.next }]
-    : [];
+  // A role that is not stored, such as "the plumber", is left to be found in a title.
+  const isName =
+    kind === 'name' || (kind === 'unknown' && at.previous.kind !== 'edge' && !mayBeMistyped(at, situation.people));
+  const isStranger = isName && !startsAt(roles, at) && isSurelyNotStored(name, situation.people);
+  return ids.length || isStranger ? [{ value: { ids, name, preposition }, next: found.next }] : [];
 };

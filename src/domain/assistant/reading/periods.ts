@@ -1,6 +1,7 @@
 import { startsAt } from '../../capture/grammar/phrases';
-import { maybe, oneOf, rule, when, type Place, type Term } from '../../capture/grammar/terms';
-import { withoutPrefix } from '../../capture/grammar/tokens';
+import { ahead as startingWith, maybe, oneOf, rule, when, type Place, type Term } from '../../capture/grammar/terms';
+import { tokensOf, withoutPrefix } from '../../capture/grammar/tokens';
+import { hijriDay } from '../../capture/hijri';
 import type { Situation } from '../../capture/types';
 import { calendar, clock } from '../../capture/vocabulary';
 import { day } from '../../capture/when/days';
@@ -8,10 +9,11 @@ import { offset } from '../../capture/when/durations';
 import { and, number, numeric, ordinalNumber } from '../../capture/when/numbers';
 import { dayFrom, month, onDate, period, weekOffset, weekStart, yearOf } from '../../capture/when/periods';
 import type { DayReading } from '../../capture/when/reading';
-import { addDays, addMonths, daysBetween, daysFrom, lastDayOfMonth, type Day } from '../../time/days';
+import { addDays, addMonths, daysBetween, daysFrom, lastDayOfMonth, weekdayFrom, type Day } from '../../time/days';
 import { isWeekend, lastDayOfThisWeek } from '../../time/workingTime';
 import type { DayRange } from '../question';
 import { spans } from '../vocabulary';
+import { says } from '../vocabulary/words';
 
 /** The same words, in a question about what is to come and in one about the past. */
 export interface Period<Range = DayRange> {
@@ -66,15 +68,19 @@ const named = ({ day: coming, earlier = coming }: DayReading, { today }: Situati
 const BOUNDS = [spans.by, spans.before, spans.after];
 
 /** Capture takes "by Saturday" and "mid March" for one day, which as a question would leave days out. */
-function isOneDay({ first, next, situation }: Place): boolean {
+function isOneDay({ isHijri }: DayReading, { first, next, situation }: Place): boolean {
+  // Ramadan and each Eid last several days.
+  if (isHijri && !tokensOf({ first, next }).some(({ kind }) => kind === 'number')) return false;
   if (calendar.relativeDays(first).some((match) => match.next === next)) return true;
-  const isBounded = first.key === 'due' || BOUNDS.some((bound) => startsAt(bound, first));
+  const isBounded = says.due(first) || BOUNDS.some((bound) => startsAt(bound, first));
   return !isBounded && !period(first, situation).some((match) => match.next === next);
 }
 
 /** الثلاثة. */
 const definiteCount: Term<number> = (at, situation) =>
   at.key.startsWith('ال') ? number(withoutPrefix(at, 2), situation) : [];
+
+const oneUnit = rule`${clock.units}`((unit) => DAYS_IN[unit]);
 
 const length = oneOf(
   rule`${oneOf(number, numeric(clock.amounts))} ${clock.units}`((count, unit) => count * (DAYS_IN[unit] ?? 0) || null),
@@ -101,7 +107,9 @@ const past = (days: number, { situation: { today } }: Place): Stretch['ahead'] =
 const thisWeek = rule`${oneOf(spans.thisWeek, calendar.theWeek)}`(() => 0);
 
 const stretch: Term<Stretch> = oneOf(
-  rule`${spans.rolling}`((place) => either(coming(WEEK, place))),
+  rule`${spans.comingUnit} ${oneUnit}`((days, place) => either(coming(days, place))),
+  rule`${spans.pastUnit} ${oneUnit}`((days, place) => either(past(days, place))),
+  rule`هاليومين`((place) => ({ ahead: coming(2, place), back: past(2, place) })),
   rule`${maybe(spans.restOf)} ${oneOf(weekOffset, thisWeek)}`((weeks, { situation }) => week(weeks, situation)),
   rule`${numeric(calendar.weekends)}`((weeks, { situation }) => weekend(weeks, situation)),
   rule`${maybe(spans.restOf)} ${month}`((first, { situation }) => wholeMonth(first, situation)),
@@ -117,7 +125,7 @@ const stretch: Term<Stretch> = oneOf(
   rule`${spans.coming} ${length}`((days, place) => ({ ahead: coming(days, place), back: past(days, place) })),
   rule`${maybe(spans.coming)} ال? ${length} ${spans.comingAfter}`((days, place) => either(coming(days, place))),
   rule`${spans.past} ${length}`((days, place) => either(past(days, place))),
-  rule`${maybe(spans.lead)} ${rule`${day}`((date, place) => isOneDay(place) && named(date, place.situation))}`(
+  rule`${maybe(spans.lead)} ${rule`${day}`((date, place) => isOneDay(date, place) && named(date, place.situation))}`(
     (days) => days,
   ),
   rule`${offset}`(
@@ -131,10 +139,13 @@ const edge: Term<Stretch> = oneOf(
   rule`${calendar.endOf} ${oneOf(weekOffset, thisWeek)}`((weeks, { situation }) =>
     either(oneDay(week(weeks, situation).back.last)),
   ),
-  rule`${maybe(spans.lead)} ${numeric(calendar.weekdays)}`((_, { next, situation }) => {
-    const [reading] = day(next.previous, situation);
-    return reading?.value.day === addDays(situation.today, WEEK) && either(oneDay(situation.today));
-  }),
+  rule`${maybe(spans.lead)} ${numeric(oneOf(calendar.weekdays, calendar.looseWeekdays))}`(
+    (weekday, { situation: { today } }) => ({
+      ahead: oneDay(weekdayFrom(today, weekday)),
+      back: oneDay(weekdayFrom(addDays(today, 1 - WEEK), weekday)),
+    }),
+  ),
+  rule`${calendar.endOfWeek}`(({ situation }) => either(oneDay(week(0, situation).back.last))),
   stretch,
   rule`${period}`((date) => either(oneDay(date))),
 );
@@ -144,14 +155,14 @@ const each = ({ ahead, back }: Stretch, bound: (range: Stretch['ahead']) => DayR
   back: bound(back),
 });
 
-/** In "Thursday to Monday" the end is the first such day after the start. */
-function between(start: Stretch, end: Stretch): Period {
-  const from = (first: Day): DayRange => {
-    const last = [end.back.last, end.ahead.last].find((date) => date >= first) ?? addDays(end.ahead.last, WEEK);
-    return { first, last };
-  };
-  return { ahead: from(start.ahead.first), back: from(start.back.first) };
+/** In "Thursday to Monday" one end is in another week: the last looking ahead, and the first looking back. */
+function between({ ahead: start, back: pastStart }: Stretch, { ahead: end, back: pastEnd }: Stretch): Period {
+  const last = [pastEnd.last, end.last].find((date) => date >= start.first) ?? addDays(end.last, WEEK);
+  const first = pastStart.first > pastEnd.last ? addDays(pastStart.first, -WEEK) : pastStart.first;
+  return { ahead: { first: start.first, last }, back: { first, last: pastEnd.last } };
 }
+
+const upTo = (end: Stretch): Period => each(end, ({ last }) => ({ first: null, last }));
 
 const dayOfMonth = rule`${maybe(spans.lead)} ${oneOf(ordinalNumber, number)}`((date) => date <= 31 && date);
 
@@ -172,13 +183,17 @@ export const namedPeriod: Term<Period> = oneOf<Period>(
   rule`${maybe(spans.from)} ${dayOfMonth} ${spans.to} ${edge}`(fromDate),
   rule`${spans.between} ${dayOfMonth} ${and} ${edge}`(fromDate),
   stretch,
-  rule`${spans.by} ${edge}`((end) => each(end, ({ last }) => ({ first: null, last }))),
-  rule`${edge} ${spans.orEarlier}`((end) => each(end, ({ last }) => ({ first: null, last }))),
-  rule`${spans.before} ${calendar.endOf} ${stretch}`((end) => each(end, ({ last }) => ({ first: null, last }))),
+  rule`${spans.by} ${edge}`(upTo),
+  rule`${edge} ${spans.orEarlier}`(upTo),
+  rule`${spans.before} ${calendar.endOf} ${stretch}`(upTo),
+  rule`${spans.before} ${startingWith(oneOf(calendar.endOfWeek, calendar.endOfMonth))} ${edge}`(upTo),
   rule`${spans.before} ${edge}`((end) => each(end, ({ first }) => ({ first: null, last: addDays(first, -1) }))),
+  rule`${oneOf(spans.before, spans.by)} ${hijriDay}`(({ day: date }, { first }) =>
+    either({ first: null, last: startsAt(spans.by, first) ? date : addDays(date, -1) }),
+  ),
   rule`${spans.after} ${edge}`((start) => each(start, ({ last }) => ({ first: addDays(last, 1), last: null }))),
   rule`${spans.since} ${edge}`((start, { first }) => {
-    const looksBack = first.key === 'since' || first.key === 'منذ';
+    const looksBack = says.since(first);
     return each(looksBack ? either(start.back) : start, (range) => ({ first: range.first, last: null }));
   }),
   rule`${maybe(spans.from)} ${edge} ${spans.onwards}`((start) => each(start, ({ first }) => ({ first, last: null }))),

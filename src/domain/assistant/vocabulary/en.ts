@@ -1,6 +1,7 @@
 const THINGS = `(promise|promises|item|items|task|tasks|thing|things|stuff|commitment|commitments|obligations|deliverables
   to -? dos|todos|ones|entries|debts|work)`;
-const NO = "(no|without (a|any)?|missing a|lacks? a|(don't|doesn't|dont|doesnt|do not|does not) (have|got) (a|any)?)";
+const NO =
+  "(no|without (a|any)?|missing a|(lack|lacks) a|(hasn't|haven't|don't|doesn't|dont|doesnt|do not|does not) (have|got) (a|any)?)";
 const DATE = '(set|fixed)? due? (date|dates|deadline|deadlines) set?';
 const GIVE =
   'send|give|deliver|hand (over|in)?|finish up?|complete|provide|submit|bring|wrap up|get done|accomplish|keep|fulfil|fulfill';
@@ -17,9 +18,11 @@ export const ROLES = {
   what: `what|whats|wat|wats|wht|whts|wut|which|how (many|much|busy|full)|where|wheres|(what|how) about|what happened (to|with)
     how ('s|is|are|does|do)?|hows|number of`,
   who: 'who|whos|whom|whose|(which|what) (people|person)|how many people',
-  when: "when|whens|(what|which) (day|date|time)|how (soon|long (until|till|before)?)",
+  when: "(by|until|till)? when|how many days (until|till|before|left)|whens|(what|which) (day|date|time)|how (soon|long (until|till|before)?)",
   /** It asks, and has no answer here. */
-  why: 'why|how come',
+  other: 'why|how come|help|how (am|do|can) i|what can you do',
+  toWhom: '',
+  fromWhom: '',
   any: 'any|anything|anythin|anyting|nothing',
   whether: 'if|whether|or not',
   is: 'is|are|am|r',
@@ -57,26 +60,27 @@ export const ROLES = {
     (ask|asked) (me? for)?|lend|lent|loaned|blocked (on|by)`,
   chases: '(chase|chasing|nudge|ping) (up|down)?|follow -? up (with|on)?|(needs|need) (chasing|a nudge|a follow -? up)',
   gives: `${GIVE}|sending|giving|delivering|bringing|doing|work on|take care of|deal with|handle`,
-  gave: 'sent|gave|given|delivered|handed (over|in)?|finished|completed|submitted|brought|kept|fulfilled|done|wrapped up|accomplished',
+  gave: '(got|gotten) back to|sent|gave|given|delivered|handed (over|in)?|finished|completed|submitted|brought|kept|fulfilled|done|wrapped up|accomplished',
   gets: '(get|getting) back?|receive|recieve|receiving|collect',
   got: 'received|recieved|gotten|got back|collected',
   /** Its subject is a thing that is owed to me. */
-  comes: '(come|comes) (in|back|through)?|coming (in|back|to me)|arrive|arrives|arriving|incoming',
+  comes: '(come|comes) (in|back|through)?|coming (in|back|to me)|arrive|arrives|arriving|incoming|(coming|heading) my way',
   came: 'came (in|back|through)?|arrived',
   /** These two say nothing of the ledger. */
-  closes: 'close out?|(tick|check|cross) off|mark as? done',
-  closed: 'closed out?|(ticked|checked|crossed) off|marked as? (done|complete)|(got|get|been) (done|finished|completed|closed)|settled|history',
-  iOwe: "on me|my (side|end|part)|mine|outgoing|i - owe|my (to -? dos?|to -? do list|todos|todo list)",
-  owedToMe: 'their (side|end|part)|owed - to - me|(got|have|has) of mine',
+  closes: '(go|goes) out|close out?|(tick|check|cross) off|mark as? done',
+  closed: '(went|gone) out|closed out?|(ticked|checked|crossed) off|marked as? (done|complete)|(got|get|been) (done|finished|completed|closed)|settled|history',
+  iOwe: "on me|my (side|end|part)|mine|outgoing|i - owe|my (to -? (do|dos)|to -? do list|todos|todo list)",
+  owedToMe: "theirs|(their|'s) (side|end|part)|owed - to - me|(got|have|has) of mine",
   iPromised: '',
   iGave: '',
   iGot: '',
   both: 'both (ledgers|ways|sides|directions|lists)?|either (way|ledger|side|direction)|each other|between (me|us)|in total',
 
-  late: `running? (late|behind) (on|with|for)?|(overdue|over due|over - due|overdo|delayed) (on|with)?|past -? due|in arrears|lapsed
+  late: `running? (late|behind) (on|with|for)?|(overdue|over due|over - due|overdo|delayed) (on|with|list)?|late list|past -? due|in arrears|lapsed|expired|(gone|went)? past (its|their|the)? due? (date|deadline)
+    (deadline|deadlines) (have|has)? passed
     should have (been (done|sent|finished|delivered)|arrived|come) (already|by now)
     (past|passed|missed) (its|their|the) (due? date|deadline|dates|deadlines)|(fallen|falling) behind on?`,
-  slipped: 'slip|slipped|slips|slipping|missed|miss|(went|go|became|become) (late|overdue)|(fell|fall) (behind|through the cracks)',
+  slipped: 'slip|slipped|slips|slipping|missed|miss|(went|go|became|become) (late|overdue)|let slip|(fell|fall|fallen) through the cracks|(fell|fall) behind',
   onTime: 'on (track|schedule|time)',
   high: '(most|very|really|marked as?)? (urgent|important|critical|pressing)|(high|top|highest) -? (priority|priorities|urgency)|priority|priorities|asap|on fire',
   low: '(low|lowest) -? (priority|urgency)|can wait',
@@ -88,7 +92,7 @@ export const ROLES = {
   added: 'add|added|capture|captured|logged|log|created|recorded',
   open: 'open|outstanding|pending|left|remaining|remains|remain|unfinished|incomplete|undone|active|still|unresolved|in progress|(left|remaining|still) to do',
   fallsDue: 'due|du',
-  due: 'deadline|deadlines|due (date|dates)|scheduled|planned|expected|lined up|(fall|falls) due?|(needs|need) doing|needs to (be|get) done',
+  due: 'needed|required|(has|have|needs) to happen|deadline|deadlines|due (date|dates)|scheduled|planned|expected|lined up|(fall|falls) due?|(needs|need) doing|needs to (be|get) done',
   next: 'next up?|up next|soonest|nearest|earliest|closest|due first',
   oldest: 'oldest|the? longest|most (overdue|late)',
   latest: 'last|most recent|most recently|last time',
@@ -104,19 +108,19 @@ export const ROLES = {
   or: 'or',
 
   myPromises: 'my (promises|commitments|obligations|deliverables)',
-  things: `${THINGS}|everything|all|agenda|schedule|plate|plan|plans|ledger|ledgers|(the|a)? list of|(on|in) (the|my) (list|radar|calendar|books)|my list
+  things: `${THINGS}|everything|all|agenda|docket|in store|square|even|the word on|schedule|plate|plan|plans|ledger|ledgers|(the|a)? list of|(on|in) (the|my) (list|radar|calendar|books)|(my|'s) list
     status|stand|stands|standing|balance|summary|overview|rundown|update|updates|news|the latest|situation|workload|load|going on|happening|brief|my day`,
   the: "the|my|our|a|an|that|this|'s|their|those|these",
   filler: `please|pls|plz|thanks|thank you|thx|hey|hi|hello|ok|okay|so|um|well|yo|good (morning|afternoon|evening)|assistant|kindly|just|quick question|quickly
     (can|could|would|will) (you|u)|sorry|again|exactly|actually|really|there|it|'m|'re|be|been|being|got|of|on|in|at|with|about|regarding|re|concerning|between
     right? now|rn|atm|currently|current|at the moment|so far|as of (now|today)|yet|already|ever|else|also|too|only|total|altogether|overall|in all|at all|up|back
-    something|some|one|but|(look|looks|looking) like?|like|free|busy|clear|marked|related to|involving|involves|mentioning|mentions|to do with|(a|any) chance|by any chance|attention|needs? my? attention`,
+    something|some|one|but|(look|looks|looking) like?|like|free|busy|clear|marked|related to|involving|involves|mentioning|mentions|to do with|(a|any) chance|by any chance|(i should|to) (worry|know) about|(manage|managed) to|attention|needs? my? attention`,
 };
 
 /** The words around days. */
 // prettier-ignore
 export const SPANS = {
-  by: 'by|until|till|til|through|thru|up (to|until|till)|no later than|not later than|on or before|between now and|from now (to|until|till|through)',
+  by: 'by|until|till|til|through|thru|up (to|until|till) (and including)?|no later than|not later than|on or before|between now and|from now (to|until|till|through)',
   before: 'before|prior to|ahead of|earlier than|b 4',
   after: 'after|later than|beyond|past',
   since: 'since|starting (from|on)?|on or after|as of',
@@ -130,12 +134,13 @@ export const SPANS = {
   past: '((in|over|for|during|within) the?|the)? (last|past)',
   comingAfter: '',
   pastAfter: '',
-  /** A length that reaches from today, where "next week" would name one week. */
-  rolling: '(in|over|within) the (next|coming) week|within a week|the week ahead',
+  /** Before "week" or "month" these count from today, where "next week" would name one week. */
+  comingUnit: '(in|over|within) the (next|coming)|within (a|one)',
+  pastUnit: '(in|over|within|during) the (past|last)',
   few: 'few|several',
   restOf: 'the? (rest|remainder) of',
-  today: 'tonight|tonite|2 day|todays|2 nite|the? end of (the day|day|today)|eod|cob|the? rest of (the day|today)',
-  soon: 'soon|shortly',
+  today: 'tonight|tonite|2 day|todays|2 nite|the? end of (the day|day|today)|the day is (out|over)|eod|cob|the? rest of (the day|today)',
+  soon: 'soon|shortly|the week ahead',
   lately: 'recently|lately',
   thisWeek: 'my week|the week|week',
   thisMonth: 'my month|the month',

@@ -14,5 +14,3 @@ export const roles = meanings(
 export const spans = compile(ENGLISH.SPANS, ARABIC.SPANS);
 
 export const OFTEN_MISTYPED = wordsIn(ENGLISH.OFTEN_MISTYPED, ARABIC.OFTEN_MISTYPED);
-export const GENERAL_VERBS = wordsIn(ARABIC.GENERAL_VERBS);
-export const PAST_LIKE_MINE = wordsIn(ARABIC.PAST_LIKE_MINE);
