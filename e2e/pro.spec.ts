@@ -80,4 +80,9 @@ test('with no key, the assistant answers, and adds a promise once it is confirme
   await app.button('Save').click();
   await expect(app.text(/^Saved$/)).toBeVisible();
   expect(await sources()).toContain('assistant');
+
+  await pro.say('Is the passport ready?');
+  await expect(app.text(/^I am not sure/)).toBeVisible();
+  await app.button('Add as a promise').click();
+  await expect.poll(sources).toHaveLength(4);
 });

@@ -10,7 +10,10 @@ export const asksYesOrNo = (parts: Part[]): boolean => !hasAny(parts, ...ASKING,
 
 function opensInArabic(opener: Part, [second]: Part[]): Asks {
   if (!plays(opener, ...ASKING, 'whether')) return 'no';
-  const statesAfterIt = plays(second, ...DEEDS, ...DEBTS, 'period', 'person') || !!second?.action;
+  const statesAfterIt =
+    plays(second, ...DEEDS, ...DEBTS, 'period', 'person') ||
+    !!second?.action ||
+    (!!second && says.forget(second.first));
   const mayState = plays(opener, 'any') || (says.askingOrStating(opener.first) && statesAfterIt);
   return mayState ? 'maybe' : 'surely';
 }
@@ -25,7 +28,12 @@ function opensInEnglish(opener: Part, rest: Part[]): Asks {
   if (!plays(opener, ...HELPERS, 'not', 'must')) return 'no';
   if (plays(second, 'me', 'anyone', 'any') || (says.helperThatAsks(first) && plays(second, 'person'))) return 'surely';
   // "Did the timesheet" is news, and "Do the dishes" and "Have Sam send it" are promises.
-  if (plays(second, 'the') && (says.helperThatAsks(first) || says.have(first)) && hasAny(rest, ...DEEDS, ...DUE, 'slipped', 'late')) return 'surely';
+  if (
+    plays(second, 'the') &&
+    (says.helperThatAsks(first) || says.have(first)) &&
+    hasAny(rest, ...DEEDS, ...DUE, 'slipped', 'late')
+  )
+    return 'surely';
   if (says.did(first)) return 'no';
   const isCommand = says.do(first) || plays(opener, 'must') || (says.have(first) && !plays(third, 'gave', 'and'));
   return plays(second, 'person', 'the') && !isCommand ? 'maybe' : 'no';
@@ -46,7 +54,7 @@ function isFragment(parts: Part[]): boolean {
     !!part.action ||
     part.party?.ids.length === 0 ||
     says.oneThing(part.first) ||
-    says.ledgerOrThing(part.first);
+    (says.ledgerOrThing(part.first) && !says.possessive(part.first.previous));
   if (parts.some(isNew) || plays(parts[0], 'gives', 'gets', 'must', 'chases')) return false;
   if (plays(parts[0], 'things', 'command', 'open', ...DUE, 'late', 'high', 'owed', 'closed')) return true;
   return !hasAny(parts, ...DEBTS, ...DEEDS, ...HELPERS, 'postponed', 'cancelled') || !hasAny(parts, 'person', 'me');

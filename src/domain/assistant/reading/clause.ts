@@ -5,7 +5,7 @@ import { asksYesOrNo } from './asking';
 import { hasSoundDays, impliedDays, rangesOf } from './days';
 import { filtersOf } from './filters';
 import { ledgersOf } from './ledger';
-import { DUE, hasAny, plays, type Part, type PartRole } from './parts';
+import { DUE, hasAny, hasTwoUnjoined, plays, type Part, type PartRole } from './parts';
 import { topicOf } from './topic';
 
 // prettier-ignore
@@ -18,7 +18,7 @@ const PICKS = ['next', 'oldest', 'latest'] as const;
 /** "Why?", "When is it due?", "What day is it today?", "Who is Sam?", "Who has nothing open?": no list answers these. */
 function asksSomethingElse(parts: Part[]): boolean {
   const hasOnly = (...roles: PartRole[]): boolean => parts.every((part) => plays(part, ...roles));
-  if (hasAny(parts, 'other') || hasOnly(...SAY_NOTHING)) return true;
+  if (hasAny(parts, 'other') || hasTwoUnjoined(parts, 'person') || hasOnly(...SAY_NOTHING)) return true;
   if (hasAny(parts, 'when') && hasOnly(...SAY_NOTHING, ...DUE, 'has', 'must', 'period')) return true;
   if (hasAny(parts, 'who') && hasOnly('who', 'is', 'the', 'filler', 'person', 'period')) return true;
   return hasAny(parts, 'who', 'when', 'what') && parts.some(({ first }) => says.nothing(first));

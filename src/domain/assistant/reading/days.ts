@@ -1,6 +1,6 @@
 import { addDays, type Day } from '../../time/days';
 import { hullOf, type DayRange, type Question } from '../question';
-import { DEEDS, hasAny, plays, type Part } from './parts';
+import { DEEDS, hasAny, hasTwoUnjoined, plays, type Part } from './parts';
 import type { Period } from './periods';
 
 export const beforeToday = (today: Day): DayRange => ({ first: null, last: addDays(today, -1) });
@@ -33,17 +33,17 @@ export function impliedDays(parts: Part[], question: Question, today: Day): DayR
   return asksOnlyWhatIsDue && hasAny(parts, 'fallsDue') ? [{ first: null, last: today }] : [];
 }
 
-/** Two periods with no "and" between them are a date that was not understood. */
-function hasLoosePeriods(parts: Part[]): boolean {
-  const links = parts.filter((part) => plays(part, 'period', 'and', 'or', 'except', 'not'));
-  return links.some((part, at) => part.period && links[at - 1]?.period && part.first.previous.key !== ',');
-}
-
 /** A "to" or a "from" that is left beside a day belongs to a range that was not understood. */
-const hasLooseEnd = (parts: Part[], today: Day): boolean =>
+const hasLooseEnd = (parts: Part[], { days }: Question, today: Day): boolean =>
   parts.some(({ period }, at) => {
-    const lead = parts.slice(0, at).filter((part) => !plays(part, 'and', 'filler', 'the')).pop();
-    return !!period && (plays(lead, 'to') || (plays(lead, 'from') && (period.back.last ?? today) >= today));
+    const lead = parts
+      .slice(0, at)
+      .filter((part) => !plays(part, 'and', 'filler', 'the'))
+      .pop();
+    return (
+      !!period &&
+      (plays(lead, 'to') || (plays(lead, 'from') && days.some(({ first }) => first !== null && first >= today)))
+    );
   });
 
 /** Whether its days can be told from its words, and suit what it asks: nothing is late or done tomorrow. */
@@ -52,6 +52,12 @@ export function hasSoundDays(parts: Part[], question: Question, today: Day): boo
   const needsPast = isLate(question) || (topic !== 'open' && topic !== 'standing');
   const reachesAhead = days.some(({ first, last }) => (first ?? last ?? today) > today);
   const isReversed = days.some(({ first, last }) => first !== null && last !== null && first > last);
-  if (isReversed || hasLoosePeriods(parts) || hasLooseEnd(parts, today) || (needsPast && reachesAhead)) return false;
+  if (
+    isReversed ||
+    hasTwoUnjoined(parts, 'period') ||
+    hasLooseEnd(parts, question, today) ||
+    (needsPast && reachesAhead)
+  )
+    return false;
   return (!hasAny(parts, 'lateBy') || isLate(question)) && (topic !== 'added' || days.length > 0);
 }

@@ -18,7 +18,8 @@ function startsClause(part: Part, at: number, parts: Part[]): boolean {
   if (!at || !plays(part, 'and', 'or')) return false;
   if (plays(later[0], ...ASKING) || ledgersOf(parts).length > 1) return true;
   const [last, next] = [earlier.filter(narrows).pop(), later.find(narrows)];
-  if (!last || !next || last.role === next.role) return false;
+  if (!last || !next) return part.role === 'or';
+  if (last.role === next.role) return false;
   // "Late and due today" means either.
   return part.role === 'or' || (!hasAny(later, 'not') && [last, next].every((each) => plays(each, 'late', 'period')));
 }

@@ -54,7 +54,10 @@ const theirs = (): Direction => 'owed_to_me';
 const FIRM: Cues = {
   owes: subjectOwes,
   gives: subjectOwes,
-  owed: participle,
+  // In "What's Dana owed?" the 's can only be "is".
+  owed: (place) =>
+    (place.earlier.some(({ first }) => says.possessive(first)) && !place.object && owedTo(place.subject)) ||
+    participle(place),
   promised: participle,
   gave: participle,
   awaits: subjectIsOwed,
@@ -65,14 +68,16 @@ const FIRM: Cues = {
   late: ({ subject, earlier }) => (subject === 'me' && plays(earlier.at(-1), 'has') ? null : owedBy(subject)),
   slipped: ({ part, subject, earlier, later }) => {
     const opens = earlier.every((each) => plays(each, 'whether'));
-    const isMe = says.iWasLate(part.first) && (opens ? plays(later[0], 'filler', 'any', 'onMeOrOn') : plays(later[0], 'filler'));
+    const isMe =
+      says.iWasLate(part.first) && (opens ? plays(later[0], 'filler', 'any', 'onMeOrOn') : plays(later[0], 'filler'));
     return owedBy(subject ?? (isMe && !hasAny(later, 'word') ? 'me' : null));
   },
   from: ({ object }) => owedBy(object),
   to: ({ object }) => owedTo(object),
   must: ({ part, object }) => (says.due(part.first) ? owedTo(object) : null),
   iOwe: mine,
-  iPromised: mine,
+  // وعدت is also "she promised".
+  iPromised: ({ later }) => (hasAny(later, 'forMe') ? 'owed_to_me' : 'i_owe'),
   iGave: mine,
   owedToMe: theirs,
   iGot: theirs,
@@ -84,7 +89,9 @@ const FIRM: Cues = {
 const FAINT: Cues = {
   must: ({ part, subject, object }) => owedBy(subject ?? (isArabic(part) ? (object ?? 'me') : null)),
   owes: ({ part, earlier, later }) => (isArabic(part) && !hasAny([...earlier, ...later], 'forMe') ? 'i_owe' : null),
-  awaits: theirs,
+  // In ناطر أحمد either may be the one who waits.
+  awaits: ({ part, later }) =>
+    isArabic(part) && hasAny(later, 'person') && !hasAny(later, 'heldBy') ? null : 'owed_to_me',
   forMe: theirs,
   myPromises: mine,
   // "What am I due?"

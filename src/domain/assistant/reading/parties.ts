@@ -3,6 +3,7 @@ import { startsAt } from '../../capture/grammar/phrases';
 import { longest, type Term } from '../../capture/grammar/terms';
 import { isWord, type Token } from '../../capture/grammar/tokens';
 import { mention } from '../../capture/people/mentions';
+import { storedAt } from '../../capture/people/peopleIndex';
 import type { PeopleIndex } from '../../capture/types';
 import { isEverydayWord, isFunctionWord } from '../../capture/words/wordClasses';
 import { idsOf, remembering } from '../../common/collections';
@@ -53,6 +54,10 @@ export const party: Term<Party> = (at, situation) => {
   }
   const { kind, name, preposition, stored, fits } = found.value;
   const ids = stored ? [stored.person.id] : fits.length ? idsOf(fits) : idsByAnyWord(name, situation.people);
+  // Capture may take the next word for a family name.
+  const shorter = !ids.length && storedAt(at, situation.people);
+  if (shorter && startsAt(roles, shorter.next))
+    return [{ value: { ids: idsOf(shorter.value.fits), name: at.raw, preposition: '' }, next: shorter.next }];
   // A role that is not stored, such as "the plumber", is left to be found in a title.
   const isName =
     kind === 'name' || (kind === 'unknown' && at.previous.kind !== 'edge' && !mayBeMistyped(at, situation.people));

@@ -33,6 +33,12 @@ export const hasAny = (parts: readonly Part[], ...among: PartRole[]): boolean =>
 
 export const isArabic = ({ first }: Part): boolean => first.kind === 'arabic';
 
+/** Two days with no "and" between them are a date that was misread, and two names are a promise between others. */
+export function hasTwoUnjoined(parts: Part[], role: 'period' | 'person'): boolean {
+  const links = parts.filter((part) => plays(part, role, 'and', 'or', 'except', 'not'));
+  return links.some((part, at) => plays(part, role) && plays(links[at - 1], role) && part.first.previous.key !== ',');
+}
+
 /** Without the greeting, the "please" or the "can you" at its start. */
 export function withoutCourtesies(parts: Part[]): Part[] {
   const start = parts.findIndex((part) => !plays(part, 'filler', 'and'));

@@ -1,6 +1,6 @@
 import { startsAt } from '../../capture/grammar/phrases';
 import { ahead as startingWith, maybe, oneOf, rule, when, type Place, type Term } from '../../capture/grammar/terms';
-import { tokensOf, withoutPrefix } from '../../capture/grammar/tokens';
+import { isWord, tokensOf, withoutPrefix } from '../../capture/grammar/tokens';
 import { hijriDay } from '../../capture/hijri';
 import type { Situation } from '../../capture/types';
 import { calendar, clock } from '../../capture/vocabulary';
@@ -164,6 +164,8 @@ function between({ ahead: start, back: pastStart }: Stretch, { ahead: end, back:
 
 const upTo = (end: Stretch): Period => each(end, ({ last }) => ({ first: null, last }));
 
+const onwards = (start: Stretch): Period => each(start, ({ first }) => ({ first, last: null }));
+
 const dayOfMonth = rule`${maybe(spans.lead)} ${oneOf(ordinalNumber, number)}`((date) => date <= 31 && date);
 
 /** "From 14 to 16 January". */
@@ -192,11 +194,9 @@ export const namedPeriod: Term<Period> = oneOf<Period>(
     either({ first: null, last: startsAt(spans.by, first) ? date : addDays(date, -1) }),
   ),
   rule`${spans.after} ${edge}`((start) => each(start, ({ last }) => ({ first: addDays(last, 1), last: null }))),
-  rule`${spans.since} ${edge}`((start, { first }) => {
-    const looksBack = says.since(first);
-    return each(looksBack ? either(start.back) : start, (range) => ({ first: range.first, last: null }));
-  }),
-  rule`${maybe(spans.from)} ${edge} ${spans.onwards}`((start) => each(start, ({ first }) => ({ first, last: null }))),
+  rule`${spans.since} ${edge}`((start, { first }) => onwards(says.since(first) ? either(start.back) : start)),
+  rule`${maybe(spans.from)} ${edge} ${spans.onwards}`(onwards),
+  rule`${spans.from} ${edge} ${spans.on}`((start, { next }) => !isWord(next) && onwards(start)),
   // The end of a week is its last working day to some, and its days off to others.
   rule`${calendar.endOf} ${oneOf(weekOffset, thisWeek)}`((weeks, { situation }) => {
     const days = weekend(weeks, situation);

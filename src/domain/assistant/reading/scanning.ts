@@ -3,6 +3,7 @@ import type { Span } from '../../capture/grammar/tokens';
 import type { Situation } from '../../capture/types';
 import { hasConjunction } from '../../capture/words/wordClasses';
 import { roles } from '../vocabulary';
+import { says } from '../vocabulary/words';
 import { party } from './parties';
 import { plays, type Part, type PartRole } from './parts';
 import { lateBy, namedPeriod } from './periods';
@@ -11,7 +12,8 @@ import { withVerbs } from './verbs';
 
 const anyPart = oneOf<Omit<Part, 'first' | 'isOneWord'>>(
   rule`${lateBy}`((period) => ({ role: 'lateBy', period })),
-  rule`${namedPeriod}`((period) => ({ role: 'period', period })),
+  // To capture, "late this week" is the week's last day.
+  rule`${namedPeriod}`((period, { first }) => !says.late(first) && { role: 'period', period }),
   rule`${roles}`((role) => ({ role })),
   rule`${party}`((found) => ({ role: 'person', party: found })),
   rule`${token(({ kind }) => kind !== 'mark')}`(() => ({ role: 'word' })),

@@ -39,7 +39,8 @@ export function topicOf(parts: Part[], filters: Filters, today: Day): Topic | nu
   const events = EVENTS.filter((event) => hasAny(parts, event));
   const isDone = !isUndone && tellsOfDone(parts);
   if (events.length + Number(isDone) + Number(hasAny(parts, 'slipped')) > 1) return null;
-  if (events[0]) return events[0];
+  // "Should I cancel the lease?" asks for advice.
+  if (events[0]) return hasAny(parts, 'must', 'will') ? null : events[0];
   if (isDone) return doneTopic(parts, filters);
   if (hasAny(parts, 'open') || isUndone || !periods.length) return 'open';
   if (hasAny(parts, 'slipped') || (hasAny(parts, 'was') && hasAny(parts, 'late'))) return 'slipped';

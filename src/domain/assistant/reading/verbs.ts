@@ -22,7 +22,8 @@ function arabicRole({ first }: Part, earlier: Part[], after: Part | undefined, i
   const isMineOrHers = isPast && ENDS_IN_I_OR_SHE.test(first.key);
   if (says.heDidOrIDo(first) && isTheirs && !hasAny(earlier, 'must', 'onMeOrOn')) return 'iGot';
   const imperfect = knownArabicVerb(first);
-  if (imperfect && !isMineOrHers) return imperfect.firstPerson ? 'iOwe' : isTheirs || imperfect.toMe ? 'owedToMe' : 'closes';
+  if (imperfect && !isMineOrHers)
+    return imperfect.firstPerson ? 'iOwe' : isTheirs || imperfect.toMe ? 'owedToMe' : 'closes';
   // صور is "pictures" as well as "he photographed".
   const standsAsVerb = isMineOrHers || plays(before, 'whether', 'not') || (isTheirs && !plays(before, ...DUE));
   if (!isPast || (isEverydayWord(first.key) && !standsAsVerb)) return null;

@@ -125,6 +125,8 @@ export const SPANS = {
   after: 'after|later than|beyond|past',
   since: 'since|starting (from|on)?|on or after|as of',
   onwards: 'onwards|onward|or later|and (later|after|beyond)',
+  /** Only after "from". */
+  on: 'on',
   orEarlier: 'or (earlier|before|sooner)',
   from: 'from|between',
   between: 'between',
@@ -138,7 +140,7 @@ export const SPANS = {
   comingUnit: '(in|over|within) the (next|coming)|within (a|one)',
   pastUnit: '(in|over|within|during) the (past|last)',
   few: 'few|several',
-  restOf: 'the? (rest|remainder) of',
+  restOf: 'later|the? (rest|remainder) of',
   today: 'tonight|tonite|2 day|todays|2 nite|the? end of (the day|day|today)|the day is (out|over)|eod|cob|the? rest of (the day|today)',
   soon: 'soon|shortly|the week ahead',
   lately: 'recently|lately',

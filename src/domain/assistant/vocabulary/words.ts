@@ -13,6 +13,8 @@ export const says = {
   when: wordSet('when'),
   nothing: wordSet('nothing nobody مفيش مافي مافيه'),
   due: wordSet('due expected'),
+  late: wordSet('late'),
+  forget: wordSet('تنسى تنس تنساش'),
   since: wordSet('since منذ'),
   promise: wordSet('promise'),
   promises: wordSet('promises وعود'),
