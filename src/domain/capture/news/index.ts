@@ -1,11 +1,12 @@
+import { remembering } from '../../common/collections';
 import type { ItemDraft } from '../../ledger/itemDraft';
 import type { Item } from '../../records/types';
 import { dayOf } from '../../time/days';
 import { deadlineOf, hasTime, onDay, type Due } from '../../time/due';
-import type { Token } from '../grammar/tokens';
+import { tokenise, tokensOf, type Token } from '../grammar/tokens';
 import type { Reader, Row } from '../messages';
-import { ledgerKept, reportOf, tellingWords, type Report } from './report';
-import { subjectOf, verbOf, type Subject } from './subject';
+import { ledgerKept, reportOf, tellingWords, thingsOf, type Report } from './report';
+import { stemOf, subjectOf, verbOf, type Subject } from './subject';
 import { isSomeoneElse, reportsSpeech, saysChanged, saysReceived, saysToCome } from './vocabulary';
 
 /** What a sentence tells of a promise that is already open. */
@@ -19,6 +20,8 @@ interface Match {
 
 /** News is brief. A longer sentence says more than a date or a delivery. */
 const LONGEST_NEWS = 200;
+
+const stemsOf = remembering(({ title }: Item) => new Set(tokensOf(tokenise(title)).map(stemOf)), new WeakMap());
 
 function moveOf({ item, subject, told }: Match, report: Report, row: Row, draft: ItemDraft): News | null {
   const { cue, direction } = row.promise;
@@ -52,7 +55,9 @@ export function findNews(
   const items = person?.id ? itemsOf(person.id) : [];
   if (!person || !items.length || row.sentence.length > LONGEST_NEWS || draft.repeat || draft.remindAt) return null;
   const report = reportOf(row, [person.name, row.promise.personFound?.typed ?? ''], reader);
-  const [match, ...others] = items.flatMap((item): Match[] => {
+  const things = thingsOf(report);
+  const candidates = items.filter((item) => things.every((word) => stemsOf(item).has(word)));
+  const [match, ...others] = candidates.flatMap((item): Match[] => {
     const subject = subjectOf(item.title, report.isName);
     const told = tellingWords(report, subject);
     return told && (subject.head || told.some((word) => !saysChanged(word))) ? [{ item, subject, told }] : [];

@@ -32,21 +32,23 @@ export function reportOf(row: Row, names: string[], reader: Reader): Report {
   };
 }
 
+/** "Can't send it tomorrow, will send it Thursday" denies only the old date. */
+const isAside = (word: Token, { isName, dateCount }: Report): boolean =>
+  isName(word) || say.isHarmless(word) || (dateCount > 1 && say.denies(word)) || (isPause(word) && word.key !== '?');
+
+const tellsOutright = (word: Token): boolean => say.saysReceived(word) || say.saysChanged(word);
+
+/** The words that can only name the thing. A title that lacks one need not be read. */
+export const thingsOf = (report: Report): string[] =>
+  report.words.filter((word) => !isAside(word, report) && !tellsOutright(word) && !verbOf(word)).map(stemOf);
+
 /** The words that tell what happened to the promise, or null if any word does not fit it. */
-export function tellingWords({ words, isName, dateCount }: Report, subject: Subject): Token[] | null {
-  const told: Token[] = [];
-  let hasHead = subject.head === undefined;
-  for (const word of words) {
-    const isThing = subject.things.includes(stemOf(word));
-    hasHead ||= stemOf(word) === subject.head;
-    // "Can't send it tomorrow, will send it Thursday" denies only the old date.
-    const isAside = isName(word) || say.isHarmless(word) || (dateCount > 1 && say.denies(word));
-    if (isThing || isAside || (isPause(word) && word.key !== '?')) continue;
-    const verb = verbOf(word);
-    if (!say.saysReceived(word) && !say.saysChanged(word) && !(verb && isSameAction(verb.name, subject))) return null;
-    told.push(word);
-  }
-  return hasHead ? told : null;
+export function tellingWords(report: Report, subject: Subject): Token[] | null {
+  const { head, things } = subject;
+  if (head && !report.words.some((word) => stemOf(word) === head)) return null;
+  const told = report.words.filter((word) => !things.includes(stemOf(word)) && !isAside(word, report));
+  const fits = (word: Token): boolean => tellsOutright(word) || isSameAction(verbOf(word)?.name ?? '', subject);
+  return told.every(fits) ? told : null;
 }
 
 /** "Ahmed sent" and أرسل خالد, but not "sent Ahmed" or أرسل لخالد. */

@@ -44,14 +44,14 @@ export function useCaptureForm(start: CaptureStart): CaptureForm {
   const typed = useCaptureText(start);
   const { text, writtenAt, actions, forget } = typed;
   const [isRefused, setRefused] = useState(false);
-  const [closing, setClosing] = useState<Pick<CaptureForm, 'text' | 'preview'> | null>(null);
+  const [frozen, setFrozen] = useState<Pick<CaptureForm, 'text' | 'preview'> | null>(null);
   const [saved, setSaved] = useState<Saved | null>(null);
   const isClosing = useRef(false);
   const { busy, run } = useAttempt();
   const tooLong = text.length > LIMITS.capturedTextLength;
-  const current = usePreview({ ...typed, text: tooLong ? '' : text, personId: start.personId });
-  // Once it is saved, the text would read as news of itself.
-  const { preview, text: shownText } = closing ?? { preview: current, text };
+  const current = usePreview({ ...typed, text: tooLong || frozen ? '' : text, personId: start.personId });
+  // While it is being saved, the text would be read again, and as news of itself.
+  const { preview, text: shownText } = frozen ?? { preview: current, text };
   const ticked = preview.rows.filter((row) => row.ticked);
   const faulty = isRefused ? ticked.find(({ draft }) => faultIn(draft)) : undefined;
   const fault = faulty && faultIn(faulty.draft);
@@ -62,13 +62,19 @@ export function useCaptureForm(start: CaptureStart): CaptureForm {
     if (tooLong || !ticked.length || ticked.some(({ draft }) => faultIn(draft))) return setRefused(true);
     const rows = asNew ? preview.rows.map((row) => ({ ...row, isNews: false })) : preview.rows;
     await run(async () => {
-      const { undo } = await confirmCapture(core, { ...preview, rows }, saved ? undefined : start.pendingId);
+      setFrozen({ text, preview });
+      const { undo } = await confirmCapture(core, { ...preview, rows }, saved ? undefined : start.pendingId).catch(
+        (error: unknown) => {
+          setFrozen(null);
+          throw error;
+        },
+      );
       isClosing.current = !addsAnother;
-      setClosing(addsAnother ? null : { text, preview });
       setRefused(false);
       setSaved({ rows: rows.filter((row) => row.ticked), undo, addsAnother });
-      if (addsAnother) actions.clear();
-      else forget();
+      if (!addsAnother) return forget();
+      actions.clear();
+      setFrozen(null);
     });
   };
 
@@ -87,7 +93,7 @@ export function useCaptureForm(start: CaptureStart): CaptureForm {
     actions,
     error: tooLong ? tooLongText(words) : refusal,
     busy,
-    unsaved: !closing && typed.isChanged,
+    unsaved: !frozen && typed.isChanged,
     saved,
     save,
     forget,

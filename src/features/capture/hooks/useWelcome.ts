@@ -36,7 +36,7 @@ export function useWelcome(): WelcomeModel {
 
   return {
     form,
-    isBlank: !form.unsaved && !saved,
+    isBlank: !form.text.trim() && !form.unsaved && !saved,
     switchLanguage: (uiLanguage) => void attempt(() => changeSettings(core, { uiLanguage })),
     skip() {
       form.forget();
