@@ -14,7 +14,7 @@ const SPACE_LIKE = /[\t\u00a0\u061c\u2000-\u200b\u200e\u200f\u202a-\u202f\u2066-
 const LINE = /[^\r\n\u2028\u2029]+/g;
 const INLINE_BULLET = / (?=[•●▪] |(\d{1,2})[.)] )/g;
 
-export const plainOf = (text: string): string => toWesternDigits(text).replace(SPACE_LIKE, ' ');
+const plainOf = (text: string): string => toWesternDigits(text).replace(SPACE_LIKE, ' ');
 
 /** Where the items of a list on one line start: "1. pay the bill 2. collect the suit". */
 function itemStarts(plain: string): number[] {
