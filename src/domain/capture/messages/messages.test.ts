@@ -35,12 +35,13 @@ const STAMPED = [
   "From: Dana <d@example.com>\nSent: Sunday, January 10, 2027 7:02 PM\nSubject: Lease\n\nI'll send the lease tomorrow.",
 ];
 
-test.each(STAMPED)('"tomorrow" counts from the stamp of %j, in any zone', (text) => {
+test.each(STAMPED)('the stamp of %j is no part of the title', (text) => {
   expect(titlesIn(text)).toEqual(['Send the lease']);
-  for (const zone of ZONES) {
-    moveTo(zone);
-    expect(promisesIn(text)).toBe('←Dana 11');
-  }
+});
+
+test.each(ZONES)('"tomorrow" counts from the stamp in %s', (zone) => {
+  moveTo(zone);
+  expect(STAMPED.filter((text) => promisesIn(text) !== '←Dana 11')).toEqual([]);
 });
 
 test('the locale orders a stamp that could be either, unless that puts it in the future', () => {
