@@ -42,7 +42,7 @@ function promises(): Item[] {
 }
 
 /** Asks about fixed ledgers on a Monday. The reply is the ids that were listed, or else its kind. */
-export async function startAsking(): Promise<(text: string) => Promise<string>> {
+export async function startAsking() {
   const { core } = await startDevice({ time: ASKED_AT });
   await core.write('import', async (writer) => {
     await writer.accept(
@@ -51,10 +51,16 @@ export async function startAsking(): Promise<(text: string) => Promise<string>> 
     );
     await writer.accept('item', promises());
   });
-  return async (text) => {
+  const ask = async (text: string): Promise<string> => {
     const meaning = await core.read((db) => understand(db, core.state.getState(), text, core.now()));
     if (meaning.kind !== 'list') return meaning.kind;
     const { items, comingTurns } = meaning.answer;
-    return items.map(({ id }) => (comingTurns[id] ? `${comingTurns[id]}+` : id)).join(' ') || 'none';
+    return (
+      items
+        .map(({ id }) => (comingTurns[id] ? `${comingTurns[id]}+` : id))
+        .sort()
+        .join(' ') || 'none'
+    );
   };
+  return { core, ask };
 }

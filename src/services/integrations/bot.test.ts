@@ -82,6 +82,14 @@ test('questions are answered in plain text, in their own language', async () => 
   expect(await captures()).toEqual([]);
 });
 
+test('a question that is not understood is kept waiting, in case it is a promise', async () => {
+  const { phone, telegram, captures } = await paired();
+  telegram.write('Is the passport ready?');
+  await phone.runAfter();
+  expect(telegram.replies).toMatchObject([{ text: expect.stringMatching(/^I am not sure.*waiting in the app\.$/) }]);
+  expect(await captures()).toHaveLength(1);
+});
+
 test('a long answer fits one message, and says how much was left out', async () => {
   const { phone, telegram } = await paired();
   const items = Array.from({ length: 60 }, () => anItem({ title: 'x'.repeat(200), direction: 'owed_to_me' }));

@@ -41,7 +41,10 @@ function opensInEnglish(opener: Part, rest: Part[]): Asks {
 
 /** The dialects may ask at the end: عليا ايه بكرة. But اسأل سارة وين الصور tells of a question to ask. */
 function asksLater(parts: Part[]): Asks {
-  const at = parts.findIndex((part) => isArabic(part) && plays(part, ...ASKING, 'whether'));
+  const at = parts.findIndex(
+    (part, index) =>
+      (isArabic(part) || (index === parts.length - 1 && plays(part, 'what'))) && plays(part, ...ASKING, 'whether'),
+  );
   const asking = parts[at];
   if (!asking || (at < parts.length - 1 && parts.slice(0, at).some(({ action }) => action))) return 'no';
   return plays(asking, 'any') || says.askingOrStating(asking.first) || at < parts.length - 2 ? 'maybe' : 'surely';

@@ -77,7 +77,8 @@ const FIRM: Cues = {
   must: ({ part, object }) => (says.due(part.first) ? owedTo(object) : null),
   iOwe: mine,
   // وعدت is also "she promised".
-  iPromised: ({ later }) => (hasAny(later, 'forMe') ? 'owed_to_me' : 'i_owe'),
+  iPromised: ({ subject, earlier, later }) =>
+    (subject === 'them' && hasAny(earlier, 'person')) || hasAny(later, 'forMe') ? 'owed_to_me' : 'i_owe',
   iGave: mine,
   owedToMe: theirs,
   iGot: theirs,

@@ -205,6 +205,11 @@ export const namedPeriod: Term<Period> = oneOf<Period>(
 );
 
 /** "More than three days", said of what is late. */
-export const lateBy: Term<Period> = rule`${spans.moreThan} ${length}`((days, { situation }) =>
-  either({ first: null, last: addDays(situation.today, -days - 1) }),
+export const lateBy: Term<Period> = oneOf<Period>(
+  rule`${spans.moreThan} ${length}`((days, { situation }) =>
+    either({ first: null, last: addDays(situation.today, -days - 1) }),
+  ),
+  rule`${spans.atLeast} ${length}`((days, { situation }) =>
+    either({ first: null, last: addDays(situation.today, -days) }),
+  ),
 );

@@ -6,7 +6,7 @@ import { is } from '../../capture/words/named';
 import { isTypedWithAlif } from '../../capture/words/wordClasses';
 import { says } from '../vocabulary/words';
 import { party } from './parties';
-import { ASKING, DEEDS, DUE, hasAny, isArabic, plays, type Part, type PartRole } from './parts';
+import { ASKING, DEEDS, DUE, hasAny, isArabic, plays, THEM, type Part, type PartRole } from './parts';
 
 // Words with two readings are settled by their neighbours.
 
@@ -28,7 +28,7 @@ const NEVER_A_NAME: PartRole[] = ['things', 'open', 'filler', 'forMe', 'what', '
 function isAli({ first }: Part, before?: Part, after?: Part): boolean {
   if (isTypedWithAlif(first) || first.raw.includes(SHADDA) || plays(after, 'person')) return false;
   const opens = !before || plays(before, 'whether');
-  if (opens) return plays(after, 'late', 'awaits', 'owes', 'owedToMe', 'iOwe');
+  if (opens) return plays(after, 'onThem', 'forThem', 'late', 'awaits', 'owes', 'owedToMe', 'iOwe');
   if (plays(before, 'word')) return plays(after, 'word', 'forMe');
   if (plays(before, 'person')) return first.key.startsWith('و');
   return plays(before, ...LEADS_TO_NAME) || says.with(first.previous);
@@ -63,6 +63,8 @@ function senseOf({ role, first }: Part, earlier: Part[], after?: Part): PartRole
   const isWhatever = !hasAny(earlier, 'who') && plays(after, ...DUE, 'open', 'things', 'onMeOrOn', 'forMe');
   if (role === 'whatOrNot') return opens || isWhatever ? 'what' : 'not';
   if (role === 'whoOrFrom') return opens && !plays(after, 'person', 'who') ? 'who' : 'from';
+  // In "What did Sam give me?" it is no request.
+  if (role === 'request' && plays(earlier.at(-1), ...THEM, 'must', 'will', 'to', 'not')) return 'comes';
   return role === 'command' && earlier.length ? 'word' : role;
 }
 

@@ -20,9 +20,9 @@ export const ROLES = {
   who: 'who|whos|whom|whose|(which|what) (people|person)|how many people',
   when: "(by|until|till)? when|how many days (until|till|before|left)|whens|(what|which) (day|date|time)|how (soon|long (until|till|before)?)",
   /** It asks, and has no answer here. */
-  other: 'why|how come|help|how (am|do|can) i|what can you do',
-  toWhom: '',
-  fromWhom: '',
+  other: 'why|how come|help|how (am|do|can) i|what can you do|everything (ok|okay)',
+  toWhom: 'to whom',
+  fromWhom: 'from whom',
   any: 'any|anything|anythin|anyting|nothing',
   whether: 'if|whether|or not',
   is: 'is|are|am|r',
@@ -82,7 +82,7 @@ export const ROLES = {
     (past|passed|missed) (its|their|the) (due? date|deadline|dates|deadlines)|(fallen|falling) behind on?`,
   slipped: 'slip|slipped|slips|slipping|missed|miss|(went|go|became|become) (late|overdue)|let slip|(fell|fall|fallen) through the cracks|(fell|fall) behind',
   onTime: 'on (track|schedule|time)',
-  high: '(most|very|really|marked as?)? (urgent|important|critical|pressing)|(high|top|highest) -? (priority|priorities|urgency)|priority|priorities|asap|on fire',
+  high: '(most|very|really|marked as?)? (urgent|important|critical|pressing)|(high|top|highest) -? (priority|priorities|urgency)|priority|priorities|asap|on fire|(can\'t|cant|cannot) wait',
   low: '(low|lowest) -? (priority|urgency)|can wait',
   undated: `${NO} ${DATE}|undated|dateless|unscheduled|open -? ended|(not|isn't|aren't) (dated|scheduled)`,
   dated: `dated|(with|has|have) a ${DATE}`,
@@ -123,7 +123,7 @@ export const SPANS = {
   by: 'by|until|till|til|through|thru|up (to|until|till) (and including)?|no later than|not later than|on or before|between now and|from now (to|until|till|through)',
   before: 'before|prior to|ahead of|earlier than|b 4',
   after: 'after|later than|beyond|past',
-  since: 'since|starting (from|on)?|on or after|as of',
+  since: 'since|starting (from|on)?|on or after',
   onwards: 'onwards|onward|or later|and (later|after|beyond)',
   /** Only after "from". */
   on: 'on',
@@ -146,6 +146,7 @@ export const SPANS = {
   lately: 'recently|lately',
   thisWeek: 'my week|the week|week',
   thisMonth: 'my month|the month',
+  atLeast: '(for|by)? at least',
   moreThan: '(for|by)? (more than|over|longer than)',
 };
 
