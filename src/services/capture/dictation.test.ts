@@ -11,7 +11,7 @@ test('on the device it listens at once, and passes on what it hears', async () =
   const { speech, request, dictation } = dictationWith();
   await dictation.start(request);
   speech.listener.onText('سأرسل الملف');
-  expect(request.onText).toHaveBeenCalledWith('سأرسل الملف');
+  expect(request.onText).toHaveBeenCalledWith('سأرسل الملف', '');
   dictation.stop();
   expect([dictation.step.getState(), speech.listener]).toEqual(['idle', null]);
 });

@@ -27,7 +27,7 @@ test('it asks before audio leaves the device, passes on the words, and stops whe
   await press('Allow and dictate');
   expect(screen.getByRole('button', { name: 'Stop listening' })).toBeTruthy();
   speech.listener.onText('I will call Sam');
-  expect(onText).toHaveBeenCalledWith('I will call Sam');
+  expect(onText).toHaveBeenCalledWith('I will call Sam', '');
   screen.unmount();
   expect(speech.listener).toBeNull();
 });
