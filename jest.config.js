@@ -14,6 +14,7 @@ const TRANSFORMED = [
   'standard-navigation',
 ];
 const native = {
+  resolver: 'react-native-worklets/jest/resolver',
   ...shared,
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED.join('|')}))`],
@@ -36,7 +37,6 @@ module.exports = {
       displayName: system,
       preset: `jest-expo/${system}`,
       testMatch: ['**/*.app.test.tsx'],
-      resolver: 'react-native-worklets/jest/resolver',
     })),
   ],
 };

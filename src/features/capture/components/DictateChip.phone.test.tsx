@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import 'react-native-gesture-handler/jestSetup';
 import { useNotices } from '@/components/feedback/notices';
 import { speech } from '@/platform/speech/adapter';
 import { DictateChip } from './DictateChip';
