@@ -16,9 +16,14 @@ import { findDays, findWeekReview } from '../history/pastDays';
 
 export type Ledgers = Pick<CoreState, 'open' | 'people' | 'settings' | 'locale' | 'today'>;
 
-/** What happened on a question's days, before its other filters. A null was deleted since. */
-export interface Happened {
-  items: (Item | null)[];
+type Days = Record<'first' | 'last', Day>;
+
+/** A null was deleted since. */
+type Entries = (Item | null)[];
+
+/** What happened on a question's days, before its other filters. */
+interface Happened {
+  items: Entries;
   isCut: boolean;
 }
 
@@ -42,13 +47,7 @@ async function findClosings(db: Db, question: Question): Promise<Happened> {
 }
 
 /** A whole week is as the Weekly Review has it. */
-async function findSlipped(
-  db: Db,
-  state: Ledgers,
-  question: Question,
-  first: Day,
-  last: Day,
-): Promise<(Item | null)[]> {
+async function findSlipped(db: Db, state: Ledgers, question: Question, { first, last }: Days): Promise<Entries> {
   const isWeek = first === startOfWeek(first, state.settings) && last === lastDayOfWeek(first);
   if (isWeek && question.days.length === 1 && !question.exceptDays.length)
     return (await findWeekReview(db, state, first)).slipped.map(({ item }) => item);
@@ -58,16 +57,10 @@ async function findSlipped(
   return Array.from(byId(missed).values(), ({ item }) => item);
 }
 
-async function findBetween(
-  db: Db,
-  state: Ledgers,
-  question: Question,
-  first: Day,
-  last: Day,
-): Promise<(Item | null)[]> {
+async function findBetween(db: Db, state: Ledgers, question: Question, { first, last }: Days): Promise<Entries> {
   switch (question.topic) {
     case 'slipped':
-      return findSlipped(db, state, question, first, last);
+      return findSlipped(db, state, question, { first, last });
     case 'postponed': {
       const moves = (await findChangesSince(db, first)).filter(
         ({ postponed, at }) => postponed && isOnItsDays(dayOf(at), question),
@@ -90,5 +83,5 @@ export async function findHappened(db: Db, state: Ledgers, question: Question): 
   if (question.topic === 'done' || question.topic === 'cancelled') return findClosings(db, question);
   const { first, last } = hullOf(question.days);
   if (!first || first < addDays(state.today, -MOST_DAYS_BACK)) return null;
-  return { items: await findBetween(db, state, question, first, last ?? state.today), isCut: false };
+  return { items: await findBetween(db, state, question, { first, last: last ?? state.today }), isCut: false };
 }

@@ -62,8 +62,8 @@ export function readClause(parts: Part[], today: Day): Question | null {
   );
   const dated = {
     ...undated,
-    days: rangesOf(periods, parts, undated, today),
-    exceptDays: rangesOf(exceptPeriods, parts, undated, today),
+    days: rangesOf(periods, parts, undated),
+    exceptDays: rangesOf(exceptPeriods, parts, undated),
   };
   const question = dated.topic === 'open' ? { ...dated, days: impliedDays(parts, dated, today) } : dated;
   return hasSoundDays(parts, question, today) && canPick(question) && (!isUndone || topic === 'open') ? question : null;

@@ -1,18 +1,27 @@
 import { addDays, type Day } from '../../time/days';
 import { hullOf, type DayRange, type Question } from '../question';
 import { DEEDS, hasAny, hasTwoUnjoined, plays, type Part } from './parts';
-import type { Period } from './periods';
+import type { Period } from './stretches';
 
 export const beforeToday = (today: Day): DayRange => ({ first: null, last: addDays(today, -1) });
 
 const isLate = ({ traits }: Question): boolean => traits.some(({ trait, wanted }) => trait === 'late' && wanted);
 
+/** "After Wednesday and before Sunday" is one range, and not every day there is. */
+function overlapped(ranges: DayRange[]): DayRange[] {
+  const first = ranges.find((range) => range.last === null)?.first;
+  const last = ranges.find((range) => range.first === null)?.last;
+  return ranges.length === 2 && first && last && first <= last ? [{ first, last }] : ranges;
+}
+
 /** The days that periods stand for: "Sunday" is the last one in a question about the past. */
-export function rangesOf(periods: Period[], parts: Part[], question: Question, today: Day): DayRange[] {
+export function rangesOf(periods: Period[], parts: Part[], question: Question): DayRange[] {
   const looksBack = question.topic !== 'open' || isLate(question) || hasAny(parts, 'was');
   // What I "haven't finished this week" takes in the days of the week that have passed.
   const takesAllOfIt = hasAny(parts, 'not') && hasAny(parts, ...DEEDS);
-  return periods.map(({ ahead, back }) => (looksBack || (takesAllOfIt && back.last === ahead.last) ? back : ahead));
+  return overlapped(
+    periods.map(({ ahead, back }) => (looksBack || (takesAllOfIt && back.last === ahead.last) ? back : ahead)),
+  );
 }
 
 /** The days that a question about open promises means without naming them. */

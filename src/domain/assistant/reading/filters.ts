@@ -2,7 +2,7 @@ import type { Question, Trait } from '../question';
 import { titleWord } from '../titles';
 import { says } from '../vocabulary/words';
 import { DEEDS, DUE, isArabic, plays, PREPOSITIONS, type Part, type PartRole } from './parts';
-import type { Period } from './periods';
+import type { Period } from './stretches';
 
 /** What one clause narrows its promises down by. */
 export interface Filters extends Pick<

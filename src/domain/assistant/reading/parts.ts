@@ -2,7 +2,7 @@ import type { Token } from '../../capture/grammar/tokens';
 import type { TitleWord } from '../question';
 import type { Role } from '../vocabulary';
 import type { Party } from './parties';
-import type { Period } from './periods';
+import type { Period } from './stretches';
 
 /** A `word` is one that no vocabulary knows, so it must be found in a title. */
 export type PartRole = Role | 'person' | 'period' | 'lateBy' | 'word';
