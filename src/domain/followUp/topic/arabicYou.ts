@@ -8,6 +8,9 @@ import type { Part } from './arabicParts';
 
 /** A pronoun on one of these would be the thing that is moved, not who gets it. */
 const MOVES_THINGS = /^و?(إرسال|إرجاع|إعادة|إحضار|تحويل)$/;
+/** And on one of these, the thing that is worked on. */
+const WORKS_ON_THINGS =
+  /^(مراجعة|تجهيز|تحضير|طباعة|توقيع|تعديل|تصليح|إصلاح|تجديد|قراءة|كتابة|ترجمة|شراء|دفع|تسليم|رفع|إنهاء|حجز)$/;
 
 /** In سيرتها, straight after the verb, "her" can only be the reader. */
 function ownedByReader({ raw, key }: Token, you: string): string {
@@ -27,7 +30,8 @@ function nounFor({ noun, object, toMe }: ArabicVerb, parts: readonly Part[], at:
   const hasObject = hasObjectAt(parts, at);
   const keepsPronoun = object !== '' && !(hasObject && MOVES_THINGS.test(noun));
   const isFollowed = hasObject || isDefinite(noun) || (next?.reader !== undefined && !next.reader.preposition);
-  const pronoun = toMe ? 'ي' : at === 0 || hasObject ? you : object;
+  const isReader = hasObject || (at === 0 && !MOVES_THINGS.test(noun) && !WORKS_ON_THINGS.test(noun));
+  const pronoun = toMe ? 'ي' : isReader ? you : object;
   const phrase = keepsPronoun ? withPronoun(noun, pronoun) : isFollowed ? noun : `ال${noun}`;
   if (at === 0) return phrase;
   return part && hasConjunction(part.word) ? `و${phrase}` : `ل${phrase.replace(/^ال/, 'ل')}`;

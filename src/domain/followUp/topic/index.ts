@@ -9,6 +9,7 @@ import { mentionsIn } from './reader';
 import type { Topic } from './types';
 
 export { asGerund } from './gerund';
+export { inUsersVoice } from './englishVoice';
 export type { Topic } from './types';
 
 /** Rewords a title, which the user wrote for themselves, for its reader. `you` is Arabic's attached pronoun. */

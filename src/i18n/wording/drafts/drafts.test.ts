@@ -81,6 +81,33 @@ test.each([
   expect(draft('ar', 'firm', { title }, 'كنان')).toContain(wanted);
 });
 
+test.each([
+  ['Send me the org chart', 'i_owe', 'promised to send you the org chart.'],
+  ['Check my slides for me', 'i_owe', 'promised to check your slides for you.'],
+  ['Send you my CV', 'owed_to_me', 'send me your CV'],
+  ['Let you know about the tickets', 'owed_to_me', 'let me know about the tickets'],
+  ['Send me your CV', 'owed_to_me', 'send me your CV'],
+  ['Send you my CV', 'i_owe', 'send you my CV'],
+  ['Bring the passport with me', 'i_owe', 'bring the passport with me'],
+  ['Ask Karen to send it to me', 'i_owe', 'send it to me'],
+])('"%s" in %s is said from the user’s side', (title, direction, wanted) => {
+  expect(draft('en', 'friendly', { title, direction, dueAt: '2027-01-04' }, 'Karen')).toContain(wanted);
+});
+
+test.each([
+  ['أراجعها', 'بمراجعتها'],
+  ['أرسلها', 'بإرسالها'],
+  ['أزورها', 'بزيارتك'],
+])('the pronoun of "%s" is the reader only where a person fits', (title, wanted) => {
+  expect(draft('ar', 'friendly', { title, direction: 'i_owe' }, 'هند')).toContain(wanted);
+});
+
+test('dates that no longer hold are never called yesterday or tomorrow', () => {
+  expect(draft('en', 'friendly', { dueAt: '2027-01-10', from: ['2027-01-05', '2027-01-07'] })).toContain(
+    'Tuesday 5 January, then Thursday 7 January',
+  );
+});
+
 test('a formal Arabic draft holds the title, in its own direction', () => {
   expect(draft('ar', 'formal', { title: 'إرسال العقد' }, 'أحمد')).toContain('إرسال العقد');
   expect(draft('ar', 'formal', { title: 'Send report (v2)' }, 'Sam')).toContain('«\u2068Send report (v2)\u2069»');

@@ -1,5 +1,5 @@
 import type { Named } from '@/domain/followUp/addressee';
-import { asGerund, topicOf, type Topic } from '@/domain/followUp/topic';
+import { asGerund, inUsersVoice, topicOf, type Topic } from '@/domain/followUp/topic';
 import type { DraftTone, Item } from '@/domain/records/types';
 import { daysBetween, type Day } from '@/domain/time/days';
 import { dueDay, dueTime, type Due } from '@/domain/time/due';
@@ -32,10 +32,15 @@ function inOtherLanguage({ text, gist, contact, purpose, namesReader }: Topic, t
   return isReworded ? (gist ?? text) : title;
 }
 
-export function spokenPromise({ words, tone, reader }: Voice, { title, direction }: Item): Spoken {
+export function spokenPromise({ words, tone, reader }: Voice, item: Item): Spoken {
   const { t, quote, language } = words;
+  const { direction } = item;
   const you = t(`drafts.you.${tone}`);
-  const topic = topicOf(title, reader, language === 'ar' ? you : 'ك');
+  const topicIn = (text: string): Topic => topicOf(text, reader, language === 'ar' ? you : 'ك');
+  const asWritten = topicIn(item.title);
+  // A title that names its reader is in the user's own words.
+  const title = asWritten.namesReader ? item.title : inUsersVoice(item.title, direction);
+  const topic = title === item.title ? asWritten : topicIn(title);
   const { contact, purpose } = topic;
   const isForeign = topic.language !== language;
   const text = isForeign ? inOtherLanguage(topic, title) : topic.text;

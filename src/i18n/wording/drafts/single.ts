@@ -13,7 +13,8 @@ function datesSentence(voice: Voice, chronicle: Chronicle, now: Instant): string
   const lead = tone === 'friendly' ? 'bare' : 'on';
   const tense = timingOf(chronicle.item, now) === 'late' ? 'was' : 'is';
   const date = spokenDue(voice, dueAt, lead);
-  const [first, ...others] = earlierDays(chronicle).map((day) => spokenDue(voice, day, lead));
+  // "First yesterday, then tomorrow" would be a riddle, so dates that no longer hold are spelled out.
+  const [first, ...others] = earlierDays(chronicle).map((day) => spokenDue({ ...voice, tone: 'formal' }, day, lead));
   if (!first) return words.t(`drafts.${tone}.${tense}`, { date });
   const earlier = others
     .slice(1 - MOST_DATES)
