@@ -11,6 +11,9 @@ import { verbClassOf } from '../words/verbs';
 import { isCapitalised, isContent, isEverydayWord, isFunctionWord, isGivenName, isPause } from '../words/wordClasses';
 import { hasNameShape, isCueWord, isProductOrPlace, isUnknownWord } from './names';
 
+/** A father, a grandfather and a family. */
+const MOST_FAMILY_NAMES = 3;
+
 export const isCommonSurname = wordSet(SURNAMES, ARABIC_SURNAMES);
 
 function isArabicFamilyName(word: Token): boolean {
@@ -18,10 +21,12 @@ function isArabicFamilyName(word: Token): boolean {
   if (!isUnknownWord(word) || startsAt(parties.role, word)) return false;
   // In احول لهادي السعي the verb still needs its object.
   const isObject = knownArabicVerb(word.previous.previous)?.verbClass === 'giving' && !isContent(word.next);
-  const isBeforeItsVerb = knownArabicVerb(word.next)?.firstPerson === false || isCueWord(word.next);
-  return looks.nisba(word)
-    ? !isObject
-    : isBeforeItsVerb && hasNameShape(word.raw) && !looks.withClitic(word) && !looks.endsInMe(word);
+  if (looks.nisba(word)) return !isObject;
+  const verb = knownArabicVerb(word.next);
+  // Between a name and what that person will do, a word like المهيدب can only be the family's.
+  if (looks.definite(word)) return verb?.firstPerson === false && (verb.toMe || !verb.object);
+  const isBeforeItsVerb = verb?.firstPerson === false || isCueWord(word.next);
+  return isBeforeItsVerb && hasNameShape(word.raw) && !looks.withClitic(word) && !looks.endsInMe(word);
 }
 
 function isLatinFamilyName(word: Token): boolean {
@@ -67,7 +72,7 @@ function afterFamilyName(word: Token): Token | undefined {
 }
 
 /** Extends a name over the family names that follow it. */
-export function withFamilyNames(next: Token): Token {
-  const second = afterFamilyName(next);
-  return (second && afterFamilyName(second)) ?? second ?? next;
+export function withFamilyNames(next: Token, most = MOST_FAMILY_NAMES): Token {
+  const after = most > 0 && afterFamilyName(next);
+  return after ? withFamilyNames(after, most - 1) : next;
 }

@@ -50,6 +50,8 @@ test.each([
   ['email John Baker about the roof', 'John Smith', 'John Baker'],
   ['اكلم خالد الحربي', 'خالد العتيبي', 'خالد الحربي'],
   ['أحمد زويل بيرسل العقد', 'أحمد سالم', 'أحمد زويل'],
+  ['عبدالرحمن بن عبدالعزيز المهيدب بيرسل الخطاب', 'عبدالرحمن سالم', 'عبدالرحمن بن عبدالعزيز المهيدب'],
+  ['خالد محمد سعد العتيبي بيرسل العقد', 'خالد الحربي', 'خالد محمد سعد العتيبي'],
   ['كلم محمد حسن', 'Mohammed Ali', 'محمد حسن'],
 ])('another family name is another person: %s', (text, stored, name) => {
   expect(parse(text, { people: [stored] }).person).toEqual({ id: null, name });
