@@ -14,7 +14,7 @@ test('days away are saved, what falls inside is moved, and the period can be rem
   await app.expectAccessible();
   await app.button('Save').click();
   await page.getByRole('checkbox', { name: /^Rent/ }).click();
-  await app.button('Move to after, Sun 17 Jan').click();
+  await app.button('Put off to Sun 17 Jan').click();
 
   await app.button('Away, Sun 10 Jan to Thu 14 Jan').click();
   await app.button('Remove this period').click();

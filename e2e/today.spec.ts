@@ -167,7 +167,7 @@ test('after a week away it greets, chases together, and brings back what has no 
   await expect(app.button('2 promises fell due while you were away.')).toBeVisible();
   await app.button('Keep waiting: Lentil soup recipe').click();
   await expect(app.button('Done: Lentil soup recipe')).toBeHidden();
-  await app.button('Ahmed owes you 2 by today: chase them together.').click();
+  await app.button('Ahmed owes you 2 things by today: chase them together.').click();
   await expect(app.button(/^Copy/)).toBeVisible();
 });
 

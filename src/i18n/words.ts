@@ -72,10 +72,9 @@ function createWords(language: Language, wantsArabicDigits: boolean, twelveHours
     in: (other) => wordsFor(other, wantsArabicDigits, twelveHours),
     quote: (text) => isolate(text, rightToLeft ? 'rtl' : 'ltr'),
     list(parts) {
-      const [first, last = ''] = [
-        parts.slice(0, -1).join(rightToLeft ? `${t('common.comma')}و` : t('common.comma')),
-        parts.at(-1),
-      ];
+      // Arabic joins every part in the same way.
+      if (rightToLeft && parts.length > 2) return parts.join(`${t('common.comma')}و`);
+      const [first, last = ''] = [parts.slice(0, -1).join(t('common.comma')), parts.at(-1)];
       return first ? t('common.and', { first, last }) : last;
     },
     date: (day, style = {}) =>

@@ -73,6 +73,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     borderRadius: radius.field,
   },
-  // A long message takes the whole line, and sends its actions underneath.
-  message: { flexGrow: 1, flexShrink: 1, paddingVertical: space.md },
+  // Actions that need more than the rest of the line go underneath.
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: '70%', paddingVertical: space.md },
 });

@@ -32,7 +32,7 @@ export interface BriefingFacts {
   now: Instant;
   /** Free working time, in order, if the calendar is allowed. It may span other days too. */
   free?: readonly Interval[];
-  /** Each item's latest. Someone chased today about everything is not to be chased again. */
+  /** Each item's latest. What was chased today is not to be chased again. */
   followUps?: ReadonlyMap<string, FollowUp>;
   /** The first day of an absence that ends today. Time off that has just ended counts without it. */
   awaySince?: Day | null;
@@ -73,7 +73,8 @@ function together(due: readonly Item[], chasedToday: (item: Item) => boolean): S
     const ledger = due.filter((item) => item.direction === direction);
     let most: { personId: string; items: Item[] } | undefined;
     for (const [personId, items] of groupBy(ledger, (item) => item.personId)) {
-      if (personId && items.length > (most?.items.length ?? 1) && !items.every(chasedToday)) most = { personId, items };
+      const severalWait = items.filter((item) => !chasedToday(item)).length > 1;
+      if (personId && severalWait && items.length > (most?.items.length ?? 0)) most = { personId, items };
     }
     if (most) return { kind: 'together', direction, ...most };
   }

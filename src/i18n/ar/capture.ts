@@ -64,11 +64,15 @@ export const capture = {
     orNew: 'أو أضفه وعدًا جديدًا',
     addAsNew: 'إضافة كوعد جديد',
     offer: {
-      move: 'نقل «{{title}}» إلى {{when}}',
+      move: 'جعل موعد «{{title}}» {{when}}',
       i_owe: 'تم الوفاء: «{{title}}»',
       owed_to_me: 'تم الاستلام: «{{title}}»',
     },
-    done: { move: 'نُقل «{{title}}» إلى {{when}}', i_owe: 'تم الوفاء: {{title}}', owed_to_me: 'تم الاستلام: {{title}}' },
+    done: {
+      move: 'صار موعد «{{title}}» {{when}}',
+      i_owe: 'تم الوفاء: {{title}}',
+      owed_to_me: 'تم الاستلام: {{title}}',
+    },
   },
   fault: {
     titleMissing: 'لا بد للوعد من عنوان.',

@@ -46,7 +46,7 @@ export const followUp = {
     newDate: 'موعد جديد',
     typed: 'أو بالكلمات',
     example: 'الثلاثاء القادم العصر',
-    moveTo: 'نقل إلى {{due}}',
+    moveTo: 'جعل الموعد {{due}}',
     again: 'متابعة من جديد',
     faults: {
       unread: 'اكتب يومًا أو وقتًا فقط، مثل «الخميس» أو «آخر الشهر».',

@@ -44,7 +44,7 @@ export const item = {
   },
   actionOn: '{{action}}: {{title}}',
   ...forms('finishedNotice', ...promisesAfter('تم إنجاز')),
-  ...forms('movedNotice', ...promisesAfter('تم نقل', ' إلى {{day}}')),
+  ...forms('movedNotice', ...promisesAfter('تم نقل', '، والموعد {{day}}')),
   ...forms('skippedNotice', ...promisesAfter('تم تخطّي')),
   ...forms('snoozedNotice', ...promisesAfter('تم تأجيل')),
   ...forms('cancelledNotice', ...promisesAfter('تم إلغاء')),

@@ -21,7 +21,7 @@ export const repeat = {
     ...every('year', 'سنة', 'سنتين', 'سنوات', 'سنة'),
   },
   everyWorkingDay: 'كل يوم عمل',
-  everyWeekday: 'كل أسبوع في يوم {{days}}',
+  everyWeekday: 'كل أسبوع، يوم {{days}}',
   on: '{{every}} في {{day}}',
   weekdays: 'يوم {{days}}',
   dayOfMonth: 'يوم {{day}}',

@@ -25,8 +25,8 @@ export const timeOff = {
   move: {
     title: 'Due while you are away',
     hint: 'Move the ticked ones? Any that stay will still ring on their day.',
-    back: 'Move to after, {{when}}',
-    before: 'Move to before, {{when}}',
+    back: 'Put off to {{when}}',
+    before: 'Bring forward to {{when}}',
     leave: 'Leave them as they are',
     skipped: 'One that repeats every working day skips this turn, and goes on when you are back.',
     moved: 'Moved to {{when}}',

@@ -12,6 +12,7 @@ import { briefingFor } from '@/domain/today/briefing';
 import { urgentFirst } from '@/domain/today/priority';
 import type { Words } from '../words';
 import { briefingSentences } from './briefing';
+import { nameBeside } from './item';
 import { dueInSentence } from './nudges';
 
 const TITLES_SHOWN = 3;
@@ -46,7 +47,7 @@ function titleList(items: readonly Item[], facts: AlertFacts): string {
   if (hidden) return '';
   const shown = urgentFirst(items).slice(0, TITLES_SHOWN);
   const titles = shown.map((item) => {
-    const [title, name] = [words.quote(item.title), nameFor(item, facts)];
+    const [title, name] = [words.quote(item.title), nameBeside(item.title, nameFor(item, facts))];
     return name ? words.t('nudges.alert.named', { title, name: words.quote(name) }) : title;
   });
   const count = items.length - shown.length;

@@ -28,7 +28,7 @@ test('it says where to start, when, and what belongs together', () => {
   const free = [between(WEDNESDAY, '09:00', '10:10'), between(WEDNESDAY, '12:00', '13:00')];
   expect(said(open, { free })).toEqual([
     'Start with “Send the deck” for Dana in your free gap at 12:00: it’s urgent and due today.',
-    'Ahmed owes you 3 by today: chase them together.',
+    'Ahmed owes you 3 things by today: chase them together.',
     'In all, 1 to deliver, 1 to collect and 2 late.',
   ]);
   expect(said(open, { language: 'ar' }).slice(0, 2)).toEqual([
@@ -37,6 +37,7 @@ test('it says where to start, when, and what belongs together', () => {
   ]);
   const followUps = new Map(open.map(({ id }) => [id, { at: at(`${WEDNESDAY}T09:00`) }]));
   expect(said(open, { followUps }).join()).not.toContain('together');
+  expect(said(open.slice(2), { followUps: new Map([...followUps].slice(2, 3)) }).join()).not.toContain('together');
   expect(said(open.slice(1), { followUps })[0]).toBe(
     'Watch for an answer on “B” from Ahmed, chased today: it’s 1 day late.',
   );
@@ -65,7 +66,7 @@ const SAYING = {
   en: {
     promises: (count) => (count === 1 ? /\b(1|one) promise\b/ : new RegExp(`\\b${count} promises`)),
     daysLate: (count) => ` ${count} day${count === 1 ? '' : 's'} late`,
-    owes: (count) => new RegExp(` ${count} by today`),
+    owes: (count) => new RegExp(` ${count} things by today`),
     toDeliver: (count) => ` ${count} to deliver`,
     toCollect: (count) => ` ${count} to collect`,
     late: (count) => ` ${count} late`,

@@ -5,6 +5,7 @@ import type { Briefing, Statement } from '@/domain/today/briefing';
 import { isUrgent } from '@/domain/today/priority';
 import type { Words } from '../words';
 import { dayInSentence } from './dates';
+import { nameBeside } from './item';
 
 const LONGEST_TITLE = 48;
 const LOAD_PARTS = ['toDeliver', 'toCollect', 'late'] as const;
@@ -33,8 +34,8 @@ function shortened(title: string): string {
 function subject({ title, personId, direction }: Item, { words: { t, quote }, people, hidden }: Telling): string {
   if (hidden) return t(`briefing.untitled.${direction}`);
   const what = t('briefing.titled', { title: quote(shortened(title)) });
-  const name = people.get(personId ?? '')?.name;
-  return name && !title.includes(name) ? t(`briefing.withParty.${direction}`, { what, name: quote(name) }) : what;
+  const name = nameBeside(title, people.get(personId ?? '')?.name);
+  return name ? t(`briefing.withParty.${direction}`, { what, name: quote(name) }) : what;
 }
 
 /** "3 days late", "due at 15:00". */

@@ -11,6 +11,10 @@ import { separator } from './punctuation';
 export const partyText = (words: Words, direction: Direction, name: string | undefined): string =>
   name ? words.t(`item.party.${direction}`, { name: words.quote(name) }) : words.t(`item.direction.${direction}`);
 
+/** The person's name, unless the title already says it. */
+export const nameBeside = (title: string, name: string | undefined): string | undefined =>
+  name && !title.includes(name) ? name : undefined;
+
 /** For a row: "2 days late", "15:00" or "Tomorrow · 15:00". Empty for no date, or for today with no time. */
 export function rowDueText(words: Words, due: Due | null, today: Day): string {
   if (!due) return '';

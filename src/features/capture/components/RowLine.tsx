@@ -95,5 +95,5 @@ export const RowLine = memo(function RowLine({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
   tick: { alignItems: 'center', alignSelf: 'stretch', width: 48 },
-  words: { flex: 1, paddingVertical: space.sm },
+  words: { flex: 1, paddingVertical: space.sm, paddingEnd: space.xs },
 });

@@ -14,7 +14,7 @@ export function OtherSaveButton({ form }: { form: CaptureForm }): ReactElement {
   const asNew = !!form.single?.isNews;
   return (
     <Button
-      look="soft"
+      look={asNew ? 'plain' : 'soft'}
       label={t(asNew ? 'capture.news.addAsNew' : 'capture.addAnother')}
       disabled={form.busy}
       onPress={() => void form.save({ asNew, addsAnother: !asNew })}
@@ -32,12 +32,12 @@ export function SaveButtons({ form, hasOther }: { form: CaptureForm; hasOther?: 
   return (
     <>
       {!!form.error && <FieldError>{form.error}</FieldError>}
-      <View style={styles.buttons}>
+      <View style={news ? styles.stacked : styles.buttons}>
         <Button
           label={news ? newsText(words, news, today, 'offer') : words.t('common.save')}
           busy={form.busy}
           onPress={() => void form.save()}
-          style={styles.main}
+          style={!news && styles.main}
         />
         {hasOther && !largeText && <OtherSaveButton form={form} />}
       </View>
@@ -48,6 +48,8 @@ export function SaveButtons({ form, hasOther }: { form: CaptureForm; hasOther?: 
 const styles = StyleSheet.create({
   // A screen reader meets the main button first.
   buttons: { flexDirection: 'row-reverse', gap: space.sm },
+  // News names its promise, which needs the whole line.
+  stacked: { gap: space.xs },
   other: { flexShrink: 1 },
   main: { flex: 1, minWidth: 104 },
 });

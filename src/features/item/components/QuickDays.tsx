@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '@/components/core/Appearance';
-import { Chip, Chips } from '@/components/core/Chip';
+import { Chip } from '@/components/core/Chip';
 import { addDays } from '@/domain/time/days';
 import { dueDay, onDay, type Due } from '@/domain/time/due';
 import { nextWorkingDay, startOfNextWeek } from '@/domain/time/workingTime';
@@ -27,21 +27,23 @@ export function QuickDays({ dueAt, dated, onChange }: Props): ReactElement {
     { label: t('item.section.noDate'), day: null },
   ];
   return (
-    <View style={!dated && styles.underDue}>
-      <Chips>
-        {days
-          .filter(({ day }) => day || !dated)
-          .map(({ label, day }) => (
-            <Chip
-              key={label}
-              label={label}
-              selected={day === (dueAt && dueDay(dueAt))}
-              onPress={() => onChange(day && onDay(dueAt, day))}
-            />
-          ))}
-      </Chips>
+    <View style={[styles.days, !dated && styles.underDue]}>
+      {days
+        .filter(({ day }) => day || !dated)
+        .map(({ label, day }) => (
+          <Chip
+            key={label}
+            label={label}
+            selected={day === (dueAt && dueDay(dueAt))}
+            onPress={() => onChange(day && onDay(dueAt, day))}
+          />
+        ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ underDue: { paddingStart: space.md, paddingBottom: space.xs } });
+const styles = StyleSheet.create({
+  // Closer than other chips, so that the four fit a phone's card on one line.
+  days: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
+  underDue: { paddingHorizontal: space.md - 2, paddingBottom: space.xs },
+});

@@ -36,7 +36,7 @@ function PersonDetail({ person }: { person: Person }): ReactElement {
 
   const records = THEIRS_FIRST.map((ledger) => {
     const [tally, late] = [record.data?.[ledger], openIn(ledger).filter((item) => isLate(item, today)).length];
-    return tally && tally.closed + late > 0 && <RecordCard key={ledger} ledger={ledger} tally={tally} late={late} />;
+    return tally && tally.closed > 0 && <RecordCard key={ledger} ledger={ledger} tally={tally} late={late} />;
   });
   return (
     <Screen

@@ -45,6 +45,6 @@ export function Brief({ ending }: { ending: Ending | null }): ReactElement {
 
 const styles = StyleSheet.create({
   brief: { borderTopWidth: 1, paddingTop: space.xs },
-  sentence: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: 3 },
+  sentence: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.xs + 1 },
   words: { flex: 1 },
 });
