@@ -13,7 +13,6 @@ const ITEM = { id: 'a', title: 'Send the file', direction: 'i_owe', createdAt: '
 const fileOf = (fields) => JSON.stringify({ version: 1, ...fields });
 const itemFrom = (fields) => readBackup(fileOf({ items: [{ ...ITEM, ...fields }] })).records.item[0];
 const nested = (depth) => Array.from({ length: depth }, (_, n) => ({ id: `f${n}`, name: 'F', parentId: `f${n - 1}` }));
-const titles = (device) => device.state().open.map(({ title }) => title);
 
 test('an item needs only four fields, and an unknown person becomes none', async () => {
   const { core } = await startDevice();
