@@ -1,4 +1,5 @@
 import { launchOptions } from '../scripts/chromium.mjs';
+import { createFakeWebDav } from '../src/testing/fakeWebDav';
 import { AppPage } from './pages/AppPage';
 import { BackupPage } from './pages/BackupPage';
 import { StoragePage } from './pages/StoragePage';
@@ -50,7 +51,7 @@ test.describe('a kill', () => {
   }
 
   test('during a sync is made good by the next one', async ({ app, browser }) => {
-    const server = { files: new Map<string, string>(), down: false };
+    const server = createFakeWebDav();
     const tablet = new AppPage(await (await browser.newContext()).newPage(), app.origin);
     await tablet.start({ path: 'sync', records: { item: [anItem({ title: 'Theirs' })] } });
     await app.start({ path: 'sync', records: MINE });

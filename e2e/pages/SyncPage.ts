@@ -19,6 +19,8 @@ export class SyncPage {
       return reply ? route.fulfill({ status: reply.status, body: reply.text }) : route.abort();
     });
 
+  goOffline = () => this.app.page.route(`${SERVER}**`, (route) => route.abort());
+
   async turnOn(password = 'secret') {
     const { app } = this;
     await app.field(app.t('sync.address')).fill(SERVER);

@@ -112,7 +112,7 @@ export const SCENES: Record<string, Record<string, Scene>> = {
     sync: { path: 'sync', action: 'sync.turnOn' },
     syncOn: { reach: (app) => new SyncPage(app).serveAndTurnOn(), action: 'sync.syncNow' },
     syncPaused: {
-      reach: (app) => new SyncPage(app).serve({ files: new Map(), down: true }).then(() => press('sync.syncNow')(app)),
+      reach: (app) => new SyncPage(app).goOffline().then(() => press('sync.syncNow')(app)),
       action: 'common.tryAgain',
     },
   },
