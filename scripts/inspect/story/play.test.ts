@@ -19,6 +19,8 @@ test.each([
   [{ steps: [capture, { do: 'done', item: 'b' }] }, 'step 2: no promise was captured as "b"'],
   [{ devices: ['a', 'b'], steps: [capture, { on: 'b', do: 'done', item: 'a' }] }, '"a" has not reached this device'],
   [{ steps: [capture, { do: 'edit', item: 'a', set: { urgency: 'huge' } }] }, 'step 2: set.urgency'],
+  [{ steps: [capture, { do: 'edit', item: 'a', set: { title: ' ' } }] }, 'set.title is missing or empty'],
+  [{ steps: [capture, { do: 'edit', item: 'a', set: { dueAt: '2027-02-30' } }] }, 'set.dueAt is not a real date'],
   [{ steps: [capture, { do: 'deletePerson', name: 'Huda' }] }, 'no one is called "Huda"'],
   [{ steps: [capture, { do: 'settings', set: { workEnd: '08:00' } }] }, 'work must end after it starts'],
   [{ steps: [capture, { do: 'import', backup: 'x', mode: 'merge' }] }, 'no backup was exported as "x"'],

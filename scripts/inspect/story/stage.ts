@@ -1,3 +1,5 @@
+import { closedAt } from '@/data/ledger/history';
+import { findClosedTurns } from '@/data/ledger/series';
 import { findRecords } from '@/data/records/storage';
 import { findVersions } from '@/data/records/versions';
 import type { Item } from '@/domain/records/types';
@@ -60,7 +62,7 @@ export const nameOf = ({ promises }: Stage, { id, turn }: Item): string | null =
   [...promises].find(([, named]) => named.id === id || (turn && named.seriesId === turn.seriesId))?.[0] ?? null;
 
 /** In a series, the turn that is open on this device. */
-export function idOfPromise(stage: Stage, { core }: Device, name: string): string {
+function idOfPromise(stage: Stage, { core }: Device, name: string): string {
   const named = stage.promises.get(name);
   if (!named) throw new Error(`no promise was captured as "${name}"`);
   return core.state.getState().open.find(({ turn }) => turn && turn.seriesId === named.seriesId)?.id ?? named.id;
@@ -72,4 +74,11 @@ export async function idOfPromiseHere(stage: Stage, device: Device, name: string
   const known = await device.core.read((db) => findVersions(db, 'item', [id]));
   if (!known.has(id)) throw new Error(`"${name}" has not reached this device`);
   return id;
+}
+
+/** The same, for a tap that waited. It names the turn that was open when it was made, though that has closed since. */
+export async function idOfPromiseAt(stage: Stage, device: Device, name: string, at: Instant): Promise<string> {
+  const seriesId = stage.promises.get(name)?.seriesId;
+  const closed = seriesId ? await device.core.read((db) => findClosedTurns(db, seriesId)) : [];
+  return closed.filter((turn) => closedAt(turn) >= at).at(-1)?.id ?? idOfPromise(stage, device, name);
 }

@@ -1,4 +1,7 @@
 import { z } from 'zod';
+import { FIELD_PROBLEMS } from '@/domain/backup/faults';
+import { describeFault } from '@/i18n/wording/backup';
+import { wordsFor } from '@/i18n/words';
 import { readWallTime } from '../wallTime';
 import { idOfPromiseHere, type Device, type Stage } from './stage';
 
@@ -17,6 +20,8 @@ export function read<T>(schema: z.ZodType<T>, given: unknown): T {
   const result = schema.safeParse(given);
   if (result.success) return result.data;
   const [{ path, message }] = result.error.issues as [z.core.$ZodIssue];
+  const problem = FIELD_PROBLEMS.find((name) => name === message);
+  if (problem) throw new Error(describeFault({ problem, path: path.join('.') }, wordsFor('en')));
   throw new Error([path.join('.'), message].filter(Boolean).join(': '));
 }
 

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import type { Writer } from '@/data/records/writer';
-import { due } from '@/domain/backup/fieldSchemas';
+import { due, requiredText } from '@/domain/backup/fieldSchemas';
+import { LIMITS } from '@/domain/records/limits';
 import { DIRECTIONS, URGENCIES } from '@/domain/records/types';
 import { writeUndoably } from '@/services/core/undo';
 import { applyTap } from '@/services/items/alertAndWidgetTaps';
 import { cancelItems, deleteItems, finishItems, reopenItems, skipItems, snoozeItems } from '@/services/items/changes';
 import { editItem } from '@/services/items/editing';
-import { idOfPromise } from '../stage';
+import { idOfPromiseAt } from '../stage';
 import { itemStep, step, wallTime, type Step } from '../step';
 
 const button = (change: (writer: Writer, ids: string[]) => Promise<unknown>): Step =>
@@ -16,7 +17,7 @@ const button = (change: (writer: Writer, ids: string[]) => Promise<unknown>): St
 
 const edits = z
   .strictObject({
-    title: z.string(),
+    title: requiredText(LIMITS.titleLength),
     note: z.string(),
     urgency: z.enum(URGENCIES),
     direction: z.enum(DIRECTIONS),
@@ -43,11 +44,11 @@ export const itemSteps = {
     device.lastUndo = null;
   }),
   edit: itemStep({ set: edits, scope }, ({ core }, id, given) => editItem(core, id, given.set, given.scope)),
-  tap: step(tap, ({ stage, device, core }, { item, action, tappedAt: at = core.now() }) =>
+  tap: step(tap, async ({ stage, device, core }, { item, action, tappedAt: at = core.now() }) =>
     applyTap(core, {
       key: `${item}:${action}:${at}`,
       action,
-      itemId: idOfPromise(stage, device, item),
+      itemId: await idOfPromiseAt(stage, device, item, at),
       at,
       origin: 'notification',
     }),

@@ -12,7 +12,7 @@ function personCalled(core: Core, name: string, other?: Person): Person {
   const people = [...core.state.getState().people.values()].filter((person) => person !== other);
   const isName = (each: string): boolean => fold(each) === fold(name);
   const person = people.find((each) => isName(each.name)) ?? people.find(({ aliases }) => aliases.some(isName));
-  if (!person) throw new Error(`no one is called "${name}" on this device`);
+  if (!person) throw new Error(`no one ${other ? 'else ' : ''}is called "${name}" on this device`);
   return person;
 }
 
