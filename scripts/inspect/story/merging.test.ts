@@ -50,6 +50,7 @@ const AT_ANY_TIME = {
     [A('snooze'), A('done'), A('delete'), A('sync'), set(B, { note: 'one' })],
     item({ status: 'done', note: 'one', due: '2027-01-13', postponeCount: 1 }),
   ],
+  'an unseen follow-up brings it back': [[B('followUp'), A('delete')], item({ status: 'open' })],
   'once it is back, it can be deleted': [[A('delete'), B('done'), SYNC, A('delete')], GONE],
   'Undo takes back only its own Done': [[B('done'), A('done'), A('undo')], item({ status: 'done' })],
   'Undo of a synced Snooze leaves no history': [
@@ -224,6 +225,18 @@ const AS_TIME_PASSES = {
   'an old Snooze tap leaves a date that was chosen since': [
     [set(A, { dueAt: '2027-02-01' }), SYNC, B('tap', { action: 'snooze', ...TAPPED_FIRST })],
     item({ due: '2027-02-01', postponeCount: 1 }),
+  ],
+  'a promise to someone who was deleted unseen keeps their name, and no more': [
+    [person(A, 'Sam', { phone: '111' }), SYNC, A('deletePerson', { name: 'Sam' }), capture(B, 'b', 'Sam')],
+    { items: [{ person: null }, { person: 'Sam' }], people: [{ name: 'Sam', phone: null, iOwe: 1 }] },
+  ],
+  'it goes to a namesake who was added since': [
+    [A('deletePerson', { name: 'Sam' }), capture(A, 'b', 'Sam'), capture(B, 'c', 'Sam')],
+    { people: [{ name: 'Sam', iOwe: 2 }] },
+  ],
+  'a later edit does not bring a deleted person back': [
+    [A('deletePerson', { name: 'Sam' }), set(B, { note: 'one' }), C('done')],
+    { ...item({ person: null }), people: [] },
   ],
   'both moves are in the history': [[A('snooze'), set(B, { dueAt: '2027-02-01' })], item({ postponeCount: 2 })],
 };

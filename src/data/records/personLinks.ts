@@ -1,11 +1,12 @@
-import { or } from 'drizzle-orm';
+import { and, eq, gt, or } from 'drizzle-orm';
 import { byId, idsOf, remembering } from '@/domain/common/collections';
 import type { Edit } from '@/domain/records/kinds';
 import { lineOfHeirs } from '@/domain/people/merging';
+import type { Instant } from '@/domain/time/days';
 import { among } from '../database/bulk';
 import type { Db } from '../database/open';
 import { items } from '../tables/ledger';
-import { selectLiving, store } from './revisions';
+import { selectLiving, store, type Stored } from './revisions';
 import { findMarkers } from './storage';
 
 // An item goes on naming a person who was merged or deleted, and shows their heir or no one. So neither is a change to
@@ -46,3 +47,7 @@ export async function findNamedPeople(db: Db, personIds: readonly string[]): Pro
     .where(among(items.namedPersonId, personIds));
   return rows.flatMap(({ id }) => id ?? []);
 }
+
+/** The items that still name a deleted person, and changed after `since`. */
+export const findItemsNaming = (db: Db, personId: string, since: Instant): Promise<Stored<'item'>[]> =>
+  selectLiving(db, 'item', and(eq(items.namedPersonId, personId), gt(items.updatedAt, since)));

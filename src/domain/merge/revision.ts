@@ -77,6 +77,15 @@ export function lineageOf({ lineage, updatedAt, updatedBy, deleted, heirId }: Re
 
 export const livesOf = (life: Register<Life>): Life[] => standing(life).flatMap(({ value }) => value ?? []);
 
+/** Whether it holds anything that the user did, though a Replace may have put it back. */
+export function wasWorkedOn(revision: Revision): boolean {
+  const { life, since, parts } = lineageOf(revision);
+  return (
+    livesOf(life).some(({ fate }) => fate === 'changed') ||
+    Object.values(parts).some((register) => standing(register).some(({ at }) => at > since))
+  );
+}
+
 /** Whether a record with this life is there, and if not, who took its place. */
 export function outcomeOf(life: Register<Life>): Pick<Revision, 'deleted' | 'heirId'> {
   const { fate, heirId } = livesOf(life).reduce(

@@ -1,5 +1,7 @@
 import { isPostponement } from '../ledger/moving';
 import type { Merging } from '../records/kindTable';
+import type { Item } from '../records/types';
+import type { Instant } from '../time/days';
 import type { Due } from '../time/due';
 import { ORIGINAL, type Standing } from './register';
 import type { Fields } from './revision';
@@ -23,10 +25,18 @@ function laterDate(held: Standing, next: Standing): Standing {
   return snoozedAnOlderDate && heldDue && nextDue && isPostponement(nextDue, heldDue) ? held : next;
 }
 
+function firstFinish(rivals: Standing[], latest: Standing): Standing {
+  const doneAt = ({ value }: Standing): Instant | null => (value as Pick<Item, 'completedAt'>).completedAt;
+  if (doneAt(latest) === null) return latest;
+  const isEarlier = (write: Standing, than: Standing): boolean => (doneAt(write) ?? Infinity) < (doneAt(than) ?? 0);
+  return rivals.reduce((first, write) => (!write.restored && isEarlier(write, first) ? write : first), latest);
+}
+
 export function settle(merging: Merging, rivals: Standing[]): unknown {
   const latest = rivals.at(-1);
   if (!latest || rivals.length === 1) return latest?.value;
   if (merging === 'text') return bothTexts(rivals, latest);
+  if (merging === 'closing') return firstFinish(rivals, latest).value;
   if (merging === 'due') return rivals.reduce(laterDate).value;
   // A copy that merely lacks a member has not removed it.
   if (merging === 'members') return rivals.filter(({ by, value }) => value || by !== ORIGINAL).at(-1)?.value;

@@ -1,5 +1,7 @@
+import type { Unversioned } from '../records/kinds';
 import { LIMITS } from '../records/limits';
 import type { Person } from '../records/types';
+import type { Instant } from '../time/days';
 import { fold, toWesternDigits, withoutUnseen } from '../common/text';
 
 export const PERSON_LISTS = ['names', 'phones', 'emails'] as const;
@@ -48,6 +50,17 @@ export function personFrom(fields: PersonFields): Details {
   const [email = null, ...otherEmails] = distinct(fields, 'emails');
   return { name, aliases, phone, otherPhones, email, otherEmails };
 }
+
+export const newPerson = (id: string, name: string, createdAt: Instant): Unversioned<'person'> => ({
+  id,
+  name,
+  phone: null,
+  email: null,
+  aliases: [],
+  otherPhones: [],
+  otherEmails: [],
+  createdAt,
+});
 
 function faultIn(list: PersonList, text: string, at: number): PersonFault | null {
   if (!text) return list === 'names' && at === 0 ? 'nameMissing' : null;

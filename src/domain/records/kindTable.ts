@@ -9,6 +9,8 @@ export type Merging =
   | 'text'
   /** The latest, but a Snooze never brings the date nearer. */
   | 'due'
+  /** The latest, but what was finished twice was finished the first time. */
+  | 'closing'
   /** Each member of the list is a part of its own. */
   | 'members'
   /** The latest, and the other is handed back to be kept elsewhere. */
@@ -60,7 +62,7 @@ export const KINDS: { [K in RecordKind]: Kind<K> } = {
       direction: 'latest',
       dueAt: 'due',
       urgency: 'latest',
-      status: 'latest',
+      status: 'closing',
       completedAt: { with: 'status' },
       cancelledAt: { with: 'status' },
       note: 'text',

@@ -50,7 +50,7 @@ export interface Item extends Version {
   /** The user's own reminder. */
   remindAt: Instant | null;
   turn: Turn | null;
-  /** When the user last chose to keep waiting on it. */
+  /** When the user last chased it, or chose to keep waiting on it. */
   revisitedAt: Instant | null;
 }
 

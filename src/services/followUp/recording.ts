@@ -1,5 +1,4 @@
 import { findFollowUps } from '@/data/ledger/followUps';
-import { findRecords } from '@/data/records/storage';
 import { isJustNow } from '@/domain/followUp/chronicle';
 import type { FollowUp } from '@/domain/records/types';
 import type { Core, Undo } from '../core/types';
@@ -12,7 +11,9 @@ export const recordFollowUp = (core: Core, itemIds: readonly string[], manner: M
   writeUndoably(core, async (writer) => {
     const { db, now } = writer;
     const justNow = (await findFollowUps(db, itemIds)).filter((followUp) => isJustNow(followUp, now));
-    const followUps = (await findRecords(db, 'item', itemIds)).map(({ id: itemId, dueAt }) => ({
+    // It is work on the promise itself, so it outlives a deletion that had not seen it.
+    const chased = await writer.update('item', itemIds, () => ({ revisitedAt: now }));
+    const followUps = chased.map(({ id: itemId, dueAt }) => ({
       ...manner,
       id: justNow.find((same) => same.itemId === itemId && same.dueAt === dueAt)?.id ?? core.newId(),
       itemId,

@@ -5,6 +5,7 @@ import type { Unversioned } from '@/domain/records/kinds';
 import type { Source } from '@/domain/records/types';
 import { foldedName } from '@/domain/ledger/search';
 import { fold, languageOf } from '@/domain/common/text';
+import { newPerson } from '@/domain/people/contactDetails';
 import { firstTurn } from '@/domain/repeats/series';
 import type { Core } from '../core/types';
 
@@ -25,16 +26,7 @@ export async function personIdsFor(
     let id = idsByName.get(folded) ?? [...people.values()].find((person) => foldedName(person) === folded)?.id;
     if (!id) {
       id = core.newId();
-      added.push({
-        id,
-        name,
-        phone: null,
-        email: null,
-        aliases: [],
-        otherPhones: [],
-        otherEmails: [],
-        createdAt: writer.now,
-      });
+      added.push(newPerson(id, name, writer.now));
     }
     idsByName.set(folded, id);
     return id;

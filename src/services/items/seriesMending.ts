@@ -1,10 +1,9 @@
-import { findFollowUps } from '@/data/ledger/followUps';
 import { closedAt } from '@/data/ledger/history';
 import { findClosedTurns, findOpenTurns } from '@/data/ledger/series';
 import { findStored } from '@/data/records/revisions';
 import type { Writer } from '@/data/records/writer';
 import { idsOf } from '@/domain/common/collections';
-import { lineageOf, livesOf, type Revision } from '@/domain/merge/revision';
+import { wasWorkedOn } from '@/domain/merge/revision';
 import type { Item } from '@/domain/records/types';
 import { isTurn } from '@/domain/repeats/series';
 import { hasEnded, lastOf, spareTurns } from '@/domain/repeats/standing';
@@ -13,11 +12,8 @@ import { openNextTurns } from './turns';
 
 /** The ids of those that hold nothing of the user's, so that the series can make them again. */
 async function untouchedAmong({ db }: Writer, open: readonly TurnItem[]): Promise<Set<string>> {
-  const chased = new Set((await findFollowUps(db, idsOf(open))).map(({ itemId }) => itemId));
   const stored = [...(await findStored(db, 'item', idsOf(open))).values()].map(({ revision }) => revision);
-  const isAsMade = (revision: Revision): boolean =>
-    livesOf(lineageOf(revision).life).every(({ fate }) => fate !== 'changed');
-  return new Set(idsOf(stored.filter((revision) => isAsMade(revision) && !chased.has(revision.id))));
+  return new Set(idsOf(stored.filter((revision) => !wasWorkedOn(revision))));
 }
 
 /** Takes open turns out of their series. One that holds the user's work stays, as a promise on its own. */

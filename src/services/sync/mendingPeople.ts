@@ -1,13 +1,16 @@
-import { findNamedPeople } from '@/data/records/personLinks';
-import { selectGone, selectLiving } from '@/data/records/revisions';
-import { markersFor } from '@/data/records/storage';
+import { findItemsNaming, findNamedPeople } from '@/data/records/personLinks';
+import { selectGone, selectLiving, type Stored } from '@/data/records/revisions';
+import { markersFor, selectRecords } from '@/data/records/storage';
 import type { Writer } from '@/data/records/writer';
 import { byId, idsOf } from '@/domain/common/collections';
+import { fold } from '@/domain/common/text';
 import { changed, withFate } from '@/domain/merge/changing';
 import { registerOf } from '@/domain/merge/parts';
 import { ORIGINAL, standing } from '@/domain/merge/register';
 import { lineageOf, livesOf, recordOf, type Revision } from '@/domain/merge/revision';
+import { newPerson } from '@/domain/people/contactDetails';
 import { joinedDetails, lineOfHeirs, ringKeepers, twinsAmong } from '@/domain/people/merging';
+import type { Instant } from '@/domain/time/days';
 
 const findGone = async ({ db }: Writer): Promise<Map<string, Revision>> =>
   byId(await selectGone(db, markersFor('person')));
@@ -37,6 +40,25 @@ async function handOnChanges(writer: Writer): Promise<void> {
   }
 }
 
+function personChosenAt({ revision, record }: Stored<'item'>): Instant {
+  const { by, at = 0 } = standing(registerOf(lineageOf(revision), 'personId')).at(-1) ?? {};
+  return by === ORIGINAL ? Math.min(at, record?.createdAt ?? at) : at;
+}
+
+/** A promise that was given to someone after they were deleted elsewhere keeps their name, as a new person. */
+async function nameAnew(writer: Writer): Promise<void> {
+  for (const person of (await findGone(writer)).values()) {
+    if (person.heirId || !person.fields) continue;
+    const { id, name, updatedAt: deletedAt } = recordOf('person', person);
+    const since = (await findItemsNaming(writer.db, id, deletedAt)).filter((item) => personChosenAt(item) > deletedAt);
+    if (!since.length) continue;
+    const namesake = (await selectRecords(writer.db, 'person')).find((other) => fold(other.name) === fold(name));
+    const personId = namesake?.id ?? `${id}-anew`;
+    if (!namesake) await writer.derive('person', newPerson(personId, name, deletedAt), id);
+    await writer.update('item', idsOf(since.map(({ revision }) => revision)), () => ({ personId }));
+  }
+}
+
 /** A person whom the user renamed is left alone: the user may mean two people of one name. */
 async function mergeTwins(writer: Writer): Promise<void> {
   const asFirstNamed = (await selectLiving(writer.db, 'person')).flatMap(({ record, revision }) => {
@@ -56,5 +78,6 @@ async function mergeTwins(writer: Writer): Promise<void> {
 export async function mendPeople(writer: Writer): Promise<void> {
   await bringBackNeeded(writer);
   await handOnChanges(writer);
+  await nameAnew(writer);
   await mergeTwins(writer);
 }
