@@ -28,7 +28,9 @@ async function applyNews(writer: Writer, news: News, words: string, writtenAt: I
 
 /** Does what the preview's main button does, in one transaction. The waiting text that it came from goes with it. */
 export async function confirmCapture(core: Core, { rows, source }: Preview, pendingId?: string): Promise<Confirmed> {
-  const texts = shareTypedText(rows.map(({ row, ticked }) => ({ typed: row.typed, isSaved: ticked })));
+  const texts = shareTypedText(
+    rows.map(({ row, ticked, draft }) => ({ typed: row.typed, isSaved: ticked, title: draft.title })),
+  );
   const saved = rows.filter(({ ticked }) => ticked).map((row, at) => ({ ...row, typedText: texts[at] ?? '' }));
   if (!saved.length) return { ids: [], undo: null };
   const pending = pendingId ? await core.read((db) => readPendingCapture(db, pendingId)) : null;

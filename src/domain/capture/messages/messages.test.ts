@@ -177,6 +177,15 @@ test('whatever the text and the ticks, each typed character is stored exactly on
   );
 });
 
+test.each([
+  ["Sam will send the deck today and I'll review it by Thursday", 'the deck', true],
+  ['خالد بيرسل العرض اليوم وأنا براجعه الخميس', 'العرض', true],
+  ["Sam will send the deck today and I'll book the room by Thursday", 'the deck', false],
+])('a promise keeps the words that its "it" stands for: %s', (text, thing, isKept) => {
+  const rows = read(text).rows.map(({ typed, promise }) => ({ typed, isSaved: true, title: promise.title }));
+  expect(shareTypedText(rows).map((typed) => typed.includes(thing))).toEqual([true, isKept]);
+});
+
 test('a choice follows its sentence as it is reworded, but not into another', () => {
   const [row] = read("I'll call Sam tomorrow").rows;
   const choices = { [row.key]: { about: row.promise.title, edits: { title: 'Ring him' } } };

@@ -45,5 +45,5 @@ export function QuickDays({ dueAt, dated, onChange }: Props): ReactElement {
 const styles = StyleSheet.create({
   // Closer than other chips, so that the four fit a phone's card on one line.
   days: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
-  underDue: { paddingHorizontal: space.md - 2, paddingBottom: space.xs },
+  underDue: { paddingHorizontal: space.md, paddingBottom: space.xs },
 });
