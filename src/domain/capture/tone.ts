@@ -12,6 +12,9 @@ import { isContent, isGivenName, isPause, opensClause } from './words/wordClasse
 const isApart = ({ first, next }: Span): boolean => (opensClause(first) && !isContent(next)) || isPause(next);
 const isNamePart = ({ next }: Span): boolean =>
   is.urgentAdjective(next.previous) && startsAt(tone.urgentCompound, next);
+/** "Right now I am away" is in no hurry. */
+const setsScene = ({ first, next }: Span): boolean =>
+  opensClause(first) && is.now(next.previous) && is.pastSubject(next);
 // A bare "it" is the urgent word's subject in "it urgent", but the verb's object in "send it asap".
 const itIs = maybe(oneOf(tone.itIs, skip(rule`${when(opensClause)} it|this|that`(() => true))));
 const very = maybe(tone.very);
@@ -27,7 +30,7 @@ const urgency = oneOf<Urgency>(
     ({ next }) => (!isContent(next) || startsAt(tone.relaxed, next) || startsAt(tone.not, next)) && 'low',
   ),
   rule`${tone.relaxedAside}`((place) => isApart(place) && !is.clauseSubject(place.next) && 'low'),
-  rule`${itIs} ${very} ${tone.urgent} ${after}`((place) => !isNamePart(place) && 'high'),
+  rule`${itIs} ${very} ${tone.urgent} ${after}`((place) => !isNamePart(place) && !setsScene(place) && 'high'),
   rule`${said(tone.itIs)} ${said(tone.very)} ${tone.urgentAside} ${said(tone.veryAfter)}`(
     (subject, degree, degreeAfter, place) => {
       const isStressed = subject ?? degree ?? degreeAfter;

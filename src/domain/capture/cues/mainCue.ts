@@ -5,7 +5,8 @@ import { isCredible } from '../people/credible';
 import type { Mention } from '../people/mentions';
 import type { Situation } from '../types';
 import { links } from '../vocabulary';
-import { hasConjunction, opensClause } from '../words/wordClasses';
+import { looks } from '../words/named';
+import { hasAttachedPreposition, hasConjunction, opensClause } from '../words/wordClasses';
 import { actionCue } from './arabic/actions';
 import { debtCue } from './arabic/debts';
 import { requestCue } from './arabic/requests';
@@ -30,12 +31,22 @@ function withoutDoubtfulParty(cue: FoundCue): FoundCue {
     : cue;
 }
 
+/** In ذكرني بتهنئة سامي بعيد ميلاده the second ب is a preposition too, and no future. */
+const isPrepositionInRequest = ({ first, value }: FoundCue, opening: FoundCue | undefined): boolean =>
+  value.verb?.word === first &&
+  looks.withBa(first) &&
+  !opensClause(first) &&
+  opening?.value.isRequest === true &&
+  hasAttachedPreposition(opening.value.kept?.first ?? opening.next) &&
+  opening.next !== first;
+
 /** Finds the cues, leaving out those of a condition or reason: "…if he will not answer". */
 export function findCues(sentence: Span, situation: Situation): FoundCue[] {
   const scripts = new Set(tokensOf(sentence).map(({ kind }) => kind));
   const cue = scripts.has('arabic') ? (scripts.has('latin') ? mixed : arabic) : english;
   const found = scan(cue, sentence, situation)
     .filter(({ first }) => !phraseBefore(links.subordinator, first))
+    .filter((other, _, all) => !isPrepositionInRequest(other, all[0]))
     .map(withoutDoubtfulParty);
   return withRefusals(found);
 }
@@ -90,7 +101,7 @@ export function cuesOfPromise(cues: FoundCue[], main: FoundCue | undefined, pers
     const named = namedBy(other);
     // "In any way I can" repeats nothing.
     if (
-      first.kind === 'latin' &&
+      (first.kind === 'latin' || (value.spoken && !hasConjunction(first))) &&
       first.start > main.first.start &&
       first !== main.next &&
       !named &&

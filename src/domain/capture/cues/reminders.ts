@@ -33,6 +33,7 @@ function endsInBook(from: Token): boolean {
 export const reminderCue: Term<Cue> = oneOf(
   // Further on, "a reminder" is a thing that someone sends or gets.
   rule`${opening} ${requests.remindMe} ${topic}`(request),
+  rule`${opening} ${requests.remindMe} 2 ${when(isBaseVerb)}`(() => mine('plain', { isRequest: true })),
   // In ذكرني بعيد ميلادها the ب is the preposition, and no future.
   rule`${opening} ${requests.remindMe} ${token((word) => looks.withBa(word) && arabicVerbs(word).length > 0)}`((word) =>
     mine('hint', { kept: only(word), isRequest: true }),

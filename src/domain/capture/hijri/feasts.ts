@@ -107,6 +107,9 @@ export const feastDay: Term<Day> = oneOf(
     return addDays(from, nth - 1) <= to && addDays(from, nth - 1);
   }),
   rule`${eid} day`((coming, { situation }) => coming(situation.today).from),
+  rule`the day ${hijri.before} ${season}`((coming, { situation }) =>
+    addDays(notBegun(coming, situation.today).from, -1),
+  ),
   rule`${hijri.eve} ${eid}`((coming, { situation }) => addDays(notBegun(coming, situation.today).from, -1)),
   rule`${during} ${season} day?`((coming, place) => {
     const { today } = place.situation;

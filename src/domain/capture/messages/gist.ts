@@ -41,6 +41,7 @@ export interface Gist {
   refersBack: boolean;
   saysYou: boolean;
   saysMe: boolean;
+  saysHimOrHer: boolean;
 }
 
 export const isAction = ({ kind }: Gist): boolean => kind === 'pledge' || kind === 'request' || kind === 'command';
@@ -144,6 +145,7 @@ function gistOf(text: string, isAddressed: boolean, reader: Reader): Gist {
       tokens.some((word) => hasAttachedThing(word) || (word.key === 'it' && isBaseVerb(word.previous))),
     saysYou: tokens.some((word) => say.isYou(word) || hasAttachedYou(word)),
     saysMe: tokens.some(say.isMe),
+    saysHimOrHer: tokens.some(say.isHimOrHer),
   };
   if (startsAt(say.pleasantry, asking?.next ?? first) && (isAddressed || !day)) return { ...gist, kind: 'chatter' };
   if (!verb && !gist.things.length) {

@@ -35,7 +35,9 @@ export function openingOf({ first }: Span, situation: Situation): { first: Token
   for (;;) {
     const yesEnd = afterYes(at);
     const talkEnd = at.key === 'first' && isBaseVerb(at.next) ? at.next : endOf(say.smallTalk, at);
-    const called = talkEnd && mention(talkEnd, situation).find(({ next }) => isPause(next))?.next;
+    const called = say.isVocative(at)
+      ? mention(at.next, situation)[0]?.next
+      : talkEnd && mention(talkEnd, situation).find(({ next }) => isPause(next))?.next;
     const isName = mention(at, situation).some(({ value }) => value.stored);
     const next = at.kind === 'mark' && !/["'“«#]/.test(at.raw) ? at.next : !isName && (yesEnd ?? called ?? talkEnd);
     if (!next) return { first: at, answer: agrees ? 'yes' : startsAt(say.no, at) ? 'no' : null };
@@ -53,7 +55,11 @@ function isArabicRequest(word: Token, isQuestion: boolean): boolean {
   const isCommand = [stem, stem.slice(0, -1)].some(
     (key) => commandClass({ ...word, key }) ?? commandClass({ ...word, key: key.replace(/^ا/, '') }),
   );
-  return (toMe && (isCommand || /^(هات|ا?عطي?$|ادي$)/.test(stem))) || (isQuestion && isYouVerb(word));
+  const isToAWoman =
+    word.key.endsWith('ي') &&
+    !commandClass(word) &&
+    commandClass({ ...word, key: word.key.slice(0, -1) }) !== undefined;
+  return isToAWoman || (toMe && (isCommand || /^(هات|ا?عطي?$|ادي$)/.test(stem))) || (isQuestion && isYouVerb(word));
 }
 
 function afterAsking(at: Token): Token | undefined {

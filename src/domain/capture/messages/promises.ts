@@ -3,6 +3,7 @@ import type { Entry } from './entries';
 import type { Passage } from './passages';
 import { oncePerText, readOnce, type Reader } from './reader';
 import { sidesOf } from './sides';
+import { isThirdPerson } from './vocabulary';
 
 const parse = oncePerText((sentence, reader) => promiseFrom(sentence, readOnce(sentence, reader)));
 
@@ -42,7 +43,12 @@ export function promiseOf(
     ? parsePromise(wordsOf(text, entry), { ...reader.asOf(entry.line.voice.at).situation, declined })
     : read(entry);
   const doer = entry.sharesDoerOf && read(entry.sharesDoerOf);
-  const isUnnamed = own.direction === 'owed_to_me' && !own.person && !declined;
+  // In "…and he'll call the notary", the notary is not who owes it.
+  const isUnnamed =
+    !declined &&
+    (own.direction === 'owed_to_me'
+      ? !own.person || isThirdPerson(entry.gist.first)
+      : !own.person && entry.gist.saysHimOrHer);
   const named =
     isUnnamed && entry.antecedent
       ? { ...read(entry.antecedent), direction: own.direction, directionGuessed: false }

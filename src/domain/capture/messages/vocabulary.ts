@@ -8,13 +8,14 @@ const KINDLY = '(please|pls|plz|kindly|just|also|maybe|possibly)? (please|also|j
 
 /** Asks the reader for something. */
 export const asks = phrases(`(can|could|would|will|cud) ${YOU} ${KINDLY}
-  (would|do) ${YOU} mind|(would|will) ${YOU} be able to|are? ${YOU} (able|ok|okay|happy|free|going) to|are ${YOU} gonna|(is it|would it be) possible to
-  (any chance|do you think|is there any chance|wondering if|hoping|(it 'd|it would) be great if) ${YOU} (can|could) ${KINDLY}
+  (would|do) ${YOU} mind|mind|(would|will) ${YOU} be able to|are? ${YOU} (able|ok|okay|happy|free|going) to|are ${YOU} gonna|(is it|would it be) possible to
+  (any chance|do you think|is there any chance|wondering if|hoping|(it 'd|it? would) be (great|good|nice|helpful) if) ${YOU} (can|could) ${KINDLY}
   (i|we)? (still|also|really|just)? (need|want|'d like|would like) ${YOU} to|(i|we) ('d|would) appreciate it if ${YOU} could
   ${YOU} (still|also)? (need to|have to|must|should|owe (me|us)|promised (me|us)? to?|said ${YOU} ('d|would))
   (do not|don't|dont) forget (to|about)?|remember to|make sure (${YOU}|to)|when (can|could|will|do) ${YOU}
   (i 'm|im|we 're)? still? waiting (on|for) ${YOU} to|(can|could|may) (i|we) ${KINDLY} (get|have)|who (can|could|will|wants to|'s going to)|ما عليك أمر|لا هنت
-  هل? (تقدر|تقدري|تقدرين|تقدروا|تقدرون|بتقدر|بتقدري|يمكنك|يمكنكم|بإمكانك|بإمكانكم|تستطيع|يمديك|تتكرم) أن?
+  any (update|updates|news) (on|about|re)
+  (هل|إذا|لو)? (تقدر|تقدري|تقدرين|تقدروا|تقدرون|بتقدر|بتقدري|يمكنك|يمكنكم|بإمكانك|بإمكانكم|تستطيع|يمديك|تتكرم) أن?
   (بدي|بدنا) (ياك|إياك|ياكي|إياكي|ياكم|منك)|(أبيك|أبغاك|نبيك|نبغاك|عايزك|عاوزك|عايزاك|عايزاكي|محتاجك|محتاجاك|أحتاجك|أريدك|ليتك|ياليتك) أن?
   (أبي|أبغى|عايز|عايزة|محتاج|محتاجة|أحتاج|أريد|نحتاج|مطلوب) (منك|منكم) أن?|(أرجو|نرجو|يرجى|الرجاء|برجاء|آمل|نأمل) (منك|منكم)? (أن|التكرم)?
   (لا|ما) (تنسى|تنس|تنسي|تنسين|تنسوا|تنساش) أن?|متنساش|متنسيش|ماتنساش`);
@@ -26,7 +27,7 @@ export const asksBeforeYouVerb = phrases(
 
 /** Asks, unless the writer then says what they will do. */
 export const please = phrases(
-  'please|pls|plz|kindly|لو (سمحت|سمحتي|سمحتم|تكرمت)|من فضلك|رجاء|بليز|تكفى|تكفين|بعد إذنك|الله يخليك|فضلا',
+  'please|pls|plz|kindly|لو (سمحت|سمحتي|سمحتم|تكرمت)|من فضلك|رجاء|بليز|تكفى|تكفين|بعد إذنك|الله (يخليك|يعافيك|يسعدك|يرضى عليك)|(لو|إذا) (ممكن|أمكن)|إذا (سمحت|بتريد)|فضلا',
 );
 
 /** Asks when a thing follows, rather than a verb: "I need the report". */
@@ -53,7 +54,7 @@ export const greets = phrases(GREETING);
 export const smallTalk = phrases(`${GREETING}
   thanks (a lot|so much|again)?|thank you (so much|very much)?|thx|ty|cheers|great|perfect|cool|nice|awesome|lovely|brilliant|excellent|amazing
   sorry|apologies|oh|ah|haha|lol|btw|by the way|also|and|plus|then|actually|anyway|well|so|but|oops|quick (one|question)|one more thing|fyi
-  شكرا (جزيلا|لك)?|مشكور|مشكورة|تسلم|تسلمي|يسلمو|ممتاز|حلو|رائع|جميل|عظيم|يعطيك العافية|آسف|آسفة|معلش|عفوا|سوري|و|بس|كمان|وكمان|وبعدين|ثم|أيضا|طب|بالمناسبة|على فكرة`);
+  شكرا (جزيلا|لك)?|مشكور|مشكورة|تسلم|تسلمي|يسلمو|ممتاز|حلو|رائع|جميل|عظيم|يعطيك العافية|آسف|آسفة|معلش|عفوا|سوري|و|بس|كمان|وكمان|وبعدين|ثم|أيضا|طب|يا (حبيبي|غالي|باشا|فندم|جماعة|شباب)|بالمناسبة|على فكرة`);
 
 /** Worded like a promise or a command, but only manners. */
 export const pleasantry =
@@ -116,6 +117,8 @@ export const isWas = wordSet('was were');
 export const isModalAlone = wordSet('will can');
 export const isModal = wordSet("will 'll should must needs is");
 export const isThirdPerson = wordSet('he she they hell shell theyll هو هي');
+export const isHimOrHer = wordSet('him her له لها معه معها');
+export const isVocative = wordSet('يا');
 export const isNumberSign = wordSet('no nr ref approx');
 
 /** An Arabic verb always carries its doer, so there it takes one of these to start afresh. */
@@ -139,7 +142,7 @@ export const isMe = wordSet('me us my لي ليا لنا');
 
 /** May part two promises in one sentence. A contrast parts them only when each has its own date. */
 export const joins = phrases(
-  '(and|&|+) (also|then)? to?|also|then|plus|(after|before) that|and? (finally|lastly)|and first|meanwhile|in the meantime|afterwards|وأن|وبعد (كده|كدا|هيك|ذلك)|و (بعدين|كمان|بعدها)?|ثم|وبعدين|وبعدها|وكمان|كمان|كما',
+  '(and|&|+) (also|then)? to?|also|then|plus|(after|before) that|and? (finally|lastly)|and first|meanwhile|in the meantime|afterwards|وأن|وبعد (كده|كدا|هيك|ذلك)|و (بعدين|كمان|بعدها)?|ثم|وبعدين|وبعدها|وبعدا|وكمان|كمان|كما',
 );
 /** Dictation puts no mark before a second promise. */
 export const opensOwnPledge = phrases("i ('ll|will|need to|have to)");

@@ -61,6 +61,8 @@ const isLatinAPerson: Test = ({ first, next }, position) => {
   )
     return false;
   if (position === 'owner') return isCapitalised(first);
+  // "Make sure Daren gets it"
+  if (isCapitalised(first) && !isPause(first.previous) && is.receives(next)) return true;
   if (isPlace(first) || !isPlaced(position)) return false;
   const verb = verbBefore(first);
   const beforeNoun = isContent(next) && isEverydayWord(next.key);
@@ -73,7 +75,9 @@ const isLatinAPerson: Test = ({ first, next }, position) => {
   const isTypedAsName = isCapitalised(first) || (!isContent(next) && !followsInClause(first, isCapitalised));
   return (
     isTypedAsName &&
-    (position === 'object' ? isCapitalised(first) : position === 'beneficiary' || isExpectedAfterPreposition(first))
+    (position === 'object'
+      ? isCapitalised(first) && is.fetchingVerb(verb)
+      : position === 'beneficiary' || isExpectedAfterPreposition(first))
   );
 };
 
@@ -87,12 +91,15 @@ const isWordlikeAPerson: Test = ({ first, next, fits, preposition }, position) =
     const startsNoun =
       isContent(next) &&
       (preposition === 'ل'
-        ? !verbClassOf(first.previous) && !looks.definite(next) && isEverydayWord(next.key)
+        ? !verbClassOf(first.previous) && !looks.definite(next) && !looks.withClitic(next)
         : looks.definite(next));
     return isPlaced(position) && position !== 'object' && preposition !== 'ب' && !startsNoun;
   }
   if (position === 'addressed') {
     const verb = verbBefore(first);
+    // "My phone bill" phones no one.
+    const isCompound = followsDeterminer(verb) || verbClassOf(verb.previous) === 'giving';
+    if (isCompound && is.mostlyAThing(first) && !isCapitalised(first)) return false;
     // "Pay bill online" gives nothing to Bill.
     return (
       isCapitalised(first) ||

@@ -7,7 +7,7 @@ import type { Situation } from '../types';
 import { parties } from '../vocabulary';
 import { CALLING_VERBS } from '../vocabulary/ar/verbs';
 import { hasNounIn } from '../words/arabicVerbs';
-import { looks } from '../words/named';
+import { is, looks } from '../words/named';
 import { isContent } from '../words/wordClasses';
 import { certaintyOf } from './certainty';
 import { mention, mentionOf, type Mention } from './mentions';
@@ -18,7 +18,7 @@ import { positionOf, POSITIONS } from './position';
 /** "The wholesaler", الفران: a trade that no list has counts only where an organisation would. */
 const trade = rule`${said(parties.article)} ${token(isUnknownWord)}`((article, word, { first, next }) => {
   const isTrade = article
-    ? looks.trade(word) && !isContent(next)
+    ? looks.trade(word) && !isContent(next) && !is.takesThingOrPerson(first.previous)
     : looks.arabicTrade(word) && hasNounIn(CALLING_VERBS, word.previous);
   return isTrade && mentionOf(first, first, { kind: 'organisation', next }).value;
 });

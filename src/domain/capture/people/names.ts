@@ -67,6 +67,7 @@ export function hasNameShape(name: string): boolean {
   const isNoun = looks.longMimNoun(word) || verbalNounClass(word.key.replace(/ي$/, '')) !== undefined;
   return (
     !isMarked &&
+    !looks.inOrderThatI({ key: name }) &&
     !isNoun &&
     !isPartyHead(word.key.replace(/ا$/, '')) &&
     !looks.inflected(word) &&
@@ -92,7 +93,11 @@ export function isPrepositionLookalike(word: Token): boolean {
 }
 
 export const isListedName = (word: Token): boolean =>
-  (isGivenName(word.key) || isWordlikeName(word.key)) && !isPrepositionLookalike(word) && !knownArabicVerb(word);
+  (isGivenName(word.key) || isWordlikeName(word.key)) &&
+  !is.mennaOrFromHim({ key: word.raw }) &&
+  !looks.inOrderThatI({ key: word.raw }) &&
+  !isPrepositionLookalike(word) &&
+  !knownArabicVerb(word);
 
 /** The end of a name that starts with a kunya, such as أبو فهد, أم عبد الله or "Abdul Rahman". */
 export function afterKunya(first: Token): Token | undefined {

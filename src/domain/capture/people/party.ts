@@ -79,6 +79,11 @@ export const subject: Term<Party> = oneOf(
   rule`${listed} ${parties.affiliation} ${token(isContent)} ${maybe(token((word) => startsAt(parties.role, word) || startsAt(parties.organisation, word)))}`(
     (value) => value.mention.kind !== 'organisation' && value,
   ),
+  rule`someone|somebody ${parties.affiliation} ${listed}`((value) => value),
+  rule`someone|somebody ${parties.affiliation} (our|my)? ${skip(latin(isContent))} ${skip(maybe(latin(isContent)))}`(
+    (): Party => ({}),
+  ),
+  rule`${listed} and (his|her|their) ${skip(role)}`((value) => value),
   rule`${listed} and|&|و ${listed}`((value) => value),
 );
 

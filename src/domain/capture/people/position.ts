@@ -3,6 +3,7 @@ import type { Token } from '../grammar/tokens';
 import { links } from '../vocabulary';
 import { OWNED_NOUNS } from '../vocabulary/ar/parties';
 import { PARTICLES } from '../vocabulary/en/verbs';
+import { knownArabicVerb } from '../words/arabicVerbs';
 import { is } from '../words/named';
 import { verbClassOf } from '../words/verbs';
 import { isContent, isPause, opensClause } from '../words/wordClasses';
@@ -29,6 +30,12 @@ const isParticle = wordSet(PARTICLES, 'ال');
 
 export const verbBefore = ({ previous }: Token): Token => (isParticle(previous) ? previous.previous : previous);
 
+/** The subject of سيتصل بك المدير comes last. */
+export const followsPronounObject = ({ previous }: Token): boolean =>
+  (is.withSomeone(previous) || is.toSomeone(previous)) &&
+  verbClassOf(previous.previous) === 'contact' &&
+  knownArabicVerb(previous.previous)?.firstPerson === false;
+
 export function positionOf({ first, next, preposition }: Mention): Position {
   const verbClass = verbClassOf(verbBefore(first));
   if (
@@ -36,6 +43,9 @@ export function positionOf({ first, next, preposition }: Mention): Position {
     (is.naming(first.previous) && !opensClause(first.previous) && !is.pastSubject(first.previous.previous))
   )
     return 'topic';
+  // اجتماع الفريق is the name of a meeting.
+  if (is.meetingOf(first.previous) && !preposition) return 'topic';
+  if (followsPronounObject(first) && !preposition) return 'addressed';
   const followsOwnedNoun = !preposition && isOwned(first.previous) && !opensClause(first.previous);
   if (is.possessive(next) || followsOwnedNoun) return 'owner';
   const takesPerson =

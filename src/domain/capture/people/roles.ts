@@ -26,7 +26,9 @@ const definite = token(
 
 /** In "the client meeting" or "sales figures" the role only describes the noun after it. */
 const describesNext = (next: Token): boolean =>
-  next.kind === 'latin' && (isEverydayWord(next.key) || (is.occasion(next) && !startsAt(links.determiner, next.next)));
+  next.kind === 'latin' &&
+  !is.knowing(next) &&
+  (isEverydayWord(next.key) || (is.occasion(next) && !startsAt(links.determiner, next.next)));
 
 /** بتاع الأنابيب is a trade, but after a noun, as in الملف بتاع حسام, the word only says whose it is. */
 const ownsPrevious = (head: Token): boolean =>

@@ -9,7 +9,7 @@ import type { When } from '../when/reading';
 import { time, timeOfPart } from '../when/times';
 import { bounds, type Bounds } from './bounds';
 import { shifted } from './lengths';
-import { rhythm } from './rhythms';
+import { exception, rhythm, withoutWeekdays } from './rhythms';
 import { withRepeat } from './schedule';
 import { words } from './vocabulary';
 
@@ -75,14 +75,17 @@ export function findRepeat(sentence: Span, situation: Situation): Claim[] {
   const limits = findBounds(sentence, span, situation).filter(
     ({ value: { lasts } }) => !lasts || shifted(situation.today, lasts) > second,
   );
+  // "Daily at 9 except weekends"
+  const [except] =
+    kind === 'day' && every === 1 ? scan(exception, { first: span.next, next: sentence.next }, situation) : [];
   const reading = {
-    rhythm: found.value,
+    rhythm: (except && withoutWeekdays(found.value, except.value, situation)) || found.value,
     bounds: limits.reduce<Bounds>((all, { value }) => ({ ...all, ...value }), {}),
     when: { ...before.when, ...(part && { partOfDay: timeOfPart(part, situation) }), ...after.when },
     followsDue: phraseBefore(THEN, before.first) !== undefined,
   };
   return [
     { ...span, field: 'repeat', settle: (schedule, due) => withRepeat(schedule, due, reading, situation) },
-    ...limits.map(({ first, next }): Claim => ({ first, next, field: 'repeat' })),
+    ...[...limits, ...(except ? [except] : [])].map(({ first, next }): Claim => ({ first, next, field: 'repeat' })),
   ];
 }

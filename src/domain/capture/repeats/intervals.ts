@@ -1,10 +1,11 @@
 import { KINDS, MOST_TIMES, type Kind } from '../../repeats/choices';
 import type { Pattern } from '../../repeats/types';
-import { startsAt } from '../grammar/phrases';
+import { phraseBefore, startsAt } from '../grammar/phrases';
 import { maybe, oneOf, rule, said, type Place, type Term } from '../grammar/terms';
-import { calendar, clock, numbers } from '../vocabulary';
+import { calendar, clock, numbers, requests } from '../vocabulary';
 import { ordinalNumber } from '../when/numbers';
 import { isBaseVerb } from '../words/englishVerbs';
+import { is as beside } from '../words/named';
 import { isEverydayWord } from '../words/wordClasses';
 import { length, lengthOf, type Length } from './lengths';
 import { goesOnToANoun, is } from './neighbours';
@@ -32,11 +33,22 @@ function rhythmIn(meaning: string): Rhythm | false {
   return rhythmOf({ count: Number(count), unit });
 }
 
+const describesNotice = ({ first, next }: Place): boolean =>
+  startsAt(requests.notice, first.kind === 'latin' ? next : first.previous);
+
+/** "Set a daily reminder" and "schedule a weekly call" ask for a series. */
+function isWhatIsSet(place: Place): boolean {
+  const { first, next } = place;
+  const isMade = phraseBefore(requests.enter, beside.indefinite(first.previous) ? first.previous : first) !== undefined;
+  return describesNotice(place) || (isMade && beside.occasion(next));
+}
+
 /** "The weekly report" and تقريرًا أسبوعيًا say what a thing is like. */
 export function describes(place: Place): boolean {
   const { first, next } = place;
   const { previous } = first;
   if (first.glued && previous.key === '-') return true;
+  if (isWhatIsSet(place)) return false;
   if (first.kind === 'latin') {
     const isCounted =
       first.key.endsWith('days') && (previous.kind === 'number' || startsAt(numbers.cardinals, previous));
@@ -69,6 +81,7 @@ export const interval: Term<Rhythm> = oneOf(
   rule`${words.oncePer} ${calendar.theYear}`(() => rhythmIn('1 year')),
   rule`${words.every} ${nthTime} ${clock.units}`((count, unit) => count > 1 && rhythmOf(lengthOf(count, unit))),
   rule`${words.idioms}`(rhythmIn),
+  rule`${words.adjectives}`((meaning, place) => describesNotice(place) && rhythmIn(meaning)),
   rule`once? ${words.adverbs}`((meaning, place) => !describes(place) && rhythmIn(meaning)),
 );
 

@@ -5,6 +5,7 @@ import { WEEKDAYS } from '../../time/workingTime';
 import { phrases, startsAt } from '../grammar/phrases';
 import { maybe, oneOf, rule, said, skip, when, type Place, type Term } from '../grammar/terms';
 import { hijriMonth } from '../hijri/dates';
+import type { Situation } from '../types';
 import { calendar, clock } from '../vocabulary';
 import { monthName } from '../when/periods';
 import { bareDayOfMonth, dayOfMonth, dayOfYear, daysOff, edge, nthWeekday, onWeekdays, weekdays } from './anchors';
@@ -29,6 +30,19 @@ const weekdaysOrWeekend = oneOf(
   rule`${oneOf(words.weekend, phrases('the? weekends?|weekends|الويكند'))}`(({ situation }) => daysOff(situation)),
 );
 
+export const exception = rule`${words.except} ${weekdaysOrWeekend}`((days) => days);
+
+/** A daily rhythm on the days that are left. */
+export function withoutWeekdays({ part }: Rhythm, left: number[], situation: Situation): Rhythm | false {
+  const days = WEEKDAYS.filter((day) => !left.includes(day));
+  const rhythm = on(days.length > 0 && onWeekdays(days, situation));
+  return rhythm && { ...rhythm, part };
+}
+
+const firstDayOff = rule`${words.weekend}`(
+  ({ situation }) => daysOff(situation).length > 0 && daysOff(situation).slice(0, 1),
+);
+
 /** كل حد منهم is everyone. */
 const meansEveryone = ({ first, next }: Place): boolean =>
   is.sundayOrAnyone(first.next) && (is.beforeAnyone(first.previous) || is.afterAnyone(next));
@@ -37,7 +51,7 @@ const byWeek: Term<Rhythm> = oneOf(
   rule`${words.every} ${maybe(words.dayWord)} ${weekdays}`(
     (days, place) => !meansEveryone(place) && on(onWeekdays(days, place.situation)),
   ),
-  rule`${oneOf(skip(rule`${words.every} ${words.other}`(() => true)), words.alternate)} ${weekdays}`(
+  rule`${oneOf(skip(rule`${words.every} ${words.other}`(() => true)), words.alternate)} ${oneOf(weekdays, firstDayOff)}`(
     (days, { situation }) => on(onWeekdays(days, situation), 2),
   ),
   rule`on? ${weekdays} ${words.pluralParts}`((days, part, { situation }): Rhythm => ({
@@ -47,14 +61,24 @@ const byWeek: Term<Rhythm> = oneOf(
     part,
   })),
   rule`on? ${isPlural} ${weekdays}`((days, place) => !describes(place) && on(onWeekdays(days, place.situation))),
+  rule`${words.daysOf} ${weekdays}`(
+    (days, { first, situation }) => first.previous.kind !== 'number' && on(onWeekdays(days, situation)),
+  ),
+  // Mon/Wed/Fri
+  rule`on? ${when(({ next }) => next.key === '/')} ${weekdays}`(
+    (days, { situation }) => days.length > 2 && on(onWeekdays(days, situation)),
+  ),
   rule`${oneOf(words.weekends, skip(rule`${words.every} ${words.weekend}`(() => true)))}`(({ situation }) =>
     on(daysOff(situation).length > 0 && onWeekdays(daysOff(situation).slice(0, 1), situation)),
   ),
-  rule`${daily} ${words.except} ${weekdaysOrWeekend}`(({ part }, left, { situation }) => {
-    const days = WEEKDAYS.filter((day) => !left.includes(day));
-    const rhythm = on(days.length > 0 && onWeekdays(days, situation));
-    return rhythm && { ...rhythm, part };
-  }),
+  rule`${daily} ${exception}`((rhythm, left, { situation }) => withoutWeekdays(rhythm, left, situation)),
+  // كل ليلة جمعة
+  rule`${words.every} ${words.parts} ${when(({ kind }) => kind === 'arabic')} ${weekdays}`(
+    (part, days, { situation }) => {
+      const rhythm = on(onWeekdays(days, situation));
+      return rhythm && { ...rhythm, part };
+    },
+  ),
   rule`${daily} ,? ${weekdays}`(({ part }, days, { situation }) => {
     const rhythm = on(days.length > 2 && onWeekdays(days, situation));
     return rhythm && { ...rhythm, part };

@@ -22,11 +22,15 @@ const ENGLISH = {
     '1 month': 'on a monthly basis', '3 month': 'on a quarterly basis|(every|each|once a) quarter',
     '1 year': 'on (a yearly|an annual) basis',
   } as Meanings,
+  /** The same, beside "reminder". */
+  adjectives: { '1 year': 'annual' } as Meanings,
   workingDay: 'weekday|week day',
   gregorian: '',
   hijri: 'hijri|islamic|lunar',
   /** After "every", besides the calendar's own names. */
   weekdays: {} as Meanings,
+  /** Before weekdays, it makes them plural. */
+  daysOf: '',
   weekend: 'weekend|wknd',
   weekends: '(on|at) the? weekends',
   parts: {
@@ -83,12 +87,14 @@ const ARABIC: typeof ENGLISH = {
     '1 month': '(بشكل|بصفة|بصورة) (شهري|شهرية)', '3 month': 'كل ربع (سنة|عام)|(بشكل|بصفة) ربع (سنوي|سنوية)',
     '6 month': 'كل (نصف|نص) (سنة|عام)', '1 year': '(بشكل|بصفة|بصورة) (سنوي|سنوية)',
   },
+  adjectives: { '1 day': 'يومي', '1 week': 'أسبوعي', '1 month': 'شهري', '1 year': 'سنوي' },
   workingDay: '',
   gregorian: 'ميلادي|ميلادية',
   hijri: 'هجري|هجرية|الهجري|عربي',
   weekdays: {
     0: 'حد', 1: 'تنين|ثنين', 2: 'ثلاثا|تلات|تلاتا|تلاتاء|ثلوث|تلاتة|ثلاث', 3: 'أربعا|أربع|أربعة|ربوع|اربيعا', 5: 'يمعة',
   },
+  daysOf: 'في? أيام',
   weekend: 'ويكند|ويكاند|ويك (اند|إند)|(عطلة|إجازة) (نهاية|آخر)? (أسبوع|الأسبوع)',
   weekends: '',
   parts: {

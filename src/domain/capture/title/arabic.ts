@@ -2,6 +2,7 @@ import { presentOf } from '../words/conjugation';
 import { isCueWording, type CueVerb } from '../cues/cue';
 import { startsAt } from '../grammar/phrases';
 import { covers, withoutPrefix, type Token } from '../grammar/tokens';
+import { followsPronounObject } from '../people/position';
 import { links } from '../vocabulary';
 import { hasSeveralSenses, isBaNoun, knownArabicVerb } from '../words/arabicVerbs';
 import { is, looks } from '../words/named';
@@ -55,6 +56,7 @@ function asNoun({ word, reading }: CueVerb, rest: Token[], around: Surroundings)
   // لازم اكلم ماما already reads as a task.
   const isTask = !reading.future && reading.firstPerson && !is.formalThat(word.previous);
   if (!reading.noun || isTask || hasSeveralSenses(reading) || (reading.object && !reading.toMe)) return undefined;
+  if (around.person && followsPronounObject(around.person.first)) return undefined;
   const takesObject = !looks.definite({ key: reading.noun });
   const following = takesObject ? fromObject(rest, around) : rest;
   const [next] = following;

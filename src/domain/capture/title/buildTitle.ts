@@ -16,7 +16,7 @@ function withoutPhrases(tokens: Token[], phrases: Span[]): Token[] {
   const pairAt = (at: number): string =>
     left[at]?.next.start === left[at + 1]?.start ? '' : `${left[at]?.key}${left[at + 1]?.key}`;
   return left.filter(
-    (_, at) => ![...BRACKETS, ',,', ',.', '--'].includes(pairAt(at)) && !BRACKETS.includes(pairAt(at - 1)),
+    (_, at) => ![...BRACKETS, ',,', ',.', ',)', '--'].includes(pairAt(at)) && !BRACKETS.includes(pairAt(at - 1)),
   );
 }
 

@@ -87,7 +87,8 @@ function startOfAfterword(words: Token[], around: Surroundings): number {
     if (opensClause && !isInName && !rest.some((word) => tells(word, around))) return at;
     if (onlyRefersBack(rest, around)) return at;
     if (isPause(token.previous) && signsOff(token) && !rest.some((word) => isKept(word, around))) return at;
-    const isEnding = lists.some((list) => list(token).some(({ next }) => next === end));
+    const isAction = around.main?.next.start === token.start;
+    const isEnding = !isAction && lists.some((list) => list(token).some(({ next }) => next === end));
     if (isEnding && !rest.some((word) => isKept(word, around))) return at;
   }
   return words.length;

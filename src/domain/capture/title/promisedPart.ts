@@ -18,9 +18,18 @@ function leansBack([verb, ...rest]: Token[], around: Surroundings): boolean {
   );
 }
 
+/** "By the way,", "To be safe,". */
+const isAdverbial = ([first, ...rest]: Token[]): boolean =>
+  first?.kind === 'latin' &&
+  !isContent(first) &&
+  ![links.determiner, links.about].some((list) => startsAt(list, first)) &&
+  rest.slice(-1).some(is.comma);
+
 /** A condition or a sentence of its own, rather than the thing that the promise is about. */
 const isClause = (words: Token[]): boolean =>
-  words.slice(0, 1).some((first) => startsAt(links.subordinator, first)) || words.slice(-1).some(is.sentenceEnd);
+  words.slice(0, 1).some((first) => startsAt(links.subordinator, first)) ||
+  words.slice(-1).some(is.sentenceEnd) ||
+  isAdverbial(words);
 
 const isVerbOrSubject = (token: Token): boolean =>
   is.pastSubject(token) || startsAt(links.negator, token) || isPastVerb(token) || verbClassOf(token) === 'giving';
@@ -39,10 +48,17 @@ export function promisedPart(words: Token[], around: Surroundings): Token[] {
   if (before.some((token) => isKept(token, around))) return trimmed(words, around);
 
   const [verb, ...rest] = after;
+  // In "the parcel will arrive at the office" and الشيك بيكون جاهز, the subject is what is promised.
+  const hasThingAsSubject =
+    main?.value.direction === 'owed_to_me' && !main.value.party && before.slice(-1).some(isContent);
+  if (hasThingAsSubject && verb && verbClassOf(verb) === 'background') return trimmed(words, around);
   const namesThing = rest.some((token) => tells(token, around));
   const isBackground =
     isClause(before) || around.cues.some((cue) => cue !== main && before.some((token) => covers(cue, token)));
   if (!leansBack(after, around) && (namesThing || (isBackground && rest.length > 0))) return after;
+  // "Can't send it today, will send Monday" said the action in full the first time.
+  const saidBefore = rest.length === 0 ? before.findIndex(({ key }) => key === verb?.key) : -1;
+  if (saidBefore >= 0) return trimmed(before.slice(saidBefore), around);
   // In "the deck: Sam will send it", the topic says it all.
   const onlyHandsOver = !verb || (verbClassOf(verb) === 'giving' && !namesThing);
   const topic = trimmed(before, around);

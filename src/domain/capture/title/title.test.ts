@@ -10,7 +10,7 @@ test.each([
   ["I'll check with my assistant to make sure I can do it", 'Check with my assistant to make sure I can do it'],
   ["I'll let you know what Sam says", 'Let you know what Sam says'],
   ["I'll help in any way I can", 'Help in any way I can'],
-  ["tom can't send it tomorrow, will send thursday", "Can't send it tomorrow, will send"],
+  ["tom can't send it tomorrow, will send thursday", 'Send it'],
   ["Hi John, I'll send it over tonight, asap. Thanks, Kim", 'Send it over'],
   ['Set an alarm for 7am', 'Set an alarm'],
   ['ذكرني بشراء الحليب', 'شراء الحليب'],

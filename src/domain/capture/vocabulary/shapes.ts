@@ -26,6 +26,8 @@ export const SHAPES = {
   withAal: /^عال/,
   /** The future of a third person, at the length of a plain verb: سيبيع. */
   shortFuture: /^س[يت].{3,4}$/,
+  /** As typed, with its hamza: لأرى is no Larry. */
+  inOrderThatI: /^لأ/,
   myFuture: /^و?س[ان]/,
   /** "Him", or the feminine ending of a noun. */
   endsInHa: /ه$/,

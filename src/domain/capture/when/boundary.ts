@@ -1,4 +1,4 @@
-import { startsAt } from '../grammar/phrases';
+import { phraseBefore, startsAt } from '../grammar/phrases';
 import type { Span, Token } from '../grammar/tokens';
 import { calendar, clock, links, numbers, parties, requests, tone } from '../vocabulary';
 import { knownArabicVerb } from '../words/arabicVerbs';
@@ -26,6 +26,7 @@ const FOLLOWERS = [
   tone.closers,
   requests.named,
   requests.remindMe,
+  requests.afterword,
 ];
 
 const startsAnotherPhrase = (next: Token): boolean =>
@@ -36,7 +37,8 @@ const startsAnotherPhrase = (next: Token): boolean =>
 
 /** True when a number or short word goes on to count or describe something: "at 5 locations", "3 sun loungers". */
 export function runsOn({ first, next }: Span): boolean {
-  if (is.amountOf(next)) return true;
+  // In "remind me at five of the call" the number counts nothing.
+  if (is.amountOf(next)) return !phraseBefore(requests.remindMe, first);
   if (next.kind === 'number' || !isContent(next) || startsAnotherPhrase(next)) return false;
   // In "at 7 drive Dad" a command follows, with its object.
   const hasObject =

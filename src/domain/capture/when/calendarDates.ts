@@ -2,7 +2,7 @@ import { addDays, addMonths, lastDayOfMonth, weekdayFrom, type Day } from '../..
 import { phraseBefore, phrases, startsAt } from '../grammar/phrases';
 import { maybe, oneOf, rule, skip, token, type Place, type Term } from '../grammar/terms';
 import { tokensOf } from '../grammar/tokens';
-import { calendar } from '../vocabulary';
+import { calendar, clock } from '../vocabulary';
 import { isBaseVerb } from '../words/englishVerbs';
 import { is } from '../words/named';
 import { isWordlikeName } from '../words/wordClasses';
@@ -10,7 +10,7 @@ import { runsOn } from './boundary';
 import { digits, number, numeric, ordinalNumber, year } from './numbers';
 import { inDigits } from './numericDates';
 import { dateOf, dayOfMonth, exactly } from './occurrences';
-import { month, monthName, onDate, yearOf } from './periods';
+import { month, monthName, onDate, relativeMonth, yearOf } from './periods';
 import type { DayReading } from './reading';
 
 const gap = phrases('(-|/|.|,|. ,)?');
@@ -30,6 +30,18 @@ const isMonthALookalike = (place: Place): boolean =>
   tokensOf(place).some((word) => isWordlikeName(word.key) || is.monthLookalike(word));
 
 const withMonthName: Term<DayReading> = oneOf(
+  // A run of days gives its first.
+  rule`${monthName} ${anyDate} -|through|thru ${anyDate}`(
+    (monthNumber, date, last, place) =>
+      date < last &&
+      !place.first.next.glued &&
+      !runsOn(place) &&
+      !startsAt(clock.halves, place.next) &&
+      dateOf(date, monthNumber, undefined, place.situation),
+  ),
+  rule`the? ${anyDate} - ${anyDate} of? ${monthName}`(
+    (date, last, monthNumber, { situation }) => date < last && dateOf(date, monthNumber, undefined, situation),
+  ),
   rule`the? ${anyDate} (day? of|من|في|-|/|.)? ${monthName} ${yearAfter}`(
     (date, monthNumber, said, { next, situation }) =>
       !(is.modalName(next.previous) && isBaseVerb(next)) && dateOf(date, monthNumber, said, situation),
@@ -84,6 +96,9 @@ const withinMonth: Term<DayReading> = oneOf(
           place.next.previous.kind !== 'number' &&
           exactly(onDate(first, date));
   }),
+  rule`${relativeMonth} ,? on? the? ${ordinalNumber}`(
+    (first, date, place) => place.first.kind === 'latin' && !runsOn(place) && exactly(onDate(first, date)),
+  ),
   rule`the? ${position} ${maybe(calendar.dayWord)} ${weekdayName} ${maybe(calendar.of)} ${month}`(inMonth),
   rule`${weekdayName} ${position} ${calendar.of} ${month}`((weekday, nth, first, place) =>
     inMonth(nth, weekday, first, place),
@@ -99,7 +114,7 @@ const withoutMonth: Term<DayReading> = oneOf(
     // "The first" and "في الأول" are rarely dates.
     const isVague =
       place.next.previous.kind === 'arabic' ? date === 1 : is.the(place.first) && place.first.next.kind !== 'number';
-    return !isVague && !runsOn(place) && dayOfMonth(date, place.situation);
+    return !isVague && !is.partOf(place.next) && !runsOn(place) && dayOfMonth(date, place.situation);
   }),
   rule`by|before|في|قبل ${digits(1, 2)}`(
     (date, place) => date > 12 && !runsOn(place) && dayOfMonth(date, place.situation),

@@ -4,11 +4,12 @@ import type { Span } from '../grammar/tokens';
 import { clock, links } from '../vocabulary';
 import { is } from '../words/named';
 import { isPause } from '../words/wordClasses';
-import { looksBack, type Sentence } from './dated';
+import { clauseUpTo, holds, looksBack, type Sentence } from './dated';
 import { roleOf, ROLES, type Role } from './dateRoles';
 import type { WhenPhrase } from './phrases';
 import type { When } from './reading';
 import { resolveWhen, type DueMoment } from './resolve';
+import { timeOfPart } from './times';
 
 interface ChosenDue {
   when: When;
@@ -17,7 +18,7 @@ interface ChosenDue {
   phrases: Span[];
   /** The words that leave the title. */
   dropped: Span[];
-  /** Dates that tell when the promise was made. */
+  /** Dates that tell when the promise was made, or when it will not be kept. */
   asides: Span[];
 }
 
@@ -49,7 +50,10 @@ const isEventsOwnTime = ({ first, next, value }: WhenPhrase): boolean =>
   !value.date && !is.possessive(next) && !is.the(first.previous);
 
 /** The last of "tonight or tomorrow" or "Wednesday and Thursday" would be left hanging without the first. */
-const isAlternative = ({ first, next }: Span): boolean => is.andOr(first.previous) && isPause(next);
+const isAlternative = ({ first, next }: Span): boolean => is.andOr(first.previous) && (isPause(next) || is.to(next));
+
+const isOnALaterDay = ({ date, clock: time }: When, { situation }: Sentence): boolean =>
+  date !== undefined && date.day > situation.today && time !== undefined && time.hour < 12;
 
 /** Picks the due date among a sentence's dates and times, and joins a day and a time that stand apart. */
 export function chooseDue(phrases: WhenPhrase[], sentence: Sentence): ChosenDue {
@@ -70,7 +74,9 @@ export function chooseDue(phrases: WhenPhrase[], sentence: Sentence): ChosenDue 
     dated?.role === 'landmark' &&
     (timed.role === 'deadline' || timed.phrase.first.start < dated.phrase.first.start);
   const chosen = [outranksDay ? undefined : dated, timed].flatMap((item) => item ?? []);
-  const when = { ...chosen[1]?.phrase.value, ...chosen[0]?.phrase.value };
+  const said = { ...chosen[1]?.phrase.value, ...chosen[0]?.phrase.value };
+  const wakes = isOnALaterDay(said, sentence) && chosen.some(({ phrase }) => holds(clauseUpTo(phrase), clock.waking));
+  const when = wakes ? { partOfDay: timeOfPart('morning', sentence.situation), ...said } : said;
   const replaced = roled.filter(
     ({ phrase, role }) =>
       role === 'ruledOut' || isAlternative(phrase) || (dated?.role === 'corrected' && ROLES[role] >= ROLES.past),
@@ -78,7 +84,9 @@ export function chooseDue(phrases: WhenPhrase[], sentence: Sentence): ChosenDue 
   const dropped = chosen
     .filter(({ phrase, role }) => role !== 'landmark' || isEventsOwnTime(phrase))
     .map((item) => withReplaced(item, replaced));
-  const asides = roled.filter(({ role }) => role === 'made').map(({ phrase }) => phrase);
+  const asides = roled
+    .filter(({ role }) => role === 'made' || (role === 'ruledOut' && sentence.main?.value.goesOn))
+    .map(withLead);
   const moment = resolveWhen(
     when,
     chosen.some(({ phrase }) => looksBack(phrase)),

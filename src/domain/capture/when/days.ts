@@ -4,8 +4,9 @@ import { maybe, oneOf, rule, skip, type Term } from '../grammar/terms';
 import { hijriDay } from '../hijri';
 import type { Token } from '../grammar/tokens';
 import type { Situation } from '../types';
-import { calendar, clock, links } from '../vocabulary';
+import { calendar, clock, links, numbers } from '../vocabulary';
 import { is, looks } from '../words/named';
+import { hasConjunction } from '../words/wordClasses';
 import { runsOn } from './boundary';
 import { calendarDate } from './calendarDates';
 import { number, numeric, ordinalNumber } from './numbers';
@@ -77,6 +78,7 @@ const relativeDay: Term<DayReading> = oneOf(
 
 /** In "Thursday 7 pm" the number is the hour, even when Thursday is the 7th. */
 const followsHour = (next: Token): boolean =>
+  (hasConjunction(next) && startsAt(numbers.cardinals, next)) ||
   [clock.halves, clock.oClock, clock.fractions, clock.less, clock.partsOfDay, clock.partsAfterDay].some((list) =>
     startsAt(list, next),
   );

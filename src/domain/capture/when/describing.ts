@@ -1,7 +1,7 @@
 import { isCueWording } from '../cues/cue';
 import { phraseBefore, startsAt } from '../grammar/phrases';
 import { covers } from '../grammar/tokens';
-import { calendar, clock, links } from '../vocabulary';
+import { calendar, clock, links, requests } from '../vocabulary';
 import { isBaseVerb, isPastVerb } from '../words/englishVerbs';
 import { is, looks } from '../words/named';
 import { isContent, isEverydayWord, isPause } from '../words/wordClasses';
@@ -11,6 +11,8 @@ import { hasLead, type Dated } from './dated';
 
 /** "Tomorrow's standup", "the Monday meeting". */
 export function describesNext({ first, next }: Dated): boolean {
+  // "A 2pm reminder" is for 2pm.
+  if (startsAt(requests.notice, next)) return false;
   const isForADay = is.for(first) && startsAt(calendar.weekdays, next.previous) && !isBaseVerb(next);
   const isDefinite = isForADay || is.the(first) || is.the(first.next) || startsAt(links.determiner, first.previous);
   const isNoun = isEverydayWord(next.key) || is.occasion(next) || (is.the(first.previous) && isContent(next));
@@ -20,6 +22,7 @@ export function describesNext({ first, next }: Dated): boolean {
 /** "Notes from Sunday", "the photos we took yesterday", محضر اجتماع الأحد. */
 export function describesPrevious(date: Dated): boolean {
   const { previous } = date.first;
+  if (phraseBefore(clock.corrected, date.first) && !date.isPast) return false;
   const followsEvent = startsAt(clock.events, previous);
   // Inside a promise, a day gone by is often part of what is promised.
   const isHistory = date.isPast && date.main && !date.cues.some((cue) => cue.value.spoken && covers(cue, previous));

@@ -3,7 +3,7 @@ import { nextWorkingDay, previousWorkingDay } from '../../time/workingTime';
 import { startsAt } from '../grammar/phrases';
 import { maybe, oneOf, rule, skip, type Place, type Term } from '../grammar/terms';
 import type { Situation } from '../types';
-import { clock } from '../vocabulary';
+import { clock, requests } from '../vocabulary';
 import { is } from '../words/named';
 import { runsOn } from './boundary';
 import { day } from './days';
@@ -96,6 +96,14 @@ function isNotFromNow(place: Place): boolean {
 export const offset: Term<When> = oneOf(
   rule`${clock.within} ${duration} ${maybe(clock.fromNow)}`(
     (amounts, place) => !isNotFromNow(place) && fromToday(amounts, 1, place),
+  ),
+  // A reminder for ten minutes
+  rule`for ${duration}`(
+    (amounts, place) =>
+      startsAt(requests.notice, place.first.previous) &&
+      !startsAt(clock.beforeDay, place.next) &&
+      !isNotFromNow(place) &&
+      fromToday(amounts, 1, place),
   ),
   rule`within the hour`((place) => fromToday([{ count: 1, unit: 'hour' }], 1, place)),
   rule`${duration} ${clock.fromNow}`((amounts, place) => fromToday(amounts, 1, place)),

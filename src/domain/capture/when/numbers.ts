@@ -1,7 +1,7 @@
 import { phraseBefore, phrases, startsAt } from '../grammar/phrases';
 import { maybe, oneOf, rule, when, type Term } from '../grammar/terms';
 import { ANY_DIGITS, type Token } from '../grammar/tokens';
-import { calendar, numbers } from '../vocabulary';
+import { calendar, clock, numbers } from '../vocabulary';
 import { hasConjunction } from '../words/wordClasses';
 
 export const numeric = (term: Term<string>): Term<number> => rule`${term}`((value) => Number(value));
@@ -40,6 +40,9 @@ export const year = oneOf(
   rule`${numbers.twoThousand} ${maybe(and)} ${spelledNumber}`((value) => value >= 10 && 2000 + value),
 );
 
-/** "Room 5", "الفصل ٤". */
+/** "Room 5" and "الفصل ٤", but not "class 6pm". */
 export const isLabelled = (at: Token): boolean =>
-  at.kind === 'number' && !startsAt(calendar.months, at.next) && phraseBefore(numbers.labels, at) !== undefined;
+  at.kind === 'number' &&
+  !startsAt(calendar.months, at.next) &&
+  !(at.next.kind === 'latin' && startsAt(clock.halves, at.next)) &&
+  phraseBefore(numbers.labels, at) !== undefined;

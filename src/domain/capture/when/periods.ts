@@ -58,7 +58,7 @@ function weekend(situation: Situation, offset: number): Day | undefined {
   return daysFrom(from, 7).find((day) => isWeekend(day, situation.week));
 }
 
-const relativeMonth = rule`${numeric(calendar.relativeMonths)}`((offset, { situation }) =>
+export const relativeMonth = rule`${numeric(calendar.relativeMonths)}`((offset, { situation }) =>
   addMonths(onDate(situation.today, 1), offset),
 );
 

@@ -28,6 +28,7 @@ const isPronoun = (word: Token): boolean => is.backReference(word) || is.persona
 /** In "stop by tomorrow" and بيمر علي بكرة the preposition is the verb's own. */
 const startsInVerb = ({ first }: Span): boolean =>
   (is.by(first) && is.visiting(first.previous) && first.next.kind !== 'number') ||
+  (is.early(first) && verbClassOf(first.previous) === 'background' && startsAt(calendar.relativeDays, first.next)) ||
   (is.particle(first) &&
     isPronoun(first.previous) &&
     [calendar.relativeDays, clock.partsOfToday].some((list) => startsAt(list, first.next))) ||
@@ -36,7 +37,8 @@ const startsInVerb = ({ first }: Span): boolean =>
 /** In سأؤكد الموعد غدا the appointment is what is promised, and no lead into the date. */
 const startsWithObject = ({ first }: Span): boolean =>
   is.theAppointment(first)
-    ? verbClassOf(first.previous) !== undefined
+    ? verbClassOf(first.previous) !== undefined ||
+      [links.towards, links.about, links.placeLead].some((list) => startsAt(list, first.previous))
     : is.itsAppointment(first) && !!knownArabicVerb(first.previous);
 
 const atom = oneOf<When>(
@@ -63,6 +65,9 @@ const piece = oneOf(
   rule`${clock.lead} ${withZone} ${maybe(clock.tail)}`(
     (value, place) => !startsWithName(place) && !startsInVerb(place) && !startsWithObject(place) && value,
   ),
+  rule`(on|from)? ${day} through|thru ${skip(day)}`((date): When => ({ date })),
+  // Nothing dates from tomorrow, so it is a start, unless something moves from it.
+  rule`from|من ${day}`((date, { next }): When | false => date.countsNights === true && isPause(next) && { date }),
   // Of "Monday or Tuesday", the later is the deadline.
   rule`${clock.lead} ${skip(ahead(day))} ${skip(atom)} ${clock.or} ${clock.lead} ${atom} ${maybe(clock.tail)}`(
     (value) => value.date && value,

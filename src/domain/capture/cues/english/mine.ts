@@ -4,7 +4,7 @@ import type { Token } from '../../grammar/tokens';
 import { mention } from '../../people/mentions';
 import { isProductOrPlace, isUnknownWord } from '../../people/names';
 import { party, subject } from '../../people/party';
-import { links, parties } from '../../vocabulary';
+import { links, parties, requests } from '../../vocabulary';
 import * as say from '../../vocabulary/en/cues';
 import { AFTER_COMMAND, CHASING_VERBS, VERBS_THAT_ARE_NOUNS } from '../../vocabulary/en/verbs';
 import { englishVerb, isBaseVerb, isPastVerb } from '../../words/englishVerbs';
@@ -34,7 +34,7 @@ function willDo({ first, next }: Place): Cue | false {
   const isScene = is.be(next) && (englishVerb(next.next)?.verbClass === 'background' || is.absent(next.next));
   return (
     hasAction &&
-    !is.knowing(next) &&
+    (!is.knowing(next) || is.will(next.previous)) &&
     mine(mayBeTheirs || isScene ? 'hint' : 'plain', { goesOn: mayBeTheirs && !isScene })
   );
 }
@@ -51,6 +51,10 @@ function command(word: Token, place: Place): Cue | false {
   return (hasObject || isVerbOnly) && mine(isChasing(word) ? 'hint' : 'plain', { kept: place });
 }
 
+/** "…, can you remind me?" only refers back. */
+const isAfterword = (first: Token): boolean =>
+  first.previous.kind !== 'edge' && requests.afterword(first).some(({ next }) => isPause(next));
+
 const iSaid = phrases(say.I_SAID);
 const wants = phrases(say.WANTS);
 const laterClause = when((word) => word.previous.kind !== 'edge' && (opensClause(word) || isPastVerb(word.previous)));
@@ -60,6 +64,8 @@ export const myCue: Term<Cue> = oneOf(
   // I'll, need to, need 2, ill, I'm sending
   rule`${me} ${phrases(say.I_WILL)}`(willDo),
   rule`${me} should|'d have|'ve ${when(isPastVerb)}`(() => mine('plain')),
+  // As in minutes: me to call the bank
+  rule`${opening} (me|myself) to ${beforeVerb}`(() => mine('plain')),
   // Carlos and I will
   rule`${opening} ${subject} and|or i ${phrases(say.I_WILL)}`((who) => mine('plain', { party: who })),
   rule`${me} (need|have|got|want|going|promised) 2 ${beforeVerb}`(() => mine('plain')),
@@ -83,7 +89,9 @@ export const myCue: Term<Cue> = oneOf(
   rule`${me} ${iSaid} ${maybe(party)} that?`((who) => mine('hint', { party: who, spoken: true })),
   rule`${me} ${phrases(say.I_MET)} ${party}`((who) => mine('hint', { party: who, spoken: true })),
   // remind me to, was asked to, Dana asked me for
-  rule`${oneOf(phrases(say.REMIND_ME), phrases(say.CAN_YOU))}`(({ next }) => mine(isBaseVerb(next) ? 'plain' : 'hint')),
+  rule`${oneOf(phrases(say.REMIND_ME), phrases(say.CAN_YOU))}`(
+    ({ first, next }) => !isAfterword(first) && mine(isBaseVerb(next) ? 'plain' : 'hint'),
+  ),
   rule`${opening} waiting (on|for) ${toMe} (to|for)?`(() => mine('explicit')),
   rule`${them} ${promised} that? ${ahead(namesMe)}`((who) => mine('hint', { party: who, spoken: true })),
   rule`${phrases(say.I_WAS_ASKED)}`(() => mine('explicit')),

@@ -77,6 +77,6 @@ export const CALENDAR: Vocabulary<'calendar'> = {
   dayWord: '*يوم',
   of: 'من|في|ب|ف|*يوم',
   onDate: '*يوم|*تاريخ',
-  onOrdinal: 'في|*يوم|*تاريخ|بحلول|قبل',
+  onOrdinal: 'في اليوم?|*يوم|*تاريخ|بحلول|قبل',
   yearWord: '*عام|*سنة',
 };

@@ -10,9 +10,9 @@ export const CALENDAR = {
   relativeDays: {
     '-2': 'the? day before yesterday',
     '-1': 'yesterday|yday|yest|the? (past|previous) day',
-    0: 'today|later in the day|tdy|this day|otd',
+    0: 'today|todays|later in the day|tdy|this day|otd',
     1: `${TOMORROW}|the? (next|following) day`,
-    2: `the? day after (${TOMORROW})|overmorrow`,
+    2: `the? day after (${TOMORROW})|overmorrow|(in|within|over) (the next|a) day or two`,
   },
   /** These count only when nothing follows them. */
   looseRelativeDays: { '-1': 'the day before', 1: 'the day after' },
@@ -56,9 +56,9 @@ export const CALENDAR = {
   endOfWeek: `eow|${WEEK} 's end|the ${WEEK} is (out|over)`,
   endOfMonth: `eom|${MONTH} ('s|-)? end|the ${MONTH} (is out|is over|ends)`,
   endOfYear: 'eoy|year -? end',
-  endOf: 'the? (very? end|last working? day) of?|late',
-  startOf: 'the? (start|beginning|first day|top) of?|early',
-  middleOf: 'the? middle of|mid -?',
+  endOf: '(towards|toward|near)? the? (very? end|last working? day) of?|in? the last week of|late',
+  startOf: 'in? the? (start|beginning|first day|top) of?|in? the? first week of|in? early',
+  middleOf: 'in? the? middle of|in? mid -?',
   monthWord: 'the month of',
   inMonth: 'in|by|during',
   /** Before a weekday. Today counts. */

@@ -16,12 +16,12 @@ export const CLOCK = {
       the? end of the? (work|working|business)? (day|workday|business|play)`,
   },
   /** Parts of a day only just after the day. */
-  partsAfterDay: { morning: 'am', afternoon: 'pm', evening: 'eve', night: 'night|nite|late night' },
+  partsAfterDay: { morning: 'am|a . m .?', afternoon: 'pm|p . m .?', evening: 'eve', night: 'night|nite|late night' },
   /** Parts of a day only just before the day. */
-  partsBeforeDay: { night: 'the night of', workEnd: 'the? end of' },
+  partsBeforeDay: { morning: 'the morning of', afternoon: 'the afternoon of', evening: 'the evening of', night: 'the night of', workEnd: 'the? end of' },
   partsOfToday: {
     morning: 'this (morning|am)', afternoon: 'this (afternoon|after noon|arvo|pm)', evening: 'this (evening|eve)',
-    night: 'tonight|tonite|to - night|2 nite|this night',
+    night: 'tonight|tonite|to - night|tonights|2 nite|this night',
   },
   lastNight: 'last night',
   halves: { am: 'am|a . m .?|a m', pm: 'pm|p . m .?|p m' },
@@ -56,10 +56,10 @@ export const CLOCK = {
   afterDay: 'from|after',
   beforeDay: 'before',
   /** Leads into a date or time, and leaves the title with it. */
-  lead: `((is|was|were|are|it 's|its|it is|it was|that 's)? (due|expected)|(the? deadline|eta|due date) (is|was|:)?)?
+  lead: `((is|was|were|are|it 's|its|it is|it was|that 's)? (due|expected)|(the? deadline|eta|due date) (is|was|:)?|(it|that) ('s|is) (on|at)|which is (on|at)?)?
     (sometime|some time|later on?|early|latest|either|sharp|sharply|exactly|promptly)?
     ((on|by|at|@|before|b 4|prior to|ahead of|until|till|til|for|(no|not) later than|on or before|after|over|during|within|around|in time for|starting (on|at|from)?) about?)?
-    (like|around|maybe|say|this time|sometime|some time|early|later)?`.replace(/\n/g, ''),
+    (the week of|like|around|maybe|say|this time|sometime|some time|early|later)?`.replace(/\n/g, ''),
   tail: 'at the latest|latest|or so|-? ish|sharp|sharply|exactly|on the dot|max|tops|at most|instead|if possible',
   deadline: 'by|before|prior to|ahead of|due|deadline|until|till|within|eta|latest',
   or: 'or|/',
@@ -73,6 +73,8 @@ export const CLOCK = {
   /** A date after these is more likely the event's than the promise's. */
   events: `for|meeting|party|wedding|trip|flight|exam|event|conference|match|game|launch|birthday|workshop`,
   records: '',
+  /** A bare hour after these, on a later day, is in the morning. */
+  waking: 'wake|waking|get up|breakfast|suhoor',
   ruledOut: 'not|instead of|rather than|never',
   corrected: '(no ,? wait|wait ,? no|actually|i mean|sorry) ,?|make (it|that)|now|(moved|pushed|changed|postponed) it? to',
 };

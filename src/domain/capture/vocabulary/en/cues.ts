@@ -1,7 +1,7 @@
 /** The wording of the cues that say who owes whom. The rules in cues/english put the parties around them. */
 
 export const ADVERBS =
-  '(still|also|really|just|definitely|already|now|actually|finally|then|probably|apparently|totally|kindly|of course|certainly|(most)? likely|gladly|therefore)?';
+  '(still|also|really|just|definitely|already|now|actually|finally|then|probably|apparently|totally|kindly|of course|certainly|(most)? likely|gladly|therefore|, (however|in fact|of course|though|therefore) ,)?';
 const BE = "('m|am|'re|are|was|were|'ve been|have been)";
 const BOUND = '(going|supposed|meant|planning|due|about|expected|set|scheduled|happy|trying|hoping|intending)';
 const MODAL = `(will|wil|'ll|shall|should|must|gotta|gonna|would|'d|can|could)`;
@@ -9,9 +9,9 @@ const MODAL = `(will|wil|'ll|shall|should|must|gotta|gonna|would|'d|can|could)`;
 export const I = `(i|we|im|ive) ${ADVERBS}`;
 export const I_AM = `((i|we) ${BE}|im) ${ADVERBS}`;
 
-export const I_WILL = `${ADVERBS} (${MODAL}|(may|might) (need|have) to|(should|'d) better|wanna|let me|let 's|lets) ${ADVERBS} ((have|need|try|be able|make sure|remember|be sure|be happy|be glad|attempt|do my best|plan) to|try and|go ahead and)?
-  ${ADVERBS} (need|have|'ve got|have got|got|had|ought|want|plan|intend|hope|forgot|'m|am|'d like|would like) (to|too)
-  ${BE}? ${ADVERBS} (${BOUND} to|gonna|on the hook (for|to)|responsible for|in charge of)`;
+export const I_WILL = `${ADVERBS} (${MODAL}|(may|might) (need|have) to|(should|'d) better|wanna|lemme|let me|let 's|lets) ${ADVERBS} ((have|need|try|be able|make sure|remember|be sure|be happy|be glad|attempt|do my best|plan) to|try and|go ahead and|plan on)?
+  ${ADVERBS} (need|have|'ve got?|have got|got|had|ought|want|plan|intend|hope|forgot|'m|am|'d like|would like) (to|too)
+  ${BE}? ${ADVERBS} (${BOUND} to|gonna|planning on|on the hook (for|to)|responsible for|in charge of)`;
 export const I_WILL_UNPUNCTUATED = `(ill|id|imma|i ll) ${ADVERBS}`;
 
 export const PROMISED = `(has|have|had|'s|'ve|'d)? ${ADVERBS} (promised|promises|promise|swore|committed|agreed|offered|volunteered|pledged|undertook|guaranteed) with?

@@ -19,7 +19,7 @@ export const LINKS = {
   placeLead: `in|at|on|into|via|near|using|through
     (go|going|fly|flying|drive|travel|move|trip|flight|flights|ticket|tickets|train|upload|visa) (it|them)? (to|for|from)`,
   /** Cannot start a title. */
-  leftOver: "that|is|was|are|like|to|for|of|at|about|re|on|'s|'m|me|us",
+  leftOver: "that|am|is|was|are|like|to|for|of|at|about|re|on|'s|'m|me|us",
   /** Cannot end a title. */
   unfinished: 'a|an|the|of|at|every',
   /** Cannot start or end a title. */
@@ -31,10 +31,10 @@ export const FUNCTION_WORDS = `
   a about above across actually after again against ago ahead all almost along already also although always am an and
   another any anybody anyone anything anyway apparently are aren't around as asap at away back be because been before
   behind being below between both but by can can't cannot cant cause cos could couldn't coz definitely did didn't didnt
-  do does doesn't doesnt doing don't done dont down due during each either else even ever every everybody everyone
+  do does doesn't doesnt doing don't done dont down due during each earlier earliest either else even ever every everybody everyone
   everything few finally for from gonna gotta had hadn't has hasn't hasnt have haven't havent having he hed her here
   hers herself hes him himself his hopefully how however i id if ill im in inside instead into is isn't isnt it its
-  itself ive just last later latest least less lets like many may maybe me might mine more most much must my myself near
+  itself ive just last later latest least less lets like longer longest many may maybe me might mine more most much must my myself near
   neither never next no nobody none nor not nothing now of off ok okay on once only onto or other others otherwise our
   ours out over own per please pls plus probably rather re really regarding same shall she shes should shouldn't since
   so some somebody someone something sometime soon still such sure than thanks that thats the their theirs them then

@@ -23,9 +23,10 @@ export const TONE = {
   veryAfter: 'at all|though|tho|really',
   fillers: `um|uh|uhh|er|erm|hmm|please|pls|plz|kindly|btw|fyi|lol|thx|basically|you know|inshallah|insha allah
     (very|pretty|really)? (soon|shortly)|sometime soon|one of these days|in a (bit|while)|for sure|without fail
-    in (a few|the next few|the coming) (days|weeks)|as promised|as agreed|as discussed|or something`,
+    (in|within|over) (a few|the next few|the coming) (minutes|hours|days|weeks)|as promised|as agreed|as discussed|or something`,
   /** No content at the start of a sentence. */
   openers: `ok|okay|so|oh|ah|well|right|yeah|yes|yep|also|and|but|hey|(hey|ok|okay|hi)? (siri|alexa|olly|ollie ,|cortana|bixby)|(hey|ok|okay) (google|assistant)|(don't|dont) worry|no (problem|worries)|of course|thanks|thank you|(sorry|apologies) (for the (delay|late reply|confusion))?|hi|hello|alright|anyway|like|just|actually|sure|hopefully|i (think|guess|suppose) that?
+    (by the way|for your information|that said|that being said|in the meantime|meanwhile|in any (case|event)|either way|in addition|however|therefore|otherwise|unfortunately|again|first|second|finally|if (so|not)|in that case|as you (requested|asked)|as requested|per (our|your) (conversation|discussion|request)) ,
     good (morning|afternoon|evening)|(note to self|reminder|todo|to -? do|task|action item|action|note|promise) (:|-|,)
     note to self|todo`,
   /** No content as the last clause. */

@@ -3,6 +3,7 @@ export const AROUND_CUES = {
   bareModal: 'will would should can',
   /** "You should know" promises nothing. */
   knowing: 'know',
+  will: "will 'll",
   /** "I'll be out" sets the scene. */
   absent: 'out away off gone on in',
   /** A title that lost one of these would say the opposite. */

@@ -20,13 +20,16 @@ export const AROUND_DATES = {
   occasionLead: 'for at',
   /** Nouns that are things that happen at a time, and so lend the promise their date. */
   occasion: `meeting meetings appointment appt lunch dinner breakfast brunch party class lesson lecture exam test flight trip game
-    match demo interview call conference event concert show deadline wedding presentation standup session practice visit review`,
+    match demo interview call conference event concert show deadline wedding presentation standup session practice visit review
+    sync retro outing offsite`,
   personalObject: 'him her them you',
   /** "Stop by" is a verb. */
   visiting: 'stop drop swing come pop',
   by: 'by',
   /** So is "send it over". */
   particle: 'over around on',
+  /** And "leave early". */
+  early: 'early',
   pastSubject: 'i we you he she they',
   spending: 'spend spending enjoy أقضي سأقضي نقضي سنقضي قضاء',
   andOr: 'and or أو',

@@ -6,6 +6,7 @@ import { IN_TITLES } from './titles';
 /** Single words, of both languages, that a rule looks for beside its match. White space separates them. */
 export const NEIGHBOURS = {
   the: 'the',
+  indefinite: 'a an',
   to: 'to',
   for: 'for',
   from: 'from من',
@@ -15,6 +16,7 @@ export const NEIGHBOURS = {
   be: 'be',
   possessive: "'s",
   stop: '.',
+  comma: ',',
   hyphen: '-',
   bracket: '( )',
   underscore: '_',

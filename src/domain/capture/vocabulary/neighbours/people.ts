@@ -5,6 +5,8 @@ export const AROUND_PEOPLE = {
   /** Folding makes منى (Mona) "from me", and علياء typed short is "on me". */
   monaOrFromMe: 'مني',
   aliaOrOnMe: 'عليا',
+  /** With ه as typed, it is "from him". */
+  mennaOrFromHim: 'منه',
   must: 'يجب ينبغي يتوجب يتعين',
   afterAla: 'أن ال',
   declinedAbu: 'أبي أبا',
@@ -30,10 +32,15 @@ export const AROUND_PEOPLE = {
   /** Verbs whose object is hardly ever a thing. */
   callingVerb: `call phone ring text email message msg ask tell remind thank meet meeting ping invite contact chase nudge dm
     facetime whatsapp congratulate notify inform repay reimburse warn`,
+  /** Other verbs that may have one. */
+  fetchingVerb: 'pick collect fetch drop pay take bring hire babysit wake run',
+  /** After these, "the tracker" is no trade. */
+  takesThingOrPerson: 'update answer join query see treat train drive',
+  meetingOf: 'اجتماع لاجتماع باجتماع اجتماعات',
   anyPeople: 'people folks',
   vagueAdjective: 'right wrong good new',
   tellingVerb: 'tell text ask remind message wish',
   /** "With" after these leads to a person. */
   gathering: `event party trip game plans meetings meeting meet appointment appt lunch dinner breakfast coffee drinks date call chat talk speak check interview session
-    up discuss sync catchup confirm touch work working coordinate visit`,
+    up discuss sync catchup confirm touch work working coordinate visit get`,
 };

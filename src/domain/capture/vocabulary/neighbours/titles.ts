@@ -18,6 +18,7 @@ export const IN_TITLES = {
   copula: 'is was are were',
   /** هلا is "now" at the end of a clause, and Hala elsewhere. */
   nowOrHala: 'هلا',
+  now: 'now',
   letting: 'let lets letting',
   /** مهمة is "important", and also "a task". */
   task: 'مهمة',
