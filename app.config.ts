@@ -25,7 +25,7 @@ const config: ExpoConfig = {
   name,
   slug: 'promises',
   scheme: SCHEME,
-  version: '1.0.0',
+  version: '2.0.0',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   locales: SYSTEM_TEXT,
