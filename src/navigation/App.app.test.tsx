@@ -6,11 +6,13 @@ import { at } from '@/testing/clock';
 
 const PATIENTLY = { timeout: 60_000 };
 
+// Outside the test, whose time limit would otherwise include compiling the app.
+jest.useFakeTimers({ now: at('2027-01-06T10:00'), advanceTimers: true, doNotFake: ['nextTick', 'setImmediate'] });
+const failures = jest.spyOn(console, 'error');
+const registered = jest.spyOn(AppRegistry, 'registerComponent');
+jest.requireActual('../../index');
+
 test('the whole app goes from Welcome to a scheduled alert', async () => {
-  jest.useFakeTimers({ now: at('2027-01-06T10:00'), advanceTimers: true, doNotFake: ['nextTick', 'setImmediate'] });
-  const failures = jest.spyOn(console, 'error');
-  const registered = jest.spyOn(AppRegistry, 'registerComponent');
-  jest.requireActual('../../index');
   const Root = registered.mock.calls.find(([name]) => name === 'main')[1]();
 
   render(<Root />);
