@@ -31,7 +31,7 @@ const config: ExpoConfig = {
   locales: SYSTEM_TEXT,
   ios: {
     bundleIdentifier: APP_ID,
-    buildNumber: '1',
+    buildNumber: '2',
     appleTeamId: process.env.APPLE_TEAM_ID,
     // Buttons in widgets need iOS 17.
     deploymentTarget: '17.0',
@@ -49,7 +49,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
-    versionCode: 1,
+    versionCode: 2,
     adaptiveIcon: {
       foregroundImage: './assets/icon-foreground.png',
       monochromeImage: './assets/icon-monochrome.png',
