@@ -2,8 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
+import { useAfterPaint } from '@/components/layout/AfterPaint';
 import { InFront } from '@/components/layout/inFront';
 import { ShownState } from '@/hooks/useCore';
+import { Rereads } from '@/hooks/useStored';
 import { core } from '@/services/core/live';
 import type { CoreState } from '@/services/core/types';
 import { COVERED_STYLE } from './covering';
@@ -36,7 +38,9 @@ function Scene({ children }: { children: ReactElement }): ReactElement {
   return (
     <ShownState value={useScreenState(inFront)}>
       <InFront value={inFront}>
-        <View style={[styles.fill, !inFront && COVERED_STYLE]}>{children}</View>
+        <Rereads value={useAfterPaint(inFront)}>
+          <View style={[styles.fill, !inFront && COVERED_STYLE]}>{children}</View>
+        </Rereads>
       </InFront>
     </ShownState>
   );

@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { TAB_STYLE } from './covering';
 import { TABS } from './routes';
 import { sceneLayout } from './Scene';
 import { TabBar } from './TabBar';
@@ -13,7 +15,7 @@ export function Tabs(): ReactElement {
     <Tab.Navigator
       screenLayout={sceneLayout}
       tabBar={(props) => <TabBar {...props} />}
-      screenOptions={({ route }) => ({ headerShown: false, lazy: !warm.includes(route.name) })}
+      screenOptions={({ route }) => ({ headerShown: false, sceneStyle: styles.tab, lazy: !warm.includes(route.name) })}
     >
       {Object.entries(TABS).map(([name, { screen }]) => (
         <Tab.Screen key={name} name={name} getComponent={screen} />
@@ -21,3 +23,5 @@ export function Tabs(): ReactElement {
     </Tab.Navigator>
   );
 }
+
+const styles = StyleSheet.create({ tab: { ...TAB_STYLE } });

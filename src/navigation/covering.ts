@@ -5,4 +5,6 @@ import type { ViewStyle } from 'react-native';
 
 export const COVERING_OPTIONS: NativeStackNavigationOptions = {};
 
+export const TAB_STYLE: ViewStyle | null = null;
+
 export const COVERED_STYLE: ViewStyle | null = null;

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { Hue } from '@/theme/colors';
 import { FONTS } from '@/theme/fonts';
 import { radius, space } from '@/theme/metrics';
+import { painted } from '@/theme/painted';
 import { useColors, useLargeText } from './Appearance';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
@@ -26,7 +27,10 @@ export function ActionTile({ glyph, hue = 'accent', look = 'card', compact, ...t
   const backgroundColor = { card: colors.card, soft: colors[`${hue}Soft`], filled: colors[hue] }[look];
   const tone = look === 'filled' ? 'onHue' : hue;
   return (
-    <Touchable {...touch} style={[styles.tile, sharesLine && styles.share, { backgroundColor }]}>
+    <Touchable
+      {...touch}
+      style={[styles.tile, sharesLine && styles.share, painted('backgroundColor', backgroundColor)]}
+    >
       <Icon glyph={glyph} size={22} tone={tone} />
       <Text variant={compact ? 'tab' : 'label'} tone={tone} centered style={styles.label}>
         {touch.label}

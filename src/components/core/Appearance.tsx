@@ -8,14 +8,16 @@ import { TapShield } from './TapShield';
 
 const WordsContext = createContext(wordsFor('en'));
 const ColorsContext = createContext(LIGHT);
+const LargeTextContext = createContext(false);
+const NarrowContext = createContext(false);
 
 export const useWords = (): Words => use(WordsContext);
 
 export const useColors = (): ColorRoles => use(ColorsContext);
 
-export const useLargeText = (): boolean => useTextScale() > LARGE_TEXT;
+export const useLargeText = (): boolean => use(LargeTextContext);
 
-export const useNarrow = (): boolean => useWindowDimensions().width < NARROW_WIDTH;
+export const useNarrow = (): boolean => use(NarrowContext);
 
 interface Props {
   words: Words;
@@ -23,16 +25,22 @@ interface Props {
   children: ReactNode;
 }
 
-/** Sets the language, direction and colours of all that is inside it. */
+/** Sets the language, direction, colours and room of all that is inside it. */
 export function Appearance({ words, scheme, children }: Props): ReactElement {
   const colors = scheme === 'dark' ? DARK : LIGHT;
+  const largeText = useTextScale() > LARGE_TEXT;
+  const narrow = useWindowDimensions().width < NARROW_WIDTH;
   return (
     <WordsContext value={words}>
       <ColorsContext value={colors}>
-        <View {...{ dir: words.rightToLeft ? 'rtl' : 'ltr' }} style={{ flex: 1, backgroundColor: colors.page }}>
-          {children}
-          <TapShield />
-        </View>
+        <LargeTextContext value={largeText}>
+          <NarrowContext value={narrow}>
+            <View {...{ dir: words.rightToLeft ? 'rtl' : 'ltr' }} style={{ flex: 1, backgroundColor: colors.page }}>
+              {children}
+              <TapShield />
+            </View>
+          </NarrowContext>
+        </LargeTextContext>
       </ColorsContext>
     </WordsContext>
   );

@@ -3,6 +3,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import type { Hue } from '@/theme/colors';
 import { radius, space } from '@/theme/metrics';
+import { painted } from '@/theme/painted';
 import { useColors } from './Appearance';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
@@ -38,7 +39,7 @@ export function Button({
       label={label}
       onPress={onPress}
       disabled={disabled || busy}
-      style={[styles.button, { backgroundColor }, style]}
+      style={[styles.button, !!backgroundColor && painted('backgroundColor', backgroundColor), style]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden size={18} color={colors[tone]} />

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radius, space } from '@/theme/metrics';
+import { painted } from '@/theme/painted';
 import { useColors } from './Appearance';
 
 interface Props {
@@ -10,7 +11,7 @@ interface Props {
 
 /** A padded surface. */
 export function Card({ children, style }: Props): ReactElement {
-  return <View style={[styles.card, { backgroundColor: useColors().card }, style]}>{children}</View>;
+  return <View style={[styles.card, painted('backgroundColor', useColors().card), style]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

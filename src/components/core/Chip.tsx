@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Hue } from '@/theme/colors';
 import { radius, space } from '@/theme/metrics';
+import { painted } from '@/theme/painted';
 import { useColors, useLargeText } from './Appearance';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
@@ -18,7 +19,7 @@ export function Tag({ label, hue, glyph }: TagProps): ReactElement {
   const colors = useColors();
   const glyphSize = useLargeText() ? 24 : 16;
   return (
-    <View style={[styles.pill, { backgroundColor: hue ? colors[`${hue}Soft`] : colors.inset }]}>
+    <View style={[styles.pill, painted('backgroundColor', hue ? colors[`${hue}Soft`] : colors.inset)]}>
       {glyph && <Icon glyph={glyph} size={glyphSize} tone={hue} />}
       <Text variant="label" tone={hue ?? 'muted'} style={styles.label}>
         {label}

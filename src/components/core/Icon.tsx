@@ -18,11 +18,12 @@ interface Props {
 export function Icon({ glyph: Drawing, size = 20, tone = 'muted', directional }: Props): ReactElement {
   const color = useColors()[tone];
   const { rightToLeft } = useWords();
+  if (!directional || !rightToLeft) return <Drawing aria-hidden size={size} color={color} style={styles.icon} />;
   return (
-    <View aria-hidden style={directional && rightToLeft && styles.mirrored}>
+    <View aria-hidden style={styles.mirrored}>
       <Drawing size={size} color={color} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });
+const styles = StyleSheet.create({ icon: { flexShrink: 0 }, mirrored: { transform: [{ scaleX: -1 }] } });

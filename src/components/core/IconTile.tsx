@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Hue } from '@/theme/colors';
 import { radius, space } from '@/theme/metrics';
+import { painted } from '@/theme/painted';
 import { useColors, useLargeText } from './Appearance';
 import { Icon, type Glyph } from './Icon';
 
@@ -10,7 +11,7 @@ export function IconTile({ glyph, hue }: { glyph: Glyph; hue: Hue }): ReactEleme
   const colors = useColors();
   if (useLargeText()) return null;
   return (
-    <View style={[styles.tile, { backgroundColor: colors[`${hue}Soft`] }]}>
+    <View style={[styles.tile, painted('backgroundColor', colors[`${hue}Soft`])]}>
       <Icon glyph={glyph} tone={hue} />
     </View>
   );

@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { COLUMN_WIDTH, radius, space } from '@/theme/metrics';
+import { painted } from '@/theme/painted';
 import { useColors, useWords } from '../core/Appearance';
 import { showNotice, useNotices } from './notices';
 import { Text } from '../core/Text';
@@ -28,7 +29,7 @@ export function NoticeBar(): ReactElement | null {
   );
   return (
     <View style={styles.anchor}>
-      <View role={notice.failure ? 'alert' : 'status'} style={[styles.bar, { backgroundColor: colors.notice }]}>
+      <View role={notice.failure ? 'alert' : 'status'} style={[styles.bar, painted('backgroundColor', colors.notice)]}>
         <Text variant="caption" tone="onNotice" style={styles.message}>
           {notice.message}
         </Text>

@@ -2,6 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, TOUCH } from '@/theme/metrics';
+import { painted } from '@/theme/painted';
 import { useColors } from '../core/Appearance';
 import { BareInput } from './Field';
 import { Icon } from '../core/Icon';
@@ -16,7 +17,7 @@ interface Props {
 /** Sits above a `GroupedList`. */
 export function SearchField(props: Props): ReactElement {
   return (
-    <View style={[styles.search, { backgroundColor: useColors().inset }]}>
+    <View style={[styles.search, painted('backgroundColor', useColors().inset)]}>
       <Icon glyph={Search} />
       <BareInput
         {...props}

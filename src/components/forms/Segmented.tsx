@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Hue } from '@/theme/colors';
 import { radius, space } from '@/theme/metrics';
+import { painted } from '@/theme/painted';
 import { useColors, useLargeText } from '../core/Appearance';
 import { Text } from '../core/Text';
 import { Touchable } from '../core/Touchable';
@@ -22,7 +23,7 @@ export function Segmented<T extends string>({ label, options, value, onChange }:
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, !stacked && styles.across, { backgroundColor: colors.inset }]}
+      style={[styles.track, !stacked && styles.across, painted('backgroundColor', colors.inset)]}
     >
       {options.map((option) => {
         const chosen = option.value === value;
@@ -36,7 +37,7 @@ export function Segmented<T extends string>({ label, options, value, onChange }:
             style={[
               styles.option,
               largeText ? styles.natural : styles.share,
-              chosen && { backgroundColor: colors.raised },
+              chosen && painted('backgroundColor', colors.raised),
             ]}
           >
             <Text variant={chosen ? 'strong' : 'body'} tone={chosen ? (option.hue ?? 'accent') : 'muted'} centered>

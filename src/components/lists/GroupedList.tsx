@@ -3,6 +3,7 @@ import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'reac
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/theme/colors';
 import { space } from '@/theme/metrics';
+import { useAfterPaint } from '../layout/AfterPaint';
 import { ListCell } from './RowGroup';
 import { SectionTitle } from '../layout/SectionTitle';
 
@@ -48,13 +49,14 @@ export function GroupedList<T extends { id: string }>({
       last: index === rows.length - 1,
     })),
   ]);
+  const hasShownRows = useAfterPaint(lines.length > 0, false);
   return (
     <FlashList
       ref={list}
       data={lines}
       keyExtractor={({ key }) => key}
       getItemType={(line) => ('row' in line ? 'row' : 'title')}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={hasShownRows ? DRAW_DISTANCE : 0}
       overrideProps={FIRST_DRAW}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}

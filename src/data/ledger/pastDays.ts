@@ -1,4 +1,4 @@
-import { and, between, count, eq, gte, inArray, sql } from 'drizzle-orm';
+import { and, between, eq, gte, inArray, sql } from 'drizzle-orm';
 import { postponementAsChange, type Change } from '@/domain/history/trail';
 import { STATUSES, type Item } from '@/domain/records/types';
 import { addDays, endOfDay, startOfDay, type Day } from '@/domain/time/days';
@@ -8,12 +8,13 @@ import { items, pastStates, postponements } from '../tables/ledger';
 
 // Each reads one stretch of an index, so older history costs nothing. Both days of a period are included.
 
-export async function countDoneBetween(db: Db, first: Day, last: Day): Promise<number> {
-  const [row] = await db
-    .select({ done: count() })
-    .from(items)
-    .where(and(eq(items.status, 'done'), between(items.completedAt, startOfDay(first), endOfDay(last))));
-  return row?.done ?? 0;
+export async function countDoneIn(db: Db, periods: readonly [first: Day, last: Day][]): Promise<number[]> {
+  const bounds = JSON.stringify(periods.map(([first, last]) => [startOfDay(first), endOfDay(last)]));
+  const isDone = and(eq(items.status, 'done'), between(items.completedAt, sql`value ->> 0`, sql`value ->> 1`));
+  const rows = await db.values<[number]>(
+    sql`SELECT (SELECT count(*) FROM ${items} WHERE ${isDone}) FROM json_each(${bounds}) ORDER BY key`,
+  );
+  return rows.map(([done]) => done);
 }
 
 /** Items of any status that are due in the period. It may add a day at each end, as timed dates are kept in UTC. */

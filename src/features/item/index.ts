@@ -6,7 +6,7 @@ export { PastRow } from './components/PastRow';
 export { PickDateSheet } from './components/PickDateSheet';
 export { DIRECTION_ARROWS } from './directionArrows';
 export { useHistory } from './hooks/useHistory';
-export { useItemActions } from './hooks/useItemActions';
+export { itemActions } from './itemActions';
 export { countStaying, useLeaving } from './hooks/useLeaving';
 export { ItemScreen } from './screens/ItemScreen';
 export { DueSheet } from './components/DueSheet';

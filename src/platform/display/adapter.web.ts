@@ -11,8 +11,8 @@ export const useTextScale = (): number => FONT_MULTIPLIER;
 
 export const startAlignment = (rightToLeft: boolean): 'left' | 'right' => (rightToLeft ? 'right' : 'left');
 
-/** Out of the keyboard's reach too. */
-export const OUT_OF_SIGHT = { visibility: 'hidden' } as ViewStyle;
+/** Out of the keyboard's reach too. `visibility` is inherited, so it would restyle all that is inside. */
+export const OUT_OF_SIGHT = { contentVisibility: 'hidden', opacity: 0, zIndex: -1 } as ViewStyle;
 
 export function applyLanguage(language: Language): void {
   document.documentElement.lang = language;

@@ -1,6 +1,6 @@
 import type { Db } from '@/data/database/open';
 import {
-  countDoneBetween,
+  countDoneIn,
   findChangesSince,
   findClosedSince,
   findDueAround,
@@ -50,15 +50,17 @@ export const readClosedCounts = (core: Core, firstDays: readonly Day[]): Promise
       [],
       states.sort((a, b) => a.at - b.at),
     );
-    return Promise.all(
-      firstDays.map(async (first) => {
-        const [last, isDone] = [lastDayOfWeek(first), doneInWeek(first)];
-        const end = endOfDay(last);
-        const then = rewritten.filter((trail) => isDone(standingAt(trail, end)));
-        const now = rewritten.filter(({ item }) => item && isDone(standingOf(item)));
-        return (await countDoneBetween(db, first, last)) - now.length + then.length;
-      }),
+    const stored = await countDoneIn(
+      db,
+      firstDays.map((first) => [first, lastDayOfWeek(first)]),
     );
+    return firstDays.map((first, week) => {
+      const [last, isDone] = [lastDayOfWeek(first), doneInWeek(first)];
+      const end = endOfDay(last);
+      const then = rewritten.filter((trail) => isDone(standingAt(trail, end)));
+      const now = rewritten.filter(({ item }) => item && isDone(standingOf(item)));
+      return (stored[week] ?? 0) - now.length + then.length;
+    });
   });
 
 export async function findWeekReview(

@@ -24,7 +24,6 @@ export function PersonPrompt({ row: { reading, draft, row }, onPick }: Props): R
   const people = useCore((state) => state.people);
   const open = useCore((state) => state.open);
   const done = useCore((state) => state.done);
-  const recent = recentPeople([...open, ...done], people, MOST_RECENT);
   const { person, personChoices, personFound } = reading;
   const chipsOf = (choices: PersonChoice[]): ReactElement[] =>
     choices.map(({ id, name }) => (
@@ -56,6 +55,7 @@ export function PersonPrompt({ row: { reading, draft, row }, onPick }: Props): R
     );
   }
   const asksSender = !!row.message && !row.message.isMine;
+  const recent = recentPeople([...open, ...done], people, MOST_RECENT);
   if (!asksSender && !recent.length) return null;
   return (
     <Prompt inset warns message={asksSender ? t('capture.who.said') : undefined}>

@@ -7,6 +7,7 @@ import { Button } from '@/components/core/Button';
 import { DiscardGuard } from '@/components/forms/DiscardGuard';
 import { FieldError } from '@/components/forms/Field';
 import { RoundButton } from '@/components/core/RoundButton';
+import { AfterPaint } from '@/components/layout/AfterPaint';
 import { Screen } from '@/components/layout/Screen';
 import type { Item } from '@/domain/records/types';
 import { ItemNudges } from '@/features/nudges';
@@ -73,8 +74,10 @@ export function ItemEditor({ item }: { item: Item }): ReactElement {
       {isOpen && <OpenItemActions item={item} disabled={unsaved} onClose={close} />}
       {item.completedAt !== null && <CompletionRow item={item} completedAt={item.completedAt} />}
       <DraftFields draft={draft} onEdit={edit} stored={item} />
-      {isOpen && <ItemNudges itemId={item.id} />}
-      <Timeline itemId={item.id} />
+      <AfterPaint>
+        {isOpen && <ItemNudges itemId={item.id} />}
+        <Timeline itemId={item.id} />
+      </AfterPaint>
       {asking && (
         <ScopeSheet
           action={asking}

@@ -10,11 +10,10 @@ import { awaitsAnswer } from '@/domain/followUp/answers';
 import { isLate } from '@/domain/ledger/sections';
 import type { Item } from '@/domain/records/types';
 import { isUrgent } from '@/domain/today/priority';
-import { useCore } from '@/hooks/useCore';
 import { radius, ROW_TITLE_INSET, space } from '@/theme/metrics';
 import { styleFor } from '@/theme/painted';
-import { useItemActions } from '../hooks/useItemActions';
-import { useItemSummary } from '../hooks/useItemSummary';
+import { itemActions } from '../itemActions';
+import { summaryOf, useStanding } from '../hooks/useItemSummary';
 import { AnswerSheet } from './chase/AnswerSheet';
 import { CheckCircle } from './CheckCircle';
 import { ItemLines } from './ItemLines';
@@ -44,13 +43,13 @@ function Dots(): ReactElement {
 
 /** The one row of every list. The circle finishes or reopens, a tap opens, and a long press or the dots give the menu. */
 export const ItemRow = memo(function ItemRow({ item, remark, followedUpBeside, ticked, ignoresTaps }: Props) {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const navigation = useNavigation();
-  const { finish, reopen } = useItemActions();
-  const summary = useItemSummary(item, remark);
-  const nextStep = useCore(({ today, followUps }) =>
-    awaitsAnswer(item, followUps.get(item.id)) ? 'answer' : isLate(item, today) && 'chase',
-  );
+  const { finish, reopen } = itemActions;
+  const standing = useStanding(item);
+  const summary = summaryOf(words, item, standing, remark);
+  const nextStep = awaitsAnswer(item, standing.followUp) ? 'answer' : isLate(item, standing.today) && 'chase';
   const stacked = useLargeText();
   const narrow = useNarrow();
   // The id, since a list may hand this row another promise while its menu is open.

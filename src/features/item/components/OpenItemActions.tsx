@@ -12,7 +12,7 @@ import { isPostponement, snoozedDue } from '@/domain/ledger/moving';
 import type { Item } from '@/domain/records/types';
 import { useCore } from '@/hooks/useCore';
 import { space } from '@/theme/metrics';
-import { useItemActions } from '../hooks/useItemActions';
+import { itemActions } from '../itemActions';
 import { DueSheet } from './DueSheet';
 
 interface Props {
@@ -25,7 +25,6 @@ interface Props {
 export function OpenItemActions({ item: { id, dueAt, turn }, disabled, onClose }: Props): ReactElement {
   const { t } = useWords();
   const navigation = useNavigation();
-  const actions = useItemActions();
   const largeText = useLargeText();
   const today = useCore((state) => state.today);
   const [postponing, setPostponing] = useState(false);
@@ -56,7 +55,7 @@ export function OpenItemActions({ item: { id, dueAt, turn }, disabled, onClose }
           confirmLabel={postpone}
           initial={snoozedDue(dueAt, today)}
           refuse={refuse}
-          onPick={(due) => actions.postpone([id], due)}
+          onPick={(due) => itemActions.postpone([id], due)}
           onClose={() => setPostponing(false)}
         />
       )}

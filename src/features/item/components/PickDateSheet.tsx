@@ -3,13 +3,13 @@ import { useWords } from '@/components/core/Appearance';
 import { snoozedDue } from '@/domain/ledger/moving';
 import type { Item } from '@/domain/records/types';
 import { useCore } from '@/hooks/useCore';
-import { useItemActions } from '../hooks/useItemActions';
+import { itemActions } from '../itemActions';
 import { DueSheet } from './DueSheet';
 
 /** Gives a promise any date, earlier or later. */
 export function PickDateSheet({ item, onClose }: { item: Item; onClose: () => void }): ReactElement {
   const { t } = useWords();
-  const { moveTo } = useItemActions();
+  const { moveTo } = itemActions;
   const today = useCore((state) => state.today);
   return (
     <DueSheet

@@ -13,7 +13,7 @@ import { Row } from '@/components/lists/Row';
 import { RowGroup } from '@/components/lists/RowGroup';
 import { awaitsAnswer } from '@/domain/followUp/answers';
 import { useCore } from '@/hooks/useCore';
-import { useItemActions } from '../hooks/useItemActions';
+import { itemActions } from '../itemActions';
 import { AnswerSheet } from './chase/AnswerSheet';
 import { PickDateSheet } from './PickDateSheet';
 import { ItemReminderSheet } from './ReminderSheet';
@@ -25,7 +25,6 @@ type Step = 'answer' | 'date' | 'reminder';
 export function RowMenu({ id, onClose }: { id: string; onClose: () => void }): ReactElement | null {
   const { t, quote } = useWords();
   const navigation = useNavigation();
-  const actions = useItemActions();
   const item = useCore(({ open }) => open).find((each) => each.id === id);
   const followUp = useCore(({ followUps }) => followUps.get(id));
   const [step, setStep] = useState<Step | null>(null);
@@ -47,7 +46,7 @@ export function RowMenu({ id, onClose }: { id: string; onClose: () => void }): R
         {awaitsAnswer(item, followUp) && (
           <Row title={t('followUp.answer.take')} glyph={Reply} onPress={() => setStep('answer')} />
         )}
-        <Row title={t('item.snooze')} glyph={AlarmClock} onPress={closingTo(() => actions.snooze([id]))} />
+        <Row title={t('item.snooze')} glyph={AlarmClock} onPress={closingTo(() => itemActions.snooze([id]))} />
         <Row title={t('today.pickDate')} glyph={CalendarDays} onPress={() => setStep('date')} />
         <Row title={t('nudges.reminder.label')} glyph={Bell} onPress={() => setStep('reminder')} />
         <Row
@@ -56,13 +55,13 @@ export function RowMenu({ id, onClose }: { id: string; onClose: () => void }): R
           onPress={closingTo(() => navigation.navigate('FollowUp', { id }))}
         />
         {item.turn ? (
-          <Row title={t('repeat.skip')} glyph={SkipForward} onPress={closingTo(() => actions.skip([id]))} />
+          <Row title={t('repeat.skip')} glyph={SkipForward} onPress={closingTo(() => itemActions.skip([id]))} />
         ) : (
           <Row
             title={t('item.detail.cancel')}
             glyph={Ban}
             tone="late"
-            onPress={closingTo(() => actions.cancel([id]))}
+            onPress={closingTo(() => itemActions.cancel([id]))}
           />
         )}
       </RowGroup>

@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { use } from 'react';
 import type { Item } from '@/domain/records/types';
-import { queryClient } from '@/hooks/useStored';
+import { queryClient, Rereads } from '@/hooks/useStored';
 import { core } from '@/services/core/live';
 import { HISTORY_PAGE_SIZE, readHistoryPage, type HistoryFilter } from '@/services/items/reading';
 
@@ -22,7 +22,7 @@ export function useHistory(filter: HistoryFilter): History {
       initialPageParam: undefined as Item | undefined,
       getNextPageParam: (page) => page[HISTORY_PAGE_SIZE - 1],
       placeholderData: keepPreviousData,
-      subscribed: useIsFocused(),
+      subscribed: use(Rereads),
     },
     queryClient,
   );

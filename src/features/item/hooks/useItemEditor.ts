@@ -12,7 +12,7 @@ import { useKeptDraft } from '@/hooks/useKeptDraft';
 import { storedIsCurrent } from '@/hooks/useStored';
 import { core } from '@/services/core/live';
 import { editItem } from '@/services/items/editing';
-import { useItemActions } from './useItemActions';
+import { itemActions } from '../itemActions';
 
 type Edits = Partial<ItemDraft>;
 
@@ -45,7 +45,6 @@ const differing = (edits: Edits, stored: ItemDraft): Edits =>
 export function useItemEditor(item: Item): ItemEditorModel {
   const { t } = useWords();
   const navigation = useNavigation();
-  const actions = useItemActions();
   const { busy, run } = useAttempt();
   const person = useCore(({ people }) => people.get(item.personId ?? '') ?? null);
   const [edits, setEdits] = useKeptDraft(itemPath(item.id), NO_EDITS);
@@ -65,10 +64,10 @@ export function useItemEditor(item: Item): ItemEditorModel {
       setEdits((latest) => (latest === edits ? NO_EDITS : latest));
       showNotice({ message: t('item.detail.saved') });
     },
-    reopen: () => actions.reopen([item.id]),
+    reopen: () => itemActions.reopen([item.id]),
     async close(how, scope) {
       // Through `run`, so that a second press cannot go back twice.
-      await run(async () => (await actions[how]([item.id], scope)) && navigation.goBack());
+      await run(async () => (await itemActions[how]([item.id], scope)) && navigation.goBack());
     },
   };
 }

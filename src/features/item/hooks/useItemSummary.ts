@@ -1,7 +1,8 @@
+import { useShallow } from 'zustand/react/shallow';
 import { useWords } from '@/components/core/Appearance';
-import { dayOf } from '@/domain/time/days';
+import { dayOf, type Day } from '@/domain/time/days';
 import { isLate, isPastItsTime } from '@/domain/ledger/sections';
-import type { Item } from '@/domain/records/types';
+import type { FollowUp, Item } from '@/domain/records/types';
 import { wasSkipped } from '@/domain/repeats/standing';
 import { isUrgent } from '@/domain/today/priority';
 import { useCore } from '@/hooks/useCore';
@@ -9,6 +10,7 @@ import { chasedText } from '@/i18n/wording/chased';
 import { dayInSentence } from '@/i18n/wording/dates';
 import { movedText, partyText, rowDueText } from '@/i18n/wording/item';
 import { turnText } from '@/i18n/wording/repeats';
+import type { Words } from '@/i18n/words';
 import { DIRECTION_HUE, type Tone } from '@/theme/colors';
 
 export interface Phrase {
@@ -19,14 +21,36 @@ export interface Phrase {
   mark?: string;
 }
 
+interface Standing {
+  today: Day;
+  name: string | undefined;
+  /** The latest, while it is open. */
+  followUp: FollowUp | undefined;
+  overdue: boolean;
+}
+
+/** All that a row needs of the state, in one subscription. */
+export const useStanding = (item: Item): Standing =>
+  useCore(
+    useShallow(({ today, now, people, followUps }) => ({
+      today,
+      name: people.get(item.personId ?? '')?.name,
+      followUp: item.status === 'open' ? followUps.get(item.id) : undefined,
+      overdue: isPastItsTime(item, now),
+    })),
+  );
+
+export const useItemSummary = (item: Item, remark?: string): Phrase[] =>
+  summaryOf(useWords(), item, useStanding(item), remark);
+
 /** The second line of a row: who, when, and what else matters. A `remark` takes the place of all but who. */
-export function useItemSummary(item: Item, remark?: string): Phrase[] {
-  const words = useWords();
-  const today = useCore((state) => state.today);
-  const name = useCore(({ people }) => people.get(item.personId ?? '')?.name);
+export function summaryOf(
+  words: Words,
+  item: Item,
+  { today, name, followUp, overdue }: Standing,
+  remark?: string,
+): Phrase[] {
   const isOpen = item.status === 'open';
-  const followUp = useCore(({ followUps }) => (isOpen ? followUps.get(item.id) : undefined));
-  const overdue = useCore(({ now }) => isPastItsTime(item, now));
 
   const when = (): Phrase => {
     if (item.status === 'cancelled')

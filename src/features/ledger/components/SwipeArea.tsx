@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useWords } from '@/components/core/Appearance';
-import { useItemActions } from '@/features/item';
+import { itemActions } from '@/features/item';
 import { ACTING_DISTANCE, swipeOffset as offset, heldRow } from '../swipe';
 
 const SLOP = 14;
@@ -13,7 +13,7 @@ const SETTLE_MS = 150;
 /** One gesture for all the `SwipeRow`s inside it. Along the reading direction it finishes, and against it snoozes. */
 export function SwipeArea({ children }: { children: ReactNode }): ReactElement {
   const forward = useWords().rightToLeft ? -1 : 1;
-  const { finish, snooze } = useItemActions();
+  const { finish, snooze } = itemActions;
 
   const begin = (): void => heldRow.setState({ swiping: true });
   const settle = (): void => heldRow.setState({ swiping: false });

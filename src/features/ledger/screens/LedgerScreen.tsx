@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import History from 'lucide-react-native/icons/history';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useLargeText, useWords } from '@/components/core/Appearance';
 import { RoundButton } from '@/components/core/RoundButton';
+import { AfterPaint } from '@/components/layout/AfterPaint';
 import { Screen } from '@/components/layout/Screen';
 import { SearchField } from '@/components/forms/SearchField';
 import { Segmented } from '@/components/forms/Segmented';
@@ -24,9 +25,6 @@ export function LedgerScreen(): ReactElement {
   const { t } = words;
   const navigation = useNavigation();
   const { direction, query, listing, countOf, show } = useLedger();
-  // The other ledger is drawn too, in spare time, so that a switch only uncovers it and each keeps its place.
-  // A search would pay for that at every key.
-  const afterwards = useDeferredValue(query ? null : listing, null);
   const searching = query !== null;
   // With large text the switch scrolls with the list, which would otherwise have little room left.
   const largeText = useLargeText();
@@ -72,10 +70,14 @@ export function LedgerScreen(): ReactElement {
         <SwipeArea>
           {DIRECTIONS.map((side) => {
             const inView = side === direction;
-            const shown = inView ? listing : afterwards;
+            // The other ledger is drawn too, so that a switch only uncovers it and each keeps its place.
+            // A search would pay for that at every key.
+            const isDrawn = inView || !query;
             return (
               <View key={side} aria-hidden={!inView} style={[StyleSheet.absoluteFill, !inView && OUT_OF_SIGHT]}>
-                {shown && <LedgerList direction={side} listing={shown} header={largeText && sides} show={show} />}
+                <AfterPaint atOnce={inView}>
+                  {isDrawn && <LedgerList direction={side} listing={listing} header={largeText && sides} show={show} />}
+                </AfterPaint>
               </View>
             );
           })}

@@ -7,7 +7,7 @@ import { RowGroup } from '@/components/lists/RowGroup';
 import { Sheet } from '@/components/layout/Sheet';
 import { addDays, type Day } from '@/domain/time/days';
 import { nextWorkingDay, startOfNextWeek } from '@/domain/time/workingTime';
-import { useItemActions } from '@/features/item';
+import { itemActions } from '@/features/item';
 import { useCore } from '@/hooks/useCore';
 import { fullDue } from '@/i18n/wording/dates';
 import { space } from '@/theme/metrics';
@@ -16,7 +16,7 @@ import type { CatchUp } from '../hooks/useCatchUp';
 export function CatchUpActions({ chosen, apply }: Pick<CatchUp, 'chosen' | 'apply'>): ReactElement {
   const words = useWords();
   const { t } = words;
-  const { finish, cancel, moveToDay } = useItemActions();
+  const { finish, cancel, moveToDay } = itemActions;
   const today = useCore((state) => state.today);
   const week = useCore((state) => state.settings);
   const [moving, setMoving] = useState(false);

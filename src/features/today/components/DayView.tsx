@@ -1,6 +1,7 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '@/components/core/Appearance';
+import { AfterPaint } from '@/components/layout/AfterPaint';
 import { dueBefore, dueBetween } from '@/domain/time/dueRanges';
 import { useLeaving } from '@/features/item';
 import { AlertsBanner } from '@/features/nudges';
@@ -29,15 +30,14 @@ export function DayView({ twoColumns }: { twoColumns: boolean }): ReactElement {
   const { today, late, due, moved, rings, ending, blank } = useToday();
   const leaving = useLeaving();
   const open = useCore((state) => state.open);
-  const below = useDeferredValue({ open, leaving, ring: rings.dueToday }, null);
   const [noticesHeight, setNoticesHeight] = useState(0);
   const crowded = !twoColumns && noticesHeight > 0 && late.length + due.length > 2;
   const column = [styles.column, twoColumns && styles.half];
-  const looksBack = below && (
-    <>
-      <WeekStrip today={today} done={below.ring.done} total={below.ring.total} />
-      <LongestWait open={below.open} />
-    </>
+  const looksBack = (
+    <AfterPaint>
+      <WeekStrip today={today} done={rings.dueToday.done} total={rings.dueToday.total} />
+      <LongestWait open={open} />
+    </AfterPaint>
   );
   return (
     <View style={twoColumns && !blank ? styles.across : styles.column}>
@@ -69,9 +69,11 @@ export function DayView({ twoColumns }: { twoColumns: boolean }): ReactElement {
           room={TODAY_ROOM}
         />
         {moved.length > 0 && <MovedRow moved={moved} today={today} />}
-        {below && <FeastOffer />}
-        {below && <AheadSections open={below.open} leaving={below.leaving} />}
-        {below && <Forgotten open={below.open} />}
+        <AfterPaint>
+          <FeastOffer />
+          <AheadSections open={open} leaving={leaving} />
+          <Forgotten open={open} />
+        </AfterPaint>
         {!twoColumns && looksBack}
       </View>
     </View>

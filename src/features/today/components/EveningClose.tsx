@@ -7,13 +7,13 @@ import { Text } from '@/components/core/Text';
 import { idsOf } from '@/domain/common/collections';
 import type { Item } from '@/domain/records/types';
 import { isClosingTime, leftToSettle } from '@/domain/today/dayView';
-import { useItemActions } from '@/features/item';
+import { itemActions } from '@/features/item';
 import { useCore } from '@/hooks/useCore';
 import { radius, space } from '@/theme/metrics';
 
 function Offer({ due }: { due: readonly Item[] }): ReactElement | null {
   const { t } = useWords();
-  const { finish, snooze, skip, cancel } = useItemActions();
+  const { finish, snooze, skip, cancel } = itemActions;
   const now = useCore((state) => state.now);
   const left = leftToSettle(due, now);
   const ids = idsOf(left);

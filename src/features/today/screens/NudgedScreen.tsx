@@ -6,7 +6,7 @@ import { Button } from '@/components/core/Button';
 import { GroupedList } from '@/components/lists/GroupedList';
 import { Blank } from '@/components/feedback/Placeholders';
 import { Screen } from '@/components/layout/Screen';
-import { useItemActions } from '@/features/item';
+import { itemActions } from '@/features/item';
 import { ActionRow, ItemChip } from '../components/ActionRow';
 import { useNudgedItems } from '../hooks/useNudgedItems';
 
@@ -14,7 +14,7 @@ import { useNudgedItems } from '../hooks/useNudgedItems';
 export function NudgedScreen(): ReactElement {
   const { t } = useWords();
   const navigation = useNavigation();
-  const { snooze } = useItemActions();
+  const { snooze } = itemActions;
   const items = useNudgedItems();
 
   return (

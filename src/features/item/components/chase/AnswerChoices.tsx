@@ -12,7 +12,7 @@ import { useCore } from '@/hooks/useCore';
 import { shortDay } from '@/i18n/wording/dates';
 import { core } from '@/services/core/live';
 import { recordNoAnswer } from '@/services/followUp/recording';
-import { useItemActions } from '../../hooks/useItemActions';
+import { itemActions } from '../../itemActions';
 import { TypedAnswer } from './TypedAnswer';
 
 interface Props {
@@ -26,7 +26,7 @@ interface Props {
 export function AnswerChoices({ item: { id, dueAt }, followUp, onAnswered }: Props): ReactElement {
   const words = useWords();
   const { t } = words;
-  const { finish, moveTo } = useItemActions();
+  const { finish, moveTo } = itemActions;
   const today = useCore((state) => state.today);
   const week = useCore((state) => state.settings);
   const answer = async (saving: Promise<boolean>): Promise<void> => {
