@@ -1,5 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
 import { useUnsavedWork } from '@/components/forms/unsavedWork';
 import { keptDrafts } from '@/services/drafts/live';
@@ -27,13 +28,10 @@ export function useKeptDraft<T>(path: string, blank: T): Kept<T> {
     [navigation, key, path],
   );
 
-  return [
-    kept ?? blank,
-    (next) => {
-      const latest = (keptDrafts.state.getState()[path] as T | undefined) ?? blank;
-      const draft = next instanceof Function ? next(latest) : next;
-      keep(path, JSON.stringify(draft) === JSON.stringify(blank) ? undefined : draft);
-    },
-    () => keep(path, undefined),
-  ];
+  const set = useLatestCallback<Kept<T>[1]>((next) => {
+    const latest = (keptDrafts.state.getState()[path] as T | undefined) ?? blank;
+    const draft = next instanceof Function ? next(latest) : next;
+    keep(path, JSON.stringify(draft) === JSON.stringify(blank) ? undefined : draft);
+  });
+  return [kept ?? blank, set, () => keep(path, undefined)];
 }

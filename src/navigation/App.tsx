@@ -3,13 +3,12 @@ import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Appearance } from '@/components/core/Appearance';
 import { RepairReport, StartFailure, useStart } from '@/features/recovery';
 import { useCore } from '@/hooks/useCore';
 import { applyLanguage } from '@/platform/display/adapter';
 import { wordsIn } from '@/services/core/words';
-import { startFollowing } from '@/services/startup';
 import { FONT_FILES } from '@/theme/fonts';
 import { Navigation } from './Navigation';
 
@@ -30,13 +29,10 @@ export function App(): ReactElement | null {
   useEffect(() => {
     if (started || failure) applyLanguage(words.language);
   }, [started, failure, words.language]);
-  useEffect(() => {
-    if (started) void startFollowing();
-  }, [started]);
 
   if (!ready) return null;
   return (
-    <SafeAreaProvider>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <Appearance words={words} scheme={scheme}>
         {failure ? (

@@ -1,20 +1,19 @@
 import { DefaultTheme, NavigationContainer, type NavigationState } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useColors, useWords } from '@/components/core/Appearance';
 import { leaveNoticeBehind, useNotices } from '@/components/feedback/notices';
+import { useAfterPaint } from '@/components/layout/AfterPaint';
 import { WelcomeScreen } from '@/features/capture';
 import { useCore } from '@/hooks/useCore';
 import { onResume } from '@/platform/device';
-import { COVERING_OPTIONS } from './covering';
+import { startFollowing } from '@/services/startup';
 import { container, showsOnlyTabs, useFollowingLinks } from './followingLinks';
 import { linking } from './linking';
 import { takeUpNewTimeZone } from './newTimeZone';
 import { STACK } from './routes';
 import { sceneLayout } from './Scene';
+import { Stack } from './stack';
 import { Tabs } from './Tabs';
-
-const Stack = createNativeStackNavigator();
 
 const isIdle = (): boolean => showsOnlyTabs() && useNotices.getState().openSheets === 0;
 const checkTimeZone = (): void => void takeUpNewTimeZone(isIdle);
@@ -34,7 +33,11 @@ export function Navigation(): ReactElement {
   const { page } = useColors();
   const welcomed = useCore(({ device }) => device.welcomed);
   const [ready, setReady] = useState(false);
+  const hasShown = useAfterPaint(ready);
   useFollowingLinks(ready && welcomed);
+  useEffect(() => {
+    if (hasShown) void startFollowing();
+  }, [hasShown]);
 
   return (
     <NavigationContainer
@@ -49,7 +52,7 @@ export function Navigation(): ReactElement {
         setReady(true);
       }}
     >
-      <Stack.Navigator screenLayout={sceneLayout} screenOptions={{ headerShown: false, ...COVERING_OPTIONS }}>
+      <Stack.Navigator screenLayout={sceneLayout} screenOptions={{ headerShown: false }}>
         {welcomed ? (
           <Stack.Screen name="Tabs" component={Tabs} />
         ) : (

@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useLayoutEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 import { useAfterPaint } from '@/components/layout/AfterPaint';
 import { InFront } from '@/components/layout/inFront';
@@ -8,7 +7,6 @@ import { ShownState } from '@/hooks/useCore';
 import { Rereads } from '@/hooks/useStored';
 import { core } from '@/services/core/live';
 import type { CoreState } from '@/services/core/types';
-import { COVERED_STYLE } from './covering';
 
 const COVERED_DELAY_MS = 250;
 
@@ -38,9 +36,7 @@ function Scene({ children }: { children: ReactElement }): ReactElement {
   return (
     <ShownState value={useScreenState(inFront)}>
       <InFront value={inFront}>
-        <Rereads value={useAfterPaint(inFront)}>
-          <View style={[styles.fill, !inFront && COVERED_STYLE]}>{children}</View>
-        </Rereads>
+        <Rereads value={useAfterPaint(inFront)}>{children}</Rereads>
       </InFront>
     </ShownState>
   );
@@ -48,5 +44,3 @@ function Scene({ children }: { children: ReactElement }): ReactElement {
 
 /** Wraps each screen of a navigator. */
 export const sceneLayout = ({ children }: { children: ReactElement }): ReactElement => <Scene>{children}</Scene>;
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,8 +1,8 @@
 import { startTransition, useEffect, useState } from 'react';
 import { allowMotion } from '@/components/motion/readiness';
-import { previewCapture } from '@/services/capture/preview';
 import { core } from '@/services/core/live';
-import { STACK, type TabName } from './routes';
+import { rehearseDraft, rehearseReading, rehearseSearch } from './rehearsals';
+import { STACK, TABS, type TabName } from './routes';
 
 const PAUSE_MS = 60;
 
@@ -14,10 +14,6 @@ async function lull(): Promise<void> {
   if (core.state.getState() !== before) await lull();
 }
 
-/** Builds the grammar and the index of people, which Capture would otherwise wait for. */
-const rehearseReading = (): unknown =>
-  previewCapture(core.state.getState(), { text: 'Sam will send it tomorrow', writtenAt: core.now() });
-
 async function warmUp(draw: (tab: TabName) => void): Promise<void> {
   // Notes is not drawn ahead, since it may ask for a fingerprint.
   const steps = [
@@ -28,6 +24,11 @@ async function warmUp(draw: (tab: TabName) => void): Promise<void> {
     STACK.Item.screen,
     () => draw('People'),
     () => draw('Settings'),
+    core.newId,
+    rehearseSearch,
+    rehearseDraft,
+    STACK.FollowUp.screen,
+    TABS.Notes.screen,
   ];
   for (const step of steps) {
     await lull();

@@ -2,6 +2,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Type from 'lucide-react-native/icons/type';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useWords } from '@/components/core/Appearance';
 import { Chip, Chips } from '@/components/core/Chip';
 import { directionOptions } from '@/components/forms/directionOptions';
@@ -32,16 +33,19 @@ interface Props {
 }
 
 /** The fields that Capture, Welcome and Item Detail all edit. */
-export function DraftFields({ draft, onEdit, stored, directionGuessed, underPerson, underDue }: Props): ReactElement {
+export function DraftFields(props: Props): ReactElement {
+  const { draft, stored, directionGuessed, underPerson, underDue } = props;
+  // These two never change, so a keystroke redraws only the fields that it changed.
+  const onEdit = useLatestCallback(props.onEdit);
   const words = useWords();
   const { t } = words;
   const week = useCore((state) => state.settings);
-  const { title, person, direction, dueAt, repeat } = draft;
+  const { title, person, direction, dueAt, repeat, remindAt, urgency: chosenUrgency } = draft;
   const isOpen = !stored || stored.status === 'open';
-  const setDue = (due: Due | null): void => {
+  const setDue = useLatestCallback((due: Due | null): void => {
     const repeatFollows = repeat && isOpen && (!due || !stored?.turn);
     onEdit(repeatFollows ? { dueAt: due, repeat: repeatFor({ repeat, dueAt: due }, week) } : { dueAt: due });
-  };
+  });
   return (
     <>
       <Segmented
@@ -82,9 +86,7 @@ export function DraftFields({ draft, onEdit, stored, directionGuessed, underPers
           {isOpen && <QuickDays dueAt={dueAt} onChange={setDue} />}
         </View>
         {isOpen && <RepeatLine timing={{ repeat, dueAt }} stored={stored} onEdit={onEdit} />}
-        {(!stored || stored.status === 'open') && (
-          <ReminderLine remindAt={draft.remindAt} onChange={(remindAt) => onEdit({ remindAt })} />
-        )}
+        {isOpen && <ReminderLine remindAt={remindAt} onChange={(chosen) => onEdit({ remindAt: chosen })} />}
         <DraftLine glyph={Flag} name={t('capture.urgency')}>
           <Chips>
             {URGENCIES.map((urgency) => (
@@ -92,7 +94,7 @@ export function DraftFields({ draft, onEdit, stored, directionGuessed, underPers
                 key={urgency}
                 label={t(`item.urgency.${urgency}`)}
                 hue={urgency === 'high' ? 'late' : 'accent'}
-                selected={urgency === draft.urgency}
+                selected={urgency === chosenUrgency}
                 onPress={() => onEdit({ urgency })}
               />
             ))}

@@ -8,12 +8,12 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useLargeText, useWords } from '@/components/core/Appearance';
 import { RoundButton } from '@/components/core/RoundButton';
 import { AfterPaint } from '@/components/layout/AfterPaint';
+import { Layer } from '@/components/layout/Layer';
 import { Screen } from '@/components/layout/Screen';
 import { SearchField } from '@/components/forms/SearchField';
 import { Segmented } from '@/components/forms/Segmented';
 import { DIRECTIONS } from '@/domain/records/types';
 import { countedTitle } from '@/i18n/wording/punctuation';
-import { OUT_OF_SIGHT } from '@/platform/display/adapter';
 import { DIRECTION_HUE } from '@/theme/colors';
 import { space } from '@/theme/metrics';
 import { LedgerList } from '../components/LedgerList';
@@ -74,11 +74,11 @@ export function LedgerScreen(): ReactElement {
             // A search would pay for that at every key.
             const isDrawn = inView || !query;
             return (
-              <View key={side} aria-hidden={!inView} style={[StyleSheet.absoluteFill, !inView && OUT_OF_SIGHT]}>
+              <Layer key={side} shown={inView}>
                 <AfterPaint atOnce={inView}>
                   {isDrawn && <LedgerList direction={side} listing={listing} header={largeText && sides} show={show} />}
                 </AfterPaint>
-              </View>
+              </Layer>
             );
           })}
         </SwipeArea>
