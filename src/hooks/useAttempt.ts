@@ -4,9 +4,7 @@ import { storageTroubleIn } from '@/platform/sqlite/errors';
 import { core } from '@/services/core/live';
 import type { Undo } from '@/services/core/types';
 import { wordsIn } from '@/services/core/words';
-
-/** Most changes are over sooner, and a spinner would only flicker and hold them up. */
-const BUSY_AFTER_MS = 150;
+import { BUSY_AFTER_MS } from '@/theme/metrics';
 
 /** Runs a change, and tells the user if it fails. Resolves to whether it worked. */
 export async function attempt(change: () => Promise<unknown>, failureMessage?: string): Promise<boolean> {

@@ -18,5 +18,5 @@ export function rehearseDraft(): void {
   const state = core.state.getState();
   const chronicles = state.open.slice(0, 1).map((item) => ({ item, moves: [], followUps: [] }));
   if (chronicles.length)
-    draftMessage({ words: wordsIn(state), tone: 'polite', reader: undefined }, chronicles, core.now());
+    draftMessage({ words: wordsIn(state), tone: 'friendly', reader: undefined }, chronicles, core.now());
 }

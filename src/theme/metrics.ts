@@ -21,3 +21,6 @@ export const CLOSE_UP_MS = 200;
 
 /** Past this text scale, rows stack their parts instead of squeezing them. */
 export const LARGE_TEXT = 1.4;
+
+/** Most reads and changes are over sooner, and a spinner would only flicker and hold them up. */
+export const BUSY_AFTER_MS = 150;

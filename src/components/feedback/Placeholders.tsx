@@ -1,8 +1,8 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Hue } from '@/theme/colors';
-import { radius, space } from '@/theme/metrics';
+import { BUSY_AFTER_MS, radius, space } from '@/theme/metrics';
 import { useColors, useWords } from '../core/Appearance';
 import { Button } from '../core/Button';
 import { Icon, type Glyph } from '../core/Icon';
@@ -38,10 +38,15 @@ export function Blank({ glyph, title, hint, hue = 'accent', children }: Props): 
 }
 
 /** The system's spinner, since Paper's turns in JavaScript and holds up the very read that it waits for. */
-export function Waiting(): ReactElement {
-  return (
-    <ActivityIndicator aria-label={useWords().t('common.loading')} color={useColors().accent} style={styles.blank} />
-  );
+export function Waiting(): ReactElement | null {
+  const { t } = useWords();
+  const { accent } = useColors();
+  const [isSlow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), BUSY_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isSlow ? <ActivityIndicator aria-label={t('common.loading')} color={accent} style={styles.blank} /> : null;
 }
 
 /** A failed read must never look like an empty list. */

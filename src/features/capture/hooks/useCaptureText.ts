@@ -45,6 +45,16 @@ export interface CaptureText extends Typed {
 
 const NOTHING: Typed = { text: '', source: 'typed', writtenAt: null, joined: [], choices: {} };
 
+// Apart from the hook, which the compiler would leave unmemoised for this pattern.
+function withChoice(
+  choices: Choices,
+  { choiceKey, id, row }: PreviewRow,
+  next: (choice: RowChoice) => RowChoice,
+): Choices {
+  const { [choiceKey]: choice = {}, ...others } = choices;
+  return { ...others, [id]: { ...next(choice), about: row.promise.title } };
+}
+
 /** All that the user has typed and chosen. It survives a restart, and keeps the moment at which it was begun. */
 export function useCaptureText({ path, text = '', source = 'typed', writtenAt }: CaptureStart): CaptureText {
   const [openedAt] = useState(core.now);
@@ -61,10 +71,7 @@ export function useCaptureText({ path, text = '', source = 'typed', writtenAt }:
           return { text: edited, source: from ?? latest.source, writtenAt: latest.writtenAt ?? openedAt };
         return { text: edited, source: from ?? 'typed', writtenAt: edited ? core.now() : null, joined: [] };
       }),
-    choose: ({ choiceKey, id, row }, next) =>
-      change(({ choices: { [choiceKey]: choice = {}, ...others } }) => ({
-        choices: { ...others, [id]: { ...next(choice), about: row.promise.title } },
-      })),
+    choose: (row, next) => change(({ choices }) => ({ choices: withChoice(choices, row, next) })),
     join: (key) => change(({ joined }) => ({ joined: [...joined, key] })),
     split: ({ row }) => change(({ joined }) => ({ joined: joined.filter((key) => !row.joinedKeys.includes(key)) })),
     readAsOfNow: () => change(() => ({ writtenAt: core.now() })),

@@ -1,6 +1,6 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
@@ -51,7 +51,7 @@ function Sliding({ item }: { item: Item }): ReactElement {
 const isSwiping = (): boolean => heldRow.getState().swiping;
 
 /** A row in a `SwipeArea`. Only the one being swiped has anything animated in it. */
-export function SwipeRow({ item }: { item: Item }): ReactElement {
+export const SwipeRow = memo(function SwipeRow({ item }: { item: Item }) {
   const swiped = useStore(heldRow, ({ id, swiping }) => swiping && id === item.id);
   const hold = (): boolean => {
     heldRow.setState({ id: item.id });
@@ -63,7 +63,7 @@ export function SwipeRow({ item }: { item: Item }): ReactElement {
       {swiped && <Sliding item={item} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cover: { overflow: 'hidden', pointerEvents: 'none' },
