@@ -1,10 +1,12 @@
 import { searchItems } from '@/domain/ledger/search';
 import { draftMessage } from '@/i18n/wording/drafts';
-import { previewCapture } from '@/services/capture/preview';
+import { previewCapture, readerFor } from '@/services/capture/preview';
 import { core } from '@/services/core/live';
 import { wordsIn } from '@/services/core/words';
 
 // Each does a piece of work once and drops the result, so that its tables are built before a tap needs them.
+
+export const rehearseNames = (): unknown => readerFor(core.state.getState(), core.now());
 
 export const rehearseReading = (): unknown =>
   previewCapture(core.state.getState(), { text: 'Sam will send it tomorrow', writtenAt: core.now() });

@@ -1,7 +1,7 @@
 import { startTransition, useEffect, useState } from 'react';
 import { allowMotion } from '@/components/motion/readiness';
 import { core } from '@/services/core/live';
-import { rehearseDraft, rehearseReading, rehearseSearch } from './rehearsals';
+import { rehearseDraft, rehearseNames, rehearseReading, rehearseSearch } from './rehearsals';
 import { STACK, TABS, type TabName } from './routes';
 
 const PAUSE_MS = 60;
@@ -20,6 +20,7 @@ async function warmUp(draw: (tab: TabName) => void): Promise<void> {
     allowMotion,
     () => draw('Ledger'),
     STACK.Capture.screen,
+    rehearseNames,
     rehearseReading,
     STACK.Item.screen,
     () => draw('People'),
