@@ -47,3 +47,16 @@ test('a place that refuses leaves sync off and keeps no password', async () => {
   await expect(syncer.connect(PLACE, 'wrong')).rejects.toThrow('refused');
   expect([device.state().device.syncEnabled, await device.core.secrets.get('sync-password')]).toEqual([false, null]);
 });
+
+test('a screen that asks for the status as the first sync starts does not stop it', async () => {
+  const { device, files, loadEngine, syncer } = await setUp();
+  await syncer.connect(PLACE, 'secret');
+  await syncer.syncNow();
+  await device.restart();
+  await device.capture();
+  const again = createSyncer(device.core, loadEngine);
+  const syncing = again.syncNow();
+  await Promise.resolve();
+  await Promise.all([syncing, again.load()]);
+  expect(files.size).toBe(2);
+});

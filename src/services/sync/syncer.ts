@@ -47,7 +47,10 @@ export function createSyncer(core: Core, loadEngine: () => Promise<SyncEngine>):
   }
 
   async function load(): Promise<void> {
-    if (!status.getState().loaded) show(await core.read(savedConnection.read));
+    if (status.getState().loaded) return;
+    const connection = await core.read(savedConnection.read);
+    // Another caller may have been quicker, and a run takes a new `place` for a change of place.
+    if (!status.getState().loaded) show(connection);
   }
 
   async function remember(connection: Connection): Promise<void> {
