@@ -1,32 +1,27 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Settings from 'lucide-react-native/icons/settings';
 import Sun from 'lucide-react-native/icons/sun';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import { useColors, useWords } from '@/components/core/Appearance';
 import { Icon } from '@/components/core/Icon';
 import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
 import { COLUMN_WIDTH, space } from '@/theme/metrics';
 import { AddButton } from './AddButton';
-import { TABS, type TabName } from './routes';
+import type { TabName } from './routes';
 
-const NAMES = Object.keys(TABS) as TabName[];
 const GLYPHS = { Today: Sun, Ledger: ListChecks, People: Users, Notes: NotebookPen, Settings };
 
-interface Props {
-  selected: TabName;
-  navigation: { navigate(name: TabName | 'Capture'): void };
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  name: TabName;
+  selected: boolean;
 }
 
-function Tab({
-  name,
-  selected,
-  navigation,
-}: { name: TabName; selected: boolean } & Pick<Props, 'navigation'>): ReactElement {
+function Tab({ name, selected, navigation }: TabProps): ReactElement {
   const label = useWords().t(`common.tabs.${name}`);
   const tone = selected ? 'accent' : 'muted';
   return (
@@ -34,10 +29,7 @@ function Tab({
       role="tab"
       label={label}
       aria-selected={selected}
-      onPress={() => {
-        Keyboard.dismiss();
-        navigation.navigate(name);
-      }}
+      onPress={() => navigation.navigate(name)}
       style={styles.tab}
     >
       <Icon glyph={GLYPHS[name]} size={23} tone={tone} />
@@ -48,14 +40,13 @@ function Tab({
   );
 }
 
-export function TabBar({ selected, navigation }: Props): ReactElement {
-  const insets = useSafeAreaInsets();
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   return (
     <View role="navigation" style={{ backgroundColor: useColors().card, paddingBottom: insets.bottom }}>
       <View style={styles.bar}>
         <View role="tablist" style={styles.tabs}>
-          {NAMES.map((name) => (
-            <Tab key={name} name={name} selected={name === selected} navigation={navigation} />
+          {state.routes.map(({ name }, index) => (
+            <Tab key={name} name={name as TabName} selected={index === state.index} navigation={navigation} />
           ))}
         </View>
         <AddButton onPress={() => navigation.navigate('Capture')} />
