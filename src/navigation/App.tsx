@@ -11,8 +11,14 @@ import { applyLanguage } from '@/platform/display/adapter';
 import { wordsIn } from '@/services/core/words';
 import { FONT_FILES } from '@/theme/fonts';
 import { Navigation } from './Navigation';
+import { TABS } from './routes';
+import { Stack } from './stack';
+import { Tabs } from './Tabs';
 
 void preventAutoHideAsync();
+
+/** Runs their modules while the database is opening on another thread. */
+const loadFirstScreen = (): unknown => [Navigation, Stack, Tabs, TABS.Today.screen()];
 
 export function App(): ReactElement | null {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
@@ -23,6 +29,9 @@ export function App(): ReactElement | null {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? systemScheme : theme;
 
+  useEffect(() => {
+    if (fontsLoaded) loadFirstScreen();
+  }, [fontsLoaded]);
   useEffect(() => {
     if (ready) hideSplash();
   }, [ready]);
