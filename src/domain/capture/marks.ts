@@ -1,8 +1,13 @@
 import { rangeOf, type Span } from './grammar/tokens';
 import { overlap } from './grammar/verbatim';
 import type { Mark, Situation } from './types';
+import { is } from './words/named';
 
-export const markOf = (field: Mark['field'], span: Span): Mark => ({ field, ...rangeOf(span) });
+/** The comma that leads into a phrase is not marked with it. */
+export const markOf = (field: Mark['field'], { first, next }: Span): Mark => ({
+  field,
+  ...rangeOf({ first: is.comma(first) ? first.next : first, next }),
+});
 
 export const isDeclined = (span: Span, { declined = [] }: Situation): boolean =>
   declined.some((mark) => overlap(mark, rangeOf(span)));

@@ -34,7 +34,7 @@ function cutAt(token: Token): Cut | null {
   if (isContent(previous) && startsAt(say.opensOwnPledge, token))
     return { before: start, after: start, kind: 'contrast' };
   if (/^[,/|]$/.test(token.key) && !next.glued) return { before: start, after: next.start, kind: 'join' };
-  const hasWaw = /^و[ء-ي]{2}/.test(raw) && !isGivenName(token.key);
+  const hasWaw = /^و[ء-ي]{2}/.test(raw) && !isGivenName(token.key) && !say.isOwnSubject(previous);
   return hasWaw ? { before: start, after: start + 1, kind: 'join' } : null;
 }
 

@@ -124,7 +124,11 @@ function gistOf(text: string, isAddressed: boolean, reader: Reader): Gist {
     .filter(Boolean);
   const words = tokensOf(tokenise(title));
   const verb =
-    words[0] && (namesAction(words[0]) || (cue && englishVerb(words[0])?.form === 'ing')) ? words[0] : undefined;
+    words[0] &&
+    !say.isOnItsWay(words[0].next) &&
+    (namesAction(words[0]) || (cue && englishVerb(words[0])?.form === 'ing'))
+      ? words[0]
+      : undefined;
   const isThing = (word: Token): boolean =>
     isContent(word) && word !== verb && !nameParts.some((part) => word.key.endsWith(part));
   const gist = {

@@ -53,7 +53,18 @@ test('the locale orders a stamp that could be either, unless that puts it in the
 const chat = (...lines) => lines.map((line, minute) => `[11/01, 09:0${minute}] ${line}`).join('\n');
 
 const CASES = [
+  // A pronoun stands for the person named before.
+  ["Sam will send the contract tomorrow and he'll call the notary on thursday", '←Sam 12, ←Sam 14'],
+  ['asked Dana for the logo by wed, will send her the brief tomorrow', '←Dana 13, →Dana 12'],
+  ['وعدني خالد بالعقد غداً، ووعدته بالدفعة يوم الخميس', '←خالد 12, →خالد 14'],
   // Chats.
+  [chat('Sam: would be great if you could send the invoice by friday'), '→Sam 15'],
+  [chat('Sam: reminder to submit your timesheet by thursday'), '→Sam 14'],
+  [chat('Sam: invoice coming tomorrow'), '←Sam 12'],
+  [chat("Sam: I'll bring the cables tomorrow", 'Sam: actually make that thursday'), '←Sam 14'],
+  [chat('خالد: يا ابو محمد ابيك ترسل الموقع اليوم'), '→خالد 11'],
+  [chat('دانة: لو سمحتي ابعتيلي الجدول بكرة'), '→دانة 12'],
+  [chat('دانة: يا بنتي جيبي الخبز بكرا'), '→دانة 12'],
   ['٥\u200f/١\u200f/٢٠٢٧، ٧:٠٢ م - دانة: برسل لك العقد بكرة', '←دانة 06'],
   ['[٢/٨/١٤٤٨ هـ، ٧:٠٢ م] خالد: برسل لك العقد بكرة', '←خالد 11'],
   [chat('Sam: can you send the deck by Thursday?'), '→Sam 14'],

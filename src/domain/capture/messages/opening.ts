@@ -70,7 +70,7 @@ function afterAsking(at: Token): Token | undefined {
   if (at.key === 'you' && isBaseVerb(at.next) && say.isMe(at.next.next)) return at.next;
   if (asked || !afterPlease) return asked;
   const next = afterPlease.key === ',' ? afterPlease.next : afterPlease;
-  return afterAsking(next) ?? (namesAction(next) || isYouVerb(next) ? next : undefined);
+  return afterAsking(next) ?? (namesAction(next) || isYouVerb(next) || isArabicRequest(next, false) ? next : undefined);
 }
 
 /** A request may follow a name or a few words: "Omar, when you can, could you…". */

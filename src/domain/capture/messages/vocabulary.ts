@@ -14,7 +14,7 @@ export const asks = phrases(`(can|could|would|will|cud) ${YOU} ${KINDLY}
   ${YOU} (still|also)? (need to|have to|must|should|owe (me|us)|promised (me|us)? to?|said ${YOU} ('d|would))
   (do not|don't|dont) forget (to|about)?|remember to|make sure (${YOU}|to)|when (can|could|will|do) ${YOU}
   (i 'm|im|we 're)? still? waiting (on|for) ${YOU} to|(can|could|may) (i|we) ${KINDLY} (get|have)|who (can|could|will|wants to|'s going to)|ما عليك أمر|لا هنت
-  any (update|updates|news) (on|about|re)
+  just? a? (friendly|quick|gentle|kind)? reminder to|any (update|updates|news) (on|about|re)
   (هل|إذا|لو)? (تقدر|تقدري|تقدرين|تقدروا|تقدرون|بتقدر|بتقدري|يمكنك|يمكنكم|بإمكانك|بإمكانكم|تستطيع|يمديك|تتكرم) أن?
   (بدي|بدنا) (ياك|إياك|ياكي|إياكي|ياكم|منك)|(أبيك|أبغاك|نبيك|نبغاك|عايزك|عاوزك|عايزاك|عايزاكي|محتاجك|محتاجاك|أحتاجك|أريدك|ليتك|ياليتك) أن?
   (أبي|أبغى|عايز|عايزة|محتاج|محتاجة|أحتاج|أريد|نحتاج|مطلوب) (منك|منكم) أن?|(أرجو|نرجو|يرجى|الرجاء|برجاء|آمل|نأمل) (منك|منكم)? (أن|التكرم)?
@@ -117,8 +117,12 @@ export const isWas = wordSet('was were');
 export const isModalAlone = wordSet('will can');
 export const isModal = wordSet("will 'll should must needs is");
 export const isThirdPerson = wordSet('he she they hell shell theyll هو هي');
-export const isHimOrHer = wordSet('him her له لها معه معها');
+export const isHimOrHer = wordSet('him her له لها معه معها وعدته وعدتها قلتله قلتلها');
 export const isVocative = wordSet('يا');
+/** Before one of these, "invoice" is no command. */
+export const isOnItsWay = wordSet('coming arriving incoming attached');
+/** A verb follows, so its و is its own: أنا وعدتها. */
+export const isOwnSubject = wordSet('أنا');
 export const isNumberSign = wordSet('no nr ref approx');
 
 /** An Arabic verb always carries its doer, so there it takes one of these to start afresh. */
@@ -142,7 +146,7 @@ export const isMe = wordSet('me us my لي ليا لنا');
 
 /** May part two promises in one sentence. A contrast parts them only when each has its own date. */
 export const joins = phrases(
-  '(and|&|+) (also|then)? to?|also|then|plus|(after|before) that|and? (finally|lastly)|and first|meanwhile|in the meantime|afterwards|وأن|وبعد (كده|كدا|هيك|ذلك)|و (بعدين|كمان|بعدها)?|ثم|وبعدين|وبعدها|وبعدا|وكمان|كمان|كما',
+  '(and|&|+) (also|then)? to?|also|then|plus|(after|before) that|and? (finally|lastly)|and first|meanwhile|in the meantime|afterwards|وأن|وبعد (كده|كدا|هيك|ذلك)|و (بعدين|كمان|بعدها)?|ثم|وبعدين|وبعدها|وبعدا|(وثاني|وتاني|وثالث) (شي|شيء|حاجة)|وكمان|كمان|كما',
 );
 /** Dictation puts no mark before a second promise. */
 export const opensOwnPledge = phrases("i ('ll|will|need to|have to)");

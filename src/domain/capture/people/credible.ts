@@ -14,7 +14,10 @@ export function isCredible({ kind, first, next, name, fits }: Mention, { weight,
   const last = next.previous;
   const isWeak = weight === 'hint' && !spoken;
   if (last !== first && startsAt(parties.role, last)) return true;
-  if (first.kind === 'arabic') return looks.definite(first) ? !isWeak : hasNameShape(name);
+  if (first.kind === 'arabic')
+    return looks.definite(first)
+      ? !isWeak && (weight === 'explicit' || spoken === true || looks.arabicTrade(first))
+      : hasNameShape(name);
   if (startsAt(parties.article, first))
     return weight === 'explicit' || spoken === true || (looks.trade(last) && !isAcronym(last));
   return !isProductOrPlace(first) && !isAcronym(first) && (!isWeak || isCapitalised(first));

@@ -3,6 +3,7 @@ import { maybe, oneOf, rule, skip, token, type Term } from '../grammar/terms';
 import { type Token } from '../grammar/tokens';
 import { links, parties } from '../vocabulary';
 import { ORGANISATION_HEADS, PARTY_HEADS } from '../vocabulary/ar/parties';
+import { VERBS_THAT_ARE_NOUNS } from '../vocabulary/en/verbs';
 import { isBaseVerb } from '../words/englishVerbs';
 import { is, looks } from '../words/named';
 import { verbClassOf } from '../words/verbs';
@@ -14,6 +15,9 @@ const HEADS = new Set(wordsIn(PARTY_HEADS));
 const ORGANISATIONS = new Set(wordsIn(ORGANISATION_HEADS));
 
 export const isPartyHead = (key: string): boolean => HEADS.has(key) || ORGANISATIONS.has(key);
+
+const NOUNS = new Set(wordsIn(VERBS_THAT_ARE_NOUNS));
+const isAlsoNoun = ({ key }: Token): boolean => NOUNS.has(key.replace(/s$/, ''));
 
 const article = maybe(parties.article);
 const modifier = token(
@@ -28,7 +32,7 @@ const definite = token(
 const describesNext = (next: Token): boolean =>
   next.kind === 'latin' &&
   !is.knowing(next) &&
-  (isEverydayWord(next.key) || (is.occasion(next) && !startsAt(links.determiner, next.next)));
+  (isEverydayWord(next.key) || ((is.occasion(next) || isAlsoNoun(next)) && !startsAt(links.determiner, next.next)));
 
 /** بتاع الأنابيب is a trade, but after a noun, as in الملف بتاع حسام, the word only says whose it is. */
 const ownsPrevious = (head: Token): boolean =>

@@ -149,7 +149,7 @@ function isAboutSomethingElse({ first, next }: Place): boolean {
   const { previous } = first;
   return (
     is.afterNoRepeat(next) ||
-    (is.each(first) && is.beforeEachThing(previous)) ||
+    (is.each(first) && is.beforeEachThing(previous) && !startsAt(calendar.weekdays, first.next)) ||
     is.negator(previous) ||
     is.rate(previous)
   );

@@ -39,7 +39,7 @@ const ENGLISH = {
   /** After a weekday, they make it a repeat. */
   pluralParts: { morning: 'mornings', afternoon: 'afternoons', evening: 'evenings', night: 'nights' } as Meanings,
   /** Leads into a repeat, and leaves the title with it. */
-  lead: `(,? (and|then|and then)? (remind me|repeat|repeats|repeating|recurring) (it|this)? :?|,? and? then|is? due)?`,
+  lead: `(,? (and|then|and then)? (remind me|((set|make|have) it to?|with)? repeat|repeats|repeating|recurring) (it|this)? :?|,? and? then|is? due)?`,
   dayLead: '(on|by|at|before|due|due on|due by|for)?',
   dayWord: 'on? day',
   of: 'of|in',

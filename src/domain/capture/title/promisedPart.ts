@@ -62,6 +62,6 @@ export function promisedPart(words: Token[], around: Surroundings): Token[] {
   // In "the deck: Sam will send it", the topic says it all.
   const onlyHandsOver = !verb || (verbClassOf(verb) === 'giving' && !namesThing);
   const topic = trimmed(before, around);
-  const isTopic = !isClause(before) && !topic.some(isVerbOrSubject);
+  const isTopic = !isClause(before) && !before.slice(0, 1).some(is.courtesy) && !topic.some(isVerbOrSubject);
   return onlyHandsOver && isTopic ? topic : trimmed(words, around);
 }

@@ -45,6 +45,9 @@ const byWeekday: Term<DayReading> = oneOf(
     (day, { next, situation }) => !startsAt(calendar.theWeek, next) && todayOrComing(situation, day),
   ),
   rule`${calendar.nextBefore} ${weekday}`((day, { situation }) => inWeek(situation, 1, day)),
+  rule`${calendar.nextBefore} ${skip(weekday)} ${clock.or} ${weekday}`((day, { situation }) =>
+    inWeek(situation, 1, day),
+  ),
   rule`${calendar.comingBefore} ${weekday}`((day, { situation }) => ({ day: coming(situation, day) })),
   rule`${weekday} ${calendar.comingAfter}`((day, { situation }) => ({ day: coming(situation, day) })),
   rule`${calendar.lastBefore} ${weekday}`((day, { situation }) => ({ day: latest(situation, day) })),

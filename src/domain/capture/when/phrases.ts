@@ -1,9 +1,9 @@
-import { startsAt } from '../grammar/phrases';
+import { phraseBefore, startsAt } from '../grammar/phrases';
 import { ahead, maybe, oneOf, rule, scan, skip, type Found } from '../grammar/terms';
 import type { Span, Token } from '../grammar/tokens';
 import { isListedName } from '../people/names';
 import type { Situation } from '../types';
-import { calendar, clock, links, parties } from '../vocabulary';
+import { calendar, clock, links, parties, requests } from '../vocabulary';
 import { knownArabicVerb, takesAla } from '../words/arabicVerbs';
 import { englishVerb } from '../words/englishVerbs';
 import { is } from '../words/named';
@@ -68,6 +68,12 @@ const piece = oneOf(
   rule`(on|from)? ${day} through|thru ${skip(day)}`((date): When => ({ date })),
   // Nothing dates from tomorrow, so it is a start, unless something moves from it.
   rule`from|من ${day}`((date, { next }): When | false => date.countsNights === true && isPause(next) && { date }),
+  rule`from ${time}`(
+    (value, { first }) => value.clock?.exact === true && phraseBefore(calendar.weekdays, first) !== undefined && value,
+  ),
+  rule`of ${day}`(
+    (date, { first }): When | false => date.countsNights === true && is.occasion(first.previous) && { date },
+  ),
   // Of "Monday or Tuesday", the later is the deadline.
   rule`${clock.lead} ${skip(ahead(day))} ${skip(atom)} ${clock.or} ${clock.lead} ${atom} ${maybe(clock.tail)}`(
     (value) => value.date && value,
@@ -95,6 +101,7 @@ function isFreeNumber({ first, value }: WhenPhrase, following: When): boolean {
   const { previous } = first;
   if (startsAt(clock.atHour, first) || is.from(first) || knownArabicVerb(previous)?.verbClass === 'background')
     return true;
+  if (is.for(first) && [requests.notice, requests.inBook].some((list) => phraseBefore(list, first))) return true;
   const followsPerson =
     isListedName(previous) || startsAt(parties.relation, previous) || startsAt(parties.role, previous);
   if (value.clock?.minute !== 0)

@@ -1,5 +1,5 @@
 import { phrases, startsAt } from '../../grammar/phrases';
-import { ahead, maybe, oneOf, rule, skip, token, type Place, type Term } from '../../grammar/terms';
+import { ahead, maybe, oneOf, rule, skip, token, when, type Place, type Term } from '../../grammar/terms';
 import type { Token } from '../../grammar/tokens';
 import { party, source, subject, type Party } from '../../people/party';
 import { links } from '../../vocabulary';
@@ -27,6 +27,9 @@ function actionItem(who: Party, { first, next }: Place): Cue | false {
 
 /** "Have lunch" and "get tickets to" name nobody. */
 const isSomeone = ({ mention }: Party): boolean => mention !== undefined && mention.kind !== 'unknown';
+
+/** "Ahmed *sent the quotes and will* send the invoice" */
+const goesOnToPromise = skip(rule`${skip(thing)} (,? (and|but)|,) (will|'ll)`(() => true));
 
 const iDelegated = phrases(say.I_DELEGATED);
 const iWait = phrases(say.I_WAIT);
@@ -89,6 +92,9 @@ export const theirCue: Term<Cue> = oneOf(
   rule`${them} ${phrases(say.THEY_SAID)}`((who) => theirs('hint', { party: who, spoken: true })),
   rule`${them} ${phrases(say.THEY_HAVE_NOT)}`((who) => theirs('hint', { party: who })),
   rule`${them} ${phrases(say.THEY_HOLD)} ${ahead(links.determiner)}`((who) => theirs('hint', { party: who })),
+  rule`${opening} ${party} ${when(isPastVerb)} ${ahead(goesOnToPromise)}`(
+    (who) => isSomeone(who) && theirs('hint', { party: who }),
+  ),
   rule`will|'ll|should|is going to ${beforeVerb}`(
     ({ first, next }) => !opensClause(first) && !is.stateVerb(next) && theirs('hint'),
   ),

@@ -56,9 +56,9 @@ export const CLOCK = {
   afterDay: 'from|after',
   beforeDay: 'before',
   /** Leads into a date or time, and leaves the title with it. */
-  lead: `((is|was|were|are|it 's|its|it is|it was|that 's)? (due|expected)|(the? deadline|eta|due date) (is|was|:)?|(it|that) ('s|is) (on|at)|which is (on|at)?)?
+  lead: `((is|was|were|are|it 's|its|it is|it was|that 's)? (due|expected)|(the? deadline|eta|due date) (is|was|:)?|(it|that) ('s|is) (on|at)|which is (on|at)?|when it ('s|is))?
     (sometime|some time|later on?|early|latest|either|sharp|sharply|exactly|promptly)?
-    ((on|by|at|@|before|b 4|prior to|ahead of|until|till|til|for|(no|not) later than|on or before|after|over|during|within|around|in time for|starting (on|at|from)?) about?)?
+    ((on|by|at|@|before|b 4|prior to|ahead of|until|till|til|for|(no|not) later than|on or (before|about|around)|after|over|during|within|around|in time for|starting (on|at|from)?) about?)?
     (the week of|like|around|maybe|say|this time|sometime|some time|early|later)?`.replace(/\n/g, ''),
   tail: 'at the latest|latest|or so|-? ish|sharp|sharply|exactly|on the dot|max|tops|at most|instead|if possible',
   deadline: 'by|before|prior to|ahead of|due|deadline|until|till|within|eta|latest',

@@ -4,9 +4,9 @@ const KEPT = `(${NOTICE}|${ENTRY})`;
 const BOOK = `(my|the|our|your|a)? (google|work|personal|daily|phone)? (calendar|calender|calendars|diary|planner|agenda|schedule|reminders|events|tasks|(reminder|reminders|to -? do|todo|task|event) list)`;
 const IN_BOOK = `((to|on|in|into|onto|in to|on to) ${BOOK}|(to|on) my list)`;
 const MAKE =
-  '(set up?|setup|add|create|make|put (in|up|on)?|schedule|place|enter|save|program|activate|turn on|start|keep|give me|send me|leave me|get me|show me)';
+  '(set up?|setup|add|create|make|put (in|up|on)?|schedule|place|enter|save|arrange|program|activate|turn on|start|keep|give me|send me|leave me|get me|show me)';
 const WANT = "(i|we)? (need|want|wish|require|(would|'d) (like|love)|will need|'ll need)";
-const ASK = `((can|could|would|will) (you|u)|(can|could) i (get|have)?|${WANT} (you|u)? to|(remember|be sure|make sure|(don't|dont|do not) forget) (to|you)|i (should|must|have to)|help me|let 's)?`;
+const ASK = `((can|could|would|will) (you|u)|(can|could) i (get|have)?|${WANT} (you|u)? to|(remember|be sure|make sure|(don't|dont|do not) forget) (to|you)|i (should|must|have to)|help me|let me|let 's)?`;
 const TELL_ME = `((remind|remember|notify|alert|warn|inform) (me|us)|(be|get|keep me) (reminded|notified|alerted))`;
 const MORE = `((,|and|or)? (a|an)? ${KEPT})?`;
 const NAMED =

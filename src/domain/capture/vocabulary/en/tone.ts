@@ -31,7 +31,7 @@ export const TONE = {
     note to self|todo`,
   /** No content as the last clause. */
   signOffs: `(many? thanks|thank you|thx|cheers|(best|kind|warm)? regards|best|sincerely) (again|a lot|so much)?
-    (talk|speak|see you) (to you)? (soon|later|then)|take care|have a (good|great|nice) (day|one|weekend|evening)|sorry`,
+    (talk|speak|see you) (to you)? (soon|later|then)|take care|have a (good|great|nice) (day|one|weekend|evening)|(sorry|apologies) (again|for the (delay|wait)|about that)?`,
   /** No content at the end of a sentence. */
   closers:
     'later|later on|sometime|now|thanks|thank you|though|tho|ok|okay|instead|yet|i think|hopefully|i guess|as well|siri|olly|alexa',

@@ -1,6 +1,6 @@
 export const IN_TITLES = {
   separator: ', ; : . ! ? - ... • * >',
-  sentenceEnd: '. ! ?',
+  sentenceEnd: '. ! ? ;',
   backReference: 'it them this that those these one',
   toSomeone: 'له لها لهم لك لكم',
   withSomeone: 'بك بكم به بها بهم معك معكم معه معها معهم عليك عليه عليها عليهم إليك إليه إليها منك منه منها',
@@ -19,6 +19,8 @@ export const IN_TITLES = {
   /** هلا is "now" at the end of a clause, and Hala elsewhere. */
   nowOrHala: 'هلا',
   now: 'now',
+  /** What is thanked for is not what is promised. */
+  courtesy: 'thanks thank sorry apologies',
   letting: 'let lets letting',
   /** مهمة is "important", and also "a task". */
   task: 'مهمة',
