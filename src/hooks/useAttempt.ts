@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { showNotice } from '@/components/feedback/notices';
+import { showNotice, useNotices } from '@/components/feedback/notices';
 import { storageTroubleIn } from '@/platform/sqlite/errors';
 import { core } from '@/services/core/live';
 import type { Undo } from '@/services/core/types';
@@ -28,7 +28,11 @@ export const attemptUndoably = (
   message: string | (() => string),
 ): Promise<boolean> =>
   attempt(async () => {
+    const before = useNotices.getState().current;
     const undo = await change();
+    const { current } = useNotices.getState();
+    // Something else failed while this was being saved, and the user has yet to read that.
+    if (current?.failure && current !== before) return;
     const label = wordsIn(core.state.getState()).t('common.undo');
     if (undo)
       showNotice({
