@@ -19,7 +19,9 @@ const TEXTS = {
 };
 
 for (const language of ['en', 'ar'] as const) {
-  test(`pasted minutes and a chat land in their ledgers, with nudges, after a restart (${language})`, async ({ app }) => {
+  test(`pasted minutes and a chat land in their ledgers, with nudges, after a restart (${language})`, async ({
+    app,
+  }) => {
     const { notes, chat, me, titles } = TEXTS[language];
     await app.start({ language, path: 'capture' });
     const sentence = app.field(app.t('capture.sentence'));
@@ -45,9 +47,14 @@ for (const language of ['en', 'ar'] as const) {
   });
 }
 
-test('rows are edited in place, ticked and joined, survive a restart, and one Undo takes them all back', async ({ app, page }) => {
+test('rows are edited in place, ticked and joined, survive a restart, and one Undo takes them all back', async ({
+  app,
+  page,
+}) => {
   await app.start({ path: 'capture' });
-  await app.field(SENTENCE).fill("Sam will send the deck Tuesday\nthe blue version\nI'll call the bank tomorrow\nparking was awful");
+  await app
+    .field(SENTENCE)
+    .fill("Sam will send the deck Tuesday\nthe blue version\nI'll call the bank tomorrow\nparking was awful");
   await app.button('Join with the line above: the blue version').click();
   await page.getByRole('checkbox', { name: 'Include: parking was awful' }).click();
   await app.button(/^Edit: Call the bank/).click();
@@ -74,7 +81,10 @@ test('news moves the open promise that it names, and can be added as new', async
   await expect(app.button(/^Signed contract, From Ahmed, Sunday/)).toBeVisible();
 });
 
-test('a tap on a marked word puts it back in the title, and a new sentence drops an edited title', async ({ app, page }) => {
+test('a tap on a marked word puts it back in the title, and a new sentence drops an edited title', async ({
+  app,
+  page,
+}) => {
   await app.start({ path: 'capture' });
   await app.field(SENTENCE).fill('Prepare Friday demo');
   await expect(app.field('Title')).toHaveValue('Prepare demo');
@@ -90,7 +100,10 @@ test('a tap on a marked word puts it back in the title, and a new sentence drops
   await expect(app.field('Title')).toHaveValue('Pay the rent');
 });
 
-test('a share that arrives during typing loses neither text, and a preview keeps its date past midnight', async ({ app, page }) => {
+test('a share that arrives during typing loses neither text, and a preview keeps its date past midnight', async ({
+  app,
+  page,
+}) => {
   await app.start({ path: 'capture', time: '2027-01-06T23:50' });
   await app.field(SENTENCE).fill('Call Dana tomorrow');
   await page.evaluate(() => window.standIns.shares.send("I'll send you the lease on Sunday"));
