@@ -11,6 +11,8 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// Only Metro writes this asset.
+jest.mock('../../public/vendor/text-reader.html', () => 1, { virtual: true });
 jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
