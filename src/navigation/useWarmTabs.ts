@@ -5,13 +5,15 @@ import { rehearseDraft, rehearseNames, rehearseReading, rehearseSearch } from '.
 import { STACK, TABS, type TabName } from './routes';
 
 const PAUSE_MS = 60;
+/** Whoever has just saved something is likely to tap again, and its motion is still playing. */
+const PAUSE_AFTER_A_CHANGE_MS = 900;
 
 /** Resolves after a pause in which nothing was saved, so that a tap is never kept waiting behind several steps. */
-async function lull(): Promise<void> {
+async function lull(pause = PAUSE_MS): Promise<void> {
   const before = core.state.getState();
-  await new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
+  await new Promise((resolve) => setTimeout(resolve, pause));
   await core.read(async () => undefined);
-  if (core.state.getState() !== before) await lull();
+  if (core.state.getState() !== before) await lull(PAUSE_AFTER_A_CHANGE_MS);
 }
 
 async function warmUp(draw: (tab: TabName) => void): Promise<void> {
