@@ -5,6 +5,8 @@ import { create } from 'zustand';
 const DOUBLE_TAP_MS = 350;
 /** Wider than a finger strays between two taps, and short of the middle of the next control. */
 const SIDE = 56;
+/** A touch's place counts from the left in Arabic too. A browser's style sheets refuse this, and take `dir`. */
+const UNMIRRORED = { direction: 'ltr' } as const;
 
 const useSpot = create<{ spot: { x: number; y: number } | null }>(() => ({ spot: null }));
 let timer: ReturnType<typeof setTimeout> | undefined;
@@ -22,7 +24,7 @@ export function shieldSpot({ nativeEvent: { pageX: x, pageY: y } }: GestureRespo
 export function TapShield(): ReactElement {
   const { spot } = useSpot();
   return (
-    <View aria-hidden {...{ dir: 'ltr' }} style={styles.window}>
+    <View aria-hidden {...{ dir: 'ltr' }} style={[styles.window, UNMIRRORED]}>
       {spot && (
         <View
           onStartShouldSetResponder={() => true}
@@ -34,6 +36,6 @@ export function TapShield(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  window: { position: 'absolute', inset: 0, direction: 'ltr', overflow: 'hidden', pointerEvents: 'box-none' },
+  window: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
   spot: { width: SIDE, height: SIDE },
 });
