@@ -4,7 +4,6 @@ export { ItemRow } from './components/ItemRow';
 export { LeavingRow } from './components/LeavingRow';
 export { PastRow } from './components/PastRow';
 export { PickDateSheet } from './components/PickDateSheet';
-export { DIRECTION_ARROWS } from './directionArrows';
 export { useHistory } from './hooks/useHistory';
 export { itemActions } from './itemActions';
 export { countStaying, useLeaving } from './hooks/useLeaving';
